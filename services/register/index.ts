@@ -1,0 +1,13 @@
+export * from './commands/capital';
+export * from './commands/dividends';
+export * from './commands/ledger';
+export * from './commands/shareholders';
+export * from './open';
+export * from './queries/directory';
+export * from './queries/entries';
+export * from './queries/holdings';
+export * from './queries/payouts';
+export type { Refusal } from './refusal';
+export type { Outcome, Register } from './register';
+export type { Command, RegisterState, Surroundings } from './state';
+export * from './wording';

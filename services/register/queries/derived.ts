@@ -1,0 +1,9 @@
+/** Computes once for each source, and keeps the result as long as the source lives. Sources never change. */
+export function derived<Source extends object, Result>(compute: (source: Source) => Result): (source: Source) => Result {
+  const results = new WeakMap<Source, Result>();
+  return (source) => {
+    let result = results.get(source);
+    if (result === undefined) results.set(source, (result = compute(source)));
+    return result;
+  };
+}

@@ -1,0 +1,70 @@
+import {
+  comparable,
+  compareText,
+  nextRegistrationNumber,
+  registrationKey,
+  searchable,
+  searchFor,
+  type Shareholder,
+} from '@/services/rules';
+
+import { derived } from './derived';
+
+type Holders = readonly Shareholder[];
+
+function indexBy(keyOf: (holder: Shareholder) => string): (holders: Holders) => Map<string, Shareholder> {
+  return derived((holders: Holders) => {
+    const index = new Map<string, Shareholder>();
+    holders.forEach((holder) => index.set(keyOf(holder), holder));
+    return index;
+  });
+}
+
+// Kept for each holder as well, so that a change to one does not fold everyone's text again.
+const numberKeyOf = derived((holder: Shareholder) => registrationKey(holder.registrationNumber));
+const nameKeyOf = derived((holder: Shareholder) => comparable(holder.name));
+const searchTextOf = derived((holder: Shareholder) => searchable(`${holder.name} ${holder.registrationNumber}`));
+
+const byId = indexBy((holder) => holder.id);
+const byNumber = indexBy(numberKeyOf);
+const searchTexts = derived((holders: Holders) => holders.map(searchTextOf));
+const byName = derived((holders: Holders) => {
+  const groups = new Map<string, Shareholder[]>();
+  holders.forEach((holder) => {
+    const key = nameKeyOf(holder);
+    const group = groups.get(key);
+    if (group) group.push(holder);
+    else groups.set(key, [holder]);
+  });
+  return groups;
+});
+
+export const holderById = (holders: Holders, id?: string): Shareholder | undefined =>
+  id === undefined ? undefined : byId(holders).get(id);
+
+export const holderWithNumber = (holders: Holders, number: string): Shareholder | undefined =>
+  byNumber(holders).get(registrationKey(number));
+
+/** Everyone who has this name. */
+export const namesakesOf = (holders: Holders, name: string): Holders => byName(holders).get(comparable(name)) ?? [];
+
+/** The holders whose name or registration number matches, in the order given. */
+export function searchHolders(holders: Holders, query: string): Holders {
+  if (query.trim() === '') return holders;
+  const matches = searchFor(query);
+  const texts = searchTexts(holders);
+  return holders.filter((_, index) => matches(texts[index]));
+}
+
+export const newestHoldersFirst = derived((holders: Holders) =>
+  holders.slice().sort((a, b) => compareText(b.createdAt, a.createdAt)),
+);
+
+/** The number that follows on from the holder who was added last, of those whose number has digits. */
+export const suggestedNumber = derived((holders: Holders): string => {
+  let latest: Shareholder | undefined;
+  holders.forEach((holder) => {
+    if ((!latest || holder.createdAt >= latest.createdAt) && /\d/.test(numberKeyOf(holder))) latest = holder;
+  });
+  return (latest && nextRegistrationNumber(latest.registrationNumber, [...byNumber(holders).keys()])) ?? '';
+});

@@ -1,0 +1,13 @@
+import type { CapitalFault, LedgerFault, Party, Shareholder } from '@/services/rules';
+
+/** Why a command changed nothing. `wording.ts` puts it in words. */
+export type Refusal =
+  | CapitalFault
+  | LedgerFault
+  | { rule: 'invalid-field'; field: string; message: string }
+  | { rule: 'too-many'; records: 'shareholders' | 'transactions' | 'payoutLines' }
+  | { rule: 'number-taken' | 'has-transactions' | 'archived-party'; holder: Shareholder }
+  | { rule: 'holds-shares' | 'archived-with-shares'; holder: Shareholder; shares: number }
+  | { rule: 'unknown-party'; party: Party }
+  | { rule: 'nothing-outstanding'; date: string }
+  | { rule: 'no-capital' | 'not-found' | 'no-neighbour' | 'stale-preview' | 'not-saved' };

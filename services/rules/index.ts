@@ -1,0 +1,18 @@
+export * from './calendar';
+export * from './capital';
+export * from './currencies';
+export { addDecimals, fromUnits, isDecimal, toUnits, valueOfShares } from './decimal';
+export * from './dividends';
+export * from './holderHistory';
+export * from './limits';
+export * from './numberFields';
+export * from './numberFormat';
+export * from './ordering';
+export * from './placement';
+export { formatPercentage } from './proportion';
+export * from './reading';
+export type * from './records';
+export * from './registrationNumber';
+export * from './replay';
+export { comparable, searchable, searchFor } from './text';
+export * from './textFields';

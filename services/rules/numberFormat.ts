@@ -1,0 +1,33 @@
+import { findCurrency } from './currencies';
+
+/** The phone's number marks. */
+export type Marks = Readonly<{ decimal: string; group: string }>;
+
+export const ENGLISH_MARKS: Marks = { decimal: '.', group: ',' };
+
+/** Platforms may report no mark, or a digit in place of one. A figure shown with those would not read back. */
+export function usableMarks(reportedDecimal: string | null, reportedGroup: string | null): Marks {
+  const decimal = reportedDecimal?.match(/^[.,\u066b]$/)?.[0] ?? '.';
+  const groups = decimal === ',' ? /^[.\s'\u2019]$/ : /^[,\s'\u2019\u066c]$/;
+  return { decimal, group: reportedGroup?.match(groups)?.[0] ?? (decimal === ',' ? '.' : ',') };
+}
+
+/** Shows every decimal that a plain decimal has, and at least `leastDecimals`. */
+export function formatDecimal(decimal: string, marks: Marks, leastDecimals = 0): string {
+  const [whole, fraction = ''] = decimal.split('.');
+  const decimals = fraction.padEnd(leastDecimals, '0');
+  return whole.replace(/\B(?=(\d{3})+$)/g, marks.group) + (decimals && marks.decimal + decimals);
+}
+
+export function formatCount(count: number, marks: Marks): string {
+  return (count < 0 ? '−' : '') + formatDecimal(String(Math.abs(count)), marks);
+}
+
+export function formatMoney(
+  decimal: string,
+  currency: string,
+  marks: Marks,
+  decimals = findCurrency(currency)?.decimals,
+): string {
+  return `${currency} ${formatDecimal(decimal, marks, decimals)}`;
+}

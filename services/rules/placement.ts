@@ -1,0 +1,53 @@
+import { spliced } from './ordering';
+import type { Ledger, ShareTransaction } from './records';
+import { countThrough, replayInOrder, type Replay } from './replay';
+
+export type Unplaced = Omit<ShareTransaction, 'seq'>;
+export type Direction = 'earlier' | 'later';
+
+/** Puts an entry at an index, renumbering those of its date that follow it as far as is needed. */
+function placedAt(ledger: Ledger, index: number, entry: Unplaced): Ledger {
+  const previous = ledger[index - 1];
+  const seq = previous?.date === entry.date ? previous.seq + 1 : 1;
+  const placed: ShareTransaction[] = [{ ...entry, seq }];
+  for (let i = index; ledger[i]?.date === entry.date && ledger[i].seq < seq + placed.length; i++) {
+    placed.push({ ...ledger[i], seq: seq + placed.length });
+  }
+  return spliced(ledger, index, placed.length - 1, placed);
+}
+
+export const placedLastOnDate = (ledger: Ledger, entry: Unplaced): Ledger =>
+  placedAt(ledger, countThrough(ledger, entry.date), entry);
+
+/**
+ * Puts an entry at the latest place on its date at which the ledger is valid. Two tries are enough: if an
+ * entry before it fails, it has to come before that one, and no earlier place can do better than just there.
+ */
+export function placedLatestValid(
+  ledger: Ledger,
+  entry: Unplaced,
+  authorized: number,
+): { ledger: Ledger; replay: Replay } {
+  const last = placedLastOnDate(ledger, entry);
+  const replay = replayInOrder(last, authorized);
+  if (replay.ok || replay.fault.transactionId === entry.id || replay.fault.transaction.date !== entry.date) {
+    return { ledger: last, replay };
+  }
+  const earlier = placedAt(ledger, ledger.indexOf(replay.fault.transaction), entry);
+  return { ledger: earlier, replay: replayInOrder(earlier, authorized) };
+}
+
+export function canMove(ledger: Ledger, index: number, direction: Direction): boolean {
+  return ledger[direction === 'earlier' ? index - 1 : index + 1]?.date === ledger[index].date;
+}
+
+/** Swaps an entry with its neighbour on the same date. */
+export function moved(ledger: Ledger, index: number, direction: Direction): Ledger {
+  const start = direction === 'earlier' ? index - 1 : index;
+  const first = ledger[start];
+  const second = ledger[start + 1];
+  return spliced(ledger, start, 2, [
+    { ...second, seq: first.seq },
+    { ...first, seq: second.seq },
+  ]);
+}

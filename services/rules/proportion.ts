@@ -1,0 +1,36 @@
+export type Quotas = { floors: number[]; remainders: number[] };
+
+/** `amount × part ÷ whole` for each part, as an exact floor and remainder. No part is larger than the whole. */
+export function quotas(amount: number, parts: readonly number[], whole: number): Quotas {
+  const rest = amount % whole;
+  const perUnit = (amount - rest) / whole;
+  const bigRest = BigInt(rest);
+  const bigWhole = BigInt(whole);
+  const floors = new Array<number>(parts.length);
+  const remainders = new Array<number>(parts.length);
+  const largestExact = Number.MAX_SAFE_INTEGER;
+
+  for (let i = 0; i < parts.length; i++) {
+    const part = parts[i];
+    const product = rest * part;
+    // Whole numbers are exact up to 2^53 − 1. BigInt is slow on Hermes, so it takes only what lies beyond.
+    if (product <= largestExact) {
+      remainders[i] = product % whole;
+      floors[i] = perUnit * part + (product - remainders[i]) / whole;
+    } else {
+      const bigProduct = bigRest * BigInt(part);
+      remainders[i] = Number(bigProduct % bigWhole);
+      floors[i] = perUnit * part + Number(bigProduct / bigWhole);
+    }
+  }
+  return { floors, remainders };
+}
+
+/** Ownership to four decimals, rounded half up: "60.0000". */
+export function formatPercentage(shares: number, outstanding: number): string {
+  if (outstanding === 0) return '0.0000';
+  const { floors, remainders } = quotas(1_000_000, [shares], outstanding);
+  const roundsUp = remainders[0] >= outstanding - remainders[0];
+  const digits = String(floors[0] + Number(roundsUp)).padStart(5, '0');
+  return `${digits.slice(0, -4)}.${digits.slice(-4)}`;
+}

@@ -1,0 +1,25 @@
+export type Misreading = { ok: false; message: string; pastLimit?: true };
+export type Reading<T> = { ok: true; value: T } | Misreading;
+
+export type Texts<Values> = Record<keyof Values, string>;
+/** One reader for each field of an input. Forms and commands share them. */
+export type Readers<Values> = {
+  [Field in keyof Values]-?: (text: string, texts: Texts<Values>) => Reading<Values[Field]>;
+};
+
+export const accept = <T>(value: T): Reading<T> => ({ ok: true, value });
+export const reject = (message: string): Misreading => ({ ok: false, message });
+export const rejectPastLimit = (message: string): Misreading => ({ ok: false, message, pastLimit: true });
+
+export function readFields<Values>(
+  readers: Readers<Values>,
+  texts: Texts<Values>,
+): { ok: true; value: Values } | (Misreading & { field: string }) {
+  const values = {} as Values;
+  for (const field of Object.keys(readers) as (keyof Values & string)[]) {
+    const reading = readers[field](texts[field], texts);
+    if (!reading.ok) return { ...reading, field };
+    values[field] = reading.value;
+  }
+  return { ok: true, value: values };
+}

@@ -1,0 +1,46 @@
+import { LIMITS } from './limits';
+import { ENGLISH_MARKS, formatCount } from './numberFormat';
+import { accept, reject, rejectPastLimit, type Readers, type Reading } from './reading';
+import { hasVisibleCharacter, withoutInvisible } from './text';
+
+const EMAIL = /^[^\s@,;:<>]+@[^\s@,;:<>./]+(\.[^\s@,;:<>./]+)+$/;
+
+// A character is a code point, so 𠮷 counts once. The outer test spares counting a huge paste.
+const isLongerThan = (text: string, limit: number): boolean =>
+  text.length > limit && (text.length > 2 * limit || Array.from(text).length > limit);
+
+function readOptional(text: string, label: string, limit: number): Reading<string | undefined> {
+  const trimmed = text.trim();
+  if (isLongerThan(trimmed, limit)) {
+    return rejectPastLimit(`${label} can have at most ${formatCount(limit, ENGLISH_MARKS)} characters`);
+  }
+  return accept(hasVisibleCharacter(trimmed) ? trimmed : undefined);
+}
+
+function readRequired(text: string, label: string, limit: number): Reading<string> {
+  const reading = readOptional(text, label, limit);
+  if (!reading.ok) return reading;
+  return reading.value === undefined ? reject(`${label} is required`) : accept(reading.value);
+}
+
+function readEmail(text: string): Reading<string | undefined> {
+  // A Japanese or Chinese keyboard types ＠ and ．, and a paste can bring direction marks along.
+  const reading = readOptional(withoutInvisible(text).normalize('NFKC'), 'Email', LIMITS.emailLength);
+  if (!reading.ok || reading.value === undefined || EMAIL.test(reading.value)) return reading;
+  return reject('Enter one email address, as in name@example.com');
+}
+
+export const readCompanyName = (text: string): Reading<string | undefined> =>
+  readOptional(text, 'Company name', LIMITS.nameLength);
+
+export const readNotes = (text: string): Reading<string | undefined> =>
+  readOptional(text, 'This text', LIMITS.notesLength);
+
+export type ShareholderDetails = { name: string; registrationNumber: string; email?: string; notes?: string };
+
+export const shareholderReaders: Readers<ShareholderDetails> = {
+  name: (text) => readRequired(text, 'Name', LIMITS.nameLength),
+  registrationNumber: (text) => readRequired(text, 'Registration number', LIMITS.registrationNumberLength),
+  email: readEmail,
+  notes: readNotes,
+};

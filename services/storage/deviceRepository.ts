@@ -1,0 +1,17 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { CryptoDigestAlgorithm, digestStringAsync } from 'expo-crypto';
+
+import { createDurableRepository } from './durableRepository';
+import type { Repository } from './repository';
+import { claimSoleUse } from './soleUse';
+
+export function createDeviceRepository(): Repository {
+  const durable = createDurableRepository(AsyncStorage, (text) =>
+    digestStringAsync(CryptoDigestAlgorithm.SHA256, text),
+  );
+  return {
+    load: (collection) => claimSoleUse().then(() => durable.load(collection)),
+    save: (collection, records) => claimSoleUse().then(() => durable.save(collection, records)),
+    clear: () => claimSoleUse().then(() => durable.clear()),
+  };
+}

@@ -1,0 +1,3 @@
+export { createDeviceRepository } from './deviceRepository';
+export * from './memoryRepository';
+export * from './repository';

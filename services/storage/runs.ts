@@ -1,0 +1,83 @@
+// How a collection is cut up, so that a save writes little more than what changed.
+
+export type StoredRecord = Readonly<{ id: string }>;
+
+/** Neighbouring records, stored as one JSON array of `length` characters in the parts that `digests` name. */
+export type StoredRun = { records: readonly StoredRecord[]; length: number; digests: string[] };
+export type NewRun = { records: readonly StoredRecord[]; json: string };
+
+export const RUN_LENGTH = 32_000;
+// A character is at most 3 bytes of UTF-8 here, so a part stays under 1 MB.
+const PART_LENGTH = 300_000;
+
+// With surrogates escaped, no cut can split a character. iOS would drop a U+FEFF that began a part.
+const FRAGILE = /[\ud800-\udfff\ufeff]/g;
+const toJson = (record: StoredRecord): string =>
+  JSON.stringify(record).replace(FRAGILE, (unit) => `\\u${unit.charCodeAt(0).toString(16)}`);
+
+function standsAt(run: StoredRun, records: readonly StoredRecord[], start: number): boolean {
+  const stored = run.records;
+  for (let i = 0; i < stored.length; i++) {
+    const record = records[start + i];
+    if (stored[i] !== record && JSON.stringify(stored[i]) !== JSON.stringify(record)) return false;
+  }
+  return true;
+}
+
+const lengthOf = (texts: readonly string[]): number => texts.reduce((sum, text) => sum + text.length + 1, 1);
+
+/** Cuts records into runs of even length, which leaves each room to grow. */
+function cutIntoRuns(records: readonly StoredRecord[], texts: readonly string[]): NewRun[] {
+  const total = lengthOf(texts);
+  const target = total / Math.ceil(total / RUN_LENGTH);
+  const runs: NewRun[] = [];
+  let start = 0;
+  let length = 0;
+  for (let end = 1; end <= texts.length; end++) {
+    length += texts[end - 1].length + 1;
+    // A long record gets a run of its own, so that its neighbours change without it.
+    if (end < texts.length && length < target && texts[end].length < RUN_LENGTH) continue;
+    runs.push({ records: records.slice(start, end), json: `[${texts.slice(start, end).join(',')}]` });
+    start = end;
+    length = 0;
+  }
+  return runs;
+}
+
+/** Covers the records with the stored runs that still stand among them, and with new runs in between. */
+export function planRuns(records: readonly StoredRecord[], stored: readonly StoredRun[]): (StoredRun | NewRun)[] {
+  const byFirstId = new Map(stored.map((run) => [run.records[0].id, run]));
+  const plan: (StoredRun | NewRun)[] = [];
+  let covered = 0;
+
+  function coverUpTo(end: number): void {
+    if (end === covered) return;
+    let texts = records.slice(covered, end).map(toJson);
+    // Joining the run before, where both fit in one, keeps single additions from making a run each.
+    const before = plan[plan.length - 1];
+    if (before && 'length' in before && before.length + lengthOf(texts) <= RUN_LENGTH) {
+      plan.pop();
+      covered -= before.records.length;
+      texts = before.records.map(toJson).concat(texts);
+    }
+    for (const run of cutIntoRuns(records.slice(covered, end), texts)) plan.push(run);
+  }
+
+  for (let next = 0; next < records.length; ) {
+    const run = byFirstId.get(records[next].id);
+    if (run && standsAt(run, records, next)) {
+      coverUpTo(next);
+      plan.push(run);
+      covered = next += run.records.length;
+    } else {
+      next++;
+    }
+  }
+  coverUpTo(records.length);
+  return plan;
+}
+
+export function cutIntoParts(json: string): string[] {
+  const count = Math.ceil(json.length / PART_LENGTH);
+  return Array.from({ length: count }, (_, i) => json.slice(i * PART_LENGTH, (i + 1) * PART_LENGTH));
+}
