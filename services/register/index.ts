@@ -9,5 +9,5 @@ export * from './queries/holdings';
 export * from './queries/payouts';
 export type { Refusal } from './refusal';
 export type { Outcome, Register } from './register';
-export type { Command, RegisterState, Surroundings } from './state';
+export type { Change, Command, RegisterState, Surroundings } from './state';
 export * from './wording';

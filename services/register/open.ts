@@ -31,22 +31,29 @@ export async function openRegister(
 
   try {
     const [capital] = await load('capital');
-    const limit = capital && findCurrency(capital.currency) && authorizedShares(capital.authorizedCapital, capital.parValue);
+    const limit =
+      capital &&
+      findCurrency(capital.currency) &&
+      authorizedShares(capital.authorizedCapital, capital.parValue);
     if (capital && !limit?.ok) return damaged('capital');
     const authorized = limit?.ok ? limit.shares : 0;
 
     const shareholders = inOrder(await load('shareholders'), byName(surroundings));
     const transactions = inOrder(await load('transactions'), byLedgerOrder);
     const distributions = await load('distributions');
-    if (!capital && shareholders.length + transactions.length + distributions.length > 0) return damaged('capital');
+    if (!capital && shareholders.length + transactions.length + distributions.length > 0)
+      return damaged('capital');
 
     const position = replayInOrder(transactions, authorized);
     if (!position.ok) return damaged('transactions');
-    for (const id of position.balances.keys()) if (!holderById(shareholders, id)) return damaged('shareholders');
+    for (const id of position.balances.keys())
+      if (!holderById(shareholders, id)) return damaged('shareholders');
 
     const state = { capital, shareholders, transactions, distributions, authorized, position };
     return { ok: true, register: createRegister(state, repository, surroundings) };
   } catch (error) {
-    return error instanceof StorageError ? { ok: false, problem: error.problem, collection: reading } : damaged(reading);
+    return error instanceof StorageError
+      ? { ok: false, problem: error.problem, collection: reading }
+      : damaged(reading);
   }
 }

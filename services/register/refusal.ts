@@ -4,6 +4,7 @@ import type { CapitalFault, LedgerFault, Party, Shareholder } from '@/services/r
 export type Refusal =
   | CapitalFault
   | LedgerFault
+  | { rule: 'same-party' }
   | { rule: 'invalid-field'; field: string; message: string }
   | { rule: 'too-many'; records: 'shareholders' | 'transactions' | 'payoutLines' }
   | { rule: 'number-taken' | 'has-transactions' | 'archived-party'; holder: Shareholder }

@@ -1,7 +1,14 @@
 import { createQueue } from '@/services/queue';
 import type { Collection, RecordOf, Repository } from '@/services/storage/repository';
 
-import { refuse, type Change, type Command, type Refused, type RegisterState, type Surroundings } from './state';
+import {
+  refuse,
+  type Change,
+  type Command,
+  type Refused,
+  type RegisterState,
+  type Surroundings,
+} from './state';
 
 export type Outcome = Change | Refused;
 
@@ -18,7 +25,11 @@ function recordsOf(state: RegisterState, collection: Collection): readonly Recor
   return state.capital ? [state.capital] : [];
 }
 
-export function createRegister(opened: RegisterState, repository: Repository, surroundings: Surroundings): Register {
+export function createRegister(
+  opened: RegisterState,
+  repository: Repository,
+  surroundings: Surroundings,
+): Register {
   const inTurn = createQueue();
   const listeners = new Set<() => void>();
   let state = opened;

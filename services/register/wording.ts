@@ -6,7 +6,9 @@ import {
   type ShareTransaction,
   type TransactionType,
 } from '@/services/rules';
+import type { Collection } from '@/services/storage/repository';
 
+import type { OpenFailure } from './open';
 import { holderById, namesakesOf } from './queries/directory';
 import type { Refusal } from './refusal';
 import type { RegisterState } from './state';
@@ -40,12 +42,27 @@ export function describeParties(state: RegisterState, entry: ShareTransaction): 
   return [from, to].filter(Boolean).join(' ');
 }
 
+/** The far side of an entry, as one of its parties sees it. */
+export function describeOtherParty(
+  state: RegisterState,
+  entry: ShareTransaction,
+  shareholderId: string,
+): string {
+  const { fromShareholderId: from, toShareholderId: to } = entry;
+  if (to === shareholderId) return `from ${from ? holderLabel(state, from) : 'the company'}`;
+  return `to ${to ? holderLabel(state, to) : 'treasury'}`;
+}
+
 export function describeEntry(state: RegisterState, entry: ShareTransaction, marks: Marks): string {
   const shares = countOf(entry.quantity, 'share', marks);
   return `${TYPE_LABELS[entry.type]} of ${shares} ${describeParties(state, entry)} on ${entry.date}`;
 }
 
-const RECORD_NAMES = { shareholders: 'shareholders', transactions: 'transactions', payoutLines: 'payout lines' };
+const RECORD_NAMES = {
+  shareholders: 'shareholders',
+  transactions: 'transactions',
+  payoutLines: 'payout lines',
+};
 
 export function describeRefusal(refusal: Refusal, state: RegisterState, marks: Marks): string {
   const count = (value: number): string => formatCount(value, marks);
@@ -100,5 +117,29 @@ export function describeRefusal(refusal: Refusal, state: RegisterState, marks: M
       return 'The register has changed. Check the new preview, then confirm again.';
     case 'not-saved':
       return 'Could not save — try again';
+  }
+}
+
+export const COLLECTION_NAMES: Readonly<Record<Collection, string>> = {
+  capital: 'capital profile',
+  shareholders: 'shareholders',
+  transactions: 'transactions',
+  distributions: 'distributions',
+};
+
+export function describeOpenFailure({ problem, collection }: OpenFailure): { title: string; text: string } {
+  switch (problem) {
+    case 'unreadable':
+      return {
+        title: `The ${COLLECTION_NAMES[collection]} could not be read`,
+        text: 'Nothing has been changed. Try again, or restart the phone. Do not uninstall the app or clear its data: that would erase the register.',
+      };
+    case 'newer-format':
+      return {
+        title: 'Update the app to open this register',
+        text: `A newer version of the app saved the ${COLLECTION_NAMES[collection]}. Nothing has been changed.`,
+      };
+    case 'open-elsewhere':
+      return { title: 'The register is open in another tab', text: 'Close that tab, then try again here.' };
   }
 }

@@ -1,5 +1,5 @@
 import { LIMITS } from './limits';
-import { accept, reject, rejectPastLimit, type Reading } from './reading';
+import { accept, reject, rejectAtOnce, type Reading } from './reading';
 
 const pad = (value: number, length: number): string => String(value).padStart(length, '0');
 
@@ -28,7 +28,7 @@ function isCalendarDate(text: string): boolean {
 export function readDate(text: string, today: string, unchanged?: string): Reading<string> {
   if (text === unchanged) return accept(text);
   if (!isCalendarDate(text)) return reject('Enter a full date: day, month and year');
-  if (text < LIMITS.earliestDate) return rejectPastLimit(`The earliest date is ${LIMITS.earliestDate}`);
-  if (text > today) return rejectPastLimit('The date cannot be in the future');
+  if (text < LIMITS.earliestDate) return rejectAtOnce(`The earliest date is ${LIMITS.earliestDate}`);
+  if (text > today) return rejectAtOnce('The date cannot be in the future');
   return accept(text);
 }

@@ -1,5 +1,6 @@
 import { CURRENCY_TABLE } from './currencyTable';
 import { accept, reject, type Reading } from './reading';
+import { searchable, searchFor } from './text';
 
 export type Currency = Readonly<{ code: string; name: string; decimals: number; signs: readonly string[] }>;
 
@@ -19,3 +20,14 @@ export function currencyDecimals(code: string): number {
 
 export const readCurrency = (code: string): Reading<string> =>
   findCurrency(code) ? accept(code) : reject('Choose a currency');
+
+/** The currencies that match, led by the one whose code was typed or, before any typing, the current one. */
+export function searchCurrencies(query: string, current: string): Currency[] {
+  const matches = searchFor(query);
+  const lead = findCurrency(searchable(query).toUpperCase() || current);
+  const others = CURRENCIES.filter(
+    (currency) =>
+      currency !== lead && matches(searchable([currency.code, currency.name, ...currency.signs].join(' '))),
+  );
+  return lead ? [lead, ...others] : others;
+}

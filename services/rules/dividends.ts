@@ -11,7 +11,12 @@ export function splitPool(poolMinor: number, holders: readonly Claim[]): number[
   const shares = new Array<number>(count);
   let outstanding = 0;
   for (let i = 0; i < count; i++) outstanding += shares[i] = holders[i].shares;
-  if (!Number.isSafeInteger(poolMinor) || poolMinor < 0 || !Number.isSafeInteger(outstanding) || outstanding < 1) {
+  if (
+    !Number.isSafeInteger(poolMinor) ||
+    poolMinor < 0 ||
+    !Number.isSafeInteger(outstanding) ||
+    outstanding < 1
+  ) {
     throw new RangeError('A split needs a whole pool and outstanding shares, both within the limit');
   }
 

@@ -2,7 +2,7 @@ import { findCurrency } from './currencies';
 import { plainDecimal } from './decimal';
 import { LIMITS } from './limits';
 import { formatDecimal, type Marks } from './numberFormat';
-import { accept, reject, rejectPastLimit, type Reading } from './reading';
+import { accept, reject, rejectAtOnce, type Reading } from './reading';
 import { withAsciiDigits, withoutInvisible } from './text';
 
 export type Figure = {
@@ -50,7 +50,9 @@ function findDecimalMark(text: string, phone: Marks): Reading<number> {
     return accept(text.length);
   }
   if (mark !== phone.decimal && THOUSAND_SHAPE.test(text)) {
-    return reject(`${text} is ambiguous. Type ${text.replace(mark, '')} or ${text.replace(mark, phone.decimal)}0`);
+    return reject(
+      `${text} is ambiguous. Type ${text.replace(mark, '')} or ${text.replace(mark, phone.decimal)}0`,
+    );
   }
   return accept(place);
 }
@@ -58,7 +60,7 @@ function findDecimalMark(text: string, phone: Marks): Reading<number> {
 /** The one reader of typed numbers. Nothing is rounded or stripped to make it fit. */
 export function readFigure(typed: string, marks: Marks, currency?: string): Reading<Figure> {
   if (typed.trim().length > LIMITS.typedNumberLength) {
-    return rejectPastLimit(`A number can have at most ${LIMITS.typedNumberLength} characters`);
+    return rejectAtOnce(`A number can have at most ${LIMITS.typedNumberLength} characters`);
   }
   const example = (decimal: string): string => `as in ${formatDecimal(decimal, marks)}`;
   const twins = asciiTwins(typed).trim().toLowerCase();

@@ -3,11 +3,11 @@ import { decimalPlaces, fromUnits, toUnits } from './decimal';
 import { readFigure, THOUSAND_SHAPE } from './figure';
 import { LIMITS } from './limits';
 import { formatCount, formatDecimal, formatMoney, type Marks } from './numberFormat';
-import { accept, reject, rejectPastLimit, type Reading } from './reading';
+import { accept, reject, rejectAtOnce, type Reading } from './reading';
 
 function withinDecimalLimit(decimal: string): Reading<string> {
   return decimalPlaces(decimal) > LIMITS.decimals
-    ? rejectPastLimit(`An amount can have at most ${LIMITS.decimals} decimals`)
+    ? rejectAtOnce(`An amount can have at most ${LIMITS.decimals} decimals`)
     : accept(decimal);
 }
 
@@ -42,7 +42,7 @@ export function readQuantity(text: string, marks: Marks): Reading<number> {
   }
   const quantity = BigInt(figure.value.decimal);
   if (quantity > LIMITS.count) {
-    return rejectPastLimit(`The quantity can be at most ${formatCount(LIMITS.count, marks)}`);
+    return rejectAtOnce(`The quantity can be at most ${formatCount(LIMITS.count, marks)}`);
   }
   return quantity < 1 ? reject('The quantity must be at least 1') : accept(Number(quantity));
 }
@@ -58,7 +58,7 @@ export function readPool(text: string, currency: string, marks: Marks): Reading<
   const minor = toUnits(sum.value, decimals);
   if (minor > LIMITS.count) {
     const most = formatMoney(fromUnits(LIMITS.count, decimals), currency, marks);
-    return rejectPastLimit(`The pool can be at most ${most}`);
+    return rejectAtOnce(`The pool can be at most ${most}`);
   }
   return minor < 1 ? reject('The pool must be greater than 0') : accept(Number(minor));
 }

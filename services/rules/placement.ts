@@ -1,4 +1,4 @@
-import { spliced } from './ordering';
+import { countLeading, spliced } from './ordering';
 import type { Ledger, ShareTransaction } from './records';
 import { countThrough, replayInOrder, type Replay } from './replay';
 
@@ -50,4 +50,11 @@ export function moved(ledger: Ledger, index: number, direction: Direction): Ledg
     { ...second, seq: first.seq },
     { ...first, seq: second.seq },
   ]);
+}
+
+/** Which of its date's entries this one is, counting from 1. */
+export function placeOnDate(ledger: Ledger, index: number): { place: number; of: number } {
+  const { date } = ledger[index];
+  const before = countLeading(ledger, (entry) => entry.date < date);
+  return { place: index - before + 1, of: countThrough(ledger, date) - before };
 }

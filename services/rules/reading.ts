@@ -1,4 +1,5 @@
-export type Misreading = { ok: false; message: string; pastLimit?: true };
+/** `atOnce` marks an error that a form shows without waiting for the field to be left. */
+export type Misreading = { ok: false; message: string; atOnce?: true };
 export type Reading<T> = { ok: true; value: T } | Misreading;
 
 export type Texts<Values> = Record<keyof Values, string>;
@@ -9,7 +10,7 @@ export type Readers<Values> = {
 
 export const accept = <T>(value: T): Reading<T> => ({ ok: true, value });
 export const reject = (message: string): Misreading => ({ ok: false, message });
-export const rejectPastLimit = (message: string): Misreading => ({ ok: false, message, pastLimit: true });
+export const rejectAtOnce = (message: string): Misreading => ({ ok: false, message, atOnce: true });
 
 export function readFields<Values>(
   readers: Readers<Values>,

@@ -50,7 +50,8 @@ export function replayInOrder(ledger: Ledger, authorized: number, asOf?: string)
     const { quantity, fromShareholderId: from, toShareholderId: to } = entry;
     const parties = PARTIES[entry.type];
     if (!(quantity >= 1 && Number.isSafeInteger(quantity))) return failure(entry, { rule: 'bad-quantity' });
-    if (!parties || parties.from === !from || parties.to === !to) return failure(entry, { rule: 'bad-parties' });
+    if (!parties || parties.from === !from || parties.to === !to)
+      return failure(entry, { rule: 'bad-parties' });
     if (from === to) return failure(entry, { rule: 'same-party' });
 
     if (from) {
@@ -77,10 +78,21 @@ export function replayInOrder(ledger: Ledger, authorized: number, asOf?: string)
 
   const balances = new Map<string, number>();
   accounts.forEach((account, id) => balances.set(id, account.shares));
-  return { ok: true, balances, issued, treasury, outstanding: issued - treasury, unissued: authorized - issued };
+  return {
+    ok: true,
+    balances,
+    issued,
+    treasury,
+    outstanding: issued - treasury,
+    unissued: authorized - issued,
+  };
 }
 
 /** Replays transactions that are given in any order. */
-export function replayLedger(transactions: readonly ShareTransaction[], authorized: number, asOf?: string): Replay {
+export function replayLedger(
+  transactions: readonly ShareTransaction[],
+  authorized: number,
+  asOf?: string,
+): Replay {
   return replayInOrder(inOrder(transactions, byLedgerOrder), authorized, asOf);
 }

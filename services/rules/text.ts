@@ -11,7 +11,17 @@ const OTHER_DIGITS =
 const ZEROS = [0xff10, 0x1040, 0xe50, 0x9e6, 0x966, 0x6f0, 0x660];
 
 // Letters that carry no separable accent, with what people type in their place.
-const BARE_LETTERS: Record<string, string> = { ø: 'o', ł: 'l', đ: 'd', ð: 'd', ħ: 'h', æ: 'ae', œ: 'oe', þ: 'th', ς: 'σ' };
+const BARE_LETTERS: Record<string, string> = {
+  ø: 'o',
+  ł: 'l',
+  đ: 'd',
+  ð: 'd',
+  ħ: 'h',
+  æ: 'ae',
+  œ: 'oe',
+  þ: 'th',
+  ς: 'σ',
+};
 const LETTERS_TO_BARE = new RegExp(`[${Object.keys(BARE_LETTERS).join('')}]`, 'g');
 
 export const withoutInvisible = (text: string): string => text.replace(INVISIBLE, '');

@@ -1,6 +1,6 @@
 import { LIMITS } from './limits';
 import { ENGLISH_MARKS, formatCount } from './numberFormat';
-import { accept, reject, rejectPastLimit, type Readers, type Reading } from './reading';
+import { accept, reject, rejectAtOnce, type Readers, type Reading } from './reading';
 import { hasVisibleCharacter, withoutInvisible } from './text';
 
 const EMAIL = /^[^\s@,;:<>]+@[^\s@,;:<>./]+(\.[^\s@,;:<>./]+)+$/;
@@ -12,7 +12,7 @@ const isLongerThan = (text: string, limit: number): boolean =>
 function readOptional(text: string, label: string, limit: number): Reading<string | undefined> {
   const trimmed = text.trim();
   if (isLongerThan(trimmed, limit)) {
-    return rejectPastLimit(`${label} can have at most ${formatCount(limit, ENGLISH_MARKS)} characters`);
+    return rejectAtOnce(`${label} can have at most ${formatCount(limit, ENGLISH_MARKS)} characters`);
   }
   return accept(hasVisibleCharacter(trimmed) ? trimmed : undefined);
 }

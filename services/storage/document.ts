@@ -14,7 +14,8 @@ const ENVELOPE = /^\{"format":(\d+),"digest":"(\w+)","content":(.*)\}\s*$/s;
 const LEAST_LENGTH = 1025;
 const MOST_LENGTH = 1_000_000;
 
-export const digestOf = async (text: string, sha256: Sha256): Promise<string> => (await sha256(text)).slice(0, 24);
+export const digestOf = async (text: string, sha256: Sha256): Promise<string> =>
+  (await sha256(text)).slice(0, 24);
 
 /** `content` is the JSON of a `Content`. The digest also covers the format and the collection's name. */
 export async function sealDocument(
@@ -25,7 +26,8 @@ export async function sealDocument(
 ): Promise<string> {
   const digest = await digestOf(`${format} ${collection} ${content}`, sha256);
   const text = `{"format":${format},"digest":"${digest}","content":${content}}`.padEnd(LEAST_LENGTH);
-  if (text.length > MOST_LENGTH) throw new RangeError(`${collection} has more parts than a document can list`);
+  if (text.length > MOST_LENGTH)
+    throw new RangeError(`${collection} has more parts than a document can list`);
   return text;
 }
 

@@ -76,7 +76,8 @@ export function createDurableRepository(store: KeyValueStore, sha256: Sha256): R
     const copies = await Promise.all(keys.map(readCopy));
     const found = copies.filter((copy) => copy !== null);
     if (found.length === 0) {
-      if ((await readCopy(STARTED)) !== null) throw new StorageError('unreadable');
+      const hadDocument = (await readCopy(STARTED)) !== null || (await strayParts(collection)).length > 0;
+      if (hadDocument) throw new StorageError('unreadable');
       return [];
     }
 
@@ -88,7 +89,9 @@ export function createDurableRepository(store: KeyValueStore, sha256: Sha256): R
     }
     oweWhereDifferent(keys, copies, text);
     committed.set(collection, { text, runs });
-    return 'records' in content ? content.records : ([] as unknown[]).concat(...runs.map((run) => run.records));
+    return 'records' in content
+      ? content.records
+      : ([] as unknown[]).concat(...runs.map((run) => run.records));
   }
 
   /** Rejects unless all collections can be read, so that a damaged or newer register is never written to. */
@@ -148,7 +151,8 @@ export function createDurableRepository(store: KeyValueStore, sha256: Sha256): R
       const digests: string[] = [];
       for (const part of cutIntoParts(run.json)) {
         const digest = await digestOf(part, sha256);
-        if (!inUse.has(digest)) for (const key of partKeys(collection, digest)) await store.setItem(key, part);
+        if (!inUse.has(digest))
+          for (const key of partKeys(collection, digest)) await store.setItem(key, part);
         digests.push(digest);
       }
       runs.push({ records: run.records, length: run.json.length, digests });

@@ -7,7 +7,12 @@ export type RecordOf = {
   distributions: Distribution;
 };
 export type Collection = keyof RecordOf;
-export const COLLECTIONS: readonly Collection[] = ['capital', 'shareholders', 'transactions', 'distributions'];
+export const COLLECTIONS: readonly Collection[] = [
+  'capital',
+  'shareholders',
+  'transactions',
+  'distributions',
+];
 
 export interface Repository {
   /** What `save` was last given, or []. Rejects if that cannot be read. */

@@ -45,7 +45,10 @@ function cutIntoRuns(records: readonly StoredRecord[], texts: readonly string[])
 }
 
 /** Covers the records with the stored runs that still stand among them, and with new runs in between. */
-export function planRuns(records: readonly StoredRecord[], stored: readonly StoredRun[]): (StoredRun | NewRun)[] {
+export function planRuns(
+  records: readonly StoredRecord[],
+  stored: readonly StoredRun[],
+): (StoredRun | NewRun)[] {
   const byFirstId = new Map(stored.map((run) => [run.records[0].id, run]));
   const plan: (StoredRun | NewRun)[] = [];
   let covered = 0;
@@ -63,7 +66,7 @@ export function planRuns(records: readonly StoredRecord[], stored: readonly Stor
     for (const run of cutIntoRuns(records.slice(covered, end), texts)) plan.push(run);
   }
 
-  for (let next = 0; next < records.length; ) {
+  for (let next = 0; next < records.length;) {
     const run = byFirstId.get(records[next].id);
     if (run && standsAt(run, records, next)) {
       coverUpTo(next);

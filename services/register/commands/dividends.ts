@@ -1,4 +1,4 @@
-import { calendarDate, currencyDecimals, fromUnits, LIMITS, readDate, readNotes } from '@/services/rules';
+import { calendarDate, fromUnits, LIMITS, readDate, readNotes } from '@/services/rules';
 
 import { previewLine, type Preview } from '../queries/payouts';
 import { refuse, refuseField, type Command } from '../state';
@@ -6,8 +6,7 @@ import { refuse, refuseField, type Command } from '../state';
 /** Freezes exactly the payouts that were previewed. */
 export function confirmDistribution(preview: Preview, noteText = ''): Command {
   return (state, { now, newId }) => {
-    const { basis, recordDate, poolMinor, holdings } = preview;
-    if (!state.capital) return refuse({ rule: 'no-capital' });
+    const { basis, recordDate, currency, currencyDecimals, poolMinor, holdings } = preview;
     if (basis !== state) return refuse({ rule: 'stale-preview' });
     const date = readDate(recordDate, calendarDate(now()));
     if (!date.ok) return refuseField('recordDate', date);
@@ -18,14 +17,12 @@ export function confirmDistribution(preview: Preview, noteText = ''): Command {
     const lineCount = state.distributions.reduce((sum, { lines }) => sum + lines.length, holdings.length);
     if (lineCount > LIMITS.payoutLines) return refuse({ rule: 'too-many', records: 'payoutLines' });
 
-    const { currency } = state.capital;
-    const decimals = currencyDecimals(currency);
     const distribution = {
       id: newId(),
       recordDate,
-      pool: fromUnits(poolMinor, decimals),
+      pool: fromUnits(poolMinor, currencyDecimals),
       currency,
-      currencyDecimals: decimals,
+      currencyDecimals,
       note: note.value,
       createdAt: now().toISOString(),
       lines: holdings.map((_, index) => previewLine(preview, index)),

@@ -91,7 +91,8 @@ function onEntry(id: string, command: (index: number) => Command): Command {
 
 export function addEntry(details: EntryDetails): Command {
   return (state, surroundings) => {
-    if (state.transactions.length >= LIMITS.transactions) return refuse({ rule: 'too-many', records: 'transactions' });
+    if (state.transactions.length >= LIMITS.transactions)
+      return refuse({ rule: 'too-many', records: 'transactions' });
     const checked = entryFrom(details, state, surroundings);
     if (!checked.ok) return checked;
     return withLedger(state, placedLastOnDate(state.transactions, checked.entry), [checked.entry]);
@@ -108,7 +109,11 @@ export function editEntry(id: string, details: EntryDetails): Command {
       const inPlace = spliced(state.transactions, index, 1, [{ ...entry, seq: existing.seq }]);
       return withLedger(state, inPlace, [entry, existing]);
     }
-    const { ledger, replay } = placedLatestValid(spliced(state.transactions, index, 1), entry, state.authorized);
+    const { ledger, replay } = placedLatestValid(
+      spliced(state.transactions, index, 1),
+      entry,
+      state.authorized,
+    );
     return withLedger(state, ledger, [entry, existing], replay);
   });
 }

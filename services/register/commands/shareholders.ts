@@ -12,7 +12,11 @@ import { holderById, holderWithNumber } from '../queries/directory';
 import { balanceOf, hasTransactions } from '../queries/holdings';
 import { byName, refuse, refuseField, type Change, type Command, type RegisterState } from '../state';
 
-function withShareholders(state: RegisterState, shareholders: readonly Shareholder[], recordId: string): Change {
+function withShareholders(
+  state: RegisterState,
+  shareholders: readonly Shareholder[],
+  recordId: string,
+): Change {
   return { ok: true, collection: 'shareholders', state: { ...state, shareholders }, recordId };
 }
 

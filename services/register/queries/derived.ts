@@ -1,5 +1,7 @@
 /** Computes once for each source, and keeps the result as long as the source lives. Sources never change. */
-export function derived<Source extends object, Result>(compute: (source: Source) => Result): (source: Source) => Result {
+export function derived<Source extends object, Result>(
+  compute: (source: Source) => Result,
+): (source: Source) => Result {
   const results = new WeakMap<Source, Result>();
   return (source) => {
     let result = results.get(source);

@@ -23,7 +23,9 @@ function indexBy(keyOf: (holder: Shareholder) => string): (holders: Holders) => 
 // Kept for each holder as well, so that a change to one does not fold everyone's text again.
 const numberKeyOf = derived((holder: Shareholder) => registrationKey(holder.registrationNumber));
 const nameKeyOf = derived((holder: Shareholder) => comparable(holder.name));
-const searchTextOf = derived((holder: Shareholder) => searchable(`${holder.name} ${holder.registrationNumber}`));
+const searchTextOf = derived((holder: Shareholder) =>
+  searchable(`${holder.name} ${holder.registrationNumber}`),
+);
 
 const byId = indexBy((holder) => holder.id);
 const byNumber = indexBy(numberKeyOf);
@@ -46,7 +48,8 @@ export const holderWithNumber = (holders: Holders, number: string): Shareholder 
   byNumber(holders).get(registrationKey(number));
 
 /** Everyone who has this name. */
-export const namesakesOf = (holders: Holders, name: string): Holders => byName(holders).get(comparable(name)) ?? [];
+export const namesakesOf = (holders: Holders, name: string): Holders =>
+  byName(holders).get(comparable(name)) ?? [];
 
 /** The holders whose name or registration number matches, in the order given. */
 export function searchHolders(holders: Holders, query: string): Holders {

@@ -17,7 +17,8 @@ export function indexOfEntry(ledger: Ledger, id?: string): number {
   return index;
 }
 
-export const entryById = (ledger: Ledger, id?: string): ShareTransaction | undefined => ledger[indexOfEntry(ledger, id)];
+export const entryById = (ledger: Ledger, id?: string): ShareTransaction | undefined =>
+  ledger[indexOfEntry(ledger, id)];
 
 /** An archived holder can be a party only of an entry that names them already. */
 export const isSelectable = (holder: Shareholder, edited?: ShareTransaction): boolean =>

@@ -1,6 +1,7 @@
 import {
   addDecimals,
   compareText,
+  currencyDecimals,
   formatPercentage,
   fromUnits,
   splitPool,
@@ -22,22 +23,30 @@ export type PayoutTerms = Readonly<{
   totalMinor: number;
 }>;
 
-export type Preview = Readonly<{
-  basis: RegisterState;
-  recordDate: string;
-  poolMinor: number;
-  outstanding: number;
-  totalMinor: number;
-  holdings: readonly Holding[];
-  amounts: readonly number[];
-}>;
+export type Preview = PayoutTerms &
+  Readonly<{
+    basis: RegisterState;
+    recordDate: string;
+    holdings: readonly Holding[];
+    amounts: readonly number[];
+  }>;
 
 export function previewDistribution(basis: RegisterState, recordDate: string, poolMinor: number): Preview {
+  const { currency } = basis.capital!;
   const position = positionOn(basis, recordDate);
   const holdings = capTable(basis, position);
   const amounts = holdings.length > 0 ? splitPool(poolMinor, holdings) : [];
-  const totalMinor = amounts.reduce((sum, amount) => sum + amount, 0);
-  return { basis, recordDate, poolMinor, outstanding: position.outstanding, totalMinor, holdings, amounts };
+  return {
+    basis,
+    recordDate,
+    currency,
+    currencyDecimals: currencyDecimals(currency),
+    poolMinor,
+    outstanding: position.outstanding,
+    totalMinor: amounts.reduce((sum, amount) => sum + amount, 0),
+    holdings,
+    amounts,
+  };
 }
 
 /** One line of a preview. The screen asks only for those in view, and confirming asks for all. */
@@ -55,10 +64,10 @@ export function previewLine({ holdings, amounts, outstanding }: Preview, index: 
 
 /** From the snapshot alone. */
 export const termsOf = derived(
-  ({ pool, currency, currencyDecimals, lines }: Distribution): PayoutTerms => ({
+  ({ pool, currency, currencyDecimals: decimals, lines }: Distribution): PayoutTerms => ({
     currency,
-    currencyDecimals,
-    poolMinor: Number(toUnits(pool, currencyDecimals)),
+    currencyDecimals: decimals,
+    poolMinor: Number(toUnits(pool, decimals)),
     outstanding: lines.reduce((sum, line) => sum + line.shares, 0),
     totalMinor: lines.reduce((sum, line) => sum + line.amountMinor, 0),
   }),

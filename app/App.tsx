@@ -1,0 +1,64 @@
+import { StatusBar } from 'expo-status-bar';
+import type { ReactElement } from 'react';
+import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { ConfirmHost } from '@/components/base/ConfirmHost';
+import { RegisterContext } from '@/contexts/RegisterContext';
+import { ToastHost } from '@/contexts/Toast';
+import { useOpening } from '@/hooks/useOpening';
+import { describeOpenFailure } from '@/services/register';
+import type { Repository } from '@/services/storage';
+import { palette } from '@/theme';
+
+import { Navigator } from './Navigator';
+import { FailureScreen } from './screens/FailureScreen';
+import { OpeningScreen } from './screens/OpeningScreen';
+
+type Props = { repository: Repository };
+
+function OpenedRegister({ repository }: Props): ReactElement {
+  const { reading, opening, retry } = useOpening(repository);
+  if (!opening) return <OpeningScreen reading={reading} />;
+  if (!opening.ok) return <FailureScreen {...describeOpenFailure(opening)} onRetry={retry} />;
+  return (
+    <RegisterContext value={opening.register}>
+      <ConfirmHost>
+        <Navigator />
+      </ConfirmHost>
+    </RegisterContext>
+  );
+}
+
+function RenderFailure({ resetErrorBoundary }: FallbackProps): ReactElement {
+  return (
+    <FailureScreen
+      title="Something went wrong"
+      text="All that you have saved is still in the register."
+      onRetry={resetErrorBoundary}
+    />
+  );
+}
+
+export function App({ repository }: Props): ReactElement {
+  return (
+    <GestureHandlerRootView role="main" style={styles.root}>
+      <SafeAreaProvider>
+        <KeyboardProvider>
+          <StatusBar style="dark" />
+          <ErrorBoundary FallbackComponent={RenderFailure}>
+            <OpenedRegister repository={repository} />
+          </ErrorBoundary>
+          <ToastHost />
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({
+  root: { flex: 1, backgroundColor: palette.page },
+});

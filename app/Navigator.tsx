@@ -1,0 +1,60 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useSyncExternalStore, type ReactElement } from 'react';
+
+import { useRegister } from '@/contexts/RegisterContext';
+import type { Routes } from '@/hooks/routes';
+import { palette } from '@/theme';
+
+import { CapitalSettingsScreen } from './screens/CapitalSettingsScreen';
+import { CurrencyPickerScreen } from './screens/CurrencyPickerScreen';
+import { HolderPickerScreen } from './screens/HolderPickerScreen';
+import { NewDistributionScreen } from './screens/NewDistributionScreen';
+import { ShareholderDetailScreen } from './screens/ShareholderDetailScreen';
+import { ShareholderFormScreen } from './screens/ShareholderFormScreen';
+import { TransactionDetailScreen } from './screens/TransactionDetailScreen';
+import { TransactionFormScreen } from './screens/TransactionFormScreen';
+import { Tabs } from './Tabs';
+
+const Stack = createNativeStackNavigator<Routes>();
+
+const THEME = {
+  ...DefaultTheme,
+  colors: {
+    ...DefaultTheme.colors,
+    primary: palette.accent,
+    background: palette.page,
+    card: palette.card,
+    border: palette.rule,
+  },
+};
+
+export function Navigator(): ReactElement {
+  const { subscribe, current } = useRegister();
+  const hasCapital = useSyncExternalStore(subscribe, () => current().capital !== undefined);
+
+  return (
+    <NavigationContainer theme={THEME} documentTitle={{ enabled: false }}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        {hasCapital && (
+          <>
+            <Stack.Screen name="Tabs" component={Tabs} />
+            <Stack.Screen name="ShareholderDetail" component={ShareholderDetailScreen} />
+            <Stack.Screen name="ShareholderForm" component={ShareholderFormScreen} />
+            <Stack.Screen name="HolderPicker" component={HolderPickerScreen} />
+            <Stack.Screen name="TransactionDetail" component={TransactionDetailScreen} />
+            <Stack.Screen name="TransactionForm" component={TransactionFormScreen} />
+            <Stack.Screen name="NewDistribution" component={NewDistributionScreen} />
+          </>
+        )}
+        {/* The new key takes the first run off the stack, which then starts at the tabs. */}
+        <Stack.Screen
+          name="CapitalSettings"
+          navigationKey={hasCapital ? 'later' : 'first'}
+          component={CapitalSettingsScreen}
+        />
+        <Stack.Screen name="CurrencyPicker" component={CurrencyPickerScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,124 @@
+import { useMemo, useState, type ReactElement } from 'react';
+
+import { Button, ButtonRow, IconButton } from '@/components/base/Button';
+import { EmptyState } from '@/components/base/EmptyState';
+import { Fact } from '@/components/base/Fact';
+import { Page } from '@/components/base/Page';
+import { RecordList } from '@/components/base/RecordList';
+import { Segments } from '@/components/base/Segments';
+import { Surface } from '@/components/base/Surface';
+import { PaymentRow } from '@/components/dividends/PayoutRow';
+import { EntryRow, TYPE_OPTIONS } from '@/components/ledger/EntryRow';
+import { HolderRemoval } from '@/components/shareholders/HolderRemoval';
+import { HolderSummary } from '@/components/shareholders/HolderSummary';
+import { useRegisterState } from '@/contexts/RegisterContext';
+import type { ScreenProps } from '@/hooks/routes';
+import { useFigures } from '@/hooks/useFigures';
+import { balanceOf, describeOtherParty, historyOf, holderById, paymentsTo } from '@/services/register';
+import { changeFor } from '@/services/rules';
+
+export function ShareholderDetailScreen({
+  navigation,
+  route,
+}: ScreenProps<'ShareholderDetail'>): ReactElement {
+  const { id } = route.params;
+  const state = useRegisterState();
+  const { count, money } = useFigures();
+  const [section, setSection] = useState<'transactions' | 'dividends'>('transactions');
+  const { payments, totals } = useMemo(() => paymentsTo(state.distributions, id), [state.distributions, id]);
+  const holder = holderById(state.shareholders, id);
+  if (!holder) return <Page title="Shareholder" onBack={navigation.goBack} />;
+
+  const history = historyOf(state.transactions, id);
+  const { entries, balances } = history;
+  const shares = balanceOf(state.position, id);
+  const newestFirst = (index: number): number => entries.length - 1 - index;
+
+  const sections = {
+    transactions: {
+      count: entries.length,
+      keyAt: (index: number) => entries[newestFirst(index)].id,
+      rowAt(index: number) {
+        const entry = entries[newestFirst(index)];
+        const change = changeFor(id, entry);
+        return (
+          <EntryRow
+            entry={entry}
+            parties={describeOtherParty(state, entry, id)}
+            figure={(change > 0 ? '+' : '') + count(change)}
+            caption={`Balance ${count(balances[newestFirst(index)])}`}
+            onPress={() => navigation.navigate('TransactionDetail', { id: entry.id })}
+          />
+        );
+      },
+      empty: <EmptyState icon="swap-horizontal" title="No transactions yet" />,
+    },
+    dividends: {
+      count: payments.length,
+      keyAt: (index: number) => payments[index].distribution.id,
+      rowAt: (index: number) => <PaymentRow {...payments[index]} />,
+      empty: <EmptyState icon="cash-outline" title="No dividends yet" />,
+    },
+  };
+
+  const header = (
+    <>
+      <HolderSummary
+        holder={holder}
+        history={history}
+        shares={shares}
+        outstanding={state.position.outstanding}
+        capital={state.capital!}
+      />
+      {!holder.archived && (
+        <ButtonRow>
+          {TYPE_OPTIONS.map(({ value: type, label }) => (
+            <Button
+              key={type}
+              label={label}
+              onPress={() => navigation.navigate('TransactionForm', { type, holderId: id })}
+            />
+          ))}
+        </ButtonRow>
+      )}
+      <HolderRemoval
+        holder={holder}
+        hasShares={shares > 0}
+        hasTransactions={entries.length > 0}
+        onDeleted={navigation.goBack}
+      />
+      <Segments
+        label="History"
+        options={[
+          { value: 'transactions', label: 'Transactions', count: count(entries.length) },
+          { value: 'dividends', label: 'Dividends', count: count(payments.length) },
+        ]}
+        value={section}
+        onChange={setSection}
+      />
+      {section === 'dividends' && totals.length > 0 && (
+        <Surface>
+          {totals.map(([currency, total]) => (
+            <Fact key={currency} label={`Total in ${currency}`} value={money(total, currency)} />
+          ))}
+        </Surface>
+      )}
+    </>
+  );
+
+  return (
+    <Page
+      title="Shareholder"
+      onBack={navigation.goBack}
+      action={
+        <IconButton
+          label="Edit"
+          icon="create-outline"
+          onPress={() => navigation.navigate('ShareholderForm', { id })}
+        />
+      }
+    >
+      <RecordList header={header} {...sections[section]} />
+    </Page>
+  );
+}

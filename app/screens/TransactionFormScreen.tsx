@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react';
+
+import { Segments } from '@/components/base/Segments';
+import { Surface } from '@/components/base/Surface';
+import { ChoiceField } from '@/components/form/ChoiceField';
+import { DateField } from '@/components/form/DateField';
+import { FormPage } from '@/components/form/FormPage';
+import { TextField } from '@/components/form/TextField';
+import { TYPE_OPTIONS } from '@/components/ledger/EntryRow';
+import type { ScreenProps } from '@/hooks/routes';
+import { useEntryForm } from '@/hooks/useEntryForm';
+import { PARTIES, type Party } from '@/services/rules';
+
+export function TransactionFormScreen(props: ScreenProps<'TransactionForm'>): ReactElement {
+  const entry = useEntryForm(props);
+  const { field, status } = entry.form;
+
+  const partyField = (party: Party, label: string, hint?: string): ReactElement | false =>
+    PARTIES[entry.type][party] && (
+      <ChoiceField
+        label={label}
+        hint={hint}
+        field={field(`${party}ShareholderId`)}
+        shown={entry.partyShown(party)}
+        onPress={() => entry.pick(party)}
+      />
+    );
+
+  return (
+    <FormPage
+      title={entry.isNew ? 'New Transaction' : 'Edit Transaction'}
+      onBack={props.navigation.goBack}
+      onSave={entry.save}
+      onSaveAndAdd={entry.saveAndAdd}
+      {...status}
+    >
+      <Segments label="Type" options={TYPE_OPTIONS} value={entry.type} onChange={entry.setType} />
+      <Surface>
+        <DateField label="Date" field={field('date')} />
+        {partyField('from', 'From', entry.supply)}
+        {partyField('to', 'To', entry.type === 'issue' ? entry.supply : undefined)}
+        <TextField
+          label="Quantity"
+          kind="count"
+          hint={entry.quantityHint}
+          field={field('quantity')}
+          next={field('pricePerShare')}
+        />
+        <TextField
+          label="Price per share"
+          optional
+          kind="amount"
+          hint={entry.priceHint ?? `In ${entry.currency}`}
+          field={field('pricePerShare')}
+          next={field('reference')}
+        />
+        <TextField label="Reference / notes" optional kind="prose" field={field('reference')} />
+      </Surface>
+    </FormPage>
+  );
+}

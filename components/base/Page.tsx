@@ -1,0 +1,84 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { SafeAreaView, type Edge } from 'react-native-safe-area-context';
+
+import { palette, size, space } from '@/theme';
+
+import { AppText } from './AppText';
+import { IconButton } from './Button';
+import { surface } from './Surface';
+
+export type PageProps = {
+  title: string;
+  onBack?: () => void;
+  action?: ReactNode;
+  /** The tab bar keeps clear of the home bar itself. */
+  inTab?: boolean;
+  /** Without it, the content is a list or a form that scrolls itself. */
+  scrolls?: boolean;
+  floating?: ReactNode;
+  footer?: ReactNode;
+  children?: ReactNode;
+};
+
+const ABOVE_TABS: Edge[] = ['top', 'left', 'right'];
+
+/** The frame of every screen. */
+export function Page({
+  title,
+  onBack,
+  action,
+  inTab,
+  scrolls,
+  floating,
+  footer,
+  children,
+}: PageProps): ReactElement {
+  return (
+    <SafeAreaView style={styles.page} edges={inTab ? ABOVE_TABS : undefined}>
+      <View style={styles.column}>
+        <View style={[surface, styles.titleCard]}>
+          {onBack && <IconButton label="Back" icon="chevron-back" onPress={onBack} />}
+          <AppText
+            kind="title"
+            role="heading"
+            aria-level={1}
+            maxFontSizeMultiplier={1.4}
+            style={[styles.title, !onBack && styles.inset]}
+          >
+            {title}
+          </AppText>
+          {action}
+        </View>
+        {scrolls ? <ScrollView contentContainerStyle={pageContent}>{children}</ScrollView> : children}
+        {floating}
+        {footer && <View style={styles.footer}>{footer}</View>}
+      </View>
+    </SafeAreaView>
+  );
+}
+
+/** For what stays in place under the title card while a list scrolls. */
+export function Toolbar({ children }: { children: ReactNode }): ReactElement {
+  return <View style={styles.toolbar}>{children}</View>;
+}
+
+export const pageContent = { padding: space.gutter, paddingTop: space.tight, gap: space.medium };
+
+const styles = StyleSheet.create({
+  page: { flex: 1, backgroundColor: palette.page },
+  column: { flex: 1, width: '100%', maxWidth: size.widestPage, alignSelf: 'center' },
+  titleCard: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: size.bar,
+    marginHorizontal: space.gutter,
+    marginTop: space.medium,
+    marginBottom: space.small,
+    padding: space.tight,
+  },
+  title: { flex: 1 },
+  inset: { marginLeft: space.medium },
+  toolbar: { paddingHorizontal: space.gutter, paddingTop: space.tight, paddingBottom: space.small },
+  footer: { paddingHorizontal: space.gutter, paddingVertical: space.small, gap: space.small },
+});

@@ -1,0 +1,63 @@
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { size, space } from '@/theme';
+
+type Props = Pick<FlashListProps<string>, 'renderScrollComponent'> & {
+  // Rows are asked for by index, so that no screen copies or reverses a large collection.
+  count: number;
+  keyAt(index: number): string;
+  rowAt(index: number): ReactElement;
+  /** Names the search, sort or filter. The list returns to its top when that changes. */
+  view?: string;
+  header?: ReactNode;
+  empty?: ReactElement;
+  underFloatingButton?: boolean;
+};
+
+// FlashList draws only the rows in view, but lays out all that it is given. So it is given more as needed.
+const FIRST_REACH = 200;
+const REACH_GROWTH = 8;
+const KEEP_OFFSET = { disabled: true };
+
+export function RecordList(props: Props): ReactElement {
+  const { count, keyAt, rowAt, view, header, empty, underFloatingButton, renderScrollComponent } = props;
+  const list = useRef<FlashListRef<string>>(null);
+  const [reach, setReach] = useState({ view, rows: FIRST_REACH });
+  const rows = Math.min(count, reach.view === view ? reach.rows : FIRST_REACH);
+
+  useEffect(() => {
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [view]);
+
+  return (
+    <FlashList
+      ref={list}
+      testID="list"
+      data={Array.from({ length: rows }, (_, index) => keyAt(index))}
+      keyExtractor={(key) => key}
+      renderItem={({ index }) => <View style={styles.cell}>{rowAt(index)}</View>}
+      onEndReached={() => rows < count && setReach({ view, rows: rows * REACH_GROWTH })}
+      onEndReachedThreshold={4}
+      ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : undefined}
+      ListEmptyComponent={empty && <View style={styles.cell}>{empty}</View>}
+      contentContainerStyle={underFloatingButton ? styles.clearOfButton : styles.content}
+      maintainVisibleContentPosition={KEEP_OFFSET}
+      keyboardShouldPersistTaps="handled"
+      renderScrollComponent={renderScrollComponent}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingBottom: space.medium },
+  clearOfButton: { paddingBottom: size.floating + space.large },
+  header: {
+    paddingHorizontal: space.gutter,
+    paddingTop: space.tight,
+    paddingBottom: space.small,
+    gap: space.small,
+  },
+  cell: { paddingHorizontal: space.gutter, paddingVertical: space.tight },
+});

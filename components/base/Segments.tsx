@@ -1,0 +1,75 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { corner, palette, space } from '@/theme';
+
+import { AppText } from './AppText';
+import { surface } from './Surface';
+import { Tappable } from './Tappable';
+
+type Props<Value> = {
+  label: string;
+  /** Where the options alone do not say what is being chosen. */
+  showsLabel?: boolean;
+  options: readonly { value: Value; label: string; count?: string }[];
+  value: Value;
+  onChange(value: NoInfer<Value>): void;
+};
+
+export function Segments<Value extends string>({
+  label,
+  showsLabel,
+  options,
+  value,
+  onChange,
+}: Props<Value>): ReactElement {
+  return (
+    <View role="radiogroup" aria-label={label} style={[surface, styles.track]}>
+      {showsLabel && (
+        <AppText aria-hidden kind="small" muted style={styles.label}>
+          {label}
+        </AppText>
+      )}
+      {options.map((option) => {
+        const chosen = option.value === value;
+        const color = chosen ? palette.onAccent : palette.mutedInk;
+        return (
+          <Tappable
+            key={option.value}
+            role="radio"
+            aria-checked={chosen}
+            aria-label={option.count ? `${option.label}, ${option.count}` : option.label}
+            onPress={() => onChange(option.value)}
+            style={[styles.segment, chosen && styles.chosen]}
+          >
+            <AppText kind="label" color={color}>
+              {option.label}
+            </AppText>
+            {option.count && (
+              <AppText kind="tiny" color={color} figure>
+                {option.count}
+              </AppText>
+            )}
+          </Tappable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    padding: space.hair,
+    borderRadius: corner.control + space.hair,
+  },
+  segment: {
+    flexGrow: 1,
+    alignItems: 'center',
+    borderRadius: corner.control,
+    paddingHorizontal: space.tight,
+  },
+  label: { alignSelf: 'center', paddingHorizontal: space.small },
+  chosen: { backgroundColor: palette.accent },
+});

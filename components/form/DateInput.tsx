@@ -1,0 +1,49 @@
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import type { ReactElement } from 'react';
+import { Platform, StyleSheet } from 'react-native';
+
+import { calendarDate, LIMITS, momentOn } from '@/services/rules';
+import { palette, size } from '@/theme';
+
+import { ChoiceBox } from './ChoiceBox';
+
+/** Dates are YYYY-MM-DD. */
+export type DateInputProps = {
+  label: string;
+  value: string;
+  today: string;
+  error?: string;
+  onChange(date: string): void;
+};
+
+export function DateInput({ label, value, today, error, onChange }: DateInputProps): ReactElement {
+  const picker = {
+    mode: 'date',
+    value: momentOn(value, 'noon'),
+    // Without a minimum, Android stops at 1970. iOS takes the maximum as an instant.
+    minimumDate: momentOn(LIMITS.earliestDate, 'start'),
+    // A stored date can be ahead of today after a flight west, and must not be pulled back.
+    maximumDate: momentOn(value > today ? value : today, 'end'),
+    onValueChange: (_event: unknown, picked: Date) => onChange(calendarDate(picked)),
+  } as const;
+
+  // Android's component would open again whenever its handler changed.
+  if (Platform.OS === 'android') {
+    const open = (): void => DateTimePickerAndroid.open(picker);
+    return <ChoiceBox label={label} shown={value} error={error} icon="calendar-outline" onPress={open} />;
+  }
+  return (
+    <DateTimePicker
+      {...picker}
+      accessibilityLabel={label}
+      display="compact"
+      themeVariant="light"
+      accentColor={palette.accent}
+      style={styles.compact}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  compact: { alignSelf: 'flex-start', minHeight: size.touch },
+});

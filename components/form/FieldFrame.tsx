@@ -1,0 +1,55 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/base/AppText';
+import { corner, palette, size, space, tones } from '@/theme';
+
+export type FieldWords = {
+  label: string;
+  optional?: boolean;
+  /** Shown beneath the field, unless it has an error. */
+  hint?: string;
+  error?: string;
+};
+
+export function FieldFrame({
+  label,
+  optional,
+  hint,
+  error,
+  children,
+}: FieldWords & { children: ReactNode }): ReactElement {
+  return (
+    <View style={styles.field}>
+      <AppText kind="label" muted>
+        {optional ? `${label} (optional)` : label}
+      </AppText>
+      {children}
+      {error ? (
+        <AppText kind="small" role="alert" aria-live="polite" color={tones.red.ink}>
+          {error}
+        </AppText>
+      ) : hint ? (
+        <AppText kind="small" muted>
+          {hint}
+        </AppText>
+      ) : null}
+    </View>
+  );
+}
+
+type FieldBox = Record<'minHeight' | 'borderWidth' | 'borderRadius' | 'paddingHorizontal', number> &
+  Record<'borderColor' | 'backgroundColor', string>;
+
+export const fieldBox = (error?: string): FieldBox => ({
+  minHeight: size.control,
+  borderWidth: 1,
+  borderColor: error ? tones.red.ink : palette.fieldEdge,
+  borderRadius: corner.control,
+  backgroundColor: palette.card,
+  paddingHorizontal: space.medium,
+});
+
+const styles = StyleSheet.create({
+  field: { gap: space.tight },
+});

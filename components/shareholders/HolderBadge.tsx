@@ -1,0 +1,18 @@
+import type { ReactElement } from 'react';
+
+import { Badge } from '@/components/base/Badge';
+import type { Shareholder } from '@/services/rules';
+
+// Only scripts with capitals have initials. In others, two first letters would join or spell a word.
+function initialsOf(name: string): string {
+  const letters = name.split(/\s+/).flatMap((word) => word.match(/[\p{L}\p{N}]/u) ?? []);
+  const [first = '', ...rest] = letters;
+  const hasCapitals = first.toUpperCase() !== first.toLowerCase();
+  return (hasCapitals ? first + (rest.pop() ?? '') : first).toUpperCase();
+}
+
+export function HolderBadge({ holder }: { holder: Shareholder }): ReactElement {
+  if (holder.archived) return <Badge tone="grey" icon="archive-outline" />;
+  const letters = initialsOf(holder.name);
+  return <Badge tone="blue" letters={letters} icon={letters ? undefined : 'person-outline'} />;
+}

@@ -1,0 +1,121 @@
+// What only a real browser can show: tabs, quota, scrolling, focus and typing.
+import * as steps from '@/tests/journeys/steps';
+import { company, distributionOf, issue, times } from '@/tests/samples';
+
+import { expect, test } from './browserUser';
+
+const NAMES = times(1000, (index) => `Member ${index}`);
+const list = (page) => page.getByTestId('list').filter({ visible: true });
+
+async function scrollsToEnd(user, text) {
+  await expect(async () => {
+    await list(user.page).evaluate((element) => (element.scrollTop = element.scrollHeight));
+    await expect(user.page.getByText(text, { exact: true }).filter({ visible: true })).toBeInViewport({
+      timeout: 300,
+    });
+  }).toPass({ timeout: 60_000, intervals: [100] });
+}
+
+test('a second tab cannot overwrite the first, and opens once the first is closed', async ({ user }) => {
+  await user.starts(company());
+  await user.sees('No shares issued yet');
+  const second = await user.page.context().newPage();
+  await second.goto('/');
+  await expect(second.getByText('The register is open in another tab')).toBeVisible();
+  await steps.addsHolder(user, 'From the first tab', 'RN-3');
+  await user.seesControl('All, 3');
+
+  await user.page.close();
+  await second.getByRole('button', { name: 'Retry' }).click();
+  await second.getByTestId('tab-Shareholders').click();
+  await expect(second.getByText('From the first tab')).toBeVisible();
+});
+
+test('the app works with the network gone', async ({ user }) => {
+  await user.starts(company());
+  await user.sees('No shares issued yet');
+  await user.page.waitForLoadState('networkidle');
+  await user.page.context().setOffline(true);
+  await steps.records(user, 'Issue', { to: 'A', quantity: '5' });
+  await steps.distributes(user, '1');
+  await user.seesRows(['2026-06-15 | 1 recipient | USD 1.00']);
+});
+
+test('a damaged copy is mended, and two show the error screen', async ({ user }) => {
+  await user.starts(company({ entries: [issue('2024-01-01', 'A', 5)] }));
+  const damage = (key) =>
+    user.page.evaluate(
+      (name) => (localStorage[name] = localStorage[name].replace('"quantity":5', '"quantity":6')),
+      key,
+    );
+  for (const key of ['register/transactions', 'register/transactions/spare']) {
+    await user.seesRows(['A | RN-1 | 5 | 100.0000%']);
+    await damage(key);
+    await user.restarts();
+  }
+  await user.seesRows(['A | RN-1 | 5 | 100.0000%']);
+  await damage('register/transactions');
+  await damage('register/transactions/spare');
+  await user.restarts();
+  await user.sees('The transactions could not be read');
+});
+
+test('the list keeps its place on the way back from a detail', async ({ user }) => {
+  await user.starts(company({ holders: NAMES }));
+  await user.opensTab('Shareholders');
+  await scrollsToEnd(user, 'Member 999');
+  await user.tapsRow('Member 997');
+  await user.taps('Back');
+  await expect(user.page.getByText('Member 997')).toBeInViewport();
+  await user.types('Search name or number', 'member');
+  await expect(user.page.getByText('Member 0', { exact: true })).toBeInViewport();
+});
+
+test('a long history and a long distribution scroll to their ends', async ({ user }) => {
+  const distributions = [
+    distributionOf(
+      'd',
+      '2024-05-01',
+      times(3000, (index) => [`M${index}`, 1, 1]),
+    ),
+  ];
+  await user.starts(company({ entries: times(5000, () => issue('2024-01-01', 'A', 1)), distributions }));
+  await user.tapsRow('A');
+  await scrollsToEnd(user, 'Balance 1');
+  expect(await user.page.getByTestId('row').count()).toBeLessThan(60);
+  await user.taps('Back');
+  await user.opensTab('Dividends');
+  await user.tapsRow('2024-05-01');
+  await scrollsToEnd(user, 'Total');
+});
+
+test('holders can be typed in one after another, key by key', async ({ user }) => {
+  await user.starts(company({ holders: [] }));
+  await steps.opensHolderForm(user);
+  for (const number of ['1', '2']) {
+    await expect(user.input('Name')).toBeFocused();
+    await user.page.keyboard.type(`Holder ${number}\n`);
+    await expect(user.input('Registration number')).toBeFocused();
+    await user.page.keyboard.type(number);
+    await user.taps('Save and add another');
+    await user.sees(`Added Holder ${number} (${number})`);
+  }
+});
+
+test('the pool keeps its focus while the preview follows it', async ({ user }) => {
+  await user.starts(company({ entries: [issue('2024-01-01', 'A', 5)] }));
+  await steps.previews(user, '');
+  await user.input('Pool amount').pressSequentially('1,250.5');
+  await user.seesRows(['A | RN-1 | 5 shares · 100.0000% | USD 1,250.50', 'Total | USD 1,250.50']);
+});
+
+test('a date typed key by key is taken, and one in the future is refused', async ({ user }) => {
+  await user.starts(company());
+  await steps.beginsEntry(user, 'Issue', { to: 'A', quantity: '1' });
+  await user.picksDate('Date', '2026-06-16');
+  await user.sees('The date cannot be in the future');
+  await user.input('Date').blur();
+  await user.input('Date').pressSequentially('03011965');
+  await user.taps('Save');
+  await user.seesRows(['Issue | to A | 1965-03-01 | 1']);
+});

@@ -1,0 +1,134 @@
+// A user of the web build. tests/phoneUser.tsx offers the same steps under Jest.
+import { AxeBuilder } from '@axe-core/playwright';
+import { test as base, expect } from '@playwright/test';
+
+import { diskWith, FakeStorage, repositoryOn } from '@/tests/fakeStorage';
+
+/** The texts of each element, top to bottom. FlashList recycles cells, so the DOM's order says nothing. */
+function readLines(elements) {
+  const textsIn = (node) =>
+    node.nodeType === Node.TEXT_NODE
+      ? [node.data]
+      : node.ariaHidden === 'true'
+        ? []
+        : [...node.childNodes].flatMap(textsIn);
+  const topOf = (element) => element.getBoundingClientRect().top;
+  return elements.sort((a, b) => topOf(a) - topOf(b)).map((element) => textsIn(element).join(' | '));
+}
+
+function createUser(browser, contextOptions, problems) {
+  let page;
+  // Screens behind the top one stay in the DOM.
+  const onScreen = (locator) =>
+    locator.and(page.locator(':not([aria-hidden="true"] *)')).filter({ visible: true });
+  const text = (shown) => onScreen(page.getByText(shown, { exact: true }));
+  const input = (label) => onScreen(page.getByLabel(label, { exact: true }));
+  const rows = () => onScreen(page.getByTestId('row'));
+  const lines = (testID) => onScreen(page.getByTestId(testID)).evaluateAll(readLines);
+  const control = (name) =>
+    page
+      .getByRole('button', { name, exact: true })
+      .or(page.getByRole('radio', { name, exact: true }))
+      .last();
+
+  return {
+    expect,
+    control,
+    input,
+    get page() {
+      return page;
+    },
+
+    async starts(
+      collections = {},
+      {
+        locale = 'en-US',
+        timeZone = 'UTC',
+        now = '2026-06-15T12:00:00Z',
+        width = 390,
+        height = 844,
+        scale = 1,
+      } = {},
+    ) {
+      const localStorage = [...(await diskWith(collections))].map(([name, value]) => ({ name, value }));
+      const context = await browser.newContext({
+        ...contextOptions,
+        locale,
+        timezoneId: timeZone,
+        viewport: { width, height },
+        deviceScaleFactor: scale,
+        storageState: { cookies: [], origins: [{ origin: contextOptions.baseURL, localStorage }] },
+      });
+      context.on('console', (message) => message.type() === 'error' && problems.push(message.text()));
+      context.on('weberror', (error) => problems.push(String(error.error())));
+      context.on('request', (request) => {
+        const isOwnFile =
+          request.method() === 'GET' && request.url().startsWith(`${contextOptions.baseURL}/`);
+        if (!isOwnFile && !request.url().startsWith('data:')) problems.push(`Request to ${request.url()}`);
+      });
+      await context.clock.setSystemTime(new Date(now));
+      page = await context.newPage();
+      page.on('websocket', (socket) => problems.push(`Socket to ${socket.url()}`));
+      await page.goto('/');
+    },
+    restarts: () => page.reload(),
+    async stored(collection) {
+      const disk = await page.evaluate(() => Object.entries(localStorage));
+      return repositoryOn(new FakeStorage(disk)).load(collection);
+    },
+    fillsDisk: (full = true) =>
+      page.evaluate((isFull) => {
+        window.realSetItem ??= Storage.prototype.setItem;
+        const refuse = () => {
+          throw new DOMException('The quota has been exceeded', 'QuotaExceededError');
+        };
+        Storage.prototype.setItem = isFull ? refuse : window.realSetItem;
+      }, full),
+
+    taps: (name) => control(name).click(),
+    tapsTwice: (name) => control(name).evaluate((button) => [button, button].forEach((each) => each.click())),
+    opensTab: (name) => page.getByTestId(`tab-${name}`).click(),
+    tapsRow: (shown) =>
+      rows()
+        .filter({ has: page.getByText(shown, { exact: true }) })
+        .first()
+        .click(),
+    types: (label, value) => input(label).fill(value),
+    picksDate: (label, date) => input(label).fill(date),
+
+    sees: (shown) => expect(text(shown).first()).toBeVisible(),
+    missesText: (shown) => expect(text(shown)).toHaveCount(0),
+    seesControl: (name) => expect(control(name)).toBeVisible(),
+    missesControl: (name) => expect(control(name)).toHaveCount(0),
+    seesDisabled: (name) => expect(control(name)).toBeDisabled(),
+    seesChosen: (name) => expect(control(name)).toBeChecked(),
+    seesValue: (label, value) => expect(input(label)).toHaveValue(value),
+    seesDate: (label, date) => expect(input(label)).toHaveValue(date),
+    seesRows: (expected) => expect.poll(() => lines('row')).toEqual(expected),
+    seesTitles: (titles) =>
+      expect.poll(async () => (await lines('row')).map((row) => row.split(' | ')[0])).toEqual(titles),
+    seesFacts: (facts) =>
+      expect
+        .poll(async () => Object.fromEntries((await lines('fact')).map((fact) => fact.split(' | '))))
+        .toMatchObject(facts),
+    async findsNoViolation() {
+      const { violations } = await new AxeBuilder({ page }).analyze();
+      expect
+        .soft(violations.map(({ id, nodes }) => [id, nodes.map((node) => node.html.slice(0, 200))]))
+        .toEqual([]);
+    },
+  };
+}
+
+/** Every test also fails on an error in the console, and on any request beyond the app's own files. */
+export const test = base.extend({
+  async user({ browser, baseURL }, runTest) {
+    const problems = [];
+    const user = createUser(browser, { baseURL }, problems);
+    await runTest(user);
+    await user.page?.context().close();
+    expect(problems).toEqual([]);
+  },
+});
+
+export { expect };

@@ -1,0 +1,77 @@
+const expo = require('eslint-config-expo/flat');
+const { defineConfig } = require('eslint/config');
+const globals = require('globals');
+
+const TESTS = ['**/*.test.{ts,tsx}', 'tests/**', 'e2e/**', 'bench/**', 'scripts/**', '*.config.{js,ts}'];
+
+// Top to bottom. A layer imports only from those after it.
+const LAYERS = [
+  'app',
+  'components',
+  'hooks',
+  'contexts',
+  'services/register',
+  'services/storage',
+  'services/rules',
+];
+const PLATFORM = ['react', 'react-*', 'expo', 'expo-*', '@expo/*', '@react-*/*'];
+
+const zones = LAYERS.map((layer, index) => ({
+  target: `./${layer}`,
+  from: ['tests', ...LAYERS.slice(0, index)].map((above) => `./${above}`),
+}));
+
+const NOT_IN_HERMES = [
+  ...['toSorted', 'toSpliced', 'toReversed', 'with', 'groupBy', 'fromAsync', 'isWellFormed', 'toWellFormed'],
+  ...['union', 'intersection', 'difference', 'isSubsetOf'],
+].map((property) => ({ property, message: 'Hermes lacks it.' }));
+
+// Hermes has no more of Intl than this app needs, and its number formats go through doubles.
+const NOT_IN_HERMES_INTL = [
+  'DisplayNames',
+  'ListFormat',
+  'Locale',
+  'NumberFormat',
+  'PluralRules',
+  'RelativeTimeFormat',
+  'Segmenter',
+].map((property) => ({ object: 'Intl', property, message: 'Hermes lacks it, or it is not exact there.' }));
+
+module.exports = defineConfig([
+  { ignores: ['dist', 'dist-native', 'android', 'ios', '.expo', 'test-results', 'bench/.build'] },
+  expo,
+  {
+    files: ['services/{rules,register}/**'],
+    ignores: TESTS,
+    rules: { 'no-restricted-imports': ['error', { patterns: PLATFORM }] },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: TESTS,
+    rules: {
+      '@typescript-eslint/explicit-module-boundary-types': 'error',
+      '@typescript-eslint/no-explicit-any': 'error',
+      'import/no-restricted-paths': ['error', { zones }],
+      'no-restricted-globals': ['error', 'fetch', 'XMLHttpRequest', 'WebSocket'],
+      'no-restricted-properties': [
+        'error',
+        ...NOT_IN_HERMES,
+        ...NOT_IN_HERMES_INTL,
+        ...['toFixed', 'toLocaleString'].map((property) => ({
+          property,
+          message: 'It goes through a double.',
+        })),
+      ],
+    },
+  },
+  {
+    files: ['{app,components,contexts,hooks}/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        { selector: 'Literal[value=/^(#[0-9a-f]{3,8}$|rgba?\\()/i]', message: 'Colours live in the theme.' },
+      ],
+    },
+  },
+  { files: TESTS, languageOptions: { globals: { ...globals.jest, ...globals.node } } },
+]);

@@ -1,0 +1,22 @@
+import type { NavigationProp } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+import type { Party, TransactionType } from '@/services/rules';
+
+export type Routes = {
+  Tabs: undefined;
+  CapitalSettings: { picked?: { currency: string } } | undefined;
+  CurrencyPicker: { current: string };
+  ShareholderDetail: { id: string };
+  /** `forParty`: the new holder goes back into the transaction being entered. */
+  ShareholderForm: { id?: string; forParty?: Party } | undefined;
+  HolderPicker: { party: Party; date: string; editedId?: string };
+  TransactionDetail: { id: string };
+  TransactionForm:
+    | { id?: string; type?: TransactionType; holderId?: string; picked?: { party: Party; holderId: string } }
+    | undefined;
+  NewDistribution: undefined;
+};
+
+export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
+export type TabProps = { navigation: Pick<NavigationProp<Routes>, 'navigate'> };

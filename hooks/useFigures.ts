@@ -1,0 +1,38 @@
+import { useLocales } from 'expo-localization';
+import { useMemo } from 'react';
+
+import { countOf } from '@/services/register';
+import {
+  formatCount,
+  formatDecimal,
+  formatMoney,
+  fromUnits,
+  usableMarks,
+  type Marks,
+} from '@/services/rules';
+
+/** Figures as this phone writes them. */
+export type Figures = {
+  marks: Marks;
+  count(count: number): string;
+  countOf(count: number, noun: string): string;
+  percent(percentage: string): string;
+  money(decimal: string, currency: string): string;
+  minor(amountMinor: number, terms: { currency: string; currencyDecimals: number }): string;
+};
+
+export function useFigures(): Figures {
+  const [{ decimalSeparator, digitGroupingSeparator }] = useLocales();
+  return useMemo(() => {
+    const marks = usableMarks(decimalSeparator, digitGroupingSeparator);
+    return {
+      marks,
+      count: (count) => formatCount(count, marks),
+      countOf: (count, noun) => countOf(count, noun, marks),
+      percent: (percentage) => `${formatDecimal(percentage, marks)}%`,
+      money: (decimal, currency) => formatMoney(decimal, currency, marks),
+      minor: (amountMinor, { currency, currencyDecimals }) =>
+        formatMoney(fromUnits(amountMinor, currencyDecimals), currency, marks, currencyDecimals),
+    };
+  }, [decimalSeparator, digitGroupingSeparator]);
+}

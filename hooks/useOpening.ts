@@ -1,0 +1,31 @@
+import { getLocales } from 'expo-localization';
+import { useEffect, useState } from 'react';
+import { v4 as uuid } from 'uuid';
+
+import { openRegister, type Opening, type Surroundings } from '@/services/register';
+import type { Collection, Repository } from '@/services/storage';
+
+function phoneSurroundings(): Surroundings {
+  const { compare } = new Intl.Collator(getLocales()[0].languageTag, { numeric: true });
+  return { now: () => new Date(), newId: () => uuid(), compareNames: compare };
+}
+
+type Progress = { reading: Collection; opening?: Opening };
+
+export function useOpening(repository: Repository): Progress & { retry(): void } {
+  const [progress, setProgress] = useState<Progress>({ reading: 'capital' });
+  const [attempt, setAttempt] = useState(0);
+
+  useEffect(() => {
+    let isCurrent = true;
+    const show = (next: Progress): void => void (isCurrent && setProgress(next));
+    void openRegister(repository, phoneSurroundings(), (reading) => show({ reading })).then((opening) =>
+      show({ reading: 'distributions', opening }),
+    );
+    return () => {
+      isCurrent = false;
+    };
+  }, [repository, attempt]);
+
+  return { ...progress, retry: () => setAttempt(attempt + 1) };
+}

@@ -1,0 +1,56 @@
+import { nextRegistrationNumber, registrationKey, searchable, searchFor, shareholderReaders } from '.';
+
+test.each([
+  ['STRASSE 1', 'straße  1'],
+  ['ΟΔΟΣ-1', 'οδος‑1'],
+  ['É1', 'e\u03011'],
+  ['RN-12', 'RN-١٢'],
+  ['RN 1', 'RN\t\u00ad1'],
+])('%j and %j are the same registration number', (a, b) => {
+  expect(registrationKey(a)).toBe(registrationKey(b));
+});
+
+test.each([
+  ['lukasz', 'Łukasz Søndergård', true],
+  ['sondergard, l', 'Łukasz Søndergård', true],
+  ['ISIK', 'Işık', true],
+  ['obrien', 'O’Brien', true],
+  ['محمد', 'مُحَمَّد', true],
+  ['太郎 𠮷田', '𠮷田　太郎', true],
+  ['ﾀﾛｳ', 'タロウ', true],
+  ['.*', 'Anyone', false],
+  ['jo smith', 'Jörg Müller', false],
+])('searching for %j finds %j: %s', (query, name, found) => {
+  expect(searchFor(query)(searchable(name))).toBe(found);
+});
+
+test.each([
+  [['RN-009'], 'RN-010'],
+  [['rn-099', 'RN-007'], 'RN-100'],
+  [['999'], '1000'],
+  [['No 7 B'], 'No 8 B'],
+  [['2024/003'], '2024/004'],
+  [['001/2024'], '002/2024'],
+  [['1-05', '2-05'], '3-05'],
+  [['99999999999999999999'], '100000000000000000000'],
+  [['Founder'], undefined],
+])('after %j comes %j', (numbers, next) => {
+  expect(nextRegistrationNumber(numbers[numbers.length - 1], numbers.map(registrationKey))).toBe(next);
+});
+
+test.each([
+  [' a＠example．com\u200e', 'a@example.com'],
+  ['  ', undefined],
+])('the email %j is kept as %j', (text, value) => {
+  expect(shareholderReaders.email(text)).toEqual({ ok: true, value });
+});
+
+test.each([
+  'a@b.',
+  'a@.com',
+  'a@b..com',
+  '@b.com',
+  'a@b.com;c@d.com',
+  'a b@c.com',
+  `${'a'.repeat(250)}@b.com`,
+])('the email %j is refused', (text) => expect(shareholderReaders.email(text).ok).toBe(false));

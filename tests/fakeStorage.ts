@@ -1,0 +1,88 @@
+import { Buffer } from 'node:buffer';
+import { createHash } from 'node:crypto';
+
+import { createDurableRepository } from '@/services/storage/durableRepository';
+
+export const sha256 = async (text) => createHash('sha256').update(text).digest('hex');
+
+const ANDROID_READ_LIMIT = 2 * 1024 * 1024;
+const IOS_INLINE_LENGTH = 1024;
+
+/** AsyncStorage with the faults of both phones at once. Each step that touches the disk counts as a write. */
+export class FakeStorage {
+  disk = new Map();
+  /** Failed writes: reads see them, and the next successful write stores them. */
+  cached = new Map();
+  unreadable = new Set();
+  writes = 0;
+  bytesWritten = 0;
+  /** The write that the process does not live to make. */
+  killAt = Infinity;
+  fails = (_write) => false;
+
+  constructor(disk = []) {
+    this.disk = new Map(disk);
+  }
+
+  /** What a new process would find. */
+  restarted() {
+    return new FakeStorage(this.disk);
+  }
+
+  get killed() {
+    return this.writes >= this.killAt;
+  }
+
+  write(key, value) {
+    if (!this.killed) this.writes++;
+    if (this.killed) throw new Error('Killed');
+    this.cached.set(key, value);
+    if (this.fails(this.writes)) throw new Error('The disk is full');
+    for (const [each, text] of this.cached) {
+      if (text === null) this.disk.delete(each);
+      else this.disk.set(each, text);
+      this.unreadable.delete(each);
+    }
+    this.cached.clear();
+  }
+
+  async setItem(key, value) {
+    const shrinks = value.length <= IOS_INLINE_LENGTH && this.disk.get(key)?.length > IOS_INLINE_LENGTH;
+    if (shrinks) this.write(key, null);
+    const bytes = Buffer.from(value);
+    this.bytesWritten += bytes.length;
+    this.write(key, bytes.toString().replace(/^\ufeff/, ''));
+  }
+
+  async getItem(key) {
+    const value = this.cached.has(key) ? this.cached.get(key) : (this.disk.get(key) ?? null);
+    if (this.killed || this.unreadable.has(key)) throw new Error('Failed to read storage file');
+    if (Buffer.byteLength(value ?? '') > ANDROID_READ_LIMIT)
+      throw new Error('Row too big to fit into CursorWindow');
+    return value;
+  }
+
+  async getAllKeys() {
+    return [...new Map([...this.disk, ...this.cached])]
+      .filter(([, value]) => value !== null)
+      .map(([key]) => key);
+  }
+
+  async multiRemove(keys) {
+    for (const key of keys) this.write(key, null);
+  }
+}
+
+export const repositoryOn = (storage) => createDurableRepository(storage, sha256);
+
+export async function saveAll(repository, collections) {
+  for (const [collection, records] of Object.entries(collections)) await repository.save(collection, records);
+  return repository;
+}
+
+/** The keys and values of a device that holds these collections. */
+export async function diskWith(collections) {
+  const storage = new FakeStorage();
+  await saveAll(repositoryOn(storage), collections);
+  return storage.disk;
+}

@@ -1,0 +1,19 @@
+import { openRegister } from '@/services/register';
+import { createMemoryRepository } from '@/services/storage/memoryRepository';
+
+import { saveAll } from './fakeStorage';
+
+export function surroundings() {
+  let ids = 0;
+  return {
+    now: () => new Date(2026, 5, 15, 12),
+    newId: () => `new${++ids}`,
+    compareNames: new Intl.Collator('en').compare,
+  };
+}
+
+/** Opens a register of these collections, in memory. */
+export async function openSample(collections) {
+  const repository = await saveAll(createMemoryRepository(), collections);
+  return { repository, ...(await openRegister(repository, surroundings())) };
+}
