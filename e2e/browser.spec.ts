@@ -5,11 +5,10 @@ import { company, distributionOf, issue, times } from '@/tests/samples';
 import { expect, test } from './browserUser';
 
 const NAMES = times(1000, (index) => `Member ${index}`);
-const list = (page) => page.getByTestId('list').filter({ visible: true });
 
 async function scrollsToEnd(user, text) {
   await expect(async () => {
-    await list(user.page).evaluate((element) => (element.scrollTop = element.scrollHeight));
+    await user.list().evaluate((element) => (element.scrollTop = element.scrollHeight));
     await expect(user.page.getByText(text, { exact: true }).filter({ visible: true })).toBeInViewport({
       timeout: 300,
     });

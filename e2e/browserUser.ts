@@ -35,6 +35,7 @@ function createUser(browser, contextOptions, problems) {
     expect,
     control,
     input,
+    list: () => onScreen(page.getByTestId('list')),
     get page() {
       return page;
     },

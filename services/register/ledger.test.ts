@@ -109,7 +109,7 @@ test('the service accepts exactly what the oracle accepts, and a refusal changes
       );
     }
   });
-  await fc.assert(property, { seed: 5, numRuns: 150 });
+  await fc.assert(property, { seed: 5, numRuns: 250 });
   expect(Math.min(...Object.values(seen))).toBeGreaterThan(10);
 });
 
