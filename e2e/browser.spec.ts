@@ -64,6 +64,8 @@ test('the list keeps its place on the way back from a detail', async ({ user }) 
   await user.opensTab('Shareholders');
   await scrollsToEnd(user, 'Member 999');
   await user.tapsRow('Member 997');
+  await user.sees('No transactions yet');
+  expect(await user.page.getByTestId('row').count()).toBeLessThan(60);
   await user.taps('Back');
   await expect(user.page.getByText('Member 997')).toBeInViewport();
   await user.types('Search name or number', 'member');

@@ -4,8 +4,8 @@ export type Quotas = { floors: number[]; remainders: number[] };
 export function quotas(amount: number, parts: readonly number[], whole: number): Quotas {
   const rest = amount % whole;
   const perUnit = (amount - rest) / whole;
-  const bigRest = BigInt(rest);
-  const bigWhole = BigInt(whole);
+  let bigRest: bigint | undefined;
+  let bigWhole: bigint | undefined;
   const floors = new Array<number>(parts.length);
   const remainders = new Array<number>(parts.length);
   const largestExact = Number.MAX_SAFE_INTEGER;
@@ -18,7 +18,8 @@ export function quotas(amount: number, parts: readonly number[], whole: number):
       remainders[i] = product % whole;
       floors[i] = perUnit * part + (product - remainders[i]) / whole;
     } else {
-      const bigProduct = bigRest * BigInt(part);
+      const bigProduct = (bigRest ??= BigInt(rest)) * BigInt(part);
+      bigWhole ??= BigInt(whole);
       remainders[i] = Number(bigProduct % bigWhole);
       floors[i] = perUnit * part + Number(bigProduct / bigWhole);
     }

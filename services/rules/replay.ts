@@ -42,6 +42,7 @@ export function replayInOrder(ledger: Ledger, authorized: number, asOf?: string)
   const end = asOf === undefined ? ledger.length : countThrough(ledger, asOf);
   // An account that changes in place costs one look-up an entry, where a number would cost two.
   const accounts = new Map<string, { shares: number }>();
+  const { isSafeInteger } = Number;
   let issued = 0;
   let treasury = 0;
 
@@ -49,7 +50,7 @@ export function replayInOrder(ledger: Ledger, authorized: number, asOf?: string)
     const entry = ledger[i];
     const { quantity, fromShareholderId: from, toShareholderId: to } = entry;
     const parties = PARTIES[entry.type];
-    if (!(quantity >= 1 && Number.isSafeInteger(quantity))) return failure(entry, { rule: 'bad-quantity' });
+    if (!(quantity >= 1 && isSafeInteger(quantity))) return failure(entry, { rule: 'bad-quantity' });
     if (!parties || parties.from === !from || parties.to === !to)
       return failure(entry, { rule: 'bad-parties' });
     if (from === to) return failure(entry, { rule: 'same-party' });

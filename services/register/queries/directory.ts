@@ -41,6 +41,9 @@ const byName = derived((holders: Holders) => {
   return groups;
 });
 
+/** Building one takes a moment with many holders, so the app does it before the first keystroke needs it. */
+export const DIRECTORY_INDEXES: readonly ((holders: Holders) => unknown)[] = [byName, searchTexts, byNumber];
+
 export const holderById = (holders: Holders, id?: string): Shareholder | undefined =>
   id === undefined ? undefined : byId(holders).get(id);
 
