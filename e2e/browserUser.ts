@@ -51,15 +51,20 @@ function createUser(browser, contextOptions, problems) {
         scale = 1,
       } = {},
     ) {
-      const localStorage = [...(await diskWith(collections))].map(([name, value]) => ({ name, value }));
       const context = await browser.newContext({
         ...contextOptions,
         locale,
         timezoneId: timeZone,
         viewport: { width, height },
         deviceScaleFactor: scale,
-        storageState: { cookies: [], origins: [{ origin: contextOptions.baseURL, localStorage }] },
       });
+      // Playwright's storageState fills the store from another page, and can lose its last values.
+      await context.addInitScript(
+        (disk) => {
+          if (location.protocol === 'http:' && localStorage.length === 0) Object.assign(localStorage, disk);
+        },
+        Object.fromEntries(await diskWith(collections)),
+      );
       context.on('console', (message) => message.type() === 'error' && problems.push(message.text()));
       context.on('weberror', (error) => problems.push(String(error.error())));
       context.on('request', (request) => {
