@@ -30,7 +30,7 @@ export const nameAndNumber = (holder: Shareholder): string =>
   `${isolated(holder.name)} (${isolated(holder.registrationNumber)})`;
 
 /** A holder's name, with their number where someone else has the same name. */
-export function holderLabel({ shareholders }: RegisterState, id: string): string {
+function holderLabel({ shareholders }: RegisterState, id: string): string {
   const holder = holderById(shareholders, id);
   if (!holder) return 'a deleted shareholder';
   return namesakesOf(shareholders, holder.name).length > 1 ? nameAndNumber(holder) : isolated(holder.name);
