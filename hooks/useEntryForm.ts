@@ -74,7 +74,7 @@ function textsOf(entry: ShareTransaction, currency: string, marks: Marks): Texts
 export function useEntryForm({ navigation, route }: ScreenProps<'TransactionForm'>): EntryForm {
   const { id, type: firstType = 'issue', holderId, picked } = route.params ?? {};
   const state = useRegisterState();
-  const { transactions } = state;
+  const { transactions, postings } = state;
   const { marks, count, countOf, money } = useFigures();
   const edited = useMemo(() => entryById(transactions, id), [transactions, id]);
   const currency = edited?.priceCurrency ?? state.capital!.currency;
@@ -109,8 +109,8 @@ export function useEntryForm({ navigation, route }: ScreenProps<'TransactionForm
   const price = form.understood('pricePerShare');
   const from = texts.fromShareholderId;
   const holding = useMemo(
-    () => (from && date ? availability(historyOf(transactions, from), date, edited) : undefined),
-    [transactions, from, date, edited],
+    () => (from && date ? availability(historyOf(postings, from), date, edited) : undefined),
+    [postings, from, date, edited],
   );
 
   function describeSupply(): string | undefined {

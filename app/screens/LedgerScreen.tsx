@@ -18,7 +18,7 @@ export function LedgerScreen({ navigation }: TabProps): ReactElement {
   const state = useRegisterState();
   const { count } = useFigures();
   const [filter, setFilter] = useState<TransactionType | 'all'>('all');
-  const entries = filter === 'all' ? state.transactions : entriesOfType(state.transactions, filter);
+  const entries = filter === 'all' ? state.transactions : entriesOfType(state.postings, filter);
   const entryAt = (index: number): ShareTransaction => entries[entries.length - 1 - index];
 
   return (

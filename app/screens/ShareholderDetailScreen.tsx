@@ -29,7 +29,7 @@ export function ShareholderDetailScreen({
   const holder = holderById(state.shareholders, id);
   if (!holder) return <Page title="Shareholder" onBack={navigation.goBack} />;
 
-  const history = historyOf(state.transactions, id);
+  const history = historyOf(state.postings, id);
   const { entries, balances } = history;
   const shares = balanceOf(state.position, id);
   const newestFirst = (index: number): number => entries.length - 1 - index;

@@ -134,7 +134,7 @@ test('the most that the form says can leave is the most that never overdraws the
         balanceAfter(place + step),
       );
 
-      expect(availability(historyOf(entries, id), date, edited)).toEqual({
+      expect(availability(historyOf(register.current().postings, id), date, edited)).toEqual({
         held: Math.max(0, balanceAfter(close)),
         available: Math.max(0, Math.min(...later)),
       });

@@ -1,4 +1,11 @@
-import { authorizedShares, byLedgerOrder, findCurrency, inOrder, replayInOrder } from '@/services/rules';
+import {
+  authorizedShares,
+  byLedgerOrder,
+  findCurrency,
+  inOrder,
+  post,
+  replayPostings,
+} from '@/services/rules';
 import {
   StorageError,
   type Collection,
@@ -44,12 +51,13 @@ export async function openRegister(
     if (!capital && shareholders.length + transactions.length + distributions.length > 0)
       return damaged('capital');
 
-    const position = replayInOrder(transactions, authorized);
+    const postings = post(transactions, shareholders);
+    const position = replayPostings(postings, authorized);
     if (!position.ok) return damaged('transactions');
     for (const id of position.balances.keys())
       if (!holderById(shareholders, id)) return damaged('shareholders');
 
-    const state = { capital, shareholders, transactions, distributions, authorized, position };
+    const state = { capital, shareholders, transactions, postings, distributions, authorized, position };
     return { ok: true, register: createRegister(state, repository, surroundings) };
   } catch (error) {
     return error instanceof StorageError

@@ -6,6 +6,7 @@ import {
   type Distribution,
   type Ledger,
   type Position,
+  type Postings,
   type Shareholder,
 } from '@/services/rules';
 import type { Collection } from '@/services/storage/repository';
@@ -18,6 +19,8 @@ export type RegisterState = Readonly<{
   /** In name order. */
   shareholders: readonly Shareholder[];
   transactions: Ledger;
+  /** Of those same transactions. */
+  postings: Postings;
   /** In the order in which they were confirmed. */
   distributions: readonly Distribution[];
   authorized: number;

@@ -1,4 +1,5 @@
 import { countLeading } from './ordering';
+import type { Postings } from './postings';
 import type { Ledger, ShareTransaction } from './records';
 import { byLedgerOrder, countThrough } from './replay';
 
@@ -18,16 +19,20 @@ export function changeFor(shareholderId: string, entry: ShareTransaction): numbe
   return entry.fromShareholderId === shareholderId ? -entry.quantity : 0;
 }
 
-export function holderHistory(ledger: Ledger, shareholderId: string): HolderHistory {
-  const entries = ledger.filter(
-    (entry) => entry.toShareholderId === shareholderId || entry.fromShareholderId === shareholderId,
-  );
+export function holderHistory(postings: Postings, shareholderId: string): HolderHistory {
+  const { entries: ledger, quantities, fromAccounts, toAccounts, accounts } = postings;
+  const account = accounts.get(shareholderId);
+  const entries: ShareTransaction[] = [];
+  const balances: number[] = [];
   let balance = 0;
   let since: string | undefined;
-  const balances = entries.map((entry) => {
-    if (balance === 0) since = entry.date;
-    return (balance += changeFor(shareholderId, entry));
-  });
+  for (let i = 0, count = ledger.length; i < count; i++) {
+    const receives = toAccounts[i] === account;
+    if (!receives && fromAccounts[i] !== account) continue;
+    if (balance === 0) since = ledger[i].date;
+    entries.push(ledger[i]);
+    balances.push((balance += receives ? quantities[i] : -quantities[i]));
+  }
   const ceased = balance === 0 ? entries[entries.length - 1]?.date : undefined;
   return { shareholderId, entries, balances, since, ceased };
 }

@@ -9,6 +9,7 @@ export * from './numberFields';
 export * from './numberFormat';
 export * from './ordering';
 export * from './placement';
+export * from './postings';
 export { formatPercentage } from './proportion';
 export * from './reading';
 export type * from './records';

@@ -10,6 +10,23 @@ export function inOrder<T>(items: readonly T[], compare: Compare<T>): readonly T
   return items;
 }
 
+/** A stable sort by a number. A typed array sorts in native code, where a comparison would be called for each pair. */
+export function largestFirst<T>(items: readonly T[], keyOf: (item: T) => number): T[] {
+  const count = items.length;
+  const keys = items.map(keyOf);
+  const ascending = new Float64Array(keys).sort();
+  const nextPlace = new Map<number, number>();
+  for (let i = 0; i < count; i++) nextPlace.set(ascending[i], count - 1 - i);
+
+  const sorted = items.slice();
+  for (let i = 0; i < count; i++) {
+    const place = nextPlace.get(keys[i])!;
+    nextPlace.set(keys[i], place + 1);
+    sorted[place] = items[i];
+  }
+  return sorted;
+}
+
 /** How many leading items pass a test that fails for all the rest. */
 export function countLeading<T>(items: readonly T[], passes: (item: T) => boolean): number {
   let low = 0;

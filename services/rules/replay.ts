@@ -1,4 +1,5 @@
 import { countLeading, inOrder, type Compare } from './ordering';
+import { post, TRANSACTION_TYPES, type Postings } from './postings';
 import type { Ledger, ShareTransaction, TransactionType } from './records';
 
 export type Position = Readonly<{
@@ -38,47 +39,47 @@ function failure(transaction: ShareTransaction, breach: Breach): Replay {
 }
 
 /** The one replay: it validates each step, and gives the position at the end or at the close of `asOf`. */
-export function replayInOrder(ledger: Ledger, authorized: number, asOf?: string): Replay {
-  const end = asOf === undefined ? ledger.length : countThrough(ledger, asOf);
-  // An account that changes in place costs one look-up an entry, where a number would cost two.
-  const accounts = new Map<string, { shares: number }>();
+export function replayPostings(postings: Postings, authorized: number, asOf?: string): Replay {
+  const { entries, types, quantities, fromAccounts, toAccounts, accounts } = postings;
+  const end = asOf === undefined ? entries.length : countThrough(entries, asOf);
+  const partiesOfType = TRANSACTION_TYPES.map((type) => PARTIES[type]);
+  const shares = new Array<number | undefined>(accounts.size + 1).fill(undefined);
   const { isSafeInteger } = Number;
   let issued = 0;
   let treasury = 0;
 
   for (let i = 0; i < end; i++) {
-    const entry = ledger[i];
-    const { quantity, fromShareholderId: from, toShareholderId: to } = entry;
-    const parties = PARTIES[entry.type];
-    if (!(quantity >= 1 && isSafeInteger(quantity))) return failure(entry, { rule: 'bad-quantity' });
+    const quantity = quantities[i];
+    const from = fromAccounts[i];
+    const to = toAccounts[i];
+    const parties = partiesOfType[types[i]];
+    if (!(quantity >= 1 && isSafeInteger(quantity))) return failure(entries[i], { rule: 'bad-quantity' });
     if (!parties || parties.from === !from || parties.to === !to)
-      return failure(entry, { rule: 'bad-parties' });
-    if (from === to) return failure(entry, { rule: 'same-party' });
+      return failure(entries[i], { rule: 'bad-parties' });
+    if (from === to) return failure(entries[i], { rule: 'same-party' });
 
     if (from) {
-      const account = accounts.get(from);
-      if (!account || account.shares < quantity) {
-        const shortfall = quantity - (account?.shares ?? 0);
-        return failure(entry, { rule: 'overdrawn', shareholderId: from, shortfall });
+      const left = (shares[from] ?? 0) - quantity;
+      if (left < 0) {
+        const shareholderId = entries[i].fromShareholderId!;
+        return failure(entries[i], { rule: 'overdrawn', shareholderId, shortfall: -left });
       }
-      account.shares -= quantity;
+      shares[from] = left;
     } else {
       const excess = quantity - (authorized - issued);
-      if (excess > 0) return failure(entry, { rule: 'over-authorized', authorized, excess });
+      if (excess > 0) return failure(entries[i], { rule: 'over-authorized', authorized, excess });
       issued += quantity;
     }
 
-    if (to) {
-      const account = accounts.get(to);
-      if (account) account.shares += quantity;
-      else accounts.set(to, { shares: quantity });
-    } else {
-      treasury += quantity;
-    }
+    if (to) shares[to] = (shares[to] ?? 0) + quantity;
+    else treasury += quantity;
   }
 
   const balances = new Map<string, number>();
-  accounts.forEach((account, id) => balances.set(id, account.shares));
+  accounts.forEach((account, id) => {
+    const held = shares[account];
+    if (held !== undefined) balances.set(id, held);
+  });
   return {
     ok: true,
     balances,
@@ -95,5 +96,5 @@ export function replayLedger(
   authorized: number,
   asOf?: string,
 ): Replay {
-  return replayInOrder(inOrder(transactions, byLedgerOrder), authorized, asOf);
+  return replayPostings(post(inOrder(transactions, byLedgerOrder)), authorized, asOf);
 }

@@ -1,4 +1,5 @@
 import {
+  amended,
   calendarDate,
   canMove,
   isDecimal,
@@ -9,10 +10,9 @@ import {
   placedLatestValid,
   readDate,
   readNotes,
-  replayInOrder,
-  spliced,
+  replayPostings,
   type Direction,
-  type Ledger,
+  type Postings,
   type Replay,
   type ShareTransaction,
   type Unplaced,
@@ -36,9 +36,9 @@ export type EntryDetails = Omit<ShareTransaction, 'id' | 'seq' | 'priceCurrency'
 /** Accepts a changed ledger if it replays, and leaves no archived party of the changed entry with shares. */
 function withLedger(
   state: RegisterState,
-  transactions: Ledger,
+  postings: Postings,
   versions: readonly Unplaced[],
-  position: Replay = replayInOrder(transactions, state.authorized),
+  position: Replay = replayPostings(postings, state.authorized),
 ): Change | Refused {
   if (!position.ok) return refuse(position.fault);
   for (const id of versions.flatMap((entry) => [entry.fromShareholderId, entry.toShareholderId])) {
@@ -46,7 +46,7 @@ function withLedger(
     const shares = holder ? balanceOf(position, holder.id) : 0;
     if (holder?.archived && shares > 0) return refuse({ rule: 'archived-with-shares', holder, shares });
   }
-  const next = { ...state, transactions, position };
+  const next = { ...state, transactions: postings.entries, postings, position };
   return { ok: true, collection: 'transactions', state: next, recordId: versions[0].id };
 }
 
@@ -95,7 +95,7 @@ export function addEntry(details: EntryDetails): Command {
       return refuse({ rule: 'too-many', records: 'transactions' });
     const checked = entryFrom(details, state, surroundings);
     if (!checked.ok) return checked;
-    return withLedger(state, placedLastOnDate(state.transactions, checked.entry), [checked.entry]);
+    return withLedger(state, placedLastOnDate(state.postings, checked.entry), [checked.entry]);
   };
 }
 
@@ -106,15 +106,15 @@ export function editEntry(id: string, details: EntryDetails): Command {
     if (!checked.ok) return checked;
     const { entry } = checked;
     if (entry.date === existing.date) {
-      const inPlace = spliced(state.transactions, index, 1, [{ ...entry, seq: existing.seq }]);
+      const inPlace = amended(state.postings, index, 1, [{ ...entry, seq: existing.seq }]);
       return withLedger(state, inPlace, [entry, existing]);
     }
-    const { ledger, replay } = placedLatestValid(
-      spliced(state.transactions, index, 1),
+    const { postings, replay } = placedLatestValid(
+      amended(state.postings, index, 1),
       entry,
       state.authorized,
     );
-    return withLedger(state, ledger, [entry, existing], replay);
+    return withLedger(state, postings, [entry, existing], replay);
   });
 }
 
@@ -122,12 +122,12 @@ export function moveEntry(id: string, direction: Direction): Command {
   return onEntry(id, (index) => (state) => {
     const ledger = state.transactions;
     if (!canMove(ledger, index, direction)) return refuse({ rule: 'no-neighbour' });
-    return withLedger(state, moved(ledger, index, direction), [ledger[index]]);
+    return withLedger(state, moved(state.postings, index, direction), [ledger[index]]);
   });
 }
 
 export function deleteEntry(id: string): Command {
   return onEntry(id, (index) => (state) => {
-    return withLedger(state, spliced(state.transactions, index, 1), [state.transactions[index]]);
+    return withLedger(state, amended(state.postings, index, 1), [state.transactions[index]]);
   });
 }

@@ -1,6 +1,6 @@
 import {
   comparable,
-  compareText,
+  largestFirst,
   nextRegistrationNumber,
   registrationKey,
   searchable,
@@ -63,7 +63,7 @@ export function searchHolders(holders: Holders, query: string): Holders {
 }
 
 export const newestHoldersFirst = derived((holders: Holders) =>
-  holders.slice().sort((a, b) => compareText(b.createdAt, a.createdAt)),
+  largestFirst(holders, ({ createdAt }) => Date.parse(createdAt)),
 );
 
 /** The number that follows on from the holder who was added last, of those whose number has digits. */

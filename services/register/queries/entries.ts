@@ -1,8 +1,10 @@
 import {
   changeFor,
   holderHistory,
+  TRANSACTION_TYPES,
   type HolderHistory,
   type Ledger,
+  type Postings,
   type Shareholder,
   type ShareTransaction,
   type TransactionType,
@@ -24,16 +26,18 @@ export const entryById = (ledger: Ledger, id?: string): ShareTransaction | undef
 export const isSelectable = (holder: Shareholder, edited?: ShareTransaction): boolean =>
   !holder.archived || (edited !== undefined && changeFor(holder.id, edited) !== 0);
 
-const byType = derived((_ledger: Ledger): Partial<Record<TransactionType, Ledger>> => ({}));
+const byType = derived((_postings: Postings): Partial<Record<TransactionType, Ledger>> => ({}));
 
-export function entriesOfType(ledger: Ledger, type: TransactionType): Ledger {
-  return (byType(ledger)[type] ??= ledger.filter((entry) => entry.type === type));
+export function entriesOfType(postings: Postings, type: TransactionType): Ledger {
+  const { entries, types } = postings;
+  const wanted = TRANSACTION_TYPES.indexOf(type);
+  return (byType(postings)[type] ??= entries.filter((_, index) => types[index] === wanted));
 }
 
-const histories = derived((_ledger: Ledger) => new Map<string, HolderHistory>());
+const histories = derived((_postings: Postings) => new Map<string, HolderHistory>());
 
-export function historyOf(ledger: Ledger, shareholderId: string): HolderHistory {
-  const known = histories(ledger);
-  if (!known.has(shareholderId)) known.set(shareholderId, holderHistory(ledger, shareholderId));
+export function historyOf(postings: Postings, shareholderId: string): HolderHistory {
+  const known = histories(postings);
+  if (!known.has(shareholderId)) known.set(shareholderId, holderHistory(postings, shareholderId));
   return known.get(shareholderId)!;
 }

@@ -1,4 +1,10 @@
-import { countThrough, replayInOrder, type Position, type Shareholder } from '@/services/rules';
+import {
+  countThrough,
+  largestFirst,
+  replayPostings,
+  type Position,
+  type Shareholder,
+} from '@/services/rules';
 
 import type { RegisterState } from '../state';
 import { derived } from './derived';
@@ -19,21 +25,21 @@ export function positionOn(state: RegisterState, date: string): Position {
   if (count === state.transactions.length) return state.position;
   const last = lastAsked(state.position);
   if (last.position && last.count === count) return last.position;
-  const position = replayInOrder(state.transactions, state.authorized, date);
+  const position = replayPostings(state.postings, state.authorized, date);
   if (!position.ok) throw new Error('The start of a valid ledger failed to replay');
   return Object.assign(last, { count, position }).position;
 }
 
 const rankings = derived((holders: readonly Shareholder[]) =>
   derived((position: Position) => {
-    const holdings: Holding[] = [];
+    const held: Holding[] = [];
     const empty: Shareholder[] = [];
     holders.forEach((holder) => {
       const shares = balanceOf(position, holder.id);
-      if (shares > 0) holdings.push({ holder, registrationNumber: holder.registrationNumber, shares });
+      if (shares > 0) held.push({ holder, registrationNumber: holder.registrationNumber, shares });
       else empty.push(holder);
     });
-    holdings.sort((a, b) => b.shares - a.shares);
+    const holdings = largestFirst(held, ({ shares }) => shares);
     return { holdings, everyone: holdings.map(({ holder }) => holder).concat(empty) };
   }),
 );
