@@ -10,13 +10,13 @@ export function quotas(amount: number, parts: readonly number[], whole: number):
   const remainders = new Array<number>(parts.length);
   const largestExact = Number.MAX_SAFE_INTEGER;
 
-  for (let i = 0; i < parts.length; i++) {
+  for (let i = 0, count = parts.length; i < count; i++) {
     const part = parts[i];
     const product = rest * part;
     // Whole numbers are exact up to 2^53 − 1. BigInt is slow on Hermes, so it takes only what lies beyond.
     if (product <= largestExact) {
-      remainders[i] = product % whole;
-      floors[i] = perUnit * part + (product - remainders[i]) / whole;
+      const remainder = (remainders[i] = product % whole);
+      floors[i] = perUnit * part + (product - remainder) / whole;
     } else {
       const bigProduct = (bigRest ??= BigInt(rest)) * BigInt(part);
       bigWhole ??= BigInt(whole);

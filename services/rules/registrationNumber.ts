@@ -4,7 +4,7 @@ import { comparable, withAsciiDigits } from './text';
 /** Registration numbers with equal keys are the same number. */
 export const registrationKey = (text: string): string => comparable(text);
 
-// A preview splits its pool at every keystroke, and in a co-operative every holder ties.
+// In a co-operative every holder ties, so each new cap table orders the same numbers again.
 const sortKeys = new Map<string, string>();
 
 /** Text that sorts in natural order on every phone: runs of digits by value, then the key as plain text. */

@@ -4,7 +4,7 @@ import {
   currencyDecimals,
   formatPercentage,
   fromUnits,
-  splitPool,
+  splitterFor,
   toUnits,
   type Distribution,
   type PayoutLine,
@@ -31,11 +31,13 @@ export type Preview = PayoutTerms &
     amounts: readonly number[];
   }>;
 
+const splitterOf = derived(splitterFor);
+
 export function previewDistribution(basis: RegisterState, recordDate: string, poolMinor: number): Preview {
   const { currency } = basis.capital!;
   const position = positionOn(basis, recordDate);
   const holdings = capTable(basis, position);
-  const amounts = holdings.length > 0 ? splitPool(poolMinor, holdings) : [];
+  const amounts = holdings.length > 0 ? splitterOf(holdings)(poolMinor) : [];
   return {
     basis,
     recordDate,
