@@ -5,7 +5,7 @@ import type { IconName } from '@/components/base/Icon';
 import { Row } from '@/components/base/Row';
 import { useFigures } from '@/hooks/useFigures';
 import { TYPE_LABELS } from '@/services/register';
-import { TRANSACTION_TYPES, type ShareTransaction, type TransactionType } from '@/services/rules';
+import type { ShareTransaction, TransactionType } from '@/services/rules';
 import { tones, type Tone } from '@/theme';
 
 const LOOKS: Record<TransactionType, { tone: Tone; icon: IconName }> = {
@@ -14,7 +14,7 @@ const LOOKS: Record<TransactionType, { tone: Tone; icon: IconName }> = {
   buyback: { tone: 'amber', icon: 'return-down-back' },
 };
 
-export const TYPE_OPTIONS = TRANSACTION_TYPES.map((value) => ({
+export const TYPE_OPTIONS = (['issue', 'transfer', 'buyback'] as const).map((value) => ({
   value,
   label: TYPE_LABELS[value],
 }));

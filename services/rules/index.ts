@@ -3,6 +3,7 @@ export * from './capital';
 export * from './currencies';
 export { addDecimals, fromUnits, isDecimal, toUnits, valueOfShares } from './decimal';
 export * from './dividends';
+export { PARTIES, type Party } from './entry';
 export * from './holderHistory';
 export * from './limits';
 export * from './numberFields';

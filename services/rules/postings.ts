@@ -1,20 +1,13 @@
+import { flawOf, PARTIES } from './entry';
 import { spliced } from './ordering';
-import type { Ledger, TransactionType } from './records';
+import type { Ledger, ShareTransaction, TransactionType } from './records';
 
-export const TRANSACTION_TYPES: readonly TransactionType[] = ['issue', 'transfer', 'buyback'];
-
-/** The account number of a party that an entry does not have. */
-const NO_ONE = 0;
-
-/**
- * A ledger with its figures in columns, which replay several times as fast as records and holder ids do.
- * Posting judges nothing: a faulty entry is carried over as it is, for the replay to refuse.
- */
+/** A ledger with its figures in columns, which replay several times as fast as records and holder ids do. */
 export type Postings = Readonly<{
   entries: Ledger;
-  /** Indexes into `TRANSACTION_TYPES`. */
-  types: Int8Array;
+  /** 0 for an entry with a flaw, which the replay refuses when it gets there. */
   quantities: Float64Array;
+  /** 0 where the entry has no such party. */
   fromAccounts: Int32Array;
   toAccounts: Int32Array;
   /** Each holder's account number, from 1. It only ever grows, so the versions of a ledger share it. */
@@ -28,18 +21,17 @@ function openAccount(accounts: Map<string, number>, shareholderId: string): numb
 
 function postTo(accounts: Map<string, number>, entries: Ledger): Postings {
   const count = entries.length;
-  const types = new Int8Array(count);
   const quantities = new Float64Array(count);
   const fromAccounts = new Int32Array(count);
   const toAccounts = new Int32Array(count);
   for (let i = 0; i < count; i++) {
     const { type, quantity, fromShareholderId: from, toShareholderId: to } = entries[i];
-    types[i] = TRANSACTION_TYPES.indexOf(type);
-    quantities[i] = typeof quantity === 'number' ? quantity : NaN;
-    fromAccounts[i] = from ? (accounts.get(from) ?? openAccount(accounts, from)) : NO_ONE;
-    toAccounts[i] = to ? (accounts.get(to) ?? openAccount(accounts, to)) : NO_ONE;
+    if (flawOf(type, quantity, from, to)) continue;
+    quantities[i] = quantity;
+    if (from) fromAccounts[i] = accounts.get(from) ?? openAccount(accounts, from);
+    if (to) toAccounts[i] = accounts.get(to) ?? openAccount(accounts, to);
   }
-  return { entries, types, quantities, fromAccounts, toAccounts, accounts };
+  return { entries, quantities, fromAccounts, toAccounts, accounts };
 }
 
 /** `holders` only speeds things up: an id is found soonest where the key is the very same string. */
@@ -67,10 +59,19 @@ export function amended(postings: Postings, start: number, count: number, added:
 
   return {
     entries,
-    types: fill('types', new Int8Array(entries.length)),
     quantities: fill('quantities', new Float64Array(entries.length)),
     fromAccounts: fill('fromAccounts', new Int32Array(entries.length)),
     toAccounts: fill('toAccounts', new Int32Array(entries.length)),
     accounts,
   };
+}
+
+/** The parties tell the type, so no record has to be read. */
+export function postedOfType({ entries, fromAccounts, toAccounts }: Postings, type: TransactionType): Ledger {
+  const { from, to } = PARTIES[type];
+  const found: ShareTransaction[] = [];
+  for (let i = 0, count = entries.length; i < count; i++) {
+    if (from !== !fromAccounts[i] && to !== !toAccounts[i]) found.push(entries[i]);
+  }
+  return found;
 }

@@ -1,6 +1,7 @@
+import { flawOf, type Flaw } from './entry';
 import { countLeading, inOrder, type Compare } from './ordering';
-import { post, TRANSACTION_TYPES, type Postings } from './postings';
-import type { Ledger, ShareTransaction, TransactionType } from './records';
+import { post, type Postings } from './postings';
+import type { Ledger, ShareTransaction } from './records';
 
 export type Position = Readonly<{
   /** Everyone whom the replayed entries name, also at a balance of 0. */
@@ -12,20 +13,13 @@ export type Position = Readonly<{
 }>;
 
 type Breach =
-  | { rule: 'bad-quantity' | 'bad-parties' | 'same-party' }
+  | { rule: Flaw }
   | { rule: 'over-authorized'; authorized: number; excess: number }
   | { rule: 'overdrawn'; shareholderId: string; shortfall: number };
 
 /** The first entry that fails, and why. */
 export type LedgerFault = Breach & { transactionId: string; transaction: ShareTransaction };
 export type Replay = ({ ok: true } & Position) | { ok: false; fault: LedgerFault };
-
-export type Party = 'from' | 'to';
-export const PARTIES: Readonly<Record<TransactionType, Readonly<Record<Party, boolean>>>> = {
-  issue: { from: false, to: true },
-  transfer: { from: true, to: true },
-  buyback: { from: true, to: false },
-};
 
 export const byLedgerOrder: Compare<Pick<ShareTransaction, 'date' | 'seq'>> = (a, b) =>
   a.date === b.date ? a.seq - b.seq : a.date < b.date ? -1 : 1;
@@ -38,25 +32,24 @@ function failure(transaction: ShareTransaction, breach: Breach): Replay {
   return { ok: false, fault: { ...breach, transactionId: transaction.id, transaction } };
 }
 
+const flawed = (entry: ShareTransaction): Replay =>
+  failure(entry, {
+    rule: flawOf(entry.type, entry.quantity, entry.fromShareholderId, entry.toShareholderId)!,
+  });
+
 /** The one replay: it validates each step, and gives the position at the end or at the close of `asOf`. */
 export function replayPostings(postings: Postings, authorized: number, asOf?: string): Replay {
-  const { entries, types, quantities, fromAccounts, toAccounts, accounts } = postings;
+  const { entries, quantities, fromAccounts, toAccounts, accounts } = postings;
   const end = asOf === undefined ? entries.length : countThrough(entries, asOf);
-  const partiesOfType = TRANSACTION_TYPES.map((type) => PARTIES[type]);
   const shares = new Array<number | undefined>(accounts.size + 1).fill(undefined);
-  const { isSafeInteger } = Number;
   let issued = 0;
   let treasury = 0;
 
   for (let i = 0; i < end; i++) {
     const quantity = quantities[i];
+    if (quantity === 0) return flawed(entries[i]);
     const from = fromAccounts[i];
     const to = toAccounts[i];
-    const parties = partiesOfType[types[i]];
-    if (!(quantity >= 1 && isSafeInteger(quantity))) return failure(entries[i], { rule: 'bad-quantity' });
-    if (!parties || parties.from === !from || parties.to === !to)
-      return failure(entries[i], { rule: 'bad-parties' });
-    if (from === to) return failure(entries[i], { rule: 'same-party' });
 
     if (from) {
       const left = (shares[from] ?? 0) - quantity;

@@ -1,7 +1,7 @@
 import {
   changeFor,
   holderHistory,
-  TRANSACTION_TYPES,
+  postedOfType,
   type HolderHistory,
   type Ledger,
   type Postings,
@@ -29,9 +29,7 @@ export const isSelectable = (holder: Shareholder, edited?: ShareTransaction): bo
 const byType = derived((_postings: Postings): Partial<Record<TransactionType, Ledger>> => ({}));
 
 export function entriesOfType(postings: Postings, type: TransactionType): Ledger {
-  const { entries, types } = postings;
-  const wanted = TRANSACTION_TYPES.indexOf(type);
-  return (byType(postings)[type] ??= entries.filter((_, index) => types[index] === wanted));
+  return (byType(postings)[type] ??= postedOfType(postings, type));
 }
 
 const histories = derived((_postings: Postings) => new Map<string, HolderHistory>());
