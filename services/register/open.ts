@@ -1,4 +1,5 @@
 import {
+  accountsOf,
   authorizedShares,
   byLedgerOrder,
   findCurrency,
@@ -14,7 +15,6 @@ import {
   type StorageProblem,
 } from '@/services/storage/repository';
 
-import { holderById } from './queries/directory';
 import { createRegister, type Register } from './register';
 import { byName, type Surroundings } from './state';
 
@@ -51,11 +51,13 @@ export async function openRegister(
     if (!capital && shareholders.length + transactions.length + distributions.length > 0)
       return damaged('capital');
 
-    const postings = post(transactions, shareholders);
+    const accounts = accountsOf(shareholders);
+    const holderCount = accounts.size;
+    const postings = post(transactions, accounts);
     const position = replayPostings(postings, authorized);
     if (!position.ok) return damaged('transactions');
-    for (const id of position.balances.keys())
-      if (!holderById(shareholders, id)) return damaged('shareholders');
+    const namesStranger = accounts.size > holderCount;
+    if (namesStranger) return damaged('shareholders');
 
     const state = { capital, shareholders, transactions, postings, distributions, authorized, position };
     return { ok: true, register: createRegister(state, repository, surroundings) };

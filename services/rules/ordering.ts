@@ -4,7 +4,7 @@ export const compareText: Compare<string> = (a, b) => (a === b ? 0 : a < b ? -1 
 
 /** The list itself if it is in order already, which Hermes's own sort is slow to find out. */
 export function inOrder<T>(items: readonly T[], compare: Compare<T>): readonly T[] {
-  for (let i = 1; i < items.length; i++) {
+  for (let i = 1, count = items.length; i < count; i++) {
     if (compare(items[i - 1], items[i]) > 0) return items.slice().sort(compare);
   }
   return items;

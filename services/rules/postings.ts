@@ -2,6 +2,9 @@ import { flawOf, PARTIES } from './entry';
 import { spliced } from './ordering';
 import type { Ledger, ShareTransaction, TransactionType } from './records';
 
+/** Each holder's account number, from 1. It only ever grows, so the versions of a ledger share it. */
+type Accounts = Map<string, number>;
+
 /** A ledger with its figures in columns, which replay several times as fast as records and holder ids do. */
 export type Postings = Readonly<{
   entries: Ledger;
@@ -10,16 +13,22 @@ export type Postings = Readonly<{
   /** 0 where the entry has no such party. */
   fromAccounts: Int32Array;
   toAccounts: Int32Array;
-  /** Each holder's account number, from 1. It only ever grows, so the versions of a ledger share it. */
-  accounts: Map<string, number>;
+  accounts: Accounts;
 }>;
 
-function openAccount(accounts: Map<string, number>, shareholderId: string): number {
+function openAccount(accounts: Accounts, shareholderId: string): number {
   accounts.set(shareholderId, accounts.size + 1);
   return accounts.size;
 }
 
-function postTo(accounts: Map<string, number>, entries: Ledger): Postings {
+export function accountsOf(holders: readonly { id: string }[]): Accounts {
+  const accounts: Accounts = new Map();
+  holders.forEach(({ id }) => accounts.get(id) ?? openAccount(accounts, id));
+  return accounts;
+}
+
+/** Opens an account for anyone who has none yet. */
+export function post(entries: Ledger, accounts: Accounts = new Map()): Postings {
   const count = entries.length;
   const quantities = new Float64Array(count);
   const fromAccounts = new Int32Array(count);
@@ -34,18 +43,11 @@ function postTo(accounts: Map<string, number>, entries: Ledger): Postings {
   return { entries, quantities, fromAccounts, toAccounts, accounts };
 }
 
-/** `holders` only speeds things up: an id is found soonest where the key is the very same string. */
-export function post(entries: Ledger, holders: readonly { id: string }[] = []): Postings {
-  const accounts = new Map<string, number>();
-  holders.forEach(({ id }) => accounts.has(id) || openAccount(accounts, id));
-  return postTo(accounts, entries);
-}
-
 /** The ledger with `count` entries from `start` replaced by `added`. Only those are posted again. */
 export function amended(postings: Postings, start: number, count: number, added: Ledger = []): Postings {
   const { accounts } = postings;
   const entries = spliced(postings.entries, start, count, added);
-  const patch = postTo(accounts, added);
+  const patch = post(added, accounts);
 
   function fill<Name extends Exclude<keyof Postings, 'entries' | 'accounts'>>(
     name: Name,

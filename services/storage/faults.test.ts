@@ -2,11 +2,14 @@ import { diskWith, FakeStorage, repositoryOn, sha256 } from '@/tests/fakeStorage
 import { company, issue, times, transactionsOf } from '@/tests/samples';
 
 import { sealDocument } from './document';
+import { RUN_LENGTH } from './runs';
 
 const ledgerOf = (count, quantity = 1) =>
   transactionsOf(times(count, () => issue('2024-01-01', 'A', quantity)));
 const SMALL = ledgerOf(20);
-const LARGE = ledgerOf(700);
+// About two and a half runs.
+const LARGE = ledgerOf(Math.round((2.5 * RUN_LENGTH * SMALL.length) / JSON.stringify(SMALL).length));
+const MIDDLE = LARGE.length >> 1;
 const OWN_KEY = 'register/transactions';
 const SPARE_KEY = `${OWN_KEY}/spare`;
 
@@ -16,8 +19,8 @@ const CHANGES = [
   ['a small collection', SMALL, ledgerOf(21)],
   ['emptying', SMALL, []],
   ['growing into parts', SMALL, LARGE],
-  ['one edit among parts', LARGE, LARGE.with(350, { ...LARGE[350], quantity: 2 })],
-  ['replacing every part', LARGE, ledgerOf(700, 2)],
+  ['one edit among parts', LARGE, LARGE.with(MIDDLE, { ...LARGE[MIDDLE], quantity: 2 })],
+  ['replacing every part', LARGE, ledgerOf(LARGE.length, 2)],
   ['shrinking out of parts', LARGE, ledgerOf(1)],
 ];
 

@@ -1,4 +1,4 @@
-import { openRegister } from '@/services/register';
+import { editEntry, openRegister } from '@/services/register';
 import { FakeStorage, repositoryOn } from '@/tests/fakeStorage';
 import { surroundings } from '@/tests/openSample';
 
@@ -44,4 +44,17 @@ test('a stored register of format 1 opens whole', async () => {
     },
   ]);
   expect(storage.writes).toBe(0);
+});
+
+test('a stored register of format 1 takes a change, and loses nothing else', async () => {
+  const storage = new FakeStorage(Object.entries(format1));
+  const { register } = await openRegister(repositoryOn(storage), surroundings());
+  const before = register.current();
+  const [first, ...rest] = before.transactions;
+  await register.run(editEntry(first.id, { ...first, reference: 'Minute 2' }));
+
+  const after = (await openRegister(repositoryOn(storage.restarted()), surroundings())).register.current();
+  expect(after.transactions).toEqual([{ ...first, reference: 'Minute 2' }, ...rest]);
+  for (const name of ['capital', 'shareholders', 'distributions', 'position'])
+    expect(after[name]).toEqual(before[name]);
 });

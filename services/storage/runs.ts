@@ -6,7 +6,8 @@ export type StoredRecord = Readonly<{ id: string }>;
 export type StoredRun = { records: readonly StoredRecord[]; length: number; digests: string[] };
 export type NewRun = { records: readonly StoredRecord[]; json: string };
 
-export const RUN_LENGTH = 32_000;
+// Longer runs make fewer reads when opening, and more to write for each change.
+export const RUN_LENGTH = 48_000;
 // A character is at most 3 bytes of UTF-8 here, so a part stays under 1 MB.
 const PART_LENGTH = 300_000;
 

@@ -42,7 +42,12 @@ const byName = derived((holders: Holders) => {
 });
 
 /** Building one takes a moment with many holders, so the app does it before the first keystroke needs it. */
-export const DIRECTORY_INDEXES: readonly ((holders: Holders) => unknown)[] = [byName, searchTexts, byNumber];
+export const DIRECTORY_INDEXES: readonly ((holders: Holders) => unknown)[] = [
+  byId,
+  byName,
+  searchTexts,
+  byNumber,
+];
 
 export const holderById = (holders: Holders, id?: string): Shareholder | undefined =>
   id === undefined ? undefined : byId(holders).get(id);
