@@ -4,12 +4,11 @@ import { useRegisterState } from '@/contexts/RegisterContext';
 import {
   addEntry,
   describeEntry,
+  describeParty,
   describeRefusal,
   editEntry,
   entryById,
   historyOf,
-  holderById,
-  nameAndNumber,
   type Change,
   type EntryDetails,
 } from '@/services/register';
@@ -141,10 +140,7 @@ export function useEntryForm({ navigation, route }: ScreenProps<'TransactionForm
       for (const party of ['from', 'to'] as const)
         if (!PARTIES[next][party]) set(`${party}ShareholderId`, '');
     },
-    partyShown(party) {
-      const holder = holderById(state.shareholders, texts[`${party}ShareholderId`]);
-      return holder && nameAndNumber(holder);
-    },
+    partyShown: (party) => describeParty(state, texts[`${party}ShareholderId`]),
     pick: (party) => navigation.navigate('HolderPicker', { party, date: date ?? today(), editedId: id }),
     supply: describeSupply(),
     currency,

@@ -12,10 +12,9 @@ import { useFigures } from '@/hooks/useFigures';
 import {
   deleteEntry,
   describeEntry,
-  holderById,
+  describeParty,
   indexOfEntry,
   moveEntry,
-  nameAndNumber,
   TYPE_LABELS,
 } from '@/services/register';
 import { canMove, placeOnDate, valueOfShares } from '@/services/rules';
@@ -36,11 +35,6 @@ export function TransactionDetailScreen({
   const { pricePerShare: price, priceCurrency = '' } = entry;
   const { place, of } = placeOnDate(ledger, index);
 
-  function party(holderId?: string): string | undefined {
-    const holder = holderById(state.shareholders, holderId);
-    return holder && nameAndNumber(holder);
-  }
-
   function edit(): void {
     clearRefusal();
     navigation.navigate('TransactionForm', { id });
@@ -57,8 +51,8 @@ export function TransactionDetailScreen({
       <Surface>
         <Fact label="Type" value={TYPE_LABELS[entry.type]} />
         <Fact label="Date" value={entry.date} />
-        <Fact label="From" value={party(entry.fromShareholderId)} />
-        <Fact label="To" value={party(entry.toShareholderId)} />
+        <Fact label="From" value={describeParty(state, entry.fromShareholderId)} />
+        <Fact label="To" value={describeParty(state, entry.toShareholderId)} />
         <Fact label="Quantity" value={count(entry.quantity)} />
         <Fact label="Price per share" value={price && money(price, priceCurrency)} />
         <Fact

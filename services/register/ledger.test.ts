@@ -5,7 +5,17 @@ import { openSample } from '@/tests/openSample';
 import { slowReplay } from '@/tests/oracle';
 import { company } from '@/tests/samples';
 
-import { addEntry, balanceOf, deleteEntry, editEntry, historyOf, moveEntry, positionOn } from '.';
+import {
+  addEntry,
+  balanceOf,
+  deleteEntry,
+  editEntry,
+  entriesOfType,
+  hasTransactions,
+  historyOf,
+  moveEntry,
+  positionOn,
+} from '.';
 
 const HOLDERS = ['A', 'B', 'C'];
 const DATES = ['2024-01-01', '2024-01-02', '2024-01-03'];
@@ -102,6 +112,16 @@ test('the service accepts exactly what the oracle accepts, and a refusal changes
       expect(stored.map(essence)).toEqual(entries.map(essence));
       expect(new Set(stored.map(({ date, seq }) => `${date} ${seq}`)).size).toBe(stored.length);
       expectPosition(register.current().position, entries);
+      const { postings } = register.current();
+      for (const type of ['issue', 'transfer', 'buyback'])
+        expect(entriesOfType(postings, type)).toEqual(stored.filter((entry) => entry.type === type));
+      for (const id of HOLDERS) {
+        const theirs = stored.filter((entry) =>
+          [entry.fromShareholderId, entry.toShareholderId].includes(id),
+        );
+        expect(historyOf(postings, id).entries).toEqual(theirs);
+        expect(hasTransactions(register.current(), id)).toBe(theirs.length > 0);
+      }
       expectPosition(replayLedger(stored.reverse(), AUTHORIZED), entries);
       expectPosition(
         positionOn(register.current(), step.details.date),

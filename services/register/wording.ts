@@ -29,6 +29,12 @@ export const isolated = (text: string): string =>
 export const nameAndNumber = (holder: Shareholder): string =>
   `${isolated(holder.name)} (${isolated(holder.registrationNumber)})`;
 
+/** A party of an entry, if there is one. */
+export function describeParty({ shareholders }: RegisterState, id?: string): string | undefined {
+  const holder = holderById(shareholders, id);
+  return holder && nameAndNumber(holder);
+}
+
 /** A holder's name, with their number where someone else has the same name. */
 function holderLabel({ shareholders }: RegisterState, id: string): string {
   const holder = holderById(shareholders, id);

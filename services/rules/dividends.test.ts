@@ -2,13 +2,14 @@ import * as fc from 'fast-check';
 
 import { slowSplit } from '@/tests/oracle';
 
-import { formatPercentage, gotLeftoverUnit, splitPool } from '.';
+import { formatPercentage, gotLeftoverUnit, splitPool, splitterFor } from '.';
 
 const MOST = Number.MAX_SAFE_INTEGER;
 const upTo = (max) => fc.bigInt({ min: 1n, max: BigInt(max) }).map(Number);
 const pools = fc.oneof(upTo(50), upTo(1e9), upTo(MOST), fc.constant(MOST));
 const holdings = fc.oneof(
   fc.array(upTo(3), { minLength: 1, maxLength: 40 }),
+  fc.array(upTo(30), { minLength: 1, maxLength: 200, size: 'max' }),
   fc.array(upTo(1e9), { minLength: 1, maxLength: 40 }),
   fc.array(upTo(Math.floor(MOST / 8)), { minLength: 1, maxLength: 8 }),
   upTo(MOST - 1).map((first) => [first, MOST - first]),
@@ -40,6 +41,28 @@ test('the order of holders does not matter', () => {
     expect(splitPool(pool, others)).toEqual(others.map((holder) => amounts[holders.indexOf(holder)]));
   });
   fc.assert(property, { seed: 2, numRuns: 300 });
+});
+
+test('one splitter gives every pool its own split, whatever was done with the last', () => {
+  const property = fc.property(fc.array(pools, { minLength: 5 }), holdings, (somePools, shares) => {
+    const split = splitterFor(holdersOf(shares));
+    for (const pool of [...somePools, 0]) {
+      const amounts = split(pool);
+      expect(amounts).toEqual(slowSplit(pool, shares));
+      amounts.fill(-1);
+    }
+  });
+  fc.assert(property, { seed: 4, numRuns: 150 });
+});
+
+test('every remainder that three small holdings can have is ranked as the oracle ranks it', () => {
+  const counts = [1, 2, 3, 4, 5, 6, 7];
+  for (const shares of counts.flatMap((a) => counts.flatMap((b) => counts.map((c) => [a, b, c])))) {
+    const everyPool = Array.from({ length: shares[0] + shares[1] + shares[2] }, (_, pool) => pool);
+    expect(everyPool.map(splitterFor(holdersOf(shares)))).toEqual(
+      everyPool.map((pool) => slowSplit(pool, shares)),
+    );
+  }
 });
 
 test('thousands of holders, most of them tied, are split as the oracle splits them', () => {

@@ -20,6 +20,6 @@ export function flawOf(
 ): Flaw | undefined {
   if (!(isSafeInteger(quantity) && quantity >= 1)) return 'bad-quantity';
   const parties = PARTIES[type];
-  if (!parties || parties.from === !from || parties.to === !to) return 'bad-parties';
+  if (parties?.from !== !!from || parties.to !== !!to) return 'bad-parties';
   return from === to ? 'same-party' : undefined;
 }

@@ -4,6 +4,10 @@ import { comparable, withAsciiDigits } from './text';
 /** Registration numbers with equal keys are the same number. */
 export const registrationKey = (text: string): string => comparable(text);
 
+const DIGIT_RUNS = /0*(\d+)/g;
+const lengthFirst = (_run: string, digits: string): string =>
+  `0${String.fromCharCode(digits.length)}${digits}`;
+
 // In a co-operative every holder ties, so each new cap table orders the same numbers again.
 const sortKeys = new Map<string, string>();
 
@@ -12,10 +16,7 @@ export function registrationSortKey(number: string): string {
   let sortKey = sortKeys.get(number);
   if (sortKey === undefined) {
     const key = registrationKey(number);
-    const runs = key.split(/0*(\d+)/);
-    for (let i = 1; i < runs.length; i += 2) runs[i] = '0' + String.fromCharCode(runs[i].length) + runs[i];
-    runs.push('\0', key);
-    sortKey = runs.join('');
+    sortKey = `${key.replace(DIGIT_RUNS, lengthFirst)}\0${key}`;
     if (sortKeys.size >= 2 * LIMITS.shareholders) sortKeys.clear();
     sortKeys.set(number, sortKey);
   }
