@@ -9,7 +9,7 @@ import { SearchBox } from '@/components/base/SearchBox';
 import { HolderRow } from '@/components/shareholders/HolderRow';
 import { useRegisterState } from '@/contexts/RegisterContext';
 import type { ScreenProps } from '@/hooks/routes';
-import { balanceOf, entryById, isSelectable, positionOn, searchHolders } from '@/services/register';
+import { balanceOf, entryById, positionOn, selectableHolders } from '@/services/register';
 import { changeThrough, type Shareholder } from '@/services/rules';
 
 export function HolderPickerScreen({ navigation, route }: ScreenProps<'HolderPicker'>): ReactElement {
@@ -19,7 +19,7 @@ export function HolderPickerScreen({ navigation, route }: ScreenProps<'HolderPic
   const [query, setQuery] = useState('');
   const edited = useMemo(() => entryById(transactions, editedId), [transactions, editedId]);
   const holders = useMemo(
-    () => searchHolders(shareholders, query).filter((holder) => isSelectable(holder, edited)),
+    () => selectableHolders(shareholders, query, edited),
     [shareholders, query, edited],
   );
   const position = positionOn(state, date);

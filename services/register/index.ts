@@ -6,6 +6,7 @@ export * from './open';
 export * from './queries/directory';
 export * from './queries/entries';
 export * from './queries/holdings';
+export * from './queries/listing';
 export * from './queries/payouts';
 export type { Refusal } from './refusal';
 export type { Outcome, Register } from './register';

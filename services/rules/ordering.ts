@@ -10,21 +10,21 @@ export function inOrder<T>(items: readonly T[], compare: Compare<T>): readonly T
   return items;
 }
 
-/** A stable sort by a number. A typed array sorts in native code, where a comparison would be called for each pair. */
-export function largestFirst<T>(items: readonly T[], keyOf: (item: T) => number): T[] {
-  const count = items.length;
-  const keys = items.map(keyOf);
-  const ascending = new Float64Array(keys).sort();
+/** The indexes of the numbers: the largest first, and equals in the order given. */
+export function largestFirst(numbers: readonly number[]): number[] {
+  const count = numbers.length;
+  // A typed array sorts in native code, with no comparison to call for each pair.
+  const ascending = new Float64Array(numbers).sort();
   const nextPlace = new Map<number, number>();
   for (let i = 0; i < count; i++) nextPlace.set(ascending[i], count - 1 - i);
 
-  const sorted = items.slice();
+  const order = new Array<number>(count).fill(0);
   for (let i = 0; i < count; i++) {
-    const place = nextPlace.get(keys[i])!;
-    nextPlace.set(keys[i], place + 1);
-    sorted[place] = items[i];
+    const place = nextPlace.get(numbers[i])!;
+    nextPlace.set(numbers[i], place + 1);
+    order[place] = i;
   }
-  return sorted;
+  return order;
 }
 
 /** How many leading items pass a test that fails for all the rest. */

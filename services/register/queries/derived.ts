@@ -9,3 +9,10 @@ export function derived<Source extends object, Result>(
     return result;
   };
 }
+
+export function derivedFromPair<First extends object, Second extends object, Result>(
+  compute: (first: First, second: Second) => Result,
+): (first: First, second: Second) => Result {
+  const resultsFor = derived((first: First) => derived((second: Second) => compute(first, second)));
+  return (first, second) => resultsFor(first)(second);
+}

@@ -1,6 +1,5 @@
 import {
   comparable,
-  largestFirst,
   nextRegistrationNumber,
   registrationKey,
   searchable,
@@ -59,17 +58,13 @@ export const holderWithNumber = (holders: Holders, number: string): Shareholder 
 export const namesakesOf = (holders: Holders, name: string): Holders =>
   byName(holders).get(comparable(name)) ?? [];
 
-/** The holders whose name or registration number matches, in the order given. */
-export function searchHolders(holders: Holders, query: string): Holders {
-  if (query.trim() === '') return holders;
+/** Tells whether the name or registration number of the holder at an index matches. */
+export function searchByIndex(holders: Holders, query: string): (index: number) => boolean {
+  if (query.trim() === '') return () => true;
   const matches = searchFor(query);
   const texts = searchTexts(holders);
-  return holders.filter((_, index) => matches(texts[index]));
+  return (index) => matches(texts[index]);
 }
-
-export const newestHoldersFirst = derived((holders: Holders) =>
-  largestFirst(holders, ({ createdAt }) => Date.parse(createdAt)),
-);
 
 /** The number that follows on from the holder who was added last, of those whose number has digits. */
 export const suggestedNumber = derived((holders: Holders): string => {

@@ -1,4 +1,5 @@
 import {
+  countLeading,
   countThrough,
   largestFirst,
   replayPostings,
@@ -7,9 +8,9 @@ import {
 } from '@/services/rules';
 
 import type { RegisterState } from '../state';
-import { derived } from './derived';
-import { newestHoldersFirst, searchHolders } from './directory';
+import { derived, derivedFromPair } from './derived';
 
+type Holders = readonly Shareholder[];
 export type Holding = Readonly<{ holder: Shareholder; registrationNumber: string; shares: number }>;
 
 export const balanceOf = (position: Position, id: string): number => position.balances.get(id) ?? 0;
@@ -30,42 +31,26 @@ export function positionOn(state: RegisterState, date: string): Position {
   return Object.assign(last, { count, position }).position;
 }
 
-const rankings = derived((holders: readonly Shareholder[]) =>
-  derived((position: Position) => {
-    const held: Holding[] = [];
-    const empty: Shareholder[] = [];
-    holders.forEach((holder) => {
-      const shares = balanceOf(position, holder.id);
-      if (shares > 0) held.push({ holder, registrationNumber: holder.registrationNumber, shares });
-      else empty.push(holder);
-    });
-    const holdings = largestFirst(held, ({ shares }) => shares);
-    return { holdings, everyone: holdings.map(({ holder }) => holder).concat(empty) };
-  }),
+/** Each holder's balance, by the holder's index. */
+export const sharesByIndex = derivedFromPair((holders: Holders, position: Position) =>
+  holders.map(({ id }) => balanceOf(position, id)),
 );
+
+/** The holders' indexes: the most shares first, then by name. */
+export const balanceOrder = derivedFromPair((holders: Holders, position: Position) =>
+  largestFirst(sharesByIndex(holders, position)),
+);
+
+const holdingsOf = derivedFromPair((holders: Holders, position: Position) => {
+  const shares = sharesByIndex(holders, position);
+  const order = balanceOrder(holders, position);
+  const withShares = countLeading(order, (index) => shares[index] > 0);
+  return order.slice(0, withShares).map((index) => {
+    const holder = holders[index];
+    return { holder, registrationNumber: holder.registrationNumber, shares: shares[index] };
+  });
+});
 
 /** Those who hold shares: the most first, then by name. */
 export const capTable = (state: RegisterState, position: Position): readonly Holding[] =>
-  rankings(state.shareholders)(position).holdings;
-
-export type HolderSort = 'name' | 'balance' | 'created';
-export type HolderFilter = 'all' | 'current' | 'withoutShares' | 'archived';
-export type HolderGroups = Record<HolderFilter, readonly Shareholder[]>;
-
-function sorted({ shareholders, position }: RegisterState, sort: HolderSort): readonly Shareholder[] {
-  if (sort === 'balance') return rankings(shareholders)(position).everyone;
-  return sort === 'created' ? newestHoldersFirst(shareholders) : shareholders;
-}
-
-/** The holders who match a search, sorted, under each filter. */
-export function groupHolders(state: RegisterState, query: string, sort: HolderSort): HolderGroups {
-  const all = searchHolders(sorted(state, sort), query);
-  const current: Shareholder[] = [];
-  const withoutShares: Shareholder[] = [];
-  const archived: Shareholder[] = [];
-  all.forEach((holder) => {
-    if (holder.archived) archived.push(holder);
-    else (balanceOf(state.position, holder.id) > 0 ? current : withoutShares).push(holder);
-  });
-  return { all, current, withoutShares, archived };
-}
+  holdingsOf(state.shareholders, position);
