@@ -41,16 +41,20 @@ export const balanceOrder = derivedFromPair((holders: Holders, position: Positio
   largestFirst(sharesByIndex(holders, position)),
 );
 
-const holdingsOf = derivedFromPair((holders: Holders, position: Position) => {
+/** Those who hold shares: the most first, then by name. A screen asks only for the rows in view. */
+export type CapTable = Readonly<{ count: number; holdingAt(rank: number): Holding }>;
+
+const capTableOf = derivedFromPair((holders: Holders, position: Position): CapTable => {
   const shares = sharesByIndex(holders, position);
   const order = balanceOrder(holders, position);
-  const withShares = countLeading(order, (index) => shares[index] > 0);
-  return order.slice(0, withShares).map((index) => {
-    const holder = holders[index];
-    return { holder, registrationNumber: holder.registrationNumber, shares: shares[index] };
-  });
+  return {
+    count: countLeading(order, (index) => shares[index] > 0),
+    holdingAt(rank) {
+      const holder = holders[order[rank]];
+      return { holder, registrationNumber: holder.registrationNumber, shares: shares[order[rank]] };
+    },
+  };
 });
 
-/** Those who hold shares: the most first, then by name. */
-export const capTable = (state: RegisterState, position: Position): readonly Holding[] =>
-  holdingsOf(state.shareholders, position);
+export const capTable = (state: RegisterState, position: Position): CapTable =>
+  capTableOf(state.shareholders, position);

@@ -12,7 +12,7 @@ import {
 
 import type { RegisterState } from '../state';
 import { derived } from './derived';
-import { capTable, positionOn, type Holding } from './holdings';
+import { capTable, positionOn, type CapTable, type Holding } from './holdings';
 
 /** What a set of payout lines was worked out from, and what they add up to. */
 export type PayoutTerms = Readonly<{
@@ -31,13 +31,16 @@ export type Preview = PayoutTerms &
     amounts: readonly number[];
   }>;
 
-const splitterOf = derived(splitterFor);
+const recipientsOf = derived(({ count, holdingAt }: CapTable) => {
+  const holdings = Array.from({ length: count }, (_, rank) => holdingAt(rank));
+  return { holdings, split: splitterFor(holdings) };
+});
 
 export function previewDistribution(basis: RegisterState, recordDate: string, poolMinor: number): Preview {
   const { currency } = basis.capital!;
   const position = positionOn(basis, recordDate);
-  const holdings = capTable(basis, position);
-  const amounts = holdings.length > 0 ? splitterOf(holdings)(poolMinor) : [];
+  const { holdings, split } = recipientsOf(capTable(basis, position));
+  const amounts = holdings.length > 0 ? split(poolMinor) : [];
   return {
     basis,
     recordDate,
