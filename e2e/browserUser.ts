@@ -16,11 +16,12 @@ function readLines(elements) {
   return elements.sort((a, b) => topOf(a) - topOf(b)).map((element) => textsIn(element).join(' | '));
 }
 
+/** Screens behind the top one stay in the DOM. */
+export const onScreen = (locator) =>
+  locator.and(locator.page().locator(':not([aria-hidden="true"] *)')).filter({ visible: true });
+
 function createUser(browser, contextOptions, problems) {
   let page;
-  // Screens behind the top one stay in the DOM.
-  const onScreen = (locator) =>
-    locator.and(page.locator(':not([aria-hidden="true"] *)')).filter({ visible: true });
   const text = (shown) => onScreen(page.getByText(shown, { exact: true }));
   const input = (label) => onScreen(page.getByLabel(label, { exact: true }));
   const rows = () => onScreen(page.getByTestId('row'));

@@ -9,7 +9,7 @@ import {
 
 import { derived } from './derived';
 
-type Holders = readonly Shareholder[];
+export type Holders = readonly Shareholder[];
 
 function indexBy(keyOf: (holder: Shareholder) => string): (holders: Holders) => Map<string, Shareholder> {
   return derived((holders: Holders) => {

@@ -9,8 +9,8 @@ import {
 
 import type { RegisterState } from '../state';
 import { derived, derivedFromPair } from './derived';
+import type { Holders } from './directory';
 
-type Holders = readonly Shareholder[];
 export type Holding = Readonly<{ holder: Shareholder; registrationNumber: string; shares: number }>;
 
 export const balanceOf = (position: Position, id: string): number => position.balances.get(id) ?? 0;

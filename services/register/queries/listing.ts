@@ -3,11 +3,10 @@ import { largestFirst, type Position, type Shareholder, type ShareTransaction } 
 
 import type { RegisterState } from '../state';
 import { derived, derivedFromPair } from './derived';
-import { searchByIndex } from './directory';
+import { searchByIndex, type Holders } from './directory';
 import { isSelectable } from './entries';
 import { balanceOrder, sharesByIndex } from './holdings';
 
-type Holders = readonly Shareholder[];
 type Standing = 'current' | 'withoutShares' | 'archived';
 
 export type HolderSort = 'name' | 'balance' | 'created';
