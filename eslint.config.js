@@ -10,6 +10,7 @@ const LAYERS = [
   'components',
   'hooks',
   'contexts',
+  'navigation',
   'services/register',
   'services/storage',
   'services/rules',

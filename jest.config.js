@@ -1,7 +1,7 @@
 const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 
 const [untransformed, ...otherPatterns] = transformIgnorePatterns;
-const ES_MODULES = ['uuid', 'react-error-boundary', '@shopify/flash-list'];
+const ES_MODULES = ['uuid', 'quickselect', 'react-error-boundary', '@shopify/flash-list'];
 
 module.exports = {
   testTimeout: 60_000,

@@ -1,8 +1,8 @@
 import { defineConfig } from '@playwright/test';
 
-import { launchOptions } from './e2e/chromium';
+import { launchOptions } from '@/e2e/chromium';
 
-const PORT = 8091;
+const PORT = Number(process.env.PORT ?? 8091);
 
 export default defineConfig({
   fullyParallel: true,

@@ -3,7 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useSyncExternalStore, type ReactElement } from 'react';
 
 import { useRegister } from '@/contexts/RegisterContext';
-import type { Routes } from '@/hooks/routes';
+import type { Routes } from '@/navigation/routes';
 import { palette } from '@/theme';
 
 import { CapitalSettingsScreen } from './screens/CapitalSettingsScreen';

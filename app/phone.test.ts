@@ -3,8 +3,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { BackHandler, Keyboard, Platform, TextInput } from 'react-native';
 
-import * as rules from '@/services/rules/proportion';
-import * as replay from '@/services/rules/replay';
+import * as rules from '@/services/rules/dividends/proportion';
+import * as replay from '@/services/rules/ledger/replay';
 import { createMemoryRepository } from '@/services/storage';
 import { saveAll } from '@/tests/fakeStorage';
 import * as steps from '@/tests/journeys/steps';

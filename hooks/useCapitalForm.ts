@@ -17,7 +17,7 @@ import {
   type Readers,
 } from '@/services/rules';
 
-import type { ScreenProps } from './routes';
+import type { ScreenProps } from '@/navigation/routes';
 import { useFigures } from './useFigures';
 import { useRecordForm, type RecordForm } from './useRecordForm';
 

@@ -10,7 +10,7 @@ import {
 } from '@/services/register';
 import { readDate, readNotes, readPool } from '@/services/rules';
 
-import type { ScreenProps } from './routes';
+import type { ScreenProps } from '@/navigation/routes';
 import { useFigures } from './useFigures';
 import { useRecordForm, type RecordForm } from './useRecordForm';
 import { today } from './useToday';

@@ -30,7 +30,7 @@ import {
   type TransactionType,
 } from '@/services/rules';
 
-import type { ScreenProps } from './routes';
+import type { ScreenProps } from '@/navigation/routes';
 import { useFigures } from './useFigures';
 import { useRecordForm, type RecordForm } from './useRecordForm';
 import { today } from './useToday';

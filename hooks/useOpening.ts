@@ -2,10 +2,10 @@ import { getLocales } from 'expo-localization';
 import { useEffect, useState } from 'react';
 import { v4 as uuid } from 'uuid';
 
-import { DIRECTORY_INDEXES, openRegister, type Opening, type Surroundings } from '@/services/register';
+import { DIRECTORY_INDEXES, openRegister, type Opening, type Phone } from '@/services/register';
 import type { Collection, Repository } from '@/services/storage';
 
-function phoneSurroundings(): Surroundings {
+function thisPhone(): Phone {
   const { compare } = new Intl.Collator(getLocales()[0].languageTag, { numeric: true });
   return { now: () => new Date(), newId: () => uuid(), compareNames: compare };
 }
@@ -22,7 +22,7 @@ export function useOpening(repository: Repository): Progress & { retry(): void }
   useEffect(() => {
     let isCurrent = true;
     const show = (next: Progress): void => void (isCurrent && setProgress(next));
-    void openRegister(repository, phoneSurroundings(), (reading) => show({ reading })).then((opening) =>
+    void openRegister(repository, thisPhone(), (reading) => show({ reading })).then((opening) =>
       show({ reading: 'distributions', opening }),
     );
     return () => {

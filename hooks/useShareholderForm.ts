@@ -18,7 +18,7 @@ import {
   type Texts,
 } from '@/services/rules';
 
-import type { ScreenProps } from './routes';
+import type { ScreenProps } from '@/navigation/routes';
 import { useFigures } from './useFigures';
 import { useRecordForm, type RecordForm } from './useRecordForm';
 
@@ -35,6 +35,7 @@ const textsOf = (holder?: Shareholder): Texts<ShareholderDetails> => ({
   name: holder?.name ?? '',
   registrationNumber: holder?.registrationNumber ?? '',
   email: holder?.email ?? '',
+  address: holder?.address ?? '',
   notes: holder?.notes ?? '',
 });
 

@@ -6,7 +6,7 @@ import { Surface } from '@/components/base/Surface';
 import { ChoiceField } from '@/components/form/ChoiceField';
 import { FormPage } from '@/components/form/FormPage';
 import { TextField } from '@/components/form/TextField';
-import type { ScreenProps } from '@/hooks/routes';
+import type { ScreenProps } from '@/navigation/routes';
 import { useCapitalForm } from '@/hooks/useCapitalForm';
 import { useFigures } from '@/hooks/useFigures';
 import { findCurrency } from '@/services/rules';

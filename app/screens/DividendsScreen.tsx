@@ -7,10 +7,10 @@ import { RecordList } from '@/components/base/RecordList';
 import { DistributionHead, Indented } from '@/components/dividends/DistributionHead';
 import { PayoutRow, PayoutTotal } from '@/components/dividends/PayoutRow';
 import { useRegisterState } from '@/contexts/RegisterContext';
-import type { TabProps } from '@/hooks/routes';
+import type { TabProps } from '@/navigation/routes';
 import { useCommands } from '@/hooks/useCommands';
 import { deleteDistribution, latestDistributionsFirst, termsOf } from '@/services/register';
-import { countLeading, type Distribution } from '@/services/rules';
+import { countWhile, type Distribution } from '@/services/rules';
 
 type Section = { distribution: Distribution; start: number };
 
@@ -34,7 +34,7 @@ export function DividendsScreen({ navigation }: TabProps): ReactElement {
   const [expanded, setExpanded] = useState<readonly string[]>([]);
   const { sections, rows } = layOut(latestDistributionsFirst(distributions), expanded);
   const sectionAt = (index: number): Section =>
-    sections[countLeading(sections, ({ start }) => start <= index) - 1];
+    sections[countWhile(sections, ({ start }) => start <= index) - 1];
 
   function remove({ id, recordDate }: Distribution, pool: string): void {
     const text = `The distribution of ${pool} on ${recordDate} and its payout lines will be removed. This cannot be undone.`;

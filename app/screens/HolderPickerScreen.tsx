@@ -8,7 +8,7 @@ import { RecordList } from '@/components/base/RecordList';
 import { SearchBox } from '@/components/base/SearchBox';
 import { HolderRow } from '@/components/shareholders/HolderRow';
 import { useRegisterState } from '@/contexts/RegisterContext';
-import type { ScreenProps } from '@/hooks/routes';
+import type { ScreenProps } from '@/navigation/routes';
 import { balanceOf, entryById, positionOn, selectableHolders } from '@/services/register';
 import { changeThrough, type Shareholder } from '@/services/rules';
 

@@ -7,7 +7,7 @@ import { RecordList } from '@/components/base/RecordList';
 import { Segments } from '@/components/base/Segments';
 import { EntryRow, TYPE_OPTIONS } from '@/components/ledger/EntryRow';
 import { useRegisterState } from '@/contexts/RegisterContext';
-import type { TabProps } from '@/hooks/routes';
+import type { TabProps } from '@/navigation/routes';
 import { useFigures } from '@/hooks/useFigures';
 import { describeParties, entriesOfType } from '@/services/register';
 import type { ShareTransaction, TransactionType } from '@/services/rules';

@@ -9,7 +9,7 @@ import { PayoutRow, PayoutTotal, RoundingRule } from '@/components/dividends/Pay
 import { DateField } from '@/components/form/DateField';
 import { FormScroller } from '@/components/form/FormScroller';
 import { TextField } from '@/components/form/TextField';
-import type { ScreenProps } from '@/hooks/routes';
+import type { ScreenProps } from '@/navigation/routes';
 import { useDistributionForm } from '@/hooks/useDistributionForm';
 import { useFigures } from '@/hooks/useFigures';
 import { previewLine } from '@/services/register';

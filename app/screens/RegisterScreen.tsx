@@ -11,7 +11,7 @@ import { FieldFrame } from '@/components/form/FieldFrame';
 import { Totals } from '@/components/register/Totals';
 import { HolderRow } from '@/components/shareholders/HolderRow';
 import { useRegisterState } from '@/contexts/RegisterContext';
-import type { TabProps } from '@/hooks/routes';
+import type { TabProps } from '@/navigation/routes';
 import { useFigures } from '@/hooks/useFigures';
 import { useToday } from '@/hooks/useToday';
 import { capTable, positionOn } from '@/services/register';

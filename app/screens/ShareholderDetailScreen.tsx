@@ -12,7 +12,7 @@ import { EntryRow, TYPE_OPTIONS } from '@/components/ledger/EntryRow';
 import { HolderRemoval } from '@/components/shareholders/HolderRemoval';
 import { HolderSummary } from '@/components/shareholders/HolderSummary';
 import { useRegisterState } from '@/contexts/RegisterContext';
-import type { ScreenProps } from '@/hooks/routes';
+import type { ScreenProps } from '@/navigation/routes';
 import { useFigures } from '@/hooks/useFigures';
 import { balanceOf, describeOtherParty, historyOf, holderById, paymentsTo } from '@/services/register';
 import { changeFor } from '@/services/rules';

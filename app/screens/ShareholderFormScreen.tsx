@@ -4,7 +4,7 @@ import { Button } from '@/components/base/Button';
 import { Surface } from '@/components/base/Surface';
 import { FormPage } from '@/components/form/FormPage';
 import { TextField } from '@/components/form/TextField';
-import type { ScreenProps } from '@/hooks/routes';
+import type { ScreenProps } from '@/navigation/routes';
 import { useShareholderForm } from '@/hooks/useShareholderForm';
 
 export function ShareholderFormScreen(props: ScreenProps<'ShareholderForm'>): ReactElement {

@@ -8,7 +8,7 @@ import { SearchBox } from '@/components/base/SearchBox';
 import { Segments } from '@/components/base/Segments';
 import { HolderRow } from '@/components/shareholders/HolderRow';
 import { useRegisterState } from '@/contexts/RegisterContext';
-import type { TabProps } from '@/hooks/routes';
+import type { TabProps } from '@/navigation/routes';
 import { useFigures } from '@/hooks/useFigures';
 import { balanceOf, groupHolders, type HolderFilter, type HolderSort } from '@/services/register';
 

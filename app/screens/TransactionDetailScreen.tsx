@@ -6,7 +6,7 @@ import { Notice } from '@/components/base/Notice';
 import { Page } from '@/components/base/Page';
 import { Surface } from '@/components/base/Surface';
 import { useRegisterState } from '@/contexts/RegisterContext';
-import type { ScreenProps } from '@/hooks/routes';
+import type { ScreenProps } from '@/navigation/routes';
 import { useCommands } from '@/hooks/useCommands';
 import { useFigures } from '@/hooks/useFigures';
 import {

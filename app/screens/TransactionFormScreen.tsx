@@ -7,7 +7,7 @@ import { DateField } from '@/components/form/DateField';
 import { FormPage } from '@/components/form/FormPage';
 import { TextField } from '@/components/form/TextField';
 import { TYPE_OPTIONS } from '@/components/ledger/EntryRow';
-import type { ScreenProps } from '@/hooks/routes';
+import type { ScreenProps } from '@/navigation/routes';
 import { useEntryForm } from '@/hooks/useEntryForm';
 import { PARTIES, type Party } from '@/services/rules';
 

@@ -10,5 +10,5 @@ export * from './queries/listing';
 export * from './queries/payouts';
 export type { Refusal } from './refusal';
 export type { Outcome, Register } from './register';
-export type { Change, Command, RegisterState, Surroundings } from './state';
+export type { Change, Command, RegisterState, Phone } from './state';
 export * from './wording';

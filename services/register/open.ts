@@ -16,7 +16,7 @@ import {
 } from '@/services/storage/repository';
 
 import { createRegister, type Register } from './register';
-import { byName, type Surroundings } from './state';
+import { byName, type Phone } from './state';
 
 export type OpenFailure = { ok: false; problem: StorageProblem; collection: Collection };
 export type Opening = { ok: true; register: Register } | OpenFailure;
@@ -26,7 +26,7 @@ const damaged = (collection: Collection): OpenFailure => ({ ok: false, problem: 
 /** Loads the register and checks that its collections agree. Those that do not are damage, never a first run. */
 export async function openRegister(
   repository: Repository,
-  surroundings: Surroundings,
+  phone: Phone,
   onReading?: (collection: Collection) => void,
 ): Promise<Opening> {
   let reading: Collection = 'capital';
@@ -45,7 +45,7 @@ export async function openRegister(
     if (capital && !limit?.ok) return damaged('capital');
     const authorized = limit?.ok ? limit.shares : 0;
 
-    const shareholders = inOrder(await load('shareholders'), byName(surroundings));
+    const shareholders = inOrder(await load('shareholders'), byName(phone));
     const transactions = inOrder(await load('transactions'), byLedgerOrder);
     const distributions = await load('distributions');
     if (!capital && shareholders.length + transactions.length + distributions.length > 0)
@@ -60,7 +60,7 @@ export async function openRegister(
     if (namesStranger) return damaged('shareholders');
 
     const state = { capital, shareholders, transactions, postings, distributions, authorized, position };
-    return { ok: true, register: createRegister(state, repository, surroundings) };
+    return { ok: true, register: createRegister(state, repository, phone) };
   } catch (error) {
     return error instanceof StorageError
       ? { ok: false, problem: error.problem, collection: reading }

@@ -1,6 +1,6 @@
 import { LIMITS } from '@/services/rules';
 import { StorageError } from '@/services/storage';
-import { openSample, surroundings } from '@/tests/openSample';
+import { openSample, samplePhone } from '@/tests/openSample';
 import { company, distributionOf, ENGLISH, issue, times, transfer } from '@/tests/samples';
 
 import * as service from '.';
@@ -164,7 +164,7 @@ describe('refusals', () => {
       distributions: [{ lines: Array(LIMITS.payoutLines) }],
     };
     const state = { ...register.current(), [collection]: full[collection] };
-    const { refusal } = commandFor(state)(state, surroundings());
+    const { refusal } = commandFor(state)(state, samplePhone());
     expect(service.describeRefusal(refusal, state, ENGLISH)).toBe(`The register can hold at most ${limit}.`);
   });
 
@@ -198,7 +198,7 @@ describe('opening', () => {
 
   test('says to update the app for a newer format', async () => {
     const repository = { load: () => Promise.reject(new StorageError('newer-format')) };
-    const failure = await service.openRegister(repository, surroundings());
+    const failure = await service.openRegister(repository, samplePhone());
     expect(service.describeOpenFailure(failure).title).toBe('Update the app to open this register');
   });
 

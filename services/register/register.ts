@@ -1,14 +1,7 @@
 import { createQueue } from '@/services/queue';
 import type { Collection, RecordOf, Repository } from '@/services/storage/repository';
 
-import {
-  refuse,
-  type Change,
-  type Command,
-  type Refused,
-  type RegisterState,
-  type Surroundings,
-} from './state';
+import { refuse, type Change, type Command, type Refused, type RegisterState, type Phone } from './state';
 
 export type Outcome = Change | Refused;
 
@@ -25,11 +18,7 @@ function recordsOf(state: RegisterState, collection: Collection): readonly Recor
   return state.capital ? [state.capital] : [];
 }
 
-export function createRegister(
-  opened: RegisterState,
-  repository: Repository,
-  surroundings: Surroundings,
-): Register {
+export function createRegister(opened: RegisterState, repository: Repository, phone: Phone): Register {
   const inTurn = createQueue();
   const listeners = new Set<() => void>();
   let state = opened;
@@ -42,7 +31,7 @@ export function createRegister(
     },
     run: (command) =>
       inTurn(async () => {
-        const outcome = command(state, surroundings);
+        const outcome = command(state, phone);
         if (!outcome.ok) return outcome;
         try {
           await repository.save(outcome.collection, recordsOf(outcome.state, outcome.collection));

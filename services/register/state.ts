@@ -29,20 +29,20 @@ export type RegisterState = Readonly<{
 }>;
 
 /** What the register needs from the phone. */
-export type Surroundings = { now(): Date; newId(): string; compareNames: Compare<string> };
+export type Phone = { now(): Date; newId(): string; compareNames: Compare<string> };
 
 export type Change = { ok: true; collection: Collection; state: RegisterState; recordId: string };
 export type Refused = { ok: false; refusal: Refusal };
 
 /** Works out the next state, which differs in one collection, or refuses. It stores nothing. */
-export type Command = (state: RegisterState, surroundings: Surroundings) => Change | Refused;
+export type Command = (state: RegisterState, phone: Phone) => Change | Refused;
 
 export const refuse = (refusal: Refusal): Refused => ({ ok: false, refusal });
 
 export const refuseField = (field: string, { message }: { message: string }): Refused =>
   refuse({ rule: 'invalid-field', field, message });
 
-export function byName({ compareNames }: Surroundings): Compare<Shareholder> {
+export function byName({ compareNames }: Phone): Compare<Shareholder> {
   return (a, b) =>
     compareNames(a.name, b.name) ||
     compareText(registrationSortKey(a.registrationNumber), registrationSortKey(b.registrationNumber));

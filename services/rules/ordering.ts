@@ -28,7 +28,7 @@ export function largestFirst(numbers: readonly number[]): number[] {
 }
 
 /** How many leading items pass a test that fails for all the rest. */
-export function countLeading<T>(items: readonly T[], passes: (item: T) => boolean): number {
+export function countWhile<T>(items: readonly T[], passes: (item: T) => boolean): number {
   let low = 0;
   let high = items.length;
   while (low < high) {
@@ -45,6 +45,6 @@ export function spliced<T>(items: readonly T[], start: number, count: number, ad
 }
 
 export function insertInOrder<T>(items: readonly T[], item: T, compare: Compare<T>): T[] {
-  const place = countLeading(items, (other) => compare(other, item) <= 0);
+  const place = countWhile(items, (other) => compare(other, item) <= 0);
   return spliced(items, place, 0, [item]);
 }

@@ -14,8 +14,13 @@ export type Shareholder = Readonly<{
   name: string;
   email?: string;
   registrationNumber: string;
+  address?: string;
+  formerNames?: readonly string[];
   notes?: string;
   archived: boolean;
+  /** The duplicates that were merged into this holder. Their payout lines count as this holder's. */
+  mergedIds?: readonly string[];
+  batchId?: string;
   createdAt: string;
   updatedAt: string;
 }>;
@@ -33,6 +38,8 @@ export type ShareTransaction = Readonly<{
   pricePerShare?: string;
   priceCurrency?: string;
   reference?: string;
+  /** Shared by the records of one paste, or of one issue to all holders. */
+  batchId?: string;
   createdAt: string;
 }>;
 
@@ -51,6 +58,7 @@ export type PayoutLine = Readonly<{
 export type Distribution = Readonly<{
   id: string;
   recordDate: string;
+  paymentDate?: string;
   pool: string;
   currency: string;
   currencyDecimals: number;
@@ -58,3 +66,38 @@ export type Distribution = Readonly<{
   createdAt: string;
   lines: readonly PayoutLine[];
 }>;
+
+/** All that the log keeps of a holder who was deleted. */
+export type HolderIdentity = Pick<Shareholder, 'id' | 'name' | 'registrationNumber'>;
+export type LoggedHolder = HolderIdentity & Partial<Shareholder>;
+
+/** What one item of the log says was changed. */
+export type Alteration = Readonly<
+  | { kind: 'entry-edited'; before: ShareTransaction; after: ShareTransaction }
+  /** The places count from 1, within the entry's date. */
+  | {
+      kind: 'entry-moved';
+      before: ShareTransaction;
+      after: ShareTransaction;
+      places: readonly [number, number];
+    }
+  | { kind: 'entry-deleted'; before: ShareTransaction }
+  | { kind: 'entry-restored'; after: ShareTransaction }
+  | { kind: 'holder-edited'; before: LoggedHolder; after: LoggedHolder }
+  | { kind: 'holder-deleted'; before: HolderIdentity }
+  | {
+      kind: 'holders-merged';
+      duplicate: LoggedHolder;
+      /** The holder who stays. */
+      before: LoggedHolder;
+      after: LoggedHolder;
+      movedEntryIds: readonly string[];
+      droppedEntries: readonly ShareTransaction[];
+    }
+  | { kind: 'capital-edited'; before: CapitalProfile; after: CapitalProfile }
+  | { kind: 'distribution-deleted'; before: Omit<Distribution, 'lines' | 'note'>; recipients: number }
+  | { kind: 'batch-removed'; enteredAt: string; holders: number; entries: number; shares: string }
+>;
+
+/** An item of the log. `at` is an ISO datetime. */
+export type Correction = Alteration & Readonly<{ id: string; at: string; reason?: string }>;

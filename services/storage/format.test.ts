@@ -1,13 +1,13 @@
 import { editEntry, openRegister } from '@/services/register';
 import { FakeStorage, repositoryOn } from '@/tests/fakeStorage';
-import { surroundings } from '@/tests/openSample';
+import { samplePhone } from '@/tests/openSample';
 
 // The keys and values of a phone. Never edit or regenerate it: it stands for users' stored registers.
 import format1 from './fixtures/format-1.json';
 
 test('a stored register of format 1 opens whole', async () => {
   const storage = new FakeStorage(Object.entries(format1));
-  const { register } = await openRegister(repositoryOn(storage), surroundings());
+  const { register } = await openRegister(repositoryOn(storage), samplePhone());
   const { capital, shareholders, transactions, distributions, position } = register.current();
 
   expect(capital).toMatchObject({
@@ -48,12 +48,12 @@ test('a stored register of format 1 opens whole', async () => {
 
 test('a stored register of format 1 takes a change, and loses nothing else', async () => {
   const storage = new FakeStorage(Object.entries(format1));
-  const { register } = await openRegister(repositoryOn(storage), surroundings());
+  const { register } = await openRegister(repositoryOn(storage), samplePhone());
   const before = register.current();
   const [first, ...rest] = before.transactions;
   await register.run(editEntry(first.id, { ...first, reference: 'Minute 2' }));
 
-  const after = (await openRegister(repositoryOn(storage.restarted()), surroundings())).register.current();
+  const after = (await openRegister(repositoryOn(storage.restarted()), samplePhone())).register.current();
   expect(after.transactions).toEqual([{ ...first, reference: 'Minute 2' }, ...rest]);
   for (const name of ['capital', 'shareholders', 'distributions', 'position'])
     expect(after[name]).toEqual(before[name]);

@@ -28,10 +28,10 @@ import {
   type Command,
   type Refused,
   type RegisterState,
-  type Surroundings,
+  type Phone,
 } from '../state';
 
-export type EntryDetails = Omit<ShareTransaction, 'id' | 'seq' | 'priceCurrency' | 'createdAt'>;
+export type EntryDetails = Omit<ShareTransaction, 'id' | 'seq' | 'priceCurrency' | 'batchId' | 'createdAt'>;
 
 /** Accepts a changed ledger if it replays, and leaves no archived party of the changed entry with shares. */
 function withLedger(
@@ -54,7 +54,7 @@ function withLedger(
 function entryFrom(
   details: EntryDetails,
   state: RegisterState,
-  { now, newId }: Surroundings,
+  { now, newId }: Phone,
   existing?: ShareTransaction,
 ): { ok: true; entry: Unplaced } | Refused {
   if (!state.capital) return refuse({ rule: 'no-capital' });
@@ -83,26 +83,26 @@ function entryFrom(
 }
 
 function onEntry(id: string, command: (index: number) => Command): Command {
-  return (state, surroundings) => {
+  return (state, phone) => {
     const index = indexOfEntry(state.transactions, id);
-    return index < 0 ? refuse({ rule: 'not-found' }) : command(index)(state, surroundings);
+    return index < 0 ? refuse({ rule: 'not-found' }) : command(index)(state, phone);
   };
 }
 
 export function addEntry(details: EntryDetails): Command {
-  return (state, surroundings) => {
+  return (state, phone) => {
     if (state.transactions.length >= LIMITS.transactions)
       return refuse({ rule: 'too-many', records: 'transactions' });
-    const checked = entryFrom(details, state, surroundings);
+    const checked = entryFrom(details, state, phone);
     if (!checked.ok) return checked;
     return withLedger(state, placedLastOnDate(state.postings, checked.entry), [checked.entry]);
   };
 }
 
 export function editEntry(id: string, details: EntryDetails): Command {
-  return onEntry(id, (index) => (state, surroundings) => {
+  return onEntry(id, (index) => (state, phone) => {
     const existing = state.transactions[index];
-    const checked = entryFrom(details, state, surroundings, existing);
+    const checked = entryFrom(details, state, phone, existing);
     if (!checked.ok) return checked;
     const { entry } = checked;
     if (entry.date === existing.date) {

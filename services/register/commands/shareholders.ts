@@ -25,26 +25,26 @@ const without = (holders: readonly Shareholder[], holder: Shareholder): Sharehol
 
 /** Adds a shareholder, or edits the one that `id` names. */
 export function saveShareholder(
-  { name, registrationNumber, email = '', notes = '' }: ShareholderDetails,
+  { name, registrationNumber, email = '', address = '', notes = '' }: ShareholderDetails,
   id?: string,
 ): Command {
-  return (state, surroundings) => {
+  return (state, phone) => {
     if (!state.capital) return refuse({ rule: 'no-capital' });
     const existing = holderById(state.shareholders, id);
     if (id && !existing) return refuse({ rule: 'not-found' });
     if (!id && state.shareholders.length >= LIMITS.shareholders) {
       return refuse({ rule: 'too-many', records: 'shareholders' });
     }
-    const details = readFields(shareholderReaders, { name, registrationNumber, email, notes });
+    const details = readFields(shareholderReaders, { name, registrationNumber, email, address, notes });
     if (!details.ok) return refuseField(details.field, details);
     const owner = holderWithNumber(state.shareholders, registrationNumber);
     if (owner && owner !== existing) return refuse({ rule: 'number-taken', holder: owner });
 
-    const updatedAt = surroundings.now().toISOString();
-    const base = existing ?? { id: surroundings.newId(), archived: false, createdAt: updatedAt };
+    const updatedAt = phone.now().toISOString();
+    const base = existing ?? { id: phone.newId(), archived: false, createdAt: updatedAt };
     const holder = { ...base, ...details.value, updatedAt };
     const others = existing ? without(state.shareholders, existing) : state.shareholders;
-    return withShareholders(state, insertInOrder(others, holder, byName(surroundings)), holder.id);
+    return withShareholders(state, insertInOrder(others, holder, byName(phone)), holder.id);
   };
 }
 

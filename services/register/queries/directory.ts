@@ -7,12 +7,12 @@ import {
   type Shareholder,
 } from '@/services/rules';
 
-import { derived } from './derived';
+import { cachedBy } from './cached';
 
 export type Holders = readonly Shareholder[];
 
 function indexBy(keyOf: (holder: Shareholder) => string): (holders: Holders) => Map<string, Shareholder> {
-  return derived((holders: Holders) => {
+  return cachedBy((holders: Holders) => {
     const index = new Map<string, Shareholder>();
     holders.forEach((holder) => index.set(keyOf(holder), holder));
     return index;
@@ -20,16 +20,16 @@ function indexBy(keyOf: (holder: Shareholder) => string): (holders: Holders) => 
 }
 
 // Kept for each holder as well, so that a change to one does not fold everyone's text again.
-const numberKeyOf = derived((holder: Shareholder) => registrationKey(holder.registrationNumber));
-const nameKeyOf = derived((holder: Shareholder) => comparable(holder.name));
-const searchTextOf = derived((holder: Shareholder) =>
+const numberKeyOf = cachedBy((holder: Shareholder) => registrationKey(holder.registrationNumber));
+const nameKeyOf = cachedBy((holder: Shareholder) => comparable(holder.name));
+const searchTextOf = cachedBy((holder: Shareholder) =>
   searchable(`${holder.name} ${holder.registrationNumber}`),
 );
 
 const byId = indexBy((holder) => holder.id);
 const byNumber = indexBy(numberKeyOf);
-const searchTexts = derived((holders: Holders) => holders.map(searchTextOf));
-const byName = derived((holders: Holders) => {
+const searchTexts = cachedBy((holders: Holders) => holders.map(searchTextOf));
+const byName = cachedBy((holders: Holders) => {
   const groups = new Map<string, Shareholder[]>();
   holders.forEach((holder) => {
     const key = nameKeyOf(holder);
@@ -67,7 +67,7 @@ export function searchByIndex(holders: Holders, query: string): (index: number) 
 }
 
 /** The number that follows on from the holder who was added last, of those whose number has digits. */
-export const suggestedNumber = derived((holders: Holders): string => {
+export const suggestedNumber = cachedBy((holders: Holders): string => {
   let latest: Shareholder | undefined;
   holders.forEach((holder) => {
     if ((!latest || holder.createdAt >= latest.createdAt) && /\d/.test(numberKeyOf(holder))) latest = holder;

@@ -10,7 +10,7 @@ import {
   type TransactionType,
 } from '@/services/rules';
 
-import { derived } from './derived';
+import { cachedBy } from './cached';
 
 /** From the end, where the entries that people open mostly are. */
 export function indexOfEntry(ledger: Ledger, id?: string): number {
@@ -26,13 +26,13 @@ export const entryById = (ledger: Ledger, id?: string): ShareTransaction | undef
 export const isSelectable = (holder: Shareholder, edited?: ShareTransaction): boolean =>
   !holder.archived || (edited !== undefined && changeFor(holder.id, edited) !== 0);
 
-const byType = derived((_postings: Postings): Partial<Record<TransactionType, Ledger>> => ({}));
+const byType = cachedBy((_postings: Postings): Partial<Record<TransactionType, Ledger>> => ({}));
 
 export function entriesOfType(postings: Postings, type: TransactionType): Ledger {
   return (byType(postings)[type] ??= postedOfType(postings, type));
 }
 
-const histories = derived((_postings: Postings) => new Map<string, HolderHistory>());
+const histories = cachedBy((_postings: Postings) => new Map<string, HolderHistory>());
 
 export function historyOf(postings: Postings, shareholderId: string): HolderHistory {
   const known = histories(postings);

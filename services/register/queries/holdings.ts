@@ -1,5 +1,5 @@
 import {
-  countLeading,
+  countWhile,
   countThrough,
   largestFirst,
   replayPostings,
@@ -8,7 +8,7 @@ import {
 } from '@/services/rules';
 
 import type { RegisterState } from '../state';
-import { derived, derivedFromPair } from './derived';
+import { cachedBy, cachedByPair } from './cached';
 import type { Holders } from './directory';
 
 export type Holding = Readonly<{ holder: Shareholder; registrationNumber: string; shares: number }>;
@@ -18,7 +18,7 @@ export const balanceOf = (position: Position, id: string): number => position.ba
 export const hasTransactions = (state: RegisterState, id: string): boolean => state.position.balances.has(id);
 
 // One date is enough: a form and its pickers all ask for the same one.
-const lastAsked = derived((_current: Position): { count?: number; position?: Position } => ({}));
+const lastAsked = cachedBy((_current: Position): { count?: number; position?: Position } => ({}));
 
 /** The position at the close of a date. */
 export function positionOn(state: RegisterState, date: string): Position {
@@ -32,23 +32,23 @@ export function positionOn(state: RegisterState, date: string): Position {
 }
 
 /** Each holder's balance, by the holder's index. */
-export const sharesByIndex = derivedFromPair((holders: Holders, position: Position) =>
+export const sharesByIndex = cachedByPair((holders: Holders, position: Position) =>
   holders.map(({ id }) => balanceOf(position, id)),
 );
 
 /** The holders' indexes: the most shares first, then by name. */
-export const balanceOrder = derivedFromPair((holders: Holders, position: Position) =>
+export const balanceOrder = cachedByPair((holders: Holders, position: Position) =>
   largestFirst(sharesByIndex(holders, position)),
 );
 
 /** Those who hold shares: the most first, then by name. A screen asks only for the rows in view. */
 export type CapTable = Readonly<{ count: number; holdingAt(rank: number): Holding }>;
 
-const capTableOf = derivedFromPair((holders: Holders, position: Position): CapTable => {
+const capTableOf = cachedByPair((holders: Holders, position: Position): CapTable => {
   const shares = sharesByIndex(holders, position);
   const order = balanceOrder(holders, position);
   return {
-    count: countLeading(order, (index) => shares[index] > 0),
+    count: countWhile(order, (index) => shares[index] > 0),
     holdingAt(rank) {
       const holder = holders[order[rank]];
       return { holder, registrationNumber: holder.registrationNumber, shares: shares[order[rank]] };

@@ -2,7 +2,7 @@
 import { largestFirst, type Position, type Shareholder, type ShareTransaction } from '@/services/rules';
 
 import type { RegisterState } from '../state';
-import { derived, derivedFromPair } from './derived';
+import { cachedBy, cachedByPair } from './cached';
 import { searchByIndex, type Holders } from './directory';
 import { isSelectable } from './entries';
 import { balanceOrder, sharesByIndex } from './holdings';
@@ -14,12 +14,14 @@ export type HolderFilter = 'all' | Standing;
 export type HolderGroups = Record<HolderFilter, Holders>;
 
 const ORDERS: Record<HolderSort, (holders: Holders, position: Position) => readonly number[]> = {
-  name: derived((holders: Holders) => holders.map((_, index) => index)),
+  name: cachedBy((holders: Holders) => holders.map((_, index) => index)),
   balance: balanceOrder,
-  created: derived((holders: Holders) => largestFirst(holders.map(({ createdAt }) => Date.parse(createdAt)))),
+  created: cachedBy((holders: Holders) =>
+    largestFirst(holders.map(({ createdAt }) => Date.parse(createdAt))),
+  ),
 };
 
-const standingsByIndex = derivedFromPair((holders: Holders, position: Position) => {
+const standingsByIndex = cachedByPair((holders: Holders, position: Position) => {
   const shares = sharesByIndex(holders, position);
   return holders.map(({ archived }, index): Standing =>
     archived ? 'archived' : shares[index] > 0 ? 'current' : 'withoutShares',

@@ -11,7 +11,7 @@ import {
 } from '@/services/rules';
 
 import type { RegisterState } from '../state';
-import { derived } from './derived';
+import { cachedBy } from './cached';
 import { capTable, positionOn, type CapTable, type Holding } from './holdings';
 
 /** What a set of payout lines was worked out from, and what they add up to. */
@@ -31,7 +31,7 @@ export type Preview = PayoutTerms &
     amounts: readonly number[];
   }>;
 
-const recipientsOf = derived(({ count, holdingAt }: CapTable) => {
+const recipientsOf = cachedBy(({ count, holdingAt }: CapTable) => {
   const holdings = Array.from({ length: count }, (_, rank) => holdingAt(rank));
   return { holdings, split: splitterFor(holdings) };
 });
@@ -68,7 +68,7 @@ export function previewLine({ holdings, amounts, outstanding }: Preview, index: 
 }
 
 /** From the snapshot alone. */
-export const termsOf = derived(
+export const termsOf = cachedBy(
   ({ pool, currency, currencyDecimals: decimals, lines }: Distribution): PayoutTerms => ({
     currency,
     currencyDecimals: decimals,
@@ -78,7 +78,7 @@ export const termsOf = derived(
   }),
 );
 
-export const latestDistributionsFirst = derived((distributions: readonly Distribution[]) =>
+export const latestDistributionsFirst = cachedBy((distributions: readonly Distribution[]) =>
   [...distributions].reverse().sort((a, b) => compareText(b.recordDate, a.recordDate)),
 );
 

@@ -1,7 +1,7 @@
-import { findCurrency } from './currencies';
-import { plainDecimal } from './decimal';
-import { LIMITS } from './limits';
-import { formatDecimal, type Marks } from './numberFormat';
+import { findCurrency } from '../money/currencies';
+import { plainDecimal } from '../money/decimal';
+import { LIMITS } from '../limits';
+import { formatDecimal, type Marks } from '../money/numberFormat';
 import { accept, reject, rejectAtOnce, type Reading } from './reading';
 import { withAsciiDigits, withoutInvisible } from './text';
 

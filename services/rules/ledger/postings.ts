@@ -1,6 +1,6 @@
 import { flawOf, PARTIES } from './entry';
-import { spliced } from './ordering';
-import type { Ledger, ShareTransaction, TransactionType } from './records';
+import { spliced } from '../ordering';
+import type { Ledger, ShareTransaction, TransactionType } from '../records';
 
 /** Each holder's account number, from 1. It only ever grows, so the versions of a ledger share it. */
 type Accounts = Map<string, number>;

@@ -1,4 +1,4 @@
-import { authorizedShares, CURRENCIES, currencyDecimals, searchCurrencies, valueOfShares } from '.';
+import { authorizedShares, CURRENCIES, currencyDecimals, searchCurrencies, valueOfShares } from '..';
 
 test.each([
   ['0.3', '0.1', 3],

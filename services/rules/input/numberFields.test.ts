@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 
 import { ENGLISH, FRENCH, GERMAN } from '@/tests/samples';
 
-import * as rules from '.';
+import * as rules from '..';
 
 const PHONES = [ENGLISH, GERMAN, FRENCH, { decimal: '.', group: '’' }, { decimal: '٫', group: '٬' }];
 

@@ -1,6 +1,6 @@
-import { countLeading } from './ordering';
+import { countWhile } from '../ordering';
 import { amended, type Postings } from './postings';
-import type { Ledger, ShareTransaction } from './records';
+import type { Ledger, ShareTransaction } from '../records';
 import { countThrough, replayPostings, type Replay } from './replay';
 
 export type Unplaced = Omit<ShareTransaction, 'seq'>;
@@ -56,6 +56,6 @@ export function moved(postings: Postings, index: number, direction: Direction): 
 /** Which of its date's entries this one is, counting from 1. */
 export function placeOnDate(ledger: Ledger, index: number): { place: number; of: number } {
   const { date } = ledger[index];
-  const before = countLeading(ledger, (entry) => entry.date < date);
+  const before = countWhile(ledger, (entry) => entry.date < date);
   return { place: index - before + 1, of: countThrough(ledger, date) - before };
 }

@@ -1,5 +1,5 @@
-import { LIMITS } from './limits';
-import { comparable, withAsciiDigits } from './text';
+import { LIMITS } from '../limits';
+import { comparable, withAsciiDigits } from '../input/text';
 
 /** Registration numbers with equal keys are the same number. */
 export const registrationKey = (text: string): string => comparable(text);

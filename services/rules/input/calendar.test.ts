@@ -1,4 +1,4 @@
-import { readDate } from '.';
+import { readDate } from '..';
 
 const TODAY = '2026-06-15';
 

@@ -1,8 +1,8 @@
-import { currencyDecimals, findCurrency } from './currencies';
-import { decimalPlaces, fromUnits, toUnits } from './decimal';
+import { currencyDecimals, findCurrency } from '../money/currencies';
+import { decimalPlaces, fromUnits, toUnits } from '../money/decimal';
 import { readFigure, THOUSAND_SHAPE } from './figure';
-import { LIMITS } from './limits';
-import { formatCount, formatDecimal, formatMoney, type Marks } from './numberFormat';
+import { LIMITS } from '../limits';
+import { formatCount, formatDecimal, formatMoney, type Marks } from '../money/numberFormat';
 import { accept, reject, rejectAtOnce, type Reading } from './reading';
 
 function withinDecimalLimit(decimal: string): Reading<string> {

@@ -1,4 +1,4 @@
-import { LIMITS } from './limits';
+import { LIMITS } from '../limits';
 import { accept, reject, rejectAtOnce, type Reading } from './reading';
 
 const pad = (value: number, length: number): string => String(value).padStart(length, '0');

@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 
 import { slowSplit } from '@/tests/oracle';
 
-import { formatPercentage, gotLeftoverUnit, splitPool, splitterFor } from '.';
+import { formatPercentage, gotLeftoverUnit, splitPool, splitterFor } from '..';
 
 const MOST = Number.MAX_SAFE_INTEGER;
 const upTo = (max) => fc.bigInt({ min: 1n, max: BigInt(max) }).map(Number);

@@ -1,7 +1,7 @@
 import { flawOf, type Flaw } from './entry';
-import { countLeading, inOrder, type Compare } from './ordering';
+import { countWhile, inOrder, type Compare } from '../ordering';
 import { post, type Postings } from './postings';
-import type { Ledger, ShareTransaction } from './records';
+import type { Ledger, ShareTransaction } from '../records';
 
 export type Position = Readonly<{
   /** Everyone whom the replayed entries name, also at a balance of 0. */
@@ -26,7 +26,7 @@ export const byLedgerOrder: Compare<Pick<ShareTransaction, 'date' | 'seq'>> = (a
 
 /** How many entries stand at the close of a date. */
 export const countThrough = (ledger: Ledger, date: string): number =>
-  countLeading(ledger, (entry) => entry.date <= date);
+  countWhile(ledger, (entry) => entry.date <= date);
 
 function failure(transaction: ShareTransaction, breach: Breach): Replay {
   return { ok: false, fault: { ...breach, transactionId: transaction.id, transaction } };

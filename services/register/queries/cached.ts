@@ -1,5 +1,5 @@
 /** Computes once for each source, and keeps the result as long as the source lives. Sources never change. */
-export function derived<Source extends object, Result>(
+export function cachedBy<Source extends object, Result>(
   compute: (source: Source) => Result,
 ): (source: Source) => Result {
   const results = new WeakMap<Source, Result>();
@@ -10,9 +10,9 @@ export function derived<Source extends object, Result>(
   };
 }
 
-export function derivedFromPair<First extends object, Second extends object, Result>(
+export function cachedByPair<First extends object, Second extends object, Result>(
   compute: (first: First, second: Second) => Result,
 ): (first: First, second: Second) => Result {
-  const resultsFor = derived((first: First) => derived((second: Second) => compute(first, second)));
+  const resultsFor = cachedBy((first: First) => cachedBy((second: Second) => compute(first, second)));
   return (first, second) => resultsFor(first)(second);
 }

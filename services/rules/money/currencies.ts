@@ -1,6 +1,6 @@
 import { CURRENCY_TABLE } from './currencyTable';
-import { accept, reject, type Reading } from './reading';
-import { searchable, searchFor } from './text';
+import { accept, reject, type Reading } from '../input/reading';
+import { searchable, searchFor } from '../input/text';
 
 export type Currency = Readonly<{ code: string; name: string; decimals: number; signs: readonly string[] }>;
 

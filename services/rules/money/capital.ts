@@ -1,5 +1,5 @@
 import { isDecimal, onCommonScale } from './decimal';
-import { LIMITS } from './limits';
+import { LIMITS } from '../limits';
 
 export type CapitalFault =
   | { rule: 'capital-not-positive' | 'par-not-positive' | 'not-a-multiple' | 'too-many-shares' }

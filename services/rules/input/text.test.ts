@@ -1,4 +1,4 @@
-import { nextRegistrationNumber, registrationKey, searchable, searchFor, shareholderReaders } from '.';
+import { nextRegistrationNumber, registrationKey, searchable, searchFor, shareholderReaders } from '..';
 
 test.each([
   ['STRASSE 1', 'straße  1'],

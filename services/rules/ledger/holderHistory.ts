@@ -1,6 +1,6 @@
-import { countLeading } from './ordering';
+import { countWhile } from '../ordering';
 import type { Postings } from './postings';
-import type { Ledger, ShareTransaction } from './records';
+import type { Ledger, ShareTransaction } from '../records';
 import { byLedgerOrder, countThrough } from './replay';
 
 /** One holder's part of a valid ledger. `balances[i]` is what they held after `entries[i]`. */
@@ -51,7 +51,7 @@ export function availability(
   date: string,
   edited?: ShareTransaction,
 ): { held: number; available: number } {
-  const beforeEdited = edited ? countLeading(entries, (entry) => byLedgerOrder(entry, edited) < 0) : 0;
+  const beforeEdited = edited ? countWhile(entries, (entry) => byLedgerOrder(entry, edited) < 0) : 0;
   const editedChange = edited ? changeFor(shareholderId, edited) : 0;
   const balanceAfter = (count: number): number =>
     count === 0 ? 0 : balances[count - 1] - (count > beforeEdited ? editedChange : 0);

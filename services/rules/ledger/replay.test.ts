@@ -1,4 +1,4 @@
-import { replayLedger } from '.';
+import { replayLedger } from '..';
 
 const MOST = Number.MAX_SAFE_INTEGER;
 const entryOn = (day, changes) => ({

@@ -1,5 +1,5 @@
 // What an entry must be on its own, wherever it stands in the ledger.
-import type { TransactionType } from './records';
+import type { TransactionType } from '../records';
 
 export type Party = 'from' | 'to';
 export const PARTIES: Readonly<Record<TransactionType, Readonly<Record<Party, boolean>>>> = {

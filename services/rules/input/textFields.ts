@@ -1,6 +1,6 @@
-import { LIMITS } from './limits';
-import { ENGLISH_MARKS, formatCount } from './numberFormat';
-import { accept, reject, rejectAtOnce, type Readers, type Reading } from './reading';
+import { LIMITS } from '../limits';
+import { ENGLISH_MARKS, formatCount } from '../money/numberFormat';
+import { accept, reject, rejectAtOnce, type Reading } from './reading';
 import { hasVisibleCharacter, withoutInvisible } from './text';
 
 const EMAIL = /^[^\s@,;:<>]+@[^\s@,;:<>./]+(\.[^\s@,;:<>./]+)+$/;
@@ -9,7 +9,7 @@ const EMAIL = /^[^\s@,;:<>]+@[^\s@,;:<>./]+(\.[^\s@,;:<>./]+)+$/;
 const isLongerThan = (text: string, limit: number): boolean =>
   text.length > limit && (text.length > 2 * limit || Array.from(text).length > limit);
 
-function readOptional(text: string, label: string, limit: number): Reading<string | undefined> {
+export function readOptional(text: string, label: string, limit: number): Reading<string | undefined> {
   const trimmed = text.trim();
   if (isLongerThan(trimmed, limit)) {
     return rejectAtOnce(`${label} can have at most ${formatCount(limit, ENGLISH_MARKS)} characters`);
@@ -17,13 +17,13 @@ function readOptional(text: string, label: string, limit: number): Reading<strin
   return accept(hasVisibleCharacter(trimmed) ? trimmed : undefined);
 }
 
-function readRequired(text: string, label: string, limit: number): Reading<string> {
+export function readRequired(text: string, label: string, limit: number): Reading<string> {
   const reading = readOptional(text, label, limit);
   if (!reading.ok) return reading;
   return reading.value === undefined ? reject(`${label} is required`) : accept(reading.value);
 }
 
-function readEmail(text: string): Reading<string | undefined> {
+export function readEmail(text: string): Reading<string | undefined> {
   // A Japanese or Chinese keyboard types ＠ and ．, and a paste can bring direction marks along.
   const reading = readOptional(withoutInvisible(text).normalize('NFKC'), 'Email', LIMITS.emailLength);
   if (!reading.ok || reading.value === undefined || EMAIL.test(reading.value)) return reading;
@@ -35,12 +35,3 @@ export const readCompanyName = (text: string): Reading<string | undefined> =>
 
 export const readNotes = (text: string): Reading<string | undefined> =>
   readOptional(text, 'This text', LIMITS.notesLength);
-
-export type ShareholderDetails = { name: string; registrationNumber: string; email?: string; notes?: string };
-
-export const shareholderReaders: Readers<ShareholderDetails> = {
-  name: (text) => readRequired(text, 'Name', LIMITS.nameLength),
-  registrationNumber: (text) => readRequired(text, 'Registration number', LIMITS.registrationNumberLength),
-  email: readEmail,
-  notes: readNotes,
-};

@@ -1,6 +1,6 @@
-import { compareText, inOrder } from './ordering';
+import { compareText, inOrder } from '../ordering';
 import { quotas, type Quotas } from './proportion';
-import { registrationSortKey } from './registrationNumber';
+import { registrationSortKey } from '../holders/registrationNumber';
 
 type Claim = Readonly<{ registrationNumber: string; shares: number }>;
 

@@ -1,0 +1,45 @@
+import { useEffect, useMemo, useState } from 'react';
+
+import type { Work } from '@/services/rules';
+
+// Half a frame, so that a tap or keystroke gets its turn.
+const SLICE_MS = 8;
+
+type Step<Result> = IteratorResult<number, Result>;
+
+function doSlice<Result>(work: Work<Result>): Step<Result> {
+  const until = Date.now() + SLICE_MS;
+  let step = work.next();
+  while (!step.done && Date.now() < until) step = work.next();
+  return step;
+}
+
+/**
+ * Does work a slice at a time, and begins again whenever `start` changes, so `start` must be memoized.
+ * Short work is done by the first render. There is no result until the current work is done.
+ */
+export function useWork<Result>(start: () => Work<Result>): { result?: Result; progress: number } {
+  const begun = useMemo(() => {
+    const work = start();
+    return { work, step: doSlice(work) };
+  }, [start]);
+  const [latest, setLatest] = useState(begun);
+  const { work, step } = latest.work === begun.work ? latest : begun;
+
+  useEffect(() => {
+    if (step.done) return undefined;
+    const timer = setTimeout(() => {
+      try {
+        setLatest({ work, step: doSlice(work) });
+      } catch (error) {
+        // Thrown from an update, it reaches the error boundary.
+        setLatest(() => {
+          throw error;
+        });
+      }
+    });
+    return () => clearTimeout(timer);
+  }, [work, step]);
+
+  return step.done ? { result: step.value, progress: 1 } : { progress: step.value };
+}

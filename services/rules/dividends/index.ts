@@ -1,0 +1,2 @@
+export { formatPercentage } from './proportion';
+export * from './split';

@@ -1,0 +1,5 @@
+export * from './calendar';
+export * from './numberFields';
+export * from './reading';
+export { comparable, searchable, searchFor } from './text';
+export * from './textFields';

@@ -1,0 +1,4 @@
+export * from './capital';
+export * from './currencies';
+export { addDecimals, fromUnits, isDecimal, toUnits, valueOfShares } from './decimal';
+export * from './numberFormat';
