@@ -14,6 +14,7 @@ export type Register = {
 };
 
 function recordsOf(state: RegisterState, collection: Collection): readonly RecordOf[Collection][] {
+  if (collection === 'corrections') return [];
   if (collection !== 'capital') return state[collection];
   return state.capital ? [state.capital] : [];
 }

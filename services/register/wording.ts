@@ -131,10 +131,12 @@ export const COLLECTION_NAMES: Readonly<Record<Collection, string>> = {
   shareholders: 'shareholders',
   transactions: 'transactions',
   distributions: 'distributions',
+  corrections: 'corrections',
 };
 
 export function describeOpenFailure({ problem, collection }: OpenFailure): { title: string; text: string } {
   switch (problem) {
+    case 'too-large':
     case 'unreadable':
       return {
         title: `The ${COLLECTION_NAMES[collection]} could not be read`,

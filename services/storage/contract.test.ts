@@ -8,7 +8,7 @@ import { COLLECTIONS, createDeviceRepository, createMemoryRepository } from '.';
 
 const loadAll = async (repository) =>
   Object.fromEntries(await Promise.all(COLLECTIONS.map(async (name) => [name, await repository.load(name)])));
-const EMPTY = { capital: [], shareholders: [], transactions: [], distributions: [] };
+const EMPTY = { capital: [], shareholders: [], transactions: [], distributions: [], corrections: [] };
 
 function failNextDeviceWrite() {
   const next = AsyncStorage.writes + 1;
@@ -28,7 +28,11 @@ describe.each([
   test('gives back what was saved, and a save replaces only its own collection', async () => {
     const repository = await saveAll(create(), DEMO);
     await repository.save('shareholders', DEMO.shareholders.slice(3));
-    expect(await loadAll(repository)).toEqual({ ...DEMO, shareholders: DEMO.shareholders.slice(3) });
+    expect(await loadAll(repository)).toEqual({
+      ...EMPTY,
+      ...DEMO,
+      shareholders: DEMO.shareholders.slice(3),
+    });
   });
 
   test('keeps any text, at any size', async () => {
@@ -62,7 +66,7 @@ describe.each([
     const repository = await saveAll(create(), DEMO);
     failNextWrite(repository);
     await expect(repository.save('transactions', [])).rejects.toThrow();
-    expect(await loadAll(repository)).toEqual(DEMO);
+    expect(await loadAll(repository)).toEqual({ ...EMPTY, ...DEMO });
     await repository.save('transactions', []);
     expect(await repository.load('transactions')).toEqual([]);
   });
@@ -71,6 +75,6 @@ describe.each([
     const repository = await saveAll(create(), DEMO);
     await repository.clear();
     expect(await loadAll(repository)).toEqual(EMPTY);
-    expect(await loadAll(await saveAll(repository, DEMO))).toEqual(DEMO);
+    expect(await loadAll(await saveAll(repository, DEMO))).toEqual({ ...EMPTY, ...DEMO });
   });
 });

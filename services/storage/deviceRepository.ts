@@ -12,6 +12,8 @@ export function createDeviceRepository(): Repository {
   return {
     load: (collection) => claimSoleUse().then(() => durable.load(collection)),
     save: (collection, records) => claimSoleUse().then(() => durable.save(collection, records)),
+    saveTogether: (changes, options) => claimSoleUse().then(() => durable.saveTogether(changes, options)),
+    spaceUsed: () => claimSoleUse().then(() => durable.spaceUsed()),
     clear: () => claimSoleUse().then(() => durable.clear()),
   };
 }

@@ -8,6 +8,7 @@ import { createQueue } from '@/services/queue';
 import { digestOf, sealDocument, unsealDocument, type Sha256 } from './document';
 import { COLLECTIONS, StorageError, type Collection, type RecordOf, type Repository } from './repository';
 import { cutIntoParts, planRuns, RUN_LENGTH, type StoredRecord, type StoredRun } from './runs';
+import { bytesOf } from './space';
 
 export type KeyValueStore = {
   getItem(key: string): Promise<string | null>;
@@ -75,6 +76,7 @@ export function createDurableRepository(store: KeyValueStore, sha256: Sha256): R
     const keys = documentKeys(collection);
     const copies = await Promise.all(keys.map(readCopy));
     const found = copies.filter((copy) => copy !== null);
+    if (found.length === 0 && collection === 'corrections') return [];
     if (found.length === 0) {
       const hadDocument = (await readCopy(STARTED)) !== null || (await strayParts(collection)).length > 0;
       if (hadDocument) throw new StorageError('unreadable');
@@ -174,7 +176,7 @@ export function createDurableRepository(store: KeyValueStore, sha256: Sha256): R
     committed.set(collection, next);
   }
 
-  return {
+  const repository: Repository = {
     load: <C extends Collection>(collection: C) =>
       inTurn(async () => {
         const records = await read(collection);
@@ -197,6 +199,16 @@ export function createDurableRepository(store: KeyValueStore, sha256: Sha256): R
         }
       }),
 
+    async saveTogether(changes) {
+      for (const collection of COLLECTIONS) {
+        const records = changes[collection];
+        if (records) await repository.save(collection, records);
+      }
+    },
+
+    spaceUsed: async () =>
+      bytesOf(JSON.stringify(await Promise.all(COLLECTIONS.map((each) => repository.load(each))))),
+
     clear: () =>
       inTurn(async () => {
         const keys = (await store.getAllKeys()).filter((key) => key.startsWith(ROOT));
@@ -206,4 +218,5 @@ export function createDurableRepository(store: KeyValueStore, sha256: Sha256): R
         if (keys.length > 0) await store.multiRemove(keys);
       }),
   };
+  return repository;
 }
