@@ -1,5 +1,7 @@
 export * from './calendar';
 export * from './numberFields';
 export * from './reading';
-export { comparable, searchable, searchFor } from './text';
+export * from './search';
+export * from './searchable';
+export { comparable } from './text';
 export * from './textFields';

@@ -1,4 +1,4 @@
-import { nextRegistrationNumber, registrationKey, searchable, searchFor, shareholderReaders } from '..';
+import { nextRegistrationNumber, registrationKey, shareholderReaders } from '..';
 
 test.each([
   ['STRASSE 1', 'straße  1'],
@@ -8,20 +8,6 @@ test.each([
   ['RN 1', 'RN\t\u00ad1'],
 ])('%j and %j are the same registration number', (a, b) => {
   expect(registrationKey(a)).toBe(registrationKey(b));
-});
-
-test.each([
-  ['lukasz', 'Łukasz Søndergård', true],
-  ['sondergard, l', 'Łukasz Søndergård', true],
-  ['ISIK', 'Işık', true],
-  ['obrien', 'O’Brien', true],
-  ['محمد', 'مُحَمَّد', true],
-  ['太郎 𠮷田', '𠮷田　太郎', true],
-  ['ﾀﾛｳ', 'タロウ', true],
-  ['.*', 'Anyone', false],
-  ['jo smith', 'Jörg Müller', false],
-])('searching for %j finds %j: %s', (query, name, found) => {
-  expect(searchFor(query)(searchable(name))).toBe(found);
 });
 
 test.each([

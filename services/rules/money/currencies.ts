@@ -1,6 +1,8 @@
+import { COMMON_NAMES } from './commonNames';
 import { CURRENCY_TABLE } from './currencyTable';
 import { accept, reject, type Reading } from '../input/reading';
-import { searchable, searchFor } from '../input/text';
+import { searching, searchTerms, type SearchTerms } from '../input/search';
+import { finished } from '../work';
 
 export type Currency = Readonly<{ code: string; name: string; decimals: number; signs: readonly string[] }>;
 
@@ -21,13 +23,17 @@ export function currencyDecimals(code: string): number {
 export const readCurrency = (code: string): Reading<string> =>
   findCurrency(code) ? accept(code) : reject('Choose a currency');
 
-/** The currencies that match, led by the one whose code was typed or, before any typing, the current one. */
-export function searchCurrencies(query: string, current: string): Currency[] {
-  const matches = searchFor(query);
-  const lead = findCurrency(searchable(query).toUpperCase() || current);
-  const others = CURRENCIES.filter(
-    (currency) =>
-      currency !== lead && matches(searchable([currency.code, currency.name, ...currency.signs].join(' '))),
-  );
-  return lead ? [lead, ...others] : others;
+function termsOf({ code, name, signs }: Currency): SearchTerms {
+  return searchTerms({
+    codes: [code],
+    names: [name, `${name}s`, ...(COMMON_NAMES[code] ?? [])],
+    others: signs,
+  });
+}
+
+/** The currencies that match. Among equals, the current one leads. */
+export function searchCurrencies(query: string, current: string): readonly Currency[] {
+  const lead = findCurrency(current);
+  const others = CURRENCIES.filter((currency) => currency !== lead);
+  return finished(searching(lead ? [lead, ...others] : others, query, termsOf));
 }

@@ -1,0 +1,27 @@
+import { useCallback, useDeferredValue, useState } from 'react';
+
+import { searching, type SearchTerms } from '@/services/rules';
+
+import { useWork } from './useWork';
+
+export type Search<Item> = {
+  found: readonly Item[];
+  /** The query that `found` answers. */
+  query: string;
+  /** A newer result is on its way, so an empty `found` does not yet mean that nothing matches. */
+  pending: boolean;
+};
+
+/** Searches without holding up typing, and keeps the last result meanwhile. Memoize `items` and `termsOf`. */
+export function useSearch<Item>(
+  items: readonly Item[],
+  typed: string,
+  termsOf: (item: Item) => SearchTerms,
+): Search<Item> {
+  const query = useDeferredValue(typed);
+  const { result } = useWork(useCallback(() => searching(items, query, termsOf), [items, query, termsOf]));
+  const [last, setLast] = useState({ found: result ?? [], query });
+  if (!result) return { ...last, pending: true };
+  if (result !== last.found || query !== last.query) setLast({ found: result, query });
+  return { found: result, query, pending: query !== typed };
+}
