@@ -4,6 +4,8 @@ import { test as base, expect } from '@playwright/test';
 
 import { diskWith, FakeStorage, repositoryOn } from '@/tests/fakeStorage';
 
+import { scaleFonts } from './fontScale';
+
 /** The texts of each element, top to bottom. FlashList recycles cells, so the DOM's order says nothing. */
 function readLines(elements) {
   const textsIn = (node) =>
@@ -50,6 +52,7 @@ function createUser(browser, contextOptions, problems) {
         width = 390,
         height = 844,
         scale = 1,
+        fontScale,
       } = {},
     ) {
       const context = await browser.newContext({
@@ -66,6 +69,7 @@ function createUser(browser, contextOptions, problems) {
         },
         Object.fromEntries(await diskWith(collections)),
       );
+      if (fontScale) await scaleFonts(context, fontScale);
       context.on('console', (message) => message.type() === 'error' && problems.push(message.text()));
       context.on('weberror', (error) => problems.push(String(error.error())));
       context.on('request', (request) => {

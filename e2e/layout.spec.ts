@@ -2,38 +2,7 @@ import { DEMO, EXTREME } from '@/tests/demo';
 import * as steps from '@/tests/journeys/steps';
 import { company } from '@/tests/samples';
 
-import { expect, test } from './browserUser';
-
-/** Text that is clipped, runs off the screen or lies on other text, and controls too small for a thumb. */
-function layoutFaults() {
-  const faults = [];
-  const isShown = (element) => element.checkVisibility() && !element.closest('[aria-hidden="true"]');
-  const isLayer = (element) =>
-    getComputedStyle(element).overflowY === 'auto' ||
-    element.matches('[role="dialog"], [data-testid="toast"]');
-  const layerOf = (element) => element && (isLayer(element) ? element : layerOf(element.parentElement));
-  const texts = [...document.querySelectorAll('[dir="auto"]:not(input, textarea)')].filter(isShown);
-
-  for (const [index, text] of texts.entries()) {
-    const box = text.getBoundingClientRect();
-    const isClipped =
-      text.scrollWidth > text.clientWidth + 1 ||
-      (getComputedStyle(text).overflowY === 'hidden' && text.scrollHeight > text.clientHeight + 1);
-    if (isClipped || box.left < 0 || box.right > innerWidth) faults.push(`Cut off: ${text.textContent}`);
-    for (const other of texts.slice(0, index).filter((each) => layerOf(each) === layerOf(text))) {
-      const { left, right, top, bottom } = other.getBoundingClientRect();
-      const overlap = Math.min(right - box.left, box.right - left, bottom - box.top, box.bottom - top);
-      if (overlap > 1) faults.push(`Overlap: ${text.textContent} and ${other.textContent}`);
-    }
-  }
-  for (const control of [
-    ...document.querySelectorAll('button, input, textarea, [role="radio"], [role="tab"]'),
-  ].filter(isShown)) {
-    const { width, height } = control.getBoundingClientRect();
-    if (Math.min(width, height) < 44) faults.push(`Small: ${control.ariaLabel ?? control.textContent}`);
-  }
-  return faults;
-}
+import { checksLayout } from './layout';
 
 async function tourFull(user, look) {
   await look('register');
@@ -93,7 +62,7 @@ async function tourEmpty(user, look) {
   await steps.fillsHolder(user, 'Sukarno', 'RN-1');
   await user.fillsDisk();
   await user.taps('Save');
-  await user.page.waitForTimeout(500);
+  await user.sees('Could not save — try again');
   await look('toast');
   await user.fillsDisk(false);
   await user.taps('Save');
@@ -104,27 +73,7 @@ async function tourEmpty(user, look) {
   await look('distribution');
 }
 
-const TOURS = {
-  full: [DEMO, tourFull],
-  extreme: [EXTREME, tourFull],
-  empty: [{}, tourEmpty],
-  damaged: [{ ...company(), capital: [] }, (_user, look) => look('failure')],
-};
-
-for (const width of [320, 390]) {
-  for (const [name, [collections, tour]] of Object.entries(TOURS)) {
-    test(`the ${name} screens fit ${width} points and pass axe`, async ({ user }, testInfo) => {
-      await user.starts(collections, { width, height: width === 320 ? 640 : 844 });
-      await user.seesControl(/Capital Settings|Save|Retry/);
-      await tour(user, async (screen) => {
-        await test.step(screen, async () => {
-          await user.findsNoViolation();
-          await user.page.screenshot({
-            path: `${testInfo.project.outputDir}/screens/${name}-${width}-${screen}.png`,
-          });
-          expect.soft(await user.page.evaluate(layoutFaults)).toEqual([]);
-        });
-      });
-    });
-  }
-}
+checksLayout('full', DEMO, tourFull);
+checksLayout('extreme', EXTREME, tourFull);
+checksLayout('empty', {}, tourEmpty);
+checksLayout('damaged', { ...company(), capital: [] }, (_user, look) => look('failure'));

@@ -27,11 +27,13 @@ export const corner = { control: 10, card: 14, round: 999 } as const;
 
 export const size = {
   touch: 44,
+  finger: 40,
   control: 48,
-  badge: 40,
+  badge: 36,
   floating: 56,
   bar: 56,
   icon: 24,
+  smallIcon: 16,
   widestPage: 640,
 } as const;
 

@@ -1,9 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { space } from '@/theme';
+import { palette, size, space } from '@/theme';
 
 import { AppText } from './AppText';
+import { Icon } from './Icon';
 import { surface } from './Surface';
 import { Tappable } from './Tappable';
 
@@ -12,9 +13,13 @@ type Props = {
   title: string;
   titleColor?: string;
   lines?: readonly (string | false | undefined)[];
+  /** A last line of the user's own text, folded to one line. */
+  note?: string;
   figure?: string;
   caption?: string;
   expanded?: boolean;
+  /** A tap chooses the row and opens nothing, so it has no chevron. */
+  chooses?: boolean;
   onPress?: () => void;
 };
 
@@ -23,11 +28,14 @@ export function Row({
   title,
   titleColor,
   lines = [],
+  note,
   figure,
   caption,
   expanded,
+  chooses,
   onPress,
 }: Props): ReactElement {
+  const opens = onPress && !chooses && expanded === undefined;
   const content = (
     <>
       {badge}
@@ -41,6 +49,11 @@ export function Row({
               {line}
             </AppText>
           ))}
+          {note && (
+            <AppText testID="folded" kind="small" muted numberOfLines={1}>
+              {note}
+            </AppText>
+          )}
         </View>
         {figure !== undefined && (
           <View style={styles.figures}>
@@ -55,6 +68,11 @@ export function Row({
           </View>
         )}
       </View>
+      {opens && (
+        <View style={styles.chevron}>
+          <Icon name="chevron-forward" color={palette.fieldEdge} size={size.smallIcon} />
+        </View>
+      )}
     </>
   );
   const style = [surface, styles.row];
@@ -70,7 +88,14 @@ export function Row({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.medium, padding: space.medium },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.small,
+    paddingHorizontal: space.medium,
+    paddingVertical: space.small,
+  },
+  chevron: { marginHorizontal: -space.tight },
   // A figure too long to stand beside the words wraps to a line of its own.
   body: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.small },
   words: { flexGrow: 1, flexShrink: 1, flexBasis: 110, gap: space.hair },

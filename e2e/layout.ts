@@ -1,0 +1,61 @@
+import { expect, test } from './browserUser';
+
+const PHONES = {
+  '320 points': { width: 320, height: 640 },
+  '390 points': { width: 390, height: 844 },
+  // The first of iOS's accessibility sizes.
+  'large text': { width: 375, height: 667, fontScale: 1.786 },
+};
+
+/** Text that is clipped without being marked as folded, runs off the screen or lies on other text, and controls too small for a thumb. */
+function layoutFaults() {
+  const faults = [];
+  const isShown = (element) => element.checkVisibility() && !element.closest('[aria-hidden="true"]');
+  const isLayer = (element) =>
+    getComputedStyle(element).overflowY === 'auto' ||
+    element.matches('[role="dialog"], [data-testid="toast"]');
+  const layerOf = (element) => element && (isLayer(element) ? element : layerOf(element.parentElement));
+  const texts = [...document.querySelectorAll('[dir="auto"]:not(input, textarea)')].filter(isShown);
+
+  for (const [index, text] of texts.entries()) {
+    const box = text.getBoundingClientRect();
+    const isClipped =
+      text.scrollWidth > text.clientWidth + 1 ||
+      (getComputedStyle(text).overflowY === 'hidden' && text.scrollHeight > text.clientHeight + 1);
+    if ((isClipped && text.dataset.testid !== 'folded') || box.left < 0 || box.right > innerWidth)
+      faults.push(`Cut off: ${text.textContent}`);
+    for (const other of texts.slice(0, index).filter((each) => layerOf(each) === layerOf(text))) {
+      const { left, right, top, bottom } = other.getBoundingClientRect();
+      const overlap = Math.min(right - box.left, box.right - left, bottom - box.top, box.bottom - top);
+      if (overlap > 1) faults.push(`Overlap: ${text.textContent} and ${other.textContent}`);
+    }
+  }
+  for (const control of [
+    ...document.querySelectorAll('button, input, textarea, [role="radio"], [role="tab"]'),
+  ].filter(isShown)) {
+    const { width, height } = control.getBoundingClientRect();
+    if (Math.min(width, height) < 44) faults.push(`Small: ${control.ariaLabel ?? control.textContent}`);
+  }
+  return faults;
+}
+
+/**
+ * Declares a test for each phone. `tour(user, look)` walks through screens and calls `look(screen)` on each,
+ * which runs axe and the layout checks, and leaves a picture in test-results/screens.
+ */
+export function checksLayout(name, collections, tour, options) {
+  for (const [phoneName, phone] of Object.entries(PHONES)) {
+    test(`the ${name} screens fit ${phoneName} and pass axe`, async ({ user }, { project }) => {
+      await user.starts(collections, { ...options, ...phone });
+      await expect(user.page.getByRole('button').first()).toBeVisible();
+      await tour(user, (screen) =>
+        test.step(screen, async () => {
+          await user.findsNoViolation();
+          const picture = `${name}-${phoneName.split(' ')[0]}-${screen}.png`;
+          await user.page.screenshot({ path: `${project.outputDir}/screens/${picture}` });
+          expect.soft(await user.page.evaluate(layoutFaults), screen).toEqual([]);
+        }),
+      );
+    });
+  }
+}
