@@ -7,6 +7,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { ConfirmHost } from '@/components/base/ConfirmHost';
+import { TapGuardHost } from '@/components/base/TapShield';
 import { RegisterContext } from '@/contexts/RegisterContext';
 import { ToastHost } from '@/contexts/Toast';
 import { useOpening } from '@/hooks/useOpening';
@@ -49,9 +50,11 @@ export function App({ repository }: Props): ReactElement {
       <SafeAreaProvider>
         <KeyboardProvider>
           <StatusBar style="dark" />
-          <ErrorBoundary FallbackComponent={RenderFailure}>
-            <OpenedRegister repository={repository} />
-          </ErrorBoundary>
+          <TapGuardHost>
+            <ErrorBoundary FallbackComponent={RenderFailure}>
+              <OpenedRegister repository={repository} />
+            </ErrorBoundary>
+          </TapGuardHost>
           <ToastHost />
         </KeyboardProvider>
       </SafeAreaProvider>

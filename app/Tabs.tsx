@@ -1,8 +1,10 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { createBottomTabNavigator, type BottomTabBarButtonProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '@/components/base/Icon';
+import { Tappable } from '@/components/base/Tappable';
 import { palette, size, typography } from '@/theme';
 
 import { DividendsScreen } from './screens/DividendsScreen';
@@ -19,6 +21,11 @@ const TABS = [
   { name: 'Dividends', icon: 'cash', screen: DividendsScreen },
 ] as const;
 
+function tabButton(props: BottomTabBarButtonProps): ReactElement {
+  const { href, ref, hoverEffect, pressOpacity, android_ripple, style, ...button } = props;
+  return <Tappable {...button} style={[style, styles.button]} />;
+}
+
 export function Tabs(): ReactElement {
   const { bottom } = useSafeAreaInsets();
   return (
@@ -27,6 +34,7 @@ export function Tabs(): ReactElement {
         headerShown: false,
         tabBarInactiveTintColor: palette.mutedInk,
         tabBarStyle: { height: size.bar + bottom },
+        tabBarButton: tabButton,
         tabBarLabelStyle: typography.tab,
         tabBarLabelPosition: 'below-icon',
         tabBarAllowFontScaling: false,
@@ -48,3 +56,8 @@ export function Tabs(): ReactElement {
     </Tab.Navigator>
   );
 }
+
+const styles = StyleSheet.create({
+  // In a wide font on a narrow phone, "Shareholders" needs the whole of its quarter.
+  button: { paddingHorizontal: 0 },
+});

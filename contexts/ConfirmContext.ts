@@ -1,8 +1,20 @@
 import { createContext, useContext } from 'react';
 
-export type Question = { title: string; text: string; yes: string; no?: string; dangerous?: boolean };
-export type Confirm = (question: Question) => Promise<boolean>;
+export type Question = {
+  title: string;
+  text: string;
+  /** A consequence to weigh before answering. */
+  notice?: string;
+  /** Offers a field for the reason that the corrections log keeps. */
+  takesReason?: boolean;
+  yes: string;
+  no?: string;
+  dangerous?: boolean;
+};
+export type Consent = { reason?: string };
+/** Gives nothing where the answer is no. */
+export type Confirm = (question: Question) => Promise<Consent | undefined>;
 
-export const ConfirmContext = createContext<Confirm>(async () => false);
+export const ConfirmContext = createContext<Confirm>(async () => undefined);
 
 export const useConfirm = (): Confirm => useContext(ConfirmContext);

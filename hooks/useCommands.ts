@@ -1,15 +1,29 @@
-import { useNavigation } from '@react-navigation/native';
-import { useCallback, useRef, useState } from 'react';
+import { StackActions, useNavigation, useRoute } from '@react-navigation/native';
+import { useCallback, useEffect, useRef, useState } from 'react';
 
 import { useConfirm, type Question } from '@/contexts/ConfirmContext';
 import { useRegister } from '@/contexts/RegisterContext';
-import { hideToast, showToast } from '@/contexts/Toast';
-import { describeEntry, describeRefusal, type Change, type Command } from '@/services/register';
+import { useTapGuard } from '@/contexts/TapGuard';
+import { showFailure } from '@/contexts/Toast';
+import {
+  describeEntry,
+  describeRefusal,
+  entryById,
+  type Change,
+  type Command,
+  type Outcome,
+  type Refusal,
+} from '@/services/register';
 
 import { useFigures } from './useFigures';
 
-export type RefusalWords = { text: string; detail?: string };
-export type RunOptions = { ask?: Question; onDone?(change: Change): void };
+export type RefusalWords = {
+  text: string;
+  detail?: string;
+  advice?: string;
+  action?: { label: string; onPress(): void };
+};
+export type RunOptions = { ask?: Question; reason?: string; onDone?(change: Change): void };
 
 type Prepare = () => Command | Promise<Command | undefined>;
 
@@ -17,7 +31,7 @@ export type Commands = {
   busy: boolean;
   refusal?: RefusalWords;
   clearRefusal(): void;
-  /** Prepares a command, asks if told to, and runs it. A second tap meanwhile does nothing. */
+  /** Prepares a command, asks if told to, and runs it. The app takes no other action while it saves. */
   run(prepare: Prepare, options?: RunOptions): Promise<void>;
 };
 
@@ -25,26 +39,62 @@ export type Commands = {
 export function useCommands(): Commands {
   const register = useRegister();
   const navigation = useNavigation();
+  const ownId = (useRoute().params as { id?: string } | undefined)?.id;
   const confirm = useConfirm();
+  const guard = useTapGuard();
   const { marks } = useFigures();
   const running = useRef(false);
   const [busy, setBusy] = useState(false);
   const [refusal, setRefusal] = useState<RefusalWords>();
   const clearRefusal = useCallback(() => setRefusal(undefined), []);
 
-  async function carryOut(command: Command | undefined, { ask, onDone }: RunOptions): Promise<void> {
-    if (!command || (ask && !(await confirm(ask)))) return;
-    const outcome = await register.run(command);
-    if (outcome.ok) {
-      hideToast();
-      return onDone?.(outcome);
-    }
+  // The user may leave to mend what was refused.
+  useEffect(() => navigation.addListener('blur', clearRefusal), [navigation, clearRefusal]);
+  // Android's back button is not a tap.
+  useEffect(
+    () =>
+      navigation.addListener(
+        'beforeRemove',
+        (leaving) => guard.current().isSaving && leaving.preventDefault(),
+      ),
+    [navigation, guard],
+  );
+
+  function showRefusal(refused: Refusal): void {
     const state = register.current();
-    const text = describeRefusal(outcome.refusal, state, marks);
-    if (outcome.refusal.rule === 'not-saved') return showToast(text);
-    const failing =
-      'transaction' in outcome.refusal && describeEntry(state, outcome.refusal.transaction, marks);
-    setRefusal({ text, detail: failing ? `First entry that fails: ${failing}.` : undefined });
+    const text = describeRefusal(refused, state, marks);
+    if (refused.rule === 'not-saved') return showFailure(text);
+    if (!('transaction' in refused)) return setRefusal({ text });
+    const { id } = refused.transaction;
+    const open = (): void => navigation.dispatch(StackActions.push('TransactionDetail', { id }));
+    setRefusal({
+      text,
+      detail: `First entry that fails: ${describeEntry(state, refused.transaction, marks)}.`,
+      action:
+        id !== ownId && entryById(state.transactions, id)
+          ? { label: 'Open that entry', onPress: open }
+          : undefined,
+    });
+  }
+
+  async function save(command: Command, _reason?: string): Promise<Outcome> {
+    guard.setSaving(true);
+    try {
+      // Lets "Saving…" be drawn before a long command holds the thread.
+      await new Promise((resolve) => setTimeout(resolve));
+      return await register.run(command);
+    } finally {
+      guard.setSaving(false);
+    }
+  }
+
+  async function carryOut(command: Command | undefined, { ask, reason, onDone }: RunOptions): Promise<void> {
+    if (!command) return;
+    const consent = ask ? await confirm(ask) : {};
+    if (!consent) return;
+    const outcome = await save(command, consent.reason ?? reason);
+    if (outcome.ok) onDone?.(outcome);
+    else showRefusal(outcome.refusal);
   }
 
   async function run(prepare: Prepare, options: RunOptions = {}): Promise<void> {

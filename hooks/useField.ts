@@ -1,7 +1,18 @@
+import { useContext, useEffect, useEffectEvent, useRef, type Ref } from 'react';
 import { useController, type Control } from 'react-hook-form';
+import { AccessibilityInfo, type HostInstance } from 'react-native';
+
+import { RevealContext } from '@/contexts/RevealContext';
+import { useTapGuard } from '@/contexts/TapGuard';
 
 export type FormTexts = Record<string, string>;
-export type FieldHandle = { control: Control<FormTexts>; name: string; focus(): void };
+export type FieldHandle = {
+  control: Control<FormTexts>;
+  name: string;
+  focus(): void;
+  /** True for only the first field to ask after a Save that found errors. */
+  claimFirstError(): boolean;
+};
 
 export const AT_ONCE = 'at-once';
 
@@ -11,13 +22,35 @@ type Field = {
   onChange(text: string): void;
   onBlur(): void;
   attach(input: unknown): void;
+  frameRef: Ref<HostInstance>;
 };
 
 /** A field's text and error. Half-typed text is no error yet, so most errors wait until the field is left. */
-export function useField({ control, name }: FieldHandle): Field {
+export function useField({ control, name, focus, claimFirstError }: FieldHandle, label: string): Field {
   const { field, fieldState, formState } = useController({ control, name });
-  const { error, isTouched } = fieldState;
-  const isDue = formState.isSubmitted || error?.type === AT_ONCE || (isTouched && field.value !== '');
-  const { value, onChange, onBlur, ref } = field;
-  return { value, error: isDue ? error?.message : undefined, onChange, onBlur, attach: ref };
+  const { isSubmitted, submitCount } = formState;
+  const { value, onBlur, ref } = field;
+  const isDue = isSubmitted || fieldState.error?.type === AT_ONCE || (fieldState.isTouched && value !== '');
+  const error = isDue ? fieldState.error?.message : undefined;
+
+  const reveal = useContext(RevealContext);
+  const frameRef = useRef<HostInstance>(null);
+  const savesSeen = useRef(submitCount);
+  const pointOut = useEffectEvent(() => {
+    const followsSave = savesSeen.current !== submitCount;
+    savesSeen.current = submitCount;
+    // Effects run in the order of the screen, so the claim goes to the topmost error.
+    if (!error || (followsSave && !claimFirstError())) return;
+    AccessibilityInfo.announceForAccessibility(`${label}: ${error}`);
+    if (!followsSave) return;
+    reveal(frameRef.current!);
+    focus();
+  });
+  useEffect(() => pointOut(), [error, submitCount]);
+
+  const guard = useTapGuard();
+  // A read-only input would drop the keyboard, so keys are ignored instead.
+  const onChange = (text: string): void => void (guard.current().isSaving || field.onChange(text));
+
+  return { value, error, onChange, onBlur, attach: ref, frameRef };
 }

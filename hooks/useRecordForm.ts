@@ -4,11 +4,20 @@ import { useForm, useWatch, type Resolver } from 'react-hook-form';
 import { object, string } from 'yup';
 
 import type { Command } from '@/services/register';
-import { readFields, type Readers, type Reading, type Texts } from '@/services/rules';
+import { readFields, readNotes, type Readers, type Reading, type Texts } from '@/services/rules';
 
 import { useCommands, type RefusalWords, type RunOptions } from './useCommands';
 import { AT_ONCE, type FieldHandle, type FormTexts } from './useField';
 import { useLeaveGuard } from './useLeaveGuard';
+
+export type FormStatus = {
+  busy: boolean;
+  refusal?: RefusalWords;
+  /** What "Save and add another" saved last. */
+  added?: { text: string };
+  /** The field for why a record is being changed. */
+  reason?: FieldHandle;
+};
 
 export type RecordForm<Values> = {
   texts: Texts<Values>;
@@ -21,10 +30,12 @@ export type RecordForm<Values> = {
   leave(navigate: () => void): void;
   /** Begins the next record, and says what was added. */
   startOver(texts: Texts<Values>, added: string): void;
-  status: { busy: boolean; refusal?: RefusalWords; added?: { text: string } };
+  status: FormStatus;
 };
 
 type Reader = (text: string, texts: FormTexts) => Reading<unknown>;
+
+const REASON = 'reasonForChange';
 
 // Fields stay text for yup, whose own number type reads 0x10 as 16. The readers of the rules judge them.
 function resolverFor(readers: Record<string, Reader>): Resolver<FormTexts> {
@@ -42,18 +53,38 @@ function resolverFor(readers: Record<string, Reader>): Resolver<FormTexts> {
   return yupResolver(object(Object.fromEntries(fields))) as Resolver<FormTexts>;
 }
 
+/** Once offered, it goes to the first who claims it. */
+function createClaim(): { offer(): void; claim(): boolean } {
+  let isOffered = false;
+  return {
+    offer: () => void (isOffered = true),
+    claim() {
+      const isFirst = isOffered;
+      isOffered = false;
+      return isFirst;
+    },
+  };
+}
+
 /** What all forms share: text fields that yup validates, one save at a time, and a question before leaving. */
-export function useRecordForm<Values>(initial: Texts<Values>, readers: Readers<Values>): RecordForm<Values> {
-  const { control, formState, handleSubmit, reset, setFocus, setValue, subscribe, trigger } =
+export function useRecordForm<Values>(
+  initial: Texts<Values>,
+  readers: Readers<Values>,
+  { takesReason = false } = {},
+): RecordForm<Values> {
+  const { control, formState, getValues, handleSubmit, reset, setFocus, setValue, subscribe, trigger } =
     useForm<FormTexts>({
-      defaultValues: initial as FormTexts,
-      resolver: resolverFor(readers as Record<string, Reader>),
+      defaultValues: { ...initial, [REASON]: '' },
+      resolver: resolverFor({ ...(readers as Record<string, Reader>), [REASON]: readNotes }),
       reValidateMode: 'onSubmit',
+      // It would follow the order of mounting, and pass over fields that take no focus.
+      shouldFocusError: false,
     });
   const texts = useWatch({ control }) as Texts<Values>;
   const { busy, refusal, clearRefusal, run } = useCommands();
   const leave = useLeaveGuard(formState.isDirty, busy);
   const [added, setAdded] = useState<{ text: string }>();
+  const [firstError] = useState(createClaim);
 
   // Fields depend on each other, so a change to one validates them all.
   useEffect(
@@ -70,16 +101,24 @@ export function useRecordForm<Values>(initial: Texts<Values>, readers: Readers<V
 
   async function prepare(commandFor: (values: Values) => Command | undefined): Promise<Command | undefined> {
     let command: Command | undefined;
+    setAdded(undefined);
     await handleSubmit((valid) => {
       const values = readFields(readers, valid as Texts<Values>);
       if (values.ok) command = commandFor(values.value);
-    })();
+    }, firstError.offer)();
     return command;
   }
 
+  const field = (name: string): FieldHandle => ({
+    control,
+    name,
+    focus: () => setFocus(name),
+    claimFirstError: firstError.claim,
+  });
+
   return {
     texts,
-    field: (name) => ({ control, name, focus: () => setFocus(name) }),
+    field,
     set: useCallback(
       (name, text) => setValue<string>(name, text, { shouldDirty: true, shouldTouch: true }),
       [setValue],
@@ -88,12 +127,15 @@ export function useRecordForm<Values>(initial: Texts<Values>, readers: Readers<V
       const reading = readers[name](texts[name], texts);
       return reading.ok ? reading.value : undefined;
     },
-    submit: (commandFor, options) => void run(() => prepare(commandFor), options),
+    submit(commandFor, options) {
+      const reason = readNotes(getValues(REASON));
+      void run(() => prepare(commandFor), { reason: reason.ok ? reason.value : undefined, ...options });
+    },
     leave,
     startOver(next, text) {
-      reset(next as FormTexts);
+      reset({ ...next, [REASON]: '' });
       setAdded({ text });
     },
-    status: { busy, refusal, added },
+    status: { busy, refusal, added, reason: takesReason ? field(REASON) : undefined },
   };
 }

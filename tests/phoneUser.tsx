@@ -39,8 +39,8 @@ const control = (name) => {
 
 /** The props that the platform's date picker is given. */
 async function openDatePicker(label) {
+  if (!screen.queryByLabelText(label)) await press(control(new RegExp(`^${label}: `)));
   if (Platform.OS === 'ios') return screen.getByLabelText(label).props;
-  await press(control(new RegExp(`^${label}: `)));
   return DateTimePickerAndroid.open.mock.lastCall[0];
 }
 
@@ -117,7 +117,7 @@ export const user = {
     // As the platforms do: the chosen day in local time, at the time of day of the old value.
     const [year, month, day] = date.split('-').map(Number);
     const picked = new Date(year, month - 1, day, picker.value.getHours());
-    expect(picked >= picker.minimumDate && picked <= picker.maximumDate).toBe(true);
+    expect(picked < picker.minimumDate || picked > picker.maximumDate).toBe(false);
     await act(async () => picker.onValueChange({}, picked));
     await settle();
   },

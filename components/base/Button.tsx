@@ -13,7 +13,7 @@ const LOOKS = {
   danger: tones.red,
 };
 
-type Action = { label: string; onPress(): void };
+export type Action = { label: string; onPress(): void };
 type Props = Action & { look?: keyof typeof LOOKS; disabled?: boolean };
 
 export function Button({ label, onPress, look = 'main', disabled }: Props): ReactElement {

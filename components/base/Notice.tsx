@@ -1,13 +1,23 @@
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
-import { corner, space, tones, type Tone } from '@/theme';
+import { corner, palette, size, space, tones, type Tone } from '@/theme';
 
 import { AppText } from './AppText';
+import type { Action } from './Button';
+import { Icon } from './Icon';
+import { Tappable } from './Tappable';
 
-type Props = { tone: Tone; text: string; detail?: string; children?: ReactNode };
+type Props = {
+  tone: Tone;
+  text: string;
+  detail?: string;
+  /** What would help. */
+  advice?: string;
+  action?: Action;
+};
 
-export function Notice({ tone, text, detail, children }: Props): ReactElement {
+export function Notice({ tone, text, detail, advice, action }: Props): ReactElement {
   const { ink, tint } = tones[tone];
   // On a phone, a role alone does not make a screen reader speak.
   useEffect(() => AccessibilityInfo.announceForAccessibility(text), [text]);
@@ -16,16 +26,32 @@ export function Notice({ tone, text, detail, children }: Props): ReactElement {
       <AppText kind="label" color={ink}>
         {text}
       </AppText>
-      {detail ? (
-        <AppText kind="small" color={ink}>
-          {detail}
+      {[detail, advice].filter(Boolean).map((line) => (
+        <AppText key={line} kind="small" color={ink}>
+          {line}
         </AppText>
-      ) : null}
-      {children}
+      ))}
+      {action && (
+        <Tappable onPress={() => void action.onPress()} style={styles.action}>
+          <AppText kind="label" color={palette.accent} style={styles.actionLabel}>
+            {action.label}
+          </AppText>
+          <Icon name="chevron-forward" size={size.smallIcon} />
+        </Tappable>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   notice: { borderRadius: corner.control, padding: space.medium, gap: space.tight },
+  action: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-start',
+    gap: space.tight,
+    marginTop: -space.tight,
+    marginBottom: -space.medium,
+  },
+  actionLabel: { flexShrink: 1 },
 });

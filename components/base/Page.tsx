@@ -1,12 +1,17 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView, type Edge } from 'react-native-safe-area-context';
 
+import { FooterContext } from '@/contexts/FooterContext';
+import { useGuarded } from '@/contexts/TapGuard';
+import type { RefusalWords } from '@/hooks/useCommands';
 import { palette, size, space } from '@/theme';
 
 import { AppText } from './AppText';
 import { IconButton } from './Button';
+import { Footer } from './Footer';
 import { surface } from './Surface';
+import { Working } from './Working';
 
 export type PageProps = {
   title: string;
@@ -17,11 +22,23 @@ export type PageProps = {
   /** Without it, the content is a list or a form that scrolls itself. */
   scrolls?: boolean;
   floating?: ReactNode;
+  /** Stays in view, above the keyboard too. */
   footer?: ReactNode;
+  refusal?: RefusalWords;
   children?: ReactNode;
 };
 
 const ABOVE_TABS: Edge[] = ['top', 'left', 'right'];
+
+function SavingSign(): ReactElement | false {
+  return (
+    useGuarded('isSaving') && (
+      <View style={styles.saving}>
+        <Working label="Saving…" />
+      </View>
+    )
+  );
+}
 
 /** The frame of every screen. */
 export function Page({
@@ -32,8 +49,10 @@ export function Page({
   scrolls,
   floating,
   footer,
+  refusal,
   children,
 }: PageProps): ReactElement {
+  const [footerHeight, setFooterHeight] = useState(0);
   return (
     <SafeAreaView style={styles.page} edges={inTab ? ABOVE_TABS : undefined}>
       <View style={styles.column}>
@@ -49,10 +68,19 @@ export function Page({
             {title}
           </AppText>
           {action}
+          <SavingSign />
         </View>
-        {scrolls ? <ScrollView contentContainerStyle={pageContent}>{children}</ScrollView> : children}
-        {floating}
-        {footer && <View style={styles.footer}>{footer}</View>}
+        <View style={styles.body}>
+          <FooterContext value={footerHeight}>
+            {scrolls ? <ScrollView contentContainerStyle={pageContent}>{children}</ScrollView> : children}
+          </FooterContext>
+          {floating}
+        </View>
+        {(footer || refusal) && (
+          <Footer refusal={refusal} onHeight={setFooterHeight}>
+            {footer}
+          </Footer>
+        )}
       </View>
     </SafeAreaView>
   );
@@ -78,7 +106,8 @@ const styles = StyleSheet.create({
     padding: space.tight,
   },
   title: { flex: 1 },
+  saving: { position: 'absolute', right: space.tight, backgroundColor: palette.card },
+  body: { flex: 1 },
   inset: { marginLeft: space.medium },
   toolbar: { paddingHorizontal: space.gutter, paddingTop: space.tight, paddingBottom: space.small },
-  footer: { paddingHorizontal: space.gutter, paddingVertical: space.small, gap: space.small },
 });

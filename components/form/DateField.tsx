@@ -1,24 +1,45 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import { IconButton } from '@/components/base/Button';
 import { useField, type FieldHandle } from '@/hooks/useField';
 import { useToday } from '@/hooks/useToday';
 
 import { DateInput } from './DateInput';
-import { FieldFrame } from './FieldFrame';
+import { FieldFrame, type FieldWords } from './FieldFrame';
 
-export function DateField({
-  field,
-  label,
-  hint,
-}: {
-  field: FieldHandle;
-  label: string;
-  hint?: string;
-}): ReactElement {
-  const { value, error, onChange } = useField(field);
+type Props = FieldWords & { field: FieldHandle; allowsFuture?: boolean };
+
+/** An optional date is '' while there is none. */
+export function DateField({ field, allowsFuture, ...words }: Props): ReactElement {
+  const { label, optional } = words;
+  const { value, error, onChange, frameRef } = useField(field, label);
   return (
-    <FieldFrame label={label} hint={hint} error={error}>
-      <DateInput label={label} value={value} today={useToday()} error={error} onChange={onChange} />
+    <FieldFrame {...words} frameRef={frameRef} error={error}>
+      <View style={styles.line}>
+        <View style={styles.input}>
+          <DateInput
+            label={label}
+            value={value}
+            today={useToday()}
+            allowsFuture={allowsFuture}
+            error={error}
+            onChange={onChange}
+          />
+        </View>
+        {optional && value !== '' && (
+          <IconButton
+            label={`Clear ${label.toLowerCase()}`}
+            icon="close-circle"
+            onPress={() => onChange('')}
+          />
+        )}
+      </View>
     </FieldFrame>
   );
 }
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', alignItems: 'center' },
+  input: { flex: 1 },
+});

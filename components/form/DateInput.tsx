@@ -7,31 +7,48 @@ import { palette, size } from '@/theme';
 
 import { ChoiceBox } from './ChoiceBox';
 
-/** Dates are YYYY-MM-DD. */
+/** Dates are YYYY-MM-DD, and the value is '' while there is none. */
 export type DateInputProps = {
   label: string;
   value: string;
   today: string;
+  allowsFuture?: boolean;
   error?: string;
   onChange(date: string): void;
 };
 
-export function DateInput({ label, value, today, error, onChange }: DateInputProps): ReactElement {
+export function DateInput({
+  label,
+  value,
+  today,
+  allowsFuture,
+  error,
+  onChange,
+}: DateInputProps): ReactElement {
   const picker = {
     mode: 'date',
-    value: momentOn(value, 'noon'),
+    value: momentOn(value || today, 'noon'),
     // Without a minimum, Android stops at 1970. iOS takes the maximum as an instant.
     minimumDate: momentOn(LIMITS.earliestDate, 'start'),
     // A stored date can be ahead of today after a flight west, and must not be pulled back.
-    maximumDate: momentOn(value > today ? value : today, 'end'),
+    maximumDate: allowsFuture ? undefined : momentOn(value > today ? value : today, 'end'),
     onValueChange: (_event: unknown, picked: Date) => onChange(calendarDate(picked)),
   } as const;
 
+  const box = (onPress: () => void): ReactElement => (
+    <ChoiceBox
+      label={label}
+      shown={value || undefined}
+      error={error}
+      icon="calendar-outline"
+      onPress={onPress}
+    />
+  );
+
   // Android's component would open again whenever its handler changed.
-  if (Platform.OS === 'android') {
-    const open = (): void => DateTimePickerAndroid.open(picker);
-    return <ChoiceBox label={label} shown={value} error={error} icon="calendar-outline" onPress={open} />;
-  }
+  if (Platform.OS === 'android') return box(() => DateTimePickerAndroid.open(picker));
+  // The iOS picker always shows some date.
+  if (value === '') return box(() => onChange(today));
   return (
     <DateTimePicker
       {...picker}

@@ -6,7 +6,17 @@ import { palette, typography } from '@/theme';
 import type { DateInputProps } from './DateInput';
 import { fieldBox } from './FieldFrame';
 
-export function DateInput({ label, value, today, error, onChange }: DateInputProps): ReactElement {
+// Without a maximum, the browser takes a year of six digits.
+const LAST_DATE = '9999-12-31';
+
+export function DateInput({
+  label,
+  value,
+  today,
+  allowsFuture,
+  error,
+  onChange,
+}: DateInputProps): ReactElement {
   const { paddingHorizontal, ...box } = fieldBox(error);
   return (
     <input
@@ -14,11 +24,12 @@ export function DateInput({ label, value, today, error, onChange }: DateInputPro
       aria-label={label}
       value={value}
       min={LIMITS.earliestDate}
-      max={today}
+      max={allowsFuture ? LAST_DATE : today}
       onChange={(event) => onChange(event.target.value)}
       style={{
         ...box,
         ...typography.body,
+        width: '100%',
         boxSizing: 'border-box',
         borderStyle: 'solid',
         paddingInline: paddingHorizontal,

@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { ReactElement, ReactNode, Ref } from 'react';
+import { StyleSheet, View, type HostInstance } from 'react-native';
 
 import { AppText } from '@/components/base/AppText';
 import { corner, palette, size, space, tones } from '@/theme';
@@ -9,24 +9,25 @@ export type FieldWords = {
   optional?: boolean;
   /** Shown beneath the field, unless it has an error. */
   hint?: string;
-  error?: string;
 };
+export type FrameProps = FieldWords & { error?: string; frameRef?: Ref<HostInstance> };
 
 export function FieldFrame({
   label,
   optional,
   hint,
   error,
+  frameRef,
   children,
-}: FieldWords & { children: ReactNode }): ReactElement {
+}: FrameProps & { children: ReactNode }): ReactElement {
   return (
-    <View style={styles.field}>
+    <View ref={frameRef} style={styles.field}>
       <AppText kind="label" muted>
         {optional ? `${label} (optional)` : label}
       </AppText>
       {children}
       {error ? (
-        <AppText kind="small" role="alert" aria-live="polite" color={tones.red.ink}>
+        <AppText kind="small" role="alert" color={tones.red.ink}>
           {error}
         </AppText>
       ) : hint ? (

@@ -1,61 +1,59 @@
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
-import { Button } from '@/components/base/Button';
+import { Button, ButtonRow } from '@/components/base/Button';
 import { Notice } from '@/components/base/Notice';
 import { Page, pageContent } from '@/components/base/Page';
-import type { RefusalWords } from '@/hooks/useCommands';
+import { Surface } from '@/components/base/Surface';
+import type { FormStatus } from '@/hooks/useRecordForm';
 
 import { FormScroller } from './FormScroller';
+import { TextField } from './TextField';
 
-type Props = {
+type Props = Omit<FormStatus, 'busy'> & {
   title: string;
   onBack?: () => void;
-  busy: boolean;
-  refusal?: RefusalWords;
-  /** What "Save and add another" saved last. */
-  added?: { text: string };
+  /** What to know before saving. It stands above Save, where it cannot be scrolled past. */
+  notice?: string;
   onSave(): void;
   onSaveAndAdd?: () => void;
   children: ReactNode;
 };
 
-export function FormPage({
-  title,
-  onBack,
-  busy,
-  refusal,
-  added,
-  onSave,
-  onSaveAndAdd,
-  children,
-}: Props): ReactElement {
+export function FormPage(props: Props): ReactElement {
+  const { title, onBack, notice, refusal, added, reason, onSave, onSaveAndAdd, children } = props;
   const scroller = useRef<KeyboardAwareScrollViewRef>(null);
   useEffect(() => {
     if (added) scroller.current?.scrollTo({ y: 0, animated: false });
   }, [added]);
 
+  const footer = (
+    <>
+      {notice && !refusal && <Notice tone="amber" text={notice} />}
+      <ButtonRow>
+        {onSaveAndAdd && <Button look="quiet" label="Save and add another" onPress={onSaveAndAdd} />}
+        <Button label="Save" onPress={onSave} />
+      </ButtonRow>
+    </>
+  );
+
   return (
-    <Page title={title} onBack={onBack}>
-      <FormScroller
-        ref={scroller}
-        testID="form"
-        contentContainerStyle={pageContent}
-        style={[styles.scroller, busy && styles.locked]}
-      >
+    <Page title={title} onBack={onBack} refusal={refusal} footer={footer}>
+      <FormScroller ref={scroller} testID="form" contentContainerStyle={pageContent}>
         {added && <Notice tone="green" text={added.text} />}
         {children}
-        {refusal && <Notice tone="red" {...refusal} />}
-        <Button label="Save" onPress={onSave} />
-        {onSaveAndAdd && <Button look="quiet" label="Save and add another" onPress={onSaveAndAdd} />}
+        {reason && (
+          <Surface>
+            <TextField
+              label="Reason"
+              optional
+              kind="phrase"
+              hint="Kept with this change in Corrections"
+              field={reason}
+            />
+          </Surface>
+        )}
       </FormScroller>
     </Page>
   );
 }
-
-const styles = StyleSheet.create({
-  scroller: { flex: 1 },
-  // A picker opened during a save would leave the form behind it, saved but still filled in.
-  locked: { pointerEvents: 'none' },
-});

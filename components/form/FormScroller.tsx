@@ -1,20 +1,36 @@
-import { forwardRef } from 'react';
-import type { ScrollViewProps } from 'react-native';
+import { forwardRef, useCallback, useContext, useImperativeHandle, useRef } from 'react';
+import type { HostInstance, ScrollViewProps } from 'react-native';
 import { KeyboardAwareScrollView, type KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
-// Room above the keyboard for what stands beneath the focused field.
-const CLEARANCE = 96;
+import { FooterContext } from '@/contexts/FooterContext';
+import { RevealContext } from '@/contexts/RevealContext';
+import { space } from '@/theme';
+
+// Room for what stands beneath the focused field.
+const CLEARANCE = 64;
 
 /** Keeps the focused field clear of the keyboard. FlashList takes a plain function for a render callback. */
 export const FormScroller = forwardRef<KeyboardAwareScrollViewRef, ScrollViewProps>(
   function FormScroller(props, ref) {
+    const footerHeight = useContext(FooterContext);
+    const scroller = useRef<KeyboardAwareScrollViewRef>(null);
+    useImperativeHandle(ref, () => scroller.current!, []);
+
+    const reveal = useCallback((part: HostInstance) => {
+      part.measureLayout(scroller.current!.getInnerViewRef()!, (_left, top) =>
+        scroller.current?.scrollTo({ y: Math.max(0, top - space.gutter), animated: false }),
+      );
+    }, []);
+
     return (
-      <KeyboardAwareScrollView
-        {...props}
-        ref={ref}
-        bottomOffset={CLEARANCE}
-        keyboardShouldPersistTaps="handled"
-      />
+      <RevealContext value={reveal}>
+        <KeyboardAwareScrollView
+          {...props}
+          ref={scroller}
+          bottomOffset={footerHeight + CLEARANCE}
+          keyboardShouldPersistTaps="handled"
+        />
+      </RevealContext>
     );
   },
 );

@@ -1,37 +1,21 @@
 import type { ReactElement } from 'react';
-import { Platform, StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import type { TextInputProps } from 'react-native';
 
 import { useField, type FieldHandle } from '@/hooks/useField';
-import { palette, size, space, typography } from '@/theme';
 
-import { fieldBox, FieldFrame, type FieldWords } from './FieldFrame';
+import type { FieldWords } from './FieldFrame';
+import { TextBox, type TextKind } from './TextBox';
 
-const LITERAL = { autoCorrect: false, spellCheck: false, autoComplete: 'off' } as const;
-
-const KINDS = {
-  name: { ...LITERAL, autoCapitalize: 'words' },
-  code: { ...LITERAL, autoCapitalize: 'characters' },
-  // A browser's email input would rewrite müller.de as Punycode.
-  email: {
-    ...LITERAL,
-    autoCapitalize: 'none',
-    keyboardType: Platform.OS === 'web' ? 'default' : 'email-address',
-  },
-  count: { ...LITERAL, keyboardType: 'number-pad' },
-  amount: { ...LITERAL, keyboardType: 'decimal-pad' },
-  prose: { autoCapitalize: 'sentences', multiline: true },
-} satisfies Record<string, TextInputProps>;
-
-type Props = Omit<FieldWords, 'error'> & {
+type Props = FieldWords & {
   field: FieldHandle;
-  kind: keyof typeof KINDS;
+  kind: TextKind;
   /** The field that the keyboard's Next key moves to. */
   next?: FieldHandle;
   autoFocus?: boolean;
 };
 
-export function TextField({ field, kind, next, autoFocus, ...words }: Props): ReactElement {
-  const { value, error, onChange, onBlur, attach } = useField(field);
+export function TextField({ field, next, ...box }: Props): ReactElement {
+  const { value, error, onChange, onBlur, attach, frameRef } = useField(field, box.label);
   const onward: TextInputProps | undefined = next && {
     returnKeyType: 'next',
     submitBehavior: 'submit',
@@ -40,25 +24,15 @@ export function TextField({ field, kind, next, autoFocus, ...words }: Props): Re
     onSubmitEditing: next.focus,
   };
   return (
-    <FieldFrame {...words} error={error}>
-      <TextInput
-        ref={attach}
-        aria-label={words.label}
-        accessibilityHint={error ?? words.hint}
-        value={value}
-        onChangeText={onChange}
-        onBlur={onBlur}
-        autoFocus={autoFocus}
-        returnKeyType={kind === 'prose' ? 'default' : 'done'}
-        {...KINDS[kind]}
-        {...onward}
-        style={[fieldBox(error), styles.input, kind === 'prose' && styles.prose]}
-      />
-    </FieldFrame>
+    <TextBox
+      {...box}
+      {...onward}
+      frameRef={frameRef}
+      inputRef={attach}
+      value={value}
+      error={error}
+      onChangeText={onChange}
+      onBlur={onBlur}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  input: { ...typography.body, color: palette.ink },
-  prose: { minHeight: size.control + space.large, paddingVertical: space.medium, textAlignVertical: 'top' },
-});

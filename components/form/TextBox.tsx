@@ -1,0 +1,63 @@
+import type { ReactElement } from 'react';
+import { Platform, StyleSheet, TextInput, type HostInstance, type TextInputProps } from 'react-native';
+
+import { useFigures } from '@/hooks/useFigures';
+import { palette, size, space, typography } from '@/theme';
+
+import { fieldBox, FieldFrame, type FrameProps } from './FieldFrame';
+
+const LITERAL = { autoCorrect: false, spellCheck: false, autoComplete: 'off' } as const;
+
+const KINDS = {
+  name: { ...LITERAL, autoCapitalize: 'words' },
+  code: { ...LITERAL, autoCapitalize: 'characters' },
+  // A browser's email input would rewrite müller.de as Punycode.
+  email: {
+    ...LITERAL,
+    autoCapitalize: 'none',
+    keyboardType: Platform.OS === 'web' ? 'default' : 'email-address',
+  },
+  count: { ...LITERAL, keyboardType: 'number-pad' },
+  amount: { ...LITERAL, autoCapitalize: 'none', keyboardType: 'decimal-pad' },
+  phrase: { autoCapitalize: 'sentences' },
+  prose: { autoCapitalize: 'sentences', multiline: true },
+} satisfies Record<string, TextInputProps>;
+
+export type TextKind = keyof typeof KINDS;
+
+type Props = FrameProps & TextInputProps & { kind: TextKind; inputRef?(input: HostInstance | null): void };
+
+/** A labelled input with the keyboard that its kind of text needs. */
+export function TextBox({
+  label,
+  optional,
+  hint,
+  error,
+  frameRef,
+  inputRef,
+  kind,
+  ...input
+}: Props): ReactElement {
+  const { marks } = useFigures();
+  // Samsung's decimal pad has only a dot, whatever the language.
+  const lacksMark = kind === 'amount' && marks.decimal !== '.' && Platform.OS !== 'ios';
+  return (
+    <FieldFrame frameRef={frameRef} label={label} optional={optional} hint={hint} error={error}>
+      <TextInput
+        ref={inputRef}
+        aria-label={label}
+        accessibilityHint={error ?? hint}
+        returnKeyType={kind === 'prose' ? 'default' : 'done'}
+        {...KINDS[kind]}
+        {...(lacksMark && { keyboardType: 'default' })}
+        {...input}
+        style={[fieldBox(error), styles.input, kind === 'prose' && styles.prose]}
+      />
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: { ...typography.body, color: palette.ink },
+  prose: { minHeight: size.control + space.large, paddingVertical: space.medium, textAlignVertical: 'top' },
+});

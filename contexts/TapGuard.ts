@@ -1,0 +1,54 @@
+import { createContext, useContext, useSyncExternalStore } from 'react';
+import type { GestureResponderEvent } from 'react-native';
+
+import { size } from '@/theme';
+
+type Spot = { x: number; y: number };
+type Guarded = { spot?: Spot; isSaving: boolean };
+
+/** Knows where the last tap fell and whether a change is being saved: the two reasons to ignore a tap. */
+export type TapGuard = {
+  current(): Guarded;
+  subscribe(listener: () => void): () => void;
+  /** Whether a tap counts. One that does guards its spot until `release`. */
+  admits(tap: GestureResponderEvent): boolean;
+  release(): void;
+  setSaving(isSaving: boolean): void;
+};
+
+export function createTapGuard(): TapGuard {
+  const listeners = new Set<() => void>();
+  let guarded: Guarded = { isSaving: false };
+
+  function update(change: Partial<Guarded>): void {
+    guarded = { ...guarded, ...change };
+    listeners.forEach((listener) => listener());
+  }
+
+  return {
+    current: () => guarded,
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    admits({ nativeEvent: { pageX: x, pageY: y } }) {
+      const { spot, isSaving } = guarded;
+      const isRepeat = spot && Math.max(Math.abs(x - spot.x), Math.abs(y - spot.y)) <= size.finger;
+      if (isSaving || isRepeat) return false;
+      // A key or a screen reader presses at no spot.
+      if (x || y) update({ spot: { x, y } });
+      return true;
+    },
+    release: () => update({ spot: undefined }),
+    setSaving: (isSaving) => update({ isSaving }),
+  };
+}
+
+export const TapGuardContext = createContext(createTapGuard());
+
+export const useTapGuard = (): TapGuard => useContext(TapGuardContext);
+
+export function useGuarded<Name extends keyof Guarded>(name: Name): Guarded[Name] {
+  const { subscribe, current } = useTapGuard();
+  return useSyncExternalStore(subscribe, () => current()[name]);
+}
