@@ -7,11 +7,16 @@ import type { Routes } from '@/navigation/routes';
 import { palette } from '@/theme';
 
 import { CapitalSettingsScreen } from './screens/CapitalSettingsScreen';
+import { CorrectionsScreen } from './screens/CorrectionsScreen';
 import { CurrencyPickerScreen } from './screens/CurrencyPickerScreen';
 import { HolderPickerScreen } from './screens/HolderPickerScreen';
+import { IssueToAllScreen } from './screens/IssueToAllScreen';
+import { MergeHolderScreen } from './screens/MergeHolderScreen';
 import { NewDistributionScreen } from './screens/NewDistributionScreen';
+import { PasteScreen } from './screens/PasteScreen';
 import { ShareholderDetailScreen } from './screens/ShareholderDetailScreen';
 import { ShareholderFormScreen } from './screens/ShareholderFormScreen';
+import { StatementScreen } from './screens/StatementScreen';
 import { TransactionDetailScreen } from './screens/TransactionDetailScreen';
 import { TransactionFormScreen } from './screens/TransactionFormScreen';
 import { Tabs } from './Tabs';
@@ -45,6 +50,11 @@ export function Navigator(): ReactElement {
             <Stack.Screen name="TransactionDetail" component={TransactionDetailScreen} />
             <Stack.Screen name="TransactionForm" component={TransactionFormScreen} />
             <Stack.Screen name="NewDistribution" component={NewDistributionScreen} />
+            <Stack.Screen name="Corrections" component={CorrectionsScreen} />
+            <Stack.Screen name="IssueToAll" component={IssueToAllScreen} />
+            <Stack.Screen name="MergeHolder" component={MergeHolderScreen} />
+            <Stack.Screen name="Paste" component={PasteScreen} />
+            <Stack.Screen name="Statement" component={StatementScreen} />
           </>
         )}
         {/* The new key takes the first run off the stack, which then starts at the tabs. */}

@@ -119,7 +119,7 @@ test('a render error shows a screen with Retry', async () => {
 
 test('a keystroke never replays the ledger', async () => {
   await user.starts(company({ entries: [issue('2024-01-01', 'A', 5), issue('2025-01-01', 'B', 5)] }));
-  const replays = jest.spyOn(replay, 'replayPostings');
+  const replays = jest.spyOn(replay, 'replay');
   await steps.previews(user, '1', '2024-06-01');
   for (const text of ['10', '100']) await user.types('Pool amount', text);
   await user.taps('Back');

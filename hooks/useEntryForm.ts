@@ -10,7 +10,7 @@ import {
   entryById,
   historyOf,
   type Change,
-  type EntryDetails,
+  type EntryDetails as AllDetails,
 } from '@/services/register';
 import {
   accept,
@@ -34,6 +34,8 @@ import type { ScreenProps } from '@/navigation/routes';
 import { useFigures } from './useFigures';
 import { useRecordForm, type RecordForm } from './useRecordForm';
 import { today } from './useToday';
+
+type EntryDetails = Omit<AllDetails, 'priceCurrency'>;
 
 type EntryForm = {
   form: RecordForm<EntryDetails>;
@@ -73,7 +75,7 @@ function textsOf(entry: ShareTransaction, currency: string, marks: Marks): Texts
 export function useEntryForm({ navigation, route }: ScreenProps<'TransactionForm'>): EntryForm {
   const { id, type: firstType = 'issue', holderId, picked } = route.params ?? {};
   const state = useRegisterState();
-  const { transactions, postings } = state;
+  const { transactions } = state;
   const { marks, count, countOf, money } = useFigures();
   const edited = useMemo(() => entryById(transactions, id), [transactions, id]);
   const currency = edited?.priceCurrency ?? state.capital!.currency;
@@ -108,8 +110,8 @@ export function useEntryForm({ navigation, route }: ScreenProps<'TransactionForm
   const price = form.understood('pricePerShare');
   const from = texts.fromShareholderId;
   const holding = useMemo(
-    () => (from && date ? availability(historyOf(postings, from), date, edited) : undefined),
-    [postings, from, date, edited],
+    () => (from && date ? availability(historyOf(transactions, from), date, edited) : undefined),
+    [transactions, from, date, edited],
   );
 
   function describeSupply(): string | undefined {

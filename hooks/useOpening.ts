@@ -2,16 +2,15 @@ import { getLocales } from 'expo-localization';
 import { useEffect, useState } from 'react';
 import { v4 as uuid } from 'uuid';
 
-import { DIRECTORY_INDEXES, openRegister, type Opening, type Phone } from '@/services/register';
+import { openRegister, type Opening, type Phone } from '@/services/register';
 import type { Collection, Repository } from '@/services/storage';
+
+import { today } from './useToday';
 
 function thisPhone(): Phone {
   const { compare } = new Intl.Collator(getLocales()[0].languageTag, { numeric: true });
-  return { now: () => new Date(), newId: () => uuid(), compareNames: compare };
+  return { now: () => new Date(), today, newId: () => uuid(), compareNames: compare };
 }
-
-// Between indexes, so that a first tap gets its turn.
-const INDEX_PAUSE_MS = 50;
 
 type Progress = { reading: Collection; opening?: Opening };
 
@@ -29,15 +28,6 @@ export function useOpening(repository: Repository): Progress & { retry(): void }
       isCurrent = false;
     };
   }, [repository, attempt]);
-
-  const { opening } = progress;
-  useEffect(() => {
-    if (!opening?.ok) return undefined;
-    const timers = DIRECTORY_INDEXES.map((build, turn) =>
-      setTimeout(() => build(opening.register.current().shareholders), turn * INDEX_PAUSE_MS),
-    );
-    return () => timers.forEach(clearTimeout);
-  }, [opening]);
 
   return { ...progress, retry: () => setAttempt(attempt + 1) };
 }

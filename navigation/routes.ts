@@ -7,15 +7,22 @@ export type Routes = {
   Tabs: undefined;
   CapitalSettings: { picked?: { currency: string } } | undefined;
   CurrencyPicker: { current: string };
-  ShareholderDetail: { id: string };
-  /** `forParty`: the new holder goes back into the transaction being entered. */
-  ShareholderForm: { id?: string; forParty?: Party } | undefined;
+  /** `date`: the past date that Register was showing. */
+  ShareholderDetail: { id: string; date?: string };
+  /** `forParty`: the new holder goes back into the transaction being entered. `name` starts the form. */
+  ShareholderForm: { id?: string; forParty?: Party; name?: string } | undefined;
   HolderPicker: { party: Party; date: string; editedId?: string };
   TransactionDetail: { id: string };
   TransactionForm:
     | { id?: string; type?: TransactionType; holderId?: string; picked?: { party: Party; holderId: string } }
     | undefined;
   NewDistribution: undefined;
+  /** `id` is the duplicate. */
+  MergeHolder: { id: string };
+  Corrections: undefined;
+  Paste: { kind: 'holders' | 'entries' };
+  IssueToAll: { date?: string } | undefined;
+  Statement: undefined;
 };
 
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;

@@ -7,6 +7,7 @@ export function samplePhone() {
   let ids = 0;
   return {
     now: () => new Date(2026, 5, 15, 12),
+    today: () => '2026-06-15',
     newId: () => `new${++ids}`,
     compareNames: new Intl.Collator('en').compare,
   };

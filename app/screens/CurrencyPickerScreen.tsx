@@ -19,10 +19,9 @@ export function CurrencyPickerScreen({ navigation, route }: ScreenProps<'Currenc
       <SearchBox label="Search by code or name" value={query} onChange={setQuery} />
       <RecordList
         view={query}
-        count={currencies.length}
-        keyAt={(index) => currencies[index].code}
-        rowAt={(index) => {
-          const { code, name } = currencies[index];
+        items={currencies}
+        keyOf={({ code }) => code}
+        rowFor={({ code, name }) => {
           return (
             <Row
               badge={

@@ -10,31 +10,34 @@ import { useRegisterState } from '@/contexts/RegisterContext';
 import type { TabProps } from '@/navigation/routes';
 import { useCommands } from '@/hooks/useCommands';
 import { deleteDistribution, latestDistributionsFirst, termsOf } from '@/services/register';
-import { countWhile, type Distribution } from '@/services/rules';
+import type { Distribution, PayoutLine } from '@/services/rules';
 
-type Section = { distribution: Distribution; start: number };
+type Item = { key: string; distribution: Distribution } & (
+  { type: 'head' | 'total' } | { type: 'line'; line: PayoutLine }
+);
 
-/** A distribution takes one row, and when expanded one more for each line and for the total. */
-function layOut(
-  distributions: readonly Distribution[],
-  expanded: readonly string[],
-): { sections: Section[]; rows: number } {
-  let rows = 0;
-  const sections = distributions.map((distribution) => {
-    const start = rows;
-    rows += expanded.includes(distribution.id) ? distribution.lines.length + 2 : 1;
-    return { distribution, start };
-  });
-  return { sections, rows };
-}
+const itemsOf = (distribution: Distribution, isExpanded: boolean): Item[] => [
+  { type: 'head', key: distribution.id, distribution },
+  ...(isExpanded
+    ? [
+        ...distribution.lines.map((line): Item => ({
+          type: 'line',
+          key: `${distribution.id} ${line.shareholderId}`,
+          distribution,
+          line,
+        })),
+        { type: 'total', key: `${distribution.id} total`, distribution } as const,
+      ]
+    : []),
+];
 
 export function DividendsScreen({ navigation }: TabProps): ReactElement {
   const { distributions } = useRegisterState();
   const { run } = useCommands();
   const [expanded, setExpanded] = useState<readonly string[]>([]);
-  const { sections, rows } = layOut(latestDistributionsFirst(distributions), expanded);
-  const sectionAt = (index: number): Section =>
-    sections[countWhile(sections, ({ start }) => start <= index) - 1];
+  const items = latestDistributionsFirst(distributions).flatMap((each) =>
+    itemsOf(each, expanded.includes(each.id)),
+  );
 
   function remove({ id, recordDate }: Distribution, pool: string): void {
     const text = `The distribution of ${pool} on ${recordDate} and its payout lines will be removed. This cannot be undone.`;
@@ -43,10 +46,10 @@ export function DividendsScreen({ navigation }: TabProps): ReactElement {
     });
   }
 
-  function rowAt(index: number): ReactElement {
-    const { distribution, start } = sectionAt(index);
-    const { id, lines } = distribution;
-    if (index === start) {
+  function rowFor(item: Item): ReactElement {
+    const { distribution } = item;
+    const { id } = distribution;
+    if (item.type === 'head') {
       const isExpanded = expanded.includes(id);
       return (
         <DistributionHead
@@ -59,10 +62,11 @@ export function DividendsScreen({ navigation }: TabProps): ReactElement {
         />
       );
     }
-    const line = lines[index - start - 1];
     const terms = termsOf(distribution);
     return (
-      <Indented>{line ? <PayoutRow line={line} terms={terms} /> : <PayoutTotal terms={terms} />}</Indented>
+      <Indented>
+        {item.type === 'line' ? <PayoutRow line={item.line} terms={terms} /> : <PayoutTotal terms={terms} />}
+      </Indented>
     );
   }
 
@@ -72,12 +76,10 @@ export function DividendsScreen({ navigation }: TabProps): ReactElement {
         <Button label="New distribution" onPress={() => navigation.navigate('NewDistribution')} />
       </Toolbar>
       <RecordList
-        count={rows}
-        keyAt={(index) => {
-          const { distribution, start } = sectionAt(index);
-          return `${distribution.id} ${index - start}`;
-        }}
-        rowAt={rowAt}
+        items={items}
+        keyOf={({ key }) => key}
+        typeOf={({ type }) => type}
+        rowFor={rowFor}
         empty={
           <EmptyState
             icon="cash-outline"

@@ -9,8 +9,9 @@ import { SearchBox } from '@/components/base/SearchBox';
 import { HolderRow } from '@/components/shareholders/HolderRow';
 import { useRegisterState } from '@/contexts/RegisterContext';
 import type { ScreenProps } from '@/navigation/routes';
-import { balanceOf, entryById, positionOn, selectableHolders } from '@/services/register';
-import { changeThrough, type Shareholder } from '@/services/rules';
+import { useSearch } from '@/hooks/useSearch';
+import { entryById, holderTermsOf, isSelectable, positionOn } from '@/services/register';
+import { balanceOf, balanceWithout, closeOf, type Shareholder } from '@/services/rules';
 
 export function HolderPickerScreen({ navigation, route }: ScreenProps<'HolderPicker'>): ReactElement {
   const { party, date, editedId } = route.params;
@@ -18,14 +19,15 @@ export function HolderPickerScreen({ navigation, route }: ScreenProps<'HolderPic
   const { shareholders, transactions } = state;
   const [query, setQuery] = useState('');
   const edited = useMemo(() => entryById(transactions, editedId), [transactions, editedId]);
-  const holders = useMemo(
-    () => selectableHolders(shareholders, query, edited),
-    [shareholders, query, edited],
+  const selectable = useMemo(
+    () => shareholders.filter((holder) => isSelectable(holder, edited)),
+    [shareholders, edited],
   );
+  const { found } = useSearch(selectable, query, holderTermsOf);
   const position = positionOn(state, date);
 
   function rowFor(holder: Shareholder): ReactElement {
-    const shares = Math.max(0, balanceOf(position, holder.id) - changeThrough(date, holder.id, edited));
+    const shares = balanceWithout(edited, holder.id, balanceOf(position, holder.id), closeOf(date));
     const picked = { party, holderId: holder.id };
     const choose = (): void => navigation.popTo('TransactionForm', { picked }, { merge: true });
     return <HolderRow holder={holder} shares={shares} onPress={choose} />;
@@ -49,9 +51,9 @@ export function HolderPickerScreen({ navigation, route }: ScreenProps<'HolderPic
             >{`Balances on ${date}${edited ? ', without this entry' : ''}`}</AppText>
           </>
         }
-        count={holders.length}
-        keyAt={(index) => holders[index].id}
-        rowAt={(index) => rowFor(holders[index])}
+        items={found}
+        keyOf={({ id }) => id}
+        rowFor={rowFor}
         empty={
           <EmptyState
             icon="people-outline"

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 
 import { FloatingButton } from '@/components/base/Button';
 import { EmptyState } from '@/components/base/EmptyState';
@@ -10,7 +10,7 @@ import { useRegisterState } from '@/contexts/RegisterContext';
 import type { TabProps } from '@/navigation/routes';
 import { useFigures } from '@/hooks/useFigures';
 import { describeParties, entriesOfType } from '@/services/register';
-import type { ShareTransaction, TransactionType } from '@/services/rules';
+import type { TransactionType } from '@/services/rules';
 
 const FILTERS = [{ value: 'all', label: 'All' } as const, ...TYPE_OPTIONS];
 
@@ -18,8 +18,11 @@ export function LedgerScreen({ navigation }: TabProps): ReactElement {
   const state = useRegisterState();
   const { count } = useFigures();
   const [filter, setFilter] = useState<TransactionType | 'all'>('all');
-  const entries = filter === 'all' ? state.transactions : entriesOfType(state.postings, filter);
-  const entryAt = (index: number): ShareTransaction => entries[entries.length - 1 - index];
+  const { transactions } = state;
+  const entries = useMemo(
+    () => (filter === 'all' ? transactions : entriesOfType(transactions, filter)).slice().reverse(),
+    [transactions, filter],
+  );
 
   return (
     <Page
@@ -35,10 +38,9 @@ export function LedgerScreen({ navigation }: TabProps): ReactElement {
       <RecordList
         underFloatingButton
         view={filter}
-        count={entries.length}
-        keyAt={(index) => entryAt(index).id}
-        rowAt={(index) => {
-          const entry = entryAt(index);
+        items={entries}
+        keyOf={({ id }) => id}
+        rowFor={(entry) => {
           return (
             <EntryRow
               entry={entry}

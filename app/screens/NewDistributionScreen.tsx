@@ -50,9 +50,9 @@ export function NewDistributionScreen(props: ScreenProps<'NewDistribution'>): Re
             {payouts && <RoundingRule terms={payouts} />}
           </>
         }
-        count={payouts?.holdings.length ?? 0}
-        keyAt={(index) => payouts!.holdings[index].holder.id}
-        rowAt={(index) => <PayoutRow line={previewLine(payouts!, index)} terms={payouts!} />}
+        items={payouts?.holdings ?? []}
+        keyOf={({ holder }) => holder.id}
+        rowFor={(_, index) => <PayoutRow line={previewLine(payouts!, index)} terms={payouts!} />}
       />
     </Page>
   );

@@ -26,7 +26,7 @@ export function RegisterScreen({ navigation }: TabProps): ReactElement {
   const error = date.ok ? undefined : date.message;
   const pastDate = date.ok && date.value < today ? date.value : undefined;
   const position = pastDate ? positionOn(state, pastDate) : state.position;
-  const { count, holdingAt } = capTable(state, position);
+  const holdings = capTable(state, position);
 
   const header = (
     <>
@@ -76,10 +76,9 @@ export function RegisterScreen({ navigation }: TabProps): ReactElement {
       <RecordList
         view={picked}
         header={header}
-        count={count}
-        keyAt={(index) => holdingAt(index).holder.id}
-        rowAt={(index) => {
-          const { holder, shares } = holdingAt(index);
+        items={holdings}
+        keyOf={({ holder }) => holder.id}
+        rowFor={({ holder, shares }) => {
           return (
             <HolderRow
               holder={holder}

@@ -14,8 +14,8 @@ import { HolderSummary } from '@/components/shareholders/HolderSummary';
 import { useRegisterState } from '@/contexts/RegisterContext';
 import type { ScreenProps } from '@/navigation/routes';
 import { useFigures } from '@/hooks/useFigures';
-import { balanceOf, describeOtherParty, historyOf, holderById, paymentsTo } from '@/services/register';
-import { changeFor } from '@/services/rules';
+import { describeOtherParty, historyOf, holderById, paymentsTo, totalsOf } from '@/services/register';
+import { balanceOf, changeFor } from '@/services/rules';
 
 export function ShareholderDetailScreen({
   navigation,
@@ -25,41 +25,18 @@ export function ShareholderDetailScreen({
   const state = useRegisterState();
   const { count, money } = useFigures();
   const [section, setSection] = useState<'transactions' | 'dividends'>('transactions');
-  const { payments, totals } = useMemo(() => paymentsTo(state.distributions, id), [state.distributions, id]);
   const holder = holderById(state.shareholders, id);
+  const payments = useMemo(
+    () => (holder ? paymentsTo(state.distributions, holder) : []),
+    [state.distributions, holder],
+  );
+  const totals = totalsOf(payments);
   if (!holder) return <Page title="Shareholder" onBack={navigation.goBack} />;
 
-  const history = historyOf(state.postings, id);
+  const history = historyOf(state.transactions, id);
   const { entries, balances } = history;
   const shares = balanceOf(state.position, id);
-  const newestFirst = (index: number): number => entries.length - 1 - index;
-
-  const sections = {
-    transactions: {
-      count: entries.length,
-      keyAt: (index: number) => entries[newestFirst(index)].id,
-      rowAt(index: number) {
-        const entry = entries[newestFirst(index)];
-        const change = changeFor(id, entry);
-        return (
-          <EntryRow
-            entry={entry}
-            parties={describeOtherParty(state, entry, id)}
-            figure={(change > 0 ? '+' : '') + count(change)}
-            caption={`Balance ${count(balances[newestFirst(index)])}`}
-            onPress={() => navigation.navigate('TransactionDetail', { id: entry.id })}
-          />
-        );
-      },
-      empty: <EmptyState icon="swap-horizontal" title="No transactions yet" />,
-    },
-    dividends: {
-      count: payments.length,
-      keyAt: (index: number) => payments[index].distribution.id,
-      rowAt: (index: number) => <PaymentRow {...payments[index]} />,
-      empty: <EmptyState icon="cash-outline" title="No dividends yet" />,
-    },
-  };
+  const steps = entries.map((entry, index) => ({ entry, balance: balances[index] })).reverse();
 
   const header = (
     <>
@@ -118,7 +95,34 @@ export function ShareholderDetailScreen({
         />
       }
     >
-      <RecordList header={header} {...sections[section]} />
+      {section === 'transactions' ? (
+        <RecordList
+          header={header}
+          items={steps}
+          keyOf={({ entry }) => entry.id}
+          rowFor={({ entry, balance }) => {
+            const change = changeFor(id, entry);
+            return (
+              <EntryRow
+                entry={entry}
+                parties={describeOtherParty(state, entry, id)}
+                figure={(change > 0 ? '+' : '') + count(change)}
+                caption={`Balance ${count(balance)}`}
+                onPress={() => navigation.navigate('TransactionDetail', { id: entry.id })}
+              />
+            );
+          }}
+          empty={<EmptyState icon="swap-horizontal" title="No transactions yet" />}
+        />
+      ) : (
+        <RecordList
+          header={header}
+          items={payments}
+          keyOf={({ distribution, line }) => `${distribution.id} ${line.shareholderId}`}
+          rowFor={(payment) => <PaymentRow {...payment} />}
+          empty={<EmptyState icon="cash-outline" title="No dividends yet" />}
+        />
+      )}
     </Page>
   );
 }

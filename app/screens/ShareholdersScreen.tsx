@@ -10,7 +10,14 @@ import { HolderRow } from '@/components/shareholders/HolderRow';
 import { useRegisterState } from '@/contexts/RegisterContext';
 import type { TabProps } from '@/navigation/routes';
 import { useFigures } from '@/hooks/useFigures';
-import { balanceOf, groupHolders, type HolderFilter, type HolderSort } from '@/services/register';
+import { useSearch } from '@/hooks/useSearch';
+import {
+  groupByStanding,
+  holdingTermsOf,
+  sortedHoldings,
+  type HolderFilter,
+  type HolderSort,
+} from '@/services/register';
 
 const FILTERS = [
   { value: 'all', label: 'All' },
@@ -31,8 +38,8 @@ export function ShareholdersScreen({ navigation }: TabProps): ReactElement {
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState<HolderFilter>('all');
   const [sort, setSort] = useState<HolderSort>('name');
-  const groups = useMemo(() => groupHolders(state, query, sort), [state, query, sort]);
-  const holders = groups[filter];
+  const { found } = useSearch(sortedHoldings(state, sort), query, holdingTermsOf);
+  const groups = useMemo(() => groupByStanding(found), [found]);
   const add = (): void => navigation.navigate('ShareholderForm');
   const addButton = <FloatingButton label="Add shareholder" onPress={add} />;
 
@@ -62,12 +69,11 @@ export function ShareholdersScreen({ navigation }: TabProps): ReactElement {
             <Segments label="Sort by" showsLabel options={SORTS} value={sort} onChange={setSort} />
           </>
         }
-        count={holders.length}
-        keyAt={(index) => holders[index].id}
-        rowAt={(index) => {
-          const holder = holders[index];
+        items={groups[filter]}
+        keyOf={({ holder }) => holder.id}
+        rowFor={({ holder, shares }) => {
           const open = (): void => navigation.navigate('ShareholderDetail', { id: holder.id });
-          return <HolderRow holder={holder} shares={balanceOf(state.position, holder.id)} onPress={open} />;
+          return <HolderRow holder={holder} shares={shares} onPress={open} />;
         }}
         empty={
           groups.all.length === 0 ? (

@@ -4,11 +4,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { size, space } from '@/theme';
 
-type Props = Pick<FlashListProps<string>, 'renderScrollComponent'> & {
-  // Rows are asked for by index, so that no screen copies or reverses a large collection.
-  count: number;
-  keyAt(index: number): string;
-  rowAt(index: number): ReactElement;
+type Props<Item> = Pick<FlashListProps<Item>, 'renderScrollComponent'> & {
+  items: readonly Item[];
+  keyOf(item: Item): string;
+  rowFor(item: Item, index: number): ReactElement;
+  /** Where rows are of several kinds, so that a cell is reused only for its own. */
+  typeOf?(item: Item): string;
   /** Names the search, sort or filter. The list returns to its top when that changes. */
   view?: string;
   header?: ReactNode;
@@ -21,11 +22,12 @@ const FIRST_REACH = 200;
 const REACH_GROWTH = 8;
 const KEEP_OFFSET = { disabled: true };
 
-export function RecordList(props: Props): ReactElement {
-  const { count, keyAt, rowAt, view, header, empty, underFloatingButton, renderScrollComponent } = props;
-  const list = useRef<FlashListRef<string>>(null);
+export function RecordList<Item>(props: Props<Item>): ReactElement {
+  const { items, keyOf, rowFor, typeOf, view, header, empty, underFloatingButton, renderScrollComponent } =
+    props;
+  const list = useRef<FlashListRef<Item>>(null);
   const [reach, setReach] = useState({ view, rows: FIRST_REACH });
-  const rows = Math.min(count, reach.view === view ? reach.rows : FIRST_REACH);
+  const rows = Math.min(items.length, reach.view === view ? reach.rows : FIRST_REACH);
 
   useEffect(() => {
     list.current?.scrollToOffset({ offset: 0, animated: false });
@@ -35,10 +37,11 @@ export function RecordList(props: Props): ReactElement {
     <FlashList
       ref={list}
       testID="list"
-      data={Array.from({ length: rows }, (_, index) => keyAt(index))}
-      keyExtractor={(key) => key}
-      renderItem={({ index }) => <View style={styles.cell}>{rowAt(index)}</View>}
-      onEndReached={() => rows < count && setReach({ view, rows: rows * REACH_GROWTH })}
+      data={items.slice(0, rows)}
+      keyExtractor={keyOf}
+      getItemType={typeOf}
+      renderItem={({ item, index }) => <View style={styles.cell}>{rowFor(item, index)}</View>}
+      onEndReached={() => rows < items.length && setReach({ view, rows: rows * REACH_GROWTH })}
       onEndReachedThreshold={4}
       ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : undefined}
       ListEmptyComponent={empty && <View style={styles.cell}>{empty}</View>}

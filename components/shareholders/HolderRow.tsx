@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Row } from '@/components/base/Row';
 import { useFigures } from '@/hooks/useFigures';
+import { numberLabel } from '@/services/register';
 import type { Shareholder } from '@/services/rules';
 
 import { HolderBadge } from './HolderBadge';
@@ -14,7 +15,7 @@ export function HolderRow({ holder, shares, caption, onPress }: Props): ReactEle
     <Row
       badge={<HolderBadge holder={holder} />}
       title={holder.name}
-      lines={[holder.registrationNumber, holder.archived && 'Archived']}
+      lines={[numberLabel(holder.registrationNumber), holder.archived && 'Archived']}
       figure={count(shares)}
       caption={caption ?? (shares === 1 ? 'share' : 'shares')}
       onPress={onPress}

@@ -1,13 +1,12 @@
 import * as fc from 'fast-check';
 
-import { availability, replayLedger } from '@/services/rules';
+import { availability, balanceOf, replayLedger } from '@/services/rules';
 import { openSample } from '@/tests/openSample';
 import { slowReplay } from '@/tests/oracle';
 import { company } from '@/tests/samples';
 
 import {
   addEntry,
-  balanceOf,
   deleteEntry,
   editEntry,
   entriesOfType,
@@ -87,7 +86,7 @@ test('the service accepts exactly what the oracle accepts, and a refusal changes
   const seen = { accepted: 0, refused: 0, placedEarlier: 0 };
   const property = fc.asyncProperty(sequences, async (sequence) => {
     const { register, repository } = await openEmpty();
-    const save = jest.spyOn(repository, 'save');
+    const save = jest.spyOn(repository, 'saveTogether');
     let entries = [];
     for (const step of sequence) {
       const [command, candidates] = stepOn(entries, step);
@@ -112,14 +111,14 @@ test('the service accepts exactly what the oracle accepts, and a refusal changes
       expect(stored.map(essence)).toEqual(entries.map(essence));
       expect(new Set(stored.map(({ date, seq }) => `${date} ${seq}`)).size).toBe(stored.length);
       expectPosition(register.current().position, entries);
-      const { postings } = register.current();
+      const { transactions } = register.current();
       for (const type of ['issue', 'transfer', 'buyback'])
-        expect(entriesOfType(postings, type)).toEqual(stored.filter((entry) => entry.type === type));
+        expect(entriesOfType(transactions, type)).toEqual(stored.filter((entry) => entry.type === type));
       for (const id of HOLDERS) {
         const theirs = stored.filter((entry) =>
           [entry.fromShareholderId, entry.toShareholderId].includes(id),
         );
-        expect(historyOf(postings, id).entries).toEqual(theirs);
+        expect(historyOf(transactions, id).entries).toEqual(theirs);
         expect(hasTransactions(register.current(), id)).toBe(theirs.length > 0);
       }
       expectPosition(replayLedger(stored.reverse(), AUTHORIZED), entries);
@@ -154,7 +153,7 @@ test('the most that the form says can leave is the most that never overdraws the
         balanceAfter(place + step),
       );
 
-      expect(availability(historyOf(register.current().postings, id), date, edited)).toEqual({
+      expect(availability(historyOf(register.current().transactions, id), date, edited)).toEqual({
         held: Math.max(0, balanceAfter(close)),
         available: Math.max(0, Math.min(...later)),
       });

@@ -1,12 +1,4 @@
-import {
-  accountsOf,
-  authorizedShares,
-  byLedgerOrder,
-  findCurrency,
-  inOrder,
-  post,
-  replayPostings,
-} from '@/services/rules';
+import { authorizedShares, byLedgerOrder, findCurrency, inOrder, replay } from '@/services/rules';
 import {
   StorageError,
   type Collection,
@@ -15,8 +7,9 @@ import {
   type StorageProblem,
 } from '@/services/storage/repository';
 
+import { inNameOrder, type Phone } from './phone';
+import { holderById } from './queries/directory';
 import { createRegister, type Register } from './register';
-import { byName, type Phone } from './state';
 
 export type OpenFailure = { ok: false; problem: StorageProblem; collection: Collection };
 export type Opening = { ok: true; register: Register } | OpenFailure;
@@ -45,21 +38,19 @@ export async function openRegister(
     if (capital && !limit?.ok) return damaged('capital');
     const authorized = limit?.ok ? limit.shares : 0;
 
-    const shareholders = inOrder(await load('shareholders'), byName(phone));
+    const shareholders = inOrder(await load('shareholders'), inNameOrder(phone));
     const transactions = inOrder(await load('transactions'), byLedgerOrder);
     const distributions = await load('distributions');
     if (!capital && shareholders.length + transactions.length + distributions.length > 0)
       return damaged('capital');
 
-    const accounts = accountsOf(shareholders);
-    const holderCount = accounts.size;
-    const postings = post(transactions, accounts);
-    const position = replayPostings(postings, authorized);
+    const position = replay(transactions, authorized);
     if (!position.ok) return damaged('transactions');
-    const namesStranger = accounts.size > holderCount;
+    const namesStranger = [...position.balances.keys()].some((id) => !holderById(shareholders, id));
     if (namesStranger) return damaged('shareholders');
 
-    const state = { capital, shareholders, transactions, postings, distributions, authorized, position };
+    const history = { distributions, corrections: await load('corrections'), historyRead: true };
+    const state = { capital, shareholders, transactions, ...history, authorized, position };
     return { ok: true, register: createRegister(state, repository, phone) };
   } catch (error) {
     return error instanceof StorageError

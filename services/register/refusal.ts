@@ -1,9 +1,9 @@
-import type { CapitalFault, LedgerFault, Party, Shareholder } from '@/services/rules';
+import type { CapitalFault, LedgerFault, Party, Remedy, Shareholder } from '@/services/rules';
 
-/** Why a command changed nothing. `wording.ts` puts it in words. */
+/** Why a command changed nothing. `wording/refusals.ts` puts it in words. */
 export type Refusal =
   | CapitalFault
-  | LedgerFault
+  | (LedgerFault & { remedy?: Remedy })
   | { rule: 'same-party' }
   | { rule: 'invalid-field'; field: string; message: string }
   | { rule: 'too-many'; records: 'shareholders' | 'transactions' | 'payoutLines' }
@@ -11,4 +11,6 @@ export type Refusal =
   | { rule: 'holds-shares' | 'archived-with-shares'; holder: Shareholder; shares: number }
   | { rule: 'unknown-party'; party: Party }
   | { rule: 'nothing-outstanding'; date: string }
-  | { rule: 'no-capital' | 'not-found' | 'no-neighbour' | 'stale-preview' | 'not-saved' };
+  | { rule: 'no-capital' | 'not-found' | 'no-neighbour' | 'stale-preview' | 'same-holder' }
+  | { rule: 'nothing-to-put-back' | 'party-deleted' }
+  | { rule: 'read-only' | 'too-large' | 'not-saved' };

@@ -1,7 +1,11 @@
 import { createQueue } from '@/services/queue';
-import type { Collection, RecordOf, Repository } from '@/services/storage/repository';
+import { readNotes } from '@/services/rules';
+import { COLLECTIONS, StorageError, type Collection, type Repository } from '@/services/storage/repository';
 
-import { refuse, type Change, type Command, type Refused, type RegisterState, type Phone } from './state';
+import { refuse, refuseField, type Change, type Command, type Refused } from './command';
+import { withLog } from './corrections/log';
+import type { Phone } from './phone';
+import type { RegisterState } from './state';
 
 export type Outcome = Change | Refused;
 
@@ -9,14 +13,30 @@ export type Outcome = Change | Refused;
 export type Register = {
   current(): RegisterState;
   subscribe(listener: () => void): () => void;
-  /** Commands run one at a time. The state changes only once the save has resolved. */
-  run(command: Command): Promise<Outcome>;
+  /**
+   * Commands run one at a time. All that one changes is saved together with its items in the log, which
+   * keep the `reason`. The state changes only once that save has resolved.
+   */
+  run(command: Command, reason?: string): Promise<Outcome>;
 };
 
-function recordsOf(state: RegisterState, collection: Collection): readonly RecordOf[Collection][] {
-  if (collection === 'corrections') return [];
+function recordsOf(state: RegisterState, collection: Collection): readonly unknown[] {
   if (collection !== 'capital') return state[collection];
   return state.capital ? [state.capital] : [];
+}
+
+async function saveDifference(
+  repository: Repository,
+  before: RegisterState,
+  after: RegisterState,
+): Promise<void> {
+  const changed = COLLECTIONS.filter((name) => after[name] !== before[name]);
+  if (changed.length === 0) return;
+  const isDeletion = changed.every(
+    (name) => name === 'corrections' || recordsOf(after, name).length < recordsOf(before, name).length,
+  );
+  const collections = Object.fromEntries(changed.map((name) => [name, recordsOf(after, name)]));
+  await repository.saveTogether(collections, { isDeletion });
 }
 
 export function createRegister(opened: RegisterState, repository: Repository, phone: Phone): Register {
@@ -30,18 +50,22 @@ export function createRegister(opened: RegisterState, repository: Repository, ph
       listeners.add(listener);
       return () => listeners.delete(listener);
     },
-    run: (command) =>
+    run: (command, reasonText = '') =>
       inTurn(async () => {
-        const outcome = command(state, phone);
-        if (!outcome.ok) return outcome;
+        const reason = readNotes(reasonText);
+        if (!reason.ok) return refuseField('reason', reason);
+        const change = command(state, phone);
+        if (!change.ok) return change;
+        const next = withLog(state, change, phone, reason.value);
         try {
-          await repository.save(outcome.collection, recordsOf(outcome.state, outcome.collection));
-        } catch {
-          return refuse({ rule: 'not-saved' });
+          await saveDifference(repository, state, next);
+        } catch (error) {
+          const isTooLarge = error instanceof StorageError && error.problem === 'too-large';
+          return refuse({ rule: isTooLarge ? 'too-large' : 'not-saved' });
         }
-        state = outcome.state;
+        state = next;
         listeners.forEach((listener) => listener());
-        return outcome;
+        return { ...change, state };
       }),
   };
 }

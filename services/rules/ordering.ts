@@ -2,7 +2,7 @@ export type Compare<T> = (a: T, b: T) => number;
 
 export const compareText: Compare<string> = (a, b) => (a === b ? 0 : a < b ? -1 : 1);
 
-/** The list itself if it is in order already, which Hermes's own sort is slow to find out. */
+/** The items sorted, or the list itself if it is in order already, which Hermes's own sort is slow to find out. */
 export function inOrder<T>(items: readonly T[], compare: Compare<T>): readonly T[] {
   for (let i = 1, count = items.length; i < count; i++) {
     if (compare(items[i - 1], items[i]) > 0) return items.slice().sort(compare);
@@ -10,24 +10,7 @@ export function inOrder<T>(items: readonly T[], compare: Compare<T>): readonly T
   return items;
 }
 
-/** The indexes of the numbers: the largest first, and equals in the order given. */
-export function largestFirst(numbers: readonly number[]): number[] {
-  const count = numbers.length;
-  // A typed array sorts in native code, with no comparison to call for each pair.
-  const ascending = new Float64Array(numbers).sort();
-  const nextPlace = new Map<number, number>();
-  for (let i = 0; i < count; i++) nextPlace.set(ascending[i], count - 1 - i);
-
-  const order = new Array<number>(count).fill(0);
-  for (let i = 0; i < count; i++) {
-    const place = nextPlace.get(numbers[i])!;
-    nextPlace.set(numbers[i], place + 1);
-    order[place] = i;
-  }
-  return order;
-}
-
-/** How many leading items pass a test that fails for all the rest. */
+/** How many items pass a test, by binary search. Those that pass must all come first. */
 export function countWhile<T>(items: readonly T[], passes: (item: T) => boolean): number {
   let low = 0;
   let high = items.length;
@@ -44,7 +27,14 @@ export function spliced<T>(items: readonly T[], start: number, count: number, ad
   return items.slice(0, start).concat(added, items.slice(start + count));
 }
 
-export function insertInOrder<T>(items: readonly T[], item: T, compare: Compare<T>): T[] {
-  const place = countWhile(items, (other) => compare(other, item) <= 0);
-  return spliced(items, place, 0, [item]);
+/** A sorted list with more items in it. Each goes after its equals. */
+export function insertInOrder<T>(items: readonly T[], added: readonly T[], compare: Compare<T>): T[] {
+  const merged: T[] = [];
+  let next = 0;
+  for (const item of inOrder(added, compare)) {
+    const place = countWhile(items, (other) => compare(other, item) <= 0);
+    while (next < place) merged.push(items[next++]);
+    merged.push(item);
+  }
+  return merged.concat(items.slice(next));
 }

@@ -14,7 +14,7 @@ export const shareholders = {
     await user.taps('Add the first shareholder');
     await steps.fillsHolder(user, '  Sukarno ', ' 007 ');
     await user.taps('Save');
-    await user.seesRows(['Sukarno | 007 | 0 | shares']);
+    await user.seesRows(['Sukarno | No. 007 | 0 | shares']);
   },
 
   async 'search ignores case, accents, width and word order'(user) {

@@ -1,6 +1,7 @@
 import { authorizedShares, readCompanyName, readCurrency, readFields, type Readers } from '@/services/rules';
 
-import { refuse, refuseField, type Command } from '../state';
+import { refuse, refuseField, type Command } from '../command';
+import { changedFields } from '../corrections/difference';
 
 export type CapitalDetails = {
   companyName?: string;
@@ -35,8 +36,11 @@ export function saveCapital({
       parValue,
       updatedAt: now().toISOString(),
     };
+    if (state.capital && changedFields(state.capital, capital).length === 0) {
+      return { ok: true, state, recordId: capital.id };
+    }
     const position = { ...state.position, unissued: limit.shares - issued };
     const next = { ...state, capital, authorized: limit.shares, position };
-    return { ok: true, collection: 'capital', state: next, recordId: capital.id };
+    return { ok: true, state: next, recordId: capital.id };
   };
 }

@@ -16,3 +16,15 @@ export function cachedByPair<First extends object, Second extends object, Result
   const resultsFor = cachedBy((first: First) => cachedBy((second: Second) => compute(first, second)));
   return (first, second) => resultsFor(first)(second);
 }
+
+/** As `cachedBy`, with one result for each key of a source. */
+export function cachedByKey<Source extends object, Key extends string, Result>(
+  compute: (source: Source, key: Key) => Result,
+): (source: Source, key: Key) => Result {
+  const resultsFor = cachedBy((_source: Source) => new Map<Key, Result>());
+  return (source, key) => {
+    const results = resultsFor(source);
+    if (!results.has(key)) results.set(key, compute(source, key));
+    return results.get(key)!;
+  };
+}

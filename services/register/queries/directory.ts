@@ -2,14 +2,13 @@ import {
   comparable,
   nextRegistrationNumber,
   registrationKey,
-  searchable,
-  searchFor,
+  searchTerms,
+  type SearchTerms,
   type Shareholder,
 } from '@/services/rules';
 
+import type { Holders } from '../state';
 import { cachedBy } from './cached';
-
-export type Holders = readonly Shareholder[];
 
 function indexBy(keyOf: (holder: Shareholder) => string): (holders: Holders) => Map<string, Shareholder> {
   return cachedBy((holders: Holders) => {
@@ -19,17 +18,26 @@ function indexBy(keyOf: (holder: Shareholder) => string): (holders: Holders) => 
   });
 }
 
-// Kept for each holder as well, so that a change to one does not fold everyone's text again.
+// Kept for each holder, so that a change to one does not fold everyone's text again.
 const numberKeyOf = cachedBy((holder: Shareholder) => registrationKey(holder.registrationNumber));
 const nameKeyOf = cachedBy((holder: Shareholder) => comparable(holder.name));
-const searchTextOf = cachedBy((holder: Shareholder) =>
-  searchable(`${holder.name} ${holder.registrationNumber}`),
+
+/** What a holder is found by wherever they appear: their number and their names. */
+export const identityTermsOf = cachedBy(
+  ({ name, formerNames = [], registrationNumber }: Shareholder): SearchTerms =>
+    searchTerms({ codes: [registrationNumber], names: [name, ...formerNames] }),
 );
 
-const byId = indexBy((holder) => holder.id);
-const byNumber = indexBy(numberKeyOf);
-const searchTexts = cachedBy((holders: Holders) => holders.map(searchTextOf));
-const byName = cachedBy((holders: Holders) => {
+/** What a holder is found by in a list of holders. */
+export const holderTermsOf = cachedBy((holder: Shareholder): SearchTerms => {
+  const { email, address } = holder;
+  const identity = identityTermsOf(holder);
+  return email || address ? searchTerms({ others: [email, address], including: [identity] }) : identity;
+});
+
+const holdersById = indexBy((holder) => holder.id);
+const holdersByNumber = indexBy(numberKeyOf);
+const namesakesByName = cachedBy((holders: Holders) => {
   const groups = new Map<string, Shareholder[]>();
   holders.forEach((holder) => {
     const key = nameKeyOf(holder);
@@ -39,32 +47,31 @@ const byName = cachedBy((holders: Holders) => {
   });
   return groups;
 });
-
-/** Building one takes a moment with many holders, so the app does it before the first keystroke needs it. */
-export const DIRECTORY_INDEXES: readonly ((holders: Holders) => unknown)[] = [
-  byId,
-  byName,
-  searchTexts,
-  byNumber,
-];
+const survivorsByMergedId = cachedBy((holders: Holders) => {
+  const survivors = new Map<string, string>();
+  holders.forEach(({ id, mergedIds }) => mergedIds?.forEach((mergedId) => survivors.set(mergedId, id)));
+  return survivors;
+});
 
 export const holderById = (holders: Holders, id?: string): Shareholder | undefined =>
-  id === undefined ? undefined : byId(holders).get(id);
+  id === undefined ? undefined : holdersById(holders).get(id);
+
+export const holderWithNumberKey = (holders: Holders, key: string): Shareholder | undefined =>
+  holdersByNumber(holders).get(key);
 
 export const holderWithNumber = (holders: Holders, number: string): Shareholder | undefined =>
-  byNumber(holders).get(registrationKey(number));
+  holderWithNumberKey(holders, registrationKey(number));
 
 /** Everyone who has this name. */
 export const namesakesOf = (holders: Holders, name: string): Holders =>
-  byName(holders).get(comparable(name)) ?? [];
+  namesakesByName(holders).get(comparable(name)) ?? [];
 
-/** Tells whether the name or registration number of the holder at an index matches. */
-export function searchByIndex(holders: Holders, query: string): (index: number) => boolean {
-  if (query.trim() === '') return () => true;
-  const matches = searchFor(query);
-  const texts = searchTexts(holders);
-  return (index) => matches(texts[index]);
-}
+/** The ids that stand for a holder in snapshots and the log: their own, and those merged into them. */
+export const idsOf = ({ id, mergedIds = [] }: Shareholder): string[] => [id, ...mergedIds];
+
+/** Whom an id in a snapshot or the log stands for now. */
+export const currentIdOf = (holders: Holders, id: string): string =>
+  survivorsByMergedId(holders).get(id) ?? id;
 
 /** The number that follows on from the holder who was added last, of those whose number has digits. */
 export const suggestedNumber = cachedBy((holders: Holders): string => {
@@ -72,5 +79,6 @@ export const suggestedNumber = cachedBy((holders: Holders): string => {
   holders.forEach((holder) => {
     if ((!latest || holder.createdAt >= latest.createdAt) && /\d/.test(numberKeyOf(holder))) latest = holder;
   });
-  return (latest && nextRegistrationNumber(latest.registrationNumber, [...byNumber(holders).keys()])) ?? '';
+  const keys = [...holdersByNumber(holders).keys()];
+  return (latest && nextRegistrationNumber(latest.registrationNumber, keys)) ?? '';
 });

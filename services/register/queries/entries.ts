@@ -1,16 +1,17 @@
 import {
   changeFor,
+  countBefore,
+  countThrough,
   holderHistory,
-  postedOfType,
-  type HolderHistory,
   type Ledger,
-  type Postings,
   type Shareholder,
   type ShareTransaction,
   type TransactionType,
+  type Unplaced,
 } from '@/services/rules';
 
-import { cachedBy } from './cached';
+import type { RegisterState } from '../state';
+import { cachedBy, cachedByKey } from './cached';
 
 /** From the end, where the entries that people open mostly are. */
 export function indexOfEntry(ledger: Ledger, id?: string): number {
@@ -26,16 +27,38 @@ export const entryById = (ledger: Ledger, id?: string): ShareTransaction | undef
 export const isSelectable = (holder: Shareholder, edited?: ShareTransaction): boolean =>
   !holder.archived || (edited !== undefined && changeFor(holder.id, edited) !== 0);
 
-const byType = cachedBy((_postings: Postings): Partial<Record<TransactionType, Ledger>> => ({}));
+export const entriesOfType = cachedByKey((ledger: Ledger, type: TransactionType): Ledger =>
+  ledger.filter((entry) => entry.type === type),
+);
 
-export function entriesOfType(postings: Postings, type: TransactionType): Ledger {
-  return (byType(postings)[type] ??= postedOfType(postings, type));
+export const historyOf = cachedByKey(holderHistory);
+
+/** The entries that are dated after a day, as they are when the clock was wrong or the phone flew west. */
+export const entriesAfter = (ledger: Ledger, date: string): Ledger =>
+  ledger.slice(countThrough(ledger, date));
+
+/** The entries with this date, type, parties and quantity. */
+export function entriesLike(
+  ledger: Ledger,
+  like: Pick<Unplaced, 'date' | 'type' | 'fromShareholderId' | 'toShareholderId' | 'quantity'>,
+): Ledger {
+  const { date, type, fromShareholderId: from, toShareholderId: to, quantity } = like;
+  return ledger
+    .slice(countBefore(ledger, { date, seq: -Infinity }), countThrough(ledger, date))
+    .filter(
+      (entry) =>
+        entry.quantity === quantity &&
+        entry.type === type &&
+        entry.fromShareholderId === from &&
+        entry.toShareholderId === to,
+    );
 }
 
-const histories = cachedBy((_postings: Postings) => new Map<string, HolderHistory>());
-
-export function historyOf(postings: Postings, shareholderId: string): HolderHistory {
-  const known = histories(postings);
-  if (!known.has(shareholderId)) known.set(shareholderId, holderHistory(postings, shareholderId));
-  return known.get(shareholderId)!;
-}
+/** The company's currency, then every other that a price, a dividend or an earlier capital profile was in. */
+export const currenciesUsed = cachedBy((state: RegisterState): readonly string[] => {
+  const used = new Set([state.capital?.currency]);
+  state.corrections.forEach((item) => item.kind === 'capital-edited' && used.add(item.before.currency));
+  state.distributions.forEach(({ currency }) => used.add(currency));
+  state.transactions.forEach(({ priceCurrency }) => priceCurrency && used.add(priceCurrency));
+  return [...used].filter((code) => code !== undefined);
+});

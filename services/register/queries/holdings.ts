@@ -1,21 +1,29 @@
 import {
-  countWhile,
+  balanceOf,
   countThrough,
-  largestFirst,
-  replayPostings,
+  inOrder,
+  replay,
   type Position,
+  type Replay,
   type Shareholder,
 } from '@/services/rules';
 
-import type { RegisterState } from '../state';
+import type { Holders, RegisterState } from '../state';
 import { cachedBy, cachedByPair } from './cached';
-import type { Holders } from './directory';
 
-export type Holding = Readonly<{ holder: Shareholder; registrationNumber: string; shares: number }>;
+/** `nameRank` is the holder's place in name order, which spares a sort from comparing names. */
+export type Holding = Readonly<{
+  holder: Shareholder;
+  registrationNumber: string;
+  shares: number;
+  nameRank: number;
+}>;
 
-export const balanceOf = (position: Position, id: string): number => position.balances.get(id) ?? 0;
-
-export const hasTransactions = (state: RegisterState, id: string): boolean => state.position.balances.has(id);
+/** A stage in the replay of a ledger that is known to be valid. */
+export function validPosition(stage: Replay): Position {
+  if (!stage.ok) throw new Error('The start of a valid ledger failed to replay');
+  return stage;
+}
 
 // One date is enough: a form and its pickers all ask for the same one.
 const lastAsked = cachedBy((_current: Position): { count?: number; position?: Position } => ({}));
@@ -26,35 +34,29 @@ export function positionOn(state: RegisterState, date: string): Position {
   if (count === state.transactions.length) return state.position;
   const last = lastAsked(state.position);
   if (last.position && last.count === count) return last.position;
-  const position = replayPostings(state.postings, state.authorized, date);
-  if (!position.ok) throw new Error('The start of a valid ledger failed to replay');
+  const position = validPosition(replay(state.transactions, state.authorized, date));
   return Object.assign(last, { count, position }).position;
 }
 
-/** Each holder's balance, by the holder's index. */
-export const sharesByIndex = cachedByPair((holders: Holders, position: Position) =>
-  holders.map(({ id }) => balanceOf(position, id)),
+/** Every holder with their balance, by name. */
+export const holdingsByName = cachedByPair((holders: Holders, position: Position): readonly Holding[] =>
+  holders.map((holder, nameRank) => ({
+    holder,
+    registrationNumber: holder.registrationNumber,
+    shares: balanceOf(position, holder.id),
+    nameRank,
+  })),
 );
 
-/** The holders' indexes: the most shares first, then by name. */
-export const balanceOrder = cachedByPair((holders: Holders, position: Position) =>
-  largestFirst(sharesByIndex(holders, position)),
+/** Every holder with their balance: the most shares first, then by name. */
+export const holdingsByBalance = cachedByPair((holders: Holders, position: Position) =>
+  inOrder(holdingsByName(holders, position), (a, b) => b.shares - a.shares || a.nameRank - b.nameRank),
 );
 
-/** Those who hold shares: the most first, then by name. A screen asks only for the rows in view. */
-export type CapTable = Readonly<{ count: number; holdingAt(rank: number): Holding }>;
+const activeHoldings = cachedBy((holdings: readonly Holding[]): readonly Holding[] =>
+  holdings.filter(({ shares }) => shares > 0),
+);
 
-const capTableOf = cachedByPair((holders: Holders, position: Position): CapTable => {
-  const shares = sharesByIndex(holders, position);
-  const order = balanceOrder(holders, position);
-  return {
-    count: countWhile(order, (index) => shares[index] > 0),
-    holdingAt(rank) {
-      const holder = holders[order[rank]];
-      return { holder, registrationNumber: holder.registrationNumber, shares: shares[order[rank]] };
-    },
-  };
-});
-
-export const capTable = (state: RegisterState, position: Position): CapTable =>
-  capTableOf(state.shareholders, position);
+/** Those who hold shares: the most first, then by name. */
+export const capTable = (state: RegisterState, position: Position): readonly Holding[] =>
+  activeHoldings(holdingsByBalance(state.shareholders, position));

@@ -1,56 +1,39 @@
-// The lists of holders that a search narrows.
-import { largestFirst, type Position, type Shareholder, type ShareTransaction } from '@/services/rules';
+// The orders and filters of the list of shareholders.
+import { compareText, type Position, type SearchTerms } from '@/services/rules';
 
-import type { RegisterState } from '../state';
-import { cachedBy, cachedByPair } from './cached';
-import { searchByIndex, type Holders } from './directory';
-import { isSelectable } from './entries';
-import { balanceOrder, sharesByIndex } from './holdings';
+import type { Holders, RegisterState } from '../state';
+import { cachedByPair } from './cached';
+import { holderTermsOf } from './directory';
+import { holdingsByBalance, holdingsByName, type Holding } from './holdings';
 
 type Standing = 'current' | 'withoutShares' | 'archived';
 
 export type HolderSort = 'name' | 'balance' | 'created';
 export type HolderFilter = 'all' | Standing;
-export type HolderGroups = Record<HolderFilter, Holders>;
 
-const ORDERS: Record<HolderSort, (holders: Holders, position: Position) => readonly number[]> = {
-  name: cachedBy((holders: Holders) => holders.map((_, index) => index)),
-  balance: balanceOrder,
-  created: cachedBy((holders: Holders) =>
-    largestFirst(holders.map(({ createdAt }) => Date.parse(createdAt))),
+const ORDERS: Record<HolderSort, (holders: Holders, position: Position) => readonly Holding[]> = {
+  name: holdingsByName,
+  balance: holdingsByBalance,
+  created: cachedByPair((holders: Holders, position: Position) =>
+    holdingsByName(holders, position)
+      .slice()
+      .sort((a, b) => compareText(b.holder.createdAt, a.holder.createdAt) || a.nameRank - b.nameRank),
   ),
 };
 
-const standingsByIndex = cachedByPair((holders: Holders, position: Position) => {
-  const shares = sharesByIndex(holders, position);
-  return holders.map(({ archived }, index): Standing =>
-    archived ? 'archived' : shares[index] > 0 ? 'current' : 'withoutShares',
-  );
-});
-
-/** The holders who match a search, sorted, under each filter. */
-export function groupHolders(
+export const sortedHoldings = (
   { shareholders, position }: RegisterState,
-  query: string,
   sort: HolderSort,
-): HolderGroups {
-  const standings = standingsByIndex(shareholders, position);
-  const groups: Record<HolderFilter, Shareholder[]> = {
-    all: [],
-    current: [],
-    withoutShares: [],
-    archived: [],
-  };
-  const found = ORDERS[sort](shareholders, position).filter(searchByIndex(shareholders, query));
-  found.forEach((index) => {
-    groups.all.push(shareholders[index]);
-    groups[standings[index]].push(shareholders[index]);
-  });
-  return groups;
-}
+): readonly Holding[] => ORDERS[sort](shareholders, position);
 
-/** Those who match a search and can be a party of a new entry, or of the one being edited. */
-export function selectableHolders(holders: Holders, query: string, edited?: ShareTransaction): Holders {
-  const matches = searchByIndex(holders, query);
-  return holders.filter((holder, index) => matches(index) && isSelectable(holder, edited));
+export const holdingTermsOf = ({ holder }: Holding): SearchTerms => holderTermsOf(holder);
+
+const standingOf = ({ holder, shares }: Holding): Standing =>
+  holder.archived ? 'archived' : shares > 0 ? 'current' : 'withoutShares';
+
+/** The holdings under each filter, in the order given. */
+export function groupByStanding(holdings: readonly Holding[]): Record<HolderFilter, readonly Holding[]> {
+  const groups: Record<Standing, Holding[]> = { current: [], withoutShares: [], archived: [] };
+  holdings.forEach((holding) => groups[standingOf(holding)].push(holding));
+  return { all: holdings, ...groups };
 }

@@ -4,15 +4,17 @@ import {
   currencyDecimals,
   formatPercentage,
   fromUnits,
-  splitterFor,
+  splitPool,
   toUnits,
   type Distribution,
   type PayoutLine,
+  type Shareholder,
 } from '@/services/rules';
 
 import type { RegisterState } from '../state';
 import { cachedBy } from './cached';
-import { capTable, positionOn, type CapTable, type Holding } from './holdings';
+import { idsOf } from './directory';
+import { capTable, positionOn, type Holding } from './holdings';
 
 /** What a set of payout lines was worked out from, and what they add up to. */
 export type PayoutTerms = Readonly<{
@@ -28,19 +30,15 @@ export type Preview = PayoutTerms &
     basis: RegisterState;
     recordDate: string;
     holdings: readonly Holding[];
+    /** One for each of the holdings. */
     amounts: readonly number[];
   }>;
-
-const recipientsOf = cachedBy(({ count, holdingAt }: CapTable) => {
-  const holdings = Array.from({ length: count }, (_, rank) => holdingAt(rank));
-  return { holdings, split: splitterFor(holdings) };
-});
 
 export function previewDistribution(basis: RegisterState, recordDate: string, poolMinor: number): Preview {
   const { currency } = basis.capital!;
   const position = positionOn(basis, recordDate);
-  const { holdings, split } = recipientsOf(capTable(basis, position));
-  const amounts = holdings.length > 0 ? split(poolMinor) : [];
+  const holdings = capTable(basis, position);
+  const amounts = holdings.length > 0 ? splitPool(poolMinor, holdings) : [];
   return {
     basis,
     recordDate,
@@ -78,25 +76,32 @@ export const termsOf = cachedBy(
   }),
 );
 
+/** Without a payment date, the record date serves. */
+export const paidOn = ({ paymentDate, recordDate }: Distribution): string => paymentDate ?? recordDate;
+
 export const latestDistributionsFirst = cachedBy((distributions: readonly Distribution[]) =>
   [...distributions].reverse().sort((a, b) => compareText(b.recordDate, a.recordDate)),
 );
 
 export type Payment = Readonly<{ distribution: Distribution; line: PayoutLine }>;
 
-/** A holder's payout lines, the latest first, and their total in each currency. */
-export function paymentsTo(
-  distributions: readonly Distribution[],
-  shareholderId: string,
-): { payments: Payment[]; totals: [currency: string, total: string][] } {
-  const payments: Payment[] = [];
+/** A holder's payout lines, with those of the duplicates merged into them, the latest paid first. */
+export function paymentsTo(distributions: readonly Distribution[], holder: Shareholder): Payment[] {
+  const payments = latestDistributionsFirst(distributions).flatMap((distribution) =>
+    idsOf(holder).flatMap((id) => {
+      const line = distribution.lines.find((each) => each.shareholderId === id);
+      return line ? [{ distribution, line }] : [];
+    }),
+  );
+  return payments.sort((a, b) => compareText(paidOn(b.distribution), paidOn(a.distribution)));
+}
+
+/** What payments come to in each currency, as plain decimals. */
+export function totalsOf(payments: readonly Payment[]): [currency: string, total: string][] {
   const totals = new Map<string, string>();
-  for (const distribution of latestDistributionsFirst(distributions)) {
-    const line = distribution.lines.find((each) => each.shareholderId === shareholderId);
-    if (!line) continue;
-    payments.push({ distribution, line });
+  for (const { distribution, line } of payments) {
     const amount = fromUnits(line.amountMinor, distribution.currencyDecimals);
     totals.set(distribution.currency, addDecimals(totals.get(distribution.currency) ?? '0', amount));
   }
-  return { payments, totals: [...totals] };
+  return [...totals];
 }

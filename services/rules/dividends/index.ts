@@ -1,2 +1,4 @@
+export * from './declaration';
 export { formatPercentage } from './proportion';
-export * from './split';
+export { gotLeftoverUnit, splitPool, type Claim } from './split';
+export * from './working';

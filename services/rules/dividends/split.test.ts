@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 
 import { slowSplit } from '@/tests/oracle';
 
-import { formatPercentage, gotLeftoverUnit, splitPool, splitterFor } from '..';
+import { formatPercentage, gotLeftoverUnit, splitPool } from '..';
 
 const MOST = Number.MAX_SAFE_INTEGER;
 const upTo = (max) => fc.bigInt({ min: 1n, max: BigInt(max) }).map(Number);
@@ -43,11 +43,11 @@ test('the order of holders does not matter', () => {
   fc.assert(property, { seed: 2, numRuns: 300 });
 });
 
-test('one splitter gives every pool its own split, whatever was done with the last', () => {
+test('every pool gets its own split, whatever was done with the last', () => {
   const property = fc.property(fc.array(pools, { minLength: 5 }), holdings, (somePools, shares) => {
-    const split = splitterFor(holdersOf(shares));
+    const holders = holdersOf(shares);
     for (const pool of [...somePools, 0]) {
-      const amounts = split(pool);
+      const amounts = splitPool(pool, holders);
       expect(amounts).toEqual(slowSplit(pool, shares));
       amounts.fill(-1);
     }
@@ -59,7 +59,7 @@ test('every remainder that three small holdings can have is ranked as the oracle
   const counts = [1, 2, 3, 4, 5, 6, 7];
   for (const shares of counts.flatMap((a) => counts.flatMap((b) => counts.map((c) => [a, b, c])))) {
     const everyPool = Array.from({ length: shares[0] + shares[1] + shares[2] }, (_, pool) => pool);
-    expect(everyPool.map(splitterFor(holdersOf(shares)))).toEqual(
+    expect(everyPool.map((pool) => splitPool(pool, holdersOf(shares)))).toEqual(
       everyPool.map((pool) => slowSplit(pool, shares)),
     );
   }

@@ -1,116 +1,53 @@
-import { compareText, inOrder } from '../ordering';
-import { quotas, type Quotas } from './proportion';
+// The largest remainder method. Amounts are in minor units.
+import quickselect from 'quickselect';
+
 import { registrationSortKey } from '../holders/registrationNumber';
+import { compareText, type Compare } from '../ordering';
+import { quotas, type Quotas } from './proportion';
 
-type Claim = Readonly<{ registrationNumber: string; shares: number }>;
+export type Claim = Readonly<{ registrationNumber: string; shares: number }>;
 
-/** The amounts are in minor units, in the holders' order, and sum to the pool. */
-export type Splitter = (poolMinor: number) => number[];
+/** Holders are known by their index among the claims. */
+export type Apportionment = Quotas & { outstanding: number; leftover: number; byPriority: Compare<number> };
 
-/** Holders with equal shares form a tier, whose quota is worked out once. */
-type Tiers = { shares: number[]; sizes: number[]; tierOfHolder: number[]; outstanding: number };
-
-function tiersOf(holders: readonly Claim[]): Tiers {
-  const tierOfShares = new Map<number, number>();
-  const shares: number[] = [];
-  const sizes: number[] = [];
-  const tierOfHolder = new Array<number>(holders.length);
+/** Each holder's quota rounded down, the units that leaves over, and the order in which they are handed out. */
+export function apportion(pool: number, holders: readonly Claim[]): Apportionment {
+  const count = holders.length;
+  const shares = new Array<number>(count);
   let outstanding = 0;
-  for (let i = 0, count = holders.length, tierCount = 0; i < count; i++) {
-    const held = holders[i].shares;
-    let tier = tierOfShares.get(held);
-    if (tier === undefined) {
-      tierOfShares.set(held, (tier = tierCount++));
-      shares[tier] = held;
-      sizes[tier] = 1;
-    } else {
-      sizes[tier]++;
-    }
-    tierOfHolder[i] = tier;
-    outstanding += held;
+  for (let i = 0; i < count; i++) outstanding += shares[i] = holders[i].shares;
+  if (!Number.isSafeInteger(pool) || pool < 0 || !Number.isSafeInteger(outstanding) || outstanding < 1) {
+    throw new RangeError('A split needs a whole pool and outstanding shares, both within the limit');
   }
-  return { shares, sizes, tierOfHolder, outstanding };
+
+  const { floors, remainders } = quotas(pool, shares, outstanding);
+  let leftover = pool;
+  for (let i = 0; i < count; i++) leftover -= floors[i];
+
+  const numberOf = (holder: number): string => registrationSortKey(holders[holder].registrationNumber);
+  const byPriority: Compare<number> = (a, b) =>
+    remainders[b] - remainders[a] || shares[b] - shares[a] || compareText(numberOf(a), numberOf(b)) || a - b;
+
+  return { floors, remainders, outstanding, leftover, byPriority };
 }
 
-const byPriority = (tiers: number[], remainders: number[], shares: number[]): readonly number[] =>
-  inOrder(tiers, (a, b) => remainders[b] - remainders[a] || shares[b] - shares[a]);
+/** The one split. The amounts are in the order given, and sum to the pool. */
+export function splitPool(pool: number, holders: readonly Claim[]): number[] {
+  const { floors: amounts, leftover, byPriority } = apportion(pool, holders);
+  if (leftover === 0) return amounts;
 
-/** Raises the floor of each tier that the leftover covers, and gives the tier in which it runs out. */
-function handOutLeftover(
-  poolMinor: number,
-  { shares, sizes, outstanding }: Tiers,
-  { floors, remainders }: Quotas,
-): { tier: number; units: number } {
-  // Counting holders into bands of remainders shows where that happens, so only one band is sorted.
-  const count = sizes.length;
-  const bandWidth = Math.ceil(outstanding / count);
-  const holdersInBand = new Array<number>(count).fill(0);
-  let units = poolMinor;
-  for (let tier = 0; tier < count; tier++) {
-    units -= floors[tier] * sizes[tier];
-    holdersInBand[(remainders[tier] / bandWidth) | 0] += sizes[tier];
-  }
-  // There are fewer units than holders, so both walks stop short of the end.
-  let band = count - 1;
-  while (holdersInBand[band] <= units) units -= holdersInBand[band--];
-
-  const bandStart = band * bandWidth;
-  const inBand: number[] = [];
-  for (let tier = 0; tier < count; tier++) {
-    const aboveStart = remainders[tier] - bandStart;
-    if (aboveStart >= bandWidth) floors[tier]++;
-    else if (aboveStart >= 0) inBand.push(tier);
-  }
-  const queue = byPriority(inBand, remainders, shares);
-  let next = 0;
-  for (; sizes[queue[next]] <= units; next++) {
-    floors[queue[next]]++;
-    units -= sizes[queue[next]];
-  }
-  return { tier: queue[next], units };
+  const queue = new Array<number>(amounts.length);
+  for (let i = 0, count = queue.length; i < count; i++) queue[i] = i;
+  // Only who is among the first matters, not their order, so a selection stands in for a sort.
+  quickselect(queue, leftover - 1, 0, queue.length - 1, byPriority);
+  for (let i = 0; i < leftover; i++) amounts[queue[i]]++;
+  return amounts;
 }
-
-function membersByNumber(holders: readonly Claim[], { tierOfHolder }: Tiers, tier: number): number[] {
-  const members: number[] = [];
-  const keys = new Array<string>(holders.length);
-  for (let i = tierOfHolder.indexOf(tier); i >= 0; i = tierOfHolder.indexOf(tier, i + 1)) {
-    members.push(i);
-    keys[i] = registrationSortKey(holders[i].registrationNumber);
-  }
-  return members.sort((a, b) => compareText(keys[a], keys[b]) || a - b);
-}
-
-/** The one split, by largest remainder. It keeps what no pool changes, since a preview splits at every keystroke. */
-export function splitterFor(holders: readonly Claim[]): Splitter {
-  const tiers = tiersOf(holders);
-  const orderedMembers = new Map<number, number[]>();
-
-  return (poolMinor) => {
-    const { shares, tierOfHolder, outstanding } = tiers;
-    const { isSafeInteger } = Number;
-    if (!isSafeInteger(poolMinor) || poolMinor < 0 || !isSafeInteger(outstanding) || outstanding < 1) {
-      throw new RangeError('A split needs a whole pool and outstanding shares, both within the limit');
-    }
-    const { floors, remainders } = quotas(poolMinor, shares, outstanding);
-    const { tier, units } = handOutLeftover(poolMinor, tiers, { floors, remainders });
-    const amounts = tierOfHolder.slice();
-    for (let i = 0, count = amounts.length; i < count; i++) amounts[i] = floors[tierOfHolder[i]];
-    if (units === 0) return amounts;
-
-    const members = orderedMembers.get(tier) ?? membersByNumber(holders, tiers, tier);
-    orderedMembers.set(tier, members);
-    for (let i = 0; i < units; i++) amounts[members[i]]++;
-    return amounts;
-  };
-}
-
-export const splitPool = (poolMinor: number, holders: readonly Claim[]): number[] =>
-  splitterFor(holders)(poolMinor);
 
 export function gotLeftoverUnit(
   line: Readonly<{ shares: number; amountMinor: number }>,
-  poolMinor: number,
+  pool: number,
   outstanding: number,
 ): boolean {
-  return line.amountMinor > quotas(poolMinor, [line.shares], outstanding).floors[0];
+  return line.amountMinor > quotas(pool, [line.shares], outstanding).floors[0];
 }

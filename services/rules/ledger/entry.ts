@@ -1,5 +1,5 @@
 // What an entry must be on its own, wherever it stands in the ledger.
-import type { TransactionType } from '../records';
+import type { ShareTransaction, TransactionType } from '../records';
 
 export type Party = 'from' | 'to';
 export const PARTIES: Readonly<Record<TransactionType, Readonly<Record<Party, boolean>>>> = {
@@ -9,6 +9,9 @@ export const PARTIES: Readonly<Record<TransactionType, Readonly<Record<Party, bo
 };
 
 export type Flaw = 'bad-quantity' | 'bad-parties' | 'same-party';
+
+/** Who gets or gives how many shares, and when. */
+export type Movement = Pick<ShareTransaction, 'date' | 'fromShareholderId' | 'toShareholderId' | 'quantity'>;
 
 const { isSafeInteger } = Number;
 
@@ -23,3 +26,12 @@ export function flawOf(
   if (parties?.from !== !!from || parties.to !== !!to) return 'bad-parties';
   return from === to ? 'same-party' : undefined;
 }
+
+/** What an entry adds to a holder's balance: less than 0 if they give, and 0 if they are no party. */
+export function changeFor(shareholderId: string, entry: Movement): number {
+  if (entry.toShareholderId === shareholderId) return entry.quantity;
+  return entry.fromShareholderId === shareholderId ? -entry.quantity : 0;
+}
+
+export const partiesOf = (entry: Movement): string[] =>
+  [entry.fromShareholderId, entry.toShareholderId].filter((id) => id !== undefined);

@@ -1,7 +1,6 @@
-import { countWhile } from '../ordering';
-import type { Postings } from './postings';
 import type { Ledger, ShareTransaction } from '../records';
-import { byLedgerOrder, countThrough } from './replay';
+import { changeFor } from './entry';
+import { byLedgerOrder, closeOf, countBefore, type LedgerPoint } from './order';
 
 /** One holder's part of a valid ledger. `balances[i]` is what they held after `entries[i]`. */
 export type HolderHistory = Readonly<{
@@ -14,32 +13,27 @@ export type HolderHistory = Readonly<{
   ceased?: string;
 }>;
 
-export function changeFor(shareholderId: string, entry: ShareTransaction): number {
-  if (entry.toShareholderId === shareholderId) return entry.quantity;
-  return entry.fromShareholderId === shareholderId ? -entry.quantity : 0;
-}
-
-export function holderHistory(postings: Postings, shareholderId: string): HolderHistory {
-  const { entries: ledger, quantities, fromAccounts, toAccounts, accounts } = postings;
-  const account = accounts.get(shareholderId);
-  const entries: ShareTransaction[] = [];
-  const balances: number[] = [];
+export function holderHistory(ledger: Ledger, shareholderId: string): HolderHistory {
+  const entries = ledger.filter((entry) => changeFor(shareholderId, entry) !== 0);
   let balance = 0;
   let since: string | undefined;
-  for (let i = 0, count = ledger.length; i < count; i++) {
-    const receives = toAccounts[i] === account;
-    if (!receives && fromAccounts[i] !== account) continue;
-    if (balance === 0) since = ledger[i].date;
-    entries.push(ledger[i]);
-    balances.push((balance += receives ? quantities[i] : -quantities[i]));
-  }
+  const balances = entries.map((entry) => {
+    if (balance === 0) since = entry.date;
+    return (balance += changeFor(shareholderId, entry));
+  });
   const ceased = balance === 0 ? entries[entries.length - 1]?.date : undefined;
   return { shareholderId, entries, balances, since, ceased };
 }
 
-/** What to take off a balance at the close of `date` to leave out the entry being edited. */
-export function changeThrough(date: string, shareholderId: string, edited?: ShareTransaction): number {
-  return edited && edited.date <= date ? changeFor(shareholderId, edited) : 0;
+/** A holder's balance at a point in the ledger, as it would be without the entry being edited. */
+export function balanceWithout(
+  edited: ShareTransaction | undefined,
+  shareholderId: string,
+  balance: number,
+  point: LedgerPoint,
+): number {
+  const isCounted = edited !== undefined && byLedgerOrder(edited, point) <= 0;
+  return Math.max(0, isCounted ? balance - changeFor(shareholderId, edited) : balance);
 }
 
 /**
@@ -51,15 +45,14 @@ export function availability(
   date: string,
   edited?: ShareTransaction,
 ): { held: number; available: number } {
-  const beforeEdited = edited ? countWhile(entries, (entry) => byLedgerOrder(entry, edited) < 0) : 0;
-  const editedChange = edited ? changeFor(shareholderId, edited) : 0;
   const balanceAfter = (count: number): number =>
-    count === 0 ? 0 : balances[count - 1] - (count > beforeEdited ? editedChange : 0);
+    count === 0 ? 0 : balanceWithout(edited, shareholderId, balances[count - 1], entries[count - 1]);
 
-  const close = countThrough(entries, date);
+  const close = countBefore(entries, closeOf(date));
+  const place = edited?.date === date ? countBefore(entries, edited) : close;
   let available = Infinity;
-  for (let count = edited?.date === date ? beforeEdited : close; count <= entries.length; count++) {
+  for (let count = place; count <= entries.length; count++) {
     available = Math.min(available, balanceAfter(count));
   }
-  return { held: Math.max(0, balanceAfter(close)), available: Math.max(0, available) };
+  return { held: balanceAfter(close), available };
 }

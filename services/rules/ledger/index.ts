@@ -1,5 +1,7 @@
-export { PARTIES, type Party } from './entry';
+export { splicedLedger } from './columns';
+export * from './entry';
 export * from './holderHistory';
+export * from './order';
 export * from './placement';
-export * from './postings';
+export * from './remedy';
 export * from './replay';

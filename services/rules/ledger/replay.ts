@@ -1,7 +1,8 @@
-import { flawOf, type Flaw } from './entry';
-import { countWhile, inOrder, type Compare } from '../ordering';
-import { post, type Postings } from './postings';
+import { inOrder } from '../ordering';
 import type { Ledger, ShareTransaction } from '../records';
+import { BUYBACK, columnsOf, ISSUE, TRANSFER, type Columns } from './columns';
+import { flawOf, type Flaw } from './entry';
+import { byLedgerOrder, countThrough } from './order';
 
 export type Position = Readonly<{
   /** Everyone whom the replayed entries name, also at a balance of 0. */
@@ -21,73 +22,104 @@ type Breach =
 export type LedgerFault = Breach & { transactionId: string; transaction: ShareTransaction };
 export type Replay = ({ ok: true } & Position) | { ok: false; fault: LedgerFault };
 
-export const byLedgerOrder: Compare<Pick<ShareTransaction, 'date' | 'seq'>> = (a, b) =>
-  a.date === b.date ? a.seq - b.seq : a.date < b.date ? -1 : 1;
+/** Where a replay stands after `count` entries. `shares` is by account, and empty for one not yet named. */
+type Tally = { count: number; issued: number; treasury: number; shares: (number | undefined)[] };
 
-/** How many entries stand at the close of a date. */
-export const countThrough = (ledger: Ledger, date: string): number =>
-  countWhile(ledger, (entry) => entry.date <= date);
+const faultAt = (transaction: ShareTransaction, breach: Breach): LedgerFault => ({
+  ...breach,
+  transactionId: transaction.id,
+  transaction,
+});
 
-function failure(transaction: ShareTransaction, breach: Breach): Replay {
-  return { ok: false, fault: { ...breach, transactionId: transaction.id, transaction } };
-}
+const overdrawn = (entry: ShareTransaction, shortfall: number): LedgerFault =>
+  faultAt(entry, { rule: 'overdrawn', shareholderId: entry.fromShareholderId!, shortfall });
 
-const flawed = (entry: ShareTransaction): Replay =>
-  failure(entry, {
+const flawed = (entry: ShareTransaction): LedgerFault =>
+  faultAt(entry, {
     rule: flawOf(entry.type, entry.quantity, entry.fromShareholderId, entry.toShareholderId)!,
   });
 
-/** The one replay: it validates each step, and gives the position at the end or at the close of `asOf`. */
-export function replayPostings(postings: Postings, authorized: number, asOf?: string): Replay {
-  const { entries, quantities, fromAccounts, toAccounts, accounts } = postings;
-  const end = asOf === undefined ? entries.length : countThrough(entries, asOf);
-  const shares = new Array<number | undefined>(accounts.size + 1).fill(undefined);
-  let issued = 0;
-  let treasury = 0;
+/** The one replay. It takes the tally on to `end` entries, and validates each step. */
+function advance(tally: Tally, ledger: Ledger, end: number, authorized: number): LedgerFault | undefined {
+  const { types, quantities, fromAccounts, toAccounts } = columnsOf(ledger);
+  const { shares } = tally;
 
-  for (let i = 0; i < end; i++) {
+  for (let i = tally.count; i < end; i++) {
     const quantity = quantities[i];
-    if (quantity === 0) return flawed(entries[i]);
     const from = fromAccounts[i];
     const to = toAccounts[i];
 
-    if (from) {
-      const left = (shares[from] ?? 0) - quantity;
-      if (left < 0) {
-        const shareholderId = entries[i].fromShareholderId!;
-        return failure(entries[i], { rule: 'overdrawn', shareholderId, shortfall: -left });
+    switch (types[i]) {
+      case ISSUE: {
+        const excess = quantity - (authorized - tally.issued);
+        if (excess > 0) return faultAt(ledger[i], { rule: 'over-authorized', authorized, excess });
+        shares[to] = (shares[to] ?? 0) + quantity;
+        tally.issued += quantity;
+        break;
       }
-      shares[from] = left;
-    } else {
-      const excess = quantity - (authorized - issued);
-      if (excess > 0) return failure(entries[i], { rule: 'over-authorized', authorized, excess });
-      issued += quantity;
+      case TRANSFER: {
+        const held = shares[from] ?? 0;
+        if (held < quantity) return overdrawn(ledger[i], quantity - held);
+        shares[from] = held - quantity;
+        shares[to] = (shares[to] ?? 0) + quantity;
+        break;
+      }
+      case BUYBACK: {
+        const held = shares[from] ?? 0;
+        if (held < quantity) return overdrawn(ledger[i], quantity - held);
+        shares[from] = held - quantity;
+        tally.treasury += quantity;
+        break;
+      }
+      default:
+        return flawed(ledger[i]);
     }
-
-    if (to) shares[to] = (shares[to] ?? 0) + quantity;
-    else treasury += quantity;
   }
+  tally.count = end;
+  return undefined;
+}
 
+function positionOf(
+  { shares, issued, treasury }: Tally,
+  { accounts }: Columns,
+  authorized: number,
+): Position {
   const balances = new Map<string, number>();
   accounts.forEach((account, id) => {
     const held = shares[account];
     if (held !== undefined) balances.set(id, held);
   });
-  return {
-    ok: true,
-    balances,
-    issued,
-    treasury,
-    outstanding: issued - treasury,
-    unissued: authorized - issued,
+  return { balances, issued, treasury, outstanding: issued - treasury, unissued: authorized - issued };
+}
+
+/**
+ * One pass over a ledger, in stages. Each call goes on to the close of a date no earlier than the last, or
+ * without one to the end, and gives the position there.
+ */
+export function startReplay(ledger: Ledger, authorized: number): (asOf?: string) => Replay {
+  const columns = columnsOf(ledger);
+  const shares = new Array<number | undefined>(columns.accounts.size).fill(undefined);
+  const tally = { count: 0, issued: 0, treasury: 0, shares };
+  let fault: LedgerFault | undefined;
+
+  return (asOf) => {
+    const end = asOf === undefined ? ledger.length : countThrough(ledger, asOf);
+    if (end < tally.count) throw new RangeError('A replay cannot go back');
+    fault ??= advance(tally, ledger, end, authorized);
+    return fault ? { ok: false, fault } : { ok: true, ...positionOf(tally, columns, authorized) };
   };
 }
 
-/** Replays transactions that are given in any order. */
-export function replayLedger(
+/** The position at the end of a ledger, or at the close of `asOf`. */
+export const replay = (ledger: Ledger, authorized: number, asOf?: string): Replay =>
+  startReplay(ledger, authorized)(asOf);
+
+/** Replays transactions that are given in any order. They are copied, since a ledger must never change. */
+export const replayLedger = (
   transactions: readonly ShareTransaction[],
   authorized: number,
   asOf?: string,
-): Replay {
-  return replayPostings(post(inOrder(transactions, byLedgerOrder)), authorized, asOf);
-}
+): Replay => replay(inOrder(transactions.slice(), byLedgerOrder), authorized, asOf);
+
+export const balanceOf = (position: Position, shareholderId: string): number =>
+  position.balances.get(shareholderId) ?? 0;

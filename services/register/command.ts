@@ -1,0 +1,37 @@
+import type { Phone } from './phone';
+import type { Refusal } from './refusal';
+import type { RegisterState } from './state';
+
+export type Change = {
+  ok: true;
+  state: RegisterState;
+  /** The record that the command was about. Of several, the last. */
+  recordId: string;
+  /** What the log cannot tell from the two states: an entry that is back, and a batch that goes as one. */
+  restoredId?: string;
+  removedBatchId?: string;
+};
+
+/** `index` says which of several holders or entries to be added was refused. */
+export type Refused = { ok: false; refusal: Refusal; index?: number };
+
+/** Works out the next state, or refuses. It stores and logs nothing. */
+export type Command = (state: RegisterState, phone: Phone) => Change | Refused;
+
+export const refuse = (refusal: Refusal): Refused => ({ ok: false, refusal });
+
+export const refuseField = (field: string, { message }: { message: string }): Refused =>
+  refuse({ rule: 'invalid-field', field, message });
+
+/** Two commands as one change. The second is made from the outcome of the first, and sees its state. */
+export function andThen<First extends Change>(
+  first: (state: RegisterState, phone: Phone) => First | Refused,
+  next: (change: First) => Command,
+): Command {
+  return (state, phone) => {
+    const change = first(state, phone);
+    if (!change.ok) return change;
+    const outcome = next(change)(change.state, phone);
+    return outcome.ok ? { ...change, ...outcome } : outcome;
+  };
+}

@@ -1,0 +1,50 @@
+import type { Compare } from '@/services/rules';
+
+type Identified = Readonly<{ id: string }>;
+
+export type Edit<Item> = Readonly<{ before: Item; after: Item }>;
+export type Difference<Item> = Readonly<{ added: Item[]; removed: Item[]; replaced: Edit<Item>[] }>;
+
+/** The fields in which two versions of a record differ. When it was last saved is no difference. */
+export function changedFields<Item extends object>(before: Item, after: Item): (keyof Item)[] {
+  const fields = Object.keys({ ...before, ...after }) as (keyof Item)[];
+  return fields.filter(
+    (field) => field !== 'updatedAt' && JSON.stringify(before[field]) !== JSON.stringify(after[field]),
+  );
+}
+
+/**
+ * How two versions of a collection differ. Both are in the order of `compare`, so one walk passes over the
+ * records that they share. `replaced` is in the order of the later version.
+ */
+export function differenceBetween<Item extends Identified>(
+  before: readonly Item[],
+  after: readonly Item[],
+  compare: Compare<Item>,
+): Difference<Item> {
+  const gone = new Map<string, Item>();
+  const come: Item[] = [];
+  const beforeCount = before === after ? 0 : before.length;
+  const afterCount = before === after ? 0 : after.length;
+
+  for (let i = 0, j = 0; i < beforeCount || j < afterCount;) {
+    if (before[i] === after[j]) {
+      i++;
+      j++;
+    } else if (j === afterCount || (i < beforeCount && compare(before[i], after[j]) <= 0)) {
+      gone.set(before[i].id, before[i++]);
+    } else {
+      come.push(after[j++]);
+    }
+  }
+
+  const added: Item[] = [];
+  const replaced: Edit<Item>[] = [];
+  for (const item of come) {
+    const old = gone.get(item.id);
+    if (!old) added.push(item);
+    else if (old !== item) replaced.push({ before: old, after: item });
+    gone.delete(item.id);
+  }
+  return { added, removed: [...gone.values()], replaced };
+}

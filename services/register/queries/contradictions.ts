@@ -1,0 +1,114 @@
+// Saved distributions against the ledger as it is now. Their lines never change.
+import {
+  balanceOf,
+  changeFor,
+  compareText,
+  partiesOf,
+  splitPool,
+  startReplay,
+  type Distribution,
+  type Movement,
+  type PayoutLine,
+  type Position,
+  type Work,
+} from '@/services/rules';
+
+import type { Holders, RegisterState } from '../state';
+import { currentIdOf, holderById } from './directory';
+import { validPosition } from './holdings';
+import { termsOf } from './payouts';
+
+/** A holder whose shares or amount the ledger now gives otherwise. Amounts are in minor units. */
+export type Discrepancy = Readonly<{
+  /** Who they are now. */
+  shareholderId: string;
+  /** None if they were not paid, and several if duplicates have been merged since. */
+  lines: readonly PayoutLine[];
+  shares: number;
+  due: number;
+  /** Due less paid. */
+  difference: number;
+}>;
+
+/** What the ledger now gives for a record date. The differences sum to zero, unless nothing was outstanding. */
+export type Reassessment = Readonly<{ outstanding: number; discrepancies: readonly Discrepancy[] }>;
+
+function linesByHolder({ lines }: Distribution, holders: Holders): Map<string, PayoutLine[]> {
+  const grouped = new Map<string, PayoutLine[]>();
+  for (const line of lines) {
+    const id = currentIdOf(holders, line.shareholderId);
+    grouped.set(id, grouped.get(id)?.concat(line) ?? [line]);
+  }
+  return grouped;
+}
+
+const sumOf = (lines: readonly PayoutLine[], field: 'shares' | 'amountMinor'): number =>
+  lines.reduce((sum, line) => sum + line[field], 0);
+
+/** With the same total, no one without a line can hold shares if everyone with one holds what it says. */
+function agreesWith(position: Position, distribution: Distribution, holders: Holders): boolean {
+  if (termsOf(distribution).outstanding !== position.outstanding) return false;
+  if (distribution.lines.every((line) => line.shares === balanceOf(position, line.shareholderId)))
+    return true;
+  const paid = [...linesByHolder(distribution, holders)];
+  return paid.every(([id, lines]) => sumOf(lines, 'shares') === balanceOf(position, id));
+}
+
+/** Of these distributions, each that is contradicted, with the position on its record date. It is one pass. */
+export function* findContradicted(
+  { transactions, authorized, shareholders }: RegisterState,
+  distributions: readonly Distribution[],
+): Work<ReadonlyMap<Distribution, Position>> {
+  const contradicted = new Map<Distribution, Position>();
+  const replayTo = startReplay(transactions, authorized);
+  const oldestFirst = [...distributions].sort((a, b) => compareText(a.recordDate, b.recordDate));
+  for (const [done, distribution] of oldestFirst.entries()) {
+    const position = validPosition(replayTo(distribution.recordDate));
+    yield done / oldestFirst.length;
+    if (!agreesWith(position, distribution, shareholders)) contradicted.set(distribution, position);
+  }
+  return contradicted;
+}
+
+/** Splits a distribution's pool again, over the position that the ledger now gives for its record date. */
+export function reassess(distribution: Distribution, position: Position, holders: Holders): Reassessment {
+  const paid = linesByHolder(distribution, holders);
+  const claims = [...position.balances]
+    .filter(([, shares]) => shares > 0)
+    .map(([id, shares]) => ({
+      id,
+      shares,
+      // The number that they had then, so that a new one moves no tie.
+      registrationNumber:
+        paid.get(id)?.find((line) => line.shareholderId === id)?.registrationNumberAtTime ??
+        holderById(holders, id)!.registrationNumber,
+    }));
+  const amounts = claims.length > 0 ? splitPool(termsOf(distribution).poolMinor, claims) : [];
+  const dueTo = new Map(claims.map(({ id }, index) => [id, amounts[index]]));
+
+  const discrepancies = [...new Set([...paid.keys(), ...dueTo.keys()])].flatMap((shareholderId) => {
+    const lines = paid.get(shareholderId) ?? [];
+    const shares = balanceOf(position, shareholderId);
+    const due = dueTo.get(shareholderId) ?? 0;
+    const difference = due - sumOf(lines, 'amountMinor');
+    const isAsPaid = difference === 0 && shares === sumOf(lines, 'shares');
+    return isAsPaid ? [] : [{ shareholderId, lines, shares, due, difference }];
+  });
+  return { outstanding: position.outstanding, discrepancies };
+}
+
+/** The distributions whose holdings change when an entry goes from `before` to `after`, the earliest first. */
+export function distributionsTouched(
+  distributions: readonly Distribution[],
+  before?: Movement,
+  after?: Movement,
+): Distribution[] {
+  const parties = [before, after].flatMap((entry) => (entry ? partiesOf(entry) : []));
+  const effect = (id: string, date: string, entry?: Movement): number =>
+    entry && entry.date <= date ? changeFor(id, entry) : 0;
+  return distributions
+    .filter(({ recordDate }) =>
+      parties.some((id) => effect(id, recordDate, before) !== effect(id, recordDate, after)),
+    )
+    .sort((a, b) => compareText(a.recordDate, b.recordDate));
+}

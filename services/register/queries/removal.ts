@@ -1,0 +1,16 @@
+// Who can be archived or deleted. The commands and the screens both ask here.
+import { balanceOf, type Shareholder } from '@/services/rules';
+
+import type { Refusal } from '../refusal';
+import type { RegisterState } from '../state';
+
+export function obstacleToArchiving({ position }: RegisterState, holder: Shareholder): Refusal | undefined {
+  const shares = balanceOf(position, holder.id);
+  return shares > 0 ? { rule: 'holds-shares', holder, shares } : undefined;
+}
+
+export const hasTransactions = ({ position }: RegisterState, id: string): boolean =>
+  position.balances.has(id);
+
+export const obstacleToDeleting = (state: RegisterState, holder: Shareholder): Refusal | undefined =>
+  hasTransactions(state, holder.id) ? { rule: 'has-transactions', holder } : undefined;
