@@ -14,11 +14,19 @@ export class FakeStorage {
   /** Failed writes: reads see them, and the next successful write stores them. */
   cached = new Map();
   unreadable = new Set();
+  /** Keys that iOS's manifest does not list, though their files are there. */
+  unlisted = new Set();
+  /** Whether the library has this project's patch. Expo Go's copy does not. */
+  looksForUnlisted = true;
+  /** The characters that the store can hold. */
+  capacity = Infinity;
+  reads = 0;
   writes = 0;
   bytesWritten = 0;
   /** The write that the process does not live to make. */
   killAt = Infinity;
   fails = (_write) => false;
+  failsToRead = (_read, _key) => false;
 
   constructor(disk = []) {
     this.disk = new Map(disk);
@@ -26,7 +34,20 @@ export class FakeStorage {
 
   /** What a new process would find. */
   restarted() {
-    return new FakeStorage(this.disk);
+    return Object.assign(new FakeStorage(this.disk), {
+      unlisted: new Set(this.unlisted),
+      capacity: this.capacity,
+    });
+  }
+
+  /** iOS starts a new manifest when it cannot parse the old one. Short values go with it. */
+  loseManifest() {
+    for (const [key, value] of this.disk) if (value.length <= IOS_INLINE_LENGTH) this.disk.delete(key);
+    this.unlisted = new Set(this.disk.keys());
+  }
+
+  get used() {
+    return [...this.disk.values()].reduce((sum, value) => sum + value.length, 0);
   }
 
   get killed() {
@@ -36,12 +57,17 @@ export class FakeStorage {
   write(key, value) {
     if (!this.killed) this.writes++;
     if (this.killed) throw new Error('Killed');
+    const growth = (value?.length ?? 0) - (this.disk.get(key)?.length ?? 0);
+    // Android's cap undoes the write whole, so it does not linger.
+    if (growth > 0 && this.capacity < Infinity && this.used + growth > this.capacity)
+      throw new Error('Database or disk is full');
     this.cached.set(key, value);
     if (this.fails(this.writes)) throw new Error('The disk is full');
     for (const [each, text] of this.cached) {
       if (text === null) this.disk.delete(each);
       else this.disk.set(each, text);
       this.unreadable.delete(each);
+      this.unlisted.delete(each);
     }
     this.cached.clear();
   }
@@ -56,7 +82,12 @@ export class FakeStorage {
 
   async getItem(key) {
     const value = this.cached.has(key) ? this.cached.get(key) : (this.disk.get(key) ?? null);
-    if (this.killed || this.unreadable.has(key)) throw new Error('Failed to read storage file');
+    if (this.unlisted.has(key) && !this.looksForUnlisted) return null;
+    if (this.failsToRead(++this.reads, key) || this.killed || this.unreadable.has(key)) {
+      this.unlisted.add(key);
+      throw new Error('Failed to read storage file');
+    }
+    this.unlisted.delete(key);
     if (Buffer.byteLength(value ?? '') > ANDROID_READ_LIMIT)
       throw new Error('Row too big to fit into CursorWindow');
     return value;
@@ -64,7 +95,7 @@ export class FakeStorage {
 
   async getAllKeys() {
     return [...new Map([...this.disk, ...this.cached])]
-      .filter(([, value]) => value !== null)
+      .filter(([key, value]) => value !== null && !this.unlisted.has(key))
       .map(([key]) => key);
   }
 

@@ -10,10 +10,12 @@ export function createDeviceRepository(): Repository {
     digestStringAsync(CryptoDigestAlgorithm.SHA256, text),
   );
   return {
-    load: (collection) => claimSoleUse().then(() => durable.load(collection)),
+    load: (collection, options) => claimSoleUse().then(() => durable.load(collection, options)),
     save: (collection, records) => claimSoleUse().then(() => durable.save(collection, records)),
     saveTogether: (changes, options) => claimSoleUse().then(() => durable.saveTogether(changes, options)),
     spaceUsed: () => claimSoleUse().then(() => durable.spaceUsed()),
+    mend: () => claimSoleUse().then(() => durable.mend()),
+    salvage: () => claimSoleUse().then(() => durable.salvage()),
     clear: () => claimSoleUse().then(() => durable.clear()),
   };
 }

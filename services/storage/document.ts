@@ -1,53 +1,52 @@
+import { digestOf, LEAST_LENGTH, type Copy, type Sha256 } from './disk';
 import { StorageError } from './repository';
 
-/** SHA-256 of the text's UTF-8, in hex. */
-export type Sha256 = (text: string) => Promise<string>;
-
-/** The records themselves, or for each run of records the digests of the parts that its JSON is cut into. */
-export type Content = { records: unknown[] } | { runs: string[][] };
-
-const FORMAT = 1;
+export const FORMAT = 2;
 // Every format keeps this envelope, so that any release can tell a newer document from a damaged one.
 const ENVELOPE = /^\{"format":(\d+),"digest":"(\w+)","content":(.*)\}\s*$/s;
-// iOS keeps values of up to 1,024 characters in a shared manifest, where a failed write lingers, and it
-// deletes a longer value before it stores a short one. A padded document always has a file of its own.
-const LEAST_LENGTH = 1025;
 const MOST_LENGTH = 1_000_000;
 
-export const digestOf = async (text: string, sha256: Sha256): Promise<string> =>
-  (await sha256(text)).slice(0, 24);
+export type Unsealed<Content> = { text: string; format: number; content: Content };
 
-/** `content` is the JSON of a `Content`. The digest also covers the format and the collection's name. */
+/** `content` is JSON. The digest also covers the format and the name, so no document can pass for another. */
 export async function sealDocument(
-  collection: string,
+  name: string,
   content: string,
   sha256: Sha256,
   format = FORMAT,
 ): Promise<string> {
-  const digest = await digestOf(`${format} ${collection} ${content}`, sha256);
+  const digest = await digestOf(`${format} ${name} ${content}`, sha256);
   const text = `{"format":${format},"digest":"${digest}","content":${content}}`.padEnd(LEAST_LENGTH);
-  if (text.length > MOST_LENGTH)
-    throw new RangeError(`${collection} has more parts than a document can list`);
+  if (text.length > MOST_LENGTH) throw new RangeError(`${name} has more parts than a document can list`);
   return text;
 }
 
-/** The first intact copy. Throws if there is none, or if a newer release wrote one. */
-export async function unsealDocument(
-  collection: string,
-  copies: readonly string[],
+async function unseal<Content>(
+  name: string,
+  copy: Copy,
   sha256: Sha256,
-): Promise<{ text: string; content: Content }> {
-  let first: { text: string; content: string } | undefined;
-  for (const copy of new Set(copies)) {
-    const [, format, , content] = ENVELOPE.exec(copy) ?? [];
-    if (!content || copy.length > MOST_LENGTH) continue;
-    const text = await sealDocument(collection, content, sha256, Number(format));
-    if (text.trimEnd() !== copy.trimEnd()) continue;
-    if (Number(format) > FORMAT) throw new StorageError('newer-format');
-    first ??= { text, content };
-  }
-  if (first) return { text: first.text, content: JSON.parse(first.content) };
+): Promise<Unsealed<Content> | undefined> {
+  if (typeof copy !== 'string' || copy.length > MOST_LENGTH) return undefined;
+  const [, written, , content] = ENVELOPE.exec(copy) ?? [];
+  if (!content) return undefined;
+  const format = Number(written);
+  const text = await sealDocument(name, content, sha256, format);
+  if (text.trimEnd() !== copy.trimEnd()) return undefined;
+  if (format > FORMAT) throw new StorageError('newer-format');
+  return { text, format, content: JSON.parse(content) as Content };
+}
 
-  const claimsNewer = copies.some((copy) => Number(/"format":\s*(\d+)/.exec(copy)?.[1]) > FORMAT);
-  throw new StorageError(claimsNewer ? 'newer-format' : 'unreadable');
+const claimsNewerFormat = (copy: Copy): boolean =>
+  typeof copy === 'string' && Number(/"format":\s*(\d+)/.exec(copy)?.[1]) > FORMAT;
+
+/** For each copy, what it holds if it is intact. Throws if a newer release wrote one. */
+export async function unsealCopies<Content>(
+  name: string,
+  copies: readonly Copy[],
+  sha256: Sha256,
+): Promise<(Unsealed<Content> | undefined)[]> {
+  const distinct = [...new Set(copies)];
+  const unsealed = await Promise.all(distinct.map((copy) => unseal<Content>(name, copy, sha256)));
+  if (!unsealed.some(Boolean) && copies.some(claimsNewerFormat)) throw new StorageError('newer-format');
+  return copies.map((copy) => unsealed[distinct.indexOf(copy)]);
 }

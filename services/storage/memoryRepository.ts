@@ -1,43 +1,55 @@
-import type { Collection, RecordOf, Repository } from './repository';
-import { admitChange, bytesOf } from './space';
+import { COLLECTIONS, forEachCollection } from './repository';
+import type { Changes, Collection, RecordOf, Repository, Salvage } from './repository';
+import { admitChange, bytesIn, bytesOf } from './space';
 
 export type MemoryRepository = Repository & { failNextWrite: boolean };
 
-type Documents = Record<string, { json: string; bytes: number }>;
+type Documents = Record<Collection, { json: string; bytes: number }>;
 
-const bytesIn = (documents: Documents): number =>
-  Object.values(documents).reduce((sum, { bytes }) => sum + bytes, 0);
+function withChanges(documents: Partial<Documents>, changes: Changes): Documents {
+  const entries = COLLECTIONS.map((collection) => {
+    if (documents[collection] && !changes[collection]) return [collection, documents[collection]];
+    const json = JSON.stringify(changes[collection] ?? []);
+    return [collection, { json, bytes: bytesOf(json) }];
+  });
+  return Object.fromEntries(entries) as Documents;
+}
 
 export function createMemoryRepository(): MemoryRepository {
-  let documents: Documents = {};
+  let documents = withChanges({}, {});
 
-  function refuseIfAsked(): void {
-    if (!repository.failNextWrite) return;
-    repository.failNextWrite = false;
-    throw new Error('The write was refused');
+  function write(next: Documents): void {
+    if (repository.failNextWrite) {
+      repository.failNextWrite = false;
+      throw new Error('The write was refused');
+    }
+    documents = next;
   }
 
   const repository: MemoryRepository = {
     failNextWrite: false,
-    async load<C extends Collection>(collection: C): Promise<RecordOf[C][]> {
-      return JSON.parse(documents[collection]?.json ?? '[]');
-    },
+    load: async <C extends Collection>(collection: C) =>
+      JSON.parse(documents[collection].json) as RecordOf[C][],
     save: (collection, records) => repository.saveTogether({ [collection]: records }),
     async saveTogether(changes, options) {
-      const next = { ...documents };
-      for (const [collection, records] of Object.entries(changes)) {
-        const json = JSON.stringify(records);
-        next[collection] = { json, bytes: bytesOf(json) };
-      }
+      const next = withChanges(documents, changes);
       admitChange(bytesIn(documents), bytesIn(next), options);
-      refuseIfAsked();
-      documents = next;
+      write(next);
     },
     spaceUsed: async () => bytesIn(documents),
-    async clear() {
-      refuseIfAsked();
-      documents = {};
+    mend: async () => undefined,
+    async salvage() {
+      const survivors = await forEachCollection(async (each) => ({
+        records: await repository.load(each),
+        gaps: [],
+      }));
+      return {
+        survivors: survivors as Salvage['survivors'],
+        isLastChangeInDoubt: false,
+        replaceWith: (records) => repository.saveTogether(records, { isDeletion: true }),
+      };
     },
+    clear: async () => write(withChanges({}, {})),
   };
   return repository;
 }

@@ -22,6 +22,13 @@ export const COLLECTIONS: readonly Collection[] = [
   'corrections',
 ];
 
+export async function forEachCollection<T>(
+  work: (collection: Collection) => Promise<T>,
+): Promise<Record<Collection, T>> {
+  const entries = await Promise.all(COLLECTIONS.map(async (each) => [each, await work(each)]));
+  return Object.fromEntries(entries) as Record<Collection, T>;
+}
+
 /** The new records of each collection that changes. A changed record must be a new object. */
 export type Changes = { [C in Collection]?: readonly RecordOf[C][] };
 
@@ -30,22 +37,46 @@ export type SaveOptions = {
   isDeletion?: boolean;
 };
 
+export type LoadOptions = {
+  /** Leaves the spares unchecked and writes nothing, until `mend`. */
+  mendsLater?: boolean;
+};
+
+/** Lost records: how many, and the index of the survivor that follows them, each where it is known. */
+export type Gap = { at?: number; count?: number };
+
+export type Salvage = {
+  survivors: { [C in Collection]: { records: RecordOf[C][]; gaps: Gap[] } };
+  /** The survivors may lack the last change, or hold one that was rejected. */
+  isLastChangeInDoubt: boolean;
+  /** Sets the damaged values aside, and makes these records the register. */
+  replaceWith(records: Required<Changes>): Promise<void>;
+};
+
 export interface Repository {
   /** What was last saved, or []. Rejects if that cannot be read. */
-  load<C extends Collection>(collection: C): Promise<RecordOf[C][]>;
+  load<C extends Collection>(collection: C, options?: LoadOptions): Promise<RecordOf[C][]>;
   /** `saveTogether` with one collection. */
   save<C extends Collection>(collection: C, records: readonly RecordOf[C][]): Promise<void>;
   /** Replaces all of the given collections, or rejects and changes none. */
   saveTogether(changes: Changes, options?: SaveOptions): Promise<void>;
   /** The bytes of all records, as JSON in UTF-8. */
   spaceUsed(): Promise<number>;
+  /** Checks every spare, and writes again the copies that are lost. */
+  mend(): Promise<void>;
+  /** Reads whatever can be read. It writes nothing. */
+  salvage(): Promise<Salvage>;
   clear(): Promise<void>;
 }
 
 export type StorageProblem = 'unreadable' | 'newer-format' | 'open-elsewhere' | 'too-large';
 
 export class StorageError extends Error {
-  constructor(readonly problem: StorageProblem) {
+  constructor(
+    readonly problem: StorageProblem,
+    /** Where the problem lies in one collection. */
+    readonly collection?: Collection,
+  ) {
     super(`The register could not be read or saved: ${problem}`);
   }
 }

@@ -2,19 +2,25 @@
 
 export type StoredRecord = Readonly<{ id: string }>;
 
-/** Neighbouring records, stored as one JSON array of `length` characters in the parts that `digests` name. */
-export type StoredRun = { records: readonly StoredRecord[]; length: number; digests: string[] };
+/** Neighbouring records, stored in the named parts as one JSON array. */
+export type StoredRun = {
+  records: readonly StoredRecord[];
+  /** Of that JSON, in characters and in UTF-8. */
+  length: number;
+  bytes: number;
+  parts: string[];
+  /** The run as its collection's document lists it. */
+  listed: string;
+};
 export type NewRun = { records: readonly StoredRecord[]; json: string };
 
 // Longer runs make fewer reads when opening, and more to write for each change.
 export const RUN_LENGTH = 48_000;
-// A character is at most 3 bytes of UTF-8 here, so a part stays under 1 MB.
-const PART_LENGTH = 300_000;
 
 // With surrogates escaped, no cut can split a character. iOS would drop a U+FEFF that began a part.
 const FRAGILE = /[\ud800-\udfff\ufeff]/g;
-const toJson = (record: StoredRecord): string =>
-  JSON.stringify(record).replace(FRAGILE, (unit) => `\\u${unit.charCodeAt(0).toString(16)}`);
+export const toJson = (value: object): string =>
+  JSON.stringify(value).replace(FRAGILE, (unit) => `\\u${unit.charCodeAt(0).toString(16)}`);
 
 function standsAt(run: StoredRun, records: readonly StoredRecord[], start: number): boolean {
   const stored = run.records;
@@ -79,9 +85,4 @@ export function planRuns(
   }
   coverUpTo(records.length);
   return plan;
-}
-
-export function cutIntoParts(json: string): string[] {
-  const count = Math.ceil(json.length / PART_LENGTH);
-  return Array.from({ length: count }, (_, i) => json.slice(i * PART_LENGTH, (i + 1) * PART_LENGTH));
 }

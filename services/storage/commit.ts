@@ -1,0 +1,91 @@
+// The commit protocol. docs/storage.md gives the format and the promises.
+//
+// A change writes its new parts, then the commit record's spare, then the commit record: that one write is the
+// commit. The record carries the new documents, which are copied to their own keys only afterwards. So both old
+// copies of everything stand until the commit, and two new ones stand from then on.
+
+import { payOwed, type Disk } from './disk';
+import { sealDocument } from './document';
+import { FIRST_FORMAT_WITH, type CommitContent } from './format';
+import { COMMIT_KEYS, documentKeys, partKeys } from './keys';
+import { COLLECTIONS, type Collection } from './repository';
+import type { Draft, Versions } from './version';
+
+async function sealRecord(
+  disk: Disk,
+  number: number,
+  versions: Versions,
+  carried: readonly Collection[],
+): Promise<string> {
+  const content: CommitContent = { number, collections: {}, documents: {} };
+  for (const collection of COLLECTIONS) {
+    const { commit, count, text } = versions[collection];
+    content.collections[collection] = { commit, count };
+    if (carried.includes(collection)) content.documents[collection] = text.trimEnd();
+  }
+  return sealDocument('commit', JSON.stringify(content), disk.sha256);
+}
+
+async function writeBoth(disk: Disk, keys: readonly string[], text: string): Promise<void> {
+  for (const key of keys) {
+    await disk.store.setItem(key, text);
+    disk.owed.delete(key);
+  }
+}
+
+/**
+ * Gives a new store, or one of format 1, its documents and a first commit record, and returns that record.
+ * No record changes, so a kill at any write does no harm. From the first document on, an older app keeps out.
+ */
+export async function begin(disk: Disk, number: number, versions: Versions): Promise<string> {
+  // Newest collections first, so that any document of a format proves that they had theirs.
+  const inOrder = [...COLLECTIONS].sort((a, b) => FIRST_FORMAT_WITH[b] - FIRST_FORMAT_WITH[a]);
+  for (const collection of inOrder)
+    await writeBoth(disk, documentKeys(collection), versions[collection].text);
+  const record = await sealRecord(disk, number, versions, []);
+  await writeBoth(disk, COMMIT_KEYS, record);
+  return record;
+}
+
+export type Commit = {
+  number: number;
+  drafts: readonly Draft[];
+  /** Of every collection, once the drafts are in. */
+  versions: Versions;
+  /** The commit record to put back after a failure. */
+  previous: string | undefined;
+};
+
+/** Commits all of the drafts and returns the new record, or rejects and commits none. */
+export async function commit(disk: Disk, { number, drafts, versions, previous }: Commit): Promise<string> {
+  for (const { collection, added } of drafts) {
+    for (const { name, text } of added) await writeBoth(disk, partKeys(collection, name), text);
+  }
+
+  // A document that is still owed travels on with each record, so that no change waits for mending.
+  const changed = drafts.map(({ collection }) => collection);
+  const isOwed = (collection: Collection): boolean =>
+    documentKeys(collection).some((key) => disk.owed.has(key));
+  const record = await sealRecord(disk, number, versions, [...changed, ...COLLECTIONS.filter(isOwed)]);
+
+  const [own, spare] = COMMIT_KEYS;
+  try {
+    await writeBoth(disk, [spare, own], record);
+  } catch (error) {
+    // A write that reports failure may still be cached, or stored later.
+    if (previous) for (const key of COMMIT_KEYS) disk.owed.set(key, previous);
+    await payOwed(disk, COMMIT_KEYS).catch(() => undefined);
+    throw error;
+  }
+
+  for (const collection of changed) {
+    for (const key of documentKeys(collection)) disk.owed.set(key, versions[collection].text);
+  }
+  return record;
+}
+
+/** Copies committed documents to their keys: own keys first, so that a spare which differs shows an unfinished copy. */
+export function copyOut(disk: Disk): Promise<void> {
+  const pairs = COLLECTIONS.map(documentKeys);
+  return payOwed(disk, [...COMMIT_KEYS, ...pairs.map(([own]) => own), ...pairs.map(([, spare]) => spare)]);
+}

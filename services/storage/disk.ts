@@ -1,0 +1,54 @@
+export type KeyValueStore = {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  getAllKeys(): Promise<readonly string[]>;
+  multiRemove(keys: readonly string[]): Promise<void>;
+};
+
+/** SHA-256 of the text's UTF-8, in hex. */
+export type Sha256 = (text: string) => Promise<string>;
+
+/** The store, and what this process knows about it. */
+export type Disk = {
+  readonly store: KeyValueStore;
+  readonly sha256: Sha256;
+  /** Values that belong under these keys, and are not known to be there. */
+  readonly owed: Map<string, string>;
+};
+
+/** A read that gave an error. The value may well be intact. */
+export const READ_ERROR = Symbol('read error');
+/** `null` is a key with no value. */
+export type Copy = string | null | typeof READ_ERROR;
+
+export const DIGEST_LENGTH = 24;
+// iOS keeps values of up to 1,024 characters in one manifest, and loses them with it. A longer one has a file.
+export const LEAST_LENGTH = 1025;
+
+export const digestOf = async (text: string, sha256: Sha256): Promise<string> =>
+  (await sha256(text)).slice(0, DIGEST_LENGTH);
+
+export async function readCopy({ store, owed }: Disk, key: string): Promise<Copy> {
+  try {
+    return owed.get(key) ?? (await store.getItem(key));
+  } catch {
+    // Errors pass, so ask again. iOS forgets a key that it failed to read, so "no value" now proves nothing.
+    return (await store.getItem(key).catch(() => null)) ?? READ_ERROR;
+  }
+}
+
+export const readCopies = (disk: Disk, keys: readonly string[]): Promise<Copy[]> =>
+  Promise.all(keys.map((key) => readCopy(disk, key)));
+
+export function oweWhereDifferent(disk: Disk, keys: readonly string[], copies: Copy[], text: string): void {
+  copies.forEach((copy, i) => copy !== text && disk.owed.set(keys[i], text));
+}
+
+/** Writes what is owed under these keys, in their order. It stops at a failure. */
+export async function payOwed({ store, owed }: Disk, keys: readonly string[]): Promise<void> {
+  for (const key of keys) {
+    const text = owed.get(key);
+    if (text !== undefined) await store.setItem(key, text);
+    owed.delete(key);
+  }
+}
