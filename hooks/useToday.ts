@@ -1,20 +1,23 @@
-import { useSyncExternalStore } from 'react';
+import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
-import { calendarDate } from '@/services/rules';
+import { localTime } from './phoneZone';
 
 const CHECK_EVERY_MS = 30_000;
 
-export const today = (): string => calendarDate(new Date());
+export const today = (): string => localTime(new Date()).date;
 
-function watchClock(onTick: () => void): () => void {
-  const timer = setInterval(onTick, CHECK_EVERY_MS);
-  const waking = AppState.addEventListener('change', onTick);
-  return () => {
-    clearInterval(timer);
-    waking.remove();
-  };
+/** The phone's local day, also on a screen that stays open past midnight or through a flight. */
+export function useToday(): string {
+  const [day, setDay] = useState(today);
+  useEffect(() => {
+    const check = (): void => setDay(today());
+    const timer = setInterval(check, CHECK_EVERY_MS);
+    const waking = AppState.addEventListener('change', check);
+    return () => {
+      clearInterval(timer);
+      waking.remove();
+    };
+  }, []);
+  return day;
 }
-
-/** The phone's local day, also on a screen that stays open past midnight. */
-export const useToday = (): string => useSyncExternalStore(watchClock, today);
