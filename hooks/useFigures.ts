@@ -22,9 +22,9 @@ export type Figures = {
 };
 
 export function useFigures(): Figures {
-  const [{ decimalSeparator, digitGroupingSeparator }] = useLocales();
+  const [{ decimalSeparator, digitGroupingSeparator, regionCode }] = useLocales();
   return useMemo(() => {
-    const marks = usableMarks(decimalSeparator, digitGroupingSeparator);
+    const marks = usableMarks(decimalSeparator, digitGroupingSeparator, regionCode);
     return {
       marks,
       count: (count) => formatCount(count, marks),
@@ -34,5 +34,5 @@ export function useFigures(): Figures {
       minor: (amountMinor, { currency, currencyDecimals }) =>
         formatMoney(fromUnits(amountMinor, currencyDecimals), currency, marks, currencyDecimals),
     };
-  }, [decimalSeparator, digitGroupingSeparator]);
+  }, [decimalSeparator, digitGroupingSeparator, regionCode]);
 }

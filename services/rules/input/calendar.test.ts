@@ -1,4 +1,4 @@
-import { readDate } from '..';
+import { readAnyDate, readDate } from '..';
 
 const TODAY = '2026-06-15';
 
@@ -14,4 +14,8 @@ test.each([
   ['', 'full date'],
 ])('%j is refused: %s', (date, cause) => {
   expect(readDate(date, TODAY).message).toContain(cause);
+});
+
+test('a payment date may be in the future, but must be a date', () => {
+  expect(['2099-01-31', '2099-02-31'].map((date) => readAnyDate(date).ok)).toEqual([true, false]);
 });

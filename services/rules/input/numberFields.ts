@@ -1,9 +1,9 @@
 import { currencyDecimals, findCurrency } from '../money/currencies';
 import { decimalPlaces, fromUnits, toUnits } from '../money/decimal';
-import { readFigure, THOUSAND_SHAPE } from './figure';
+import { readFigure, THOUSAND_SHAPE, type Figure } from './figure';
 import { LIMITS } from '../limits';
 import { formatCount, formatDecimal, formatMoney, type Marks } from '../money/numberFormat';
-import { accept, reject, rejectAtOnce, type Reading } from './reading';
+import { accept, reject, rejectAtOnce, type Misreading, type Reading } from './reading';
 
 function withinDecimalLimit(decimal: string): Reading<string> {
   return decimalPlaces(decimal) > LIMITS.decimals
@@ -13,20 +13,42 @@ function withinDecimalLimit(decimal: string): Reading<string> {
 
 const hasThirdDecimal = (currency: string): boolean => (findCurrency(currency)?.decimals ?? 0) >= 3;
 
+function decimalsOf(currency: string): string {
+  const decimals = currencyDecimals(currency);
+  return `${currency} has ${decimals === 0 ? 'no' : `at most ${decimals}`} decimals`;
+}
+
+/** Offers both meanings of a figure like `1.000`, but not one with more decimals than the field takes. */
+function ambiguous(figure: Figure, marks: Marks, currency = '', mostDecimals = Infinity): Misreading {
+  const { decimal, mayMeanThousands: typed, hasForeignMark } = figure;
+  const thousands = toUnits(decimal, 3);
+  if (decimalPlaces(decimal) > mostDecimals) {
+    return reject(`${decimalsOf(currency)}. If ${typed} means thousands, type ${thousands}`);
+  }
+  const where = hasForeignMark ? '' : ` in ${currency}`;
+  return reject(
+    `${typed} is ambiguous${where}. Type ${thousands} or ${typeableAmount(decimal, currency, marks)}`,
+  );
+}
+
 /** A sum of money. Unlike a price, `1.000` here is more likely a thousand than a fraction of a cent. */
-function readSum(text: string, currency: string, marks: Marks): Reading<string> {
+function readSum(text: string, currency: string, marks: Marks, mostDecimals?: number): Reading<string> {
   const figure = readFigure(text, marks, currency);
   if (!figure.ok) return figure;
-  const { decimal, mayMeanThousands } = figure.value;
-  if (!mayMeanThousands || hasThirdDecimal(currency)) return accept(decimal);
-  const meant = `${toUnits(decimal, 3)} or ${typeableAmount(decimal, currency, marks)}`;
-  return reject(`${formatDecimal(decimal, marks, 3)} is ambiguous in ${currency}. Type ${meant}`);
+  const { decimal, mayMeanThousands, hasForeignMark } = figure.value;
+  return mayMeanThousands && (hasForeignMark || !hasThirdDecimal(currency))
+    ? ambiguous(figure.value, marks, currency, mostDecimals)
+    : accept(decimal);
 }
 
 /** A par value or a price, as a plain decimal. */
 export function readDecimal(text: string, marks: Marks, currency?: string): Reading<string> {
   const figure = readFigure(text, marks, currency);
-  return figure.ok ? withinDecimalLimit(figure.value.decimal) : figure;
+  if (!figure.ok) return figure;
+  const { decimal, mayMeanThousands, hasForeignMark } = figure.value;
+  return mayMeanThousands && hasForeignMark
+    ? ambiguous(figure.value, marks, currency)
+    : withinDecimalLimit(decimal);
 }
 
 export function readCapital(text: string, currency: string, marks: Marks): Reading<string> {
@@ -34,27 +56,33 @@ export function readCapital(text: string, currency: string, marks: Marks): Readi
   return sum.ok ? withinDecimalLimit(sum.value) : sum;
 }
 
-export function readQuantity(text: string, marks: Marks): Reading<number> {
+/** A number of shares that may be 0. Spreadsheets show whole numbers as `1,200.00`. */
+export function readCount(text: string, marks: Marks): Reading<number> {
   const figure = readFigure(text, marks);
   if (!figure.ok) return figure;
-  if (figure.value.hasDecimalMark) {
-    return reject(`Shares are whole numbers. Leave out the decimal mark, as in ${formatCount(1250, marks)}`);
+  const { decimal, fraction, hasForeignMark } = figure.value;
+  if (fraction !== undefined && (hasForeignMark || !/^00?$/.test(fraction))) {
+    const extra = fraction === '-' ? 'dash' : 'decimal mark';
+    return reject(`Shares are whole numbers. Leave out the ${extra}, as in ${formatCount(1250, marks)}`);
   }
-  const quantity = BigInt(figure.value.decimal);
-  if (quantity > LIMITS.count) {
-    return rejectAtOnce(`The quantity can be at most ${formatCount(LIMITS.count, marks)}`);
-  }
-  return quantity < 1 ? reject('The quantity must be at least 1') : accept(Number(quantity));
+  // Exact: no whole number above the limit rounds down to it.
+  const count = Number(decimal);
+  return count > LIMITS.count
+    ? rejectAtOnce(`The quantity can be at most ${formatCount(LIMITS.count, marks)}`)
+    : accept(count);
+}
+
+export function readQuantity(text: string, marks: Marks): Reading<number> {
+  const count = readCount(text, marks);
+  return count.ok && count.value < 1 ? reject('The quantity must be at least 1') : count;
 }
 
 /** A dividend pool, in minor units. */
 export function readPool(text: string, currency: string, marks: Marks): Reading<number> {
-  const sum = readSum(text, currency, marks);
-  if (!sum.ok) return sum;
   const decimals = currencyDecimals(currency);
-  if (decimalPlaces(sum.value) > decimals) {
-    return reject(`${currency} has ${decimals === 0 ? 'no' : `at most ${decimals}`} decimals`);
-  }
+  const sum = readSum(text, currency, marks, decimals);
+  if (!sum.ok) return sum;
+  if (decimalPlaces(sum.value) > decimals) return reject(decimalsOf(currency));
   const minor = toUnits(sum.value, decimals);
   if (minor > LIMITS.count) {
     const most = formatMoney(fromUnits(LIMITS.count, decimals), currency, marks);

@@ -1,22 +1,34 @@
 import { findCurrency } from './currencies';
 
-/** The phone's number marks. */
-export type Marks = Readonly<{ decimal: string; group: string }>;
+/** The phone's number marks. With `inLakhs`, digits group the Indian way: 12,50,000. */
+export type Marks = Readonly<{ decimal: string; group: string; inLakhs?: true }>;
 
 export const ENGLISH_MARKS: Marks = { decimal: '.', group: ',' };
 
+const LAKH_REGIONS = ['IN', 'BD', 'BT', 'NP'];
+const GAPS_IN_THREES = /\B(?=(\d{3})+$)/g;
+const GAPS_IN_LAKHS = /\B(?=(\d\d)*\d{3}$)/g;
+
 /** Platforms may report no mark, or a digit in place of one. A figure shown with those would not read back. */
-export function usableMarks(reportedDecimal: string | null, reportedGroup: string | null): Marks {
+export function usableMarks(
+  reportedDecimal: string | null,
+  reportedGroup: string | null,
+  region?: string | null,
+): Marks {
   const decimal = reportedDecimal?.match(/^[.,\u066b]$/)?.[0] ?? '.';
   const groups = decimal === ',' ? /^[.\s'\u2019]$/ : /^[,\s'\u2019\u066c]$/;
-  return { decimal, group: reportedGroup?.match(groups)?.[0] ?? (decimal === ',' ? '.' : ',') };
+  const group = reportedGroup?.match(groups)?.[0] ?? (decimal === ',' ? '.' : ',');
+  return group === ',' && LAKH_REGIONS.includes(region ?? '')
+    ? { decimal, group, inLakhs: true }
+    : { decimal, group };
 }
 
 /** Shows every decimal that a plain decimal has, and at least `leastDecimals`. */
 export function formatDecimal(decimal: string, marks: Marks, leastDecimals = 0): string {
   const [whole, fraction = ''] = decimal.split('.');
   const decimals = fraction.padEnd(leastDecimals, '0');
-  return whole.replace(/\B(?=(\d{3})+$)/g, marks.group) + (decimals && marks.decimal + decimals);
+  const gaps = marks.inLakhs ? GAPS_IN_LAKHS : GAPS_IN_THREES;
+  return whole.replace(gaps, marks.group) + (decimals && marks.decimal + decimals);
 }
 
 export function formatCount(count: number, marks: Marks): string {
