@@ -37,6 +37,13 @@ describe('the keyboard', () => {
     ]);
   });
 
+  test('has the comma on a phone that writes decimals with one', async () => {
+    await user.starts(company(), { locale: 'de-DE' });
+    await steps.beginsEntry(user, 'Issue');
+    // The iOS pad shows the phone's own mark. Some Android pads have only a dot.
+    expect(propsOf('Price per share').keyboardType).toBe(Platform.OS === 'ios' ? 'decimal-pad' : 'default');
+  });
+
   test('moves on with Next, and stays up for Save and add another', async () => {
     const dismiss = jest.spyOn(Keyboard, 'dismiss');
     await user.starts(company());

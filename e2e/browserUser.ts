@@ -95,6 +95,15 @@ function createUser(browser, contextOptions, problems) {
         };
         Storage.prototype.setItem = isFull ? refuse : window.realSetItem;
       }, full),
+    /** Makes saves wait, and gives the step that lets them finish. localStorage cannot wait, but digests can. */
+    async holdsSaves() {
+      await page.evaluate(() => {
+        const digest = crypto.subtle.digest.bind(crypto.subtle);
+        const held = new Promise((resolve) => (window.finishSaves = resolve));
+        crypto.subtle.digest = (...input) => held.then(() => digest(...input));
+      });
+      return () => page.evaluate(() => window.finishSaves());
+    },
 
     taps: (name) => control(name).click(),
     tapsTwice: (name) => control(name).evaluate((button) => [button, button].forEach((each) => each.click())),

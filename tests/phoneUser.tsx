@@ -89,6 +89,17 @@ export const user = {
   async fillsDisk(full = true) {
     AsyncStorage.fails = () => full;
   },
+  /** Makes saves wait, and gives the step that lets them finish. */
+  async holdsSaves() {
+    let finish;
+    const held = new Promise((resolve) => (finish = resolve));
+    const setItem = AsyncStorage.setItem.bind(AsyncStorage);
+    AsyncStorage.setItem = (...item) => held.then(() => setItem(...item));
+    return async () => {
+      finish();
+      await settle();
+    };
+  },
 
   taps: (name) => press(control(name)),
   async tapsTwice(name) {

@@ -140,6 +140,19 @@ const tappedTwice = [
 export const saving = {
   ...Object.fromEntries([...onFullDisk, ...tappedTwice]),
 
+  async 'the word that a record was added goes when the next one fails'(user) {
+    await user.starts(COMPANY);
+    await steps.opensHolderForm(user);
+    await steps.fillsHolder(user, 'New', 'RN-9');
+    await user.taps('Save and add another');
+    await user.sees('Added New (RN-9)');
+    await steps.fillsHolder(user, 'Next', 'RN-10');
+    await user.fillsDisk();
+    await user.taps('Save and add another');
+    await user.sees(TOAST);
+    await user.missesText('Added New (RN-9)');
+  },
+
   async 'records without a capital profile are damage, not a first run'(user) {
     await user.starts({ ...COMPANY, capital: [] });
     await user.sees('The capital profile could not be read');

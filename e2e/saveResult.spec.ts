@@ -1,0 +1,66 @@
+// On a small phone, the result of every Save is in view without scrolling.
+import * as steps from '@/tests/journeys/steps';
+import { company, issue, transfer } from '@/tests/samples';
+
+import { expect, onScreen, test } from './browserUser';
+
+const SMALL_PHONE = { width: 375, height: 667 };
+// About what a keyboard leaves of it.
+const ABOVE_KEYBOARD = { width: 375, height: 400 };
+const SOLD_ON = company({ entries: [issue('2024-01-01', 'A', 100), transfer('2024-02-01', 'A', 'B', 100)] });
+
+const isWhollyInView = (locator) => expect(onScreen(locator)).toBeInViewport({ ratio: 0.99 });
+const textOf = (user, text) => user.page.getByText(text, { exact: true });
+
+const FIRST_ERRORS = {
+  'Choose a shareholder': { to: 'B', quantity: '1.5' },
+  'The date cannot be in the future': { date: '2027-01-01', to: 'B' },
+};
+
+for (const [error, fields] of Object.entries(FIRST_ERRORS)) {
+  test(`Save scrolls up to “${error}”`, async ({ user }) => {
+    await user.starts(SOLD_ON, ABOVE_KEYBOARD);
+    await steps.beginsEntry(user, 'Transfer', fields);
+    for (const reference of ['Once', 'And again']) {
+      await user.types('Reference / notes', reference);
+      await expect(textOf(user, error)).not.toBeInViewport();
+      await user.taps('Save');
+      await isWhollyInView(textOf(user, error));
+    }
+  });
+}
+
+test('Confirm scrolls to an error in a list’s header, and stays in view with the total', async ({ user }) => {
+  await user.starts(SOLD_ON, ABOVE_KEYBOARD);
+  await steps.previews(user, '5');
+  await isWhollyInView(textOf(user, 'Total'));
+  await isWhollyInView(user.control('Confirm'));
+  await user.picksDate('Record date', '2027-01-01');
+  await user.list().evaluate((list) => (list.scrollTop = list.scrollHeight));
+  await user.taps('Confirm');
+  await isWhollyInView(textOf(user, 'The date cannot be in the future'));
+});
+
+test('a refusal is wholly in view, with both buttons', async ({ user }) => {
+  await user.starts(SOLD_ON, SMALL_PHONE);
+  await steps.records(user, 'Buyback', { date: '2024-01-15', from: 'A', quantity: '1' });
+  await isWhollyInView(user.page.getByRole('alert'));
+  for (const button of ['Save', 'Save and add another']) await isWhollyInView(user.control(button));
+});
+
+test('the toast leaves Back clear, and comes again at any moment of its going', async ({ user }) => {
+  await user.starts(company(), SMALL_PHONE);
+  await steps.opensHolderForm(user);
+  await steps.fillsHolder(user, 'C', 'RN-3');
+  await user.fillsDisk();
+  const toast = user.page.getByTestId('toast');
+  for (const wait of [0, 4900, 5100]) {
+    await user.page.clock.runFor(wait);
+    await user.taps('Save');
+    await expect(toast).toBeVisible();
+    await user.page.clock.runFor(500);
+    await isWhollyInView(toast);
+  }
+  const back = await user.control('Back').boundingBox();
+  expect((await toast.boundingBox()).y).toBeGreaterThanOrEqual(back.y + back.height);
+});
