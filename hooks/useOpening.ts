@@ -12,7 +12,8 @@ function thisPhone(): Phone {
   return { now: () => new Date(), today, newId: () => uuid(), compareNames: compare };
 }
 
-type Progress = { reading: Collection; opening?: Opening };
+/** `onShown` lets the opening go on to the history. */
+type Progress = { reading: Collection; opening?: Opening; onShown?(): void };
 
 export function useOpening(repository: Repository): Progress & { retry(): void } {
   const [progress, setProgress] = useState<Progress>({ reading: 'capital' });
@@ -21,13 +22,18 @@ export function useOpening(repository: Repository): Progress & { retry(): void }
   useEffect(() => {
     let isCurrent = true;
     const show = (next: Progress): void => void (isCurrent && setProgress(next));
-    void openRegister(repository, thisPhone(), (reading) => show({ reading })).then((opening) =>
-      show({ reading: 'distributions', opening }),
-    );
+    void openRegister(repository, thisPhone(), {
+      onReading: (reading) => show({ reading }),
+      onFirstFigures: (register) =>
+        new Promise((onShown) => show({ reading: 'transactions', opening: { ok: true, register }, onShown })),
+    }).then((opening) => opening.ok || show({ reading: 'transactions', opening }));
     return () => {
       isCurrent = false;
     };
   }, [repository, attempt]);
+
+  const { onShown } = progress;
+  useEffect(() => onShown?.(), [onShown]);
 
   return { ...progress, retry: () => setAttempt(attempt + 1) };
 }

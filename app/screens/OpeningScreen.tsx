@@ -4,12 +4,12 @@ import { ActivityIndicator } from 'react-native';
 import { AppText } from '@/components/base/AppText';
 import { Page } from '@/components/base/Page';
 import { Surface } from '@/components/base/Surface';
-import { COLLECTION_NAMES } from '@/services/register';
-import { COLLECTIONS, type Collection } from '@/services/storage';
+import { COLLECTION_NAMES, FIRST_COLLECTIONS } from '@/services/register';
+import type { Collection } from '@/services/storage';
 import { palette } from '@/theme';
 
 export function OpeningScreen({ reading }: { reading: Collection }): ReactElement {
-  const step = `${COLLECTIONS.indexOf(reading) + 1} of ${COLLECTIONS.length}`;
+  const step = `${FIRST_COLLECTIONS.indexOf(reading) + 1} of ${FIRST_COLLECTIONS.length}`;
   return (
     <Page scrolls title="Share Register">
       <Surface>

@@ -1,7 +1,8 @@
 import { LIMITS } from '@/services/rules';
 import { StorageError } from '@/services/storage';
+import { diskWith, FakeStorage, repositoryOn } from '@/tests/fakeStorage';
 import { openSample, samplePhone } from '@/tests/openSample';
-import { company, issue, times, transfer } from '@/tests/samples';
+import { company, distributionOf, issue, times, transfer } from '@/tests/samples';
 
 import * as service from '.';
 
@@ -44,5 +45,61 @@ describe('opening', () => {
     });
     const state = (await openSample(stored)).register.current();
     expect([state.shareholders[0].name, state.transactions[0].type]).toEqual(['H100000', 'issue']);
+  });
+});
+
+describe('the history', () => {
+  const PAID = { ...ISSUED, distributions: [distributionOf('d', '2024-05-01', [['A', 10, 100]])] };
+  const rename = service.saveShareholder({ name: 'Ann', registrationNumber: 'RN-1' }, 'A');
+
+  /** Opens a store, and runs a command as soon as the first figures are there. */
+  async function openAndRename(storage) {
+    let early, renaming;
+    const opening = await service.openRegister(repositoryOn(storage), samplePhone(), {
+      async onFirstFigures(register) {
+        early = register.current();
+        renaming = register.run(rename);
+      },
+    });
+    return { opening, early, outcome: await renaming };
+  }
+
+  test('is read after the first figures, and a command waits for it', async () => {
+    const earlier = { id: 'c', at: '2024-06-01T00:00:00.000Z', kind: 'holder-deleted', before: { id: 'Z' } };
+    const storage = new FakeStorage(await diskWith({ ...PAID, corrections: [earlier] }));
+    const { early, outcome } = await openAndRename(storage);
+    expect(early).toMatchObject({ historyRead: false, distributions: [], position: { issued: 10 } });
+    expect(outcome.state).toMatchObject({ historyRead: true, distributions: PAID.distributions });
+    expect(await repositoryOn(storage.restarted()).load('corrections')).toMatchObject([
+      earlier,
+      { kind: 'holder-edited' },
+    ]);
+  });
+
+  test('that is lost stops a waiting command, and nothing is written', async () => {
+    const storage = new FakeStorage(await diskWith({ ...PAID, corrections: [] }));
+    for (const key of ['distributions', 'distributions/spare', 'capital'])
+      storage.disk.delete(`register/${key}`);
+    const { opening, outcome } = await openAndRename(storage);
+    expect(opening).toEqual({ ok: false, problem: 'unreadable', collection: 'distributions' });
+    expect(outcome.refusal).toEqual({ rule: 'read-only' });
+    expect(storage.writes).toBe(0);
+  });
+
+  test('and the parts’ spares are not read for the first figures, and a lost spare is mended afterwards', async () => {
+    const lines = times(2000, () => ['A', 1, 1]);
+    const entries = times(1000, () => issue('2024-01-01', 'A', 1));
+    const whole = await diskWith(
+      company({ entries, distributions: [distributionOf('d', '2024-05-01', lines)] }),
+    );
+    const storage = new FakeStorage(whole);
+    storage.disk.delete([...whole.keys()].find((key) => /transactions\/part.*spare/.test(key)));
+    const reads = jest.spyOn(storage, 'getItem');
+    let firstReads;
+    await service.openRegister(repositoryOn(storage), samplePhone(), {
+      onFirstFigures: async () => void (firstReads = reads.mock.calls.flat()),
+    });
+    expect(firstReads.filter((key) => /distributions\/part|part.*spare/.test(key))).toEqual([]);
+    expect(storage.disk).toEqual(whole);
   });
 });

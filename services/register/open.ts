@@ -1,4 +1,11 @@
-import { authorizedShares, byLedgerOrder, findCurrency, inOrder, replay } from '@/services/rules';
+import {
+  authorizedShares,
+  byLedgerOrder,
+  findCurrency,
+  inOrder,
+  replay,
+  type CapitalProfile,
+} from '@/services/rules';
 import {
   StorageError,
   type Collection,
@@ -9,52 +16,83 @@ import {
 
 import { inNameOrder, type Phone } from './phone';
 import { holderById } from './queries/directory';
-import { createRegister, type Register } from './register';
+import { createRegister, type History, type Register } from './register';
+import type { RegisterState } from './state';
 
-export type OpenFailure = { ok: false; problem: StorageProblem; collection: Collection };
+/** `collection` is absent where the fault lies in no one collection. */
+export type OpenFailure = { ok: false; problem: StorageProblem; collection?: Collection };
 export type Opening = { ok: true; register: Register } | OpenFailure;
 
-const damaged = (collection: Collection): OpenFailure => ({ ok: false, problem: 'unreadable', collection });
+/** What the first screen needs, in the order in which it is read. */
+export const FIRST_COLLECTIONS: readonly Collection[] = ['capital', 'shareholders', 'transactions'];
 
-/** Loads the register and checks that its collections agree. Those that do not are damage, never a first run. */
+export type OpeningEvents = {
+  onReading?(collection: Collection): void;
+  /** Is given the register before its history is read, which begins once this has resolved. */
+  onFirstFigures?(register: Register): Promise<void>;
+};
+
+type Load = <C extends Collection>(collection: C) => Promise<RecordOf[C][]>;
+
+const damageTo = (collection: Collection): StorageError => new StorageError('unreadable', collection);
+
+export const failureOf = (error: unknown): OpenFailure =>
+  error instanceof StorageError
+    ? { ok: false, problem: error.problem, collection: error.collection }
+    : { ok: false, problem: 'unreadable' };
+
+/** The shares that a stored profile authorizes, unless it makes no sense. */
+export function authorizedBy({ currency, authorizedCapital, parValue }: CapitalProfile): number | undefined {
+  const limit = authorizedShares(authorizedCapital, parValue);
+  return limit.ok && findCurrency(currency) ? limit.shares : undefined;
+}
+
+async function readFirstFigures(load: Load, phone: Phone): Promise<RegisterState> {
+  const [capital] = await load('capital');
+  const authorized = capital ? authorizedBy(capital) : 0;
+  if (authorized === undefined) throw damageTo('capital');
+
+  const shareholders = inOrder(await load('shareholders'), inNameOrder(phone));
+  const transactions = inOrder(await load('transactions'), byLedgerOrder);
+  // An empty register must not be offered as a first run while it has a history.
+  const others = capital ? [] : [shareholders, transactions, await load('distributions')];
+  if (others.some((records) => records.length > 0)) throw damageTo('capital');
+
+  const position = replay(transactions, authorized);
+  if (!position.ok) throw damageTo('transactions');
+  const namesStranger = [...position.balances.keys()].some((id) => !holderById(shareholders, id));
+  if (namesStranger) throw damageTo('shareholders');
+
+  const history = { distributions: [], corrections: [], historyRead: false };
+  return { capital, shareholders, transactions, ...history, authorized, position };
+}
+
+/**
+ * Loads the register and checks that its collections agree. Those that do not are damage, never a first run.
+ * Nothing is written until all of it has been read.
+ */
 export async function openRegister(
   repository: Repository,
   phone: Phone,
-  onReading?: (collection: Collection) => void,
+  { onReading, onFirstFigures }: OpeningEvents = {},
 ): Promise<Opening> {
-  let reading: Collection = 'capital';
-  function load<C extends Collection>(collection: C): Promise<RecordOf[C][]> {
-    reading = collection;
-    onReading?.(collection);
-    return repository.load(collection);
-  }
+  const load: Load = (collection) => repository.load(collection, { mendsLater: true });
+  let giveHistory!: (history?: History) => void;
+  const history = new Promise<History | undefined>((resolve) => (giveHistory = resolve));
 
   try {
-    const [capital] = await load('capital');
-    const limit =
-      capital &&
-      findCurrency(capital.currency) &&
-      authorizedShares(capital.authorizedCapital, capital.parValue);
-    if (capital && !limit?.ok) return damaged('capital');
-    const authorized = limit?.ok ? limit.shares : 0;
-
-    const shareholders = inOrder(await load('shareholders'), inNameOrder(phone));
-    const transactions = inOrder(await load('transactions'), byLedgerOrder);
-    const distributions = await load('distributions');
-    if (!capital && shareholders.length + transactions.length + distributions.length > 0)
-      return damaged('capital');
-
-    const position = replay(transactions, authorized);
-    if (!position.ok) return damaged('transactions');
-    const namesStranger = [...position.balances.keys()].some((id) => !holderById(shareholders, id));
-    if (namesStranger) return damaged('shareholders');
-
-    const history = { distributions, corrections: await load('corrections'), historyRead: true };
-    const state = { capital, shareholders, transactions, ...history, authorized, position };
-    return { ok: true, register: createRegister(state, repository, phone) };
+    const state = await readFirstFigures((collection) => {
+      if (FIRST_COLLECTIONS.includes(collection)) onReading?.(collection);
+      return load(collection);
+    }, phone);
+    const register = createRegister(state, repository, phone, history);
+    await onFirstFigures?.(register);
+    giveHistory({ distributions: await load('distributions'), corrections: await load('corrections') });
+    // The register is whole, so a spare that cannot be mended now can wait for the next opening.
+    await repository.mend().catch(() => undefined);
+    return { ok: true, register };
   } catch (error) {
-    return error instanceof StorageError
-      ? { ok: false, problem: error.problem, collection: reading }
-      : damaged(reading);
+    giveHistory(undefined);
+    return failureOf(error);
   }
 }

@@ -20,16 +20,16 @@ export type Register = {
   run(command: Command, reason?: string): Promise<Outcome>;
 };
 
+export type History = Pick<RegisterState, 'distributions' | 'corrections'>;
+
+type Saver = Pick<Repository, 'saveTogether'>;
+
 function recordsOf(state: RegisterState, collection: Collection): readonly unknown[] {
   if (collection !== 'capital') return state[collection];
   return state.capital ? [state.capital] : [];
 }
 
-async function saveDifference(
-  repository: Repository,
-  before: RegisterState,
-  after: RegisterState,
-): Promise<void> {
+async function saveDifference(repository: Saver, before: RegisterState, after: RegisterState): Promise<void> {
   const changed = COLLECTIONS.filter((name) => after[name] !== before[name]);
   if (changed.length === 0) return;
   const isDeletion = changed.every(
@@ -39,10 +39,26 @@ async function saveDifference(
   await repository.saveTogether(collections, { isDeletion });
 }
 
-export function createRegister(opened: RegisterState, repository: Repository, phone: Phone): Register {
+/** Commands wait for the `history`. If it turns out to be lost, the register can only be read. */
+export function createRegister(
+  opened: RegisterState,
+  repository: Saver,
+  phone: Phone,
+  history: Promise<History | undefined>,
+): Register {
   const inTurn = createQueue();
   const listeners = new Set<() => void>();
   let state = opened;
+
+  function show(next: RegisterState): void {
+    state = next;
+    listeners.forEach((listener) => listener());
+  }
+
+  const isWritable = history.then((read) => {
+    if (read) show({ ...state, ...read, historyRead: true });
+    return read !== undefined;
+  });
 
   return {
     current: () => state,
@@ -52,6 +68,7 @@ export function createRegister(opened: RegisterState, repository: Repository, ph
     },
     run: (command, reasonText = '') =>
       inTurn(async () => {
+        if (!(await isWritable)) return refuse({ rule: 'read-only' });
         const reason = readNotes(reasonText);
         if (!reason.ok) return refuseField('reason', reason);
         const change = command(state, phone);
@@ -63,8 +80,7 @@ export function createRegister(opened: RegisterState, repository: Repository, ph
           const isTooLarge = error instanceof StorageError && error.problem === 'too-large';
           return refuse({ rule: isTooLarge ? 'too-large' : 'not-saved' });
         }
-        state = next;
-        listeners.forEach((listener) => listener());
+        show(next);
         return { ...change, state };
       }),
   };
