@@ -1,0 +1,52 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/base/Button';
+import { Fact } from '@/components/base/Fact';
+import { Surface } from '@/components/base/Surface';
+import { Working } from '@/components/base/Working';
+import { useCorrections } from '@/hooks/useCorrections';
+import { useFigures } from '@/hooks/useFigures';
+import { useNotation } from '@/hooks/useNotation';
+import { space } from '@/theme';
+
+import { CorrectionRow } from './CorrectionRow';
+
+const SHOWN = 3;
+
+/** When an entry or a holder was entered, and its latest corrections. */
+export function RecordHistory({ record }: { record: { id: string; createdAt: string } }): ReactElement {
+  const navigation = useNavigation();
+  const notation = useNotation();
+  const { count, countOf } = useFigures();
+  const corrections = useCorrections(record.id);
+  const total = corrections?.length;
+
+  return (
+    <View style={styles.history}>
+      <Surface>
+        <Fact label="Entered" value={notation.moment(record.createdAt)} />
+        {total === undefined ? (
+          <Working label="Reading corrections…" />
+        ) : (
+          <Fact label="Corrections" value={total > 0 ? count(total) : 'None'} />
+        )}
+      </Surface>
+      {corrections?.slice(0, SHOWN).map((item) => (
+        <CorrectionRow key={item.id} item={item} notation={notation} onScreenOf={record.id} />
+      ))}
+      {total !== undefined && total > SHOWN && (
+        <Button
+          look="quiet"
+          label={`Show all ${countOf(total, 'correction')}`}
+          onPress={() => navigation.dispatch(StackActions.push('Corrections', { recordId: record.id }))}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  history: { gap: space.small },
+});

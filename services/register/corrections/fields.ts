@@ -1,0 +1,87 @@
+// The fields of records as the log shows them, and how two versions of a record differ in words.
+import {
+  authorizedShares,
+  formatCount,
+  formatMoney,
+  type CapitalProfile,
+  type LoggedHolder,
+  type Marks,
+  type ShareTransaction,
+} from '@/services/rules';
+
+import type { RegisterState } from '../state';
+import { holderLabel, isolated, TYPE_LABELS } from '../wording/records';
+
+/** How this phone writes figures, and a moment given as an ISO datetime. */
+export type Notation = Readonly<{ marks: Marks; moment(at: string): string }>;
+
+/** `isText` marks the user's own words, which are quoted and may be long. */
+export type Field = Readonly<{ label: string; value?: string; isText?: boolean }>;
+export type FieldChange = Readonly<{ label: string; before?: string; after?: string; isText?: boolean }>;
+
+const LONGEST_QUOTE = 80;
+
+const textField = (label: string, value?: string): Field => ({ label, value, isText: true });
+
+/** The fields that `describeEntry` leaves out. */
+export const entryExtras = (entry: ShareTransaction, marks: Marks): Field[] => [
+  {
+    label: 'Price per share',
+    value: entry.pricePerShare && formatMoney(entry.pricePerShare, entry.priceCurrency ?? '', marks),
+  },
+  textField('Reference', entry.reference),
+];
+
+export const entryFields = (state: RegisterState, entry: ShareTransaction, marks: Marks): Field[] => [
+  { label: 'Type', value: TYPE_LABELS[entry.type] },
+  { label: 'Date', value: entry.date },
+  { label: 'From', value: entry.fromShareholderId && holderLabel(state, entry.fromShareholderId) },
+  { label: 'To', value: entry.toShareholderId && holderLabel(state, entry.toShareholderId) },
+  { label: 'Quantity', value: formatCount(entry.quantity, marks) },
+  ...entryExtras(entry, marks),
+];
+
+export const holderFields = (holder: LoggedHolder): Field[] => [
+  textField('Name', holder.name),
+  textField('Registration number', holder.registrationNumber),
+  textField('Former names', holder.formerNames?.join('; ')),
+  textField('Email', holder.email),
+  textField('Address', holder.address),
+  textField('Notes', holder.notes),
+  { label: 'Status', value: holder.archived ? 'archived' : 'not archived' },
+];
+
+export function capitalFields(capital: CapitalProfile, marks: Marks): Field[] {
+  const { companyName, currency, authorizedCapital, parValue } = capital;
+  const authorized = authorizedShares(authorizedCapital, parValue);
+  return [
+    textField('Company name', companyName),
+    { label: 'Currency', value: currency },
+    { label: 'Authorized capital', value: formatMoney(authorizedCapital, currency, marks) },
+    { label: 'Par value per share', value: formatMoney(parValue, currency, marks) },
+    { label: 'Authorized shares', value: authorized.ok ? formatCount(authorized.shares, marks) : undefined },
+  ];
+}
+
+export function changesBetween<Item>(
+  { before, after }: { before: Item; after: Item },
+  fieldsOf: (item: Item) => Field[],
+): FieldChange[] {
+  const now = fieldsOf(after);
+  return fieldsOf(before)
+    .map(({ label, value, isText }, index) => ({ label, before: value, after: now[index].value, isText }))
+    .filter((change) => change.before !== change.after);
+}
+
+/** Text too long for a line of the log. Cutting it short could hide the very part that changed. */
+export const isLongChange = ({ before = '', after = '', isText }: FieldChange): boolean =>
+  !!isText && Math.max(before.length, after.length) > LONGEST_QUOTE;
+
+/** "Quantity 50 → 500". */
+export function describeChange(change: FieldChange): string {
+  const { label, before, after, isText } = change;
+  if (isLongChange(change)) return `${label} ${before && after ? 'changed' : after ? 'added' : 'removed'}`;
+  const shown = (value?: string): string =>
+    !value ? 'none' : isText ? `“${isolated(value.replace(/\n/g, ' / '))}”` : value;
+  return `${label} ${shown(before)} → ${shown(after)}`;
+}

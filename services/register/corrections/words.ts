@@ -1,0 +1,151 @@
+// Each kind of item in the log, in words.
+import {
+  formatCount,
+  formatDecimal,
+  formatMoney,
+  type Correction,
+  type LoggedHolder,
+  type Marks,
+  type ShareTransaction,
+} from '@/services/rules';
+
+import type { BatchTotals } from '../queries/batches';
+import type { RegisterState } from '../state';
+import { countOf, describeEntry, nameAndNumber } from '../wording/records';
+import {
+  capitalFields,
+  changesBetween,
+  describeChange,
+  entryExtras,
+  entryFields,
+  holderFields,
+  isLongChange,
+  type Field,
+  type FieldChange,
+  type Notation,
+} from './fields';
+
+export type CorrectionWords = Readonly<{
+  title: string;
+  /** The record that it was about. */
+  subject?: string;
+  /** What changed, a line each. */
+  lines: readonly string[];
+  /** All else that the item keeps, for its own screen. */
+  details: readonly Field[];
+}>;
+
+type Parts = Pick<CorrectionWords, 'title' | 'subject'> & {
+  remarks?: readonly (string | false)[];
+  changes?: readonly FieldChange[];
+  details?: readonly Field[];
+};
+
+const DETAILS_ERASED = 'Their details were erased when the shareholder was deleted';
+const isErased = (holder: LoggedHolder): boolean => holder.createdAt === undefined;
+
+/** "600 transactions (12,000 shares) and 598 shareholders". */
+export function describeBatch({ entries, shares, holders }: BatchTotals, marks: Marks): string {
+  const quantity = `${formatDecimal(shares, marks)} share${shares === '1' ? '' : 's'}`;
+  return [
+    entries > 0 && `${countOf(entries, 'transaction', marks)} (${quantity})`,
+    holders > 0 && countOf(holders, 'shareholder', marks),
+  ]
+    .filter(Boolean)
+    .join(' and ');
+}
+
+function partsOf(item: Correction, state: RegisterState, { marks, moment }: Notation): Parts {
+  const entered = (at?: string): Field => ({ label: 'Entered', value: at && moment(at) });
+  const onEntry = (verb: string, entry: ShareTransaction): Parts => ({
+    title: `Transaction ${verb}`,
+    subject: describeEntry(state, entry, marks),
+  });
+  const onWholeEntry = (verb: string, entry: ShareTransaction): Parts => ({
+    ...onEntry(verb, entry),
+    details: [...entryExtras(entry, marks), entered(entry.createdAt)],
+  });
+
+  switch (item.kind) {
+    case 'entry-edited':
+      return {
+        ...onEntry('edited', item.after),
+        changes: changesBetween(item, (entry) => entryFields(state, entry, marks)),
+      };
+    case 'entry-moved': {
+      const [before, after] = item.places.map((place) => formatCount(place, marks));
+      return { ...onEntry('moved', item.after), changes: [{ label: 'Order on its date', before, after }] };
+    }
+    case 'entry-deleted':
+      return onWholeEntry('deleted', item.before);
+    case 'entry-restored':
+      return onWholeEntry('put back', item.after);
+    case 'holder-edited': {
+      const { before, after } = item;
+      const subject = nameAndNumber(after);
+      const changes = changesBetween(item, holderFields);
+      if (before.archived !== after.archived && changes.length === 1)
+        return { title: `Shareholder ${after.archived ? 'archived' : 'unarchived'}`, subject };
+      return { title: 'Shareholder edited', subject, changes, remarks: [isErased(after) && DETAILS_ERASED] };
+    }
+    case 'holder-deleted':
+      return { title: 'Shareholder deleted', subject: nameAndNumber(item.before) };
+    case 'holders-merged': {
+      const { duplicate, after, movedEntryIds: moved, droppedEntries: dropped } = item;
+      const kept = [...holderFields(duplicate).filter(({ isText }) => isText), entered(duplicate.createdAt)];
+      return {
+        title: 'Shareholders merged',
+        subject: `${nameAndNumber(duplicate)} into ${nameAndNumber(after)}`,
+        remarks: [
+          `${countOf(moved.length, 'transaction', marks)} moved`,
+          dropped.length > 0 && `${countOf(dropped.length, 'transfer', marks)} between the two dropped`,
+          isErased(after) && DETAILS_ERASED,
+        ],
+        changes: changesBetween(item, holderFields),
+        details: kept.map((field) => ({ ...field, label: `Duplicate: ${field.label.toLowerCase()}` })),
+      };
+    }
+    case 'capital-edited':
+      return {
+        title: 'Capital edited',
+        changes: changesBetween(item, (capital) => capitalFields(capital, marks)),
+      };
+    case 'distribution-deleted': {
+      const { pool, currency, currencyDecimals, recordDate, paymentDate, createdAt } = item.before;
+      const paid = formatMoney(pool, currency, marks, currencyDecimals);
+      return {
+        title: 'Distribution deleted',
+        subject: `${paid} to ${countOf(item.recipients, 'recipient', marks)}, record date ${recordDate}`,
+        details: [{ label: 'Payment date', value: paymentDate }, entered(createdAt)],
+      };
+    }
+    case 'batch-removed':
+      return {
+        title: 'Batch removed',
+        subject: `${describeBatch(item, marks)}, entered ${moment(item.enteredAt)}`,
+      };
+  }
+}
+
+const inFull = ({ label, before, after }: FieldChange): Field[] => [
+  { label: `${label} before`, value: before, isText: true },
+  { label: `${label} after`, value: after, isText: true },
+];
+
+export function describeCorrection(
+  item: Correction,
+  state: RegisterState,
+  notation: Notation,
+): CorrectionWords {
+  const { title, subject, remarks = [], changes = [], details = [] } = partsOf(item, state, notation);
+  return {
+    title,
+    subject,
+    lines: remarks.filter((remark) => remark !== false).concat(changes.map(describeChange)),
+    details: changes
+      .filter(isLongChange)
+      .flatMap(inFull)
+      .concat(details)
+      .filter(({ value }) => value),
+  };
+}
