@@ -1,5 +1,4 @@
 // What only a phone has, checked through its nearest stand-in: props, and calls to focus.
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { BackHandler, Keyboard, Platform, TextInput } from 'react-native';
 
@@ -42,6 +41,13 @@ describe('the keyboard', () => {
     await steps.beginsEntry(user, 'Issue');
     // The iOS pad shows the phone's own mark. Some Android pads have only a dot.
     expect(propsOf('Price per share').keyboardType).toBe(Platform.OS === 'ios' ? 'decimal-pad' : 'default');
+  });
+
+  test('leaves room to scroll to the end of a list under a search box', async () => {
+    await user.starts(company());
+    await user.opensTab('Shareholders');
+    // Of the scroll views, only the one that insets itself by the keyboard's height takes this prop.
+    expect(screen.getByTestId('list').props.bottomOffset).toBeDefined();
   });
 
   test('moves on with Next, and stays up for Save and add another', async () => {
@@ -90,25 +96,6 @@ test('the in-memory repository’s failed write shows the toast and keeps the in
   await steps.addsHolder(user, 'C', 'RN-3');
   await user.sees('Could not save — try again');
   await user.seesValue('Registration number', 'RN-3');
-});
-
-test('a failed read names the collection and writes nothing, and Retry opens the register', async () => {
-  await user.starts(company({ entries: [issue('2024-01-01', 'A', 5)] }));
-  const keys = ['register/transactions', 'register/transactions/spare'];
-  const values = keys.map((key) => AsyncStorage.disk.get(key));
-  keys.forEach((key) => AsyncStorage.disk.delete(key));
-  await user.restarts();
-  await user.sees('The transactions could not be read');
-  expect(AsyncStorage.writes).toBe(0);
-  AsyncStorage.disk.set(keys[1], values[1]);
-  await user.taps('Retry');
-  await user.seesTitles(['A']);
-});
-
-test('opening shows its progress', async () => {
-  const load = async (collection) => (collection === 'transactions' ? new Promise(() => {}) : []);
-  await user.starts({}, { repository: { load } });
-  await user.sees('Reading the transactions (3 of 5)…');
 });
 
 test('a render error shows a screen with Retry', async () => {

@@ -6,7 +6,7 @@ import { useRegister } from '@/contexts/RegisterContext';
 import { useTapGuard } from '@/contexts/TapGuard';
 import { showFailure } from '@/contexts/Toast';
 import {
-  describeEntry,
+  describeFailingEntry,
   describeRefusal,
   entryById,
   type Change,
@@ -64,25 +64,20 @@ export function useCommands(): Commands {
     const state = register.current();
     const text = describeRefusal(refused, state, marks);
     if (refused.rule === 'not-saved') return showFailure(text);
-    if (!('transaction' in refused)) return setRefusal({ text });
-    const { id } = refused.transaction;
+    const failing = describeFailingEntry(refused, state, marks);
+    const id = failing?.id;
+    const leadsOn = id !== ownId && entryById(state.transactions, id);
     const open = (): void => navigation.dispatch(StackActions.push('TransactionDetail', { id }));
-    setRefusal({
-      text,
-      detail: `First entry that fails: ${describeEntry(state, refused.transaction, marks)}.`,
-      action:
-        id !== ownId && entryById(state.transactions, id)
-          ? { label: 'Open that entry', onPress: open }
-          : undefined,
-    });
+    const action = leadsOn ? { label: 'Open that entry', onPress: open } : undefined;
+    setRefusal({ text, detail: failing?.text, advice: failing?.remedy, action });
   }
 
-  async function save(command: Command, _reason?: string): Promise<Outcome> {
+  async function save(command: Command, reason?: string): Promise<Outcome> {
     guard.setSaving(true);
     try {
       // Lets "Saving…" be drawn before a long command holds the thread.
       await new Promise((resolve) => setTimeout(resolve));
-      return await register.run(command);
+      return await register.run(command, reason);
     } finally {
       guard.setSaving(false);
     }

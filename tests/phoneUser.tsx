@@ -71,7 +71,12 @@ export const user = {
       .formatToParts(10000.5)
       .map((part) => part.value);
     getLocales.mockReturnValue([
-      { languageTag: locale, decimalSeparator: decimal, digitGroupingSeparator: group },
+      {
+        languageTag: locale,
+        regionCode: locale.split('-')[1],
+        decimalSeparator: decimal,
+        digitGroupingSeparator: group,
+      },
     ]);
     globalThis.setTimeZone(timeZone);
     jest.setSystemTime(new Date(now));

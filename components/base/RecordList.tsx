@@ -2,6 +2,7 @@ import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flas
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { FormScroller } from '@/components/form/FormScroller';
 import { size, space } from '@/theme';
 
 type Props<Item> = Pick<FlashListProps<Item>, 'renderScrollComponent'> & {
@@ -23,8 +24,7 @@ const REACH_GROWTH = 8;
 const KEEP_OFFSET = { disabled: true };
 
 export function RecordList<Item>(props: Props<Item>): ReactElement {
-  const { items, keyOf, rowFor, typeOf, view, header, empty, underFloatingButton, renderScrollComponent } =
-    props;
+  const { items, keyOf, rowFor, typeOf, view, header, empty, underFloatingButton } = props;
   const list = useRef<FlashListRef<Item>>(null);
   const [reach, setReach] = useState({ view, rows: FIRST_REACH });
   const rows = Math.min(items.length, reach.view === view ? reach.rows : FIRST_REACH);
@@ -47,8 +47,7 @@ export function RecordList<Item>(props: Props<Item>): ReactElement {
       ListEmptyComponent={empty && <View style={styles.cell}>{empty}</View>}
       contentContainerStyle={underFloatingButton ? styles.clearOfButton : styles.content}
       maintainVisibleContentPosition={KEEP_OFFSET}
-      keyboardShouldPersistTaps="handled"
-      renderScrollComponent={renderScrollComponent}
+      renderScrollComponent={FormScroller}
     />
   );
 }

@@ -2,7 +2,8 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import type { ReactElement } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 
-import { calendarDate, LIMITS, momentOn } from '@/services/rules';
+import { localTime, momentOn } from '@/hooks/phoneZone';
+import { LIMITS } from '@/services/rules';
 import { palette, size } from '@/theme';
 
 import { ChoiceBox } from './ChoiceBox';
@@ -32,7 +33,7 @@ export function DateInput({
     minimumDate: momentOn(LIMITS.earliestDate, 'start'),
     // A stored date can be ahead of today after a flight west, and must not be pulled back.
     maximumDate: allowsFuture ? undefined : momentOn(value > today ? value : today, 'end'),
-    onValueChange: (_event: unknown, picked: Date) => onChange(calendarDate(picked)),
+    onValueChange: (_event: unknown, picked: Date) => onChange(localTime(picked).date),
   } as const;
 
   const box = (onPress: () => void): ReactElement => (

@@ -9,7 +9,10 @@ import { space } from '@/theme';
 // Room for what stands beneath the focused field.
 const CLEARANCE = 64;
 
-/** Keeps the focused field clear of the keyboard. FlashList takes a plain function for a render callback. */
+/**
+ * Keeps its end and its focused field clear of the keyboard. It is a `forwardRef` because FlashList takes a plain
+ * function for a render callback.
+ */
 export const FormScroller = forwardRef<KeyboardAwareScrollViewRef, ScrollViewProps>(
   function FormScroller(props, ref) {
     const footerHeight = useContext(FooterContext);
