@@ -32,7 +32,7 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'light',
   icon: './assets/icon.png',
   updates: { enabled: false },
-  ios: { bundleIdentifier: identifier },
+  ios: { bundleIdentifier: identifier, infoPlist: { RCTAsyncStorageExcludeFromBackup: true } },
   android: {
     package: identifier,
     allowBackup: false,
@@ -40,7 +40,12 @@ const config: ExpoConfig = {
     adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: BLUE },
   },
   web: { favicon: './assets/icon.png', output: 'single' },
-  plugins: [['expo-splash-screen', { image: './assets/mark.png', imageWidth: 240, backgroundColor: BLUE }]],
+  plugins: [
+    ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 240, backgroundColor: BLUE }],
+    // The interface is in English, so an Arabic or Hebrew phone must not mirror it.
+    ['expo-localization', { supportsRTL: false }],
+    './plugins/withExtractionRules',
+  ],
 };
 
 export default withLargeDatabase(config);

@@ -1,12 +1,31 @@
 import { execFileSync } from 'node:child_process';
-import { readFileSync } from 'node:fs';
+import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 
 import { dependencies } from '@/package.json';
+
+const ASYNC_STORAGE = '@react-native-async-storage/async-storage';
+const node = (args, env) => JSON.parse(execFileSync(process.execPath, args, { env, stdio: 'pipe' }));
 
 function introspect(variant) {
   const env = { ...process.env, APP_VARIANT: variant, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
   const cli = [require.resolve('expo/bin/cli'), 'config', '--type', 'introspect', '--json'];
-  return JSON.parse(execFileSync(process.execPath, cli, { env, stdio: 'pipe' }))._internal.modResults;
+  return node(cli, env)._internal.modResults;
+}
+
+/** Introspection skips the steps that write files, so this runs the plugin's in a folder of its own. */
+function androidResource(name) {
+  const folder = mkdtempSync(join(tmpdir(), 'register-android-'));
+  const script = `
+    const { mods } = require('./plugins/withExtractionRules')({});
+    mods.android.dangerous({ mods, modRequest: { platformProjectRoot: process.argv[1] } });`;
+  try {
+    execFileSync(process.execPath, ['-e', script, folder]);
+    return readFileSync(join(folder, 'app/src/main/res', `${name}.xml`), 'utf8');
+  } finally {
+    rmSync(folder, { recursive: true });
+  }
 }
 
 const permissionsAsked = ({ android }) =>
@@ -32,6 +51,34 @@ describe('the release configuration', () => {
     expect(dependencies).not.toHaveProperty('expo-updates');
   });
 
+  test('keeps the register out of the cloud, and lets Android carry it to a new phone', () => {
+    expect(release.ios.infoPlist.RCTAsyncStorageExcludeFromBackup).toBe(true);
+    const rules = androidResource(application.$['android:dataExtractionRules'].slice(1));
+    const rulesFor = (section) =>
+      [...rules.split(section)[1].matchAll(/<(\w+) domain="(\w+)" path="\." \/>/g)].map(
+        ([, rule, domain]) => `${rule} ${domain}`,
+      );
+    expect(rulesFor('cloud-backup')).toEqual(
+      ['root', 'file', 'database', 'sharedpref', 'external'].map((domain) => `exclude ${domain}`),
+    );
+    expect(rulesFor('device-transfer')).toEqual(['include database']);
+  });
+
+  test('is never mirrored, and stays light on both platforms', () => {
+    const strings = Object.fromEntries(
+      release.android.strings.resources.string.map(({ $, _ }) => [$.name, _]),
+    );
+    expect(application.$['android:supportsRtl']).toBe('false');
+    expect(strings).toMatchObject({
+      ExpoLocalization_supportsRTL: 'false',
+      expo_system_ui_user_interface_style: 'light',
+    });
+    expect(release.ios.infoPlist).toMatchObject({
+      ExpoLocalization_supportsRTL: false,
+      UIUserInterfaceStyle: 'Light',
+    });
+  });
+
   test('raises Android’s database cap to 512 MB', () => {
     expect(release.android.gradleProperties).toContainEqual({
       type: 'property',
@@ -53,4 +100,19 @@ test('the installed AsyncStorage never deletes its Android database because it w
   expect(ensureDatabase).toContain('getWritableDatabase()');
   expect(ensureDatabase).not.toContain('deleteDatabase');
   expect(source).toMatch(/super\(context, DATABASE_NAME, null, DATABASE_VERSION,\s+database ->/);
+});
+
+test('iOS builds AsyncStorage from source that finds and removes the files that its manifest has lost', () => {
+  const autolinking = require.resolve('expo-modules-autolinking/bin/expo-modules-autolinking');
+  const { configuration } = node([autolinking, 'resolve', '--platform', 'apple', '--json'], process.env);
+  expect(configuration.buildFromSource).toEqual([ASYNC_STORAGE]);
+
+  const source = readFileSync(`node_modules/${ASYNC_STORAGE}/ios/RNCAsyncStorage.mm`, 'utf8');
+  const method = (start) => source.slice(source.indexOf(start)).split('\n}\n')[0];
+  expect(method('- (NSString *)_getValueForKey:')).toMatch(
+    /if \(!value \|\| value == \(id\)kCFNull\)[^]*RCTReadFile[^]*_manifest\[key\] = \(id\)kCFNull;/,
+  );
+  expect(method('RCT_EXPORT_METHOD(multiRemove:')).toMatch(
+    /if \(!_manifest\[key\] \|\|[^}]*removeItemAtPath/,
+  );
 });

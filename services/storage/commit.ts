@@ -35,7 +35,7 @@ async function writeBoth(disk: Disk, keys: readonly string[], text: string): Pro
 
 /**
  * Gives a new store, or one of format 1, its documents and a first commit record, and returns that record.
- * No record changes, so a kill at any write does no harm. From the first document on, an older app keeps out.
+ * No record changes, so a kill at any write does no harm. An older app refuses the store from then on.
  */
 export async function begin(disk: Disk, number: number, versions: Versions): Promise<string> {
   // Newest collections first, so that any document of a format proves that they had theirs.
