@@ -1,11 +1,12 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 
-import { FloatingButton } from '@/components/base/Button';
+import { Button, FloatingButton, IconButton } from '@/components/base/Button';
 import { EmptyState } from '@/components/base/EmptyState';
 import { Page } from '@/components/base/Page';
 import { RecordList } from '@/components/base/RecordList';
 import { SearchBox } from '@/components/base/SearchBox';
 import { Segments } from '@/components/base/Segments';
+import { Working } from '@/components/base/Working';
 import { HolderRow } from '@/components/shareholders/HolderRow';
 import { useRegisterState } from '@/contexts/RegisterContext';
 import type { TabProps } from '@/navigation/routes';
@@ -35,12 +36,14 @@ const SORTS = [
 export function ShareholdersScreen({ navigation }: TabProps): ReactElement {
   const state = useRegisterState();
   const { count } = useFigures();
-  const [query, setQuery] = useState('');
+  const [typed, setTyped] = useState('');
   const [filter, setFilter] = useState<HolderFilter>('all');
   const [sort, setSort] = useState<HolderSort>('name');
-  const { found } = useSearch(sortedHoldings(state, sort), query, holdingTermsOf);
+  const order = useDeferredValue(sort);
+  const { found, query, pending } = useSearch(sortedHoldings(state, order), typed, holdingTermsOf);
   const groups = useMemo(() => groupByStanding(found), [found]);
   const add = (): void => navigation.navigate('ShareholderForm');
+  const paste = { label: 'Paste holders', onPress: () => navigation.navigate('Paste', { kind: 'holders' }) };
   const addButton = <FloatingButton label="Add shareholder" onPress={add} />;
 
   if (state.shareholders.length === 0) {
@@ -49,20 +52,43 @@ export function ShareholdersScreen({ navigation }: TabProps): ReactElement {
         <EmptyState
           icon="people-outline"
           title="No shareholders yet"
-          text="Add the people and companies that hold shares, then issue shares to them."
+          text="Add the people and companies that hold shares, one at a time or pasted from a spreadsheet."
           action={{ label: 'Add the first shareholder', onPress: add }}
         />
+        <Button look="quiet" {...paste} />
       </Page>
+    );
+  }
+
+  function emptyList(): ReactElement {
+    if (pending) return <Working label="Searching…" />;
+    if (found.length > 0)
+      return (
+        <EmptyState icon="filter" title="No one under this filter" text="Choose All to see the others." />
+      );
+    const addSought = (): void => navigation.navigate('ShareholderForm', { name: query.trim() });
+    return (
+      <EmptyState
+        icon="search"
+        title="No shareholder matches"
+        text="Try part of a name, former name, registration number, email or address."
+        action={{ label: 'New shareholder', onPress: addSought }}
+      />
     );
   }
 
   const filters = FILTERS.map((option) => ({ ...option, count: count(groups[option.value].length) }));
   return (
-    <Page inTab title="Shareholders" floating={addButton}>
-      <SearchBox label="Search name or number" value={query} onChange={setQuery} />
+    <Page
+      inTab
+      title="Shareholders"
+      action={<IconButton icon="clipboard-outline" {...paste} />}
+      floating={addButton}
+    >
+      <SearchBox label="Search name or number" value={typed} onChange={setTyped} />
       <RecordList
         underFloatingButton
-        view={`${filter} ${sort} ${query}`}
+        view={`${filter} ${order} ${query}`}
         header={
           <>
             <Segments label="Show" options={filters} value={filter} onChange={setFilter} />
@@ -73,19 +99,9 @@ export function ShareholdersScreen({ navigation }: TabProps): ReactElement {
         keyOf={({ holder }) => holder.id}
         rowFor={({ holder, shares }) => {
           const open = (): void => navigation.navigate('ShareholderDetail', { id: holder.id });
-          return <HolderRow holder={holder} shares={shares} onPress={open} />;
+          return <HolderRow holder={holder} shares={shares} query={query} onPress={open} />;
         }}
-        empty={
-          groups.all.length === 0 ? (
-            <EmptyState
-              icon="search"
-              title="No shareholder matches"
-              text="Try part of a name or registration number."
-            />
-          ) : (
-            <EmptyState icon="filter" title="No one under this filter" text="Choose All to see the others." />
-          )
-        }
+        empty={emptyList()}
       />
     </Page>
   );
