@@ -1,41 +1,41 @@
 import { useEffect, useMemo } from 'react';
 
 import { useRegisterState } from '@/contexts/RegisterContext';
+import { showSuccess } from '@/contexts/Toast';
+import type { ScreenProps } from '@/navigation/routes';
 import {
   addEntry,
+  currenciesUsed,
   describeEntry,
   describeParty,
   describeRefusal,
   editEntry,
   entryById,
-  historyOf,
   type Change,
-  type EntryDetails as AllDetails,
+  type EntryDetails,
 } from '@/services/register';
 import {
   accept,
-  availability,
+  flawOf,
   PARTIES,
   readDate,
-  readDecimal,
   readNotes,
+  readPrice,
   readQuantity,
   reject,
   typeableAmount,
-  type Marks,
   type Party,
+  type Price,
   type Reading,
   type ShareTransaction,
-  type Texts,
   type TransactionType,
 } from '@/services/rules';
 
-import type { ScreenProps } from '@/navigation/routes';
+import { blankTexts, partiesFor, textsOf, type EntryTexts } from './entryTexts';
+import { useEntryNotes } from './useEntryNotes';
 import { useFigures } from './useFigures';
 import { useRecordForm, type RecordForm } from './useRecordForm';
 import { today } from './useToday';
-
-type EntryDetails = Omit<AllDetails, 'priceCurrency'>;
 
 type EntryForm = {
   form: RecordForm<EntryDetails>;
@@ -44,93 +44,95 @@ type EntryForm = {
   setType(type: TransactionType): void;
   partyShown(party: Party): string | undefined;
   pick(party: Party): void;
-  /** How many shares this entry can draw on. */
   supply?: string;
-  currency: string;
   quantityHint?: string;
-  priceHint?: string;
+  priceHint: string;
+  currency: string;
+  /** Those that the price can be in. There are none until there is a price. */
+  currencies: readonly string[];
+  setCurrency(currency: string): void;
+  notice?: string;
   save(): void;
   saveAndAdd?: () => void;
+  issueToAll?: () => void;
 };
-
-function blankTexts(type: TransactionType, date: string, holderId = ''): Texts<EntryDetails> {
-  const [fromShareholderId, toShareholderId] = PARTIES[type].from ? [holderId, ''] : ['', holderId];
-  return { type, date, fromShareholderId, toShareholderId, quantity: '', pricePerShare: '', reference: '' };
-}
-
-function textsOf(entry: ShareTransaction, currency: string, marks: Marks): Texts<EntryDetails> {
-  const { type, date, fromShareholderId = '', toShareholderId = '', reference = '' } = entry;
-  const pricePerShare = entry.pricePerShare ? typeableAmount(entry.pricePerShare, currency, marks) : '';
-  return {
-    type,
-    date,
-    fromShareholderId,
-    toShareholderId,
-    quantity: String(entry.quantity),
-    pricePerShare,
-    reference,
-  };
-}
 
 export function useEntryForm({ navigation, route }: ScreenProps<'TransactionForm'>): EntryForm {
   const { id, type: firstType = 'issue', holderId, picked } = route.params ?? {};
   const state = useRegisterState();
   const { transactions } = state;
-  const { marks, count, countOf, money } = useFigures();
+  const { marks, countOf, money } = useFigures();
   const edited = useMemo(() => entryById(transactions, id), [transactions, id]);
-  const currency = edited?.priceCurrency ?? state.capital!.currency;
 
-  function readParty(party: Party, texts: Texts<EntryDetails>): Reading<string | undefined> {
+  function readParty(party: Party, texts: EntryTexts): Reading<string | undefined> {
+    const type = texts.type as TransactionType;
     const chosen = texts[`${party}ShareholderId`];
-    if (!PARTIES[texts.type as TransactionType][party]) return accept(undefined);
+    if (!PARTIES[type][party]) return accept(undefined);
     if (!chosen) return reject(describeRefusal({ rule: 'unknown-party', party }, state, marks));
-    const isSame = party === 'to' && chosen === texts.fromShareholderId;
+    const isSame = party === 'to' && flawOf(type, 1, texts.fromShareholderId, chosen) === 'same-party';
     return isSame ? reject(describeRefusal({ rule: 'same-party' }, state, marks)) : accept(chosen);
   }
 
+  const priceIn = ({ pricePerShare: text, priceCurrency }: EntryTexts): Reading<Price | undefined> =>
+    text.trim() === '' ? accept(undefined) : readPrice(text, priceCurrency, currenciesUsed(state), marks);
+
+  function readOfPrice(part: keyof Price, texts: EntryTexts): Reading<string | undefined> {
+    const price = priceIn(texts);
+    return price.ok ? accept(price.value?.[part]) : price;
+  }
+
+  const companyCurrency = state.capital!.currency;
   const form = useRecordForm<EntryDetails>(
-    edited ? textsOf(edited, currency, marks) : blankTexts(firstType, today(), holderId),
+    edited
+      ? textsOf(edited, companyCurrency, marks)
+      : blankTexts(firstType, today(), companyCurrency, holderId),
     {
       type: (text) => accept(text as TransactionType),
       date: (text) => readDate(text, today(), edited?.date),
       fromShareholderId: (_, texts) => readParty('from', texts),
       toShareholderId: (_, texts) => readParty('to', texts),
       quantity: (text) => readQuantity(text, marks),
-      pricePerShare: (text) => (text.trim() === '' ? accept(undefined) : readDecimal(text, marks, currency)),
+      pricePerShare: (_, texts) => readOfPrice('amount', texts),
+      priceCurrency: (_, texts) => readOfPrice('currency', texts),
       reference: readNotes,
     },
+    { takesReason: id !== undefined },
   );
 
-  const { set, texts } = form;
+  const { set, texts, understood } = form;
   useEffect(() => picked && set(`${picked.party}ShareholderId`, picked.holderId), [picked, set]);
 
   const type = texts.type as TransactionType;
-  const date = form.understood('date');
-  const quantity = form.understood('quantity');
-  const price = form.understood('pricePerShare');
-  const from = texts.fromShareholderId;
-  const holding = useMemo(
-    () => (from && date ? availability(historyOf(transactions, from), date, edited) : undefined),
-    [transactions, from, date, edited],
+  const date = understood('date');
+  const quantity = understood('quantity');
+  const price = understood('pricePerShare');
+  const currency = understood('priceCurrency') ?? texts.priceCurrency;
+  const { supply, equalEntry, touchedDividends } = useEntryNotes(
+    {
+      type,
+      date,
+      quantity,
+      fromShareholderId: understood('fromShareholderId'),
+      toShareholderId: understood('toShareholderId'),
+    },
+    edited,
   );
+  // While saving, the entry just added would be its own equal.
+  const notices = [!form.status.busy && equalEntry, touchedDividends].filter(Boolean);
 
-  function describeSupply(): string | undefined {
-    if (type === 'issue') {
-      const unissued = state.position.unissued + (edited?.type === 'issue' ? edited.quantity : 0);
-      return `${countOf(unissued, 'unissued share')} available`;
+  function submit(onSaved: (words: string, entry: ShareTransaction) => void): void {
+    function onDone({ state: next, recordId }: Change): void {
+      const entry = entryById(next.transactions, recordId)!;
+      onSaved(`Saved: ${describeEntry(next, entry, marks)}`, entry);
     }
-    if (!holding) return undefined;
-    const held = `Held ${countOf(holding.held, 'share')} on ${date}`;
-    if (holding.available === holding.held) return held;
-    return `${held}. Other entries leave ${count(holding.available)} available.`;
+    form.submit((details) => (id ? editEntry(id, details) : addEntry(details)), { onDone });
   }
 
-  const submit = (onDone: (change: Change) => void): void =>
-    form.submit((details) => (id ? editEntry(id, details) : addEntry(details)), { onDone });
-
-  function startNext({ state: next, recordId }: Change): void {
-    const entry = entryById(next.transactions, recordId)!;
-    form.startOver(blankTexts(entry.type, entry.date), `Saved: ${describeEntry(next, entry, marks)}`);
+  // It takes this form's place, and its date. Only other typing is worth the question before leaving.
+  function issueToAll(): void {
+    const open = (): void => navigation.replace('IssueToAll', { date });
+    if (texts.quantity || texts.pricePerShare || texts.reference) open();
+    else form.leave(open);
   }
 
   return {
@@ -138,17 +140,32 @@ export function useEntryForm({ navigation, route }: ScreenProps<'TransactionForm
     isNew: !id,
     type,
     setType(next) {
+      const parties = partiesFor(next, texts);
       set('type', next);
-      for (const party of ['from', 'to'] as const)
-        if (!PARTIES[next][party]) set(`${party}ShareholderId`, '');
+      set('fromShareholderId', parties.fromShareholderId);
+      set('toShareholderId', parties.toShareholderId);
     },
     partyShown: (party) => describeParty(state, texts[`${party}ShareholderId`]),
     pick: (party) => navigation.navigate('HolderPicker', { party, date: date ?? today(), editedId: id }),
-    supply: describeSupply(),
-    currency,
+    supply,
     quantityHint: quantity ? `Reads as ${countOf(quantity, 'share')}` : undefined,
-    priceHint: price && `Reads as ${money(price, currency)}`,
-    save: () => submit(() => form.leave(navigation.goBack)),
-    saveAndAdd: id ? undefined : () => submit(startNext),
+    priceHint: price ? `Reads as ${money(price, currency)}` : `In ${currency}`,
+    currency,
+    currencies: texts.pricePerShare.trim() === '' ? [] : currenciesUsed(state),
+    setCurrency(next) {
+      set('priceCurrency', next);
+      // A code or sign in the text would overrule the choice.
+      if (price) set('pricePerShare', typeableAmount(price, next, marks));
+    },
+    notice: notices.join('\n') || undefined,
+    save: () =>
+      submit((words) => {
+        showSuccess(words);
+        form.leave(navigation.goBack);
+      }),
+    saveAndAdd: id
+      ? undefined
+      : () => submit((words, entry) => form.startOver(blankTexts(entry.type, entry.date, currency), words)),
+    issueToAll: !id && type === 'issue' ? issueToAll : undefined,
   };
 }

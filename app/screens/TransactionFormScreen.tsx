@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { Button } from '@/components/base/Button';
 import { Segments } from '@/components/base/Segments';
 import { Surface } from '@/components/base/Surface';
 import { ChoiceField } from '@/components/form/ChoiceField';
@@ -30,6 +31,7 @@ export function TransactionFormScreen(props: ScreenProps<'TransactionForm'>): Re
     <FormPage
       title={entry.isNew ? 'New Transaction' : 'Edit Transaction'}
       onBack={props.navigation.goBack}
+      notice={entry.notice}
       onSave={entry.save}
       onSaveAndAdd={entry.saveAndAdd}
       {...status}
@@ -50,12 +52,22 @@ export function TransactionFormScreen(props: ScreenProps<'TransactionForm'>): Re
           label="Price per share"
           optional
           kind="amount"
-          hint={entry.priceHint ?? `In ${entry.currency}`}
+          hint={entry.priceHint}
           field={field('pricePerShare')}
           next={field('reference')}
         />
+        {entry.currencies.length > 1 && (
+          <Segments
+            label="Price in"
+            showsLabel
+            options={entry.currencies.map((code) => ({ value: code, label: code }))}
+            value={entry.currency}
+            onChange={entry.setCurrency}
+          />
+        )}
         <TextField label="Reference / notes" optional kind="prose" field={field('reference')} />
       </Surface>
+      {entry.issueToAll && <Button look="quiet" label="Issue to all holders" onPress={entry.issueToAll} />}
     </FormPage>
   );
 }

@@ -1,6 +1,6 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, ScrollView, StyleSheet } from 'react-native';
-import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { KeyboardStickyView, useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { RefusalWords } from '@/hooks/useCommands';
@@ -8,11 +8,18 @@ import { palette, space } from '@/theme';
 
 import { Notice } from './Notice';
 
-type Props = { refusal?: RefusalWords; onHeight(height: number): void; children?: ReactNode };
+type Props = {
+  notice?: string;
+  refusal?: RefusalWords;
+  onHeight(height: number): void;
+  children?: ReactNode;
+};
 
 /** The foot of a page. It stays in view, and rides on the keyboard. */
-export function Footer({ refusal, onHeight, children }: Props): ReactElement {
+export function Footer({ notice, refusal, onHeight, children }: Props): ReactElement {
   const { bottom } = useSafeAreaInsets();
+  const isTyping = useKeyboardState(({ isVisible }) => isVisible);
+  const words = refusal ?? (notice ? { text: notice } : undefined);
   // A refusal and a keyboard do not both fit on a small phone.
   useEffect(() => refusal && Keyboard.dismiss(), [refusal]);
 
@@ -23,9 +30,13 @@ export function Footer({ refusal, onHeight, children }: Props): ReactElement {
       onLayout={({ nativeEvent }) => onHeight(nativeEvent.layout.height)}
       style={styles.footer}
     >
-      {refusal && (
-        <ScrollView tabIndex={0}>
-          <Notice tone="red" {...refusal} />
+      {words && (
+        <ScrollView
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          style={!refusal && (isTyping ? styles.noticeWhileTyping : styles.notice)}
+        >
+          <Notice tone={refusal ? 'red' : 'amber'} {...words} />
         </ScrollView>
       )}
       {children}
@@ -35,7 +46,7 @@ export function Footer({ refusal, onHeight, children }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   footer: {
-    maxHeight: '75%',
+    maxHeight: '80%',
     paddingHorizontal: space.gutter,
     paddingVertical: space.small,
     gap: space.small,
@@ -43,4 +54,7 @@ const styles = StyleSheet.create({
     borderTopColor: palette.rule,
     backgroundColor: palette.page,
   },
+  // A long notice scrolls, and leaves the form its room.
+  notice: { maxHeight: 160 },
+  noticeWhileTyping: { maxHeight: 72 },
 });

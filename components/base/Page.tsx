@@ -24,6 +24,9 @@ export type PageProps = {
   floating?: ReactNode;
   /** Stays in view, above the keyboard too. */
   footer?: ReactNode;
+  /** What to know before saving. It stands above the footer, where it cannot be scrolled past. */
+  notice?: string;
+  /** Takes the notice's place. */
   refusal?: RefusalWords;
   children?: ReactNode;
 };
@@ -49,6 +52,7 @@ export function Page({
   scrolls,
   floating,
   footer,
+  notice,
   refusal,
   children,
 }: PageProps): ReactElement {
@@ -76,8 +80,8 @@ export function Page({
           </FooterContext>
           {floating}
         </View>
-        {(footer || refusal) && (
-          <Footer refusal={refusal} onHeight={setFooterHeight}>
+        {(footer || notice || refusal) && (
+          <Footer notice={notice} refusal={refusal} onHeight={setFooterHeight}>
             {footer}
           </Footer>
         )}

@@ -13,7 +13,6 @@ import { TextField } from './TextField';
 type Props = Omit<FormStatus, 'busy'> & {
   title: string;
   onBack?: () => void;
-  /** What to know before saving. It stands above Save, where it cannot be scrolled past. */
   notice?: string;
   onSave(): void;
   onSaveAndAdd?: () => void;
@@ -28,17 +27,14 @@ export function FormPage(props: Props): ReactElement {
   }, [added]);
 
   const footer = (
-    <>
-      {notice && !refusal && <Notice tone="amber" text={notice} />}
-      <ButtonRow>
-        {onSaveAndAdd && <Button look="quiet" label="Save and add another" onPress={onSaveAndAdd} />}
-        <Button label="Save" onPress={onSave} />
-      </ButtonRow>
-    </>
+    <ButtonRow>
+      {onSaveAndAdd && <Button look="quiet" label="Save and add another" onPress={onSaveAndAdd} />}
+      <Button label="Save" onPress={onSave} />
+    </ButtonRow>
   );
 
   return (
-    <Page title={title} onBack={onBack} refusal={refusal} footer={footer}>
+    <Page title={title} onBack={onBack} notice={notice} refusal={refusal} footer={footer}>
       <FormScroller ref={scroller} testID="form" contentContainerStyle={pageContent}>
         {added && <Notice tone="green" text={added.text} />}
         {children}

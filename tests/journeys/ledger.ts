@@ -150,7 +150,7 @@ export const ledger = {
     await user.sees('A transfer needs two different shareholders');
   },
 
-  async 'changing the type drops the party that no longer applies'(user) {
+  async 'a transfer made a buyback loses its buyer'(user) {
     await user.starts(company({ entries: SOLD_ON }));
     await steps.editsEntry(user, 'from A to B');
     await user.taps('Buyback');

@@ -1,5 +1,6 @@
 export * from './calendar';
 export * from './numberFields';
+export * from './price';
 export * from './reading';
 export * from './search';
 export { comparable } from './text';
