@@ -7,6 +7,7 @@ import type { Routes } from '@/navigation/routes';
 import { palette } from '@/theme';
 
 import { CapitalSettingsScreen } from './screens/CapitalSettingsScreen';
+import { CorrectionDetailScreen } from './screens/CorrectionDetailScreen';
 import { CorrectionsScreen } from './screens/CorrectionsScreen';
 import { CurrencyPickerScreen } from './screens/CurrencyPickerScreen';
 import { HolderPickerScreen } from './screens/HolderPickerScreen';
@@ -14,6 +15,7 @@ import { IssueToAllScreen } from './screens/IssueToAllScreen';
 import { MergeHolderScreen } from './screens/MergeHolderScreen';
 import { NewDistributionScreen } from './screens/NewDistributionScreen';
 import { PasteScreen } from './screens/PasteScreen';
+import { PayoutWorkingScreen } from './screens/PayoutWorkingScreen';
 import { ShareholderDetailScreen } from './screens/ShareholderDetailScreen';
 import { ShareholderFormScreen } from './screens/ShareholderFormScreen';
 import { StatementScreen } from './screens/StatementScreen';
@@ -50,7 +52,9 @@ export function Navigator(): ReactElement {
             <Stack.Screen name="TransactionDetail" component={TransactionDetailScreen} />
             <Stack.Screen name="TransactionForm" component={TransactionFormScreen} />
             <Stack.Screen name="NewDistribution" component={NewDistributionScreen} />
+            <Stack.Screen name="PayoutWorking" component={PayoutWorkingScreen} />
             <Stack.Screen name="Corrections" component={CorrectionsScreen} />
+            <Stack.Screen name="CorrectionDetail" component={CorrectionDetailScreen} />
             <Stack.Screen name="IssueToAll" component={IssueToAllScreen} />
             <Stack.Screen name="MergeHolder" component={MergeHolderScreen} />
             <Stack.Screen name="Paste" component={PasteScreen} />

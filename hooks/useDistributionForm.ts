@@ -1,65 +1,130 @@
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 
 import { useRegisterState } from '@/contexts/RegisterContext';
+import { showSuccess } from '@/contexts/Toast';
+import type { ScreenProps } from '@/navigation/routes';
 import {
   confirmDistribution,
+  describeFutureEntries,
   describeRefusal,
+  entriesAfter,
+  isSavedAlready,
   positionOn,
   previewDistribution,
   type Preview,
 } from '@/services/register';
-import { readDate, readNotes, readPool } from '@/services/rules';
+import {
+  accept,
+  readDate,
+  readNotes,
+  readPaymentDate,
+  readPool,
+  readRate,
+  type PoolAtRate,
+  type Readers,
+} from '@/services/rules';
 
-import type { ScreenProps } from '@/navigation/routes';
 import { useFigures } from './useFigures';
 import { useRecordForm, type RecordForm } from './useRecordForm';
-import { today } from './useToday';
+import { today, useToday } from './useToday';
 
-type DistributionDetails = { recordDate: string; pool: number; note?: string };
+/** Of `pool` and `rate`, only the one that `declaredAs` names is read. */
+type DistributionDetails = {
+  recordDate: string;
+  paymentDate?: string;
+  declaredAs: string;
+  pool?: number;
+  rate?: PoolAtRate;
+  note?: string;
+};
 
-type DistributionForm = {
+export type DistributionForm = {
   form: RecordForm<DistributionDetails>;
-  currency: string;
+  isByRate: boolean;
+  switchDeclaration(): void;
+  amountHint: string;
   preview?: Preview;
   /** Why nothing can be distributed on the record date. */
   obstacle?: string;
+  futureEntriesNotice?: string;
+  equalNotice?: string;
   confirm(): void;
 };
 
 export function useDistributionForm({ navigation }: ScreenProps<'NewDistribution'>): DistributionForm {
   const state = useRegisterState();
   const { currency } = state.capital!;
-  const { marks } = useFigures();
-  const form = useRecordForm<DistributionDetails>(
-    { recordDate: today(), pool: '', note: '' },
-    {
-      recordDate: (text) => readDate(text, today()),
-      pool: (text) => readPool(text, currency, marks),
-      note: readNotes,
+  const { marks, money, minor, countOf } = useFigures();
+
+  const readers: Readers<DistributionDetails> = {
+    recordDate: (text) => readDate(text, today()),
+    paymentDate: (text, { recordDate }) => readPaymentDate(text, recordDate),
+    declaredAs: accept,
+    pool: (text, { declaredAs }) =>
+      declaredAs === 'pool' ? readPool(text, currency, marks) : accept(undefined),
+    rate(text, { declaredAs, recordDate }) {
+      const date = readDate(recordDate, today());
+      const outstanding = declaredAs === 'rate' && date.ok ? positionOn(state, date.value).outstanding : 0;
+      // With no shares to apply it to, the date or the obstacle says what is wrong.
+      return outstanding > 0 ? readRate(text, outstanding, currency, marks) : accept(undefined);
     },
+    note: readNotes,
+  };
+  const form = useRecordForm<DistributionDetails>(
+    { recordDate: today(), paymentDate: '', declaredAs: 'pool', pool: '', rate: '', note: '' },
+    readers,
   );
 
+  const isByRate = form.texts.declaredAs === 'rate';
   const date = form.understood('recordDate');
-  const pool = form.understood('pool');
-  const preview = useMemo(
-    () => (date && pool ? previewDistribution(state, date, pool) : undefined),
-    [state, date, pool],
-  );
+  const rate = form.understood('rate');
+  const pool = rate?.poolMinor ?? form.understood('pool');
   const isBlocked = date && positionOn(state, date).outstanding === 0;
+
+  const shownDate = useDeferredValue(date);
+  const shownPool = useDeferredValue(pool);
+  const preview = useMemo(
+    () => (shownDate && shownPool ? previewDistribution(state, shownDate, shownPool) : undefined),
+    [state, shownDate, shownPool],
+  );
+
+  function describeAmount(): string {
+    if (!pool || !preview) return `In ${currency}`;
+    const total = minor(pool, preview);
+    if (!rate) return `Reads as ${total}`;
+    const rounding = rate.unrounded ? `, rounded down from ${money(rate.unrounded, currency)}` : '';
+    return `${money(rate.rate, currency)} a share makes a pool of ${total}${rounding}`;
+  }
+
+  function confirmPreview(details: DistributionDetails): ReturnType<typeof confirmDistribution> | undefined {
+    // If a keystroke got in before the preview was redrawn, the tap was not meant for these figures.
+    const isShown =
+      preview?.recordDate === details.recordDate &&
+      preview.poolMinor === (details.rate?.poolMinor ?? details.pool);
+    return isShown ? confirmDistribution(preview, details.note, details.paymentDate) : undefined;
+  }
+
+  function leaveSaved(): void {
+    const { poolMinor, holdings, recordDate } = preview!;
+    showSuccess(
+      `Saved: ${minor(poolMinor, preview!)} to ${countOf(holdings.length, 'recipient')}, record date ${recordDate}`,
+    );
+    form.leave(navigation.goBack);
+  }
 
   return {
     form,
-    currency,
-    preview,
+    isByRate,
+    switchDeclaration: () => form.set('declaredAs', isByRate ? 'pool' : 'rate'),
+    amountHint: describeAmount(),
+    preview: isBlocked || preview?.outstanding === 0 ? undefined : preview,
     obstacle: isBlocked ? describeRefusal({ rule: 'nothing-outstanding', date }, state, marks) : undefined,
-    confirm: () =>
-      form.submit(
-        // If a keystroke got in before the preview was redrawn, the tap was not meant for these figures.
-        (details) =>
-          preview?.poolMinor === details.pool && preview.recordDate === details.recordDate
-            ? confirmDistribution(preview, details.note)
-            : undefined,
-        { onDone: () => form.leave(navigation.goBack) },
-      ),
+    futureEntriesNotice: describeFutureEntries(entriesAfter(state.transactions, useToday()), marks),
+    // While saving, the distribution would be its own equal.
+    equalNotice:
+      preview && !form.status.busy && isSavedAlready(preview)
+        ? 'This pool is saved already for this record date. You can still confirm.'
+        : undefined,
+    confirm: () => form.submit(confirmPreview, { onDone: leaveSaved }),
   };
 }

@@ -1,7 +1,8 @@
 import type { NavigationProp } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-import type { Party, TransactionType } from '@/services/rules';
+import type { PayoutTerms } from '@/services/register';
+import type { Party, PayoutLine, TransactionType, Working } from '@/services/rules';
 
 export type Routes = {
   Tabs: undefined;
@@ -17,9 +18,16 @@ export type Routes = {
     | { id?: string; type?: TransactionType; holderId?: string; picked?: { party: Party; holderId: string } }
     | undefined;
   NewDistribution: undefined;
+  PayoutWorking: {
+    line: PayoutLine;
+    pool: Omit<PayoutTerms, 'outstanding' | 'totalMinor'>;
+    working: Working;
+  };
   /** `id` is the duplicate. */
   MergeHolder: { id: string };
-  Corrections: undefined;
+  /** `recordId` narrows the log to one record. */
+  Corrections: { recordId?: string } | undefined;
+  CorrectionDetail: { id: string };
   Paste: { kind: 'holders' | 'entries' };
   IssueToAll: { date?: string } | undefined;
   Statement: undefined;

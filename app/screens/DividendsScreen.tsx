@@ -1,91 +1,89 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { Button } from '@/components/base/Button';
 import { EmptyState } from '@/components/base/EmptyState';
 import { Page, Toolbar } from '@/components/base/Page';
 import { RecordList } from '@/components/base/RecordList';
+import { SearchBox } from '@/components/base/SearchBox';
+import { Working } from '@/components/base/Working';
 import { DistributionHead, Indented } from '@/components/dividends/DistributionHead';
-import { PayoutRow, PayoutTotal } from '@/components/dividends/PayoutRow';
+import { Due } from '@/components/dividends/Due';
+import { PayoutRow, PayoutTotal, savedLine } from '@/components/dividends/PayoutRow';
 import { useRegisterState } from '@/contexts/RegisterContext';
-import type { TabProps } from '@/navigation/routes';
 import { useCommands } from '@/hooks/useCommands';
-import { deleteDistribution, latestDistributionsFirst, termsOf } from '@/services/register';
-import type { Distribution, PayoutLine } from '@/services/rules';
+import { useDividendList, type DividendItem } from '@/hooks/useDividendList';
+import type { TabProps } from '@/navigation/routes';
+import { deleteDistribution, describeParty, keyOfPayout, termsOf } from '@/services/register';
+import type { Distribution } from '@/services/rules';
 
-type Item = { key: string; distribution: Distribution } & (
-  { type: 'head' | 'total' } | { type: 'line'; line: PayoutLine }
-);
-
-const itemsOf = (distribution: Distribution, isExpanded: boolean): Item[] => [
-  { type: 'head', key: distribution.id, distribution },
-  ...(isExpanded
-    ? [
-        ...distribution.lines.map((line): Item => ({
-          type: 'line',
-          key: `${distribution.id} ${line.shareholderId}`,
-          distribution,
-          line,
-        })),
-        { type: 'total', key: `${distribution.id} total`, distribution } as const,
-      ]
-    : []),
-];
+const keyOf = (item: DividendItem): string =>
+  item.type === 'line' || item.type === 'unpaid' ? keyOfPayout(item) : `${item.distribution.id} ${item.type}`;
 
 export function DividendsScreen({ navigation }: TabProps): ReactElement {
-  const { distributions } = useRegisterState();
-  const { run } = useCommands();
-  const [expanded, setExpanded] = useState<readonly string[]>([]);
-  const items = latestDistributionsFirst(distributions).flatMap((each) =>
-    itemsOf(each, expanded.includes(each.id)),
-  );
+  const state = useRegisterState();
+  const { run, refusal } = useCommands();
+  const { items, isChecking, toggle, search, query } = useDividendList();
 
   function remove({ id, recordDate }: Distribution, pool: string): void {
-    const text = `The distribution of ${pool} on ${recordDate} and its payout lines will be removed. This cannot be undone.`;
+    const text = `The payout lines of ${pool} on ${recordDate} go for good. Corrections keeps only the dates, the pool and the number of recipients.`;
     void run(() => deleteDistribution(id), {
-      ask: { title: 'Delete this distribution?', text, yes: 'Delete', dangerous: true },
+      ask: { title: 'Delete this distribution?', text, takesReason: true, yes: 'Delete', dangerous: true },
     });
   }
 
-  function rowFor(item: Item): ReactElement {
+  function rowFor(item: DividendItem): ReactElement {
     const { distribution } = item;
-    const { id } = distribution;
     if (item.type === 'head') {
-      const isExpanded = expanded.includes(id);
       return (
         <DistributionHead
-          distribution={distribution}
-          expanded={isExpanded}
-          onToggle={() =>
-            setExpanded(isExpanded ? expanded.filter((each) => each !== id) : [...expanded, id])
-          }
+          {...item}
+          onToggle={() => toggle(distribution)}
           onDelete={(pool) => remove(distribution, pool)}
         />
       );
     }
-    const terms = termsOf(distribution);
     return (
       <Indented>
-        {item.type === 'line' ? <PayoutRow line={item.line} terms={terms} /> : <PayoutTotal terms={terms} />}
+        {item.type === 'total' && <PayoutTotal terms={termsOf(distribution)} matches={item.matches} />}
+        {item.type === 'unpaid' && (
+          <Due {...item} subject={describeParty(state, item.discrepancy.shareholderId)} />
+        )}
+        {item.type === 'line' && (
+          <Due {...item}>
+            <PayoutRow {...savedLine(item)} />
+          </Due>
+        )}
       </Indented>
     );
   }
 
   return (
-    <Page inTab title="Dividends">
+    <Page
+      inTab
+      title="Dividends"
+      action={state.historyRead && isChecking && <Working label="Checking…" />}
+      refusal={refusal}
+    >
       <Toolbar>
         <Button label="New distribution" onPress={() => navigation.navigate('NewDistribution')} />
       </Toolbar>
+      {search && <SearchBox label="Search name or number" value={search.typed} onChange={search.onChange} />}
       <RecordList
+        view={query}
         items={items}
-        keyOf={({ key }) => key}
+        keyOf={keyOf}
         typeOf={({ type }) => type}
         rowFor={rowFor}
         empty={
-          <EmptyState
-            icon="cash-outline"
-            title="No distributions yet"
-            text="A distribution needs outstanding shares. Once shares are issued, a pool is split among their holders."
-          />
+          state.historyRead ? (
+            <EmptyState
+              icon="cash-outline"
+              title="No distributions yet"
+              text="A distribution needs outstanding shares. Once shares are issued, a pool is split among their holders."
+            />
+          ) : (
+            <Working label="Reading the distributions…" />
+          )
         }
       />
     </Page>

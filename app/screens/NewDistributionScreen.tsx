@@ -1,58 +1,86 @@
-import type { ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 
-import { Button } from '@/components/base/Button';
+import { Button, IconButton } from '@/components/base/Button';
+import { EmptyState } from '@/components/base/EmptyState';
 import { Notice } from '@/components/base/Notice';
 import { Page } from '@/components/base/Page';
 import { RecordList } from '@/components/base/RecordList';
-import { Surface } from '@/components/base/Surface';
-import { PayoutRow, PayoutTotal, RoundingRule } from '@/components/dividends/PayoutRow';
-import { DateField } from '@/components/form/DateField';
+import { SearchBox } from '@/components/base/SearchBox';
+import { DistributionFields } from '@/components/dividends/DistributionFields';
+import { PayoutRow, PayoutTotal } from '@/components/dividends/PayoutRow';
+import { PerShare } from '@/components/dividends/PerShare';
 import { FormScroller } from '@/components/form/FormScroller';
-import { TextField } from '@/components/form/TextField';
-import type { ScreenProps } from '@/navigation/routes';
 import { useDistributionForm } from '@/hooks/useDistributionForm';
-import { useFigures } from '@/hooks/useFigures';
-import { previewLine } from '@/services/register';
+import { SHORT_DISTRIBUTION } from '@/hooks/useDividendList';
+import { useSearch } from '@/hooks/useSearch';
+import type { ScreenProps } from '@/navigation/routes';
+import { holdingTermsOf, previewLine, type Holding } from '@/services/register';
+import { workingOf } from '@/services/rules';
 
 export function NewDistributionScreen(props: ScreenProps<'NewDistribution'>): ReactElement {
-  const { form, currency, preview, obstacle, confirm } = useDistributionForm(props);
-  const { minor } = useFigures();
-  const { field, status } = form;
-  const payouts = obstacle ? undefined : preview;
+  const distribution = useDistributionForm(props);
+  const { form, preview, obstacle, futureEntriesNotice, equalNotice, confirm } = distribution;
+  // While there is a search, it takes the place of the fields.
+  const [typed, setTyped] = useState<string>();
+  const isSearching = typed !== undefined;
+  const holdings = useMemo(() => preview?.holdings ?? [], [preview]);
+  const { found, query, pending } = useSearch(holdings, typed ?? '', holdingTermsOf);
+
+  function rowFor(holding: Holding): ReactElement {
+    const index = holdings.indexOf(holding);
+    // What a search found can be a moment behind the preview.
+    if (!preview || index < 0) return <></>;
+    const workOut = () => workingOf(preview.poolMinor, holdings, index);
+    return <PayoutRow line={previewLine(preview, index)} terms={preview} workOut={workOut} />;
+  }
 
   return (
     <Page
       title="New Distribution"
       onBack={props.navigation.goBack}
+      action={
+        (isSearching || holdings.length > SHORT_DISTRIBUTION) && (
+          <IconButton
+            label={isSearching ? 'Close search' : 'Search the lines'}
+            icon={isSearching ? 'close' : 'search'}
+            onPress={() => setTyped(isSearching ? undefined : '')}
+          />
+        )
+      }
+      refusal={form.status.refusal}
       footer={
-        <>
-          {payouts && <PayoutTotal terms={payouts} />}
-          {obstacle && <Notice tone="amber" text={obstacle} />}
-          {status.refusal && <Notice tone="red" {...status.refusal} />}
-          <Button label="Confirm" disabled={obstacle !== undefined} onPress={confirm} />
-        </>
+        !isSearching && (
+          <>
+            {preview && <PayoutTotal terms={preview} />}
+            {(obstacle ?? equalNotice) && <Notice tone="amber" text={obstacle ?? equalNotice!} />}
+            <Button label="Confirm" disabled={obstacle !== undefined} onPress={confirm} />
+          </>
+        )
       }
     >
+      {isSearching && <SearchBox label="Search name or number" value={typed} onChange={setTyped} />}
       <RecordList
         renderScrollComponent={FormScroller}
+        view={query}
         header={
           <>
-            <Surface>
-              <DateField label="Record date" field={field('recordDate')} />
-              <TextField
-                label="Pool amount"
-                kind="amount"
-                hint={preview ? `Reads as ${minor(preview.poolMinor, preview)}` : `In ${currency}`}
-                field={field('pool')}
-              />
-              <TextField label="Note" optional kind="prose" field={field('note')} />
-            </Surface>
-            {payouts && <RoundingRule terms={payouts} />}
+            {!isSearching && futureEntriesNotice && <Notice tone="amber" text={futureEntriesNotice} />}
+            {!isSearching && <DistributionFields {...distribution} />}
+            {preview && <PerShare terms={preview} />}
           </>
         }
-        items={payouts?.holdings ?? []}
+        items={found}
         keyOf={({ holder }) => holder.id}
-        rowFor={(_, index) => <PayoutRow line={previewLine(payouts!, index)} terms={payouts!} />}
+        rowFor={rowFor}
+        empty={
+          isSearching && !pending ? (
+            <EmptyState
+              icon="search"
+              title="No line matches"
+              text="Try part of a name or registration number."
+            />
+          ) : undefined
+        }
       />
     </Page>
   );

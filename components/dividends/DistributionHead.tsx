@@ -3,38 +3,69 @@ import { StyleSheet, View } from 'react-native';
 
 import { Badge } from '@/components/base/Badge';
 import { IconButton } from '@/components/base/Button';
+import { FoldedText } from '@/components/base/FoldedText';
 import { Row } from '@/components/base/Row';
 import { useFigures } from '@/hooks/useFigures';
 import { termsOf } from '@/services/register';
-import { formatMoney, type Distribution } from '@/services/rules';
+import { formatMoney, type Distribution, type Position } from '@/services/rules';
 import { space, tones } from '@/theme';
 
-import { RoundingRule } from './PayoutRow';
+import { DueNote } from './Due';
+import { PerShare } from './PerShare';
 
 type Props = {
   distribution: Distribution;
-  expanded: boolean;
+  isExpanded: boolean;
+  /** What the ledger now gives for the record date, if that contradicts the lines. */
+  position?: Position;
   onToggle(): void;
   onDelete(pool: string): void;
 };
 
-export function DistributionHead({ distribution, expanded, onToggle, onDelete }: Props): ReactElement {
+function explanationOf({ outstanding }: Position, recordDate: string): string {
+  return outstanding === 0
+    ? `No shares were outstanding on ${recordDate} after all, so nothing was due.`
+    : 'The lines are as they were saved. Beneath each that differs is what the same pool gives now. The differences sum to zero.';
+}
+
+export function DistributionHead({
+  distribution,
+  isExpanded,
+  position,
+  onToggle,
+  onDelete,
+}: Props): ReactElement {
   const { marks, countOf } = useFigures();
+  const { recordDate, paymentDate, lines, note } = distribution;
   const pool = formatMoney(distribution.pool, distribution.currency, marks, distribution.currencyDecimals);
+  const row = (
+    <Row
+      badge={<Badge tone={position ? 'amber' : 'green'} icon={isExpanded ? 'chevron-up' : 'chevron-down'} />}
+      title={recordDate}
+      lines={[countOf(lines.length, 'recipient'), paymentDate && `Payment date ${paymentDate}`]}
+      note={isExpanded ? undefined : note}
+      figure={pool}
+      expanded={isExpanded}
+      onPress={onToggle}
+    />
+  );
   return (
     <View style={styles.head}>
-      <Row
-        badge={<Badge tone="green" icon={expanded ? 'chevron-up' : 'chevron-down'} />}
-        title={distribution.recordDate}
-        lines={[countOf(distribution.lines.length, 'recipient'), distribution.note]}
-        figure={pool}
-        expanded={expanded}
-        onPress={onToggle}
-      />
-      {expanded && (
+      {position ? (
+        <DueNote
+          title="The ledger now gives other holdings"
+          text={isExpanded ? explanationOf(position, recordDate) : undefined}
+        >
+          {row}
+        </DueNote>
+      ) : (
+        row
+      )}
+      {isExpanded && (
         <View style={[styles.indented, styles.beside]}>
-          <View style={styles.rule}>
-            <RoundingRule terms={termsOf(distribution)} />
+          <View style={styles.terms}>
+            <FoldedText label="Note" text={note} />
+            <PerShare terms={termsOf(distribution)} />
           </View>
           <IconButton
             label="Delete distribution"
@@ -57,5 +88,5 @@ const styles = StyleSheet.create({
   head: { gap: space.small },
   indented: { marginLeft: space.gutter },
   beside: { flexDirection: 'row', alignItems: 'center', gap: space.small },
-  rule: { flex: 1 },
+  terms: { flex: 1, gap: space.small },
 });

@@ -1,50 +1,81 @@
+import { useNavigation, type NavigationProp } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { AppText } from '@/components/base/AppText';
 import { Badge } from '@/components/base/Badge';
 import { Row } from '@/components/base/Row';
 import { useFigures, type Figures } from '@/hooks/useFigures';
-import type { Payment, PayoutTerms } from '@/services/register';
-import { gotLeftoverUnit, type PayoutLine } from '@/services/rules';
+import type { Routes } from '@/navigation/routes';
+import {
+  numberLabel,
+  paidOn,
+  termsOf,
+  workingOfLine,
+  type Payment,
+  type PayoutTerms,
+} from '@/services/register';
+import { gotLeftoverUnit, type PayoutLine, type Working } from '@/services/rules';
+
+type Props = { line: PayoutLine; terms: PayoutTerms; workOut(): Working };
 
 const stakeOf = (line: PayoutLine, { countOf, percent }: Figures): string =>
   `${countOf(line.shares, 'share')} · ${percent(line.percentage)}`;
 
-/** A line as its distribution shows it. */
-export function PayoutRow({ line, terms }: { line: PayoutLine; terms: PayoutTerms }): ReactElement {
+function useOpenWorking({ line, terms, workOut }: Props): () => void {
+  const navigation = useNavigation<NavigationProp<Routes>>();
+  const { currency, currencyDecimals, poolMinor } = terms;
+  return () =>
+    navigation.navigate('PayoutWorking', {
+      line,
+      pool: { currency, currencyDecimals, poolMinor },
+      working: workOut(),
+    });
+}
+
+export const savedLine = ({ distribution, line }: Payment): Props => ({
+  line,
+  terms: termsOf(distribution),
+  workOut: () => workingOfLine(distribution, line),
+});
+
+/** A line as its distribution shows it, saved or previewed. */
+export function PayoutRow(props: Props): ReactElement {
+  const { line, terms } = props;
   const figures = useFigures();
   return (
     <Row
       title={line.nameAtTime}
-      lines={[line.registrationNumberAtTime, stakeOf(line, figures)]}
+      lines={[numberLabel(line.registrationNumberAtTime), stakeOf(line, figures)]}
       figure={figures.minor(line.amountMinor, terms)}
       caption={gotLeftoverUnit(line, terms.poolMinor, terms.outstanding) ? 'rounded up' : undefined}
+      onPress={useOpenWorking(props)}
     />
   );
 }
 
 /** A line as its holder's history shows it. */
-export function PaymentRow({ line, distribution }: Payment): ReactElement {
+export function PaymentRow(payment: Payment): ReactElement {
+  const { line, distribution } = payment;
   const figures = useFigures();
   return (
     <Row
       badge={<Badge tone="green" icon="cash-outline" />}
-      title={distribution.recordDate}
-      lines={[stakeOf(line, figures), distribution.note]}
+      title={paidOn(distribution)}
+      lines={[stakeOf(line, figures), distribution.paymentDate && `Record date ${distribution.recordDate}`]}
+      note={distribution.note}
       figure={figures.minor(line.amountMinor, distribution)}
+      onPress={useOpenWorking(savedLine(payment))}
     />
   );
 }
 
-export function PayoutTotal({ terms }: { terms: PayoutTerms }): ReactElement {
-  return <Row title="Total" figure={useFigures().minor(terms.totalMinor, terms)} />;
-}
-
-export function RoundingRule({ terms }: { terms: PayoutTerms }): ReactElement {
-  const unit = useFigures().minor(1, terms);
+/** `matches` is how many lines a search has left in view. The total is still of them all. */
+export function PayoutTotal({ terms, matches }: { terms: PayoutTerms; matches?: number }): ReactElement {
+  const { minor, countOf } = useFigures();
   return (
-    <AppText kind="small" muted>
-      {`A line marked “rounded up” got a leftover ${unit}: these go by largest remainder, then larger balance, then lowest registration number.`}
-    </AppText>
+    <Row
+      title={matches === undefined ? 'Total' : 'Total of all lines'}
+      lines={[matches !== undefined && `The search found ${countOf(matches, 'line')}`]}
+      figure={minor(terms.totalMinor, terms)}
+    />
   );
 }

@@ -97,6 +97,8 @@ export type Alteration = Readonly<
   | { kind: 'capital-edited'; before: CapitalProfile; after: CapitalProfile }
   | { kind: 'distribution-deleted'; before: Omit<Distribution, 'lines' | 'note'>; recipients: number }
   | { kind: 'batch-removed'; enteredAt: string; holders: number; entries: number; shares: string }
+  /** The user went on after damage. Each loss is a sentence. */
+  | { kind: 'records-lost'; losses: readonly string[] }
 >;
 
 /** An item of the log. `at` is an ISO datetime. */

@@ -94,6 +94,7 @@ export const acceptance = {
     await user.taps('Confirm');
     await user.tapsRow('3 recipients');
     await user.seesRows(['2026-06-15 | 3 recipients | USD 100.00', ...lines]);
+    await user.tapsRow('B');
     await user.sees(/got a leftover USD 0\.01: these go by largest remainder/);
   },
 

@@ -27,7 +27,7 @@ export type Discrepancy = Readonly<{
   shares: number;
   due: number;
   /** Due less paid. */
-  difference: number;
+  owed: number;
 }>;
 
 /** What the ledger now gives for a record date. The differences sum to zero, unless nothing was outstanding. */
@@ -54,11 +54,19 @@ function agreesWith(position: Position, distribution: Distribution, holders: Hol
   return paid.every(([id, lines]) => sumOf(lines, 'shares') === balanceOf(position, id));
 }
 
-/** Of these distributions, each that is contradicted, with the position on its record date. It is one pass. */
-export function* findContradicted(
-  { transactions, authorized, shareholders }: RegisterState,
-  distributions: readonly Distribution[],
-): Work<ReadonlyMap<Distribution, Position>> {
+/** The contradicted distributions, each with the position that the ledger now gives for its record date. */
+export type Contradicted = ReadonlyMap<Distribution, Position>;
+
+/** Checks every distribution in one pass over the ledger. */
+export function* findContradicted({
+  transactions,
+  authorized,
+  shareholders,
+  distributions,
+}: Pick<
+  RegisterState,
+  'transactions' | 'authorized' | 'shareholders' | 'distributions'
+>): Work<Contradicted> {
   const contradicted = new Map<Distribution, Position>();
   const replayTo = startReplay(transactions, authorized);
   const oldestFirst = [...distributions].sort((a, b) => compareText(a.recordDate, b.recordDate));
@@ -90,11 +98,27 @@ export function reassess(distribution: Distribution, position: Position, holders
     const lines = paid.get(shareholderId) ?? [];
     const shares = balanceOf(position, shareholderId);
     const due = dueTo.get(shareholderId) ?? 0;
-    const difference = due - sumOf(lines, 'amountMinor');
-    const isAsPaid = difference === 0 && shares === sumOf(lines, 'shares');
-    return isAsPaid ? [] : [{ shareholderId, lines, shares, due, difference }];
+    const owed = due - sumOf(lines, 'amountMinor');
+    const isAsPaid = owed === 0 && shares === sumOf(lines, 'shares');
+    return isAsPaid ? [] : [{ shareholderId, lines, shares, due, owed }];
   });
   return { outstanding: position.outstanding, discrepancies };
+}
+
+/** Where one holder's dividends differ from what the ledger now gives. */
+export function* discrepanciesOf(
+  shareholderId: string,
+  contradicted: Contradicted,
+  holders: Holders,
+): Work<ReadonlyMap<Distribution, Discrepancy>> {
+  const found = new Map<Distribution, Discrepancy>();
+  for (const [done, [distribution, position]] of [...contradicted].entries()) {
+    yield done / contradicted.size;
+    const { discrepancies } = reassess(distribution, position, holders);
+    const theirs = discrepancies.find((each) => each.shareholderId === shareholderId);
+    if (theirs) found.set(distribution, theirs);
+  }
+  return found;
 }
 
 /** The distributions whose holdings change when an entry goes from `before` to `after`, the earliest first. */

@@ -6,9 +6,11 @@ import {
   fromUnits,
   splitPool,
   toUnits,
+  workingOf,
   type Distribution,
   type PayoutLine,
   type Shareholder,
+  type Working,
 } from '@/services/rules';
 
 import type { RegisterState } from '../state';
@@ -75,6 +77,25 @@ export const termsOf = cachedBy(
     totalMinor: lines.reduce((sum, line) => sum + line.amountMinor, 0),
   }),
 );
+
+/** How a line of a saved distribution came about, from the snapshot alone. */
+export function workingOfLine(distribution: Distribution, line: PayoutLine): Working {
+  const { lines } = distribution;
+  const claims = lines.map(({ shares, registrationNumberAtTime }) => ({
+    shares,
+    registrationNumber: registrationNumberAtTime,
+  }));
+  return workingOf(termsOf(distribution).poolMinor, claims, lines.indexOf(line));
+}
+
+/** Whether a distribution of this pool on this record date has been saved already. */
+export const isSavedAlready = ({ basis, recordDate, currency, poolMinor }: Preview): boolean =>
+  basis.distributions.some(
+    (saved) =>
+      saved.recordDate === recordDate &&
+      saved.currency === currency &&
+      termsOf(saved).poolMinor === poolMinor,
+  );
 
 /** Without a payment date, the record date serves. */
 export const paidOn = ({ paymentDate, recordDate }: Distribution): string => paymentDate ?? recordDate;

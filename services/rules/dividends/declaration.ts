@@ -1,14 +1,61 @@
-// How a dividend is declared, apart from its pool and record date.
-import { readDate } from '../input/calendar';
-import { accept, rejectAtOnce, type Reading } from '../input/reading';
+// The other terms in which a dividend is declared. None of them changes the split.
+import { readAnyDate } from '../input/calendar';
+import { readDecimal, readPool } from '../input/numberFields';
+import { accept, reject, rejectAtOnce, type Reading } from '../input/reading';
+import { currencyDecimals } from '../money/currencies';
+import { fromUnits, plainDecimal, valueOfShares } from '../money/decimal';
+import { formatMoney, type Marks } from '../money/numberFormat';
 
-const LAST_DATE = '9999-12-31';
+const SHOWN_DIGITS = 4;
 
 /** It is optional, and may be in the future. */
 export function readPaymentDate(text: string, recordDate: string): Reading<string | undefined> {
   if (text === '') return accept(undefined);
-  const date = readDate(text, LAST_DATE);
+  const date = readAnyDate(text);
   return date.ok && date.value < recordDate
     ? rejectAtOnce('The payment date cannot be before the record date')
     : date;
+}
+
+/** `unrounded` is rate × outstanding, where that is finer than the currency. */
+export type PoolAtRate = Readonly<{ rate: string; poolMinor: number; unrounded?: string }>;
+
+/** A rate per share, and the pool that it makes: rate × outstanding, rounded down to a minor unit. */
+export function readRate(
+  text: string,
+  outstanding: number,
+  currency: string,
+  marks: Marks,
+): Reading<PoolAtRate> {
+  const rate = readDecimal(text, marks, currency);
+  if (!rate.ok) return rate;
+  const decimals = currencyDecimals(currency);
+  const product = valueOfShares(outstanding, rate.value);
+  const [whole, fraction = ''] = product.split('.');
+  const rounded = plainDecimal(whole, fraction.slice(0, decimals));
+  if (rounded === '0') {
+    return reject(
+      `At this rate the pool is less than ${formatMoney(fromUnits(1, decimals), currency, marks)}`,
+    );
+  }
+  const pool = readPool(rounded.replace('.', marks.decimal), currency, marks);
+  if (!pool.ok) return pool;
+  return accept({
+    rate: rate.value,
+    poolMinor: pool.value,
+    unrounded: rounded === product ? undefined : product,
+  });
+}
+
+/** Pool ÷ outstanding as a plain decimal, for information. It is rounded half up, well below a minor unit. */
+export function amountPerShare(
+  poolMinor: number,
+  outstanding: number,
+  decimals: number,
+): { amount: string; isExact: boolean } {
+  const morePlaces = SHOWN_DIGITS + Math.max(0, String(outstanding).length - String(poolMinor).length);
+  const scaled = BigInt(String(poolMinor) + '0'.repeat(morePlaces));
+  const shares = BigInt(outstanding);
+  const units = (scaled + scaled + shares) / (shares + shares);
+  return { amount: fromUnits(units, decimals + morePlaces), isExact: units * shares === scaled };
 }

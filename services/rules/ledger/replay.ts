@@ -25,6 +25,11 @@ export type Replay = ({ ok: true } & Position) | { ok: false; fault: LedgerFault
 /** Where a replay stands after `count` entries. `shares` is by account, and empty for one not yet named. */
 type Tally = { count: number; issued: number; treasury: number; shares: (number | undefined)[] };
 
+function blankTally(ledger: Ledger): Tally {
+  const shares = new Array<number | undefined>(columnsOf(ledger).accounts.size).fill(undefined);
+  return { count: 0, issued: 0, treasury: 0, shares };
+}
+
 const faultAt = (transaction: ShareTransaction, breach: Breach): LedgerFault => ({
   ...breach,
   transactionId: transaction.id,
@@ -97,16 +102,14 @@ function positionOf(
  * without one to the end, and gives the position there.
  */
 export function startReplay(ledger: Ledger, authorized: number): (asOf?: string) => Replay {
-  const columns = columnsOf(ledger);
-  const shares = new Array<number | undefined>(columns.accounts.size).fill(undefined);
-  const tally = { count: 0, issued: 0, treasury: 0, shares };
+  const tally = blankTally(ledger);
   let fault: LedgerFault | undefined;
 
   return (asOf) => {
     const end = asOf === undefined ? ledger.length : countThrough(ledger, asOf);
     if (end < tally.count) throw new RangeError('A replay cannot go back');
     fault ??= advance(tally, ledger, end, authorized);
-    return fault ? { ok: false, fault } : { ok: true, ...positionOf(tally, columns, authorized) };
+    return fault ? { ok: false, fault } : { ok: true, ...positionOf(tally, columnsOf(ledger), authorized) };
   };
 }
 
@@ -120,6 +123,17 @@ export const replayLedger = (
   authorized: number,
   asOf?: string,
 ): Replay => replay(inOrder(transactions.slice(), byLedgerOrder), authorized, asOf);
+
+/** The entries that must be left out for the rest to replay. */
+export function entriesThatFail(ledger: Ledger, authorized: number): ShareTransaction[] {
+  const tally = blankTally(ledger);
+  const failing: ShareTransaction[] = [];
+  for (let fault; (fault = advance(tally, ledger, ledger.length, authorized));) {
+    failing.push(fault.transaction);
+    tally.count = ledger.indexOf(fault.transaction, tally.count) + 1;
+  }
+  return failing;
+}
 
 export const balanceOf = (position: Position, shareholderId: string): number =>
   position.balances.get(shareholderId) ?? 0;

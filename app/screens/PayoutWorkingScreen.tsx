@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+
+import { AppText } from '@/components/base/AppText';
+import { Fact } from '@/components/base/Fact';
+import { Page } from '@/components/base/Page';
+import { Surface } from '@/components/base/Surface';
+import { useFigures } from '@/hooks/useFigures';
+import type { ScreenProps } from '@/navigation/routes';
+import { describeWorking, nameAndNumber } from '@/services/register';
+
+export function PayoutWorkingScreen({ navigation, route }: ScreenProps<'PayoutWorking'>): ReactElement {
+  const { line, pool, working } = route.params;
+  const { shares, outstanding, wholeUnits, remainder, rank, holders, leftover } = working;
+  const { count, minor } = useFigures();
+  const unit = minor(1, pool);
+  const holder = {
+    id: line.shareholderId,
+    name: line.nameAtTime,
+    registrationNumber: line.registrationNumberAtTime,
+  };
+
+  return (
+    <Page scrolls title="Why this amount" onBack={navigation.goBack}>
+      <Surface>
+        <AppText kind="heading">{nameAndNumber(holder)}</AppText>
+        <Fact label="Pool" value={minor(pool.poolMinor, pool)} />
+        <Fact label="× Shares held" value={count(shares)} />
+        <Fact label="÷ Shares outstanding" value={count(outstanding)} />
+        <Fact label="= In whole units" value={minor(wholeUnits, pool)} />
+        <Fact
+          label="Remainder"
+          value={remainder === 0 ? 'None' : `${count(remainder)} ÷ ${count(outstanding)} of ${unit}`}
+        />
+      </Surface>
+      <Surface>
+        <Fact label="Units left over in all" value={count(leftover)} />
+        {remainder > 0 && (
+          <Fact label="Rank of this remainder" value={`${count(rank)} of ${count(holders)}`} />
+        )}
+        <AppText>{describeWorking(working, unit)}</AppText>
+        <Fact label="Amount" value={minor(line.amountMinor, pool)} />
+      </Surface>
+    </Page>
+  );
+}

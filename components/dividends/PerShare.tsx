@@ -1,0 +1,16 @@
+import type { ReactElement } from 'react';
+
+import { AppText } from '@/components/base/AppText';
+import { useFigures } from '@/hooks/useFigures';
+import type { PayoutTerms } from '@/services/register';
+import { amountPerShare, formatMoney } from '@/services/rules';
+
+export function PerShare({ terms }: { terms: PayoutTerms }): ReactElement {
+  const { marks, countOf } = useFigures();
+  const { poolMinor, outstanding, currency, currencyDecimals } = terms;
+  const { amount, isExact } = amountPerShare(poolMinor, outstanding, currencyDecimals);
+  const each = `${isExact ? '' : 'about '}${formatMoney(amount, currency, marks, currencyDecimals)}`;
+  return (
+    <AppText kind="small" muted>{`${countOf(outstanding, 'share')} outstanding · ${each} per share`}</AppText>
+  );
+}
