@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 
 import { slowSplit } from '@/tests/oracle';
 
-import { formatPercentage, gotLeftoverUnit, splitPool } from '..';
+import { formatPercentage, gotLeftoverUnit, splitPool, workingOf } from '..';
 
 const MOST = Number.MAX_SAFE_INTEGER;
 const upTo = (max) => fc.bigInt({ min: 1n, max: BigInt(max) }).map(Number);
@@ -30,6 +30,31 @@ test('payouts match the oracle, sum to the pool, and are each the floor or ceili
     });
   });
   fc.assert(property, { seed: 1, numRuns: 500 });
+});
+
+test('the working of a line gives its amount, and names a tie rule exactly when the units ran out among equals', () => {
+  const property = fc.property(pools, holdings, fc.nat(), (pool, shares, pick) => {
+    const index = pick % shares.length;
+    const { wholeUnits, remainder, outstanding, rank, leftover, decidedBy } = workingOf(
+      pool,
+      holdersOf(shares),
+      index,
+    );
+    const amounts = slowSplit(pool, shares);
+    const productOf = (each) => BigInt(pool) * BigInt(shares[each]);
+    expect(BigInt(wholeUnits) * BigInt(outstanding) + BigInt(remainder)).toBe(productOf(index));
+    expect(wholeUnits + (rank <= leftover)).toBe(amounts[index]);
+
+    const gotUnit = (each) => amounts[each] > productOf(each) / BigInt(outstanding);
+    const rivals = shares.filter(
+      (_, each) =>
+        productOf(each) % BigInt(outstanding) === BigInt(remainder) && gotUnit(each) !== gotUnit(index),
+    );
+    expect(decidedBy).toBe(
+      rivals.includes(shares[index]) ? 'number' : rivals.length > 0 ? 'balance' : undefined,
+    );
+  });
+  fc.assert(property, { seed: 9, numRuns: 400 });
 });
 
 test('the order of holders does not matter', () => {
