@@ -2,6 +2,7 @@ import { Buffer } from 'node:buffer';
 import { createHash } from 'node:crypto';
 
 import { createDurableRepository } from '@/services/storage/durableRepository';
+import { COLLECTIONS } from '@/services/storage/repository';
 
 export const sha256 = async (text) => createHash('sha256').update(text).digest('hex');
 
@@ -117,3 +118,37 @@ export async function diskWith(collections) {
   await saveAll(repositoryOn(storage), collections);
   return storage.disk;
 }
+
+/** Every collection, as `load` gives it. */
+export async function loadAll(repository) {
+  const collections = {};
+  for (const name of COLLECTIONS) collections[name] = await repository.load(name);
+  return collections;
+}
+
+export const resolves = (promise) =>
+  promise.then(
+    () => true,
+    () => false,
+  );
+
+/** Makes a change once for each write that it takes, with a fault set on that write. */
+export async function atEveryWrite(start, change, setFault, check) {
+  const clean = start.restarted();
+  await change(repositoryOn(clean));
+  if (clean.writes < 2) throw new Error('The change wrote nothing');
+  for (let write = 1; write <= clean.writes + 1; write++) {
+    const storage = start.restarted();
+    const repository = repositoryOn(storage);
+    setFault(storage, write);
+    await check(await resolves(change(repository)), storage, repository);
+  }
+}
+
+/** For `atEveryWrite`. */
+export const WRITE_FAULTS = {
+  'a kill': (storage, write) => (storage.killAt = write),
+  'a refusal': (storage, first) => (storage.fails = (write) => write === first),
+  'two refusals': (storage, first) => (storage.fails = (write) => write === first || write === first + 1),
+  'refusals from then on': (storage, first) => (storage.fails = (write) => write >= first),
+};

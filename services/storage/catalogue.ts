@@ -1,7 +1,7 @@
 // Works out which version of each collection was last committed. It writes nothing.
 
 import { oweWhereDifferent, READ_ERROR, readCopies, readCopy, type Copy, type Disk } from './disk';
-import { FORMAT, unsealCopies, type Unsealed } from './document';
+import { FORMAT, sealDocument, unsealCopies, type Unsealed } from './document';
 import { FIRST_FORMAT_WITH, type CommitContent, type DocumentContent } from './format';
 import { COMMIT_KEYS, documentKeys, partNamesIn, STARTED_KEY } from './keys';
 import { COLLECTIONS, forEachCollection, type Collection } from './repository';
@@ -20,7 +20,7 @@ export type Catalogue = {
 type Found = { copies: Copy[]; intact: (Unsealed<DocumentContent> | undefined)[] };
 type AllFound = Record<Collection, Found>;
 
-const NO_RECORDS: DocumentContent = { records: [] };
+const NO_RECORDS: DocumentContent = { commit: 0, records: [] };
 
 const commitOf = (document?: Unsealed<DocumentContent>): number => document?.content.commit ?? 0;
 const intactIn = (found: AllFound): Unsealed<DocumentContent>[] =>
@@ -38,11 +38,14 @@ async function committedDocument(
   { collections, documents }: CommitContent,
 ): Promise<DocumentContent | undefined> {
   const listed = collections[collection];
-  if (!listed) return NO_RECORDS;
-  const isListed = (each?: Unsealed<DocumentContent>): boolean => each?.content.commit === listed.commit;
+  const isListed = (each?: Unsealed<DocumentContent>): boolean => each?.content.commit === listed?.commit;
+  // A collection that the register predates gets its first document.
+  const carried = listed
+    ? documents[collection]
+    : await sealDocument(collection, JSON.stringify(NO_RECORDS), disk.sha256);
   const document =
-    intact.find(isListed) ??
-    (await unsealCopies<DocumentContent>(collection, [documents[collection] ?? null], disk.sha256))[0];
+    intact.filter(Boolean).find(isListed) ??
+    (await unsealCopies<DocumentContent>(collection, [carried ?? null], disk.sha256))[0];
   if (document) oweWhereDifferent(disk, documentKeys(collection), copies, document.text);
   return document?.content;
 }

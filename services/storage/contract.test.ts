@@ -1,13 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { DEMO } from '@/tests/demo';
-import { FakeStorage, saveAll } from '@/tests/fakeStorage';
+import { FakeStorage, loadAll, saveAll } from '@/tests/fakeStorage';
 import { shareholdersOf, times } from '@/tests/samples';
 
-import { COLLECTIONS, createDeviceRepository, createMemoryRepository } from '.';
+import { createDeviceRepository, createMemoryRepository } from '.';
 
-const loadAll = async (repository) =>
-  Object.fromEntries(await Promise.all(COLLECTIONS.map(async (name) => [name, await repository.load(name)])));
 const EMPTY = { capital: [], shareholders: [], transactions: [], distributions: [], corrections: [] };
 
 function failNextDeviceWrite() {

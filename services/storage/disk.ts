@@ -28,17 +28,25 @@ export const LEAST_LENGTH = 1025;
 export const digestOf = async (text: string, sha256: Sha256): Promise<string> =>
   (await sha256(text)).slice(0, DIGEST_LENGTH);
 
-export async function readCopy({ store, owed }: Disk, key: string): Promise<Copy> {
+/** Errors pass, so a read that gives one is made again. */
+async function readPatiently({ store, owed }: Disk, key: string): Promise<{ copy: Copy; hadError: boolean }> {
   try {
-    return owed.get(key) ?? (await store.getItem(key));
+    return { copy: owed.get(key) ?? (await store.getItem(key)), hadError: false };
   } catch {
-    // Errors pass, so ask again. iOS forgets a key that it failed to read, so "no value" now proves nothing.
-    return (await store.getItem(key).catch(() => null)) ?? READ_ERROR;
+    return { copy: await store.getItem(key).catch((): Copy => READ_ERROR), hadError: true };
   }
 }
 
-export const readCopies = (disk: Disk, keys: readonly string[]): Promise<Copy[]> =>
-  Promise.all(keys.map((key) => readCopy(disk, key)));
+export const readCopy = async (disk: Disk, key: string): Promise<Copy> =>
+  (await readPatiently(disk, key)).copy;
+
+/** Both copies of a value. */
+export async function readCopies(disk: Disk, keys: readonly string[]): Promise<Copy[]> {
+  const reads = await Promise.all(keys.map((key) => readPatiently(disk, key)));
+  const exists = reads.some(({ copy }) => copy !== null);
+  // Without this project's patch, iOS forgets a key that it failed to read, and then says that it has no value.
+  return reads.map(({ copy, hadError }) => (exists && hadError ? (copy ?? READ_ERROR) : copy));
+}
 
 export function oweWhereDifferent(disk: Disk, keys: readonly string[], copies: Copy[], text: string): void {
   copies.forEach((copy, i) => copy !== text && disk.owed.set(keys[i], text));

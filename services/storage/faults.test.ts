@@ -1,4 +1,4 @@
-import { diskWith, FakeStorage, repositoryOn, sha256 } from '@/tests/fakeStorage';
+import { atEveryWrite, diskWith, FakeStorage, repositoryOn, resolves, sha256 } from '@/tests/fakeStorage';
 import { company, issue, times, transactionsOf } from '@/tests/samples';
 
 import { sealDocument } from './document';
@@ -27,11 +27,6 @@ const CHANGES = [
 const storageWith = async (transactions) =>
   new FakeStorage(transactions && (await diskWith({ ...company(), transactions })));
 const loadFrom = async (storage) => JSON.stringify(await repositoryOn(storage).load('transactions'));
-const resolves = (promise) =>
-  promise.then(
-    () => true,
-    () => false,
-  );
 
 function expectNoStrayPart(storage) {
   const document = storage.disk.get(OWN_KEY) ?? '';
@@ -42,22 +37,16 @@ function expectNoStrayPart(storage) {
 describe.each(CHANGES)('%s', (_name, before, after) => {
   const [oldText, newText] = [JSON.stringify(before ?? []), JSON.stringify(after)];
 
-  /** Makes the change once for each write that it takes, with a fault set on that write. */
-  async function atEveryWrite(setFault, check) {
-    const start = await storageWith(before);
-    const clean = start.restarted();
-    await repositoryOn(clean).save('transactions', after);
-    expect(clean.writes).toBeGreaterThan(1);
-    for (let write = 1; write <= clean.writes + 1; write++) {
-      const storage = start.restarted();
-      const repository = repositoryOn(storage);
-      setFault(storage, write);
-      await check(await resolves(repository.save('transactions', after)), storage, repository);
-    }
-  }
+  const withFault = async (setFault, check) =>
+    atEveryWrite(
+      await storageWith(before),
+      (repository) => repository.save('transactions', after),
+      setFault,
+      check,
+    );
 
   test('a kill at any write leaves the whole old or the whole new collection', () =>
-    atEveryWrite(
+    withFault(
       (storage, write) => (storage.killAt = write),
       async (saved, storage) => {
         const next = storage.restarted();
@@ -77,7 +66,7 @@ describe.each(CHANGES)('%s', (_name, before, after) => {
     ['once', (first) => (write) => write === first],
     ['twice', (first) => (write) => write === first || write === first + 1],
   ])('with the disk full at any write, %s, a save is there exactly if it resolved', (_how, failing) =>
-    atEveryWrite(
+    withFault(
       (storage, write) => (storage.fails = failing(write)),
       async (saved, storage, repository) => {
         const expected = saved ? newText : oldText;

@@ -1,8 +1,21 @@
+import { readFileSync } from 'node:fs';
+import { gunzipSync } from 'node:zlib';
+
 import { editEntry, openRegister } from '@/services/register';
-import { FakeStorage, repositoryOn } from '@/tests/fakeStorage';
+import {
+  atEveryWrite,
+  diskWith,
+  FakeStorage,
+  loadAll,
+  repositoryOn,
+  sha256,
+  WRITE_FAULTS,
+} from '@/tests/fakeStorage';
+import { LONG_LOG, LONG_REGISTER } from '@/tests/longRegister';
 import { samplePhone } from '@/tests/openSample';
 
-// The keys and values of a phone. Never edit or regenerate it: it stands for users' stored registers.
+import { sealDocument } from './document';
+// A fixture has the keys and values of a phone. Never edit or regenerate one: they stand for users' stored registers.
 import format1 from './fixtures/format-1.json';
 
 test('a stored register of format 1 opens whole', async () => {
@@ -57,4 +70,67 @@ test('a stored register of format 1 takes a change, and loses nothing else', asy
   expect(after.transactions).toEqual([{ ...first, reference: 'Minute 2' }, ...rest]);
   for (const name of ['capital', 'shareholders', 'distributions', 'position'])
     expect(after[name]).toEqual(before[name]);
+});
+
+describe.each([
+  [1, { ...LONG_REGISTER, corrections: [] }],
+  [2, { ...LONG_REGISTER, corrections: LONG_LOG }],
+])('a stored register of format %i in many parts', (format, collections) => {
+  const disk = Object.entries(
+    JSON.parse(gunzipSync(readFileSync(`services/storage/fixtures/format-${format}-parts.json.gz`))),
+  );
+  const opened = async (storage) => JSON.stringify(await loadAll(repositoryOn(storage)));
+  const changes = { transactions: collections.transactions.slice(0, -1), corrections: LONG_LOG.slice(0, 1) };
+  const change = (repository) => repository.saveTogether(changes);
+
+  test('opens whole, and is not written to', async () => {
+    const storage = new FakeStorage(disk);
+    expect(await opened(storage)).toBe(JSON.stringify(collections));
+    expect(storage.writes).toBe(0);
+  });
+
+  test.each(Object.entries(WRITE_FAULTS))(
+    'opens whole after %s at any write of its first save',
+    (_fault, setFault) =>
+      atEveryWrite(new FakeStorage(disk), change, setFault, async (saved, storage) => {
+        expect(await opened(storage.restarted())).toBe(
+          JSON.stringify({ ...collections, ...(saved && changes) }),
+        );
+        // Format 1's reader refuses a store in which a document that it knows has a later format.
+        if (saved)
+          expect(storage.disk.get('register/capital')).toMatch(/^\{"format":2,"digest":"\w{24}","content":/);
+      }),
+  );
+});
+
+test.each(['capital', 'shareholders', 'transactions', 'distributions'])(
+  'a register of format 1 that has lost its %s and its marker is damaged',
+  async (name) => {
+    const lost = new RegExp(`${name}|started`);
+    const storage = new FakeStorage(Object.entries(format1).filter(([key]) => !lost.test(key)));
+    expect(await openRegister(repositoryOn(storage), samplePhone())).toEqual({
+      ok: false,
+      problem: 'unreadable',
+      collection: name,
+    });
+    await expect(repositoryOn(storage).save(name, [])).rejects.toThrow();
+    expect(storage.writes).toBe(0);
+  },
+);
+
+test('a collection that the commit record does not list opens empty', async () => {
+  const storage = new FakeStorage(await diskWith(LONG_REGISTER));
+  const { content } = JSON.parse(storage.disk.get('register/commit'));
+  delete content.collections.corrections;
+  for (const copy of ['', '/spare']) {
+    storage.disk.set(`register/commit${copy}`, await sealDocument('commit', JSON.stringify(content), sha256));
+    storage.disk.delete(`register/corrections${copy}`);
+  }
+  const repository = repositoryOn(storage);
+  expect(await repository.load('corrections')).toEqual([]);
+  await repository.save('transactions', []);
+  expect(await loadAll(repositoryOn(storage.restarted()))).toMatchObject({
+    transactions: [],
+    corrections: [],
+  });
 });

@@ -49,6 +49,22 @@ test('one change anywhere in 100,000 records writes at most 2% of their bytes, s
   expect(sameJson(await repositoryOn(storage.restarted()).load('transactions'), records)).toBe(true);
 });
 
+test('a logged change among 100,000 entries and 100,000 corrections writes under 2% of the ledger’s and the log’s bytes', async () => {
+  const storage = new FakeStorage();
+  const repository = repositoryOn(storage);
+  const transactions = entriesOf(100_000);
+  const corrections = transactions.map((before) => ({ id: `c${before.id}`, kind: 'entry-deleted', before }));
+  await repository.saveTogether({ transactions, corrections });
+  const listings = jest.spyOn(storage, 'getAllKeys');
+  storage.bytesWritten = 0;
+  await repository.saveTogether({
+    transactions: transactions.toSpliced(50_000, 1),
+    corrections: [...corrections, { id: 'last', kind: 'entry-deleted', before: transactions[50_000] }],
+  });
+  expect(storage.bytesWritten).toBeLessThan(0.02 * (await repository.spaceUsed()));
+  expect(listings).not.toHaveBeenCalled();
+});
+
 test('records added one at a time do not make a part each', async () => {
   const storage = new FakeStorage();
   const repository = repositoryOn(storage);
