@@ -17,10 +17,19 @@ const LAYERS = [
 ];
 const PLATFORM = ['react', 'react-*', 'expo', 'expo-*', '@expo/*', '@react-*/*'];
 
-const zones = LAYERS.map((layer, index) => ({
-  target: `./${layer}`,
-  from: ['tests', ...LAYERS.slice(0, index)].map((above) => `./${above}`),
-}));
+const zones = [
+  ...LAYERS.map((layer, index) => ({
+    target: `./${layer}`,
+    from: ['tests', ...LAYERS.slice(0, index)].map((above) => `./${above}`),
+  })),
+  { target: './services', from: './theme' },
+];
+
+const CLOCK = [
+  "NewExpression[callee.name='Date'][arguments.length=0]",
+  "CallExpression[callee.name='Date']",
+  "MemberExpression[object.name=/^(Date|performance)$/][property.name='now']",
+].map((selector) => ({ selector, message: 'Rules and commands are handed the date.' }));
 
 const NOT_IN_HERMES = [
   ...['toSorted', 'toSpliced', 'toReversed', 'with', 'groupBy', 'fromAsync', 'isWellFormed', 'toWellFormed'],
@@ -44,12 +53,23 @@ module.exports = defineConfig([
   {
     files: ['services/{rules,register}/**'],
     ignores: TESTS,
-    rules: { 'no-restricted-imports': ['error', { patterns: PLATFORM }] },
+    rules: {
+      'no-restricted-imports': ['error', { patterns: PLATFORM }],
+      'no-restricted-syntax': ['error', ...CLOCK],
+    },
   },
   {
     files: ['**/*.{ts,tsx}'],
     ignores: TESTS,
+    languageOptions: { parserOptions: { projectService: true } },
     rules: {
+      '@typescript-eslint/await-thenable': 'error',
+      '@typescript-eslint/no-floating-promises': 'error',
+      '@typescript-eslint/no-misused-promises': ['error', { checksVoidReturn: false }],
+      '@typescript-eslint/switch-exhaustiveness-check': [
+        'error',
+        { considerDefaultExhaustiveForUnions: true },
+      ],
       '@typescript-eslint/explicit-module-boundary-types': 'error',
       '@typescript-eslint/no-explicit-any': 'error',
       'import/no-restricted-paths': ['error', { zones }],
