@@ -1,5 +1,5 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/base/AppText';
 import { Surface } from '@/components/base/Surface';
@@ -9,15 +9,19 @@ import { TextField } from '@/components/form/TextField';
 import type { DistributionForm } from '@/hooks/useDistributionForm';
 import { palette, space } from '@/theme';
 
+// Beyond this, a date needs the whole line.
+const LARGE_TEXT = 1.2;
+
 type OptionProps = { label: string; onPress?: () => void; children: ReactNode };
 
 /** A field with a seldom-used choice beside it, which leaves room for the preview on a small phone. */
 function WithOption({ label, onPress, children }: OptionProps): ReactElement {
+  const isBeside = useWindowDimensions().fontScale <= LARGE_TEXT;
   return (
-    <View style={styles.line}>
-      <View style={styles.field}>{children}</View>
+    <View style={isBeside && styles.line}>
+      <View style={isBeside && styles.field}>{children}</View>
       {onPress && (
-        <Tappable onPress={onPress} style={styles.option}>
+        <Tappable onPress={onPress} style={isBeside && styles.option}>
           <AppText kind="label" color={palette.accent}>
             {label}
           </AppText>
