@@ -2,7 +2,7 @@
 import * as steps from '@/tests/journeys/steps';
 import { company, distributionOf, issue, times } from '@/tests/samples';
 
-import { expect, test } from './browserUser';
+import { expect, onScreen, test } from './browserUser';
 
 const NAMES = times(1000, (index) => `Member ${index}`);
 
@@ -119,4 +119,15 @@ test('a date typed key by key is taken, and one in the future is refused', async
   await user.input('Date').pressSequentially('03011965');
   await user.taps('Save');
   await user.seesRows(['Issue | to A | 1965-03-01 | 1']);
+});
+
+test('the floating button hides no figure, however far the list is scrolled', async ({ user }) => {
+  const entries = times(20, () => issue('2024-01-01', 'A', 1234));
+  await user.starts(company({ entries }), { width: 320, height: 640 });
+  await user.opensTab('Ledger');
+  const button = await user.control('Add transaction').boundingBox();
+  const figure = await onScreen(user.page.getByText('1,234', { exact: true }))
+    .first()
+    .boundingBox();
+  expect(button.x + button.width).toBeLessThan(figure.x);
 });

@@ -71,7 +71,9 @@ const styles = StyleSheet.create({
   icon: { alignItems: 'center' },
   floating: {
     position: 'absolute',
-    right: space.gutter,
+    // In the middle, since figures stand on the right.
+    left: '50%',
+    marginLeft: -size.floating / 2,
     bottom: space.gutter,
     width: size.floating,
     height: size.floating,

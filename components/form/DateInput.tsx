@@ -1,4 +1,7 @@
-import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import DateTimePicker, {
+  DateTimePickerAndroid,
+  type AndroidNativeProps,
+} from '@react-native-community/datetimepicker';
 import type { ReactElement } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 
@@ -18,6 +21,10 @@ export type DateInputProps = {
   onChange(date: string): void;
 };
 
+type PickerProps = Pick<AndroidNativeProps, 'value' | 'minimumDate' | 'maximumDate' | 'onValueChange'> & {
+  mode: 'date';
+};
+
 export function DateInput({
   label,
   value,
@@ -26,15 +33,15 @@ export function DateInput({
   error,
   onChange,
 }: DateInputProps): ReactElement {
-  const picker = {
+  const picker = (): PickerProps => ({
     mode: 'date',
     value: momentOn(value || today, 'noon'),
     // Without a minimum, Android stops at 1970. iOS takes the maximum as an instant.
     minimumDate: momentOn(LIMITS.earliestDate, 'start'),
     // A stored date can be ahead of today after a flight west, and must not be pulled back.
     maximumDate: allowsFuture ? undefined : momentOn(value > today ? value : today, 'end'),
-    onValueChange: (_event: unknown, picked: Date) => onChange(localTime(picked).date),
-  } as const;
+    onValueChange: (_event, picked) => onChange(localTime(picked).date),
+  });
 
   const box = (onPress: () => void): ReactElement => (
     <ChoiceBox
@@ -47,12 +54,12 @@ export function DateInput({
   );
 
   // Android's component would open again whenever its handler changed.
-  if (Platform.OS === 'android') return box(() => DateTimePickerAndroid.open(picker));
+  if (Platform.OS === 'android') return box(() => DateTimePickerAndroid.open(picker()));
   // The iOS picker always shows some date.
   if (value === '') return box(() => onChange(today));
   return (
     <DateTimePicker
-      {...picker}
+      {...picker()}
       accessibilityLabel={label}
       display="compact"
       themeVariant="light"
