@@ -166,6 +166,6 @@ export function useEntryForm({ navigation, route }: ScreenProps<'TransactionForm
     saveAndAdd: id
       ? undefined
       : () => submit((words, entry) => form.startOver(blankTexts(entry.type, entry.date, currency), words)),
-    issueToAll: !id && type === 'issue' ? issueToAll : undefined,
+    issueToAll: !id && type === 'issue' && !texts.toShareholderId ? issueToAll : undefined,
   };
 }

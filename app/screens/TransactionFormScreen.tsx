@@ -41,6 +41,7 @@ export function TransactionFormScreen(props: ScreenProps<'TransactionForm'>): Re
         <DateField label="Date" field={field('date')} />
         {partyField('from', 'From', entry.supply)}
         {partyField('to', 'To', entry.type === 'issue' ? entry.supply : undefined)}
+        {entry.issueToAll && <Button look="quiet" label="Issue to all holders" onPress={entry.issueToAll} />}
         <TextField
           label="Quantity"
           kind="count"
@@ -67,7 +68,6 @@ export function TransactionFormScreen(props: ScreenProps<'TransactionForm'>): Re
         )}
         <TextField label="Reference / notes" optional kind="prose" field={field('reference')} />
       </Surface>
-      {entry.issueToAll && <Button look="quiet" label="Issue to all holders" onPress={entry.issueToAll} />}
     </FormPage>
   );
 }

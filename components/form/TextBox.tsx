@@ -20,6 +20,7 @@ const KINDS = {
   count: { ...LITERAL, keyboardType: 'number-pad' },
   amount: { ...LITERAL, autoCapitalize: 'none', keyboardType: 'decimal-pad' },
   phrase: { autoCapitalize: 'sentences' },
+  lines: { ...LITERAL, autoCapitalize: 'words', multiline: true },
   prose: { autoCapitalize: 'sentences', multiline: true },
 } satisfies Record<string, TextInputProps>;
 
@@ -39,6 +40,7 @@ export function TextBox({
   ...input
 }: Props): ReactElement {
   const { marks } = useFigures();
+  const isMultiline = 'multiline' in KINDS[kind];
   // Samsung's decimal pad has only a dot, whatever the language.
   const lacksMark = kind === 'amount' && marks.decimal !== '.' && Platform.OS !== 'ios';
   return (
@@ -47,11 +49,11 @@ export function TextBox({
         ref={inputRef}
         aria-label={label}
         accessibilityHint={error ?? hint}
-        returnKeyType={kind === 'prose' ? 'default' : 'done'}
+        returnKeyType={isMultiline ? 'default' : 'done'}
         {...KINDS[kind]}
         {...(lacksMark && { keyboardType: 'default' })}
         {...input}
-        style={[fieldBox(error), styles.input, kind === 'prose' && styles.prose]}
+        style={[fieldBox(error), styles.input, isMultiline && styles.multiline]}
       />
     </FieldFrame>
   );
@@ -59,5 +61,9 @@ export function TextBox({
 
 const styles = StyleSheet.create({
   input: { ...typography.body, color: palette.ink },
-  prose: { minHeight: size.control + space.large, paddingVertical: space.medium, textAlignVertical: 'top' },
+  multiline: {
+    minHeight: size.control + space.large,
+    paddingVertical: space.medium,
+    textAlignVertical: 'top',
+  },
 });

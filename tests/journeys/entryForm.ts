@@ -164,7 +164,7 @@ export const entryForm = {
     await user.seesValue('Name', 'Noor Haddad');
   },
 
-  async 'only a new issue offers to issue to all holders'(user) {
+  async 'a new issue offers to issue to all holders'(user) {
     await user.starts(company({ entries: SOLD_ON }));
     await steps.beginsEntry(user, 'Transfer');
     await user.missesControl('Issue to all holders');
