@@ -1,1 +1,10 @@
-export {};
+export * from './asGuessed';
+export type { PastedEntry } from './entryRow';
+export type { PastedHolder } from './holderRow';
+export { columnName, layoutUnder, withMeaning, type Layout } from './layout';
+export { isRecord, withProblem, type DateOrder, type Line } from './lines';
+export * from './list';
+export { MEANING_NAMES, MEANINGS, type ListKind, type Meaning } from './meanings';
+export * from './reading';
+export type { RowProblem } from './row';
+export type { SheetRow } from './sheet';

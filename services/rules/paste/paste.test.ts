@@ -1,0 +1,343 @@
+// cases.json and the lists here are model-labelled. In a case, null means refused.
+import fc from 'fast-check';
+
+import { ENGLISH, FRENCH, GERMAN, times } from '@/tests/samples';
+
+import * as rules from '..';
+import cases from './cases.json';
+
+const MARKS = { en: ENGLISH, de: GERMAN, fr: FRENCH };
+const OPTIONS = { marks: ENGLISH, today: '2027-01-01', currency: 'USD' };
+const resultOf = (reading) => (reading.ok ? reading.value : reading.message);
+const holders = (text, more) => resultOf(rules.readPastedHolders(text, { ...OPTIONS, ...more }));
+const entries = (text, more) => resultOf(rules.readPastedEntries(text, { ...OPTIONS, ...more }));
+
+describe.each([
+  ['holders', holders, cases.pastedHolders],
+  ['transactions', entries, cases.pastedEntries],
+])('%s', (_kind, read, list) => {
+  test.each(list)('$name', ({ text, phone = 'en', dayFirst, expected }) => {
+    expect(read(text, { marks: MARKS[phone], dayFirst })).toEqual(expected ?? expect.stringMatching(/\w/));
+  });
+});
+
+describe('headings', () => {
+  const meaningsOf = (kind, headings) => {
+    const text = `${headings.join('\t')}\n${headings.map(() => '1').join('\t')}`;
+    return rules.openList(kind, text, OPTIONS).value.layout.meanings;
+  };
+  const each = (table) =>
+    Object.entries(table).flatMap(([meaning, all]) => all.split('|').map((heading) => [heading, meaning]));
+  const taken = (meaning) => (meaning === 'unused' ? undefined : meaning);
+
+  test.each(
+    each({
+      name: 'Name of Member|Shareholder’s Full Name|Stakeholder Name|Holder|shareholder_name|Name (Last, First)|NAME(S)|Share holder|Registered holder',
+      registrationNumber:
+        'Membership No|Member #|memberId|Reg. No.|Registration|Folio No.|Stakeholder ID|Account number|Ref|No.|Nº',
+      shares:
+        'No. of Shares Held|# Shares|Holding|Shareholding|Units|Qty|Number held|Ordinary Shares of £1 each|Common Stock|Shares (1)|Balance|Shares as at 31/12/2025|sharesHeld|Total shares|Shares Outstanding',
+      date: 'Date of entry as a member|Member since|Date acquired|Issue Date|Joined|Date of allotment|Date (dd/mm/yyyy)|Date of becoming a member',
+      price: 'Price/share|Issue price|Amount paid per share|Price ($)|Price per share (USD)',
+      email: 'E-mail Address|Email ID',
+      address: 'Address Line 1|Address2|Post Code|ZIP|State/Province|Registered address',
+      unused:
+        'Date of birth|Date ceased|Phone number|Certificate No.|Share numbers|% of shares|Share class|Class of shares|Amount paid|Nominal value|Options|Fully diluted shares|Tax ID|Bank account number|Contact name|S.No|#|Title|Father’s name|Share price paid in total',
+    }),
+  )('in a list of holders, %j is %s', (heading, meaning) => {
+    expect(meaningsOf('holders', [heading, 'Notes'])[0]).toBe(taken(meaning));
+  });
+
+  test.each(
+    each({
+      date: 'Transaction Date|Date of transfer|Effective date',
+      type: 'Transaction Type|Event|Nature of transaction',
+      from: 'Name of Transferor|Seller|Transferred from|From (name)|from_shareholder',
+      to: 'Transferee|Buyer|Issued to|Allottee',
+      fromNumber: 'Transferor folio|From ID',
+      shares: 'No. of shares transferred|Qty|Units',
+      reference: 'Ref|Notes|Description',
+      unused:
+        'Consideration|Total price|Balance|Certificate no. from|Distinctive numbers to|Share type|Transfer no.',
+    }),
+  )('in a list of transactions, %j is %s', (heading, meaning) => {
+    expect(meaningsOf('entries', [heading, 'Price'])[0]).toBe(taken(meaning));
+  });
+});
+
+describe('lists of holders', () => {
+  const ADA_AND_BEN = [
+    { name: 'Ada Okafor', shares: 1200 },
+    { name: 'Ben Ames', shares: 300 },
+  ];
+
+  test.each([
+    [
+      'titles with labels',
+      'Shareholders\nCompany name:,Alder Ltd\nCompany number,01234567\n\nName,Shares\nAda Okafor,1200\nBen Ames,300',
+    ],
+    ['a separator line', '\ufeffsep=;\rName;Shares\rAda Okafor;1200\rBen Ames;300'],
+    ['spaces after commas', 'Name, Shares\nAda Okafor, "1,200"\nBen Ames, 300'],
+    ['a separator at each row’s end', 'Name,Shares\nAda Okafor,1200,\nBen Ames,300,'],
+    [
+      'a Markdown table',
+      '```\n| Name | Shares |\n|---|--:|\n| Ada Okafor | 1,200 |\n| Ben Ames | 300 |\n```',
+    ],
+    [
+      'sections and subtotals',
+      'Holder\tShares\nFounders\t\nAda Okafor\t1200\nSubtotal\t1200\nInvestors\t\nBen Ames\t300\nSubtotal\t300\nGrand Total:\t1500',
+    ],
+    ['a total above the rows', 'Name\tShares\nTotal issued shares\t1500\nAda Okafor\t1200\nBen Ames\t300'],
+    [
+      'a total in another column',
+      'Cert\tName\tShares\n1\tAda Okafor\t1200\n2\tBen Ames\t300\nTOTAL\t2 members\t1500',
+    ],
+    [
+      'notes after the total',
+      'Name\tShares\nAda Okafor\t1200\nBen Ames\t300\nTotal (2 members)\t1500\nKept at the office',
+    ],
+    [
+      'footnotes',
+      'Name,Shares\nAda Okafor,1200\nBen Ames,300\n\n* Held jointly, with his wife\n(1) Fully paid\nExported on 2026-01-05',
+    ],
+    ['the heading on each page', 'Name\tShares\nAda Okafor\t1200\nPage 1 of 2\nName\tShares\nBen Ames\t300'],
+    [
+      'a balance beside movements',
+      'Name,Shares acquired,Shares transferred,Balance\nAda Okafor,1500,300,1200\nBen Ames,300,,300',
+    ],
+    [
+      'classes with their total',
+      'Name,Common,Series A Preferred,Options,Total shares\nAda Okafor,1000,200,5,1200\nBen Ames,300,,,300',
+    ],
+    ['a name beside a surname', 'Name,Surname,Shares\nAda,Okafor,1200\nBen Ames,Ames,300'],
+    [
+      'a company among people',
+      'First name,Last name,Company,Shares\nAda,Okafor,Alder Ltd,1200\n,,Ben Ames,300',
+    ],
+    ['dashes for nothing', 'Name,Member no,Email,Date,Shares\nAda Okafor,-,n/a,–,1200\nBen Ames,,,,300'],
+  ])('reads one with %s', (_what, text) => {
+    expect(holders(text)).toEqual(ADA_AND_BEN);
+  });
+
+  test('names that look like something else stay names', () => {
+    const text =
+      'Last name\tFirst name\tShares\nSum\tWing\t5\nAmes\t"Bob" Robert\t5\nTotal Fitness Ltd\t\t10\nAngel\t\t';
+    expect(holders(text).map(({ name }) => name)).toEqual([
+      'Wing Sum',
+      '"Bob" Robert Ames',
+      'Total Fitness Ltd',
+      'Angel',
+    ]);
+  });
+
+  test.each([
+    ['Name,Shares\nAda,1,200\nBen,300', /Row 2: Shares “1”: A comma may have split 1,200/],
+    ['Name,Shares,Notes\nAda,1,200\nBen,300', /Row 2: .* split 1,200/],
+    ['Shares,Name\n5,Okafor, Ada\n5,Ben', /Row 2: This row has more cells/],
+    ['Name\tShares\nAda\t\t100', /Row 2: This row has more cells/],
+    ['Name\tShares\nAda\t5\nBen Ames 300\nCy\t5', /Row 3: .* not split into cells/],
+    ['Name,Shares\n"Ada,5\nBen,5', /Row 2 has a quotation mark/],
+    ['Name\tTown\tShares\nAda\t"\t5\nBen\t"\t6', /Row 2 has a quotation mark/],
+    [
+      'Name,Class A shares,Class B shares\nAda,5,6',
+      /“Class A shares” and “Class B shares” could each be “Shares”/,
+    ],
+    ['Name,Shares acquired,Shares sold\nAda,5,2', /may not be what is held now/],
+    ['Name,Shares (000s)\nAda,5', /thousands/],
+    ['Name,Shares (£)\nAda,5', /may hold money/],
+    ['Name,Share capital\nAda,5', /“Share capital” may be the shares held/],
+    ['Name,Shares,Price (EUR)\nAda,5,2', /may not be in USD/],
+    ['Name,Shares,Price,Currency\nAda,5,2,EUR', /Row 2: Currency “EUR”/],
+    ['Name,Shares\nAda,n/a', /Row 2: Shares “n\/a”/],
+    ['Name,Shares\nAda,5\nTreasury shares,5', /Row 3: .* not look like a shareholder/],
+    ['Name,Shares\nAda,5\nOption Pool (unallocated),5', /Row 3: .* not look like a shareholder/],
+    ['Name,Shares\nAda,5\nBen,5\nFounders total,10\nCy,1', /^Row 4: .* may be a total[^\n]*$/],
+    ['Name,Shares\nAda,5\nBen,5\n,10', /Row 4: .* may be a total/],
+    ['Name,Shares\nAda,5\nTotal,5\nVotes,5', /Row 4: This row comes after the total/],
+    ['Name,Shares\nAda,5\n\nKept at the office,', /Row 4: This may be a note/],
+    ['Ada,M-1,5\nName,Number,Shares\nZoe,M-2,5', /Row 1: This row is above the heading/],
+    ['Name,Number,Shares\nAda,M-1,5\nada,m-1,6', /Row 3: .* earlier row has this holder/],
+    ['Ada,Member,100\nBen,Member,200', /Choose the column that holds the names/],
+    ['Name,Date\nAda,25/12/2019\nBen,12/25/2019', /Row 3: 12\/25\/2019 is in another order/],
+    ['Name,Date\nAda,25/12/2019\nBen,31/02/2019', /Row 3: .* no such date/],
+    ['Name,Date\nAda,April 2019', /Write a full date/],
+    ['Name,Date\nAda,43558', /count of days/],
+  ])('asks about %j', (text, message) => {
+    expect(holders(text)).toMatch(message);
+  });
+
+  test('every problem is named at once, with its row and cell', () => {
+    expect(holders('Name\tEmail\tShares\n\nAda\tada@\tten\n\tb@example.com\t5').split('\n')).toEqual([
+      expect.stringMatching(/^Row 3: Email “ada@”: Enter one email/),
+      expect.stringMatching(/^Row 3: Shares “ten”: /),
+      'Row 4: Name is empty: Name is required',
+    ]);
+  });
+
+  test.each([
+    ...[
+      '23.4.2019',
+      '4/23/19 9:30 PM',
+      '2019/4/23',
+      '20190423',
+      '2019-04-23T23:30:00-08:00',
+      '2019年4月23日',
+    ],
+    ...[
+      'Tuesday, April 23, 2019',
+      '23rd of April 2019',
+      '23APR2019',
+      'Apr. 23 ’19',
+      '2019-Apr-23',
+      '２３/０４/２０１９',
+    ],
+  ])('%s is 23 April 2019', (cell) => {
+    expect(holders(`Name\tDate\nAda\t${cell}`)).toEqual([{ name: 'Ada', date: '2019-04-23' }]);
+  });
+
+  test('a two-digit year is the latest that is not in the future', () => {
+    const dates = holders('Name\tDate\nA\t1 Jan 27\nB\t2 Jan 27').map(({ date }) => date);
+    expect(dates).toEqual(['2027-01-01', '1927-01-02']);
+  });
+
+  test('a date that reads one way outweighs an earlier answer', () => {
+    const [first] = holders('Name,Date\nA,03/04/2019\nB,25/12/2019', { dayFirst: false });
+    expect(first.date).toBe('2019-04-03');
+  });
+
+  test('the limits count rows without the heading, and characters', () => {
+    const listOf = (count) => `Name\n${times(count, (i) => `Member ${i}`).join('\n')}`;
+    expect(holders(listOf(10_000))).toHaveLength(10_000);
+    expect(holders(listOf(10_001))).toMatch(/at most 10,000 rows/);
+    expect(holders('x'.repeat(2_000_001))).toMatch(/at most 2,000,000 characters/);
+  });
+});
+
+describe('lists of transactions', () => {
+  const moves = (text, more) => entries(text, more).map(({ type, from, to }) => [type, from, to]);
+
+  test('the company is no party, under any of its names', () => {
+    const text =
+      'Date,From,To,Shares\n2020-01-01,Company,Ada,9\n2020-01-02,ALDER LTD,Ben,9\n2020-01-03,Ada,Treasury,1\n2020-01-04,—,Cy,1';
+    expect(moves(text, { companyName: 'Alder Ltd' })).toEqual([
+      ['issue', undefined, 'Ada'],
+      ['issue', undefined, 'Ben'],
+      ['buyback', 'Ada', undefined],
+      ['issue', undefined, 'Cy'],
+    ]);
+  });
+
+  test('one column of shareholders serves issues and buybacks, with notes and a net total', () => {
+    const text =
+      'Date,Transaction,Shareholder,Shares\n2020\n2020-01-01,Issue of shares,Ada,9\n2020-01-02,Share Repurchase,Ada,2\nTotal,,,7\nAll were paid in cash';
+    expect(moves(text)).toEqual([
+      ['issue', undefined, 'Ada'],
+      ['buyback', 'Ada', undefined],
+    ]);
+  });
+
+  test('a list in no order keeps its order within a date', () => {
+    const text = 'Date,To,Shares\n2020-01-02,A,1\n2020-01-02,B,1\n2020-01-01,C,1\n2020-01-03,D,1';
+    expect(entries(text).map(({ to }) => to)).toEqual(['C', 'A', 'B', 'D']);
+  });
+
+  test.each([
+    ['Date,Type,From,To,Shares\n2020-01-01,Transfer,Ada,,5', /To is empty: A transfer needs a shareholder/],
+    ['Date,Type,From,To,Shares\n2020-01-01,Issue,Ada,Ben,5', /From “Ada”: An issue has no shareholder/],
+    ['Date,Type,From,To,Shares\n2020-01-01,Transfer,Ada,ADA,5', /two different shareholders/],
+    ['Date,Type,From,Shares\n2020-01-01,Cancellation,Ada,5', /must be Issue, Transfer or Buyback/],
+    ['Date,Type,From,Shares\n2020-01-01,Buyback,Ada,-5', /Shares “-5”/],
+    ['Date,Type,Shareholder,Shares\n2020-01-01,Transfer,Ada,5', /A transfer needs a shareholder/],
+    ['Date,Shareholder,Shares\n2020-01-01,Ada,5', /Choose the column that holds the type/],
+    ['Date,To,Shares\n2020-01-01,Ada,5\n,Ben,5', /Row 3: Date is empty/],
+    ['Date,To,Shares\n2020-01-01,Ada,5\n2020-01-02 Ben 5', /Row 3: Date/],
+    ['Date,To,Shares\n2020-01-01,Ada,5\nTotal,,6', /The total is 6, but the rows add up to 5/],
+  ])('asks about %j', (text, message) => {
+    expect(entries(text)).toMatch(message);
+  });
+});
+
+describe('the user’s choices', () => {
+  const open = (text) => rules.openList('holders', text, OPTIONS).value;
+  const read = (list) => rules.finished(rules.readHolderList(list, OPTIONS));
+  const records = (list) =>
+    read(list)
+      .lines.filter(rules.isRecord)
+      .map(({ value }) => value);
+  const causes = (list) =>
+    read(list).lines.flatMap(({ row, problems }) =>
+      row.decision === 'left-out' ? [] : problems.map(({ cause }) => cause),
+    );
+
+  test('a list in another language is read once its columns are named', () => {
+    const list = open('Mitgliederliste\nMitglied;Anteile\nJörg Müller;12\nSumme;12');
+    const layout = rules.withMeaning(rules.withMeaning(list.layout, 0, 'name'), 1, 'shares');
+    expect(records({ ...list, layout })).toEqual([{ name: 'Jörg Müller', shares: 12 }]);
+  });
+
+  test('a mend reads its own row again, and no other', () => {
+    const list = open('Name,Shares\nAda,5\nBen,six\nCy,7');
+    const before = read(list).lines;
+    const after = read(rules.withCell(list, [3], 1, ' 6 ')).lines;
+    expect(after.map((line, index) => line === before[index])).toEqual([true, true, false, true]);
+    expect(after[2]).toMatchObject({ value: { shares: 6 }, problems: [] });
+  });
+
+  test('a mended date can turn its column round', () => {
+    const list = open('Name,Date\nAda,03/04/2019\nBen,13/04/2019');
+    expect(records(list)[0].date).toBe('2019-04-03');
+    expect(records(rules.withCell(list, [3], 1, '04/13/2019'))[0].date).toBe('2019-03-04');
+  });
+
+  test('a total still agrees when a row is left out, and a kept row is a holder', () => {
+    const list = open('Name,Shares\nAda,5\nTreasury,2\nTotal,7');
+    expect(causes(rules.withDecision(list, [3], 'left-out'))).toEqual([]);
+    expect(records(rules.withDecision(list, [3], 'left-out'))).toHaveLength(1);
+    expect(causes(rules.withDecision(list, [3], 'kept'))).toEqual([]);
+  });
+});
+
+test('no text makes a reader throw, and what is read is whole', () => {
+  const piece = fc.oneof(
+    fc.constantFrom('\t', '\t', '\n', '\n', ',', ';', '"', '\r', ' ', '|', '\ufeff', '__proto__'),
+    fc.constantFrom(
+      'Name',
+      'Shares',
+      'Date',
+      'From',
+      'To',
+      'Type',
+      'Total',
+      'Issue',
+      'Ada',
+      'Treasury',
+      '-',
+      '*',
+    ),
+    fc.constantFrom(
+      '5',
+      '1,200',
+      '0',
+      '2020-01-01',
+      '03/04/19',
+      '31 Feb 00',
+      '99999999999999999999',
+      '0000-00-00',
+    ),
+    fc.string({ unit: 'binary', maxLength: 4 }),
+  );
+  const heading = fc.constantFrom('', 'Name\tShares\tDate\n', 'Name,Number\n', 'Date\tFrom\tTo\tShares\n');
+  const property = fc.property(heading, fc.array(piece, { maxLength: 30, size: 'max' }), (start, pieces) => {
+    const text = start + pieces.join('');
+    for (const [result, isWhole] of [
+      [holders(text), ({ name, shares = 1, date }) => name && Number.isSafeInteger(shares) && date !== ''],
+      [
+        entries(text),
+        ({ type, quantity, from, to, date }) => date && !rules.flawOf(type, quantity, from, to),
+      ],
+    ]) {
+      expect(typeof result === 'string' ? result.length > 0 : result.every(isWhole)).toBe(true);
+    }
+  });
+  fc.assert(property, { seed: 14, numRuns: 1500 });
+});
