@@ -9,9 +9,7 @@ import { openList, type PastedList, type PasteOptions } from './list';
 import type { ListKind } from './meanings';
 import { oldestFirst, readEntryList, readHolderList, type ListReading } from './reading';
 import type { RowProblem } from './row';
-import type { SheetRow } from './sheet';
-
-const LONGEST_QUOTE = 60;
+import { excerpt, type SheetRow } from './sheet';
 
 /** A problem with its cell: `Shares “12.5”: Shares are whole numbers`. */
 export function describeProblem(
@@ -21,8 +19,7 @@ export function describeProblem(
 ): string {
   if (column === undefined) return cause;
   const cell = row.cells[column] ?? '';
-  const quoted = cell.length > LONGEST_QUOTE ? `${cell.slice(0, LONGEST_QUOTE)}…` : cell;
-  return `${columnName(layout, column)} ${cell ? `“${quoted}”` : 'is empty'}: ${cause}`;
+  return `${columnName(layout, column)} ${cell ? `“${excerpt(cell)}”` : 'is empty'}: ${cause}`;
 }
 
 function readAsGuessed<Value>(

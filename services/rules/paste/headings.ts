@@ -19,6 +19,8 @@ const REWRITES: readonly (readonly [RegExp, string])[] = [
   [/\b(share|stock|unit) (holder|holding)\b/g, '$1$2'],
   [/\b(first|given|christian) ?name\b|\bforename\b/g, 'firstname'],
   [/\b(last|family) ?name\b|\bsurname\b/g, 'lastname'],
+  // "Class A shares" counts shares, and "Share class" does not.
+  [/\bclass ([a-z])\b/g, 'classed $1'],
   [/\b(address|line|street)(\d)/g, '$1 $2'],
 ];
 
@@ -40,10 +42,10 @@ const HOLDER = 'member shareholder stockholder unitholder holder stakeholder own
 const NUMBER = 'no id code ref reference identifier';
 const SHARES = 'share stock unit shareholding stockholding holding';
 const COUNT = 'no qty quantity count';
-const CLASSES = 'ordinary ord common equity preferred preference pref class serie seed voting non a b c d';
+const CLASSES = 'ordinary ord common equity preferred preference pref classed serie seed voting non a b c d';
 const ACQUIRED =
   'issue issued issuance allotted allotment acquired acquisition purchase purchased subscribed';
-const JOINED = 'joined join joining since entered entry registered registration admitted admission became';
+const JOINED = 'joined join joining since entered entry registered registration admitted admission became becoming';
 const NOTES = 'note comment remark memo';
 const SELLER = 'transferor seller vendor assignor';
 const BUYER = 'transferee buyer purchaser allottee recipient assignee subscriber';
@@ -96,7 +98,7 @@ const RULES: Readonly<Record<ListKind, readonly Rule[]>> = {
       `${COUNT} ${CLASSES} ${ACQUIRED} held owned outstanding total fully paid`,
     ),
     rule('date', `date dated on + ${ACQUIRED}`, 'share first original'),
-    rule('date', `date dated on + ${JOINED} membership start`, `${HOLDER} as a in register becoming name`),
+    rule('date', `date dated on + ${JOINED} membership start`, `${HOLDER} as a in register name`),
     rule('date', 'joined since admitted registered entered acquired', `${HOLDER} held`),
     rule('date', 'date dated', 'effective certificate'),
     ...PRICE_RULES,

@@ -1,4 +1,5 @@
 export * from './asGuessed';
+export * from './cautions';
 export type { PastedEntry } from './entryRow';
 export type { PastedHolder } from './holderRow';
 export { columnName, layoutUnder, withMeaning, type Layout } from './layout';
@@ -7,4 +8,4 @@ export * from './list';
 export { MEANING_NAMES, MEANINGS, type ListKind, type Meaning } from './meanings';
 export * from './reading';
 export type { RowProblem } from './row';
-export type { SheetRow } from './sheet';
+export { excerpt, TOP_ROWS, type SheetRow } from './sheet';

@@ -2,7 +2,7 @@
 import { findCurrency } from '../money';
 import { headingWords, matchHeading, type HeadingMatch } from './headings';
 import { isJoined, MEANING_NAMES, type ListKind, type Meaning } from './meanings';
-import { columnLetters, TOP_ROWS, type Sheet, type SheetRow } from './sheet';
+import { columnLetters, excerpt, TOP_ROWS, type Sheet, type SheetRow } from './sheet';
 
 /** A guess that is too uncertain to act on. It stands until the user says what one of its columns is. */
 export type ColumnQuestion = Readonly<{ columns: readonly number[]; message: string }>;
@@ -45,14 +45,14 @@ function findHeading(kind: ListKind, { rows }: Sheet): SheetRow | undefined {
 }
 
 export const columnName = ({ heading }: Pick<Layout, 'heading'>, column: number): string =>
-  heading?.cells[column]?.replace(/\s+/g, ' ').slice(0, 80) || `Column ${columnLetters(column)}`;
+  excerpt(heading?.cells[column] ?? '') || `Column ${columnLetters(column)}`;
 
 const SCALED = /\b0{3}s?\b|thousand|million|\blakh|\bcrore|\((k|m|mn)\)/i;
 const MINOR_UNITS = /\b(pence|cents?)\b|\([pc]\)/i;
 // A sign before a digit belongs to a par value, as in "Shares of £1".
 const CURRENCY_MARKS = /[$£€¥₹](?! ?\d)|\b[A-Z]{3}\b/g;
-const MAY_BE_SHARES = /\b(share|stock|unit|holding|shareholding|amount|total|capital|class|serie|diluted)\b/;
-const IS_NOT_SHARES = /\b(percent|price|date|per|paid|value)\b|^(share )?class( share)?$/;
+const MAY_BE_SHARES = /\b(share|stock|unit|holding|shareholding|amount|total|capital|classed|serie|diluted)\b/;
+const IS_NOT_SHARES = /\b(percent|price|date|per|paid|value|class)\b/;
 const SHARES_OUT = /\b(transferred|sold|disposed|disposal|cancell?ed|redeemed|withdrawn|repurchased)\b/;
 
 /** Why a column's figures may not be what its heading first suggests. */

@@ -2,7 +2,7 @@
 import { accept, type Reading } from '../input';
 import type { Marks } from '../money';
 import { guessLayout, headingScore, type Layout } from './layout';
-import type { ListKind } from './meanings';
+import type { ListKind, Meaning } from './meanings';
 import { splitSheet, type Sheet, type SheetRow } from './sheet';
 
 export type PasteOptions = Readonly<{
@@ -50,3 +50,6 @@ export const withDecision = (
   rows: readonly number[],
   decision: SheetRow['decision'],
 ): PastedList => withRows(list, rows, (row) => ({ ...row, decision }));
+
+export const columnOf = ({ layout }: PastedList, meaning: Meaning): number | undefined =>
+  layout.meanings.includes(meaning) ? layout.meanings.indexOf(meaning) : undefined;

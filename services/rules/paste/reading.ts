@@ -7,7 +7,7 @@ import type { Work } from '../work';
 import { readEntryRow, type PastedEntry } from './entryRow';
 import { NAME_MEANINGS, nameIn, readHolderRow, type PastedHolder } from './holderRow';
 import { isRecord, readLines, withProblem, type DateOrder, type Line, type RowKind } from './lines';
-import type { PastedList, PasteOptions } from './list';
+import { columnOf, type PastedList, type PasteOptions } from './list';
 import type { Meaning } from './meanings';
 import { doubtAboutHolder, loneCell, mayBeTotalLabel } from './rowShape';
 import { tooManyRows } from './sheet';
@@ -53,8 +53,6 @@ function* readList<Value>(
   return { lines, problems, dateOrder };
 }
 
-const columnOf = ({ layout }: PastedList, meaning: Meaning): number | undefined =>
-  layout.meanings.includes(meaning) ? layout.meanings.indexOf(meaning) : undefined;
 
 function checkNumbers(lines: Line<PastedHolder>[], column?: number): void {
   const firstWith = new Map<string, Line<PastedHolder>>();

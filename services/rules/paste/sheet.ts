@@ -98,3 +98,11 @@ export function splitSheet(
 /** A column's letters in a spreadsheet: A to Z, then AA. */
 export const columnLetters = (column: number): string =>
   (column >= 26 ? columnLetters(Math.floor(column / 26) - 1) : '') + String.fromCharCode(65 + (column % 26));
+
+const LONGEST_EXCERPT = 80;
+
+/** Pasted text on one line, and short enough to quote. */
+export function excerpt(text: string): string {
+  const start = text.slice(0, LONGEST_EXCERPT).replace(/\s+/g, ' ');
+  return text.length > LONGEST_EXCERPT ? `${start.replace(/[\ud800-\udbff]$/, '')}…` : start;
+}

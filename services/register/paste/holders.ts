@@ -1,0 +1,61 @@
+// A list of holders against the register.
+import {
+  columnOf,
+  comparable,
+  isRecord,
+  readDate,
+  registrationKey,
+  withProblem,
+  type ListReading,
+  type PastedHolder,
+  type Shareholder,
+  type Work,
+} from '@/services/rules';
+
+import { holderWithNumberKey, namesakesOf } from '../queries/directory';
+import type { RegisterState } from '../state';
+import { describeRefusal } from '../wording/refusals';
+import { isReadable, ROWS_PER_STEP, type Draft, type DraftEntry, type Paste, type PasteLine } from './draft';
+
+export const isKnownAs = ({ name, formerNames = [] }: Shareholder, pasted: string): boolean =>
+  [name, ...formerNames].some((known) => comparable(known) === comparable(pasted));
+
+export function* draftHolders(
+  state: RegisterState,
+  { list, options, openingDate }: Paste,
+  reading: ListReading<PastedHolder>,
+): Work<Draft> {
+  const lines: PasteLine<PastedHolder>[] = reading.lines.slice();
+  const holders: Draft['holders'] = [];
+  const holderOfLine = new Map<number, number>();
+  const entries: DraftEntry[] = [];
+  const placeByNumber = new Map<string, number>();
+  let usesOpeningDate = false;
+
+  for (let index = 0; index < lines.length; index++) {
+    if (index % ROWS_PER_STEP === 0) yield index / lines.length;
+    const line = lines[index];
+    if (!isRecord(line)) continue;
+    const { name, registrationNumber = '', email, address, notes, shares, date, pricePerShare } = line.value;
+    const key = registrationKey(registrationNumber);
+    const holder = key ? holderWithNumberKey(state.shareholders, key) : namesakesOf(state.shareholders, name)[0];
+    if (holder && !isKnownAs(holder, name)) {
+      const cause = describeRefusal({ rule: 'number-taken', holder }, state, options.marks);
+      lines[index] = withProblem(line, { column: columnOf(list, 'registrationNumber'), cause });
+    } else if (holder && isReadable(line) && (key || line.row.decision !== 'kept')) {
+      lines[index] = { ...line, problems: [], already: { holder, canBeAdded: !key } };
+    } else if (line.problems.length === 0) {
+      const to = placeByNumber.get(key) ?? holders.push({ name, registrationNumber, email, address, notes }) - 1;
+      if (key) placeByNumber.set(key, to);
+      holderOfLine.set(index, to);
+      if (!shares) continue;
+      usesOpeningDate ||= date === undefined;
+      entries.push({ line: index, type: 'issue', date: date ?? openingDate, to, quantity: shares, pricePerShare });
+    }
+  }
+
+  const problems = reading.problems.slice();
+  const date = readDate(openingDate, options.today);
+  if (usesOpeningDate && !date.ok) problems.push(`Date of the opening shares: ${date.message}.`);
+  return { ...reading, lines, problems, holders, holderOfLine, entries, parties: [], usesOpeningDate };
+}

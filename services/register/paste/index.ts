@@ -1,0 +1,3 @@
+export { NEW_HOLDER, type Paste, type PastedParty, type PasteLine } from './draft';
+export * from './plan';
+export * from './wording';

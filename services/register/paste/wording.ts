@@ -1,0 +1,132 @@
+// The preview of a paste in words.
+import {
+  balanceOf,
+  columnName,
+  describeProblem,
+  excerpt,
+  formatCount,
+  formatMoney,
+  valueOfShares,
+  type PastedEntry,
+  type PastedHolder,
+} from '@/services/rules';
+
+import { holderById, holderWithNumber } from '../queries/directory';
+import { countOf, isolated, nameAndNumber, numberLabel, TYPE_LABELS } from '../wording/records';
+import type { PastedParty, PasteLine } from './draft';
+import { statusOf, type PastePlan } from './plan';
+
+export type RowWords = { title: string; lines: string[]; note?: string; shares?: number };
+
+const ASIDES = { title: 'a title', heading: 'the heading', note: 'a note', total: 'a total' } as const;
+const MOST_NAMED = 8;
+
+const joined = (parts: readonly (string | false | undefined)[]): string => parts.filter(Boolean).join(' · ');
+
+export const describeCells = (cells: readonly string[]): string => excerpt(joined(cells));
+
+function priceOf({ paste: { options } }: PastePlan, price?: string): string | undefined {
+  return price && `at ${formatMoney(price, options.currency, options.marks)}`;
+}
+
+function describeHolder(plan: PastePlan, index: number, holder: PastedHolder): RowWords {
+  const { name, registrationNumber, email, address, notes, shares, date, pricePerShare } = holder;
+  const place = plan.holderOfLine.get(index);
+  const offered = place !== undefined && `${numberLabel(plan.holders[place].registrationNumber)} (offered)`;
+  const issue = shares !== undefined && joined([date ?? plan.paste.openingDate, priceOf(plan, pricePerShare)]);
+  return {
+    title: name,
+    lines: [joined([registrationNumber ? numberLabel(registrationNumber) : offered, issue])],
+    note: excerpt(joined([email, address, notes])),
+    shares: shares ?? 0,
+  };
+}
+
+function describeEntryRow(plan: PastePlan, entry: PastedEntry): RowWords {
+  const { type, from, to, date, quantity, pricePerShare, reference = '' } = entry;
+  const parties = [from && `from ${isolated(from)}`, to && `to ${isolated(to)}`].filter(Boolean).join(' ');
+  const lines = [parties, joined([date, priceOf(plan, pricePerShare)])];
+  return { title: TYPE_LABELS[type], lines, note: excerpt(reference), shares: quantity };
+}
+
+function describeStatus({ state, paste }: PastePlan, line: PasteLine): string {
+  if (line.row.decision === 'left-out') return 'left out';
+  if (line.aside) return `passed over as ${ASIDES[line.aside]}`;
+  const holder = line.already?.holder;
+  const held = holder && countOf(balanceOf(state.position, holder.id), 'share', paste.options.marks);
+  return line.already ? `in the register already${held ? `, with ${held}` : ''}` : '';
+}
+
+export function describeRow(plan: PastePlan, index: number): RowWords {
+  const line = plan.lines[index];
+  const { row, value, problems } = line;
+  const status = statusOf(line);
+  if (status === 'problem') {
+    const lines = problems.map((problem) => describeProblem(plan.paste.list, row, problem));
+    return { title: `Row ${row.number}`, lines, note: describeCells(row.cells) };
+  }
+  const place = [`Row ${row.number}`, describeStatus(plan, line)].filter(Boolean).join(', ');
+  if (!value || status === 'left-out') return { title: place, lines: [], note: describeCells(row.cells) };
+  const words = 'type' in value ? describeEntryRow(plan, value) : describeHolder(plan, index, value);
+  return { ...words, lines: [...words.lines, place] };
+}
+
+function someOf(names: readonly string[]): string {
+  const more = names.length - MOST_NAMED;
+  return names.slice(0, MOST_NAMED).join(', ') + (more > 0 ? ` and ${more} more` : '');
+}
+
+/** What the paste has that will not be saved, each kind in a sentence. */
+export function describePassedOver({ paste: { list, options }, lines, rows, state }: PastePlan): string[] {
+  const { layout } = list;
+  const count = (places: readonly unknown[]): string => countOf(places.length, 'row', options.marks);
+  const unused = layout.meanings.flatMap((meaning, column) => (meaning ? [] : columnName(layout, column)));
+  const asides = rows['passed-over'].map((index) => lines[index]).filter(({ row }) => row.number !== layout.heading?.number);
+  const empty = list.rows[list.rows.length - 1].number - list.rows.length;
+  const differing = rows.already.filter((index) => {
+    const { already, shares } = lines[index];
+    return already?.holder && shares && shares !== balanceOf(state.position, already.holder.id);
+  });
+  const differences = differing.length > 0 ? `, ${formatCount(differing.length, options.marks)} with other shares than listed` : '';
+  return [
+    rows.already.length > 0 && `In the register already: ${count(rows.already)}${differences}`,
+    rows['left-out'].length > 0 && `Left out by you: ${count(rows['left-out'])}`,
+    unused.length > 0 && `Columns not used: ${someOf(unused)}`,
+    asides.length > 0 && `Rows passed over: ${someOf(asides.map(({ row, aside }) => `${row.number} (${ASIDES[aside!]})`))}`,
+    empty > 0 && `Empty rows: ${formatCount(empty, options.marks)}`,
+  ].filter((sentence) => sentence !== false);
+}
+
+export function describeOfferedNumbers({ offeredNumbers: numbers }: PastePlan): string | undefined {
+  return numbers.length > 1 ? `${numbers[0]} to ${numbers[numbers.length - 1]}` : numbers[0];
+}
+
+export function describeAuthorizedNeeded({ authorizedNeeded, state, paste }: PastePlan): string | undefined {
+  if (authorizedNeeded === undefined || !state.capital) return undefined;
+  const { marks } = paste.options;
+  const capital = formatMoney(valueOfShares(authorizedNeeded, state.capital.parValue), state.capital.currency, marks);
+  const needed = countOf(authorizedNeeded, 'authorized share', marks);
+  return `This needs ${needed}, an authorized capital of ${capital}. The company has ${formatCount(state.authorized, marks)}.`;
+}
+
+export const partyLabel = ({ name, number }: PastedParty): string =>
+  number && number !== name ? `${isolated(name)} (${isolated(number)})` : name;
+
+/** Who a party is taken for, or why the user must say. */
+export function describePastedParty({ state, holders }: PastePlan, { ref, number, namesakes }: PastedParty): string {
+  if (typeof ref === 'number') return `New shareholder, ${numberLabel(holders[ref].registrationNumber)}`;
+  const holder = holderById(state.shareholders, ref);
+  if (holder) return `Taken for ${nameAndNumber(holder)}`;
+  const owner = number && holderWithNumber(state.shareholders, number);
+  if (owner) return `This number belongs to ${isolated(owner.name)}. Choose who this is.`;
+  return namesakes.length > 1
+    ? `${namesakes.length} shareholders have this name. Choose which.`
+    : 'The list pairs this name or number with more than one other. Choose who this is, or mend the rows.';
+}
+
+export function describeAdded({ holders, entries, paste }: PastePlan): string {
+  const { marks } = paste.options;
+  return [holders.length > 0 && countOf(holders.length, 'shareholder', marks), entries.length > 0 && countOf(entries.length, 'transaction', marks)]
+    .filter(Boolean)
+    .join(' and ');
+}
