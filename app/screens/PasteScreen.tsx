@@ -1,8 +1,24 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
-import { Page } from '@/components/base/Page';
+import { PasteBox } from '@/components/paste/PasteBox';
+import { Preview } from '@/components/paste/Preview';
 import type { ScreenProps } from '@/navigation/routes';
+import type { PastedList } from '@/services/rules';
 
-export function PasteScreen({ navigation }: ScreenProps<'Paste'>): ReactElement {
-  return <Page title="Paste" onBack={navigation.goBack} />;
+const TITLES = { holders: 'Paste Holders', entries: 'Paste Transactions' };
+
+export function PasteScreen({ navigation, route }: ScreenProps<'Paste'>): ReactElement {
+  const { kind } = route.params;
+  const [pasted, setPasted] = useState<PastedList>();
+  const page = { kind, title: TITLES[kind], onBack: navigation.goBack };
+  return pasted ? (
+    <Preview
+      {...page}
+      pasted={pasted}
+      onStartAgain={() => setPasted(undefined)}
+      onOpenCapital={() => navigation.navigate('CapitalSettings')}
+    />
+  ) : (
+    <PasteBox {...page} onRead={setPasted} />
+  );
 }

@@ -2,7 +2,7 @@ export * from './asGuessed';
 export * from './cautions';
 export type { PastedEntry } from './entryRow';
 export type { PastedHolder } from './holderRow';
-export { columnName, layoutUnder, withMeaning, type Layout } from './layout';
+export { columnName, withMeaning, type Layout } from './layout';
 export { isRecord, withProblem, type DateOrder, type Line } from './lines';
 export * from './list';
 export { MEANING_NAMES, MEANINGS, type ListKind, type Meaning } from './meanings';

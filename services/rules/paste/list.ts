@@ -1,7 +1,7 @@
 // A pasted list with what the user has chosen so far. A choice gives a new list, and leaves the other rows as they are.
 import { accept, type Reading } from '../input';
 import type { Marks } from '../money';
-import { guessLayout, headingScore, type Layout } from './layout';
+import { guessLayout, headingScore, layoutUnder, type Layout } from './layout';
 import type { ListKind, Meaning } from './meanings';
 import { splitSheet, type Sheet, type SheetRow } from './sheet';
 
@@ -53,3 +53,10 @@ export const withDecision = (
 
 export const columnOf = ({ layout }: PastedList, meaning: Meaning): number | undefined =>
   layout.meanings.includes(meaning) ? layout.meanings.indexOf(meaning) : undefined;
+
+/** Takes another row for the heading, or none. Columns that it says nothing about keep their meanings. */
+export function withHeading(kind: ListKind, list: PastedList, heading: SheetRow | undefined, currency: string): PastedList {
+  const guess = layoutUnder(kind, list, heading, currency);
+  const isTelling = guess.questions.length > 0 || guess.meanings.some(Boolean);
+  return { ...list, layout: isTelling ? guess : { ...guess, meanings: list.layout.meanings } };
+}

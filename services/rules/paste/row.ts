@@ -1,5 +1,5 @@
 // Reads the cells of one row, and collects all that is wrong with them.
-import { accept, readDecimal, readQuantity, type Reading } from '../input';
+import { accept, readCount, readDecimal, type Reading } from '../input';
 import { findCurrency } from '../money';
 import type { PasteOptions } from './list';
 import type { Meaning } from './meanings';
@@ -20,7 +20,7 @@ export type RowContext = Readonly<{
 }>;
 
 const PLACEHOLDER = /^([-–—−]+|n\/a|n\.a\.?|none|nil|null|\(blank\))$/i;
-const NO_SHARES = /^(0+([.,]0+)?|[-–—−]*|nil|none)$/i;
+const NO_SHARES = /^([-–—−]*|nil|none)$/i;
 
 /** Whether a cell is empty, or says so. */
 export const isBlank = (cell: string): boolean => !cell || (cell.length < 8 && PLACEHOLDER.test(cell));
@@ -71,7 +71,7 @@ export class RowReader {
   /** An empty cell or a dash is 0, but "n/a" is not known to be. */
   shares(): Reading<number> {
     const text = this.written('shares');
-    return NO_SHARES.test(text) ? accept(0) : readQuantity(text, this.context.options.marks);
+    return NO_SHARES.test(text) ? accept(0) : readCount(text, this.context.options.marks);
   }
 
   price(): string | undefined {
