@@ -38,11 +38,13 @@ class StoredEntries {
   }
 
   private count(entry: ShareTransaction, change: number): void {
-    if (entry.batchId) this.pastedLeft.set(termsOf(entry), (this.pastedLeft.get(termsOf(entry)) ?? 0) + change);
+    if (entry.batchId)
+      this.pastedLeft.set(termsOf(entry), (this.pastedLeft.get(termsOf(entry)) ?? 0) + change);
   }
 
   claim(entry: DraftEntry): boolean {
-    const stored = this.byParties.size > 0 && this.byParties.get(`${termsOf(entry)} ${entry.from} ${entry.to}`)?.pop();
+    const stored =
+      this.byParties.size > 0 && this.byParties.get(`${termsOf(entry)} ${entry.from} ${entry.to}`)?.pop();
     if (stored) this.count(stored, -1);
     return !!stored;
   }
@@ -78,7 +80,10 @@ export function* draftEntries(
 
   const stored = new StoredEntries(state.transactions, new Set(records.map(({ value }) => value.date)));
   const refuse = (index: number, side: 'from' | 'to', cause: string): void => {
-    lines[index] = withProblem(lines[index], { column: columnOf(list, side) ?? columnOf(list, 'party'), cause });
+    lines[index] = withProblem(lines[index], {
+      column: columnOf(list, side) ?? columnOf(list, 'party'),
+      cause,
+    });
   };
   const fresh: DraftEntry[] = [];
   for (const { index, value, from, to } of oldestFirst(records)) {
@@ -86,30 +91,54 @@ export function* draftEntries(
     const line = lines[index];
     if (!isReadable(line) || (from && from.ref === undefined) || (to && to.ref === undefined)) continue;
     const { type, date, quantity, pricePerShare, reference } = value;
-    const entry = { line: index, type, date, from: from?.ref, to: to?.ref, quantity, pricePerShare, reference };
+    const entry = {
+      line: index,
+      type,
+      date,
+      from: from?.ref,
+      to: to?.ref,
+      quantity,
+      pricePerShare,
+      reference,
+    };
     if (stored.claim(entry) && line.row.decision !== 'kept') {
       lines[index] = { ...line, problems: [], already: { canBeAdded: true } };
       continue;
     }
-    if (entry.from === entry.to) refuse(index, 'to', describeRefusal({ rule: 'same-party' }, state, options.marks));
+    if (entry.from === entry.to)
+      refuse(index, 'to', describeRefusal({ rule: 'same-party' }, state, options.marks));
     for (const side of ['from', 'to'] as const) {
       const ref = entry[side];
       const holder = typeof ref === 'string' ? holderById(state.shareholders, ref) : undefined;
-      if (holder?.archived) refuse(index, side, describeRefusal({ rule: 'archived-party', holder }, state, options.marks));
+      if (holder?.archived)
+        refuse(index, side, describeRefusal({ rule: 'archived-party', holder }, state, options.marks));
     }
     if (lines[index].problems.length === 0) fresh.push(entry);
   }
 
   // A name that the user pointed at a holder last time matches no one again, and would add its rows twice.
-  const unasked = new Set(parties.filter(({ key, isMatched }) => !isMatched && !partyChoices.has(key)).map(({ ref }) => ref));
+  const unasked = new Set(
+    parties.filter(({ key, isMatched }) => !isMatched && !partyChoices.has(key)).map(({ ref }) => ref),
+  );
   const isUnaskedNew = (ref: DraftEntry['from']): boolean => typeof ref === 'number' && unasked.has(ref);
   const entries = fresh.filter((entry) => {
     const line = lines[entry.line];
     const isInDoubt =
-      stored.hasLookalike(entry) && line.row.decision !== 'kept' && (isUnaskedNew(entry.from) || isUnaskedNew(entry.to));
+      stored.hasLookalike(entry) &&
+      line.row.decision !== 'kept' &&
+      (isUnaskedNew(entry.from) || isUnaskedNew(entry.to));
     if (isInDoubt) lines[entry.line] = withProblem(line, { cause: LOOKALIKE, isDoubt: true });
     return !isInDoubt;
   });
   const problems = reading.problems.slice();
-  return { ...reading, lines, problems, holders, holderOfLine: new Map(), entries, parties, usesOpeningDate: false };
+  return {
+    ...reading,
+    lines,
+    problems,
+    holders,
+    holderOfLine: new Map(),
+    entries,
+    parties,
+    usesOpeningDate: false,
+  };
 }

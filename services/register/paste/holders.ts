@@ -38,19 +38,29 @@ export function* draftHolders(
     if (!isRecord(line)) continue;
     const { name, registrationNumber = '', email, address, notes, shares, date, pricePerShare } = line.value;
     const key = registrationKey(registrationNumber);
-    const holder = key ? holderWithNumberKey(state.shareholders, key) : namesakesOf(state.shareholders, name)[0];
+    const holder = key
+      ? holderWithNumberKey(state.shareholders, key)
+      : namesakesOf(state.shareholders, name)[0];
     if (holder && !isKnownAs(holder, name)) {
       const cause = describeRefusal({ rule: 'number-taken', holder }, state, options.marks);
       lines[index] = withProblem(line, { column: columnOf(list, 'registrationNumber'), cause });
     } else if (holder && isReadable(line) && (key || line.row.decision !== 'kept')) {
       lines[index] = { ...line, problems: [], already: { holder, canBeAdded: !key } };
     } else if (line.problems.length === 0) {
-      const to = placeByNumber.get(key) ?? holders.push({ name, registrationNumber, email, address, notes }) - 1;
+      const to =
+        placeByNumber.get(key) ?? holders.push({ name, registrationNumber, email, address, notes }) - 1;
       if (key) placeByNumber.set(key, to);
       holderOfLine.set(index, to);
       if (!shares) continue;
       usesOpeningDate ||= date === undefined;
-      entries.push({ line: index, type: 'issue', date: date ?? openingDate, to, quantity: shares, pricePerShare });
+      entries.push({
+        line: index,
+        type: 'issue',
+        date: date ?? openingDate,
+        to,
+        quantity: shares,
+        pricePerShare,
+      });
     }
   }
 

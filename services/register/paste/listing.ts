@@ -9,9 +9,15 @@ export function previewItems({ rows, parties, lines, paste }: PastePlan): Previe
   const sections: [string, readonly PreviewItem[]][] = [
     ['Rows to mend', rows.problem],
     ['Names to choose for', parties.filter(({ ref }) => ref === undefined)],
-    ['Names that match no one exactly', parties.filter(({ ref, isMatched }) => ref !== undefined && !isMatched)],
+    [
+      'Names that match no one exactly',
+      parties.filter(({ ref, isMatched }) => ref !== undefined && !isMatched),
+    ],
     ['Left out', rows['left-out']],
-    ['Passed over', rows['passed-over'].filter((index) => lines[index].row.number !== paste.list.layout.heading?.number)],
+    [
+      'Passed over',
+      rows['passed-over'].filter((index) => lines[index].row.number !== paste.list.layout.heading?.number),
+    ],
     ['To be added', rows.added],
     ['In the register already', rows.already],
   ];

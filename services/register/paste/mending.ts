@@ -38,12 +38,15 @@ export function mended(list: PastedList, { row, edits, everywhere, decide }: Men
   return decide ? withDecision(result, decide.rows, decide.decision) : result;
 }
 
-const troubleOf = ({ problems }: PasteLine): string => problems.map(({ column, cause }) => `${column} ${cause}`).join();
+const troubleOf = ({ problems }: PasteLine): string =>
+  problems.map(({ column, cause }) => `${column} ${cause}`).join();
 
 /** The numbers of the rows that have the very same problems as this one. */
 function rowsTroubledLike({ lines, rows }: PastePlan, line: PasteLine): number[] {
   const trouble = troubleOf(line);
-  return rows.problem.filter((index) => troubleOf(lines[index]) === trouble).map((index) => lines[index].row.number);
+  return rows.problem
+    .filter((index) => troubleOf(lines[index]) === trouble)
+    .map((index) => lines[index].row.number);
 }
 
 /** What the user can decide about a row, apart from mending its cells. */
@@ -59,7 +62,11 @@ export function decisionsFor(plan: PastePlan, line: PasteLine): (Decision & { la
   const alike = status === 'problem' ? rowsTroubledLike(plan, line) : rows;
   const all = `all ${formatCount(alike.length, plan.paste.options.marks)} rows with this problem`;
   const isInDoubt = line.aside !== undefined || line.problems.some(({ isDoubt }) => isDoubt);
-  const offers = (decision: Decision['decision'], one: string, several: string): (Decision & { label: string })[] => [
+  const offers = (
+    decision: Decision['decision'],
+    one: string,
+    several: string,
+  ): (Decision & { label: string })[] => [
     { label: one, rows, decision },
     ...(alike.length > 1 ? [{ label: several, rows: alike, decision }] : []),
   ];

@@ -19,7 +19,9 @@ function seriesFrom(first: string, second: string): (step: number) => string {
 export function offerNumbers(holders: ShareholderDetails[], stored: Holders): string[] {
   const lacking = holders.filter(({ registrationNumber }) => !registrationNumber);
   if (lacking.length === 0) return [];
-  const keys = [...stored, ...holders].flatMap(({ registrationNumber }) => registrationKey(registrationNumber) || []);
+  const keys = [...stored, ...holders].flatMap(
+    ({ registrationNumber }) => registrationKey(registrationNumber) || [],
+  );
   const own = holders.findLast(({ registrationNumber }) => /\d/.test(registrationNumber))?.registrationNumber;
 
   const seriesLike = (pattern: string): ((step: number) => string) | undefined => {

@@ -18,7 +18,13 @@ export class Parties {
     let party = this.byText.get(text);
     if (party) return party;
     const key = `${comparable(name)}\n${registrationKey(number ?? '')}`;
-    party = this.byKey.get(key) ?? { key, name, number, namesakes: namesakesOf(this.stored, name), isMatched: false };
+    party = this.byKey.get(key) ?? {
+      key,
+      name,
+      number,
+      namesakes: namesakesOf(this.stored, name),
+      isMatched: false,
+    };
     this.byKey.set(key, party);
     this.byText.set(text, party);
     return party;
@@ -44,10 +50,15 @@ export class Parties {
       return holders.push({ name, registrationNumber: isTaken ? '' : number }) - 1;
     }
 
-    function settle(party: PastedParty, certain: HolderRef | undefined, likely: () => HolderRef | undefined): void {
+    function settle(
+      party: PastedParty,
+      certain: HolderRef | undefined,
+      likely: () => HolderRef | undefined,
+    ): void {
       const choice = choices.get(party.key);
       party.isMatched = certain !== undefined && choice === undefined;
-      party.ref = choice === NEW_HOLDER ? asNew(party) : (holderById(stored, choice)?.id ?? certain ?? likely());
+      party.ref =
+        choice === NEW_HOLDER ? asNew(party) : (holderById(stored, choice)?.id ?? certain ?? likely());
     }
 
     for (const party of parties) {
@@ -65,9 +76,13 @@ export class Parties {
       const { name, number, namesakes } = party;
       if (number) continue;
       const others = numberedAs(name);
-      const known = holderWithNumber(stored, name) ?? (namesakes.length === 1 && others.length < 2 ? namesakes[0] : undefined);
+      const known =
+        holderWithNumber(stored, name) ??
+        (namesakes.length === 1 && others.length < 2 ? namesakes[0] : undefined);
       const sameAs = namesakes.length === 0 && others.length === 1 ? others[0].ref : undefined;
-      settle(party, known?.id ?? sameAs, () => (namesakes.length + others.length === 0 ? asNew(party) : undefined));
+      settle(party, known?.id ?? sameAs, () =>
+        namesakes.length + others.length === 0 ? asNew(party) : undefined,
+      );
     }
     return { parties, holders };
   }

@@ -1,11 +1,5 @@
 // All that the preview of a paste shows, and that Confirm saves.
-import {
-  cautionsAbout,
-  LIMITS,
-  readEntryList,
-  readHolderList,
-  type Work,
-} from '@/services/rules';
+import { cautionsAbout, LIMITS, readEntryList, readHolderList, type Work } from '@/services/rules';
 
 import { andThen, refuse, type Command } from '../command';
 import { asBatch } from '../commands/batches';
@@ -68,7 +62,13 @@ export function* planPaste(state: RegisterState, paste: Paste): Work<PastePlan> 
   const offeredNumbers = offerNumbers(holders, state.shareholders);
   yield 1;
 
-  const rows: Record<RowStatus, number[]> = { problem: [], added: [], already: [], 'left-out': [], 'passed-over': [] };
+  const rows: Record<RowStatus, number[]> = {
+    problem: [],
+    added: [],
+    already: [],
+    'left-out': [],
+    'passed-over': [],
+  };
   lines.forEach((line, index) => rows[statusOf(line)].push(index));
   const sums = { issue: 0, transfer: 0, buyback: 0 };
   entries.forEach(({ type, quantity }) => (sums[type] += quantity));
@@ -76,19 +76,27 @@ export function* planPaste(state: RegisterState, paste: Paste): Work<PastePlan> 
 
   const { marks } = paste.options;
   if (issuedAfter > LIMITS.count) problems.push(describeRefusal({ rule: 'too-many-shares' }, state, marks));
-  for (const [records, added] of [['shareholders', holders], ['transactions', entries]] as const) {
+  for (const [records, added] of [
+    ['shareholders', holders],
+    ['transactions', entries],
+  ] as const) {
     if (state[records].length + added.length <= LIMITS[records]) continue;
     problems.push(describeRefusal({ rule: 'too-many', records }, state, marks));
   }
-  const authorizedNeeded = issuedAfter > state.authorized && issuedAfter <= LIMITS.count ? issuedAfter : undefined;
-  const isSettled = problems.length + rows.problem.length === 0 && parties.every(({ ref }) => ref !== undefined);
+  const authorizedNeeded =
+    issuedAfter > state.authorized && issuedAfter <= LIMITS.count ? issuedAfter : undefined;
+  const isSettled =
+    problems.length + rows.problem.length === 0 && parties.every(({ ref }) => ref !== undefined);
   return {
     ...draft,
     paste,
     state,
     rows,
     offeredNumbers,
-    cautions: cautionsAbout(paste.list, entries.map(({ line }) => lines[line].row)),
+    cautions: cautionsAbout(
+      paste.list,
+      entries.map(({ line }) => lines[line].row),
+    ),
     issued: sums.issue,
     outstandingAfter: state.position.outstanding + sums.issue - sums.buyback,
     authorizedNeeded,
@@ -114,7 +122,9 @@ export function savePaste({ state: shown, holders, entries, canSave }: PastePlan
     }),
   );
   return (state, phone) => {
-    const isCurrent = (['capital', 'shareholders', 'transactions'] as const).every((name) => state[name] === shown[name]);
+    const isCurrent = (['capital', 'shareholders', 'transactions'] as const).every(
+      (name) => state[name] === shown[name],
+    );
     return canSave && isCurrent ? addAll(state, phone) : refuse({ rule: 'stale-preview' });
   };
 }

@@ -27,7 +27,7 @@ const placeOf = (id: string): number => (id.startsWith(TRIAL) ? Number(id.slice(
 /** The cells of the rows that add no entry yet. Whoever they name may be short only for that reason. */
 function cellsInWaiting({ lines, entries }: Draft): Set<string> {
   const drafted = new Set(entries.map(({ line }) => line));
-  const waiting = lines.filter((line, index) => isRecord(line) && !line.already && !drafted.has(index));
+  const waiting = lines.filter((line, index) => !line.already && isRecord(line) && !drafted.has(index));
   return new Set(waiting.flatMap(({ row }) => row.cells.map(comparable)));
 }
 
@@ -54,19 +54,27 @@ export function* markShortfalls(state: RegisterState, { list, options }: Paste, 
     const result = replay(ledger, LIMITS.count);
     if (result.ok || result.fault.rule !== 'overdrawn') return;
     const { transaction, shareholderId, shortfall } = result.fault;
-    const { name, registrationNumber } = holderById(state.shareholders, shareholderId) ?? holders[placeOf(shareholderId)];
+    const { name, registrationNumber } =
+      holderById(state.shareholders, shareholderId) ?? holders[placeOf(shareholderId)];
     waiting ??= cellsInWaiting(draft);
 
     if (!waiting.has(comparable(name)) && !waiting.has(comparable(registrationNumber))) {
       const own = entries[placeOf(transaction.id)];
       // A stored entry fails because of the last pasted row that took the holder's shares before it.
-      const { line } = own ?? entries.findLast(({ from, date }) => from === shareholderId && date < transaction.date)!;
+      const { line } =
+        own ?? entries.findLast(({ from, date }) => from === shareholderId && date < transaction.date)!;
       const left = `This leaves ${isolated(name)} with ${formatCount(-shortfall, options.marks)} shares on ${transaction.date}`;
       const cause = own ? left : `${left}, at a transaction that the register has already`;
       lines[line] = withProblem(lines[line], { column: columnOf(list, 'shares'), cause });
     }
     // Making up the shortfall keeps it from failing the rows that follow.
-    const loan = { ...transaction, type: 'issue', fromShareholderId: undefined, toShareholderId: shareholderId, quantity: shortfall } as const;
+    const loan = {
+      ...transaction,
+      type: 'issue',
+      fromShareholderId: undefined,
+      toShareholderId: shareholderId,
+      quantity: shortfall,
+    } as const;
     ledger = splicedLedger(ledger, ledger.indexOf(transaction), 0, [loan]);
   }
   draft.problems.push(`More rows may overdraw a holder. The first ${MOST_SHORTFALLS} were checked.`);

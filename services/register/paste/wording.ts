@@ -33,7 +33,8 @@ function describeHolder(plan: PastePlan, index: number, holder: PastedHolder): R
   const { name, registrationNumber, email, address, notes, shares, date, pricePerShare } = holder;
   const place = plan.holderOfLine.get(index);
   const offered = place !== undefined && `${numberLabel(plan.holders[place].registrationNumber)} (offered)`;
-  const issue = shares !== undefined && joined([date ?? plan.paste.openingDate, priceOf(plan, pricePerShare)]);
+  const issue =
+    shares !== undefined && joined([date ?? plan.paste.openingDate, priceOf(plan, pricePerShare)]);
   return {
     title: name,
     lines: [joined([registrationNumber ? numberLabel(registrationNumber) : offered, issue])],
@@ -81,18 +82,24 @@ export function describePassedOver({ paste: { list, options }, lines, rows, stat
   const { layout } = list;
   const count = (places: readonly unknown[]): string => countOf(places.length, 'row', options.marks);
   const unused = layout.meanings.flatMap((meaning, column) => (meaning ? [] : columnName(layout, column)));
-  const asides = rows['passed-over'].map((index) => lines[index]).filter(({ row }) => row.number !== layout.heading?.number);
+  const asides = rows['passed-over']
+    .map((index) => lines[index])
+    .filter(({ row }) => row.number !== layout.heading?.number);
   const empty = list.rows[list.rows.length - 1].number - list.rows.length;
   const differing = rows.already.filter((index) => {
     const { already, shares } = lines[index];
     return already?.holder && shares && shares !== balanceOf(state.position, already.holder.id);
   });
-  const differences = differing.length > 0 ? `, ${formatCount(differing.length, options.marks)} with other shares than listed` : '';
+  const differences =
+    differing.length > 0
+      ? `, ${formatCount(differing.length, options.marks)} with other shares than listed`
+      : '';
   return [
     rows.already.length > 0 && `In the register already: ${count(rows.already)}${differences}`,
     rows['left-out'].length > 0 && `Left out by you: ${count(rows['left-out'])}`,
     unused.length > 0 && `Columns not used: ${someOf(unused)}`,
-    asides.length > 0 && `Rows passed over: ${someOf(asides.map(({ row, aside }) => `${row.number} (${ASIDES[aside!]})`))}`,
+    asides.length > 0 &&
+      `Rows passed over: ${someOf(asides.map(({ row, aside }) => `${row.number} (${ASIDES[aside!]})`))}`,
     empty > 0 && `Empty rows: ${formatCount(empty, options.marks)}`,
   ].filter((sentence) => sentence !== false);
 }
@@ -104,7 +111,11 @@ export function describeOfferedNumbers({ offeredNumbers: numbers }: PastePlan): 
 export function describeAuthorizedNeeded({ authorizedNeeded, state, paste }: PastePlan): string | undefined {
   if (authorizedNeeded === undefined || !state.capital) return undefined;
   const { marks } = paste.options;
-  const capital = formatMoney(valueOfShares(authorizedNeeded, state.capital.parValue), state.capital.currency, marks);
+  const capital = formatMoney(
+    valueOfShares(authorizedNeeded, state.capital.parValue),
+    state.capital.currency,
+    marks,
+  );
   const needed = countOf(authorizedNeeded, 'authorized share', marks);
   return `This needs ${needed}, an authorized capital of ${capital}. The company has ${formatCount(state.authorized, marks)}.`;
 }
@@ -113,7 +124,10 @@ export const partyLabel = ({ name, number }: PastedParty): string =>
   number && number !== name ? `${isolated(name)} (${isolated(number)})` : name;
 
 /** Who a party is taken for, or why the user must say. */
-export function describePastedParty({ state, holders }: PastePlan, { ref, number, namesakes }: PastedParty): string {
+export function describePastedParty(
+  { state, holders }: PastePlan,
+  { ref, number, namesakes }: PastedParty,
+): string {
   if (typeof ref === 'number') return `New shareholder, ${numberLabel(holders[ref].registrationNumber)}`;
   const holder = holderById(state.shareholders, ref);
   if (holder) return `Taken for ${nameAndNumber(holder)}`;
@@ -126,7 +140,10 @@ export function describePastedParty({ state, holders }: PastePlan, { ref, number
 
 export function describeAdded({ holders, entries, paste }: PastePlan): string {
   const { marks } = paste.options;
-  return [holders.length > 0 && countOf(holders.length, 'shareholder', marks), entries.length > 0 && countOf(entries.length, 'transaction', marks)]
+  return [
+    holders.length > 0 && countOf(holders.length, 'shareholder', marks),
+    entries.length > 0 && countOf(entries.length, 'transaction', marks),
+  ]
     .filter(Boolean)
     .join(' and ');
 }

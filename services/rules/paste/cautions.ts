@@ -6,7 +6,8 @@ import type { PastedList } from './list';
 import { isBlank } from './row';
 import type { SheetRow } from './sheet';
 
-const CLASS = /^(share |stock |security )?(class|serie)( share| stock)?$|^(share|stock|security) type$|^security$/;
+const CLASS =
+  /^(share |stock |security )?(class|serie)( share| stock)?$|^(share|stock|security) type$|^security$/;
 const DEPARTURE = /\b(ceased|ceasing|cessation|left|leaving|resigned|exit|withdrawn|terminated|cancell?ed)\b/;
 
 /** `rows` are those whose shares will be added. */
@@ -19,6 +20,8 @@ export function cautionsAbout({ layout }: PastedList, rows: readonly SheetRow[])
       return `“${name}” names several classes. The register has one class, and counts all of these shares alike.`;
     }
     const [first] = DEPARTURE.test(words) ? filled() : [];
-    return first ? `“${name}” is filled in beside shares, first in row ${first.number}. Those shares count as held.` : [];
+    return first
+      ? `“${name}” is filled in beside shares, first in row ${first.number}. Those shares count as held.`
+      : [];
   });
 }

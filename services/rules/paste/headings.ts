@@ -45,7 +45,8 @@ const COUNT = 'no qty quantity count';
 const CLASSES = 'ordinary ord common equity preferred preference pref classed serie seed voting non a b c d';
 const ACQUIRED =
   'issue issued issuance allotted allotment acquired acquisition purchase purchased subscribed';
-const JOINED = 'joined join joining since entered entry registered registration admitted admission became becoming';
+const JOINED =
+  'joined join joining since entered entry registered registration admitted admission became becoming';
 const NOTES = 'note comment remark memo';
 const SELLER = 'transferor seller vendor assignor';
 const BUYER = 'transferee buyer purchaser allottee recipient assignee subscriber';

@@ -51,7 +51,8 @@ const SCALED = /\b0{3}s?\b|thousand|million|\blakh|\bcrore|\((k|m|mn)\)/i;
 const MINOR_UNITS = /\b(pence|cents?)\b|\([pc]\)/i;
 // A sign before a digit belongs to a par value, as in "Shares of £1".
 const CURRENCY_MARKS = /[$£€¥₹](?! ?\d)|\b[A-Z]{3}\b/g;
-const MAY_BE_SHARES = /\b(share|stock|unit|holding|shareholding|amount|total|capital|classed|serie|diluted)\b/;
+const MAY_BE_SHARES =
+  /\b(share|stock|unit|holding|shareholding|amount|total|capital|classed|serie|diluted)\b/;
 const IS_NOT_SHARES = /\b(percent|price|date|per|paid|value|class)\b/;
 const SHARES_OUT = /\b(transferred|sold|disposed|disposal|cancell?ed|redeemed|withdrawn|repurchased)\b/;
 

@@ -55,7 +55,12 @@ export const columnOf = ({ layout }: PastedList, meaning: Meaning): number | und
   layout.meanings.includes(meaning) ? layout.meanings.indexOf(meaning) : undefined;
 
 /** Takes another row for the heading, or none. Columns that it says nothing about keep their meanings. */
-export function withHeading(kind: ListKind, list: PastedList, heading: SheetRow | undefined, currency: string): PastedList {
+export function withHeading(
+  kind: ListKind,
+  list: PastedList,
+  heading: SheetRow | undefined,
+  currency: string,
+): PastedList {
   const guess = layoutUnder(kind, list, heading, currency);
   const isTelling = guess.questions.length > 0 || guess.meanings.some(Boolean);
   return { ...list, layout: isTelling ? guess : { ...guess, meanings: list.layout.meanings } };

@@ -1,5 +1,5 @@
 // cases.json and the lists here are model-labelled. In a case, null means refused.
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { ENGLISH, FRENCH, GERMAN, times } from '@/tests/samples';
 

@@ -53,7 +53,6 @@ function* readList<Value>(
   return { lines, problems, dateOrder };
 }
 
-
 function checkNumbers(lines: Line<PastedHolder>[], column?: number): void {
   const firstWith = new Map<string, Line<PastedHolder>>();
   for (let index = 0; index < lines.length; index++) {
