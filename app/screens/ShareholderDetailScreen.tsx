@@ -2,51 +2,81 @@ import { useMemo, useState, type ReactElement } from 'react';
 
 import { Button, ButtonRow, IconButton } from '@/components/base/Button';
 import { EmptyState } from '@/components/base/EmptyState';
-import { Fact } from '@/components/base/Fact';
 import { Page } from '@/components/base/Page';
-import { RecordList } from '@/components/base/RecordList';
 import { Segments } from '@/components/base/Segments';
 import { Surface } from '@/components/base/Surface';
-import { PaymentRow } from '@/components/dividends/PayoutRow';
-import { EntryRow, TYPE_OPTIONS } from '@/components/ledger/EntryRow';
-import { HolderRemoval } from '@/components/shareholders/HolderRemoval';
+import { BatchRemoval } from '@/components/corrections/BatchRemoval';
+import { RecordHistory } from '@/components/corrections/RecordHistory';
+import { HolderDividends } from '@/components/dividends/HolderDividends';
+import { TYPE_OPTIONS } from '@/components/ledger/EntryRow';
+import { HolderActions } from '@/components/shareholders/HolderActions';
+import { HolderEntries } from '@/components/shareholders/HolderEntries';
+import { HolderIdentity } from '@/components/shareholders/HolderIdentity';
 import { HolderSummary } from '@/components/shareholders/HolderSummary';
 import { useRegisterState } from '@/contexts/RegisterContext';
-import type { ScreenProps } from '@/navigation/routes';
+import { useCommands } from '@/hooks/useCommands';
+import { useCorrections } from '@/hooks/useCorrections';
 import { useFigures } from '@/hooks/useFigures';
-import { describeOtherParty, historyOf, holderById, paymentsTo, totalsOf } from '@/services/register';
-import { balanceOf, changeFor } from '@/services/rules';
+import type { ScreenProps } from '@/navigation/routes';
+import { currentIdOf, historyOf, holderById } from '@/services/register';
+import { timesPaid } from '@/services/register/holders';
+
+type Section = 'shares' | 'dividends' | 'corrections';
 
 export function ShareholderDetailScreen({
   navigation,
   route,
 }: ScreenProps<'ShareholderDetail'>): ReactElement {
-  const { id } = route.params;
   const state = useRegisterState();
-  const { count, money } = useFigures();
-  const [section, setSection] = useState<'transactions' | 'dividends'>('transactions');
+  const { count } = useFigures();
+  const { run, refusal } = useCommands();
+  const [section, setSection] = useState<Section>('shares');
+  // Once a duplicate is merged, their screen is that of the holder who stays.
+  const id = currentIdOf(state.shareholders, route.params.id);
   const holder = holderById(state.shareholders, id);
-  const payments = useMemo(
-    () => (holder ? paymentsTo(state.distributions, holder) : []),
-    [state.distributions, holder],
+  const corrections = useCorrections(id);
+  const paid = useMemo(
+    () => holder && state.historyRead && count(timesPaid(state, holder)),
+    [state, holder, count],
   );
-  const totals = totalsOf(payments);
-  if (!holder) return <Page title="Shareholder" onBack={navigation.goBack} />;
 
-  const history = historyOf(state.transactions, id);
-  const { entries, balances } = history;
-  const shares = balanceOf(state.position, id);
-  const steps = entries.map((entry, index) => ({ entry, balance: balances[index] })).reverse();
+  if (!holder) {
+    return (
+      <Page scrolls title="Shareholder" onBack={navigation.goBack}>
+        <EmptyState
+          icon="person-outline"
+          title="This shareholder is no longer in the register"
+          text="Corrections, on Ledger, says when they were removed."
+        />
+      </Page>
+    );
+  }
 
-  const header = (
+  const sections = (
+    <Segments
+      label="Section"
+      options={[
+        { value: 'shares', label: 'Overview' },
+        { value: 'dividends', label: 'Dividends', count: paid || undefined },
+        { value: 'corrections', label: 'Corrections', count: corrections && count(corrections.length) },
+      ]}
+      value={section}
+      onChange={setSection}
+    />
+  );
+  const shortHeader = (
     <>
-      <HolderSummary
-        holder={holder}
-        history={history}
-        shares={shares}
-        outstanding={state.position.outstanding}
-        capital={state.capital!}
-      />
+      {sections}
+      <Surface>
+        <HolderIdentity holder={holder} />
+      </Surface>
+    </>
+  );
+  const history = historyOf(state.transactions, id);
+  const overview = (
+    <>
+      {sections}
+      <HolderSummary holder={holder} history={history} date={route.params.date} />
       {!holder.archived && (
         <ButtonRow>
           {TYPE_OPTIONS.map(({ value: type, label }) => (
@@ -58,28 +88,12 @@ export function ShareholderDetailScreen({
           ))}
         </ButtonRow>
       )}
-      <HolderRemoval
+      <HolderActions
         holder={holder}
-        hasShares={shares > 0}
-        hasTransactions={entries.length > 0}
+        run={run}
+        onMerge={() => navigation.navigate('MergeHolder', { id })}
         onDeleted={navigation.goBack}
       />
-      <Segments
-        label="History"
-        options={[
-          { value: 'transactions', label: 'Transactions', count: count(entries.length) },
-          { value: 'dividends', label: 'Dividends', count: count(payments.length) },
-        ]}
-        value={section}
-        onChange={setSection}
-      />
-      {section === 'dividends' && totals.length > 0 && (
-        <Surface>
-          {totals.map(([currency, total]) => (
-            <Fact key={currency} label={`Total in ${currency}`} value={money(total, currency)} />
-          ))}
-        </Surface>
-      )}
     </>
   );
 
@@ -94,34 +108,27 @@ export function ShareholderDetailScreen({
           onPress={() => navigation.navigate('ShareholderForm', { id })}
         />
       }
+      scrolls={section === 'corrections'}
+      refusal={refusal}
     >
-      {section === 'transactions' ? (
-        <RecordList
-          header={header}
-          items={steps}
-          keyOf={({ entry }) => entry.id}
-          rowFor={({ entry, balance }) => {
-            const change = changeFor(id, entry);
-            return (
-              <EntryRow
-                entry={entry}
-                parties={describeOtherParty(state, entry, id)}
-                figure={(change > 0 ? '+' : '') + count(change)}
-                caption={`Balance ${count(balance)}`}
-                onPress={() => navigation.navigate('TransactionDetail', { id: entry.id })}
-              />
-            );
-          }}
-          empty={<EmptyState icon="swap-horizontal" title="No transactions yet" />}
+      {section === 'shares' && (
+        <HolderEntries
+          history={history}
+          header={overview}
+          onOpen={(entryId) => navigation.navigate('TransactionDetail', { id: entryId })}
         />
-      ) : (
-        <RecordList
-          header={header}
-          items={payments}
-          keyOf={({ distribution, line }) => `${distribution.id} ${line.shareholderId}`}
-          rowFor={(payment) => <PaymentRow {...payment} />}
-          empty={<EmptyState icon="cash-outline" title="No dividends yet" />}
-        />
+      )}
+      {section === 'dividends' && <HolderDividends holder={holder} header={shortHeader} />}
+      {section === 'corrections' && (
+        <>
+          {shortHeader}
+          <RecordHistory record={holder} />
+          <BatchRemoval
+            batchId={holder.batchId}
+            run={run}
+            onRemoved={({ shareholders }) => holderById(shareholders, id) ?? navigation.goBack()}
+          />
+        </>
       )}
     </Page>
   );

@@ -1,14 +1,23 @@
 import type { ReactElement } from 'react';
 
 import { Button } from '@/components/base/Button';
+import { Segments } from '@/components/base/Segments';
 import { Surface } from '@/components/base/Surface';
+import { FieldFrame } from '@/components/form/FieldFrame';
 import { FormPage } from '@/components/form/FormPage';
 import { TextField } from '@/components/form/TextField';
 import type { ScreenProps } from '@/navigation/routes';
 import { useShareholderForm } from '@/hooks/useShareholderForm';
+import { isolated } from '@/services/register';
+
+const OLD_NAME_CHOICES = [
+  { value: 'keep', label: 'Keep as former name' },
+  { value: 'drop', label: 'Don’t keep' },
+];
 
 export function ShareholderFormScreen(props: ScreenProps<'ShareholderForm'>): ReactElement {
-  const { form, isNew, namesakeNotice, offeredNumber, save, saveAndAdd } = useShareholderForm(props);
+  const { form, isNew, replacedName, namesakeNotice, offeredNumber, save, saveAndAdd } =
+    useShareholderForm(props);
   const { field } = form;
 
   return (
@@ -28,6 +37,16 @@ export function ShareholderFormScreen(props: ScreenProps<'ShareholderForm'>): Re
           field={field('name')}
           next={field('registrationNumber')}
         />
+        {replacedName && (
+          <FieldFrame label={`Old name: ${isolated(replacedName)}`}>
+            <Segments
+              label="Old name"
+              options={OLD_NAME_CHOICES}
+              value={form.texts.oldName}
+              onChange={(choice) => form.set('oldName', choice)}
+            />
+          </FieldFrame>
+        )}
         <TextField
           label="Registration number"
           kind="code"
@@ -41,7 +60,17 @@ export function ShareholderFormScreen(props: ScreenProps<'ShareholderForm'>): Re
             onPress={() => form.set('registrationNumber', offeredNumber)}
           />
         )}
-        <TextField label="Email" optional kind="email" field={field('email')} next={field('notes')} />
+        <TextField label="Email" optional kind="email" field={field('email')} next={field('address')} />
+        <TextField label="Address" optional kind="prose" field={field('address')} />
+        {!isNew && (
+          <TextField
+            label="Former names"
+            optional
+            kind="prose"
+            hint="One to a line. Search finds them too."
+            field={field('formerNames')}
+          />
+        )}
         <TextField label="Notes" optional kind="prose" field={field('notes')} />
       </Surface>
     </FormPage>

@@ -1,63 +1,65 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/base/AppText';
 import { Fact } from '@/components/base/Fact';
+import { FoldedText } from '@/components/base/FoldedText';
 import { Surface } from '@/components/base/Surface';
+import { useRegisterState } from '@/contexts/RegisterContext';
 import { useFigures } from '@/hooks/useFigures';
+import { positionOn } from '@/services/register';
+import { tenureOf } from '@/services/register/holders';
 import {
+  balanceOf,
   formatPercentage,
   valueOfShares,
-  type CapitalProfile,
   type HolderHistory,
   type Shareholder,
 } from '@/services/rules';
-import { palette, space } from '@/theme';
+import { palette } from '@/theme';
 
-import { HolderBadge } from './HolderBadge';
+import { HolderIdentity } from './HolderIdentity';
 
 type Props = {
   holder: Shareholder;
   history: HolderHistory;
-  shares: number;
-  outstanding: number;
-  capital: CapitalProfile;
+  /** A past date, whose holding is shown beside today's. */
+  date?: string;
 };
 
-export function HolderSummary({ holder, history, shares, outstanding, capital }: Props): ReactElement {
+/** Who a holder is, what they hold and since when, then their longer details. */
+export function HolderSummary({ holder, history, date }: Props): ReactElement {
+  const state = useRegisterState();
   const { count, money, percent } = useFigures();
-  const { entries, since, ceased } = history;
-  const firstHeld = entries[0]?.date;
+  const { parValue, currency } = state.capital!;
+  const shares = history.balances[history.balances.length - 1] ?? 0;
+  const { firstHeld, since, ceased } = tenureOf(history);
+  const { formerNames, address, notes } = holder;
+
+  const stake = (when: string, held: number, outstanding: number): ReactElement => (
+    <>
+      <View style={styles.rule} />
+      <Fact label={`Shares${when}`} value={count(held)} />
+      <Fact label={`Ownership${when}`} value={percent(formatPercentage(held, outstanding))} />
+    </>
+  );
+  const past = date && positionOn(state, date);
+
   return (
     <Surface>
-      <View style={styles.identity}>
-        <HolderBadge holder={holder} />
-        <View style={styles.words}>
-          <AppText kind="heading" selectable>
-            {holder.name}
-          </AppText>
-          {[holder.registrationNumber, holder.email, holder.archived && 'Archived']
-            .filter(Boolean)
-            .map((line, index) => (
-              <AppText key={index} kind="small" muted selectable>
-                {line}
-              </AppText>
-            ))}
-        </View>
-      </View>
-      {holder.notes && <AppText selectable>{holder.notes}</AppText>}
-      <View style={styles.rule} />
-      <Fact label="Shares" value={count(shares)} />
-      <Fact label="Ownership" value={percent(formatPercentage(shares, outstanding))} />
-      <Fact label="Nominal value" value={money(valueOfShares(shares, capital.parValue), capital.currency)} />
+      <HolderIdentity holder={holder} />
+      {past && stake(` on ${date}`, balanceOf(past, holder.id), past.outstanding)}
+      {stake(date ? ' today' : '', shares, state.position.outstanding)}
+      <Fact label="Nominal value" value={money(valueOfShares(shares, parValue), currency)} />
       {(ceased || firstHeld !== since) && <Fact label="First held" value={firstHeld} />}
       <Fact label={ceased ? 'Ceased on' : 'Holder since'} value={ceased ?? since} />
+      {(formerNames || address || notes) && <View style={styles.rule} />}
+      <FoldedText label="Former names" text={formerNames?.join('\n')} />
+      <FoldedText label="Address" text={address} />
+      <FoldedText label="Notes" text={notes} />
     </Surface>
   );
 }
 
 const styles = StyleSheet.create({
-  identity: { flexDirection: 'row', alignItems: 'center', gap: space.medium },
-  words: { flex: 1, gap: space.hair },
   rule: { height: 1, backgroundColor: palette.rule },
 });

@@ -1,6 +1,7 @@
 import {
   changeFor,
   readFormerNames,
+  readNotes,
   type Ledger,
   type Shareholder,
   type ShareTransaction,
@@ -17,12 +18,21 @@ export type MergePlan = Readonly<{
   ok: true;
   duplicate: Shareholder;
   survivor: Shareholder;
-  /** The survivor as they will be. */
+  /** The survivor and the ledger as they will be. */
   merged: Shareholder;
+  ledger: Ledger;
   /** The duplicate's entries that pass to the survivor, and the transfers between the two, which go. */
   moved: Ledger;
   dropped: Ledger;
+  /** The duplicate's details that the merged record lacks. Only the log keeps them. */
+  droppedDetails: Pick<Shareholder, 'email' | 'address' | 'notes'>;
 }>;
+
+/** Both notes, unless one says it all or together they are too long. */
+function joinedNotes(kept = '', added = ''): string | undefined {
+  const joined = readNotes(kept.includes(added) ? kept : `${kept}\n\n${added}`);
+  return joined.ok ? joined.value : kept || added;
+}
 
 export function planMerge(
   state: RegisterState,
@@ -35,21 +45,41 @@ export function planMerge(
   if (duplicate === survivor) return refuse({ rule: 'same-holder' });
   const names = [...(survivor.formerNames ?? []), ...(duplicate.formerNames ?? []), duplicate.name];
   const formerNames = readFormerNames(names, survivor.name);
-  if (!formerNames.ok) return refuseField('formerNames', formerNames);
+  if (!formerNames.ok) {
+    const message = `${formerNames.message}. Remove some from either record, then merge.`;
+    return refuseField('formerNames', { message });
+  }
 
   const merged = {
     ...survivor,
     email: survivor.email ?? duplicate.email,
     address: survivor.address ?? duplicate.address,
-    notes: survivor.notes ?? duplicate.notes,
+    notes: joinedNotes(survivor.notes, duplicate.notes),
     formerNames: formerNames.value,
     archived: survivor.archived && duplicate.archived,
     mergedIds: [...(survivor.mergedIds ?? []), ...idsOf(duplicate)],
   };
+  const { email, address, notes } = duplicate;
+  const droppedDetails = {
+    email: email === merged.email ? undefined : email,
+    address: address === merged.address ? undefined : address,
+    notes: notes && merged.notes?.includes(notes) ? undefined : notes,
+  };
+
+  const isBetweenThem = (entry: ShareTransaction): boolean =>
+    changeFor(duplicateId, entry) !== 0 && changeFor(survivorId, entry) !== 0;
+  const passedOn = (entry: ShareTransaction): ShareTransaction => {
+    if (entry.fromShareholderId === duplicateId) return { ...entry, fromShareholderId: survivorId };
+    return entry.toShareholderId === duplicateId ? { ...entry, toShareholderId: survivorId } : entry;
+  };
   const { entries } = historyOf(state.transactions, duplicateId);
-  const isBetweenThem = (entry: ShareTransaction): boolean => changeFor(survivorId, entry) !== 0;
   const moved = entries.filter((entry) => !isBetweenThem(entry));
-  return { ok: true, duplicate, survivor, merged, moved, dropped: entries.filter(isBetweenThem) };
+  const dropped = entries.filter(isBetweenThem);
+  const ledger =
+    entries.length === 0
+      ? state.transactions
+      : state.transactions.filter((entry) => !isBetweenThem(entry)).map(passedOn);
+  return { ok: true, duplicate, survivor, merged, ledger, moved, dropped, droppedDetails };
 }
 
 /** Makes one holder of two. Saved distributions are untouched. */
@@ -57,19 +87,10 @@ export function mergeHolders(duplicateId: string, survivorId: string): Command {
   return (state, phone) => {
     const plan = planMerge(state, duplicateId, survivorId);
     if (!plan.ok) return plan;
-    const { duplicate, survivor, merged, moved, dropped } = plan;
-
-    const isDropped = new Set(dropped);
-    const passedOn = (entry: ShareTransaction): ShareTransaction => {
-      if (entry.fromShareholderId === duplicateId) return { ...entry, fromShareholderId: survivorId };
-      return entry.toShareholderId === duplicateId ? { ...entry, toShareholderId: survivorId } : entry;
-    };
-    const shareholders = state.shareholders.filter((holder) => holder !== duplicate);
-    const change = withHolder({ ...state, shareholders }, survivor, merged, phone);
-    if (moved.length + dropped.length === 0) return change;
-
-    const ledger = state.transactions.filter((entry) => !isDropped.has(entry)).map(passedOn);
-    const outcome = withLedger(change.state, ledger, moved.map(passedOn));
+    const shareholders = state.shareholders.filter((holder) => holder !== plan.duplicate);
+    const change = withHolder({ ...state, shareholders }, plan.survivor, plan.merged, phone);
+    // No other balance changes, and the survivor stays archived only if neither of the two held shares.
+    const outcome = withLedger(change.state, plan.ledger, []);
     return outcome.ok ? { ...outcome, recordId: survivorId } : outcome;
   };
 }

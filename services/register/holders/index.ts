@@ -1,2 +1,4 @@
+export * from './candidates';
 export * from './matching';
+export * from './questions';
 export * from './tenure';

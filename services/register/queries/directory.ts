@@ -5,6 +5,7 @@ import {
   searchTerms,
   type SearchTerms,
   type Shareholder,
+  type Work,
 } from '@/services/rules';
 
 import type { Holders } from '../state';
@@ -82,3 +83,29 @@ export const suggestedNumber = cachedBy((holders: Holders): string => {
   const keys = [...holdersByNumber(holders).keys()];
   return (latest && nextRegistrationNumber(latest.registrationNumber, keys)) ?? '';
 });
+
+/** What a form asks about the holders at each keystroke. No answer takes time. */
+export type Directory = Readonly<{
+  namesakesOf(name: string): Holders;
+  holderWithNumber(number: string): Shareholder | undefined;
+  suggestedNumber: string;
+}>;
+
+const HOLDERS_PER_STEP = 200;
+
+export function* compilingDirectory(holders: Holders): Work<Directory> {
+  for (let index = 0; index < holders.length; index++) {
+    nameKeyOf(holders[index]);
+    numberKeyOf(holders[index]);
+    if (index % HOLDERS_PER_STEP === 0) yield index / holders.length;
+  }
+  for (const index of [namesakesByName, holdersByNumber]) {
+    index(holders);
+    yield 1;
+  }
+  return {
+    namesakesOf: (name) => namesakesOf(holders, name),
+    holderWithNumber: (number) => holderWithNumber(holders, number),
+    suggestedNumber: suggestedNumber(holders),
+  };
+}

@@ -17,3 +17,6 @@ export function readFormerNames(names: readonly string[], current: string): Read
   }
   return accept(kept.size > 0 ? [...kept.values()] : undefined);
 }
+
+/** Whether a name is another one, and not the same in other capitals or spacing. */
+export const isRename = (before: string, after: string): boolean => comparable(before) !== comparable(after);

@@ -1,0 +1,74 @@
+import { DEMO, EXTREME } from '@/tests/demo';
+import * as steps from '@/tests/journeys/steps';
+
+import { checksLayout } from './layout';
+
+const ADA = 'Ada Okafor';
+const DETAILS = {
+  formerNames: ['Ada Nwosu'],
+  address: 'Flat 2, Alder Mill\n14 Canal Street\nLeeds LS1 4AB',
+  batchId: 'paste',
+};
+
+const withDetails = (collections) => ({
+  ...collections,
+  shareholders: collections.shareholders.map((holder) =>
+    holder.name === ADA
+      ? { notes: 'Founder and director. '.repeat(12).trim(), ...holder, ...DETAILS }
+      : holder,
+  ),
+});
+
+const scrollsTo = (user, text) =>
+  user
+    .list()
+    .getByText(text, { exact: true })
+    .evaluate((element) => element.scrollIntoView());
+
+async function tour(user, look) {
+  await user.taps('View another date');
+  await user.picksDate('Register date', '2020-01-01');
+  await user.tapsRow(ADA);
+  await look('past');
+  await user.taps('Back');
+  await user.opensTab('Shareholders');
+  await user.types('Search name or number', 'zzz');
+  await look('no-match');
+  await user.types('Search name or number', 'nwosu leeds');
+  await user.seesTitles([ADA]);
+  await look('found');
+  await user.tapsRow(ADA);
+  await look('detail');
+  await scrollsTo(user, 'Notes');
+  await look('detail-actions');
+  await user.taps('Edit');
+  await user.types('Name', 'Ada Lind');
+  await look('rename');
+  await user.types('Reason', 'Marriage');
+  await look('rename-reason');
+  await user.taps('Save');
+  await user.taps('Corrections, 1');
+  await look('corrections');
+  await user.taps('Overview');
+  await user.taps('Merge into another');
+  await look('merge-choice');
+  await user.list().getByTestId('row').first().click();
+  await look('merge');
+  await scrollsTo(user, 'What is dropped');
+  await look('merge-dropped');
+  await scrollsTo(user, 'The duplicate’s transactions');
+  await look('merge-entries');
+  await user.taps('Merge');
+  await look('merge-question');
+  await user.taps('Merge');
+  await user.taps(/^Dividends, /);
+  await look('merged-dividends');
+}
+
+checksLayout('holder', withDetails(DEMO), tour);
+checksLayout('extreme holder', withDetails(EXTREME), tour);
+checksLayout('paid holder', { ...DEMO, transactions: [] }, async (user, look) => {
+  await steps.opensHolder(user, ADA);
+  await user.taps('Delete shareholder');
+  await look('delete');
+});

@@ -1,0 +1,26 @@
+// What the user is told before deleting or merging a holder.
+import type { Marks, Shareholder } from '@/services/rules';
+
+import type { MergePlan } from '../commands/merge';
+import type { Consequence } from '../corrections/questions';
+import { paymentsTo } from '../queries/payouts';
+import type { RegisterState } from '../state';
+import { countOf, nameAndNumber } from '../wording/records';
+
+/** How many saved distributions have a line for a holder. After a merge, one can have several. */
+export const timesPaid = ({ distributions }: RegisterState, holder: Shareholder): number =>
+  new Set(paymentsTo(distributions, holder).map(({ distribution }) => distribution)).size;
+
+export function describeHolderDeletion(state: RegisterState, holder: Shareholder, marks: Marks): Consequence {
+  const paid = timesPaid(state, holder);
+  return {
+    text: `${nameAndNumber(holder)} will be removed from the register. Corrections keeps their name and number, and none of their other details. This cannot be undone.`,
+    notice:
+      paid > 0
+        ? `They were paid in ${countOf(paid, 'saved dividend', marks)}. What was paid stays as saved, under their name.`
+        : undefined,
+  };
+}
+
+export const describeMerge = ({ duplicate, survivor }: MergePlan): string =>
+  `${nameAndNumber(duplicate)} becomes part of ${nameAndNumber(survivor)}. Corrections records the merge, but it cannot be undone.`;

@@ -1,0 +1,291 @@
+import { company, distributionOf, issue, times, transfer } from '../samples';
+import * as steps from './steps';
+
+const SEARCH = 'Search name or number';
+
+async function renames(user, name) {
+  await user.taps('Edit');
+  await user.types('Name', name);
+}
+
+const ENTERED_TWICE = company({
+  holders: [
+    { name: 'Tom Reed', email: 'tom@example.com' },
+    { name: 'Thomas Reed', registrationNumber: '17', email: 'reed@example.com', address: '4 Mill Lane' },
+    'Ann',
+  ],
+  entries: [
+    issue('2010-01-01', 'Thomas Reed', 600),
+    issue('2010-01-01', 'Ann', 300),
+    transfer('2018-01-01', 'Thomas Reed', 'Tom Reed', 600),
+    issue('2020-01-01', 'Tom Reed', 100),
+  ],
+  distributions: [
+    distributionOf('d1', '2015-01-01', [
+      ['Thomas Reed', 600, 600],
+      ['Ann', 300, 300],
+    ]),
+    distributionOf('d2', '2021-01-01', [
+      ['Tom Reed', 700, 1400],
+      ['Ann', 300, 600],
+    ]),
+  ],
+});
+
+async function previewsMerge(user, duplicate, survivor) {
+  await steps.opensHolder(user, duplicate);
+  await user.taps('Merge into another');
+  await user.tapsRow(survivor);
+}
+
+export const holderRecords = {
+  async 'a rename keeps the old name with no further step, and search finds it'(user) {
+    await user.starts(company({ holders: ['Ann Lee', 'Bo'] }));
+    await steps.opensHolder(user, 'Ann Lee');
+    await renames(user, 'Ann Köhler');
+    await user.sees('Old name: Ann Lee');
+    await user.seesChosen('Keep as former name');
+    await user.types('Reason', 'Marriage certificate');
+    await user.taps('Save');
+    await user.sees('Saved: Ann Köhler (RN-1)');
+    await user.seesFacts({ 'Former names': 'Ann Lee' });
+    await user.taps('Corrections, 1');
+    await user.seesFacts({ Entered: user.expect.stringContaining('2024-01-01') });
+    await user.sees('Name “Ann Lee” → “Ann Köhler”');
+    await user.sees(/Marriage certificate/);
+    await user.restarts();
+    await user.opensTab('Shareholders');
+    await user.types(SEARCH, 'lee');
+    await user.seesRows(['Ann Köhler | RN-1 | Formerly Ann Lee | 0 | shares']);
+  },
+
+  async 'a misspelt name need not be kept, and new capitals are no rename'(user) {
+    await user.starts(company({ holders: ['Jhon'] }));
+    await steps.opensHolder(user, 'Jhon');
+    await renames(user, 'john');
+    await user.taps('Don’t keep');
+    await user.taps('Save');
+    await renames(user, 'John');
+    await user.missesControl('Don’t keep');
+    await user.missesText(/^Old name/);
+    await user.taps('Save');
+    await user.sees('Saved: John (RN-1)');
+    user.expect((await user.stored('shareholders'))[0].formerNames).toBeUndefined();
+  },
+
+  async 'former names can be edited, taken again and cleared, up to their limit'(user) {
+    const formerNames = async () => (await user.stored('shareholders'))[0].formerNames;
+    await user.starts(company({ holders: [{ name: 'C', formerNames: ['A', 'B'] }] }));
+    await steps.opensHolder(user, 'C');
+    await renames(user, 'A');
+    await user.types('Former names', times(20, (index) => `N${index}`).join('\n'));
+    await user.sees('A shareholder can have at most 20 former names');
+    await user.types('Former names', 'A\n\n B \nb');
+    await user.taps('Save');
+    await user.sees('Saved: A (RN-1)');
+    user.expect(await formerNames()).toEqual(['B', 'C']);
+    await user.taps('Edit');
+    await user.types('Former names', '');
+    await user.taps('Save');
+    await user.seesControl('Corrections, 2');
+    user.expect(await formerNames()).toBeUndefined();
+  },
+
+  async 'saving an untouched holder says so, and logs nothing'(user) {
+    await user.starts(company({ holders: [{ name: 'A', formerNames: ['Two\nLines'] }] }));
+    await steps.opensHolder(user, 'A');
+    await user.taps('Edit');
+    await user.taps('Save');
+    await user.sees('Nothing was changed');
+    user.expect(await user.stored('corrections')).toEqual([]);
+  },
+
+  async 'an address of several lines is kept as typed, and a long one is refused'(user) {
+    await user.starts(company({ holders: [] }));
+    await steps.opensHolderForm(user);
+    await steps.fillsHolder(user, 'Ann', '600');
+    await user.types('Address', 'x'.repeat(501));
+    await user.sees('Address can have at most 500 characters');
+    await user.types('Address', 'Lindenstraße 4\n50674 Köln\n');
+    await user.taps('Save');
+    await user.sees('Saved: Ann (600)');
+    await user.tapsRow('Ann');
+    await user.sees('No. 600');
+    await user.seesFacts({ Address: 'Lindenstraße 4\n50674 Köln' });
+  },
+
+  async 'a row says what matched, unless its name or number did'(user) {
+    const ann = {
+      name: 'Ann Roy',
+      formerNames: ['Ann Lee', 'Ann Fox'],
+      email: 'lee@mill.org',
+      address: 'Hof 4,\nKöln',
+    };
+    await user.starts(company({ holders: [ann, 'Bo'] }));
+    await user.opensTab('Shareholders');
+    const matches = {
+      ann: '',
+      fox: 'Formerly Ann Fox | ',
+      'LEE@mill.org': 'Email: lee@mill.org | ',
+      'roy lee': 'Formerly Ann Lee | ',
+      koeln: 'Address: Hof 4, Köln | ',
+      'koln fox': 'Formerly Ann Fox | Address: Hof 4, Köln | ',
+      rn1: '',
+    };
+    for (const [query, match] of Object.entries(matches)) {
+      await user.types(SEARCH, query);
+      await user.seesRows([`Ann Roy | RN-1 | ${match}0 | shares`]);
+    }
+  },
+
+  async 'among 500 holders, one is found however they are spelt'(user) {
+    const named = {
+      2: 'Zita Young',
+      40: 'Uwe Köhntopp',
+      41: 'J.P. Morgan',
+      436: 'Ida Marsh',
+    };
+    await user.starts(company({ holders: times(500, (index) => named[index] ?? `Member ${index}`) }));
+    await user.opensTab('Shareholders');
+    const found = {
+      koehntopp: 'Uwe Köhntopp',
+      RN437: 'Ida Marsh',
+      'jp morgan': 'J.P. Morgan',
+      'Zita Young (RN-3)': 'Zita Young',
+    };
+    for (const [query, name] of Object.entries(found)) {
+      await user.types(SEARCH, query);
+      await user.seesTitles([name]);
+    }
+  },
+
+  async 'a search that finds no one starts a new holder with that name'(user) {
+    await user.starts(company());
+    await user.opensTab('Shareholders');
+    await user.types(SEARCH, ' Mia Wong ');
+    await user.taps('New shareholder');
+    await user.seesValue('Name', 'Mia Wong');
+    await user.taps('Use RN-3');
+    await user.taps('Save');
+    await user.seesTitles(['Mia Wong']);
+  },
+
+  async 'a holder opened from a past date shows that date’s holding beside today’s'(user) {
+    const entries = [issue('2014-01-01', 'A', 600), transfer('2020-01-01', 'A', 'B', 450)];
+    await user.starts(company({ entries }));
+    await user.taps('View another date');
+    await user.picksDate('Register date', '2016-06-30');
+    await user.tapsRow('A');
+    await user.seesFacts({
+      'Shares on 2016-06-30': '600',
+      'Ownership on 2016-06-30': '100.0000%',
+      'Shares today': '150',
+      'Ownership today': '25.0000%',
+    });
+  },
+
+  async 'deleting a holder who was paid says so, and leaves only their name and number'(user) {
+    const distributions = [distributionOf('d', '2024-05-01', [['A', 10, 100]])];
+    await user.starts(company({ holders: [{ name: 'A', email: 'a@example.com' }, 'B'], distributions }));
+    await steps.opensHolder(user, 'A');
+    await user.taps('Delete shareholder');
+    await user.sees(/Corrections keeps their name and number, and none of their other details/);
+    await user.sees(/^They were paid in 1 saved dividend\./);
+    await user.types('Reason', 'Never a member');
+    await user.taps('Delete');
+    await user.sees('Deleted: A (RN-1)');
+    await user.seesTitles(['B']);
+    const [{ before, reason }] = await user.stored('corrections');
+    user
+      .expect([before, reason])
+      .toEqual([{ id: 'A', name: 'A', registrationNumber: 'RN-1' }, 'Never a member']);
+    await user.tapsRow('B');
+    await user.taps('Delete shareholder');
+    await user.sees('Delete this shareholder?');
+    await user.missesText(/They were paid/);
+  },
+
+  async 'a pasted holder’s batch can be removed from their screen'(user) {
+    await user.starts(company({ holders: [{ name: 'A', batchId: 'b' }, { name: 'B', batchId: 'b' }, 'C'] }));
+    await steps.opensHolder(user, 'A');
+    await user.taps('Corrections, 0');
+    await user.taps('Remove the whole batch');
+    await user.taps('Remove');
+    await user.seesTitles(['C']);
+  },
+
+  async 'a duplicate is merged after one preview, and reads as if there had been one record'(user) {
+    await user.starts(ENTERED_TWICE);
+    await previewsMerge(user, 'Thomas Reed', 'Tom Reed');
+    await user.seesFacts({
+      Stays: 'Tom Reed (RN-1)',
+      Duplicate: 'Thomas Reed (17)',
+      Transactions: '1',
+      'Dividends paid': '1',
+      'Registration number': 'No. 17',
+      'Transfers between the two': '1',
+      'Duplicate’s email': 'reed@example.com',
+      Shares: '700',
+      'Holder since': '2010-01-01',
+      'Former names': 'Thomas Reed',
+      Address: '4 Mill Lane',
+    });
+    await user.taps('Merge');
+    await user.types('Reason', 'Entered twice');
+    await user.taps('Merge');
+    await user.sees('Merged: Thomas Reed (17) into Tom Reed (RN-1)');
+    await user.seesFacts({ Shares: '700', Ownership: '70.0000%', 'Holder since': '2010-01-01' });
+    await user.missesText(/Ceased on|First held/);
+    await user.seesRows([
+      'Issue | from the company | 2020-01-01 | +100 | Balance 700',
+      'Issue | from the company | 2010-01-01 | +600 | Balance 600',
+    ]);
+    await user.taps('Dividends, 2');
+    await user.seesFacts({ 'Total in USD': 'USD 20.00' });
+    await user.restarts();
+    await steps.seesRegister(user, {}, ['Tom Reed | RN-1 | 700 | 70.0000%', 'Ann | RN-3 | 300 | 30.0000%']);
+    user.expect(await user.stored('distributions')).toEqual(ENTERED_TWICE.distributions);
+    user
+      .expect(await user.stored('corrections'))
+      .toMatchObject([{ kind: 'holders-merged', reason: 'Entered twice' }]);
+  },
+
+  async 'the preview can swap who stays, or go back to choose another'(user) {
+    await user.starts(ENTERED_TWICE);
+    await previewsMerge(user, 'Thomas Reed', 'Ann');
+    await user.taps('Back');
+    await user.seesTitles(['Ann', 'Tom Reed']);
+    await user.tapsRow('Tom Reed');
+    await user.taps('Swap who stays');
+    await user.seesFacts({ Stays: 'Thomas Reed (17)', 'Shares held': '700', 'Former names': 'Tom Reed' });
+    await user.seesRows([
+      'Transfer | from Thomas Reed to Tom Reed | 2018-01-01 | 600 | dropped',
+      'Issue | to Tom Reed | 2020-01-01 | 100 | moves',
+    ]);
+    await user.taps('Merge');
+    await user.taps('Merge');
+    await user.seesControl('Corrections, 1');
+    await user.taps('Back');
+    await user.seesRows(['Ann | RN-3 | 300 | shares', 'Thomas Reed | No. 17 | 700 | shares']);
+  },
+
+  async 'a merge that cannot be saved changes nothing, and keeps its preview'(user) {
+    await user.starts(ENTERED_TWICE);
+    await previewsMerge(user, 'Thomas Reed', 'Tom Reed');
+    await user.fillsDisk();
+    await user.taps('Merge');
+    await user.taps('Merge');
+    await user.sees('Could not save — try again');
+    await user.seesFacts({ Stays: 'Tom Reed (RN-1)' });
+    user.expect(await user.stored('shareholders')).toHaveLength(3);
+    user.expect(await user.stored('transactions')).toEqual(ENTERED_TWICE.transactions);
+  },
+
+  async 'a merge past the limit of former names says what to do'(user) {
+    await user.starts(
+      company({ holders: ['A', { name: 'B', formerNames: times(20, (index) => `N${index}`) }] }),
+    );
+    await previewsMerge(user, 'A', 'B');
+    await user.sees(/at most 20 former names\. Remove some from either record, then merge\./);
+  },
+};
