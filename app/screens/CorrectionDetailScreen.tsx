@@ -1,8 +1,60 @@
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 
+import { Button } from '@/components/base/Button';
 import { Page } from '@/components/base/Page';
+import { RecordList } from '@/components/base/RecordList';
+import { CorrectionFacts } from '@/components/corrections/CorrectionFacts';
+import { PutBack } from '@/components/corrections/PutBack';
+import { EntryRow } from '@/components/ledger/EntryRow';
+import { useRegisterState } from '@/contexts/RegisterContext';
+import { useCommands } from '@/hooks/useCommands';
+import { useFigures } from '@/hooks/useFigures';
 import type { ScreenProps } from '@/navigation/routes';
+import { describeParties } from '@/services/register';
+import { correctionById, entriesOfMerge, recordOf } from '@/services/register/corrections';
 
-export function CorrectionDetailScreen({ navigation }: ScreenProps<'CorrectionDetail'>): ReactElement {
-  return <Page title="CorrectionDetail" onBack={navigation.goBack} />;
+export function CorrectionDetailScreen({ navigation, route }: ScreenProps<'CorrectionDetail'>): ReactElement {
+  const { id } = route.params;
+  const state = useRegisterState();
+  const { count } = useFigures();
+  const { run, refusal } = useCommands();
+  // No item ever leaves the log.
+  const item = useMemo(() => correctionById(state.corrections, id)!, [state.corrections, id]);
+  const { entry, holder } = useMemo(() => recordOf(state, item), [state, item]);
+  const merged = useMemo(() => entriesOfMerge(state, item), [state, item]);
+  const openEntry = (entryId: string) => () => navigation.push('TransactionDetail', { id: entryId });
+
+  const header = (
+    <>
+      <CorrectionFacts item={item} />
+      <PutBack item={item} run={run} onDone={navigation.goBack} />
+      {entry && <Button look="quiet" label="Open transaction" onPress={openEntry(entry.id)} />}
+      {holder && (
+        <Button
+          look="quiet"
+          label="Open shareholder"
+          onPress={() => navigation.push('ShareholderDetail', { id: holder.id })}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <Page title="Correction" onBack={navigation.goBack} refusal={refusal}>
+      <RecordList
+        header={header}
+        items={merged}
+        keyOf={(each) => each.entry.id}
+        rowFor={(each) => (
+          <EntryRow
+            entry={each.entry}
+            parties={describeParties(state, each.entry)}
+            figure={count(each.entry.quantity)}
+            caption={each.isDropped ? 'Dropped' : 'Moved'}
+            onPress={each.isDropped ? undefined : openEntry(each.entry.id)}
+          />
+        )}
+      />
+    </Page>
+  );
 }

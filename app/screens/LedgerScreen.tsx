@@ -1,63 +1,59 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
-import { FloatingButton } from '@/components/base/Button';
+import { Button, FloatingButton } from '@/components/base/Button';
 import { EmptyState } from '@/components/base/EmptyState';
-import { Page, Toolbar } from '@/components/base/Page';
-import { RecordList } from '@/components/base/RecordList';
-import { Segments } from '@/components/base/Segments';
-import { EntryRow, TYPE_OPTIONS } from '@/components/ledger/EntryRow';
+import { Page } from '@/components/base/Page';
+import { SearchBox } from '@/components/base/SearchBox';
+import { LedgerActions } from '@/components/ledger/LedgerActions';
+import { LedgerEntries, type TypeFilter } from '@/components/ledger/LedgerEntries';
 import { useRegisterState } from '@/contexts/RegisterContext';
+import { useLedgerList } from '@/hooks/useLedgerList';
 import type { TabProps } from '@/navigation/routes';
-import { useFigures } from '@/hooks/useFigures';
-import { describeParties, entriesOfType } from '@/services/register';
-import type { TransactionType } from '@/services/rules';
-
-const FILTERS = [{ value: 'all', label: 'All' } as const, ...TYPE_OPTIONS];
 
 export function LedgerScreen({ navigation }: TabProps): ReactElement {
-  const state = useRegisterState();
-  const { count } = useFigures();
-  const [filter, setFilter] = useState<TransactionType | 'all'>('all');
-  const { transactions } = state;
-  const entries = useMemo(
-    () => (filter === 'all' ? transactions : entriesOfType(transactions, filter)).slice().reverse(),
-    [transactions, filter],
-  );
+  const isEmpty = useRegisterState().transactions.length === 0;
+  const [typed, setTyped] = useState('');
+  const [filter, setFilter] = useState<TypeFilter>('all');
+  const type = filter === 'all' || isEmpty ? undefined : filter;
+  const list = useLedgerList(typed, type);
+  const paste = {
+    label: 'Paste transactions',
+    onPress: () => navigation.navigate('Paste', { kind: 'entries' }),
+  };
 
   return (
     <Page
       inTab
+      scrolls={isEmpty}
       title="Ledger"
+      action={
+        <LedgerActions
+          paste={isEmpty ? undefined : paste}
+          onCorrections={() => navigation.navigate('Corrections')}
+        />
+      }
       floating={
-        <FloatingButton label="Add transaction" onPress={() => navigation.navigate('TransactionForm')} />
+        <FloatingButton
+          label="Add transaction"
+          onPress={() => navigation.navigate('TransactionForm', { type })}
+        />
       }
     >
-      <Toolbar>
-        <Segments label="Show" options={FILTERS} value={filter} onChange={setFilter} />
-      </Toolbar>
-      <RecordList
-        underFloatingButton
-        view={filter}
-        items={entries}
-        keyOf={({ id }) => id}
-        rowFor={(entry) => {
-          return (
-            <EntryRow
-              entry={entry}
-              parties={describeParties(state, entry)}
-              figure={count(entry.quantity)}
-              onPress={() => navigation.navigate('TransactionDetail', { id: entry.id })}
-            />
-          );
-        }}
-        empty={
+      {isEmpty ? (
+        <>
           <EmptyState
             icon="swap-horizontal"
-            title={state.transactions.length === 0 ? 'No transactions recorded' : `No ${filter}s recorded`}
-            text="Tap + to record an issue, a transfer or a buyback."
+            title="No transactions recorded"
+            text="Tap + to record an issue, a transfer or a buyback, or paste a list from a spreadsheet."
           />
-        }
-      />
+          <Button look="quiet" {...paste} />
+        </>
+      ) : (
+        <>
+          <SearchBox label="Search party, reference or date" value={typed} onChange={setTyped} />
+          <LedgerEntries {...list} filter={filter} onFilter={setFilter} navigation={navigation} />
+        </>
+      )}
     </Page>
   );
 }

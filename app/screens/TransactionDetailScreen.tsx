@@ -1,23 +1,19 @@
 import { useMemo, type ReactElement } from 'react';
 
 import { Button, ButtonRow } from '@/components/base/Button';
-import { Fact } from '@/components/base/Fact';
-import { Notice } from '@/components/base/Notice';
+import { EmptyState } from '@/components/base/EmptyState';
 import { Page } from '@/components/base/Page';
-import { Surface } from '@/components/base/Surface';
+import { BatchRemoval } from '@/components/corrections/BatchRemoval';
+import { RecordHistory } from '@/components/corrections/RecordHistory';
+import { EntryFacts } from '@/components/ledger/EntryFacts';
 import { useRegisterState } from '@/contexts/RegisterContext';
-import type { ScreenProps } from '@/navigation/routes';
+import { showSuccess } from '@/contexts/Toast';
 import { useCommands } from '@/hooks/useCommands';
 import { useFigures } from '@/hooks/useFigures';
-import {
-  deleteEntry,
-  describeEntry,
-  describeParty,
-  indexOfEntry,
-  moveEntry,
-  TYPE_LABELS,
-} from '@/services/register';
-import { canMove, placeOnDate, valueOfShares } from '@/services/rules';
+import type { ScreenProps } from '@/navigation/routes';
+import { deleteEntry, describeEntry, indexOfEntry, moveEntry } from '@/services/register';
+import { describeDeletion } from '@/services/register/corrections';
+import { canMove, placeOnDate } from '@/services/rules';
 
 export function TransactionDetailScreen({
   navigation,
@@ -25,45 +21,44 @@ export function TransactionDetailScreen({
 }: ScreenProps<'TransactionDetail'>): ReactElement {
   const { id } = route.params;
   const state = useRegisterState();
-  const { marks, count, money } = useFigures();
-  const { run, refusal, clearRefusal } = useCommands();
+  const { marks } = useFigures();
+  const { run, refusal } = useCommands();
   const ledger = state.transactions;
   const index = useMemo(() => indexOfEntry(ledger, id), [ledger, id]);
-  if (index < 0) return <Page title="Transaction" onBack={navigation.goBack} />;
+
+  if (index < 0) {
+    return (
+      <Page scrolls title="Transaction" onBack={navigation.goBack}>
+        <EmptyState
+          icon="trash-outline"
+          title="This transaction is no longer in the ledger"
+          action={{ label: 'Open Corrections', onPress: () => navigation.replace('Corrections') }}
+        />
+      </Page>
+    );
+  }
 
   const entry = ledger[index];
-  const { pricePerShare: price, priceCurrency = '' } = entry;
-  const { place, of } = placeOnDate(ledger, index);
-
-  function edit(): void {
-    clearRefusal();
-    navigation.navigate('TransactionForm', { id });
-  }
-
-  function remove(): void {
-    const text = `${describeEntry(state, entry, marks)}. This cannot be undone.`;
-    const ask = { title: 'Delete this transaction?', text, yes: 'Delete', dangerous: true };
-    void run(() => deleteEntry(id), { ask, onDone: navigation.goBack });
-  }
+  const order = placeOnDate(ledger, index);
+  const remove = (): Promise<void> =>
+    run(() => deleteEntry(id), {
+      ask: {
+        title: 'Delete this transaction?',
+        ...describeDeletion(state, entry, marks),
+        takesReason: true,
+        yes: 'Delete',
+        dangerous: true,
+      },
+      onDone() {
+        showSuccess(`Deleted: ${describeEntry(state, entry, marks)}`);
+        navigation.goBack();
+      },
+    });
 
   return (
-    <Page scrolls title="Transaction" onBack={navigation.goBack}>
-      <Surface>
-        <Fact label="Type" value={TYPE_LABELS[entry.type]} />
-        <Fact label="Date" value={entry.date} />
-        <Fact label="From" value={describeParty(state, entry.fromShareholderId)} />
-        <Fact label="To" value={describeParty(state, entry.toShareholderId)} />
-        <Fact label="Quantity" value={count(entry.quantity)} />
-        <Fact label="Price per share" value={price && money(price, priceCurrency)} />
-        <Fact
-          label="Total price"
-          value={price && money(valueOfShares(entry.quantity, price), priceCurrency)}
-        />
-        <Fact label="Reference" value={entry.reference} />
-        {of > 1 && <Fact label="Order on this date" value={`${count(place)} of ${count(of)}`} />}
-      </Surface>
-      {refusal && <Notice tone="red" {...refusal} />}
-      {of > 1 && (
+    <Page scrolls title="Transaction" onBack={navigation.goBack} refusal={refusal}>
+      <EntryFacts entry={entry} order={order} />
+      {order.of > 1 && (
         <ButtonRow>
           {(['earlier', 'later'] as const).map((direction) => (
             <Button
@@ -76,8 +71,11 @@ export function TransactionDetailScreen({
           ))}
         </ButtonRow>
       )}
-      <Button label="Edit" onPress={edit} />
-      <Button look="danger" label="Delete transaction" onPress={remove} />
+      <Button label="Edit" onPress={() => navigation.navigate('TransactionForm', { id })} />
+      {/* The question needs the saved dividends. */}
+      <Button look="danger" label="Delete transaction" disabled={!state.historyRead} onPress={remove} />
+      <RecordHistory record={entry} />
+      <BatchRemoval batchId={entry.batchId} run={run} onRemoved={navigation.goBack} />
     </Page>
   );
 }

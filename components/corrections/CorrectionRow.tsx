@@ -24,6 +24,7 @@ const LOOKS: Record<Correction['kind'], Look> = {
   'capital-edited': EDITED,
   'distribution-deleted': DELETED,
   'batch-removed': DELETED,
+  'records-lost': { tone: 'amber', icon: 'warning-outline' },
 };
 
 type Props = {

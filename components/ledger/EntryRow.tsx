@@ -19,7 +19,7 @@ export const TYPE_OPTIONS = (['issue', 'transfer', 'buyback'] as const).map((val
   label: TYPE_LABELS[value],
 }));
 
-type Props = { entry: ShareTransaction; parties: string; figure: string; caption?: string; onPress(): void };
+type Props = { entry: ShareTransaction; parties: string; figure: string; caption?: string; onPress?(): void };
 
 export function EntryRow({ entry, parties, figure, caption, onPress }: Props): ReactElement {
   const { money } = useFigures();
@@ -31,6 +31,7 @@ export function EntryRow({ entry, parties, figure, caption, onPress }: Props): R
       title={TYPE_LABELS[entry.type]}
       titleColor={tones[look.tone].ink}
       lines={[parties, entry.date, price]}
+      note={entry.reference}
       figure={figure}
       caption={caption}
       onPress={onPress}

@@ -11,6 +11,7 @@ import {
 
 import type { RegisterState } from '../state';
 import { holderLabel, isolated, TYPE_LABELS } from '../wording/records';
+import type { Edit } from './difference';
 
 /** How this phone writes figures, and a moment given as an ISO datetime. */
 export type Notation = Readonly<{ marks: Marks; moment(at: string): string }>;
@@ -23,23 +24,42 @@ const LONGEST_QUOTE = 80;
 
 const textField = (label: string, value?: string): Field => ({ label, value, isText: true });
 
+const ENTRY_LABELS = {
+  type: 'Type',
+  date: 'Date',
+  fromShareholderId: 'From',
+  toShareholderId: 'To',
+  quantity: 'Quantity',
+  pricePerShare: 'Price per share',
+  reference: 'Reference',
+} as const;
+const ENTRY_KEYS = Object.keys(ENTRY_LABELS) as (keyof typeof ENTRY_LABELS)[];
+
+export const changedEntryLabels = ({ before, after }: Edit<ShareTransaction>): string[] =>
+  ENTRY_KEYS.filter((key) => before[key] !== after[key]).map((key) => ENTRY_LABELS[key]);
+
+export const priceOf = (
+  { pricePerShare, priceCurrency = '' }: ShareTransaction,
+  marks: Marks,
+): string | undefined => pricePerShare && formatMoney(pricePerShare, priceCurrency, marks);
+
 /** The fields that `describeEntry` leaves out. */
 export const entryExtras = (entry: ShareTransaction, marks: Marks): Field[] => [
-  {
-    label: 'Price per share',
-    value: entry.pricePerShare && formatMoney(entry.pricePerShare, entry.priceCurrency ?? '', marks),
-  },
-  textField('Reference', entry.reference),
+  { label: ENTRY_LABELS.pricePerShare, value: priceOf(entry, marks) },
+  textField(ENTRY_LABELS.reference, entry.reference),
 ];
 
-export const entryFields = (state: RegisterState, entry: ShareTransaction, marks: Marks): Field[] => [
-  { label: 'Type', value: TYPE_LABELS[entry.type] },
-  { label: 'Date', value: entry.date },
-  { label: 'From', value: entry.fromShareholderId && holderLabel(state, entry.fromShareholderId) },
-  { label: 'To', value: entry.toShareholderId && holderLabel(state, entry.toShareholderId) },
-  { label: 'Quantity', value: formatCount(entry.quantity, marks) },
-  ...entryExtras(entry, marks),
-];
+export function entryFields(state: RegisterState, entry: ShareTransaction, marks: Marks): Field[] {
+  const { fromShareholderId: from, toShareholderId: to } = entry;
+  return [
+    { label: ENTRY_LABELS.type, value: TYPE_LABELS[entry.type] },
+    { label: ENTRY_LABELS.date, value: entry.date },
+    { label: ENTRY_LABELS.fromShareholderId, value: from && holderLabel(state, from) },
+    { label: ENTRY_LABELS.toShareholderId, value: to && holderLabel(state, to) },
+    { label: ENTRY_LABELS.quantity, value: formatCount(entry.quantity, marks) },
+    ...entryExtras(entry, marks),
+  ];
+}
 
 export const holderFields = (holder: LoggedHolder): Field[] => [
   textField('Name', holder.name),
@@ -64,7 +84,7 @@ export function capitalFields(capital: CapitalProfile, marks: Marks): Field[] {
 }
 
 export function changesBetween<Item>(
-  { before, after }: { before: Item; after: Item },
+  { before, after }: Edit<Item>,
   fieldsOf: (item: Item) => Field[],
 ): FieldChange[] {
   const now = fieldsOf(after);

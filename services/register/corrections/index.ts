@@ -1,4 +1,5 @@
-export type { FieldChange, Notation } from './fields';
+export type { Notation } from './fields';
 export * from './queries';
 export * from './questions';
-export * from './words';
+export * from './search';
+export { describeCorrection } from './words';

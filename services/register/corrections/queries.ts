@@ -1,20 +1,9 @@
 // Finding items in the log. It can be as long as the ledger, so each walk through it is a Work.
-import {
-  partiesOf,
-  searchTerms,
-  type Correction,
-  type SearchTerms,
-  type Shareholder,
-  type ShareTransaction,
-  type Work,
-} from '@/services/rules';
+import { type Correction, type Shareholder, type ShareTransaction, type Work } from '@/services/rules';
 
-import { cachedBy } from '../queries/cached';
-import { currentIdOf, holderById, identityTermsOf, idsOf } from '../queries/directory';
+import { currentIdOf, holderById, idsOf } from '../queries/directory';
 import { entryById } from '../queries/entries';
 import type { RegisterState } from '../state';
-import type { Notation } from './fields';
-import { describeCorrection } from './words';
 
 type Log = RegisterState['corrections'];
 
@@ -57,6 +46,9 @@ export function* findCorrections(log: Log, holders: readonly Shareholder[], reco
   return found;
 }
 
+export const correctionById = (log: Log, id: string): Correction | undefined =>
+  log.findLast((item) => item.id === id);
+
 /** The entry or holder that an item is about, if it is still in the register. */
 export function recordOf(
   { transactions, shareholders }: RegisterState,
@@ -67,7 +59,7 @@ export function recordOf(
   return { holder: holderById(shareholders, id && currentIdOf(shareholders, id)) };
 }
 
-export type MergedEntry = Readonly<{ fate: 'moved' | 'dropped'; entry: ShareTransaction }>;
+export type MergedEntry = Readonly<{ entry: ShareTransaction; isDropped: boolean }>;
 
 /** The transfers that a merge dropped, then the entries that it moved as they are now, bar any deleted since. */
 export function entriesOfMerge({ transactions }: RegisterState, item: Correction): MergedEntry[] {
@@ -75,34 +67,7 @@ export function entriesOfMerge({ transactions }: RegisterState, item: Correction
   const movedIds = new Set(item.movedEntryIds);
   const moved = transactions.filter(({ id }) => movedIds.has(id));
   return [
-    ...item.droppedEntries.map((entry) => ({ fate: 'dropped' as const, entry })),
-    ...moved.map((entry) => ({ fate: 'moved' as const, entry })),
+    ...item.droppedEntries.map((entry) => ({ entry, isDropped: true })),
+    ...moved.map((entry) => ({ entry, isDropped: false })),
   ];
-}
-
-/** The holders that an item names: the parties of its entry, or its own holder. */
-function holderIdsIn(item: Correction): string[] {
-  const versions = ['before' in item && item.before, 'after' in item && item.after];
-  return versions.flatMap((record) =>
-    !record ? [] : 'quantity' in record ? partiesOf(record) : [record.id],
-  );
-}
-
-/** An item is found by all that it says, and by the present names and numbers of those whom it names. */
-export function correctionTermsIn(
-  state: RegisterState,
-  notation: Notation,
-): (item: Correction) => SearchTerms {
-  const { shareholders } = state;
-  return cachedBy((item: Correction) => {
-    const { title, subject, lines, details } = describeCorrection(item, state, notation);
-    const holders = holderIdsIn(item).flatMap(
-      (id) => holderById(shareholders, currentIdOf(shareholders, id)) ?? [],
-    );
-    const words = [title, subject, ...lines, ...details.map(({ value }) => value), item.reason];
-    return searchTerms({
-      others: [...words, notation.moment(item.at)],
-      including: holders.map(identityTermsOf),
-    });
-  });
 }

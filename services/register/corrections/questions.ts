@@ -48,9 +48,10 @@ export function describePutBack(state: RegisterState, restored: ShareTransaction
 }
 
 /** Why an item of a kind that can be put back has nothing to put back. */
-export function describeNothingToPutBack(item: Correction, current?: ShareTransaction): string | undefined {
+export function describeNothingToPutBack(state: RegisterState, item: Correction): string | undefined {
   if (item.kind === 'entry-deleted') return 'This transaction has been put back.';
   if (item.kind !== 'entry-edited' && item.kind !== 'entry-moved') return undefined;
+  const current = entryById(state.transactions, item.before.id);
   if (!current) return 'This transaction is no longer in the ledger.';
   return current.date === item.before.date
     ? 'This transaction is back as it was before this correction.'

@@ -35,10 +35,27 @@ export type CorrectionWords = Readonly<{
   details: readonly Field[];
 }>;
 
-type Parts = Pick<CorrectionWords, 'title' | 'subject'> & {
+type Parts = {
+  /** Where it says more than the title of the item's kind. */
+  title?: string;
+  subject?: string;
   remarks?: readonly (string | false)[];
   changes?: readonly FieldChange[];
   details?: readonly Field[];
+};
+
+export const TITLES: Readonly<Record<Correction['kind'], string>> = {
+  'entry-edited': 'Transaction edited',
+  'entry-moved': 'Transaction moved',
+  'entry-deleted': 'Transaction deleted',
+  'entry-restored': 'Transaction put back',
+  'holder-edited': 'Shareholder edited',
+  'holder-deleted': 'Shareholder deleted',
+  'holders-merged': 'Shareholders merged',
+  'capital-edited': 'Capital edited',
+  'distribution-deleted': 'Distribution deleted',
+  'batch-removed': 'Batch removed',
+  'records-lost': 'Records lost',
 };
 
 const DETAILS_ERASED = 'Their details were erased when the shareholder was deleted';
@@ -57,44 +74,42 @@ export function describeBatch({ entries, shares, holders }: BatchTotals, marks: 
 
 function partsOf(item: Correction, state: RegisterState, { marks, moment }: Notation): Parts {
   const entered = (at?: string): Field => ({ label: 'Entered', value: at && moment(at) });
-  const onEntry = (verb: string, entry: ShareTransaction): Parts => ({
-    title: `Transaction ${verb}`,
+  const onWholeEntry = (entry: ShareTransaction): Parts => ({
     subject: describeEntry(state, entry, marks),
-  });
-  const onWholeEntry = (verb: string, entry: ShareTransaction): Parts => ({
-    ...onEntry(verb, entry),
     details: [...entryExtras(entry, marks), entered(entry.createdAt)],
   });
 
   switch (item.kind) {
     case 'entry-edited':
       return {
-        ...onEntry('edited', item.after),
+        subject: describeEntry(state, item.after, marks),
         changes: changesBetween(item, (entry) => entryFields(state, entry, marks)),
       };
     case 'entry-moved': {
       const [before, after] = item.places.map((place) => formatCount(place, marks));
-      return { ...onEntry('moved', item.after), changes: [{ label: 'Order on its date', before, after }] };
+      return {
+        subject: describeEntry(state, item.after, marks),
+        changes: [{ label: 'Order on its date', before, after }],
+      };
     }
     case 'entry-deleted':
-      return onWholeEntry('deleted', item.before);
+      return onWholeEntry(item.before);
     case 'entry-restored':
-      return onWholeEntry('put back', item.after);
+      return onWholeEntry(item.after);
     case 'holder-edited': {
       const { before, after } = item;
       const subject = nameAndNumber(after);
       const changes = changesBetween(item, holderFields);
       if (before.archived !== after.archived && changes.length === 1)
         return { title: `Shareholder ${after.archived ? 'archived' : 'unarchived'}`, subject };
-      return { title: 'Shareholder edited', subject, changes, remarks: [isErased(after) && DETAILS_ERASED] };
+      return { subject, changes, remarks: [isErased(after) && DETAILS_ERASED] };
     }
     case 'holder-deleted':
-      return { title: 'Shareholder deleted', subject: nameAndNumber(item.before) };
+      return { subject: nameAndNumber(item.before) };
     case 'holders-merged': {
       const { duplicate, after, movedEntryIds: moved, droppedEntries: dropped } = item;
       const kept = [...holderFields(duplicate).filter(({ isText }) => isText), entered(duplicate.createdAt)];
       return {
-        title: 'Shareholders merged',
         subject: `${nameAndNumber(duplicate)} into ${nameAndNumber(after)}`,
         remarks: [
           `${countOf(moved.length, 'transaction', marks)} moved`,
@@ -107,21 +122,20 @@ function partsOf(item: Correction, state: RegisterState, { marks, moment }: Nota
     }
     case 'capital-edited':
       return {
-        title: 'Capital edited',
         changes: changesBetween(item, (capital) => capitalFields(capital, marks)),
       };
     case 'distribution-deleted': {
       const { pool, currency, currencyDecimals, recordDate, paymentDate, createdAt } = item.before;
       const paid = formatMoney(pool, currency, marks, currencyDecimals);
       return {
-        title: 'Distribution deleted',
         subject: `${paid} to ${countOf(item.recipients, 'recipient', marks)}, record date ${recordDate}`,
         details: [{ label: 'Payment date', value: paymentDate }, entered(createdAt)],
       };
     }
+    case 'records-lost':
+      return { remarks: item.losses };
     case 'batch-removed':
       return {
-        title: 'Batch removed',
         subject: `${describeBatch(item, marks)}, entered ${moment(item.enteredAt)}`,
       };
   }
@@ -137,7 +151,13 @@ export function describeCorrection(
   state: RegisterState,
   notation: Notation,
 ): CorrectionWords {
-  const { title, subject, remarks = [], changes = [], details = [] } = partsOf(item, state, notation);
+  const {
+    title = TITLES[item.kind],
+    subject,
+    remarks = [],
+    changes = [],
+    details = [],
+  } = partsOf(item, state, notation);
   return {
     title,
     subject,

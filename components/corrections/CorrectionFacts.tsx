@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+
+import { AppText } from '@/components/base/AppText';
+import { Fact } from '@/components/base/Fact';
+import { FoldedText } from '@/components/base/FoldedText';
+import { Surface } from '@/components/base/Surface';
+import { useRegisterState } from '@/contexts/RegisterContext';
+import { useNotation } from '@/hooks/useNotation';
+import { describeCorrection } from '@/services/register/corrections';
+import type { Correction } from '@/services/rules';
+
+/** All that an item of the log says: what was changed, when and why. */
+export function CorrectionFacts({ item }: { item: Correction }): ReactElement {
+  const notation = useNotation();
+  const { title, subject, lines, details } = describeCorrection(item, useRegisterState(), notation);
+  return (
+    <>
+      <Surface>
+        <AppText kind="heading" role="heading" aria-level={2}>
+          {title}
+        </AppText>
+        {subject && <AppText selectable>{subject}</AppText>}
+        {lines.map((line, index) => (
+          <AppText key={index} kind="strong" selectable>
+            {line}
+          </AppText>
+        ))}
+        <Fact label="When" value={notation.moment(item.at)} />
+        {item.reason ? (
+          <FoldedText label="Reason" text={item.reason} />
+        ) : (
+          <Fact label="Reason" value="None given" />
+        )}
+      </Surface>
+      {details.length > 0 && (
+        <Surface>
+          {details.map(({ label, value, isText }) =>
+            isText ? (
+              <FoldedText key={label} label={label} text={value} />
+            ) : (
+              <Fact key={label} label={label} value={value} />
+            ),
+          )}
+        </Surface>
+      )}
+    </>
+  );
+}

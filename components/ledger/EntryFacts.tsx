@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+
+import { Fact } from '@/components/base/Fact';
+import { FoldedText } from '@/components/base/FoldedText';
+import { Surface } from '@/components/base/Surface';
+import { useRegisterState } from '@/contexts/RegisterContext';
+import { useFigures } from '@/hooks/useFigures';
+import { describeParty, TYPE_LABELS } from '@/services/register';
+import { valueOfShares, type ShareTransaction } from '@/services/rules';
+
+type Props = { entry: ShareTransaction; order: { place: number; of: number } };
+
+export function EntryFacts({ entry, order: { place, of } }: Props): ReactElement {
+  const state = useRegisterState();
+  const { count, money } = useFigures();
+  const { pricePerShare: price, priceCurrency = '' } = entry;
+  return (
+    <Surface>
+      <Fact label="Type" value={TYPE_LABELS[entry.type]} />
+      <Fact label="Date" value={entry.date} />
+      <Fact label="From" value={describeParty(state, entry.fromShareholderId)} />
+      <Fact label="To" value={describeParty(state, entry.toShareholderId)} />
+      <Fact label="Quantity" value={count(entry.quantity)} />
+      <Fact label="Price per share" value={price && money(price, priceCurrency)} />
+      <Fact label="Total price" value={price && money(valueOfShares(entry.quantity, price), priceCurrency)} />
+      {of > 1 && <Fact label="Order on this date" value={`${count(place)} of ${count(of)}`} />}
+      <FoldedText label="Reference" text={entry.reference} />
+    </Surface>
+  );
+}

@@ -1,0 +1,19 @@
+import { useMemo } from 'react';
+
+import type { SearchTerms } from '@/services/rules';
+
+import { useSearch, type Search } from './useSearch';
+
+const FIRST_ITEMS = 300;
+
+/** As `useSearch`, for a list that can take seconds to go through: the matches at its top show meanwhile. */
+export function useLongSearch<Item>(
+  items: readonly Item[],
+  typed: string,
+  termsOf: (item: Item) => SearchTerms,
+): Search<Item> {
+  const top = useMemo(() => items.slice(0, FIRST_ITEMS), [items]);
+  const early = useSearch(top, typed, termsOf);
+  const whole = useSearch(items, typed, termsOf);
+  return whole.query === early.query ? whole : { ...early, pending: whole.pending };
+}

@@ -1,0 +1,53 @@
+// What the items of the log are found by.
+import { partiesOf, type Correction, type SearchTerms, type ShareTransaction } from '@/services/rules';
+
+import { piecesAmong } from '../entrySearch';
+import { cachedBy } from '../queries/cached';
+import type { RegisterState } from '../state';
+import { holderLabel, TYPE_LABELS } from '../wording/records';
+import { changedEntryLabels, priceOf, type Notation } from './fields';
+import { subjectOf } from './queries';
+import { describeCorrection, TITLES } from './words';
+
+function versionsOfEntry(item: Correction): ShareTransaction[] {
+  if (item.kind === 'entry-edited') return [item.before, item.after];
+  if (item.kind === 'entry-deleted') return [item.before];
+  return item.kind === 'entry-moved' || item.kind === 'entry-restored' ? [item.after] : [];
+}
+
+/** An item is found by what it says, its time and reason, and the present names of those whom it names. */
+export function correctionTermsIn(
+  state: RegisterState,
+  notation: Notation,
+): (item: Correction) => SearchTerms {
+  const { ofText, ofHolder } = piecesAmong(state.shareholders);
+
+  function ofParty(id: string): SearchTerms {
+    const terms = ofHolder(id);
+    return terms.length > 0 ? terms : ofText(holderLabel(state, id));
+  }
+
+  // Most items are about entries. Their values are taken as they are, since wording them all takes too long.
+  function ofEntries(item: Correction, versions: ShareTransaction[]): SearchTerms[] {
+    const texts = [TITLES[item.kind], ...(item.kind === 'entry-edited' ? changedEntryLabels(item) : [])];
+    const pieces = texts.map(ofText);
+    versions.forEach((entry) => {
+      const { type, date, quantity, reference } = entry;
+      const values = [TYPE_LABELS[type], date, String(quantity), priceOf(entry, notation.marks), reference];
+      pieces.push(...values.map(ofText), ...partiesOf(entry).map(ofParty));
+    });
+    return pieces;
+  }
+
+  function ofWords(item: Correction): SearchTerms[] {
+    const { title, subject, lines, details } = describeCorrection(item, state, notation);
+    const texts = [title, subject, ...lines, ...details.map(({ value }) => value)];
+    return [...texts.map(ofText), ofHolder(subjectOf(item))];
+  }
+
+  return cachedBy((item: Correction) => {
+    const versions = versionsOfEntry(item);
+    const pieces = versions.length > 0 ? ofEntries(item, versions) : ofWords(item);
+    return ofText(item.reason).concat(...notation.moment(item.at).split(' ').map(ofText), ...pieces);
+  });
+}

@@ -1,0 +1,202 @@
+import { company, distributionOf, issue, transfer } from '../samples';
+import * as steps from './steps';
+
+const NOW = '2026-06-15 12:00';
+const OPTIONS = { now: '2026-06-15T12:00:00Z' };
+const SALE = [issue('2023-01-01', 'A', 1000), transfer('2024-02-01', 'A', 'B', 50, { reference: 'Deed 4' })];
+const PAID = ['2023-12-31', '2024-12-31', '2025-12-31'].map((date, index) =>
+  distributionOf(
+    `d${index}`,
+    date,
+    index === 0
+      ? [['A', 1000, 1000]]
+      : [
+          ['A', 950, 950],
+          ['B', 50, 50],
+        ],
+  ),
+);
+const touches = (count, from) =>
+  new RegExp(`^This changes the holdings behind ${count} saved dividends?, from ${from}\\.`);
+
+const IN_BATCH = { batchId: 'b1' };
+const PASTED = {
+  holders: ['A', ...['B', 'C', 'D'].map((name) => ({ name, ...IN_BATCH }))],
+  entries: [issue('2024-01-01', 'B', 600, IN_BATCH), issue('2024-01-02', 'C', 400, IN_BATCH)],
+};
+
+async function opensLog(user) {
+  await user.opensTab('Ledger');
+  await user.taps('Corrections');
+}
+
+async function changesQuantity(user, quantity, reason) {
+  await user.taps('Edit');
+  await user.types('Quantity', quantity);
+  if (reason) await user.types('Reason', reason);
+  await user.taps('Save');
+}
+
+async function putsBack(user, rowText) {
+  await user.tapsRow(rowText);
+  await user.taps('Put back');
+  await user.taps('Put back');
+}
+
+export const corrections = {
+  async 'an edit is on the entry, in the ledger and in the log, with its time and reason'(user) {
+    await user.starts(company({ entries: SALE }), { ...OPTIONS, timeZone: 'Asia/Tokyo' });
+    await opensLog(user);
+    await user.sees('No corrections yet');
+    await user.taps('Back');
+    await user.tapsRow('from A to B');
+    await user.seesFacts({ Entered: '2024-01-01 09:00', Corrections: 'None' });
+    await changesQuantity(user, '500', 'Typing slip');
+    await user.seesRows(['Transaction edited | Quantity 50 → 500 | 2026-06-15 21:00 | Reason: Typing slip']);
+    await user.taps('Back');
+    await user.restarts();
+    await user.opensTab('Ledger');
+    await user.seesRows([
+      'Transfer | from A to B | 2024-02-01 | Deed 4 | 500 | Corrected',
+      'Issue | to A | 2023-01-01 | 1,000',
+    ]);
+    await user.taps('Corrections');
+    await user.tapsRow('Transfer of 500 shares from A to B on 2024-02-01');
+    await user.sees('Quantity 50 → 500');
+    await user.seesFacts({ When: '2026-06-15 21:00', Reason: 'Typing slip' });
+    await user.taps('Open transaction');
+    await user.seesFacts({ Quantity: '500', Corrections: '1' });
+  },
+
+  async 'a deletion warns of saved dividends, takes a reason, and can be put back'(user) {
+    await user.starts(company({ entries: SALE, distributions: PAID }), OPTIONS);
+    await steps.opensEntry(user, 'from A to B');
+    await user.taps('Delete transaction');
+    await user.sees(touches(2, '2024-12-31'));
+    await user.types('Reason', 'Never signed');
+    await user.taps('Delete');
+    await user.sees('Deleted: Transfer of 50 shares from A to B on 2024-02-01');
+    await user.taps('Corrections');
+    await user.tapsRow('Reason: Never signed');
+    await user.seesFacts({ Reference: 'Deed 4', Entered: '2024-01-01 00:00' });
+    await user.taps('Put back');
+    await user.sees(touches(2, '2024-12-31'));
+    await user.types('Reason', 'Signed after all');
+    await user.taps('Put back');
+    const subject = 'Transfer of 50 shares from A to B on 2024-02-01';
+    await user.seesRows([
+      `Transaction put back | ${subject} | ${NOW} | Reason: Signed after all`,
+      `Transaction deleted | ${subject} | ${NOW} | Reason: Never signed`,
+    ]);
+    user.expect(await user.stored('transactions')).toEqual(company({ entries: SALE }).transactions);
+    await user.tapsRow('Transaction deleted');
+    await user.sees('This transaction has been put back.');
+    await user.missesControl('Put back');
+  },
+
+  async 'putting back an old edit says what it does to the entry as it is now'(user) {
+    await user.starts(company({ entries: SALE }), OPTIONS);
+    await steps.opensEntry(user, 'from A to B');
+    for (const quantity of ['60', '70', '80', '90']) await changesQuantity(user, quantity);
+    await user.missesText('Quantity 50 → 60');
+    await user.taps('Show all 4 corrections');
+    await user.tapsRow('Quantity 50 → 60');
+    await user.taps('Put back');
+    await user.sees(/Quantity 90 → 50$/);
+    await user.taps('Put back');
+    await user.taps('Back');
+    await user.seesFacts({ Quantity: '50', Corrections: '5' });
+  },
+
+  async 'putting back is refused where the ledger no longer allows it, and leads to the entry that fails'(
+    user,
+  ) {
+    await user.starts(company({ entries: SALE }), OPTIONS);
+    await steps.deletesEntry(user, 'from A to B');
+    await steps.records(user, 'Buyback', { from: 'A', quantity: '1000' });
+    await opensLog(user);
+    await putsBack(user, 'Transaction deleted');
+    await user.sees('This change leaves Shareholder A with −50 shares on 2026-06-15.');
+    user.expect(await user.stored('corrections')).toHaveLength(1);
+    await user.taps('Open that entry');
+    await user.taps('Delete transaction');
+    await user.taps('Delete');
+    await user.taps('Put back');
+    await user.taps('Put back');
+    await user.seesTitles(['Transaction put back', 'Transaction deleted', 'Transaction deleted']);
+  },
+
+  async 'the log is searched by its words, reasons and days'(user) {
+    await user.starts(company({ entries: SALE }), OPTIONS);
+    await steps.opensEntry(user, 'from A to B');
+    await changesQuantity(user, '500', 'Auditor’s query');
+    await user.taps('Delete transaction');
+    await user.taps('Delete');
+    await user.taps('Corrections');
+    for (const [query, titles] of [
+      ['auditor', ['Transaction edited']],
+      ['deleted', ['Transaction deleted']],
+      ['quantity', ['Transaction edited']],
+      ['2026-06-15 rn-2', ['Transaction deleted', 'Transaction edited']],
+      ['2025', []],
+    ]) {
+      await user.types('Search corrections', query);
+      await user.seesTitles(titles);
+    }
+    await user.sees('No correction matches');
+  },
+
+  async 'an entry that is deleted while its screen lies beneath says so'(user) {
+    await user.starts(company({ entries: SALE }), OPTIONS);
+    await steps.opensEntry(user, 'from A to B');
+    await changesQuantity(user, '500');
+    await user.tapsRow('Transaction edited');
+    await user.taps('Open transaction');
+    await user.taps('Delete transaction');
+    await user.taps('Delete');
+    await user.sees('This transaction is no longer in the ledger.');
+    await user.taps('Back');
+    await user.taps('Open Corrections');
+    await user.seesTitles(['Transaction deleted', 'Transaction edited']);
+  },
+
+  async 'a batch is removed in one step, which says what goes and who stays'(user) {
+    const entries = [...PASTED.entries, issue('2025-01-01', 'C', 5)];
+    const distributions = [
+      distributionOf('d', '2024-12-31', [
+        ['B', 600, 60],
+        ['C', 400, 40],
+      ]),
+    ];
+    await user.starts(company({ ...PASTED, entries, distributions }), OPTIONS);
+    await steps.opensEntry(user, '2025-01-01');
+    await user.missesControl('Remove the whole batch');
+    await user.taps('Back');
+    await user.tapsRow('to B');
+    await user.taps('Remove the whole batch');
+    await user.sees(
+      /^This removes 2 transactions \(1,000 shares\) and 2 shareholders, entered 2024-01-01 00:00/,
+    );
+    await user.sees(/1 shareholder will stay, since other records depend on them: C \(RN-3\)\./);
+    await user.sees(touches(1, '2024-12-31'));
+    await user.types('Reason', 'Wrong list');
+    await user.taps('Remove');
+    await user.seesRows(['Issue | to C | 2025-01-01 | 5']);
+    await user.taps('Corrections');
+    await user.seesRows([
+      `Batch removed | 2 transactions (1,000 shares) and 2 shareholders, entered 2024-01-01 00:00 | ${NOW} | Reason: Wrong list`,
+    ]);
+    user.expect((await user.stored('shareholders')).map(({ name }) => name)).toEqual(['A', 'C']);
+  },
+
+  async 'a batch that funds a later entry is not removed'(user) {
+    const entries = [...PASTED.entries, transfer('2025-01-01', 'B', 'A', 10)];
+    await user.starts(company({ ...PASTED, entries }), OPTIONS);
+    await steps.opensEntry(user, 'to C');
+    await user.taps('Remove the whole batch');
+    await user.taps('Remove');
+    await user.sees('This change leaves Shareholder B with −10 shares on 2025-01-01.');
+    await user.seesControl('Open that entry');
+    user.expect(await user.stored('transactions')).toHaveLength(3);
+  },
+};
