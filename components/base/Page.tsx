@@ -76,7 +76,13 @@ export function Page({
         </View>
         <View style={styles.body}>
           <FooterContext value={footerHeight}>
-            {scrolls ? <ScrollView contentContainerStyle={pageContent}>{children}</ScrollView> : children}
+            {scrolls ? (
+              <ScrollView tabIndex={0} contentContainerStyle={pageContent}>
+                {children}
+              </ScrollView>
+            ) : (
+              children
+            )}
           </FooterContext>
           {floating}
         </View>

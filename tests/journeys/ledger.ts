@@ -72,7 +72,7 @@ export const ledger = {
     await user.taps('Save');
     await user.seesFacts({ Reference: 'Minute 7', 'Order on this date': '1 of 2' });
     await user.taps('Back');
-    await user.seesRows(SAME_DAY_ROWS);
+    await user.seesRows([SAME_DAY_ROWS[0], 'Issue | to A | 2024-01-01 | Minute 7 | 10 | Corrected']);
   },
 
   async 'an issue re-dated to the day of the transfer that it funds comes before it'(user) {
@@ -82,7 +82,7 @@ export const ledger = {
     await user.taps('Save');
     await user.seesFacts({ Date: '2024-01-01' });
     await user.taps('Back');
-    await user.seesRows(SAME_DAY_ROWS);
+    await user.seesRows([SAME_DAY_ROWS[0], `${SAME_DAY_ROWS[1]} | Corrected`]);
   },
 
   async 'an entry moves within its date, unless that overdraws someone'(user) {
@@ -94,7 +94,11 @@ export const ledger = {
     await user.seesFacts({ 'Order on this date': '3 of 3' });
     await user.seesDisabled('Move later');
     await user.taps('Back');
-    await user.seesRows([SAME_DAY_ROWS[0], 'Issue | to B | 2024-01-01 | 5', SAME_DAY_ROWS[1]]);
+    await user.seesRows([
+      `${SAME_DAY_ROWS[0]} | Corrected`,
+      'Issue | to B | 2024-01-01 | 5',
+      SAME_DAY_ROWS[1],
+    ]);
   },
 
   async '1 March 1965 can be picked'(user) {

@@ -153,6 +153,22 @@ export const saving = {
     await user.missesText('Added New (RN-9)');
   },
 
+  async 'a reason that is too long is refused, in a form and in a question'(user) {
+    const [tooLong, error] = ['x'.repeat(2001), 'This text can have at most 2,000 characters'];
+    await user.starts(COMPANY);
+    await COMMANDS['editing a transaction'].prepare(user);
+    await user.types('Reason', tooLong);
+    await user.taps('Save');
+    await user.sees(error);
+    await user.taps('Back');
+    await user.taps('Discard');
+    await user.taps('Delete transaction');
+    await user.types('Reason', tooLong);
+    await user.sees(error);
+    await user.seesDisabled('Delete');
+    user.expect(await user.stored('transactions')).toEqual(COMPANY.transactions);
+  },
+
   async 'records without a capital profile are damage, not a first run'(user) {
     await user.starts({ ...COMPANY, capital: [] });
     await user.sees('The capital profile could not be read');
