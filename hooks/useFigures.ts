@@ -14,7 +14,7 @@ import {
 /** Figures as this phone writes them. */
 export type Figures = {
   marks: Marks;
-  count(count: number): string;
+  count(count: number | bigint): string;
   countOf(count: number, noun: string): string;
   percent(percentage: string): string;
   money(decimal: string, currency: string): string;

@@ -31,8 +31,8 @@ export function formatDecimal(decimal: string, marks: Marks, leastDecimals = 0):
   return whole.replace(gaps, marks.group) + (decimals && marks.decimal + decimals);
 }
 
-export function formatCount(count: number, marks: Marks): string {
-  return (count < 0 ? '−' : '') + formatDecimal(String(Math.abs(count)), marks);
+export function formatCount(count: number | bigint, marks: Marks): string {
+  return (count < 0 ? '−' : '') + formatDecimal(String(count < 0 ? -count : count), marks);
 }
 
 export function formatMoney(

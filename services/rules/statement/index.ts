@@ -1,1 +1,2 @@
-export {};
+export * from './flows';
+export * from './period';
