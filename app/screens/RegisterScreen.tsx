@@ -1,58 +1,31 @@
 import { useState, type ReactElement } from 'react';
 
-import { AppText } from '@/components/base/AppText';
-import { Button, IconButton } from '@/components/base/Button';
-import { EmptyState } from '@/components/base/EmptyState';
+import { IconButton } from '@/components/base/Button';
+import { Notice } from '@/components/base/Notice';
 import { Page } from '@/components/base/Page';
 import { RecordList } from '@/components/base/RecordList';
-import { Surface } from '@/components/base/Surface';
-import { DateInput } from '@/components/form/DateInput';
-import { FieldFrame } from '@/components/form/FieldFrame';
+import { CompanyLine } from '@/components/register/CompanyLine';
+import { DateBar } from '@/components/register/DateBar';
+import { NoHoldings } from '@/components/register/NoHoldings';
 import { Totals } from '@/components/register/Totals';
 import { HolderRow } from '@/components/shareholders/HolderRow';
 import { useRegisterState } from '@/contexts/RegisterContext';
-import type { TabProps } from '@/navigation/routes';
 import { useFigures } from '@/hooks/useFigures';
 import { useToday } from '@/hooks/useToday';
-import { capTable, positionOn } from '@/services/register';
+import type { TabProps } from '@/navigation/routes';
+import { capTable, describeFutureEntries, entriesAfter, positionOn } from '@/services/register';
 import { formatPercentage, readDate } from '@/services/rules';
 
 export function RegisterScreen({ navigation }: TabProps): ReactElement {
   const state = useRegisterState();
-  const { percent } = useFigures();
+  const { marks, percent } = useFigures();
   const today = useToday();
   const [picked, setPicked] = useState<string>();
   const date = readDate(picked ?? today, today);
-  const error = date.ok ? undefined : date.message;
   const pastDate = date.ok && date.value < today ? date.value : undefined;
   const position = pastDate ? positionOn(state, pastDate) : state.position;
   const holdings = capTable(state, position);
-
-  const header = (
-    <>
-      {state.capital?.companyName && <AppText kind="heading">{state.capital.companyName}</AppText>}
-      {picked !== undefined && (
-        <Surface>
-          <FieldFrame label="Register date" error={error}>
-            <DateInput
-              label="Register date"
-              value={picked}
-              today={today}
-              error={error}
-              onChange={setPicked}
-            />
-          </FieldFrame>
-          <AppText kind="strong">{pastDate ? `As at the close of ${pastDate}` : 'As at today'}</AppText>
-          <Button look="quiet" label="Back to today" onPress={() => setPicked(undefined)} />
-        </Surface>
-      )}
-      <Totals position={position} capital={pastDate ? undefined : state.capital} />
-    </>
-  );
-  const newIssue = {
-    label: 'New issue',
-    onPress: () => navigation.navigate('TransactionForm', { type: 'issue' }),
-  };
+  const future = pastDate ? undefined : describeFutureEntries(entriesAfter(state.transactions, today), marks);
 
   return (
     <Page
@@ -60,6 +33,11 @@ export function RegisterScreen({ navigation }: TabProps): ReactElement {
       title="Register"
       action={
         <>
+          <IconButton
+            label="Statement"
+            icon="document-text-outline"
+            onPress={() => navigation.navigate('Statement')}
+          />
           <IconButton
             label="View another date"
             icon="calendar-outline"
@@ -73,27 +51,40 @@ export function RegisterScreen({ navigation }: TabProps): ReactElement {
         </>
       }
     >
+      {picked !== undefined && (
+        <DateBar
+          picked={picked}
+          pastDate={pastDate}
+          today={today}
+          error={date.ok ? undefined : date.message}
+          onChange={setPicked}
+        />
+      )}
       <RecordList
         view={picked}
-        header={header}
+        header={
+          <>
+            {future && <Notice tone="amber" text={future} />}
+            <CompanyLine name={state.capital?.companyName} holders={holdings.length} />
+            <Totals position={position} capital={pastDate ? undefined : state.capital} />
+          </>
+        }
         items={holdings}
         keyOf={({ holder }) => holder.id}
-        rowFor={({ holder, shares }) => {
-          return (
-            <HolderRow
-              holder={holder}
-              shares={shares}
-              caption={percent(formatPercentage(shares, position.outstanding))}
-              onPress={() => navigation.navigate('ShareholderDetail', { id: holder.id })}
-            />
-          );
-        }}
+        rowFor={({ holder, shares }) => (
+          <HolderRow
+            holder={holder}
+            shares={shares}
+            caption={percent(formatPercentage(shares, position.outstanding))}
+            onPress={() => navigation.navigate('ShareholderDetail', { id: holder.id, date: pastDate })}
+          />
+        )}
         empty={
-          <EmptyState
-            icon="pie-chart-outline"
-            title={position.issued === 0 ? 'No shares issued yet' : 'No shares outstanding'}
-            text={position.issued === 0 ? undefined : 'Every issued share is in treasury.'}
-            action={pastDate ? undefined : newIssue}
+          <NoHoldings
+            issued={position.issued}
+            isPast={pastDate !== undefined}
+            onIssue={() => navigation.navigate('TransactionForm', { type: 'issue' })}
+            onPaste={() => navigation.navigate('Paste', { kind: 'holders' })}
           />
         }
       />

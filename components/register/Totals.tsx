@@ -5,21 +5,33 @@ import { AppText } from '@/components/base/AppText';
 import { Surface } from '@/components/base/Surface';
 import { useFigures } from '@/hooks/useFigures';
 import { valueOfShares, type CapitalProfile, type Position } from '@/services/rules';
-import { size, space, typography } from '@/theme';
+import { corner, size, space, typography } from '@/theme';
 
-// A bold digit's width. A figure that would wrap in half a row gets a whole one.
-const CHARACTER_WIDTH = 0.6 * typography.heading.fontSize;
+// A bold digit's width.
+const CHARACTER_WIDTH = 0.6 * typography.strong.fontSize;
+const GAP = space.tight;
 
-function Total({ label, value }: { label: string; value: string }): ReactElement {
+/** `share` is the part of a row that the card asks for. A figure that would wrap there gets a whole row. */
+function Total({
+  label,
+  value,
+  share = 1 / 2,
+}: {
+  label: string;
+  value: string;
+  share?: number;
+}): ReactElement {
   const { width, fontScale } = useWindowDimensions();
-  const roomInHalf = (Math.min(width, size.widestPage) - space.small) / 2 - space.gutter - 2 * space.medium;
-  const flexBasis = value.length * CHARACTER_WIDTH * fontScale <= roomInHalf ? '45%' : '100%';
+  const row = Math.min(width, size.widestPage) - 2 * space.gutter;
+  const own = Math.floor((row - GAP) * share);
+  const longest = Math.max(value.length, label.indexOf(' '));
+  const fits = longest * CHARACTER_WIDTH * fontScale <= own - 2 * space.small;
   return (
-    <Surface testID="fact" accessible style={[styles.card, { flexBasis }]}>
-      <AppText kind="small" muted>
+    <Surface testID="fact" accessible style={[styles.card, { flexBasis: fits ? own : row }]}>
+      <AppText kind="tiny" muted>
         {label}
       </AppText>
-      <AppText kind="heading" figure>
+      <AppText kind="strong" figure>
         {value}
       </AppText>
     </Surface>
@@ -42,11 +54,12 @@ export function Totals({
       <Total label="Issued shares" value={count(issued)} />
       <Total label="Treasury shares" value={count(treasury)} />
       <Total label="Outstanding shares" value={count(outstanding)} />
-      {capital && <Total label="Unissued shares" value={count(unissued)} />}
+      {capital && <Total label="Unissued shares" value={count(unissued)} share={0.35} />}
       {capital && (
         <Total
           label="Nominal value of outstanding shares"
           value={money(valueOfShares(outstanding, capital.parValue), capital.currency)}
+          share={0.65}
         />
       )}
     </View>
@@ -54,11 +67,14 @@ export function Totals({
 }
 
 const styles = StyleSheet.create({
-  cards: { flexDirection: 'row', flexWrap: 'wrap', gap: space.small },
+  cards: { flexDirection: 'row', flexWrap: 'wrap', gap: GAP },
   card: {
     flexGrow: 1,
+    flexShrink: 1,
     justifyContent: 'space-between',
-    padding: space.medium,
-    gap: space.hair,
+    borderRadius: corner.control,
+    paddingHorizontal: space.small,
+    paddingVertical: space.tight,
+    gap: 0,
   },
 });
