@@ -3,8 +3,8 @@
 
 const TIMES = { start: '00:00:00', noon: '12:00:00', end: '23:59:59' } as const;
 
-/** Reads the phone's clock at an instant, as YYYY-MM-DDTHH:MM:SS. */
-function wallClock(): (instant: number) => string {
+/** Reads the phone's clock at an instant, as YYYY-MM-DDTHH:MM:SS. Making one is slow, so a long list shares it. */
+export function wallClock(): (instant: number) => string {
   const formatter = new Intl.DateTimeFormat('en-GB', {
     year: 'numeric',
     month: '2-digit',

@@ -31,6 +31,7 @@ export function CurrencyPickerScreen({ navigation, route }: ScreenProps<'Currenc
                   <Badge tone="blue" icon="cash-outline" />
                 )
               }
+              chooses
               title={code}
               lines={[name]}
               onPress={() => navigation.popTo('CapitalSettings', { picked: { currency: code } })}

@@ -1,22 +1,6 @@
 import { LIMITS } from '../limits';
 import { accept, reject, rejectAtOnce, type Reading } from './reading';
 
-const pad = (value: number, length: number): string => String(value).padStart(length, '0');
-
-/** The day that a moment falls on in the phone's zone, as YYYY-MM-DD. */
-export function calendarDate(moment: Date): string {
-  return `${pad(moment.getFullYear(), 4)}-${pad(moment.getMonth() + 1, 2)}-${pad(moment.getDate(), 2)}`;
-}
-
-const TIMES = { start: [0, 0, 0], noon: [12, 0, 0], end: [23, 59, 59] } as const;
-
-/** A local moment on a date. Noon stays on its day through every clock change. */
-export function momentOn(date: string, time: keyof typeof TIMES): Date {
-  const [year, month, day] = date.split('-').map(Number);
-  const [hours, minutes, seconds] = TIMES[time];
-  return new Date(year, month - 1, day, hours, minutes, seconds);
-}
-
 function isCalendarDate(text: string): boolean {
   if (!/^\d{4}-\d\d-\d\d$/.test(text)) return false;
   const [year, month, day] = text.split('-').map(Number);
