@@ -1,8 +1,104 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
+import { Button } from '@/components/base/Button';
+import { EmptyState } from '@/components/base/EmptyState';
+import { Fact } from '@/components/base/Fact';
+import { Notice } from '@/components/base/Notice';
 import { Page } from '@/components/base/Page';
+import { RecordList } from '@/components/base/RecordList';
+import { SearchBox } from '@/components/base/SearchBox';
+import { AllotmentFigures } from '@/components/entitlements/AllotmentFigures';
+import { EntitlementRow } from '@/components/entitlements/EntitlementRow';
+import { IssueTermsFields } from '@/components/entitlements/IssueTermsFields';
+import { useFigures } from '@/hooks/useFigures';
+import { useIssueToAllForm } from '@/hooks/useIssueToAllForm';
+import { useSearch } from '@/hooks/useSearch';
 import type { ScreenProps } from '@/navigation/routes';
+import { holdingTermsOf } from '@/services/register';
 
-export function IssueToAllScreen({ navigation }: ScreenProps<'IssueToAll'>): ReactElement {
-  return <Page title="IssueToAll" onBack={navigation.goBack} />;
+const MOST_WITHOUT_SEARCH = 10;
+
+export function IssueToAllScreen(props: ScreenProps<'IssueToAll'>): ReactElement {
+  const { navigation } = props;
+  const issue = useIssueToAllForm(props);
+  const { form, currency, outstanding, holdings, allotment, obstacle } = issue;
+  const { countOf } = useFigures();
+  const [query, setQuery] = useState('');
+  const [openId, setOpenId] = useState<string>();
+  const search = useSearch(holdings, query, holdingTermsOf);
+  const isSearching = allotment !== undefined && search.query.trim() !== '';
+  const toCapital = { label: 'Capital Settings', onPress: () => navigation.navigate('CapitalSettings') };
+
+  function confirm(): void {
+    // A field with an error may be behind the search.
+    setQuery('');
+    issue.confirm();
+  }
+
+  const header = (
+    <>
+      <IssueTermsFields form={form} currency={currency} />
+      {issue.notices.map((text) => (
+        <Notice key={text} tone="amber" text={text} />
+      ))}
+      {allotment && (
+        <AllotmentFigures
+          allotment={allotment}
+          outstanding={outstanding}
+          currency={currency}
+          price={form.understood('pricePerShare')}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <Page
+      title="Issue to All"
+      onBack={navigation.goBack}
+      refusal={form.status.refusal}
+      footer={
+        <>
+          {obstacle && (
+            <Notice tone="amber" text={obstacle.text} action={obstacle.needsCapital && toCapital} />
+          )}
+          {allotment && !obstacle && (
+            <Fact
+              label={`To ${countOf(allotment.recipients, 'holder')}`}
+              value={countOf(allotment.total, 'new share')}
+            />
+          )}
+          <Button label="Confirm" disabled={obstacle !== undefined} onPress={confirm} />
+        </>
+      }
+    >
+      {(holdings.length > MOST_WITHOUT_SEARCH || query !== '') && (
+        <SearchBox label="Search the holders" value={query} onChange={setQuery} />
+      )}
+      <RecordList
+        view={search.query}
+        header={isSearching ? undefined : header}
+        items={allotment ? search.found : []}
+        keyOf={({ holder }) => holder.id}
+        rowFor={(holding) => (
+          <EntitlementRow
+            allotment={allotment!}
+            holding={holding}
+            isOpen={holding.holder.id === openId}
+            onToggle={() => setOpenId(holding.holder.id === openId ? undefined : holding.holder.id)}
+            onLower={(text) => issue.lower(holding.holder.id, text)}
+          />
+        )}
+        empty={
+          isSearching && !search.pending ? (
+            <EmptyState
+              icon="search"
+              title="No holder matches"
+              text="Try part of a name or registration number."
+            />
+          ) : undefined
+        }
+      />
+    </Page>
+  );
 }

@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '@/components/base/AppText';
+import { Fact } from '@/components/base/Fact';
+import { Surface } from '@/components/base/Surface';
+import { useFigures } from '@/hooks/useFigures';
+import { describeShareAmount, type Allotment } from '@/services/register/entitlements';
+import { valueOfShares } from '@/services/rules';
+import { space } from '@/theme';
+
+type Props = { allotment: Allotment; outstanding: number; price?: string; currency: string };
+
+export function AllotmentFigures({ allotment, outstanding, price, currency }: Props): ReactElement {
+  const { count, countOf, money, marks } = useFigures();
+  const { offer, total, notTakenUp, dropped } = allotment;
+  return (
+    <Surface style={styles.card}>
+      <Fact label="Fractions dropped" value={describeShareAmount(dropped, offer.ratio, marks)} />
+      {notTakenUp > 0 && <Fact label="Not taken up" value={countOf(notTakenUp, 'share')} />}
+      <Fact label="Total price" value={price && money(valueOfShares(total, price), currency)} />
+      <Fact label="Outstanding afterwards" value={count(BigInt(outstanding) + BigInt(total))} />
+      <AppText kind="small" muted>
+        Tap a holder to lower their line or leave them out.
+      </AppText>
+    </Surface>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: space.tight, paddingVertical: space.medium },
+});

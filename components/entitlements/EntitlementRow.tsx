@@ -1,0 +1,75 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button, ButtonRow } from '@/components/base/Button';
+import { Row } from '@/components/base/Row';
+import { Surface } from '@/components/base/Surface';
+import { TextBox } from '@/components/form/TextBox';
+import { useFigures } from '@/hooks/useFigures';
+import { isolated, numberLabel, type Holding } from '@/services/register';
+import { allotmentLine, describeShareAmount, type Allotment } from '@/services/register/entitlements';
+import { space, tones } from '@/theme';
+
+type Props = {
+  allotment: Allotment;
+  holding: Holding;
+  isOpen: boolean;
+  onToggle(): void;
+  onLower(text?: string): void;
+};
+
+export function EntitlementRow({ allotment, holding, isOpen, onToggle, onLower }: Props): ReactElement {
+  const { count, countOf, marks } = useFigures();
+  const { holder, shares } = holding;
+  const { ratio, lowerings } = allotment.offer;
+  const { entitled, dropped, taken } = allotmentLine(allotment, holding);
+  const quantity = taken.ok ? taken.value : 0;
+  const problem = taken.ok ? undefined : taken.message;
+  const lowered = quantity === 0 ? 'left out' : 'lowered';
+
+  function settle(text?: string): void {
+    onLower(text);
+    onToggle();
+  }
+
+  return (
+    <View style={styles.line}>
+      <Row
+        title={holder.name}
+        titleColor={problem && tones.red.ink}
+        lines={[
+          `${isolated(numberLabel(holder.registrationNumber))} · held ${count(shares)}`,
+          quantity < entitled && `Entitled to ${count(entitled)}`,
+          dropped.part > 0 && `${describeShareAmount(dropped, ratio, marks)} dropped`,
+          holder.archived && 'Archived',
+          !isOpen && problem,
+        ]}
+        figure={problem ? undefined : count(quantity)}
+        caption={quantity < entitled ? lowered : 'new'}
+        expanded={holder.archived ? undefined : isOpen}
+        onPress={holder.archived ? undefined : onToggle}
+      />
+      {isOpen && (
+        <Surface>
+          <TextBox
+            label="Shares taken up"
+            kind="count"
+            selectTextOnFocus
+            hint={`Reads as ${countOf(quantity, 'share')}, of at most ${count(entitled)}`}
+            error={problem}
+            value={lowerings.get(holder.id) ?? String(entitled)}
+            onChangeText={onLower}
+          />
+          <ButtonRow>
+            <Button look="quiet" label="Leave out" onPress={() => settle('0')} />
+            <Button look="quiet" label="Take up all" onPress={() => settle()} />
+          </ButtonRow>
+        </Surface>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { gap: space.tight },
+});

@@ -1,0 +1,2 @@
+export * from './allotment';
+export * from './wording';

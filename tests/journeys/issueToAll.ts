@@ -1,0 +1,131 @@
+import { buyback, company, issue, times, transfer } from '../samples';
+import * as steps from './steps';
+
+const ENTRIES = [
+  issue('2024-01-01', 'A', 119),
+  issue('2024-01-01', 'B', 100),
+  issue('2024-01-01', 'C', 4),
+  buyback('2024-02-01', 'B', 50),
+];
+const THREE = { holders: ['A', 'B', 'C'], entries: ENTRIES };
+
+async function offers(user, newShares, perHeld) {
+  await user.opensTab('Ledger');
+  await user.taps('Add transaction');
+  await user.taps('Issue to all holders');
+  await user.types('New shares', newShares);
+  await user.types('For every', perHeld);
+}
+
+const savedIssues = async (user) => (await user.stored('transactions')).filter(({ batchId }) => batchId);
+
+export const issueToAll = {
+  async 'a bonus issue takes four taps, shows the fractions dropped, and gives treasury none'(user) {
+    await user.starts(company(THREE));
+    await offers(user, '12', '10');
+    await user.seesRows([
+      'A | RN-1 · held 119 | 8/10 of a share dropped | 142 | new',
+      'B | RN-2 · held 50 | 60 | new',
+      'C | RN-3 · held 4 | 8/10 of a share dropped | 4 | new',
+    ]);
+    await user.seesFacts({
+      'Fractions dropped': '1 and 6/10 shares',
+      'Outstanding afterwards': '379',
+      'To 3 holders': '206 new shares',
+    });
+    await user.taps('Confirm');
+    await user.sees('Saved: 206 shares issued to 3 holders on 2026-06-15');
+    const saved = await savedIssues(user);
+    user
+      .expect(saved.map(({ type, quantity, batchId }) => [type, quantity, batchId]))
+      .toEqual([142, 60, 4].map((quantity) => ['issue', quantity, saved[0].batchId]));
+    await offers(user, '1', '5');
+    await user.sees(/already has a batch of 3 issues on 2026-06-15/);
+  },
+
+  async 'in a rights issue, a line is lowered or left out but never raised'(user) {
+    await user.starts(company(THREE));
+    await offers(user, '1', '2');
+    await user.picksDate('Record date', '2024-01-15');
+    await user.picksDate('Issue date', '2024-03-01');
+    await user.types('Price', '2.50');
+    await user.types('Reference', 'Rights 2024');
+    await user.tapsRow('A');
+    await user.types('Shares taken up', '60');
+    await user.sees('This line can be at most 59');
+    await user.seesDisabled('Confirm');
+    await user.types('Shares taken up', '20');
+    await user.tapsRow('C');
+    await user.taps('Leave out');
+    await user.seesRows([
+      'A | RN-1 · held 119 | Entitled to 59 | 1/2 of a share dropped | 20 | lowered',
+      'B | RN-2 · held 100 | 50 | new',
+      'C | RN-3 · held 4 | Entitled to 2 | 0 | left out',
+    ]);
+    await user.seesFacts({ 'Not taken up': '41 shares', 'Total price': 'USD 175.00' });
+    await user.taps('Confirm');
+    await user.sees(/^Saved: 70 shares/);
+    const terms = {
+      date: '2024-03-01',
+      pricePerShare: '2.5',
+      priceCurrency: 'USD',
+      reference: 'Rights 2024',
+    };
+    user.expect(await savedIssues(user)).toMatchObject([
+      { ...terms, toShareholderId: 'A', quantity: 20 },
+      { ...terms, toShareholderId: 'B', quantity: 50 },
+    ]);
+  },
+
+  async 'too few authorized shares is said with the figure needed, and mended on the way'(user) {
+    await user.starts(company({ ...THREE, capital: { authorizedCapital: '300' } }));
+    await offers(user, '1', '1');
+    await user.sees('This needs 396 authorized shares, 96 more than now.');
+    await user.seesDisabled('Confirm');
+    await user.taps('Capital Settings');
+    await steps.setsUpCapital(user, '396', '1');
+    await user.taps('Confirm');
+    await user.sees(/^Saved: 173 shares/);
+  },
+
+  async 'an issue to all says why there is nothing to issue, and whom it leaves out'(user) {
+    await user.starts(
+      company({
+        holders: ['A', { name: 'B', archived: true }],
+        entries: [
+          issue('2024-01-01', 'A', 10),
+          issue('2024-01-01', 'B', 10),
+          transfer('2025-01-01', 'B', 'A', 10),
+        ],
+      }),
+    );
+    await offers(user, '1', '21');
+    await user.sees('No one gets a whole share, so there is nothing to issue.');
+    await user.types('New shares', '9007199254740991');
+    await user.types('For every', '2');
+    await user.sees('This ratio gives more shares than any company can authorize.');
+    await user.types('New shares', '1');
+    await user.picksDate('Record date', '2023-01-01');
+    await user.sees('No shares were outstanding on 2023-01-01.');
+    await user.picksDate('Record date', '2024-06-01');
+    await user.sees('B is archived, and so left out. To include them, unarchive them first.');
+    await user.seesFacts({ 'To 1 holder': '5 new shares' });
+  },
+
+  async 'one of many holders is found by search, and a failed write keeps their lowered line'(user) {
+    const holders = times(40, (index) => `H${index + 1}`);
+    await user.starts(company({ holders, entries: holders.map((name) => issue('2024-01-01', name, 10)) }));
+    await offers(user, '1', '5');
+    await user.types('Search the holders', 'rn37');
+    await user.seesTitles(['H37']);
+    await user.tapsRow('H37');
+    await user.taps('Leave out');
+    await user.fillsDisk();
+    await user.taps('Confirm');
+    await user.sees('Could not save — try again');
+    await user.seesValue('For every', '5');
+    await user.fillsDisk(false);
+    await user.taps('Confirm');
+    await user.sees('Saved: 78 shares issued to 39 holders on 2026-06-15');
+  },
+};
