@@ -7,22 +7,13 @@ export type HolderHistory = Readonly<{
   shareholderId: string;
   entries: Ledger;
   balances: readonly number[];
-  /** When they last went from no shares to some. */
-  since?: string;
-  /** When their last share left, if they hold none now. */
-  ceased?: string;
 }>;
 
 export function holderHistory(ledger: Ledger, shareholderId: string): HolderHistory {
   const entries = ledger.filter((entry) => changeFor(shareholderId, entry) !== 0);
   let balance = 0;
-  let since: string | undefined;
-  const balances = entries.map((entry) => {
-    if (balance === 0) since = entry.date;
-    return (balance += changeFor(shareholderId, entry));
-  });
-  const ceased = balance === 0 ? entries[entries.length - 1]?.date : undefined;
-  return { shareholderId, entries, balances, since, ceased };
+  const balances = entries.map((entry) => (balance += changeFor(shareholderId, entry)));
+  return { shareholderId, entries, balances };
 }
 
 /** A holder's balance at a point in the ledger, as it would be without the entry being edited. */
