@@ -13,12 +13,15 @@ import {
 import type { RegisterState } from '../state';
 import { cachedBy, cachedByKey } from './cached';
 
-/** From the end, where the entries that people open mostly are. */
-export function indexOfEntry(ledger: Ledger, id?: string): number {
-  let index = id === undefined ? -1 : ledger.length - 1;
+// From the end, where the entries that people open mostly are. A form and its command then share one search.
+const findEntry = cachedByKey((ledger: Ledger, id: string): number => {
+  let index = ledger.length - 1;
   while (index >= 0 && ledger[index].id !== id) index--;
   return index;
-}
+});
+
+export const indexOfEntry = (ledger: Ledger, id?: string): number =>
+  id === undefined ? -1 : findEntry(ledger, id);
 
 export const entryById = (ledger: Ledger, id?: string): ShareTransaction | undefined =>
   ledger[indexOfEntry(ledger, id)];
