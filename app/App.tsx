@@ -16,15 +16,25 @@ import type { Repository } from '@/services/storage';
 import { palette } from '@/theme';
 
 import { Navigator } from './Navigator';
+import { SalvagedRegister } from './SalvagedRegister';
 import { FailureScreen } from './screens/FailureScreen';
 import { OpeningScreen } from './screens/OpeningScreen';
 
 type Props = { repository: Repository };
 
 function OpenedRegister({ repository }: Props): ReactElement {
-  const { reading, opening, retry } = useOpening(repository);
+  const { reading, opening, salvaged, retry, salvage } = useOpening(repository);
+  if (salvaged)
+    return (
+      <ConfirmHost>
+        <SalvagedRegister salvaged={salvaged} onReopen={retry} />
+      </ConfirmHost>
+    );
   if (!opening) return <OpeningScreen reading={reading} />;
-  if (!opening.ok) return <FailureScreen {...describeOpenFailure(opening)} onRetry={retry} />;
+  if (!opening.ok) {
+    const onSalvage = opening.problem === 'unreadable' ? salvage : undefined;
+    return <FailureScreen {...describeOpenFailure(opening)} onRetry={retry} onSalvage={onSalvage} />;
+  }
   return (
     <RegisterContext value={opening.register}>
       <ConfirmHost>

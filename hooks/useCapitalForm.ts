@@ -15,15 +15,21 @@ import {
   rejectAtOnce,
   typeableAmount,
   type Readers,
+  type Reading,
+  type Texts,
 } from '@/services/rules';
 
 import type { ScreenProps } from '@/navigation/routes';
 import { useFigures } from './useFigures';
 import { useRecordForm, type RecordForm } from './useRecordForm';
 
+const ZERO_RULES = { authorizedCapital: 'capital-not-positive', parValue: 'par-not-positive' } as const;
+type Figure = keyof typeof ZERO_RULES;
+
 type CapitalForm = {
   form: RecordForm<CapitalDetails>;
   isFirstRun: boolean;
+  intro?: string;
   capitalHint?: string;
   parHint?: string;
   authorized?: number;
@@ -36,42 +42,47 @@ export function useCapitalForm({ navigation, route }: ScreenProps<'CapitalSettin
   const { marks, money } = useFigures();
   const localCurrency = findCurrency(useLocales()[0].currencyCode ?? '')?.code ?? 'USD';
 
+  const initial = {
+    companyName: saved?.companyName ?? '',
+    currency: saved?.currency ?? localCurrency,
+    authorizedCapital: saved ? typeableAmount(saved.authorizedCapital, saved.currency, marks) : '',
+    parValue: saved ? typeableAmount(saved.parValue, saved.currency, marks) : '',
+  };
+
+  /** Reads one of the two figures. A fault of the pair is the capital's once that is changed, and else par's. */
+  function readFigure(field: Figure, texts: Texts<CapitalDetails>): Reading<string> {
+    const capital = readCapital(texts.authorizedCapital, texts.currency, marks);
+    const par = readDecimal(texts.parValue, marks, texts.currency);
+    const own = field === 'parValue' ? par : capital;
+    if (own.ok && own.value === '0')
+      return reject(describeRefusal({ rule: ZERO_RULES[field] }, state, marks));
+    if (!capital.ok || !par.ok || capital.value === '0' || par.value === '0') return own;
+
+    const limit = authorizedShares(capital.value, par.value, position.issued);
+    const blamed = saved && capital.value !== saved.authorizedCapital ? 'authorizedCapital' : 'parValue';
+    if (limit.ok || blamed !== field) return own;
+    // A capital passes through figures that are too small as it is typed, so its errors wait.
+    return (field === 'parValue' ? rejectAtOnce : reject)(describeRefusal(limit.fault, state, marks));
+  }
+
   const readers: Readers<CapitalDetails> = {
     companyName: readCompanyName,
     currency: readCurrency,
-    authorizedCapital(text, { currency }) {
-      const capital = readCapital(text, currency, marks);
-      const isZero = capital.ok && capital.value === '0';
-      return isZero ? reject(describeRefusal({ rule: 'capital-not-positive' }, state, marks)) : capital;
-    },
-    parValue(text, texts) {
-      const par = readDecimal(text, marks, texts.currency);
-      const capital = readers.authorizedCapital(texts.authorizedCapital, texts);
-      if (!par.ok || !capital.ok) return par;
-      const limit = authorizedShares(capital.value, par.value, position.issued);
-      if (limit.ok) return par;
-      // 0 is how 0.01 begins, so that error waits.
-      const rejection = limit.fault.rule === 'par-not-positive' ? reject : rejectAtOnce;
-      return rejection(describeRefusal(limit.fault, state, marks));
-    },
+    authorizedCapital: (_text, texts) => readFigure('authorizedCapital', texts),
+    parValue: (_text, texts) => readFigure('parValue', texts),
   };
-  const form = useRecordForm<CapitalDetails>(
-    {
-      companyName: saved?.companyName ?? '',
-      currency: saved?.currency ?? localCurrency,
-      authorizedCapital: saved ? typeableAmount(saved.authorizedCapital, saved.currency, marks) : '',
-      parValue: saved ? typeableAmount(saved.parValue, saved.currency, marks) : '',
-    },
-    readers,
-  );
+  const form = useRecordForm<CapitalDetails>(initial, readers, { takesReason: saved !== undefined });
 
   const { set } = form;
   const picked = route.params?.picked;
   useEffect(() => picked && set('currency', picked.currency), [picked, set]);
 
   const { currency } = form.texts;
-  const capital = form.understood('authorizedCapital');
-  const par = form.understood('parValue');
+  // Each figure is shown as understood even while the two do not fit together.
+  const [capital, par] = [
+    readCapital(form.texts.authorizedCapital, currency, marks),
+    readDecimal(form.texts.parValue, marks, currency),
+  ].map((reading) => (reading.ok ? reading.value : undefined));
   const limit = capital && par ? authorizedShares(capital, par) : undefined;
 
   function question(): Question | undefined {
@@ -89,6 +100,11 @@ export function useCapitalForm({ navigation, route }: ScreenProps<'CapitalSettin
   return {
     form,
     isFirstRun: !saved,
+    intro: saved
+      ? undefined
+      : state.shareholders.length > 0
+        ? 'The capital profile was lost. Enter it again.'
+        : 'Start your share register with the company’s capital. You can change it later.',
     capitalHint: capital && `Reads as ${currency} ${typeableAmount(capital, currency, marks)}`,
     parHint: par && `Reads as ${money(par, currency)}`,
     authorized: limit?.ok ? limit.shares : undefined,

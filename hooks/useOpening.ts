@@ -1,10 +1,12 @@
 import { getLocales } from 'expo-localization';
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { v4 as uuid } from 'uuid';
 
 import { openRegister, type Opening, type Phone } from '@/services/register';
+import { salvageRegister, type Salvaged } from '@/services/register/salvage';
 import type { Collection, Repository } from '@/services/storage';
 
+import { useNotation } from './useNotation';
 import { today } from './useToday';
 
 function thisPhone(): Phone {
@@ -12,10 +14,11 @@ function thisPhone(): Phone {
   return { now: () => new Date(), today, newId: () => uuid(), compareNames: compare };
 }
 
-/** `onShown` lets the opening go on to the history. */
-type Progress = { reading: Collection; opening?: Opening; onShown?(): void };
+/** What there is to show. `onShown` lets the opening go on to the history. */
+type Progress = { reading?: Collection; opening?: Opening; salvaged?: Salvaged; onShown?(): void };
 
-export function useOpening(repository: Repository): Progress & { retry(): void } {
+export function useOpening(repository: Repository): Progress & { retry(): void; salvage(): void } {
+  const notation = useNotation();
   const [progress, setProgress] = useState<Progress>({ reading: 'capital' });
   const [attempt, setAttempt] = useState(0);
 
@@ -25,8 +28,8 @@ export function useOpening(repository: Repository): Progress & { retry(): void }
     void openRegister(repository, thisPhone(), {
       onReading: (reading) => show({ reading }),
       onFirstFigures: (register) =>
-        new Promise((onShown) => show({ reading: 'transactions', opening: { ok: true, register }, onShown })),
-    }).then((opening) => opening.ok || show({ reading: 'transactions', opening }));
+        new Promise((onShown) => show({ opening: { ok: true, register }, onShown })),
+    }).then((opening) => opening.ok || show({ opening }));
     return () => {
       isCurrent = false;
     };
@@ -35,5 +38,14 @@ export function useOpening(repository: Repository): Progress & { retry(): void }
   const { onShown } = progress;
   useEffect(() => onShown?.(), [onShown]);
 
-  return { ...progress, retry: () => setAttempt(attempt + 1) };
+  const retry = useCallback(() => setAttempt((count) => count + 1), []);
+
+  function salvage(): void {
+    setProgress({});
+    void salvageRegister(repository, thisPhone(), notation).then((outcome) =>
+      setProgress(outcome.ok ? { salvaged: outcome } : { opening: outcome }),
+    );
+  }
+
+  return { ...progress, retry, salvage };
 }

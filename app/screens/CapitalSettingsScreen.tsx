@@ -9,11 +9,16 @@ import { TextField } from '@/components/form/TextField';
 import type { ScreenProps } from '@/navigation/routes';
 import { useCapitalForm } from '@/hooks/useCapitalForm';
 import { useFigures } from '@/hooks/useFigures';
+import { useSpaceUsed } from '@/hooks/useSpaceUsed';
 import { findCurrency } from '@/services/rules';
+
+const NEW_PHONE =
+  'A new phone: from Android 12, the system’s own phone-to-phone transfer can carry the register. On an iPhone it is left out of iCloud and of backups, so do not count on it moving. Check the register on the new phone before you wipe the old one.';
 
 export function CapitalSettingsScreen(props: ScreenProps<'CapitalSettings'>): ReactElement {
   const { navigation } = props;
-  const { form, isFirstRun, capitalHint, parHint, authorized, save } = useCapitalForm(props);
+  const { form, isFirstRun, intro, capitalHint, parHint, authorized, save } = useCapitalForm(props);
+  const spaceUsed = useSpaceUsed();
   const { count } = useFigures();
   const { field, texts } = form;
 
@@ -24,11 +29,7 @@ export function CapitalSettingsScreen(props: ScreenProps<'CapitalSettings'>): Re
       onSave={save}
       {...form.status}
     >
-      {isFirstRun && (
-        <AppText muted>
-          Start your share register with the company’s capital. You can change it later.
-        </AppText>
-      )}
+      {intro && <AppText muted>{intro}</AppText>}
       <Surface>
         <TextField
           label="Company name"
@@ -53,9 +54,22 @@ export function CapitalSettingsScreen(props: ScreenProps<'CapitalSettings'>): Re
         <TextField label="Par value per share" kind="amount" hint={parHint} field={field('parValue')} />
         <Fact label="Authorized shares" value={authorized === undefined ? '—' : count(authorized)} />
       </Surface>
+      {spaceUsed && (
+        <Surface>
+          <Fact label="Space used" value={spaceUsed} />
+          <AppText kind="small" muted>
+            At the limit nothing more can be added. Deleting old distributions frees the most.
+          </AppText>
+        </Surface>
+      )}
       <AppText kind="small" muted>
         The register exists on this phone alone. Nothing is backed up or sent anywhere.
       </AppText>
+      {!isFirstRun && (
+        <AppText kind="small" muted>
+          {NEW_PHONE}
+        </AppText>
+      )}
     </FormPage>
   );
 }

@@ -1,17 +1,12 @@
 import type { ReactElement } from 'react';
 
+import { Button } from '@/components/base/Button';
 import { EmptyState } from '@/components/base/EmptyState';
 import { Page } from '@/components/base/Page';
 
-export function FailureScreen({
-  title,
-  text,
-  onRetry,
-}: {
-  title: string;
-  text: string;
-  onRetry(): void;
-}): ReactElement {
+type Props = { title: string; text: string; onRetry(): void; onSalvage?: () => void };
+
+export function FailureScreen({ title, text, onRetry, onSalvage }: Props): ReactElement {
   return (
     <Page scrolls title="Share Register">
       <EmptyState
@@ -20,6 +15,7 @@ export function FailureScreen({
         text={text}
         action={{ label: 'Retry', onPress: onRetry }}
       />
+      {onSalvage && <Button look="quiet" label="Open what can be read" onPress={onSalvage} />}
     </Page>
   );
 }

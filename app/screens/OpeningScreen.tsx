@@ -1,20 +1,23 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator } from 'react-native';
 
-import { AppText } from '@/components/base/AppText';
 import { Page } from '@/components/base/Page';
 import { Surface } from '@/components/base/Surface';
+import { Working } from '@/components/base/Working';
 import { COLLECTION_NAMES, FIRST_COLLECTIONS } from '@/services/register';
 import type { Collection } from '@/services/storage';
-import { palette } from '@/theme';
 
-export function OpeningScreen({ reading }: { reading: Collection }): ReactElement {
-  const step = `${FIRST_COLLECTIONS.indexOf(reading) + 1} of ${FIRST_COLLECTIONS.length}`;
+const stepOf = (reading: Collection): string =>
+  `${FIRST_COLLECTIONS.indexOf(reading) + 1} of ${FIRST_COLLECTIONS.length}`;
+
+/** Without `reading`, a damaged register is being searched. */
+export function OpeningScreen({ reading }: { reading?: Collection }): ReactElement {
+  const label = reading
+    ? `Reading the ${COLLECTION_NAMES[reading]} (${stepOf(reading)})…`
+    : 'Finding what can be read…';
   return (
     <Page scrolls title="Share Register">
       <Surface>
-        <ActivityIndicator aria-label="Opening the register" color={palette.accent} size="large" />
-        <AppText muted>{`Reading the ${COLLECTION_NAMES[reading]} (${step})…`}</AppText>
+        <Working label={label} />
       </Surface>
     </Page>
   );

@@ -18,13 +18,15 @@ export type Register = {
    * keep the `reason`. The state changes only once that save has resolved.
    */
   run(command: Command, reason?: string): Promise<Outcome>;
+  /** In bytes, as `LIMITS.totalBytes` counts them. */
+  spaceUsed(): Promise<number>;
 };
 
 export type History = Pick<RegisterState, 'distributions' | 'corrections'>;
 
-type Saver = Pick<Repository, 'saveTogether'>;
+type Saver = Pick<Repository, 'saveTogether' | 'spaceUsed'>;
 
-function recordsOf(state: RegisterState, collection: Collection): readonly unknown[] {
+export function recordsOf(state: RegisterState, collection: Collection): readonly unknown[] {
   if (collection !== 'capital') return state[collection];
   return state.capital ? [state.capital] : [];
 }
@@ -62,6 +64,7 @@ export function createRegister(
 
   return {
     current: () => state,
+    spaceUsed: () => isWritable.then(() => repository.spaceUsed()),
     subscribe(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);

@@ -42,6 +42,7 @@ export function createMemoryRepository(): MemoryRepository {
       const survivors = await forEachCollection(async (each) => ({
         records: await repository.load(each),
         gaps: [],
+        isShuffled: false,
       }));
       return {
         survivors: survivors as Salvage['survivors'],

@@ -46,7 +46,8 @@ export type LoadOptions = {
 export type Gap = { at?: number; count?: number };
 
 export type Salvage = {
-  survivors: { [C in Collection]: { records: RecordOf[C][]; gaps: Gap[] } };
+  /** `isShuffled` where the records' order is lost. */
+  survivors: { [C in Collection]: { records: RecordOf[C][]; gaps: Gap[]; isShuffled: boolean } };
   /** The survivors may lack the last change, or hold one that was rejected. */
   isLastChangeInDoubt: boolean;
   /** Sets the damaged values aside, and makes these records the register. */

@@ -5,13 +5,14 @@ import { digestOf, LEAST_LENGTH, READ_ERROR, readCopy, type Disk } from './disk'
 import { readListedRun, type ListedRun } from './format';
 import { COMMIT_KEYS, documentKeys, keptInPlaceKey, partKeys, partNamesIn, setAsideKey } from './keys';
 import { groupIntoRuns, readRun, readRuns } from './parts';
-import type { Collection, Gap } from './repository';
+import { COLLECTIONS, type Collection, type Gap } from './repository';
 import type { StoredRecord, StoredRun } from './runs';
 import { recordsIn } from './version';
 
 export type Remains = {
   records: StoredRecord[];
   gaps: Gap[];
+  isShuffled: boolean;
   /** The intact runs, which need not be written again. */
   runs: StoredRun[];
   /** The values that may hold something of what is lost. */
@@ -37,7 +38,7 @@ async function remainsOfRuns(disk: Disk, collection: Collection, listed: ListedR
     gaps.push({ at, count: count && adjoining?.count !== undefined ? adjoining.count + count : undefined });
     damagedKeys.push(...keysOf(collection, parts));
   }
-  return { records: recordsIn(runs), gaps, runs, damagedKeys };
+  return { records: recordsIn(runs), gaps, isShuffled: false, runs, damagedKeys };
 }
 
 /** With its document lost, a collection is whatever parts bear its name, in no known order. */
@@ -65,7 +66,7 @@ async function remainsWithoutDocument(
   if (hasRivals) damagedKeys.push(...runs.flatMap((run) => keysOf(collection, run.parts)));
   const missing = hasRivals || expectedCount === undefined ? NaN : expectedCount - byId.size;
   const gaps = missing === 0 ? [] : [{ count: missing > 0 ? missing : undefined }];
-  return { records: [...byId.values()], gaps, runs, damagedKeys };
+  return { records: [...byId.values()], gaps, isShuffled: true, runs, damagedKeys };
 }
 
 export async function readRemains(
@@ -79,12 +80,19 @@ export async function readRemains(
     return remainsWithoutDocument(disk, collection, listed?.count);
   }
   if ('runs' in document) return remainsOfRuns(disk, collection, document.runs);
-  return { records: [...document.records], gaps: [], runs: [], damagedKeys: [] };
+  return { records: [...document.records], gaps: [], isShuffled: false, runs: [], damagedKeys: [] };
 }
 
-/** Copies each damaged value to a key that nothing removes. One that cannot be read is marked to stay in place. */
+/**
+ * Copies each damaged value, and the documents as they stood, to keys that nothing removes.
+ * A value that cannot be read is marked to stay in place.
+ */
 export async function setAside(disk: Disk, catalogue: Catalogue, remains: readonly Remains[]): Promise<void> {
-  const keys = [...(catalogue.isInDoubt ? COMMIT_KEYS : []), ...remains.flatMap((each) => each.damagedKeys)];
+  const keys = new Set([
+    ...COLLECTIONS.map((collection) => documentKeys(collection)[0]),
+    ...(catalogue.isInDoubt ? COMMIT_KEYS : []),
+    ...remains.flatMap((each) => each.damagedKeys),
+  ]);
   for (const key of keys) {
     const copy = await readCopy(disk, key);
     if (copy === READ_ERROR) {

@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+
+import { Row } from '@/components/base/Row';
+import { useFigures } from '@/hooks/useFigures';
+import { useNotation } from '@/hooks/useNotation';
+import { describeParties, numberLabel, TYPE_LABELS, type RegisterState } from '@/services/register';
+import { describeCorrection } from '@/services/register/corrections';
+import type { Survivor } from '@/services/register/salvage';
+
+type Props = { survivor: Survivor; state: RegisterState; onToggle(distributionId: string): void };
+
+/** A record in full, since there is no detail screen to open. */
+export function SurvivorRow({ survivor, state, onToggle }: Props): ReactElement {
+  const { count, countOf, minor, money } = useFigures();
+  const notation = useNotation();
+
+  switch (survivor.kind) {
+    case 'holder': {
+      const { name, registrationNumber, formerNames, email, address, notes, archived } = survivor.holder;
+      const formerly = formerNames?.length ? `Formerly ${formerNames.join(', ')}` : undefined;
+      const lines = [
+        numberLabel(registrationNumber),
+        formerly,
+        email,
+        address,
+        notes,
+        archived && 'Archived',
+      ];
+      return <Row title={name} lines={lines} />;
+    }
+    case 'entry': {
+      const { entry, fails } = survivor;
+      const price = entry.pricePerShare && `at ${money(entry.pricePerShare, entry.priceCurrency ?? '')}`;
+      const lines = [
+        describeParties(state, entry),
+        entry.date,
+        price,
+        entry.reference,
+        fails && 'No longer adds up',
+      ];
+      return <Row title={TYPE_LABELS[entry.type]} lines={lines} figure={count(entry.quantity)} />;
+    }
+    case 'distribution': {
+      const { id, recordDate, paymentDate, lines, note, pool, currency } = survivor.distribution;
+      return (
+        <Row
+          title={recordDate}
+          lines={[countOf(lines.length, 'recipient'), paymentDate && `Paid ${paymentDate}`, note]}
+          figure={money(pool, currency)}
+          expanded={survivor.isOpen}
+          onPress={() => onToggle(id)}
+        />
+      );
+    }
+    case 'payout': {
+      const { line, distribution } = survivor;
+      const lines = [numberLabel(line.registrationNumberAtTime), countOf(line.shares, 'share')];
+      return <Row title={line.nameAtTime} lines={lines} figure={minor(line.amountMinor, distribution)} />;
+    }
+    case 'correction': {
+      const { item } = survivor;
+      const { title, subject, lines } = describeCorrection(item, state, notation);
+      const reason = item.reason && `Reason: ${item.reason}`;
+      return <Row title={title} lines={[subject, ...lines, notation.moment(item.at), reason]} />;
+    }
+  }
+}

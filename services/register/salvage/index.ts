@@ -1,0 +1,3 @@
+export * from './salvage';
+export * from './wording';
+export * from './survivors';

@@ -1,0 +1,14 @@
+import type { Collection, RecordOf, Salvage } from '@/services/storage/repository';
+
+/** Records that are gone. `after` and `before` are the survivors on either side, where their place is known. */
+export type Loss = {
+  [C in Collection]: { collection: C; count?: number; after?: RecordOf[C]; before?: RecordOf[C] };
+}[Collection];
+
+export function lossesIn(survivors: Salvage['survivors'], collection: Collection): Loss[] {
+  const { records, gaps } = survivors[collection];
+  return gaps.map(({ at, count }) => {
+    const neighbours = at === undefined ? {} : { after: records[at - 1], before: records[at] };
+    return { collection, count, ...neighbours } as Loss;
+  });
+}

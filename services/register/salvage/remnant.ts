@@ -1,0 +1,88 @@
+// What is left of a damaged register, and the sound register that can be made of it.
+import {
+  balanceOf,
+  byLedgerOrder,
+  compareText,
+  entriesThatFail,
+  inOrder,
+  insertInOrder,
+  LIMITS,
+  replay,
+  validPosition,
+  type Ledger,
+  type Shareholder,
+} from '@/services/rules';
+import { COLLECTIONS, type Salvage } from '@/services/storage/repository';
+
+import { authorizedBy } from '../open';
+import { inNameOrder, type Phone } from '../phone';
+import type { RegisterState } from '../state';
+import { lossesIn, type Loss } from './losses';
+import { placeholdersFor } from './placeholders';
+
+export type Remnant = Readonly<{
+  losses: readonly Loss[];
+  isLastChangeInDoubt: boolean;
+  /** Every record that survived, and the placeholders. Its position is that of the entries that still replay. */
+  found: RegisterState;
+  /** The same without the entries that no longer replay. */
+  sound: RegisterState;
+  placeholders: readonly Shareholder[];
+  failingEntries: Ledger;
+  /** Archived holders who are left with shares, which an archived holder cannot have. */
+  unarchived: readonly Shareholder[];
+  /** Nothing that the balances rest on is lost. */
+  isCapTableRight: boolean;
+}>;
+
+function inTimeOrder<Item>(
+  { records, isShuffled }: { records: readonly Item[]; isShuffled: boolean },
+  timeOf: (item: Item) => string,
+): readonly Item[] {
+  return isShuffled ? inOrder(records, (a, b) => compareText(timeOf(a), timeOf(b))) : records;
+}
+
+export function remnantOf({ survivors, isLastChangeInDoubt }: Salvage, phone: Phone): Remnant {
+  const capital = survivors.capital.records.find(authorizedBy);
+  const authorized = (capital && authorizedBy(capital)) ?? LIMITS.count;
+  const losses: Loss[] = COLLECTIONS.flatMap((collection) => {
+    if (collection !== 'capital') return lossesIn(survivors, collection);
+    return capital ? [] : [{ collection }];
+  });
+
+  const records = {
+    shareholders: inOrder(survivors.shareholders.records, inNameOrder(phone)),
+    transactions: inOrder(survivors.transactions.records, byLedgerOrder),
+    distributions: inTimeOrder(survivors.distributions, (each) => each.createdAt),
+    corrections: inTimeOrder(survivors.corrections, (each) => each.at),
+  };
+  const placeholders = placeholdersFor(records, phone);
+  const shareholders = insertInOrder(records.shareholders, placeholders, inNameOrder(phone));
+
+  const failingEntries = entriesThatFail(records.transactions, authorized);
+  const failing = new Set(failingEntries);
+  const transactions = records.transactions.filter((entry) => !failing.has(entry));
+  const position = validPosition(replay(transactions, authorized));
+  const found = { ...records, capital, shareholders, historyRead: true, authorized, position };
+
+  const mustUnarchive = (holder: Shareholder): boolean =>
+    holder.archived && balanceOf(position, holder.id) > 0;
+  const updatedAt = phone.now().toISOString();
+  const active = shareholders.map((each) =>
+    mustUnarchive(each) ? { ...each, archived: false, updatedAt } : each,
+  );
+
+  return {
+    losses,
+    isLastChangeInDoubt,
+    found,
+    sound: { ...found, shareholders: active, transactions },
+    placeholders,
+    failingEntries,
+    unarchived: shareholders.filter(mustUnarchive),
+    isCapTableRight:
+      !isLastChangeInDoubt &&
+      placeholders.length + failingEntries.length === 0 &&
+      losses.every(({ collection }) => collection === 'distributions' || collection === 'corrections'),
+  };
+}

@@ -1,0 +1,68 @@
+import { COLLECTIONS, type Changes, type Repository } from '@/services/storage/repository';
+
+import type { Notation } from '../corrections';
+import { withLog } from '../corrections/log';
+import { failureOf, type OpenFailure } from '../open';
+import type { Phone } from '../phone';
+import { createRegister, recordsOf, type Register } from '../register';
+import type { RegisterState } from '../state';
+import { remnantOf, type Remnant } from './remnant';
+import { describeLosses, SET_ASIDE_REASON } from './wording';
+
+export type Salvaged = Remnant & {
+  ok: true;
+  /** What is missing, in words. */
+  missing: readonly string[];
+  /** The register as it was found. It refuses every change, and is for showing only if `isCapTableRight`. */
+  readOnly: Register;
+  /** Sets the damage aside and stores the sound register, which can then be opened. It needs a capital profile. */
+  goOn(): Promise<void>;
+  /** Where the capital profile is lost: a register that goes on as soon as it is given one. */
+  awaitingCapital(): Register;
+};
+
+/** The sound register, with the loss and each entry that is set aside in its log. */
+function logged(remnant: Remnant, losses: readonly string[], phone: Phone): RegisterState {
+  const state = withLog(
+    remnant.found,
+    { ok: true, state: remnant.sound, recordId: '' },
+    phone,
+    SET_ASIDE_REASON,
+  );
+  if (losses.length === 0) return state;
+  const item = { id: phone.newId(), at: phone.now().toISOString(), kind: 'records-lost' as const, losses };
+  return { ...state, corrections: [...state.corrections, item] };
+}
+
+/** Opens what can be read of a register that does not open. Nothing is written until the user goes on. */
+export async function salvageRegister(
+  repository: Repository,
+  phone: Phone,
+  notation: Notation,
+): Promise<Salvaged | OpenFailure> {
+  try {
+    const salvage = await repository.salvage();
+    const remnant = remnantOf(salvage, phone);
+    const missing = describeLosses(remnant, notation);
+
+    const store = (state: RegisterState, changes?: Changes): Promise<void> => {
+      const records = Object.fromEntries(COLLECTIONS.map((name) => [name, recordsOf(state, name)]));
+      return salvage.replaceWith({ ...(records as Required<Changes>), ...changes });
+    };
+
+    return {
+      ok: true,
+      ...remnant,
+      missing,
+      readOnly: createRegister(remnant.found, repository, phone, Promise.resolve(undefined)),
+      goOn: () => store(logged(remnant, missing, phone)),
+      awaitingCapital() {
+        const state = logged(remnant, missing, phone);
+        const saver = { ...repository, saveTogether: (changes: Changes) => store(state, changes) };
+        return createRegister(state, saver, phone, Promise.resolve(state));
+      },
+    };
+  } catch (error) {
+    return failureOf(error);
+  }
+}

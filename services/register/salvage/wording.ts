@@ -1,0 +1,123 @@
+import { formatCount, type Marks } from '@/services/rules';
+
+import type { Notation } from '../corrections';
+import { countOf, isolated } from '../wording/records';
+import type { Loss } from './losses';
+import type { Remnant } from './remnant';
+
+const NOUNS = {
+  shareholders: 'shareholder',
+  transactions: 'transaction',
+  distributions: 'distribution',
+  corrections: 'correction',
+};
+
+export const SET_ASIDE_REASON = 'Set aside after records were lost';
+
+/** `words` lead in a range with both ends, one with only a start, and one with only an end. */
+function rangeOf(
+  after: string | undefined,
+  before: string | undefined,
+  words: [string, string, string],
+): string {
+  if (after && before) return `, ${words[0]} ${after} and ${before}`;
+  if (after) return `, ${words[1]} ${after}`;
+  return before ? `, ${words[2]} ${before}` : '';
+}
+
+function whereabouts(loss: Exclude<Loss, { collection: 'capital' }>, { moment }: Notation): string {
+  switch (loss.collection) {
+    case 'shareholders': {
+      const [after, before] = [loss.after, loss.before].map((holder) => holder && isolated(holder.name));
+      return rangeOf(after, before, ['by name between', 'by name after', 'by name before']);
+    }
+    case 'transactions': {
+      const [after, before] = [loss.after?.date, loss.before?.date];
+      if (after && after === before) return `, dated ${after}`;
+      return rangeOf(after, before, ['dated between', 'dated on or after', 'dated on or before']);
+    }
+    case 'distributions':
+      return rangeOf(loss.after?.recordDate, loss.before?.recordDate, [
+        'entered between those of',
+        'entered after the one of',
+        'entered before the one of',
+      ]);
+    case 'corrections': {
+      const [after, before] = [loss.after, loss.before].map((item) => item && moment(item.at));
+      return rangeOf(after, before, ['made between', 'made after', 'made before']);
+    }
+  }
+}
+
+function describeLoss(loss: Loss, notation: Notation): string {
+  if (loss.collection === 'capital') return 'The capital profile';
+  const noun = NOUNS[loss.collection];
+  const what = loss.count ? countOf(loss.count, noun, notation.marks) : `An unknown number of ${noun}s`;
+  return what + whereabouts(loss, notation);
+}
+
+/** One line for each thing that is missing. */
+export function describeLosses(remnant: Remnant, notation: Notation): string[] {
+  const { losses, isLastChangeInDoubt, placeholders, failingEntries } = remnant;
+  // Collections can be intact and still disagree.
+  const implied: Loss[] = [];
+  if (losses.length === 0 && placeholders.length > 0)
+    implied.push({ collection: 'shareholders', count: placeholders.length });
+  if (losses.length === 0 && failingEntries.length > 0) implied.push({ collection: 'transactions' });
+  const lines = [...losses, ...implied].map((loss) => describeLoss(loss, notation));
+  return isLastChangeInDoubt ? [...lines, 'Whether the last change was saved: check it'] : lines;
+}
+
+/** One line for each thing that going on does. */
+export function describeGoingOn(
+  { sound, placeholders, failingEntries, unarchived }: Remnant,
+  marks: Marks,
+): string[] {
+  const some = ({ length }: readonly unknown[], one: string, many: string): string | false =>
+    length > 0 && `${formatCount(length, marks)} ${length === 1 ? one : many}`;
+  return [
+    some(
+      failingEntries,
+      'transaction no longer adds up. It moves to Corrections, from where it can be put back.',
+      'transactions no longer add up. They move to Corrections, from where they can be put back.',
+    ),
+    some(
+      placeholders,
+      'shareholder whom the ledger names gets a placeholder, for you to complete.',
+      'shareholders whom the ledger names get placeholders, for you to complete.',
+    ),
+    some(
+      unarchived,
+      'archived shareholder is left with shares, and is unarchived.',
+      'archived shareholders are left with shares, and are unarchived.',
+    ),
+    !sound.capital && 'You enter the capital profile again.',
+    'The damaged data stays on this phone, set aside.',
+  ].filter((line) => line !== false);
+}
+
+export const NOTHING_MISSING = 'No record is missing, but the register needs repair';
+
+export function summarizeLosses([first, ...others]: readonly string[]): string {
+  if (!first) return NOTHING_MISSING;
+  return `Missing: ${first}${others.length > 0 ? `, and ${others.length} more` : ''}`;
+}
+
+/** What is asked before going on. */
+export function describeQuestion(
+  remnant: Remnant,
+  missing: readonly string[],
+  marks: Marks,
+): { title: string; text: string; notice?: string } {
+  const lost = missing.length > 0 ? ['Missing:', ...missing].join('\n• ') : `${NOTHING_MISSING}.`;
+  const lacksEntries =
+    remnant.failingEntries.length > 0 ||
+    remnant.losses.some(({ collection }) => collection === 'transactions');
+  return {
+    title: 'Go on with what is left?',
+    text: [lost, ...describeGoingOn(remnant, marks)].join('\n\n'),
+    notice: lacksEntries
+      ? 'Balances will be wrong until the missing transactions are entered again.'
+      : undefined,
+  };
+}
