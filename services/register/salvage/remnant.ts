@@ -8,7 +8,6 @@ import {
   insertInOrder,
   LIMITS,
   replay,
-  validPosition,
   type Ledger,
   type Shareholder,
 } from '@/services/rules';
@@ -16,6 +15,7 @@ import { COLLECTIONS, type Salvage } from '@/services/storage/repository';
 
 import { authorizedBy } from '../open';
 import { inNameOrder, type Phone } from '../phone';
+import { validPosition } from '../queries/holdings';
 import type { RegisterState } from '../state';
 import { lossesIn, type Loss } from './losses';
 import { placeholdersFor } from './placeholders';
