@@ -15,7 +15,10 @@ export function usePasteOptions(dayFirst?: boolean): PasteOptions {
   const { currency = '', companyName } = useRegisterState().capital ?? {};
   const { marks } = useFigures();
   const today = useToday();
-  return useMemo(() => ({ marks, today, currency, companyName, dayFirst }), [marks, today, currency, companyName, dayFirst]);
+  return useMemo(
+    () => ({ marks, today, currency, companyName, dayFirst }),
+    [marks, today, currency, companyName, dayFirst],
+  );
 }
 
 export type PasteForm = {

@@ -39,7 +39,8 @@ export function usePasteBox(kind: ListKind, onRead: (list: PastedList) => void):
     const isLong = next.length > LONGEST_SHOWN;
     setError(undefined);
     if (!isLong) setText(next);
-    if (isLong || (next.length > text.length + 1 && linesIn(next) > Math.max(1, linesIn(text)))) setUnread(next);
+    if (isLong || (next.length > text.length + 1 && linesIn(next) > Math.max(1, linesIn(text))))
+      setUnread(next);
   }
 
   return { text, error, isReading: unread !== undefined, change, read: () => setUnread(text) };

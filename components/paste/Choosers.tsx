@@ -41,7 +41,11 @@ export function MeaningChooser({
   const holds = describeCells(samples.slice(0, 4).map(({ cells }) => cells[column])) || 'nothing';
   const takenBy = (meaning?: Meaning): string | false => {
     if (layout.meanings[column] === meaning) return 'Chosen';
-    return !!meaning && layout.meanings.includes(meaning) && `Now: ${columnName(layout, layout.meanings.indexOf(meaning))}`;
+    return (
+      !!meaning &&
+      layout.meanings.includes(meaning) &&
+      `Now: ${columnName(layout, layout.meanings.indexOf(meaning))}`
+    );
   };
   return (
     <Overlay title="Which column?" onBack={onBack}>
@@ -50,14 +54,23 @@ export function MeaningChooser({
         items={[undefined, ...MEANINGS[kind]].map((meaning) => ({ meaning }))}
         keyOf={({ meaning }) => meaningName(meaning)}
         rowFor={({ meaning }) => (
-          <Row chooses title={meaningName(meaning)} lines={[takenBy(meaning)]} onPress={() => onChoose(meaning)} />
+          <Row
+            chooses
+            title={meaningName(meaning)}
+            lines={[takenBy(meaning)]}
+            onPress={() => onChoose(meaning)}
+          />
         )}
       />
     </Overlay>
   );
 }
 
-export function HeadingChooser({ list, onChoose, onBack }: Chooser<SheetRow | undefined> & { list: PastedList }): ReactElement {
+export function HeadingChooser({
+  list,
+  onChoose,
+  onBack,
+}: Chooser<SheetRow | undefined> & { list: PastedList }): ReactElement {
   return (
     <Overlay title="Which heading?" onBack={onBack}>
       <RecordList
@@ -70,14 +83,23 @@ export function HeadingChooser({ list, onChoose, onBack }: Chooser<SheetRow | un
         items={list.rows.slice(0, TOP_ROWS)}
         keyOf={({ number }) => String(number)}
         rowFor={(row) => (
-          <Row chooses title={`Row ${row.number}`} note={describeCells(row.cells)} onPress={() => onChoose(row)} />
+          <Row
+            chooses
+            title={`Row ${row.number}`}
+            note={describeCells(row.cells)}
+            onPress={() => onChoose(row)}
+          />
         )}
       />
     </Overlay>
   );
 }
 
-export function PartyChooser({ party, onChoose, onBack }: Chooser<string> & { party: PastedParty }): ReactElement {
+export function PartyChooser({
+  party,
+  onChoose,
+  onBack,
+}: Chooser<string> & { party: PastedParty }): ReactElement {
   const { shareholders, position } = useRegisterState();
   const [typed, setTyped] = useState(party.namesakes.length > 0 ? party.name : '');
   const selectable = useMemo(() => shareholders.filter(({ archived }) => !archived), [shareholders]);
@@ -98,9 +120,21 @@ export function PartyChooser({ party, onChoose, onBack }: Chooser<string> & { pa
         items={found}
         keyOf={({ id }) => id}
         rowFor={(holder) => (
-          <HolderRow holder={holder} shares={balanceOf(position, holder.id)} onPress={() => onChoose(holder.id)} />
+          <HolderRow
+            holder={holder}
+            shares={balanceOf(position, holder.id)}
+            onPress={() => onChoose(holder.id)}
+          />
         )}
-        empty={pending ? undefined : <EmptyState icon="people-outline" title="No shareholder matches" text="Change the search, or add them as a new shareholder." />}
+        empty={
+          pending ? undefined : (
+            <EmptyState
+              icon="people-outline"
+              title="No shareholder matches"
+              text="Change the search, or add them as a new shareholder."
+            />
+          )
+        }
       />
     </Overlay>
   );

@@ -9,10 +9,24 @@ import { corner, space, tones, type Tone } from '@/theme';
 
 import { meaningName } from './Choosers';
 
-function Chip({ name, value, tone, onPress }: { name: string; value: string; tone: Tone; onPress(): void }): ReactElement {
+function Chip({
+  name,
+  value,
+  tone,
+  onPress,
+}: {
+  name: string;
+  value: string;
+  tone: Tone;
+  onPress(): void;
+}): ReactElement {
   const { ink, tint } = tones[tone];
   return (
-    <Tappable aria-label={`${name}: ${value}`} onPress={() => onPress()} style={[styles.chip, { backgroundColor: tint }]}>
+    <Tappable
+      aria-label={`${name}: ${value}`}
+      onPress={() => onPress()}
+      style={[styles.chip, { backgroundColor: tint }]}
+    >
       <AppText kind="tiny" muted>
         {name}
       </AppText>
@@ -44,7 +58,12 @@ export function Columns({ layout, onColumn, onHeading }: Props): ReactElement {
             onPress={() => onColumn(column)}
           />
         ))}
-        <Chip name="Heading" value={heading ? `Row ${heading.number}` : 'None'} tone="grey" onPress={onHeading} />
+        <Chip
+          name="Heading"
+          value={heading ? `Row ${heading.number}` : 'None'}
+          tone="grey"
+          onPress={onHeading}
+        />
       </View>
     </Surface>
   );
@@ -52,5 +71,10 @@ export function Columns({ layout, onColumn, onHeading }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: space.small },
-  chip: { maxWidth: '100%', borderRadius: corner.control, paddingHorizontal: space.medium, paddingVertical: space.tight },
+  chip: {
+    maxWidth: '100%',
+    borderRadius: corner.control,
+    paddingHorizontal: space.medium,
+    paddingVertical: space.tight,
+  },
 });

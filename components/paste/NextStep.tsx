@@ -14,11 +14,18 @@ export function NextStep({ form: { plan, progress, confirm }, onOpen }: Props): 
   const { countOf } = useFigures();
   const step = (status: string | ReactElement, label: string, onPress?: () => void): ReactElement => (
     <>
-      {typeof status === 'string' ? <AppText kind="small" muted role="status">{status}</AppText> : status}
+      {typeof status === 'string' ? (
+        <AppText kind="small" muted role="status">
+          {status}
+        </AppText>
+      ) : (
+        status
+      )}
       <Button label={label} disabled={!onPress} onPress={() => onPress?.()} />
     </>
   );
-  if (!plan || progress !== undefined) return step(<Working label="Checking the rows…" progress={progress} />, 'Confirm');
+  if (!plan || progress !== undefined)
+    return step(<Working label="Checking the rows…" progress={progress} />, 'Confirm');
   if (plan.canSave) return step(`Adds ${describeAdded(plan)}.`, 'Confirm', confirm);
 
   const { problem } = plan.rows;
@@ -27,7 +34,11 @@ export function NextStep({ form: { plan, progress, confirm }, onOpen }: Props): 
     return step(`${countOf(problem.length, 'row')} to mend or leave out.`, label, () => onOpen(problem[0]));
   }
   const open = plan.parties.filter(({ ref }) => ref === undefined);
-  if (open.length > 0) return step(`${countOf(open.length, 'name')} to choose for.`, 'Choose who it is', () => onOpen(open[0]));
+  if (open.length > 0)
+    return step(`${countOf(open.length, 'name')} to choose for.`, 'Choose who it is', () => onOpen(open[0]));
   const isBlocked = plan.problems.length > 0 || plan.authorizedNeeded !== undefined;
-  return step(isBlocked ? 'First settle what is in red at the top.' : 'There is nothing new to add.', 'Confirm');
+  return step(
+    isBlocked ? 'First settle what is in red at the top.' : 'There is nothing new to add.',
+    'Confirm',
+  );
 }

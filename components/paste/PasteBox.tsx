@@ -25,7 +25,11 @@ export function PasteBox({ kind, title, onRead, onBack }: Props): ReactElement {
   useLeaveGuard(text.trim() !== '', false);
 
   return (
-    <Page title={title} onBack={onBack} footer={<Button label="Preview" disabled={isReading} onPress={read} />}>
+    <Page
+      title={title}
+      onBack={onBack}
+      footer={<Button label="Preview" disabled={isReading} onPress={read} />}
+    >
       <FormScroller contentContainerStyle={pageContent}>
         <Surface>
           <AppText>Copy the cells from your spreadsheet, with their headings, and paste them here.</AppText>

@@ -47,7 +47,13 @@ export function Preview({ kind, title, pasted, onBack, onStartAgain, onOpenCapit
 
   function openItem(shown: PastePlan, item: PreviewItem): void {
     if (typeof item === 'number') {
-      setOverlay(<RowEditor plan={shown} line={shown.lines[item]} onClose={(mend) => closeWith((list) => mended(list, mend))} />);
+      setOverlay(
+        <RowEditor
+          plan={shown}
+          line={shown.lines[item]}
+          onClose={(mend) => closeWith((list) => mended(list, mend))}
+        />,
+      );
     } else if (typeof item === 'object') {
       const choose = (choice: string): void => {
         chooseParty(item.key, choice);
@@ -63,7 +69,9 @@ export function Preview({ kind, title, pasted, onBack, onStartAgain, onOpenCapit
         kind={kind}
         list={paste.list}
         column={column}
-        onChoose={(meaning) => closeWith((list) => ({ ...list, layout: withMeaning(list.layout, column, meaning) }))}
+        onChoose={(meaning) =>
+          closeWith((list) => ({ ...list, layout: withMeaning(list.layout, column, meaning) }))
+        }
         onBack={close}
       />,
     );
@@ -83,7 +91,13 @@ export function Preview({ kind, title, pasted, onBack, onStartAgain, onOpenCapit
         <Page
           title={title}
           onBack={onBack}
-          action={<IconButton label="Paste another list" icon="refresh" onPress={async () => (await ask(START_AGAIN)) && onStartAgain()} />}
+          action={
+            <IconButton
+              label="Paste another list"
+              icon="refresh"
+              onPress={async () => (await ask(START_AGAIN)) && onStartAgain()}
+            />
+          }
           refusal={form.refusal}
           footer={<NextStep form={form} onOpen={(item) => plan && openItem(plan, item)} />}
         >
@@ -92,7 +106,11 @@ export function Preview({ kind, title, pasted, onBack, onStartAgain, onOpenCapit
               header={
                 <>
                   <Summary plan={plan} form={form} onOpenCapital={onOpenCapital} />
-                  <Columns layout={plan.paste.list.layout} onColumn={(column) => openColumn(plan, column)} onHeading={() => openHeading(plan)} />
+                  <Columns
+                    layout={plan.paste.list.layout}
+                    onColumn={(column) => openColumn(plan, column)}
+                    onHeading={() => openHeading(plan)}
+                  />
                 </>
               }
               items={items}

@@ -38,7 +38,14 @@ export function PreviewRow({ plan, item, onPress }: Props): ReactElement {
   }
   if (typeof item === 'object') {
     const badge = <Badge tone={item.ref === undefined ? 'red' : 'blue'} icon="person" />;
-    return <Row badge={badge} title={partyLabel(item)} lines={[describePastedParty(plan, item)]} onPress={onPress} />;
+    return (
+      <Row
+        badge={badge}
+        title={partyLabel(item)}
+        lines={[describePastedParty(plan, item)]}
+        onPress={onPress}
+      />
+    );
   }
   const { shares, ...words } = describeRow(plan, item);
   return (

@@ -7,7 +7,14 @@ import { Surface } from '@/components/base/Surface';
 import { FormScroller } from '@/components/form/FormScroller';
 import { TextBox } from '@/components/form/TextBox';
 import { useFigures } from '@/hooks/useFigures';
-import { decisionsFor, reachOf, type Edits, type Mend, type PasteLine, type PastePlan } from '@/services/register/paste';
+import {
+  decisionsFor,
+  reachOf,
+  type Edits,
+  type Mend,
+  type PasteLine,
+  type PastePlan,
+} from '@/services/register/paste';
 import { columnName, LIMITS } from '@/services/rules';
 
 import { Overlay } from './Overlay';
@@ -25,7 +32,9 @@ export function RowEditor({ plan, line, onClose }: Props): ReactElement {
   const { row, problems } = line;
   const errorIn = (column: number): string | undefined =>
     problems.find((problem) => problem.column === column && !problem.isDoubt)?.cause;
-  const shown = list.layout.meanings.flatMap((meaning, column) => (meaning || row.cells[column] ? column : []));
+  const shown = list.layout.meanings.flatMap((meaning, column) =>
+    meaning || row.cells[column] ? column : [],
+  );
   const reach = reachOf(list, row, edits);
   const close = (more?: Partial<Mend>): void => onClose({ row, edits, ...more });
 
@@ -42,7 +51,11 @@ export function RowEditor({ plan, line, onClose }: Props): ReactElement {
       footer={
         <>
           {reach > 1 && (
-            <Button look="quiet" label={`Change all ${count(reach)} rows like it`} onPress={() => close({ everywhere: true })} />
+            <Button
+              look="quiet"
+              label={`Change all ${count(reach)} rows like it`}
+              onPress={() => close({ everywhere: true })}
+            />
           )}
           <Button label="Done" onPress={() => close()} />
         </>

@@ -37,9 +37,21 @@ export function Summary({ plan, form, onOpenCapital }: Props): ReactElement {
         <Notice key={problem} tone="red" text={problem} />
       ))}
       {dateOrder && dateOrder.state !== 'settled' && (
-        <Segments label="Dates" showsLabel options={ORDERS} value={order} onChange={(value) => form.setDayFirst(value === 'day')} />
+        <Segments
+          label="Dates"
+          showsLabel
+          options={ORDERS}
+          value={order}
+          onChange={(value) => form.setDayFirst(value === 'day')}
+        />
       )}
-      {needed && <Notice tone="red" text={needed} action={{ label: 'Open Capital Settings', onPress: onOpenCapital }} />}
+      {needed && (
+        <Notice
+          tone="red"
+          text={needed}
+          action={{ label: 'Open Capital Settings', onPress: onOpenCapital }}
+        />
+      )}
       {plan.cautions.map((caution) => (
         <Notice key={caution} tone="amber" text={caution} />
       ))}
@@ -52,11 +64,20 @@ export function Summary({ plan, form, onOpenCapital }: Props): ReactElement {
           <Fact label="Numbers offered" value={describeOfferedNumbers(plan)} />
           {plan.usesOpeningDate && (
             <FieldFrame label={OPENING_DATE} hint="For the rows that have no date">
-              <DateInput label={OPENING_DATE} value={form.openingDate} today={paste.options.today} onChange={form.setOpeningDate} />
+              <DateInput
+                label={OPENING_DATE}
+                value={form.openingDate}
+                today={paste.options.today}
+                onChange={form.setOpeningDate}
+              />
             </FieldFrame>
           )}
           {[
-            ...(dateOrder?.state === 'settled' ? [`Dates have the ${order} first, as ${dateOrder.example.cell} in row ${dateOrder.example.row} shows`] : []),
+            ...(dateOrder?.state === 'settled'
+              ? [
+                  `Dates have the ${order} first, as ${dateOrder.example.cell} in row ${dateOrder.example.row} shows`,
+                ]
+              : []),
             ...describePassedOver(plan),
           ].map((sentence) => (
             <AppText key={sentence} kind="small" muted>

@@ -1,0 +1,55 @@
+import * as steps from '@/tests/journeys/steps';
+import { times } from '@/tests/samples';
+
+import { expect, test } from './browserUser';
+
+const sharesOf = (member) => 1 + (member % 40);
+const MEMBERS = [
+  'Name\tMember number\tEmail\tShares\tDate joined',
+  ...times(
+    600,
+    (i) => `Member ${i + 1}\tM-${i + 1}\tm${i + 1}@example.com\t${sharesOf(i)}\t${1 + (i % 28)}/03/2019`,
+  ),
+].join('\r\n');
+
+test('a co-operative of 600 moves in with one paste, pays a dividend and is there after a reload', async ({
+  user,
+}) => {
+  await user.starts({}, { width: 375, height: 667 });
+  const { page } = user;
+  await page.context().grantPermissions(['clipboard-write']);
+  await page.evaluate((text) => {
+    window.taps = 0;
+    addEventListener('pointerdown', () => window.taps++, true);
+    return navigator.clipboard.writeText(text);
+  }, MEMBERS);
+
+  for (const [label, text] of [
+    ['Authorized capital', '20000'],
+    ['Par value per share', '1'],
+  ]) {
+    await user.input(label).click();
+    await page.keyboard.type(text);
+  }
+  await user.taps('Save');
+  await user.taps('Paste holders');
+  await user.input('Your list').click();
+  await page.keyboard.press('ControlOrMeta+V');
+  await user.seesFacts({ 'New shareholders': '600', 'Outstanding afterwards': '12,300' });
+  expect(await page.getByTestId('row').count()).toBeLessThan(30);
+  await user.taps('Confirm');
+  await user.seesFacts({ 'Outstanding shares': '12,300' });
+  // Three set up the company. On a phone, choosing Paste in the field's menu is one more.
+  expect(await page.evaluate(() => window.taps)).toBe(6);
+
+  await steps.distributes(user, '1230');
+  await expect.poll(async () => (await user.stored('distributions')).length).toBe(1);
+  await user.restarts();
+  await user.seesFacts({ 'Outstanding shares': '12,300' });
+  const [{ lines }] = await user.stored('distributions');
+  expect(Object.fromEntries(lines.map((line) => [line.registrationNumberAtTime, line.amountMinor]))).toEqual(
+    Object.fromEntries(times(600, (i) => [`M-${i + 1}`, 10 * sharesOf(i)])),
+  );
+  await user.opensTab('Dividends');
+  await user.sees(/600 recipients/);
+});
