@@ -1,5 +1,5 @@
 // Reads each row by itself. A row that has not changed since the last reading is not read again.
-import { accept, type Reading } from '../input';
+import { accept, readDecimal, type Reading } from '../input';
 import type { Work } from '../work';
 import { dateParts, orderShownBy, readDateParts, type DateParts } from './dates';
 import type { Layout } from './layout';
@@ -150,7 +150,13 @@ export function* readLines<Value>(
     if (shows && dayFirst === undefined) return accept('');
     return (readings[dayFirst ? 1 : 0] ??= readDateParts(cell, parts, !!dayFirst, options.today));
   }
-  const context: RowContext = { columns: columnsOf(list.layout), options, readDate };
+  // A list has few prices, each on many rows.
+  const prices = new Map<string, Reading<string>>();
+  function readPrice(cell: string): Reading<string> {
+    if (!prices.has(cell)) prices.set(cell, readDecimal(cell, options.marks, options.currency));
+    return prices.get(cell)!;
+  }
+  const context: RowContext = { columns: columnsOf(list.layout), options, readDate, readPrice };
   const usualLength = usualLengthOf(list);
   const { rows } = list;
   const lines: Line<Value>[] = [];

@@ -1,5 +1,5 @@
 // Reads the cells of one row, and collects all that is wrong with them.
-import { accept, readCount, readDecimal, type Reading } from '../input';
+import { accept, readCount, type Reading } from '../input';
 import { findCurrency } from '../money';
 import type { PasteOptions } from './list';
 import type { Meaning } from './meanings';
@@ -17,6 +17,7 @@ export type RowContext = Readonly<{
   columns: Columns;
   options: PasteOptions;
   readDate: (cell: string) => Reading<string>;
+  readPrice: (cell: string) => Reading<string>;
 }>;
 
 const PLACEHOLDER = /^([-–—−]+|n\/a|n\.a\.?|none|nil|null|\(blank\))$/i;
@@ -77,11 +78,11 @@ export class RowReader {
   price(): string | undefined {
     const text = this.text('price');
     if (!text) return undefined;
-    const { marks, currency } = this.context.options;
+    const { currency } = this.context.options;
     const named = this.text('currency').toUpperCase();
     if (named && named !== currency && !findCurrency(currency)?.signs.includes(named)) {
       return this.refuse('currency', `Prices are pasted in ${currency}. Convert the price, or clear it`);
     }
-    return this.take('price', readDecimal(text, marks, currency));
+    return this.take('price', this.context.readPrice(text));
   }
 }
