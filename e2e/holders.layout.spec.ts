@@ -12,6 +12,7 @@ const DETAILS = {
 
 const withDetails = (collections) => ({
   ...collections,
+  transactions: collections.transactions.map((entry) => ({ ...entry, batchId: 'paste' })),
   shareholders: collections.shareholders.map((holder) =>
     holder.name === ADA
       ? { notes: 'Founder and director. '.repeat(12).trim(), ...holder, ...DETAILS }

@@ -12,6 +12,7 @@ import { TYPE_OPTIONS } from '@/components/ledger/EntryRow';
 import { HolderActions } from '@/components/shareholders/HolderActions';
 import { HolderEntries } from '@/components/shareholders/HolderEntries';
 import { HolderIdentity } from '@/components/shareholders/HolderIdentity';
+import { HolderParticulars } from '@/components/shareholders/HolderParticulars';
 import { HolderSummary } from '@/components/shareholders/HolderSummary';
 import { useRegisterState } from '@/contexts/RegisterContext';
 import { useCommands } from '@/hooks/useCommands';
@@ -21,7 +22,7 @@ import type { ScreenProps } from '@/navigation/routes';
 import { currentIdOf, historyOf, holderById } from '@/services/register';
 import { timesPaid } from '@/services/register/holders';
 
-type Section = 'shares' | 'dividends' | 'corrections';
+type Section = 'overview' | 'dividends' | 'corrections';
 
 export function ShareholderDetailScreen({
   navigation,
@@ -30,7 +31,7 @@ export function ShareholderDetailScreen({
   const state = useRegisterState();
   const { count } = useFigures();
   const { run, refusal } = useCommands();
-  const [section, setSection] = useState<Section>('shares');
+  const [section, setSection] = useState<Section>('overview');
   // Once a duplicate is merged, their screen is that of the holder who stays.
   const id = currentIdOf(state.shareholders, route.params.id);
   const holder = holderById(state.shareholders, id);
@@ -56,7 +57,7 @@ export function ShareholderDetailScreen({
     <Segments
       label="Section"
       options={[
-        { value: 'shares', label: 'Overview' },
+        { value: 'overview', label: 'Overview' },
         { value: 'dividends', label: 'Dividends', count: paid || undefined },
         { value: 'corrections', label: 'Corrections', count: corrections && count(corrections.length) },
       ]}
@@ -88,6 +89,7 @@ export function ShareholderDetailScreen({
           ))}
         </ButtonRow>
       )}
+      <HolderParticulars holder={holder} />
       <HolderActions
         holder={holder}
         run={run}
@@ -111,7 +113,7 @@ export function ShareholderDetailScreen({
       scrolls={section === 'corrections'}
       refusal={refusal}
     >
-      {section === 'shares' && (
+      {section === 'overview' && (
         <HolderEntries
           history={history}
           header={overview}

@@ -61,12 +61,12 @@ export function ShareholderFormScreen(props: ScreenProps<'ShareholderForm'>): Re
           />
         )}
         <TextField label="Email" optional kind="email" field={field('email')} next={field('address')} />
-        <TextField label="Address" optional kind="prose" field={field('address')} />
+        <TextField label="Address" optional kind="lines" field={field('address')} />
         {!isNew && (
           <TextField
             label="Former names"
             optional
-            kind="prose"
+            kind="lines"
             hint="One to a line. Search finds them too."
             field={field('formerNames')}
           />

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Fact } from '@/components/base/Fact';
-import { FoldedText } from '@/components/base/FoldedText';
 import { Surface } from '@/components/base/Surface';
 import { useRegisterState } from '@/contexts/RegisterContext';
 import { useFigures } from '@/hooks/useFigures';
@@ -26,14 +25,13 @@ type Props = {
   date?: string;
 };
 
-/** Who a holder is, what they hold and since when, then their longer details. */
+/** Who a holder is, what they hold and since when. */
 export function HolderSummary({ holder, history, date }: Props): ReactElement {
   const state = useRegisterState();
   const { count, money, percent } = useFigures();
   const { parValue, currency } = state.capital!;
   const shares = history.balances[history.balances.length - 1] ?? 0;
   const { firstHeld, since, ceased } = tenureOf(history);
-  const { formerNames, address, notes } = holder;
 
   const stake = (when: string, held: number, outstanding: number): ReactElement => (
     <>
@@ -52,10 +50,6 @@ export function HolderSummary({ holder, history, date }: Props): ReactElement {
       <Fact label="Nominal value" value={money(valueOfShares(shares, parValue), currency)} />
       {(ceased || firstHeld !== since) && <Fact label="First held" value={firstHeld} />}
       <Fact label={ceased ? 'Ceased on' : 'Holder since'} value={ceased ?? since} />
-      {(formerNames || address || notes) && <View style={styles.rule} />}
-      <FoldedText label="Former names" text={formerNames?.join('\n')} />
-      <FoldedText label="Address" text={address} />
-      <FoldedText label="Notes" text={notes} />
     </Surface>
   );
 }

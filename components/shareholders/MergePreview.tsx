@@ -13,6 +13,7 @@ import { describeParties, historyOf, numberLabel, TYPE_LABELS, type MergePlan } 
 import { timesPaid } from '@/services/register/holders';
 import { balanceOf } from '@/services/rules';
 
+import { HolderParticulars } from './HolderParticulars';
 import { HolderSummary } from './HolderSummary';
 
 const Heading = ({ text }: { text: string }): ReactElement => (
@@ -55,8 +56,9 @@ export function MergePreview({ plan, header }: { plan: MergePlan; header: ReactN
           Corrections keeps a record of what is dropped.
         </AppText>
       </Surface>
-      <Heading text="The record afterwards" />
+      <Heading text="What is kept" />
       <HolderSummary holder={merged} history={historyOf(ledger, merged.id)} />
+      <HolderParticulars holder={merged} />
       {entries.length > 0 && <Heading text="The duplicate’s transactions" />}
     </>
   );
