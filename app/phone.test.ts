@@ -58,7 +58,7 @@ describe('the keyboard', () => {
     for (const [label, next] of Object.entries({
       Name: 'Registration number',
       'Registration number': 'Email',
-      Email: 'Notes',
+      Email: 'Address',
     })) {
       expect(propsOf(label)).toMatchObject({ returnKeyType: 'next', submitBehavior: 'submit' });
       await fireEvent(screen.getByLabelText(label), 'submitEditing');

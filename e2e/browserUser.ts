@@ -95,6 +95,14 @@ function createUser(browser, contextOptions, problems) {
         };
         Storage.prototype.setItem = isFull ? refuse : window.realSetItem;
       }, full),
+    losesValues: (pattern) =>
+      page.evaluate(
+        (lost) =>
+          Object.keys(localStorage)
+            .filter((key) => lost.test(key))
+            .forEach((key) => localStorage.removeItem(key)),
+        pattern,
+      ),
     /** Makes saves wait, and gives the step that lets them finish. localStorage cannot wait, but digests can. */
     async holdsSaves() {
       await page.evaluate(() => {

@@ -17,8 +17,8 @@ async function tourFull(user, look) {
   await user.tapsRow('Ada Okafor');
   await look('shareholder');
   await user.taps('Dividends, 1');
-  await user.control('Dividends, 1').evaluate((element) => element.scrollIntoView({ block: 'center' }));
   await look('shareholder-dividends');
+  await user.taps('Overview');
   await user.taps('Edit');
   await look('shareholder-edit');
   await user.taps('Back');

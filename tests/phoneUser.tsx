@@ -94,6 +94,9 @@ export const user = {
   async fillsDisk(full = true) {
     AsyncStorage.fails = () => full;
   },
+  async losesValues(pattern) {
+    for (const key of [...AsyncStorage.disk.keys()]) if (pattern.test(key)) AsyncStorage.disk.delete(key);
+  },
   /** Makes saves wait, and gives the step that lets them finish. */
   async holdsSaves() {
     let finish;

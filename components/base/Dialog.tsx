@@ -26,7 +26,7 @@ export function Dialog({ question, onAnswer }: Props): ReactElement {
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <SafeAreaView style={styles.centre}>
           <Surface testID="dialog" style={styles.dialog}>
-            <ScrollView contentContainerStyle={styles.words} keyboardShouldPersistTaps="handled">
+            <ScrollView tabIndex={0} contentContainerStyle={styles.words} keyboardShouldPersistTaps="handled">
               <AppText kind="heading" role="heading">
                 {title}
               </AppText>
