@@ -25,7 +25,7 @@ checksLayout('paste', COMPANY, async (user, look) => {
   await user.sees(/^There is nothing to read/);
   await look('box');
   await user.types('Your list', MEMBERS);
-  await user.seesControl('Mend row 4');
+  await user.seesControl('Day first');
   await look('problems');
   await user.taps('Day first');
   await user.taps('Phone: Not used');

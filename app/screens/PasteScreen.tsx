@@ -5,12 +5,10 @@ import { Preview } from '@/components/paste/Preview';
 import type { ScreenProps } from '@/navigation/routes';
 import type { PastedList } from '@/services/rules';
 
-const TITLES = { holders: 'Paste Holders', entries: 'Paste Transactions' };
-
 export function PasteScreen({ navigation, route }: ScreenProps<'Paste'>): ReactElement {
   const { kind } = route.params;
   const [pasted, setPasted] = useState<PastedList>();
-  const page = { kind, title: TITLES[kind], onBack: navigation.goBack };
+  const page = { kind, onBack: navigation.goBack };
   return pasted ? (
     <Preview
       {...page}

@@ -48,7 +48,7 @@ export function MeaningChooser({
     );
   };
   return (
-    <Overlay title="Which column?" onBack={onBack}>
+    <Overlay title="Take it for…" onBack={onBack}>
       <RecordList
         header={<AppText muted>{`“${columnName(layout, column)}” holds ${holds}`}</AppText>}
         items={[undefined, ...MEANINGS[kind]].map((meaning) => ({ meaning }))}
@@ -72,7 +72,7 @@ export function HeadingChooser({
   onBack,
 }: Chooser<SheetRow | undefined> & { list: PastedList }): ReactElement {
   return (
-    <Overlay title="Which heading?" onBack={onBack}>
+    <Overlay title="Heading row" onBack={onBack}>
       <RecordList
         header={
           <>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { AppText } from '@/components/base/AppText';
-import { Button } from '@/components/base/Button';
+import { Button, ButtonRow } from '@/components/base/Button';
 import { Working } from '@/components/base/Working';
 import { useFigures } from '@/hooks/useFigures';
 import type { PasteForm } from '@/hooks/usePaste';
@@ -10,7 +10,7 @@ import { describeAdded, type PreviewItem } from '@/services/register/paste';
 type Props = { form: PasteForm; onOpen(item: PreviewItem): void };
 
 /** The foot of the preview: the first thing that needs the user, and at last Confirm. */
-export function NextStep({ form: { plan, progress, confirm }, onOpen }: Props): ReactElement {
+export function NextStep({ form: { plan, progress, confirm, setDayFirst }, onOpen }: Props): ReactElement {
   const { countOf } = useFigures();
   const step = (status: string | ReactElement, label: string, onPress?: () => void): ReactElement => (
     <>
@@ -28,6 +28,14 @@ export function NextStep({ form: { plan, progress, confirm }, onOpen }: Props): 
     return step(<Working label="Checking the rows…" progress={progress} />, 'Confirm');
   if (plan.canSave) return step(`Adds ${describeAdded(plan)}.`, 'Confirm', confirm);
 
+  if (plan.dateOrder && plan.dateOrder.dayFirst === undefined) {
+    return (
+      <ButtonRow>
+        <Button label="Day first" onPress={() => setDayFirst(true)} />
+        <Button label="Month first" onPress={() => setDayFirst(false)} />
+      </ButtonRow>
+    );
+  }
   const { problem } = plan.rows;
   if (problem.length > 0) {
     const label = `Mend row ${plan.lines[problem[0]].row.number}`;

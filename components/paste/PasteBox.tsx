@@ -11,6 +11,7 @@ import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { usePasteBox } from '@/hooks/usePasteBox';
 import { LIMITS, type ListKind, type PastedList } from '@/services/rules';
 
+const TITLES: Record<ListKind, string> = { holders: 'Paste Holders', entries: 'Paste Transactions' };
 const ADVICE: Record<ListKind, string> = {
   holders:
     'Each row needs a name. It can also have a registration number, an email, an address, notes, and shares with their date and price.',
@@ -18,15 +19,15 @@ const ADVICE: Record<ListKind, string> = {
     'Each row needs a date, a number of shares, and whom they came from or went to. It can also have a type, a price and a reference.',
 };
 
-type Props = { kind: ListKind; title: string; onRead(list: PastedList): void; onBack(): void };
+type Props = { kind: ListKind; onRead(list: PastedList): void; onBack(): void };
 
-export function PasteBox({ kind, title, onRead, onBack }: Props): ReactElement {
+export function PasteBox({ kind, onRead, onBack }: Props): ReactElement {
   const { text, error, isReading, change, read } = usePasteBox(kind, onRead);
   useLeaveGuard(text.trim() !== '', false);
 
   return (
     <Page
-      title={title}
+      title={TITLES[kind]}
       onBack={onBack}
       footer={<Button label="Preview" disabled={isReading} onPress={read} />}
     >
@@ -39,7 +40,7 @@ export function PasteBox({ kind, title, onRead, onBack }: Props): ReactElement {
             <TextBox
               label="Your list"
               kind="prose"
-              placeholder="Touch and hold, then choose Paste"
+              hint="Touch and hold the field, then choose Paste"
               autoCapitalize="none"
               autoCorrect={false}
               spellCheck={false}

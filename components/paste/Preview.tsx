@@ -25,14 +25,13 @@ const START_AGAIN: Question = {
 
 type Props = {
   kind: ListKind;
-  title: string;
   pasted: PastedList;
   onBack(): void;
   onStartAgain(): void;
   onOpenCapital(): void;
 };
 
-export function Preview({ kind, title, pasted, onBack, onStartAgain, onOpenCapital }: Props): ReactElement {
+export function Preview({ kind, pasted, onBack, onStartAgain, onOpenCapital }: Props): ReactElement {
   const form = usePaste(kind, pasted, onBack);
   const { plan, changeList, chooseParty } = form;
   const ask = useConfirm();
@@ -89,7 +88,7 @@ export function Preview({ kind, title, pasted, onBack, onStartAgain, onOpenCapit
     <>
       <View aria-hidden={overlay !== undefined} style={styles.page}>
         <Page
-          title={title}
+          title="Preview"
           onBack={onBack}
           action={
             <IconButton

@@ -67,6 +67,9 @@ export function RowEditor({ plan, line, onClose }: Props): ReactElement {
           .map(({ cause }) => (
             <Notice key={cause} tone="amber" text={`${cause}.`} />
           ))}
+        {decisionsFor(plan, line).map(({ label, ...decide }) => (
+          <Button key={label} look="quiet" label={label} onPress={() => close({ decide })} />
+        ))}
         <Surface>
           {[...shown.filter(errorIn), ...shown.filter((column) => !errorIn(column))].map((column) => {
             const cell = row.cells[column] ?? '';
@@ -84,9 +87,6 @@ export function RowEditor({ plan, line, onClose }: Props): ReactElement {
             );
           })}
         </Surface>
-        {decisionsFor(plan, line).map(({ label, ...decide }) => (
-          <Button key={label} look="quiet" label={label} onPress={() => close({ decide })} />
-        ))}
       </FormScroller>
     </Overlay>
   );

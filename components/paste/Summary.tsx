@@ -36,7 +36,7 @@ export function Summary({ plan, form, onOpenCapital }: Props): ReactElement {
       {plan.problems.map((problem) => (
         <Notice key={problem} tone="red" text={problem} />
       ))}
-      {dateOrder && dateOrder.state !== 'settled' && (
+      {order !== '' && dateOrder?.state !== 'settled' && (
         <Segments
           label="Dates"
           showsLabel

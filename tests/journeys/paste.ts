@@ -84,7 +84,9 @@ export const paste = {
       await user.tapsRow(meaning);
     }
     await user.sees(/^Row 1: 03.04.2019 can be read either way/);
-    await user.seesDisabled('Confirm');
+    await user.missesControl('Confirm');
+    await user.taps('Month first');
+    await user.sees('No. 1 (offered) · 2019-03-04');
     await user.taps('Day first');
     await user.sees('No. 1 (offered) · 2019-04-03');
     await user.taps('Heading: None');

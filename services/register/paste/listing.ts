@@ -10,7 +10,7 @@ export function previewItems({ rows, parties, lines, paste }: PastePlan): Previe
     ['Rows to mend', rows.problem],
     ['Names to choose for', parties.filter(({ ref }) => ref === undefined)],
     [
-      'Names that match no one exactly',
+      'New names, and names pointed at a holder',
       parties.filter(({ ref, isMatched }) => ref !== undefined && !isMatched),
     ],
     ['Left out', rows['left-out']],

@@ -112,8 +112,11 @@ describe('holders', () => {
     );
   });
 
-  test('classes and members who have left are pointed out', async () => {
+  test('unread figures, classes and members who have left are pointed out', async () => {
     const { plan } = await registerOf();
+    expect(plan('holders', 'Name;Anteile\nX;5').cautions).toEqual([
+      expect.stringMatching(/^No column is taken for the shares/),
+    ]);
     expect(
       plan('holders', 'Name,Class,Shares,Date ceased\nX,A,5,\nY,B,5,2020-01-01\nZ,C,0').cautions,
     ).toEqual([

@@ -95,6 +95,7 @@ export function* planPaste(state: RegisterState, paste: Paste): Work<PastePlan> 
     offeredNumbers,
     cautions: cautionsAbout(
       paste.list,
+      rows.added.map((index) => lines[index].row),
       entries.map(({ line }) => lines[line].row),
     ),
     issued: sums.issue,

@@ -69,7 +69,9 @@ export function describeRow(plan: PastePlan, index: number): RowWords {
   const place = [`Row ${row.number}`, describeStatus(plan, line)].filter(Boolean).join(', ');
   if (!value || status === 'left-out') return { title: place, lines: [], note: describeCells(row.cells) };
   const words = 'type' in value ? describeEntryRow(plan, value) : describeHolder(plan, index, value);
-  return { ...words, lines: [...words.lines, place] };
+  return line.already
+    ? { ...words, lines: [...words.lines, place] }
+    : { ...words, note: joined([place, words.note]) };
 }
 
 function someOf(names: readonly string[]): string {

@@ -2,7 +2,9 @@ import { comparable, readNotes, readOptional, readQuantity } from '../input';
 import { PARTIES, type Party } from '../ledger';
 import { LIMITS } from '../limits';
 import type { TransactionType } from '../records';
-import type { RowReader } from './row';
+import type { PastedList } from './list';
+import type { RowProblem, RowReader } from './row';
+import { doubt } from './rowShape';
 
 /** `from` and `to` are a name or a number, as written. A list that gives both has the number beside it. */
 export type PastedEntry = {
@@ -24,7 +26,10 @@ const TYPE_WORDS: readonly (readonly [TransactionType, RegExp])[] = [
     /^(new|original|initial|bonus|rights|scrip|founders?)?(issu(e|ed|ance)|allot(ment|ted)?|subscription)$/,
   ],
   ['issue', /^(new|incorporation|openingbalance)$/],
-  ['transfer', /^(transfer(red)?|xfer|(secondary)?sale|sold|gift(ed)?|transmission|inheritance|assignment)$/],
+  [
+    'transfer',
+    /^(transfer(red)?|xfer|(secondary)?sale|sold|purchased?|gift(ed)?|transmission|inheritance|assignment)$/,
+  ],
   ['buyback', /^(buyback|boughtback|repurchased?|redemption|redeem(ed)?|withdrawal|purchaseown)$/],
 ];
 
@@ -102,4 +107,31 @@ export function readEntryRow(row: RowReader): PastedEntry {
     pricePerShare: row.price(),
     reference: row.optional('reference', readNotes),
   };
+}
+
+const OTHER_EVENT =
+  /^((share|stock|option|warrant|reverse) )*(grant(ed)?|split|conversion|cancell?(ation|ed)|consolidation|subdivision)$/i;
+
+/** Where the parties give the type, another cell may say that it is something else. */
+export function doubtAboutType(
+  { layout }: PastedList,
+  reader: RowReader,
+  { type }: PastedEntry,
+): RowProblem | undefined {
+  if (reader.has('type') || reader.problems.length > 0) return undefined;
+  const column = reader.row.cells.findIndex((cell, at) => {
+    const isFree = (layout.meanings[at] ?? 'reference') === 'reference' && /^[a-z][a-z -]{3,30}$/i.test(cell);
+    // The company sells and buys too.
+    return (
+      isFree &&
+      (OTHER_EVENT.test(cell) ||
+        ((typeNamed(cell) ?? type) !== type && !/sale|sold|purchase|new/i.test(cell)))
+    );
+  });
+  return column < 0
+    ? undefined
+    : doubt(
+        `By its parties this is ${WITH_ARTICLE[type].toLowerCase()}, but this cell says otherwise`,
+        column,
+      );
 }

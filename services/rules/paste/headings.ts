@@ -4,7 +4,7 @@ import { comparable } from '../input';
 import type { ListKind, Meaning } from './meanings';
 
 const REWRITES: readonly (readonly [RegExp, string])[] = [
-  [/['’]|\(s\)|\bas (at|of|on) .*\d.*/g, ''],
+  [/['’]|\(s\)|\b(as (at|of|on)|at) .*\d.*/g, ''],
   // The par value in "Ordinary shares of £1 each".
   [/[$£€] ?\d[\d.]*( each)?|\b\d+p( each)?\b/g, ' '],
   [/%|\bpct\b|\bper ?cent(age)?\b/g, ' percent '],
@@ -90,7 +90,11 @@ const RULES: Readonly<Record<ListKind, readonly Rule[]>> = {
     rule('address', 'postal pin house + code no'),
     rule('notes', NOTES),
     rule('shares', `${SHARES} + total current closing balance outstanding`, `${COUNT} held owned issued and`),
-    rule('shares', `${SHARES} held qty quantity`, `${COUNT} owned amount currently fully paid up member`),
+    rule(
+      'shares',
+      `${SHARES} held qty quantity`,
+      `${COUNT} owned beneficially amount currently fully paid up member`,
+    ),
     rule('shares', 'balance outstanding', `${COUNT} current closing total`),
     // Columns for several classes, or for shares in and out, tie here, and are asked about.
     rule(
@@ -98,8 +102,8 @@ const RULES: Readonly<Record<ListKind, readonly Rule[]>> = {
       `${SHARES} ordinary common preferred preference`,
       `${COUNT} ${CLASSES} ${ACQUIRED} held owned outstanding total fully paid`,
     ),
-    rule('date', `date dated on + ${ACQUIRED}`, 'share first original'),
-    rule('date', `date dated on + ${JOINED} membership start`, `${HOLDER} as a in register name`),
+    rule('date', `date dated on at + ${ACQUIRED}`, 'share first original'),
+    rule('date', `date dated on at + ${JOINED} membership start`, `${HOLDER} as a in register name`),
     rule('date', 'joined since admitted registered entered acquired', `${HOLDER} held`),
     rule('date', 'date dated', 'effective certificate'),
     ...PRICE_RULES,
@@ -112,9 +116,11 @@ const RULES: Readonly<Record<ListKind, readonly Rule[]>> = {
     rule('type', 'transaction event action movement activity operation'),
     rule('from', SELLER, `${BY_NAME} from`),
     rule('from', 'from', BY_NAME),
+    rule('from', `old previous former + ${HOLDER}`, 'name'),
     rule('fromNumber', `from ${SELLER} + ${NUMBER} folio`, `${HOLDER} registration reg`),
     rule('to', BUYER, `${BY_NAME} to`),
     rule('to', 'to', BY_NAME),
+    rule('to', `new + ${HOLDER}`, 'name'),
     rule('toNumber', `to ${BUYER} + ${NUMBER} folio`, `${HOLDER} registration reg`),
     rule('party', `${HOLDER} name fullname party`),
     rule('shares', 'share stock unit qty quantity', `${COUNT} amount`),

@@ -1,12 +1,13 @@
 // Reads each row by itself. A row that has not changed since the last reading is not read again.
-import { accept, readDecimal, type Reading } from '../input';
+import { accept, readCount, readDecimal, type Reading } from '../input';
 import type { Work } from '../work';
 import { dateParts, orderShownBy, readDateParts, type DateParts } from './dates';
+import { figureInTotal } from './labels';
 import type { Layout } from './layout';
 import type { PastedList, PasteOptions } from './list';
 import type { Meaning } from './meanings';
 import { RowReader, type Columns, type RowContext, type RowProblem } from './row';
-import { asideOf, slipIn, type Aside } from './rowShape';
+import { asideOf, loneCell, slipIn, type Aside } from './rowShape';
 import { TOP_ROWS, type SheetRow } from './sheet';
 
 /** A row as read. `value` is whole only where there are no problems. */
@@ -25,7 +26,7 @@ export type RowKind<Value> = Readonly<{
   sharesOf: (value: Value) => number;
   /** The cell that every record has: a holder's name, or an entry's date. */
   nameIn: (row: RowReader) => string;
-  doubtAbout: (list: PastedList, row: RowReader, name: string) => RowProblem | undefined;
+  doubtAbout: (list: PastedList, row: RowReader, value: Value) => RowProblem | undefined;
 }>;
 
 export type DateOrder = Readonly<{
@@ -96,6 +97,13 @@ const ABOVE_HEADING: RowProblem = {
   isDoubt: true,
 };
 
+/** A total with no figure says nothing. */
+function totalIn(reader: RowReader): number | undefined {
+  const figure =
+    reader.text('shares') || (reader.has('shares') && figureInTotal(loneCell(reader.row.cells) ?? ''));
+  return figure ? reader.take('shares', readCount(figure, reader.context.options.marks)) : undefined;
+}
+
 function readLine<Value>(
   kind: RowKind<Value>,
   list: PastedList,
@@ -106,10 +114,9 @@ function readLine<Value>(
   const headingRow = list.layout.heading?.number ?? 0;
   if (row.number === headingRow) return { row, aside: 'heading', problems };
   const isKept = row.decision === 'kept';
-  const name = kind.nameIn(reader);
-  const aside = isKept ? undefined : asideOf(list, reader, name);
+  const aside = isKept ? undefined : asideOf(list, reader, kind.nameIn(reader));
   if (aside && row.number < headingRow) return { row, aside: 'title', problems };
-  if (aside === 'total') return { row, aside, shares: reader.take('shares', reader.shares()), problems };
+  if (aside === 'total') return { row, aside, shares: totalIn(reader), problems };
   if (aside) return { row, aside, problems };
 
   const value = kind.read(reader);
@@ -124,7 +131,7 @@ function readLine<Value>(
       ? { row, value, shares, problems: [ABOVE_HEADING] }
       : { row, aside: 'title', problems: [] };
   }
-  const doubt = slipIn(list, reader, usualLength) ?? kind.doubtAbout(list, reader, name);
+  const doubt = slipIn(list, reader, usualLength) ?? kind.doubtAbout(list, reader, value);
   if (doubt) problems.unshift(doubt);
   return { row, value, shares, problems };
 }

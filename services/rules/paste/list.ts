@@ -61,6 +61,7 @@ export function withHeading(
   heading: SheetRow | undefined,
   currency: string,
 ): PastedList {
+  if (heading?.number === list.layout.heading?.number) return list;
   const guess = layoutUnder(kind, list, heading, currency);
   const isTelling = guess.questions.length > 0 || guess.meanings.some(Boolean);
   return { ...list, layout: isTelling ? guess : { ...guess, meanings: list.layout.meanings } };

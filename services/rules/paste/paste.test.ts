@@ -148,10 +148,20 @@ describe('lists of holders', () => {
     ['Name,Share capital\nAda,5', /“Share capital” may be the shares held/],
     ['Name,Shares,Price (EUR)\nAda,5,2', /may not be in USD/],
     ['Name,Shares,Price,Currency\nAda,5,2,EUR', /Row 2: Currency “EUR”/],
+    ['Name,Shares,Preference shares\nAda,5,6', /“Preference shares” counts shares too/],
+    ['Name\tNumber\nAda\t1,200', /“Number” may be the shares held/],
+    ['Name,Number\nAda,5\nTotal,5', /“Number” may be the shares held/],
+    ['Member,Shares\n001,5', /the names may be in another column/],
+    ['Shareholders\n\nAda,5', /Row 3: .* not split into cells/],
+    ['Name,ID\nAda,1.23457E+11', /Row 2: ID .* lost what this cell held/],
+    ['Name,Shares\nAda,5\nTotal Class A,6', /The total is 6, but the rows add up to 5/],
+    ['Name,Shares\nAda,5\nTotal: 6', /The total is 6/],
+    ['Name,Shares\nAda,5\nTotal,0', /The total is 0/],
+    ['Name,Shares\nAda,5\nAlder Ltd (treasury),6', /not look like a shareholder/],
     ['Name,Shares\nAda,n/a', /Row 2: Shares “n\/a”/],
     ['Name,Shares\nAda,5\nTreasury shares,5', /Row 3: .* not look like a shareholder/],
     ['Name,Shares\nAda,5\nOption Pool (unallocated),5', /Row 3: .* not look like a shareholder/],
-    ['Name,Shares\nAda,5\nBen,5\nFounders total,10\nCy,1', /^Row 4: .* may be a total[^\n]*$/],
+    ['Name,Shares\nAda,5\nBen,5\nFamily total,10\nCy,1', /^Row 4: .* may be a total[^\n]*$/],
     ['Name,Shares\nAda,5\nBen,5\n,10', /Row 4: .* may be a total/],
     ['Name,Shares\nAda,5\nTotal,5\nVotes,5', /Row 4: This row comes after the total/],
     ['Name,Shares\nAda,5\n\nKept at the office,', /Row 4: This may be a note/],
@@ -164,6 +174,10 @@ describe('lists of holders', () => {
     ['Name,Date\nAda,43558', /count of days/],
   ])('asks about %j', (text, message) => {
     expect(holders(text)).toMatch(message);
+  });
+
+  test('beside the names, "Member" holds the numbers', () => {
+    expect(holders('Member,Name\n001,Ada')).toEqual([{ name: 'Ada', registrationNumber: '001' }]);
   });
 
   test('every problem is named at once, with its row and cell', () => {
@@ -248,6 +262,9 @@ describe('lists of transactions', () => {
     ['Date,Type,From,Shares\n2020-01-01,Cancellation,Ada,5', /must be Issue, Transfer or Buyback/],
     ['Date,Type,From,Shares\n2020-01-01,Buyback,Ada,-5', /Shares “-5”/],
     ['Date,Type,Shareholder,Shares\n2020-01-01,Transfer,Ada,5', /A transfer needs a shareholder/],
+    ['Date,From,Shares,Receiving holder\n2020-01-01,Ada,5,Ben', /may be the other party/],
+    ['Date,To,Shares,Description\n2020-01-01,Ada,5,Option grant', /By its parties this is an issue/],
+    ['Date,From,To,Shares,Reason\n2020-01-01,Ada,,5,Gift', /By its parties this is a buyback/],
     ['Date,Shareholder,Shares\n2020-01-01,Ada,5', /Choose the column that holds the type/],
     ['Date,To,Shares\n2020-01-01,Ada,5\n,Ben,5', /Row 3: Date is empty/],
     ['Date,To,Shares\n2020-01-01,Ada,5\n2020-01-02 Ben 5', /Row 3: Date/],

@@ -4,12 +4,13 @@ import { comparable } from '../input';
 import { LIMITS } from '../limits';
 import { compareText, inOrder } from '../ordering';
 import type { Work } from '../work';
-import { readEntryRow, type PastedEntry } from './entryRow';
+import { doubtAboutType, readEntryRow, type PastedEntry } from './entryRow';
 import { NAME_MEANINGS, nameIn, readHolderRow, type PastedHolder } from './holderRow';
+import { mayBeTotalLabel } from './labels';
 import { isRecord, readLines, withProblem, type DateOrder, type Line, type RowKind } from './lines';
 import { columnOf, type PastedList, type PasteOptions } from './list';
 import type { Meaning } from './meanings';
-import { doubtAboutHolder, loneCell, mayBeTotalLabel } from './rowShape';
+import { doubtAboutHolder, loneCell } from './rowShape';
 import { tooManyRows } from './sheet';
 import { checkFoot, checkTotals } from './totals';
 
@@ -94,7 +95,7 @@ const ENTRY_ROWS: RowKind<PastedEntry> = {
   read: readEntryRow,
   sharesOf: ({ quantity }) => quantity,
   nameIn: (row) => row.written('date'),
-  doubtAbout: () => undefined,
+  doubtAbout: doubtAboutType,
 };
 
 const NET_EFFECT = { issue: 1, transfer: 0, buyback: -1 } as const;

@@ -1,30 +1,13 @@
 // Tells records from the other rows that lists have, and notices rows whose cells have slipped.
 import { comparable } from '../input';
+import type { PastedHolder } from './holderRow';
+import { isNote, isNotHeld, isTotalLabel } from './labels';
 import type { PastedList } from './list';
 import type { RowProblem, RowReader } from './row';
 
-const TOTAL_WORD = 'totals?|sub[ -]?totals?|sum|summe|gesamt|insgesamt|totale|totaal|totalt|合計|合计';
-const WITH_TOTAL =
-  'grand|overall|all|of|the|and|in|on|no|number|issued?|outstanding|shares?|stock|held|(share)?holdings?|capital|ordinary|common|units|members?|(share|stock)?holders|transactions|carried|forward';
-const TOTAL = new RegExp(
-  `^[*\\s]*((${WITH_TOTAL})\\.? )*(${TOTAL_WORD})(\\.? (${WITH_TOTAL}))*( ?\\([^)]*\\)| as (at|of) .*)?[\\s:.*=-]*(: ?\\d[\\d,. ]*)?$`,
-  'i',
-);
-const MENTIONS_TOTAL = new RegExp(`(^|[^a-z])(${TOTAL_WORD})($|[^a-z])`, 'i');
-const LEGAL_FORM = /\b(ltd|limited|inc|llc|llp|lp|plc|corp|co|gmbh|ag|sa|se|bv|pty|trust)\b/i;
-const NOTE =
-  /^([*†‡#¹²³]|\/\/|[([]\d\d?[)\]] |(notes?|n\.?b\.?|source|signed|signature|dated?)\s*(\d\d?)?:|(prepared|exported|generated|printed|created|certified|updated|last updated|report generated) (by|on|at|from|as|\d)|(exported|generated|printed|updated|last updated):|as (at|of) |page \d|end of |\(?\d+ (rows?|records?|members|shareholders)\b)/i;
-const SECTION =
-  /^((current|former|past|new|other|individual|corporate|founding|angel|seed|ordinary|common|preferred|preference|(class|series) [a-z]) )*(founders|investors|employees|advis[oe]rs|directors|members|shareholders|stockholders|shares|stock|ordinary|preferred|(class|series) [a-z]):?$/i;
-const NOT_A_HOLDER =
-  /^(the )?(company|(held in |company )?treasury|own shares|(un|not )(issued|allocated|allotted)|authori[sz]ed|issued|outstanding|available|reserved|remaining|fully[ -]diluted|(employee |unallocated |available )?(stock |share )?(options?|esop|equity)( pool| plan)?|pool|warrants|others?|average|count|#(n\/a|ref!|name\?|value!))( (shares?|stock|capital|options|pool|outstanding|issued|available|reserved|and|for|under|the|plan|issuance|grant))*( \(.*\))?:?$/i;
 const RULED_LINE = /^[-=_:*+`–—\s]*$/;
-const LONGEST_LABEL = 80;
-
-export const isTotalLabel = (cell: string): boolean => cell.length < LONGEST_LABEL && TOTAL.test(cell);
-
-/** "Founders total" may be one, but "Total Fitness Ltd" is not. */
-export const mayBeTotalLabel = (name: string): boolean => MENTIONS_TOTAL.test(name) && !LEGAL_FORM.test(name);
+// Spreadsheets' errors, and the form into which they round a long number.
+const SPOILED = /^(#(n\/a|ref!|name\?|value!)|\d[.,]\d+e\+\d+)$/i;
 
 export type Aside = 'title' | 'heading' | 'note' | 'total';
 
@@ -59,10 +42,10 @@ export function asideOf({ layout }: PastedList, { row }: RowReader, name: string
   const isText = (): boolean => !cells.some((cell, column) => column > firstColumn && /\d|@/.test(cell));
   if (loneCell(cells) === undefined)
     return /^([*†‡]|# |notes?:)/i.test(first) && isText() ? 'note' : undefined;
-  return NOTE.test(first) || (first.length < LONGEST_LABEL && SECTION.test(first)) ? 'note' : undefined;
+  return isNote(first) ? 'note' : undefined;
 }
 
-const doubt = (cause: string, column?: number): RowProblem => ({ cause, column, isDoubt: true });
+export const doubt = (cause: string, column?: number): RowProblem => ({ cause, column, isDoubt: true });
 
 /** An unquoted `1,200` or `Okafor, Ada` moves the later cells along, where they may still read well. */
 export function slipIn(list: PastedList, reader: RowReader, usualLength: number): RowProblem | undefined {
@@ -88,17 +71,27 @@ export function slipIn(list: PastedList, reader: RowReader, usualLength: number)
 }
 
 /** Why a row that reads as a holder may be none. */
-export function doubtAboutHolder(list: PastedList, { row }: RowReader, name: string): RowProblem | undefined {
-  const column = row.cells.includes(name) ? row.cells.indexOf(name) : undefined;
-  if (name.length < LONGEST_LABEL && NOT_A_HOLDER.test(name)) {
-    return doubt(
+export function doubtAboutHolder(
+  list: PastedList,
+  { row }: RowReader,
+  { name, registrationNumber = '' }: PastedHolder,
+): RowProblem | undefined {
+  const about = (cell: string, cause: string): RowProblem =>
+    doubt(cause, row.cells.includes(cell) ? row.cells.indexOf(cell) : undefined);
+  const spoiled = SPOILED.test(name) ? name : SPOILED.test(registrationNumber) && registrationNumber;
+  if (spoiled) return about(spoiled, 'The spreadsheet seems to have lost what this cell held');
+  if (isNotHeld(name)) {
+    return about(
+      name,
       'This does not look like a shareholder. Treasury, unissued shares and options own nothing',
-      column,
     );
   }
-  if (list.width === 1 || loneCell(row.cells) === undefined) return undefined;
-  if (name.split(' ').length > 6 || name.endsWith(':') || (row.cells.length === 1 && /[\d@]/.test(name))) {
-    return doubt('This may be a note, or a row that is not split into cells', column);
-  }
-  return undefined;
+  if (/^\d[\d\s.,/-]*$/.test(name))
+    return about(name, 'This is a number, so the names may be in another column');
+  if (loneCell(row.cells) === undefined) return undefined;
+  const isUnsplit = list.width === 1 ? /[,;] ?\d|@/.test(name) : row.cells.length === 1 && /[\d@]/.test(name);
+  const isProse = list.width > 1 && (name.split(' ').length > 6 || name.endsWith(':'));
+  return isUnsplit || isProse
+    ? about(name, 'This may be a note, or a row that is not split into cells')
+    : undefined;
 }

@@ -106,3 +106,6 @@ export function excerpt(text: string): string {
   const start = text.slice(0, LONGEST_EXCERPT).replace(/\s+/g, ' ');
   return text.length > LONGEST_EXCERPT ? `${start.replace(/[\ud800-\udbff]$/, '')}…` : start;
 }
+
+/** Whether a cell looks like a count above 0, in any country's marks. */
+export const isFigure = (cell: string): boolean => /^[1-9][\d\s.,']{0,40}$/.test(cell);

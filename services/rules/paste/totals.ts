@@ -24,7 +24,7 @@ class Sums {
 type TotalRules<Value> = Readonly<{
   marks: Marks;
   column?: number;
-  /** Whether a record's name suggests that it is a total, as "Founders total" does. */
+  /** Whether a record's name suggests that it is a total, as "Family total" does. */
   mayBeTotal: (value: Value) => boolean;
   /** Another figure that a last total may stand for. */
   net?: number;
@@ -45,7 +45,7 @@ export function checkTotals<Value>(
     const { shares = 0, aside, row } = line;
     const fits = shares > 0 && (section.fit(shares) || above.fit(shares));
     if (aside === 'total') {
-      if (shares > 0 && whole.isKnown && !fits && !whole.fit(shares) && shares !== net) {
+      if (line.shares !== undefined && whole.isKnown && !fits && !whole.fit(shares) && shares !== net) {
         const sum = formatCount(above.taken || whole.taken, marks);
         const cause = `The total is ${formatCount(shares, marks)}, but the rows add up to ${sum}`;
         lines[index] = withProblem(line, { column, cause });

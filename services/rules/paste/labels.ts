@@ -1,0 +1,58 @@
+// The words by which lists mark what is not a record.
+
+const anyOf = (words: string): string => `(?:${words.trim().split(/\s+/).join('|')})`;
+const whole = (pattern: string): RegExp => new RegExp(`^${pattern}$`, 'i');
+
+const CLASS = String.raw`(?:ordinary|common|preferred|preference|equity|(?:class|series) [a-z])`;
+const GROUP = anyOf(`founders investors employees advis[oe]rs directors members? (?:share|stock)?holders`);
+
+const TOTAL_WORD = anyOf(
+  String.raw`totals? sub[\s-]?totals? sum summe gesamt insgesamt totale totaal totalt 合計 合计`,
+);
+const WITH_TOTAL = anyOf(String.raw`
+  grand overall all of the and in on for no number issued? outstanding shares? stock held (?:share)?holdings?
+  capital units transactions carried forward \d{4}`);
+const BESIDE_TOTAL = `(?:${WITH_TOTAL}|${CLASS}|${GROUP})`;
+const TOTAL = whole(
+  String.raw`[*\s]*(?:${BESIDE_TOTAL}\.? )*${TOTAL_WORD}(?:\.? ${BESIDE_TOTAL})*` +
+    String.raw`(?: ?\([^)]*\)| as (?:at|of) .*)?[\s:.*=-]*(?:[:=] ?(\d[\d,. ]*))?`,
+);
+const MENTIONS_TOTAL = new RegExp(`^all |(^|[^a-z])${TOTAL_WORD}($|[^a-z])`, 'i');
+const LEGAL_FORM = /\b(ltd|limited|inc|llc|llp|lp|plc|corp|co|gmbh|ag|sa|se|bv|pty|trust)\b/i;
+
+const NOTE_STARTS = [
+  /^([*†‡#¹²³]|\/\/|[([]\d\d?[)\]] )/,
+  /^(notes?|n\.?b\.?|source|signed|signature|dated?)\s?(\d\d?)?:/i,
+  /^(last |report )?(prepared|exported|generated|printed|created|certified|updated)(:| (by|on|at|from|as|\d))/i,
+  /^(as (at|of) |page \d|end of |\(?\d+ (rows?|records?|members|shareholders)\b)/i,
+];
+const KIND_OF_GROUP = anyOf('current former past new other individual corporate founding angel seed');
+const SECTION = whole(`(?:(?:${KIND_OF_GROUP}|${CLASS}) )*(?:${GROUP}|${CLASS}|shares|stock):?`);
+
+const NOT_HELD = anyOf(String.raw`
+  company (?:held\sin\s|company\s)?treasury own\sshares (?:un|not\s)(?:issued|allocated|allotted) authori[sz]ed issued
+  outstanding available reserved remaining fully[\s-]diluted options? esop warrants pool others? average count`);
+const WITH_NOT_HELD = anyOf(`
+  shares? stock capital options pool outstanding issued available reserved and for under the plan issuance grant`);
+const NOT_HOLDERS = [
+  whole(String.raw`(?:the )?${NOT_HELD}(?: ${WITH_NOT_HELD})*(?: \(.*\))?:?`),
+  /\((held )?(in )?treasury( shares)?\)|\b(options?|esop|equity|incentive) (pool|plan)\b|\bas a group\b/i,
+];
+const LONGEST_LABEL = 80;
+
+export const isTotalLabel = (cell: string): boolean => cell.length < LONGEST_LABEL && TOTAL.test(cell);
+
+/** The figure in a label such as "Total: 1,500". */
+export const figureInTotal = (cell: string): string | undefined =>
+  cell.length < LONGEST_LABEL ? TOTAL.exec(cell)?.[1] : undefined;
+
+/** "Family total" may be one, but "Total Fitness Ltd" is not. */
+export const mayBeTotalLabel = (name: string): boolean => MENTIONS_TOTAL.test(name) && !LEGAL_FORM.test(name);
+
+/** A footnote, or the title of a section. */
+export const isNote = (cell: string): boolean =>
+  NOTE_STARTS.some((start) => start.test(cell)) || (cell.length < LONGEST_LABEL && SECTION.test(cell));
+
+/** Shares that no one holds, as cap tables list them. */
+export const isNotHeld = (name: string): boolean =>
+  name.length < LONGEST_LABEL && (NOT_HOLDERS[0].test(name) || NOT_HOLDERS[1].test(name));
