@@ -103,3 +103,25 @@ describe('the history', () => {
     expect(storage.disk).toEqual(whole);
   });
 });
+
+test('a long log reopens as it was left, after it has grown and after a holder’s details were erased from it', async () => {
+  const storage = new FakeStorage(
+    await diskWith(company({ holders: ['A', 'B'], entries: [issue('2024-01-01', 'A', 1)] })),
+  );
+  const open = async (store) => (await service.openRegister(repositoryOn(store), samplePhone())).register;
+  const register = await open(storage);
+  const expectStored = async () =>
+    expect((await open(storage.restarted())).current().corrections).toEqual(register.current().corrections);
+
+  await register.run(
+    service.saveShareholder({ name: 'B', registrationNumber: 'RN-2', email: 'b@example.com' }, 'B'),
+  );
+  const [entry] = register.current().transactions;
+  for (let edit = 0; edit < 40; edit++) {
+    await register.run(service.editEntry(entry.id, { ...entry, reference: String(edit).repeat(900) }));
+  }
+  await expectStored();
+  await register.run(service.deleteShareholder('B'));
+  await expectStored();
+  expect([...storage.disk.values()].join()).not.toContain('b@example.com');
+});

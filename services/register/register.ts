@@ -38,7 +38,9 @@ async function saveDifference(repository: Saver, before: RegisterState, after: R
     (name) => name === 'corrections' || recordsOf(after, name).length < recordsOf(before, name).length,
   );
   const collections = Object.fromEntries(changed.map((name) => [name, recordsOf(after, name)]));
-  await repository.saveTogether(collections, { isDeletion });
+  // Only the deletion of a holder changes items that are in the log already.
+  const onlyGrown = changed.includes('shareholders') ? [] : (['corrections'] as const);
+  await repository.saveTogether(collections, { isDeletion, onlyGrown });
 }
 
 /** Commands wait for the `history`. If it turns out to be lost, the register can only be read. */

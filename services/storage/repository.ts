@@ -35,6 +35,8 @@ export type Changes = { [C in Collection]?: readonly RecordOf[C][] };
 export type SaveOptions = {
   /** Accepts the change at any size, and on a full store. A change that adds no bytes needs no such mark. */
   isDeletion?: boolean;
+  /** Collections that begin with all of their stored records, which then need not be compared. */
+  onlyGrown?: readonly Collection[];
 };
 
 export type LoadOptions = {

@@ -22,11 +22,12 @@ const FRAGILE = /[\ud800-\udfff\ufeff]/g;
 export const toJson = (value: object): string =>
   JSON.stringify(value).replace(FRAGILE, (unit) => `\\u${unit.charCodeAt(0).toString(16)}`);
 
-function standsAt(run: StoredRun, records: readonly StoredRecord[], start: number): boolean {
-  const stored = run.records;
-  for (let i = 0; i < stored.length; i++) {
-    const record = records[start + i];
-    if (stored[i] !== record && JSON.stringify(stored[i]) !== JSON.stringify(record)) return false;
+const isSameJson = (a: unknown, b: unknown): boolean => JSON.stringify(a) === JSON.stringify(b);
+
+// Every save runs this loop over every record of the collections that it changes.
+function standsAt({ records: stored }: StoredRun, records: readonly StoredRecord[], start: number): boolean {
+  for (let i = 0, count = stored.length; i < count; i++) {
+    if (stored[i] !== records[start + i] && !isSameJson(stored[i], records[start + i])) return false;
   }
   return true;
 }
@@ -51,14 +52,23 @@ function cutIntoRuns(records: readonly StoredRecord[], texts: readonly string[])
   return runs;
 }
 
-/** Covers the records with the stored runs that still stand among them, and with new runs in between. */
+/**
+ * Covers the records with the stored runs that still stand among them, and with new runs in between.
+ * The first `unchanged` records are taken to be as stored.
+ */
 export function planRuns(
   records: readonly StoredRecord[],
   stored: readonly StoredRun[],
+  unchanged = 0,
 ): (StoredRun | NewRun)[] {
-  const byFirstId = new Map(stored.map((run) => [run.records[0].id, run]));
   const plan: (StoredRun | NewRun)[] = [];
   let covered = 0;
+  for (const run of stored) {
+    if (covered + run.records.length > unchanged) break;
+    plan.push(run);
+    covered += run.records.length;
+  }
+  const byFirstId = new Map(stored.slice(plan.length).map((run) => [run.records[0].id, run]));
 
   function coverUpTo(end: number): void {
     if (end === covered) return;
@@ -73,7 +83,7 @@ export function planRuns(
     for (const run of cutIntoRuns(records.slice(covered, end), texts)) plan.push(run);
   }
 
-  for (let next = 0; next < records.length;) {
+  for (let next = covered; next < records.length;) {
     const run = byFirstId.get(records[next].id);
     if (run && standsAt(run, records, next)) {
       coverUpTo(next);

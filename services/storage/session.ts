@@ -73,7 +73,16 @@ export function createSession(store: KeyValueStore, sha256: Sha256): Session {
     const number = last.number + 1;
     const drafts = await Promise.all(
       COLLECTIONS.filter((each) => changes[each]).map((each) =>
-        draftVersion(each, changes[each]!, before[each].runs, number, sha256),
+        draftVersion(
+          each,
+          {
+            records: changes[each]!,
+            stored: before[each].runs,
+            unchanged: options?.onlyGrown?.includes(each) ? before[each].count : 0,
+          },
+          number,
+          sha256,
+        ),
       ),
     );
     if (drafts.length === 0) return;
@@ -109,7 +118,9 @@ export function createSession(store: KeyValueStore, sha256: Sha256): Session {
   async function rebuild({ catalogue, remains }: Wreck, records: Required<Changes>): Promise<void> {
     const number = catalogue.number + 1;
     const drafts = await Promise.all(
-      COLLECTIONS.map((each) => draftVersion(each, records[each], remains[each].runs, number, sha256)),
+      COLLECTIONS.map((each) =>
+        draftVersion(each, { records: records[each], stored: remains[each].runs }, number, sha256),
+      ),
     );
     const versions = versionsIn(drafts) as Versions;
     await reserve.spendOn(async () => {

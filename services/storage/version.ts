@@ -66,12 +66,15 @@ export async function readVersion(
 
 export async function draftVersion(
   collection: Collection,
-  records: readonly StoredRecord[],
-  stored: readonly StoredRun[],
+  {
+    records,
+    stored,
+    unchanged,
+  }: { records: readonly StoredRecord[]; stored: readonly StoredRun[]; unchanged?: number },
   commit: number,
   sha256: Sha256,
 ): Promise<Draft> {
-  const plan = planRuns(records, stored);
+  const plan = planRuns(records, stored, unchanged);
   const kept = new Set(plan);
   const dropped = stored.filter((run) => !kept.has(run)).flatMap((run) => run.parts);
   const [only = { json: '[]' }] = plan;
