@@ -9,7 +9,6 @@ import { SearchBox } from '@/components/base/SearchBox';
 import { DistributionFields } from '@/components/dividends/DistributionFields';
 import { PayoutRow, PayoutTotal } from '@/components/dividends/PayoutRow';
 import { PerShare } from '@/components/dividends/PerShare';
-import { FormScroller } from '@/components/form/FormScroller';
 import { useDistributionForm } from '@/hooks/useDistributionForm';
 import { SHORT_DISTRIBUTION } from '@/hooks/useDividendList';
 import { useSearch } from '@/hooks/useSearch';
@@ -60,7 +59,6 @@ export function NewDistributionScreen(props: ScreenProps<'NewDistribution'>): Re
     >
       {isSearching && <SearchBox label="Search name or number" value={typed} onChange={setTyped} />}
       <RecordList
-        renderScrollComponent={FormScroller}
         view={query}
         header={
           <>
