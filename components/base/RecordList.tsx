@@ -1,11 +1,11 @@
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { FormScroller } from '@/components/form/FormScroller';
 import { size, space } from '@/theme';
 
-type Props<Item> = Pick<FlashListProps<Item>, 'renderScrollComponent'> & {
+type Props<Item> = {
   items: readonly Item[];
   keyOf(item: Item): string;
   rowFor(item: Item, index: number): ReactElement;
