@@ -15,6 +15,7 @@ import { holderById } from '../queries/directory';
 import type { RegisterState } from '../state';
 import { describeRefusal } from '../wording/refusals';
 import { isReadable, ROWS_PER_STEP, type Draft, type DraftEntry, type Paste, type PasteLine } from './draft';
+import { formerIdentities } from './former';
 import { Parties } from './parties';
 
 type Terms = Pick<DraftEntry, 'date' | 'type' | 'quantity'>;
@@ -64,7 +65,7 @@ export function* draftEntries(
   reading: ListReading<PastedEntry>,
 ): Work<Draft> {
   const lines: PasteLine<PastedEntry>[] = reading.lines.slice();
-  const named = new Parties(state.shareholders);
+  const named = new Parties(state.shareholders, formerIdentities(state));
   const records = [];
   for (let index = 0; index < lines.length; index++) {
     if (index % ROWS_PER_STEP === 0) yield (0.5 * index) / lines.length;

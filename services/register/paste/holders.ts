@@ -1,14 +1,12 @@
 // A list of holders against the register.
 import {
   columnOf,
-  comparable,
   isRecord,
   readDate,
   registrationKey,
   withProblem,
   type ListReading,
   type PastedHolder,
-  type Shareholder,
   type Work,
 } from '@/services/rules';
 
@@ -16,9 +14,7 @@ import { holderWithNumberKey, namesakesOf } from '../queries/directory';
 import type { RegisterState } from '../state';
 import { describeRefusal } from '../wording/refusals';
 import { isReadable, ROWS_PER_STEP, type Draft, type DraftEntry, type Paste, type PasteLine } from './draft';
-
-export const isKnownAs = ({ name, formerNames = [] }: Shareholder, pasted: string): boolean =>
-  [name, ...formerNames].some((known) => comparable(known) === comparable(pasted));
+import { formerIdentities } from './former';
 
 export function* draftHolders(
   state: RegisterState,
@@ -30,6 +26,7 @@ export function* draftHolders(
   const holderOfLine = new Map<number, number>();
   const entries: DraftEntry[] = [];
   const placeByNumber = new Map<string, number>();
+  const former = formerIdentities(state);
   let usesOpeningDate = false;
 
   for (let index = 0; index < lines.length; index++) {
@@ -38,14 +35,17 @@ export function* draftHolders(
     if (!isRecord(line)) continue;
     const { name, registrationNumber = '', email, address, notes, shares, date, pricePerShare } = line.value;
     const key = registrationKey(registrationNumber);
+    const owner = holderWithNumberKey(state.shareholders, key);
     const holder = key
-      ? holderWithNumberKey(state.shareholders, key)
-      : namesakesOf(state.shareholders, name)[0];
-    if (holder && !isKnownAs(holder, name)) {
-      const cause = describeRefusal({ rule: 'number-taken', holder }, state, options.marks);
+      ? [...(owner ? [owner] : []), ...former.numbered(registrationNumber)].find((each) =>
+          former.isKnownAs(each, name),
+        )
+      : (namesakesOf(state.shareholders, name)[0] ?? former.named(name)[0]);
+    if (owner && !holder) {
+      const cause = describeRefusal({ rule: 'number-taken', holder: owner }, state, options.marks);
       lines[index] = withProblem(line, { column: columnOf(list, 'registrationNumber'), cause });
-    } else if (holder && isReadable(line) && (key || line.row.decision !== 'kept')) {
-      lines[index] = { ...line, problems: [], already: { holder, canBeAdded: !key } };
+    } else if (holder && isReadable(line) && (owner || line.row.decision !== 'kept')) {
+      lines[index] = { ...line, problems: [], already: { holder, canBeAdded: !owner } };
     } else if (line.problems.length === 0) {
       const to =
         placeByNumber.get(key) ?? holders.push({ name, registrationNumber, email, address, notes }) - 1;

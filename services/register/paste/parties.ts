@@ -4,14 +4,17 @@ import { comparable, registrationKey, type ShareholderDetails } from '@/services
 import { holderById, holderWithNumber, namesakesOf } from '../queries/directory';
 import type { Holders } from '../state';
 import { NEW_HOLDER, type HolderRef, type PastedParty } from './draft';
-import { isKnownAs } from './holders';
+import type { Former } from './former';
 
 /** Each party of a list once, however its rows space or capitalize it. */
 export class Parties {
   private readonly byKey = new Map<string, PastedParty>();
   private readonly byText = new Map<string, PastedParty>();
 
-  constructor(private readonly stored: Holders) {}
+  constructor(
+    private readonly stored: Holders,
+    private readonly former: Former,
+  ) {}
 
   named(name: string, number?: string): PastedParty {
     const text = number ? `${name}\n${number}` : name;
@@ -32,7 +35,7 @@ export class Parties {
 
   /** Says who each party is, where that is certain or chosen, and gives the holders who would be new. */
   resolve(choices: ReadonlyMap<string, string>): { parties: PastedParty[]; holders: ShareholderDetails[] } {
-    const { stored } = this;
+    const { stored, former } = this;
     const parties = [...this.byKey.values()];
     const holders: ShareholderDetails[] = [];
     // The list's own numbered parties, by their number and by their name.
@@ -65,9 +68,13 @@ export class Parties {
       const { name, number, namesakes } = party;
       if (!number) continue;
       const owner = holderWithNumber(stored, number);
-      const fits = owner && (name === number || isKnownAs(owner, name));
+      const fits = owner && (name === number || former.isKnownAs(owner, name));
       settle(party, fits ? owner.id : undefined, () => {
         if (owner || numberedAs(number).length > 1) return undefined;
+        const once = former
+          .numbered(number)
+          .find((holder) => name === number || former.isKnownAs(holder, name));
+        if (once) return once.id;
         if (namesakes.length === 0) return asNew(party);
         return namesakes.length === 1 && numberedAs(name).length === 1 ? namesakes[0].id : undefined;
       });
@@ -80,9 +87,11 @@ export class Parties {
         holderWithNumber(stored, name) ??
         (namesakes.length === 1 && others.length < 2 ? namesakes[0] : undefined);
       const sameAs = namesakes.length === 0 && others.length === 1 ? others[0].ref : undefined;
-      settle(party, known?.id ?? sameAs, () =>
-        namesakes.length + others.length === 0 ? asNew(party) : undefined,
-      );
+      settle(party, known?.id ?? sameAs, () => {
+        if (namesakes.length + others.length > 0) return undefined;
+        const once = [...new Set([...former.numbered(name), ...former.named(name)])];
+        return once.length > 1 ? undefined : (once[0]?.id ?? asNew(party));
+      });
     }
     return { parties, holders };
   }

@@ -5,7 +5,7 @@ import { finished, formatCount, openList, withCell, withDecision } from '@/servi
 import { openSample } from '@/tests/openSample';
 import { company, ENGLISH, FRENCH, GERMAN, issue, times, transfer } from '@/tests/samples';
 
-import { addEntry, removeBatch } from '..';
+import { addEntry, mergeHolders, removeBatch, saveShareholder } from '..';
 import * as pasting from '.';
 
 const { planPaste, savePaste, NEW_HOLDER } = pasting;
@@ -214,7 +214,7 @@ describe('transactions', () => {
     );
     expect(problemsOf(plan('entries', text))).toEqual([
       'Row 2: Shares “5”: This leaves A with −3 shares on 2022-01-01, at a transaction that the register has already',
-      'Row 3: Shares “6”: This leaves Sam with −1 shares on 2021-01-02',
+      'Row 3: Shares “6”: This leaves Sam with −1 share on 2021-01-02',
       'Row 5: To “Old”: Old is archived. Unarchive them first.',
     ]);
     expect(problemsOf(plan('entries', list('2021-01-05,A,RN-1,1')))).toEqual([
@@ -228,6 +228,21 @@ describe('transactions', () => {
     expect(problemsOf(plan('entries', text))).toEqual([expect.stringMatching(/^Row 2: Shares “ten”/)]);
     expect(plan('entries', text, { change: (pasted) => withCell(pasted, [2], 3, '10') }).canSave).toBe(true);
   });
+});
+
+test.each([
+  ['holders', 'Name,Number,Shares\nA,RN-1,5\nB,RN-2,6\nC,RN-3,7'],
+  ['holders', 'Name,Shares\nA,5\nB,6\nC,7'],
+  ['entries', 'Date,To,Shares\n2020-01-01,A,5\n2020-01-01,B,6\n2020-01-01,C,7'],
+  ['entries', 'Date,To,To ID,Shares\n2020-01-01,A,RN-1,5\n2020-01-01,B,RN-2,6\n2020-01-01,C,RN-3,7'],
+])('after a merge, a rename and a new number, the %s %j add nothing again', async (kind, text) => {
+  const { register, plan, paste } = await registerOf({ holders: [] });
+  await paste(kind, text);
+  const [a, b, c] = register.current().shareholders;
+  await register.run(mergeHolders(b.id, a.id));
+  await register.run(saveShareholder({ name: 'Cy', registrationNumber: 'X-9' }, c.id));
+  expect(register.current().shareholders.map(({ name }) => name)).toEqual(['A', 'Cy']);
+  expect(plan(kind, text)).toMatchObject({ holders: [], entries: [], rows: { already: [1, 2, 3] } });
 });
 
 describe('a random register, written out as cells and pasted', () => {

@@ -123,7 +123,7 @@ export function savePaste({ state: shown, holders, entries, canSave }: PastePlan
     }),
   );
   return (state, phone) => {
-    const isCurrent = (['capital', 'shareholders', 'transactions'] as const).every(
+    const isCurrent = (['capital', 'shareholders', 'transactions', 'corrections'] as const).every(
       (name) => state[name] === shown[name],
     );
     return canSave && isCurrent ? addAll(state, phone) : refuse({ rule: 'stale-preview' });

@@ -2,7 +2,6 @@
 import {
   columnOf,
   comparable,
-  formatCount,
   isRecord,
   LIMITS,
   placedLast,
@@ -14,7 +13,7 @@ import {
 
 import { holderById } from '../queries/directory';
 import type { RegisterState } from '../state';
-import { isolated } from '../wording/records';
+import { countOf, isolated } from '../wording/records';
 import type { Draft, HolderRef, Paste } from './draft';
 
 // Each shortfall costs a replay.
@@ -63,7 +62,7 @@ export function* markShortfalls(state: RegisterState, { list, options }: Paste, 
       // A stored entry fails because of the last pasted row that took the holder's shares before it.
       const { line } =
         own ?? entries.findLast(({ from, date }) => from === shareholderId && date < transaction.date)!;
-      const left = `This leaves ${isolated(name)} with ${formatCount(-shortfall, options.marks)} shares on ${transaction.date}`;
+      const left = `This leaves ${isolated(name)} with ${countOf(-shortfall, 'share', options.marks)} on ${transaction.date}`;
       const cause = own ? left : `${left}, at a transaction that the register has already`;
       lines[line] = withProblem(lines[line], { column: columnOf(list, 'shares'), cause });
     }

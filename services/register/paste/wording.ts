@@ -137,7 +137,7 @@ export function describePastedParty(
   if (owner) return `This number belongs to ${isolated(owner.name)}. Choose who this is.`;
   return namesakes.length > 1
     ? `${namesakes.length} shareholders have this name. Choose which.`
-    : 'The list pairs this name or number with more than one other. Choose who this is, or mend the rows.';
+    : 'This name or number could be more than one shareholder. Choose who this is, or mend the rows.';
 }
 
 export function describeAdded({ holders, entries, paste }: PastePlan): string {
