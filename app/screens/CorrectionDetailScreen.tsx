@@ -1,5 +1,6 @@
 import { useMemo, type ReactElement } from 'react';
 
+import { AppText } from '@/components/base/AppText';
 import { Button } from '@/components/base/Button';
 import { Page } from '@/components/base/Page';
 import { RecordList } from '@/components/base/RecordList';
@@ -26,15 +27,21 @@ export function CorrectionDetailScreen({ navigation, route }: ScreenProps<'Corre
 
   const header = (
     <>
-      <CorrectionFacts item={item} />
-      <PutBack item={item} run={run} onDone={navigation.goBack} />
-      {entry && <Button look="quiet" label="Open transaction" onPress={openEntry(entry.id)} />}
-      {holder && (
-        <Button
-          look="quiet"
-          label="Open shareholder"
-          onPress={() => navigation.push('ShareholderDetail', { id: holder.id })}
-        />
+      <CorrectionFacts item={item}>
+        <PutBack item={item} run={run} onDone={navigation.goBack} />
+        {entry && <Button look="quiet" label="Open transaction" onPress={openEntry(entry.id)} />}
+        {holder && (
+          <Button
+            look="quiet"
+            label="Open shareholder"
+            onPress={() => navigation.push('ShareholderDetail', { id: holder.id })}
+          />
+        )}
+      </CorrectionFacts>
+      {merged.length > 0 && (
+        <AppText kind="strong" muted role="heading" aria-level={2}>
+          The duplicate’s transactions
+        </AppText>
       )}
     </>
   );

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import { AppText } from '@/components/base/AppText';
 import { Fact } from '@/components/base/Fact';
@@ -9,8 +9,8 @@ import { useNotation } from '@/hooks/useNotation';
 import { describeCorrection } from '@/services/register/corrections';
 import type { Correction } from '@/services/rules';
 
-/** All that an item of the log says: what was changed, when and why. */
-export function CorrectionFacts({ item }: { item: Correction }): ReactElement {
+/** All that an item of the log says: what was changed, when and why. The actions come before the finer details. */
+export function CorrectionFacts({ item, children }: { item: Correction; children: ReactNode }): ReactElement {
   const notation = useNotation();
   const { title, subject, lines, details } = describeCorrection(item, useRegisterState(), notation);
   return (
@@ -32,6 +32,7 @@ export function CorrectionFacts({ item }: { item: Correction }): ReactElement {
           <Fact label="Reason" value="None given" />
         )}
       </Surface>
+      {children}
       {details.length > 0 && (
         <Surface>
           {details.map(({ label, value, isText }) =>

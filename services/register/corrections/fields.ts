@@ -22,7 +22,11 @@ export type FieldChange = Readonly<{ label: string; before?: string; after?: str
 
 const LONGEST_QUOTE = 80;
 
-const textField = (label: string, value?: string): Field => ({ label, value, isText: true });
+const textField = (label: string, value?: string): Field => ({
+  label,
+  value: value || undefined,
+  isText: true,
+});
 
 const ENTRY_LABELS = {
   type: 'Type',
@@ -97,11 +101,14 @@ export function changesBetween<Item>(
 export const isLongChange = ({ before = '', after = '', isText }: FieldChange): boolean =>
   !!isText && Math.max(before.length, after.length) > LONGEST_QUOTE;
 
+const quoted = (text: string): string => `“${isolated(text.replace(/\n/g, ' / '))}”`;
+
 /** "Quantity 50 → 500". */
 export function describeChange(change: FieldChange): string {
   const { label, before, after, isText } = change;
-  if (isLongChange(change)) return `${label} ${before && after ? 'changed' : after ? 'added' : 'removed'}`;
-  const shown = (value?: string): string =>
-    !value ? 'none' : isText ? `“${isolated(value.replace(/\n/g, ' / '))}”` : value;
-  return `${label} ${shown(before)} → ${shown(after)}`;
+  if (!isText) return `${label} ${before ?? '(none)'} → ${after ?? '(none)'}`;
+  const summary = `${label} ${before && after ? 'changed' : after ? 'added' : 'removed'}`;
+  if (isLongChange(change)) return summary;
+  const texts = [before, after].flatMap((text) => (text ? quoted(text) : []));
+  return texts.length === 2 ? `${label} ${texts.join(' → ')}` : `${summary}: ${texts[0]}`;
 }

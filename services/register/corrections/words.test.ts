@@ -81,8 +81,8 @@ test.each(
         'Transfer of 50 shares from Ada to Cy on 2024-03-01',
         'Date 2024-02-01 → 2024-03-01',
         'To Ben → Cy',
-        'Price per share none → USD 1.50',
-        'Reference “Deed 4” → none',
+        'Price per share (none) → USD 1.50',
+        'Reference removed: “Deed 4”',
       ],
     ],
     [
@@ -91,7 +91,7 @@ test.each(
         'Transaction edited',
         'Buyback of 50 shares from Ada on 2024-02-01',
         'Type Transfer → Buyback',
-        'To Ben → none',
+        'To Ben → (none)',
       ],
     ],
     [
@@ -117,8 +117,8 @@ test.each(
         'Dee Lee (7)',
         'Name “Dee” → “Dee Lee”',
         'Registration number “RN-4” → “7”',
-        'Former names none → “Dee”',
-        'Address none → “1 Mill Lane / York”',
+        'Former names added: “Dee”',
+        'Address added: “1 Mill Lane / York”',
       ],
     ],
     [setArchived('Dee', true), ['Shareholder archived', 'Dee (RN-4)']],
@@ -130,12 +130,12 @@ test.each(
         'Ben (RN-2) into Ada (RN-1)',
         '1 transaction moved',
         '1 transfer between the two dropped',
-        'Former names none → “Ben”',
-        'Email none → “ben@example.com”',
-        'Duplicate: name = Ben',
-        'Duplicate: registration number = RN-2',
-        'Duplicate: email = ben@example.com',
-        'Duplicate: entered = 2024-01-01',
+        'Former names added: “Ben”',
+        'Email added: “ben@example.com”',
+        'Duplicate’s name = Ben',
+        'Duplicate’s registration number = RN-2',
+        'Duplicate’s email = ben@example.com',
+        'Duplicate entered = 2024-01-01',
       ],
     ],
     [
@@ -212,6 +212,11 @@ test('an entry’s items are found by any of its values, and by a party who was 
     expect(found(query)).toEqual(['entry-edited', 'entry-deleted']);
   expect(found('cy')).toEqual(['entry-edited', 'entry-deleted', 'holder-deleted']);
   expect(found('benedict')).toEqual(['entry-edited', 'holder-edited']);
+});
+
+test('records that were lost are listed', async () => {
+  const item = { kind: 'records-lost', losses: ['3 transactions', '1 shareholder'] };
+  expect(textOf(item, await stateAfter([]))).toEqual(['Records lost', '3 transactions', '1 shareholder']);
 });
 
 test('an entry that is put back says so', async () => {

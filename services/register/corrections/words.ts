@@ -108,7 +108,9 @@ function partsOf(item: Correction, state: RegisterState, { marks, moment }: Nota
       return { subject: nameAndNumber(item.before) };
     case 'holders-merged': {
       const { duplicate, after, movedEntryIds: moved, droppedEntries: dropped } = item;
-      const kept = [...holderFields(duplicate).filter(({ isText }) => isText), entered(duplicate.createdAt)];
+      const kept = holderFields(duplicate)
+        .filter(({ isText }) => isText)
+        .map((field) => ({ ...field, label: `Duplicate’s ${field.label.toLowerCase()}` }));
       return {
         subject: `${nameAndNumber(duplicate)} into ${nameAndNumber(after)}`,
         remarks: [
@@ -117,7 +119,7 @@ function partsOf(item: Correction, state: RegisterState, { marks, moment }: Nota
           isErased(after) && DETAILS_ERASED,
         ],
         changes: changesBetween(item, holderFields),
-        details: kept.map((field) => ({ ...field, label: `Duplicate: ${field.label.toLowerCase()}` })),
+        details: [...kept, { ...entered(duplicate.createdAt), label: 'Duplicate entered' }],
       };
     }
     case 'capital-edited':
