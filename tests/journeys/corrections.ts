@@ -160,6 +160,45 @@ export const corrections = {
     await user.seesTitles(['Transaction deleted', 'Transaction edited']);
   },
 
+  async 'a merge shows the duplicate’s details, and the entries that it moved and dropped'(user) {
+    const register = company({ entries: SALE.slice(0, 1) });
+    const [stays, duplicate] = register.shareholders;
+    const merge = {
+      id: 'c',
+      at: '2025-05-05T08:00:00.000Z',
+      kind: 'holders-merged',
+      duplicate: { ...duplicate, email: 'b@example.com' },
+      before: stays,
+      after: stays,
+      movedEntryIds: ['t0'],
+      droppedEntries: company({ entries: SALE }).transactions.slice(1),
+    };
+    const shareholders = [{ ...stays, mergedIds: ['B'] }];
+    await user.starts({ ...register, shareholders, corrections: [merge] });
+    await opensLog(user);
+    await user.tapsRow('B (RN-2) into A (RN-1)');
+    await user.seesFacts({ Reason: 'None given', 'Duplicate’s email': 'b@example.com' });
+    await user.seesRows([
+      'Transfer | from A to B (RN-2) | 2024-02-01 | Deed 4 | 50 | Dropped',
+      'Issue | to A | 2023-01-01 | 1,000 | Moved',
+    ]);
+    await user.missesControl('Put back');
+    await user.taps('Open shareholder');
+    await user.sees('Shareholder');
+  },
+
+  async 'a failed write puts nothing back and logs nothing'(user) {
+    await user.starts(company({ entries: SALE }));
+    await steps.deletesEntry(user, 'from A to B');
+    await user.taps('Corrections');
+    await user.fillsDisk();
+    await putsBack(user, 'Transaction deleted');
+    await user.sees('Could not save — try again');
+    await user.taps('Back');
+    await user.seesTitles(['Transaction deleted']);
+    user.expect(await user.stored('transactions')).toHaveLength(1);
+  },
+
   async 'a batch is removed in one step, which says what goes and who stays'(user) {
     const entries = [...PASTED.entries, issue('2025-01-01', 'C', 5)];
     const distributions = [
