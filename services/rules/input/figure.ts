@@ -100,7 +100,7 @@ export function readFigure(typed: string, marks: Marks, currency?: string): Read
 
   const example = (decimal = '1250'): string => `as in ${formatDecimal(decimal, marks)}`;
   const twins = asciiTwins(trimmed).trim();
-  const bare = currency ? withoutCurrency(twins, currency) : accept(twins);
+  const bare = currency && /[^\d.,]/.test(twins) ? withoutCurrency(twins, currency) : accept(twins);
   if (!bare.ok) return reject(`${bare.message}, ${example()}`);
   const [, text = bare.value, dashMark] = NO_MINOR_UNITS.exec(bare.value) ?? [];
 

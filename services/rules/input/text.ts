@@ -9,7 +9,8 @@ const ZEROS = [0xff10, 0x1040, 0xe50, 0x9e6, 0x966, 0x6f0, 0x660];
 
 export const isPlainAscii = (text: string): boolean => PLAIN_ASCII.test(text);
 
-export const withoutInvisible = (text: string): string => text.replace(INVISIBLE, '');
+export const withoutInvisible = (text: string): string =>
+  isPlainAscii(text) ? text : text.replace(INVISIBLE, '');
 
 export const hasVisibleCharacter = (text: string): boolean => /[^\s\p{M}]/u.test(withoutInvisible(text));
 
