@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 
 import { useRegisterState } from '@/contexts/RegisterContext';
 import { showSuccess } from '@/contexts/Toast';
@@ -55,12 +55,13 @@ export function useIssueToAllForm({ navigation, route }: ScreenProps<'IssueToAll
   const state = savedFrom ?? current;
   const { currency } = state.capital!;
   const { marks, countOf } = useFigures();
+  const firstDate = route.params?.date || today();
   const form = useRecordForm<Details>(
     {
       newShares: '',
       perHeld: '',
-      recordDate: route.params?.date || today(),
-      issueDate: '',
+      recordDate: firstDate,
+      issueDate: firstDate,
       pricePerShare: '',
       reference: '',
     },
@@ -74,6 +75,15 @@ export function useIssueToAllForm({ navigation, route }: ScreenProps<'IssueToAll
     },
   );
   const [lowerings, setLowerings] = useState<Offer['lowerings']>(new Map());
+
+  // The issue date follows the record date until it is set apart.
+  const { set, texts } = form;
+  const followed = useRef(firstDate);
+  useEffect(() => {
+    if (followed.current === texts.recordDate) return;
+    if (texts.issueDate === followed.current) set('issueDate', texts.recordDate);
+    followed.current = texts.recordDate;
+  }, [set, texts.recordDate, texts.issueDate]);
 
   const [newShares, perHeld] = [form.understood('newShares'), form.understood('perHeld')];
   const [recordDate, issueDate] = [form.understood('recordDate'), form.understood('issueDate')];

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
-import { Button } from '@/components/base/Button';
+import { Button, IconButton } from '@/components/base/Button';
 import { EmptyState } from '@/components/base/EmptyState';
 import { Fact } from '@/components/base/Fact';
 import { Notice } from '@/components/base/Notice';
@@ -23,15 +23,16 @@ export function IssueToAllScreen(props: ScreenProps<'IssueToAll'>): ReactElement
   const issue = useIssueToAllForm(props);
   const { form, currency, outstanding, holdings, allotment, obstacle } = issue;
   const { countOf } = useFigures();
-  const [query, setQuery] = useState('');
+  // There is no query while the search box is closed.
+  const [query, setQuery] = useState<string>();
   const [openId, setOpenId] = useState<string>();
-  const search = useSearch(holdings, query, holdingTermsOf);
+  const search = useSearch(holdings, query ?? '', holdingTermsOf);
   const isSearching = allotment !== undefined && search.query.trim() !== '';
   const toCapital = { label: 'Capital Settings', onPress: () => navigation.navigate('CapitalSettings') };
 
   function confirm(): void {
     // A field with an error may be behind the search.
-    setQuery('');
+    setQuery(undefined);
     issue.confirm();
   }
 
@@ -56,6 +57,16 @@ export function IssueToAllScreen(props: ScreenProps<'IssueToAll'>): ReactElement
     <Page
       title="Issue to All"
       onBack={navigation.goBack}
+      action={
+        allotment &&
+        holdings.length > MOST_WITHOUT_SEARCH && (
+          <IconButton
+            label="Find a holder"
+            icon="search"
+            onPress={() => setQuery(query === undefined ? '' : undefined)}
+          />
+        )
+      }
       refusal={form.status.refusal}
       footer={
         <>
@@ -72,9 +83,7 @@ export function IssueToAllScreen(props: ScreenProps<'IssueToAll'>): ReactElement
         </>
       }
     >
-      {(holdings.length > MOST_WITHOUT_SEARCH || query !== '') && (
-        <SearchBox label="Search the holders" value={query} onChange={setQuery} />
-      )}
+      {query !== undefined && <SearchBox label="Search the holders" value={query} onChange={setQuery} />}
       <RecordList
         view={search.query}
         header={isSearching ? undefined : header}

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 
 import { AppText } from '@/components/base/AppText';
 import { EmptyState } from '@/components/base/EmptyState';
-import { Page } from '@/components/base/Page';
+import { Page, Toolbar } from '@/components/base/Page';
 import { RecordList } from '@/components/base/RecordList';
 import { SearchBox } from '@/components/base/SearchBox';
 import { Segments } from '@/components/base/Segments';
@@ -33,11 +33,7 @@ export function StatementScreen({ navigation }: ScreenProps<'Statement'>): React
   // During a search the holders come first, clear of the keyboard.
   const header = (
     <>
-      {isSearching ? (
-        <AppText kind="strong">{`From ${period.from} to ${period.to}`}</AppText>
-      ) : (
-        <PeriodPicker period={period} errors={errors} onChange={setPeriod} />
-      )}
+      {!isSearching && <PeriodPicker period={period} errors={errors} onChange={setPeriod} />}
       {isWorking && <Working label="Working out the statement…" />}
       {statement && !isSearching && <CompanyFigures statement={statement} />}
       {statement && (
@@ -57,6 +53,11 @@ export function StatementScreen({ navigation }: ScreenProps<'Statement'>): React
   return (
     <Page title="Statement" onBack={navigation.goBack}>
       <SearchBox label="Search the statement" value={query} onChange={setQuery} />
+      <Toolbar>
+        <AppText kind="label" muted>
+          {errors.from || errors.to ? 'Choose the period' : `From ${period.from} to ${period.to}`}
+        </AppText>
+      </Toolbar>
       <RecordList
         view={search.query}
         header={header}

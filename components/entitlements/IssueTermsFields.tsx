@@ -37,13 +37,8 @@ export function IssueTermsFields({
         />
       </FieldPair>
       <FieldPair>
-        <DateField label="Record date" hint="Held at its close" field={field('recordDate')} />
-        <DateField
-          label="Issue date"
-          optional
-          hint={form.texts.issueDate ? undefined : 'Or the record date'}
-          field={field('issueDate')}
-        />
+        <DateField label="Record date" hint="Holdings at its close" field={field('recordDate')} />
+        <DateField label="Issue date" field={field('issueDate')} />
       </FieldPair>
       <FieldPair>
         <TextField

@@ -10,7 +10,7 @@ export function CompanyLine({ name, holders }: { name?: string; holders: number 
   return (
     <View style={styles.line}>
       {name && (
-        <AppText testID="folded" kind="strong" numberOfLines={1} style={styles.name}>
+        <AppText testID="folded" kind="strong" numberOfLines={2} style={styles.name}>
           {name}
         </AppText>
       )}

@@ -28,7 +28,7 @@ function Total({
   const fits = longest * CHARACTER_WIDTH * fontScale <= own - 2 * space.small;
   return (
     <Surface testID="fact" accessible style={[styles.card, { flexBasis: fits ? own : row }]}>
-      <AppText kind="tiny" muted>
+      <AppText kind="tiny" muted style={styles.label}>
         {label}
       </AppText>
       <AppText kind="strong" figure>
@@ -68,6 +68,7 @@ export function Totals({
 
 const styles = StyleSheet.create({
   cards: { flexDirection: 'row', flexWrap: 'wrap', gap: GAP },
+  label: { fontWeight: typography.small.fontWeight },
   card: {
     flexGrow: 1,
     flexShrink: 1,

@@ -47,7 +47,11 @@ export const issueToAll = {
     await user.starts(company(THREE));
     await offers(user, '1', '2');
     await user.picksDate('Record date', '2024-01-15');
+    await user.seesDate('Issue date', '2024-01-15');
     await user.picksDate('Issue date', '2024-03-01');
+    await user.picksDate('Record date', '2024-03-02');
+    await user.sees('The issue date cannot be before the record date');
+    await user.picksDate('Record date', '2024-01-15');
     await user.types('Price', '2.50');
     await user.types('Reference', 'Rights 2024');
     await user.tapsRow('A');
@@ -116,6 +120,7 @@ export const issueToAll = {
     const holders = times(40, (index) => `H${index + 1}`);
     await user.starts(company({ holders, entries: holders.map((name) => issue('2024-01-01', name, 10)) }));
     await offers(user, '1', '5');
+    await user.taps('Find a holder');
     await user.types('Search the holders', 'rn37');
     await user.seesTitles(['H37']);
     await user.tapsRow('H37');

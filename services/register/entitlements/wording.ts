@@ -2,6 +2,7 @@ import {
   countBefore,
   countThrough,
   formatCount,
+  LIMITS,
   type Marks,
   type Ratio,
   type ShareAmount,
@@ -26,16 +27,18 @@ export function obstacleTo(
   state: RegisterState,
   marks: Marks,
 ): Obstacle | undefined {
-  if (!allotment) return { text: 'This ratio gives more shares than any company can authorize.' };
+  const { issued, unissued } = state.position;
+  if (!allotment || allotment.total > LIMITS.count - issued) {
+    return { text: 'This ratio gives more shares than any company can authorize.' };
+  }
   const { misread, total, notTakenUp } = allotment;
   if (misread) return { text: `Check the line of ${holderLabel(state, misread.id)}.` };
   if (total === 0) {
     const why = notTakenUp > 0 ? 'Everyone is left out' : 'No one gets a whole share';
     return { text: `${why}, so there is nothing to issue.` };
   }
-  const { issued, unissued } = state.position;
   if (total <= unissued) return undefined;
-  const needed = formatCount(BigInt(issued) + BigInt(total), marks);
+  const needed = formatCount(issued + total, marks);
   return {
     text: `This needs ${needed} authorized shares, ${formatCount(total - unissued, marks)} more than now.`,
     needsCapital: true,

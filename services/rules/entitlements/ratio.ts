@@ -2,7 +2,7 @@
 import { quotas } from '../dividends/proportion';
 import { readDate } from '../input/calendar';
 import { readCount } from '../input/numberFields';
-import { accept, rejectAtOnce, type Reading } from '../input/reading';
+import { rejectAtOnce, type Reading } from '../input/reading';
 import { formatCount, type Marks } from '../money/numberFormat';
 
 export type Ratio = Readonly<{ newShares: number; perHeld: number }>;
@@ -43,9 +43,7 @@ export function readTakenUp(text: string, entitled: number, marks: Marks): Readi
     : count;
 }
 
-/** Without one, the shares are issued on the record date. */
 export function readIssueDate(text: string, recordDate: string, today: string): Reading<string> {
-  if (text === '') return accept(recordDate);
   const date = readDate(text, today);
   return date.ok && text < recordDate
     ? rejectAtOnce('The issue date cannot be before the record date')
