@@ -37,6 +37,7 @@ export function RecordList<Item>(props: Props<Item>): ReactElement {
     <FlashList
       ref={list}
       testID="list"
+      tabIndex={0}
       data={items.slice(0, rows)}
       keyExtractor={keyOf}
       getItemType={typeOf}

@@ -16,11 +16,13 @@ type Props = Omit<FormStatus, 'busy'> & {
   notice?: string;
   onSave(): void;
   onSaveAndAdd?: () => void;
+  /** Stands last, after the reason. */
+  smallPrint?: ReactNode;
   children: ReactNode;
 };
 
 export function FormPage(props: Props): ReactElement {
-  const { title, onBack, notice, refusal, added, reason, onSave, onSaveAndAdd, children } = props;
+  const { title, onBack, notice, refusal, added, reason, onSave, onSaveAndAdd, smallPrint, children } = props;
   const scroller = useRef<KeyboardAwareScrollViewRef>(null);
   useEffect(() => {
     if (added) scroller.current?.scrollTo({ y: 0, animated: false });
@@ -49,6 +51,7 @@ export function FormPage(props: Props): ReactElement {
             />
           </Surface>
         )}
+        {smallPrint}
       </FormScroller>
     </Page>
   );
