@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 
 import { Button, ButtonRow, IconButton } from '@/components/base/Button';
 import { EmptyState } from '@/components/base/EmptyState';
@@ -36,9 +36,11 @@ export function ShareholderDetailScreen({
   const id = currentIdOf(state.shareholders, route.params.id);
   const holder = holderById(state.shareholders, id);
   const corrections = useCorrections(id);
+  // Counting reads every payout line, so it waits until the screen is drawn.
+  const distributions = useDeferredValue(state.historyRead ? state.distributions : null, null);
   const paid = useMemo(
-    () => holder && state.historyRead && count(timesPaid(state, holder)),
-    [state, holder, count],
+    () => (holder && distributions ? count(timesPaid(distributions, holder)) : undefined),
+    [distributions, holder, count],
   );
 
   if (!holder) {
@@ -58,7 +60,7 @@ export function ShareholderDetailScreen({
       label="Section"
       options={[
         { value: 'overview', label: 'Overview' },
-        { value: 'dividends', label: 'Dividends', count: paid || undefined },
+        { value: 'dividends', label: 'Dividends', count: paid },
         { value: 'corrections', label: 'Corrections', count: corrections && count(corrections.length) },
       ]}
       value={section}

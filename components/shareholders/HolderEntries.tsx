@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { useDeferredValue, useMemo, type ReactElement, type ReactNode } from 'react';
 
 import { AppText } from '@/components/base/AppText';
 import { EmptyState } from '@/components/base/EmptyState';
@@ -16,7 +16,9 @@ export function HolderEntries({ history, header, onOpen }: Props): ReactElement 
   const state = useRegisterState();
   const { count, countOf } = useFigures();
   const { shareholderId, entries, balances } = history;
-  const newestFirst = useMemo(() => entries.slice().reverse(), [entries]);
+  // Naming the other parties indexes every holder, so the header is drawn first.
+  const showsRows = useDeferredValue(true, false);
+  const newestFirst = useMemo(() => (showsRows ? entries.slice().reverse() : []), [showsRows, entries]);
 
   function rowFor(entry: ShareTransaction, index: number): ReactElement {
     const change = changeFor(shareholderId, entry);
@@ -47,7 +49,7 @@ export function HolderEntries({ history, header, onOpen }: Props): ReactElement 
       items={newestFirst}
       keyOf={({ id }) => id}
       rowFor={rowFor}
-      empty={<EmptyState icon="swap-horizontal" title="No transactions yet" />}
+      empty={entries.length === 0 ? <EmptyState icon="swap-horizontal" title="No transactions yet" /> : undefined}
     />
   );
 }

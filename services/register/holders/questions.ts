@@ -1,5 +1,5 @@
 // What the user is told before deleting or merging a holder.
-import type { Marks, Shareholder } from '@/services/rules';
+import type { Distribution, Marks, Shareholder } from '@/services/rules';
 
 import type { MergePlan } from '../commands/merge';
 import type { Consequence } from '../corrections/questions';
@@ -8,11 +8,11 @@ import type { RegisterState } from '../state';
 import { countOf, nameAndNumber } from '../wording/records';
 
 /** How many saved distributions have a line for a holder. After a merge, one can have several. */
-export const timesPaid = ({ distributions }: RegisterState, holder: Shareholder): number =>
+export const timesPaid = (distributions: readonly Distribution[], holder: Shareholder): number =>
   new Set(paymentsTo(distributions, holder).map(({ distribution }) => distribution)).size;
 
 export function describeHolderDeletion(state: RegisterState, holder: Shareholder, marks: Marks): Consequence {
-  const paid = timesPaid(state, holder);
+  const paid = timesPaid(state.distributions, holder);
   return {
     text: `${nameAndNumber(holder)} will be removed from the register. Corrections keeps their name and number, and none of their other details. This cannot be undone.`,
     notice:
