@@ -49,7 +49,9 @@ export function HolderEntries({ history, header, onOpen }: Props): ReactElement 
       items={newestFirst}
       keyOf={({ id }) => id}
       rowFor={rowFor}
-      empty={entries.length === 0 ? <EmptyState icon="swap-horizontal" title="No transactions yet" /> : undefined}
+      empty={
+        entries.length === 0 ? <EmptyState icon="swap-horizontal" title="No transactions yet" /> : undefined
+      }
     />
   );
 }

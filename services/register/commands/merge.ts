@@ -9,7 +9,6 @@ import {
 
 import { refuse, refuseField, type Command, type Refused } from '../command';
 import { holderById, idsOf } from '../queries/directory';
-import { historyOf } from '../queries/entries';
 import type { RegisterState } from '../state';
 import { withLedger } from './ledgerChecks';
 import { withHolder } from './shareholders';
@@ -28,10 +27,30 @@ export type MergePlan = Readonly<{
   droppedDetails: Pick<Shareholder, 'email' | 'address' | 'notes'>;
 }>;
 
-/** Both notes, unless one says it all or together they are too long. */
+/** Both notes, unless the first says it all or together they are too long. */
 function joinedNotes(kept = '', added = ''): string | undefined {
   const joined = readNotes(kept.includes(added) ? kept : `${kept}\n\n${added}`);
   return joined.ok ? joined.value : kept || added;
+}
+
+function entriesPassedOn(
+  before: Ledger,
+  duplicateId: string,
+  survivorId: string,
+): Pick<MergePlan, 'ledger' | 'moved' | 'dropped'> {
+  const [ledger, moved, dropped]: ShareTransaction[][] = [[], [], []];
+  before.forEach((entry) => {
+    const change = changeFor(duplicateId, entry);
+    if (change === 0) {
+      ledger.push(entry);
+    } else if (changeFor(survivorId, entry) !== 0) {
+      dropped.push(entry);
+    } else {
+      moved.push(entry);
+      ledger.push({ ...entry, [change > 0 ? 'toShareholderId' : 'fromShareholderId']: survivorId });
+    }
+  });
+  return { ledger: moved.length + dropped.length > 0 ? ledger : before, moved, dropped };
 }
 
 export function planMerge(
@@ -66,20 +85,8 @@ export function planMerge(
     notes: notes && merged.notes?.includes(notes) ? undefined : notes,
   };
 
-  const isBetweenThem = (entry: ShareTransaction): boolean =>
-    changeFor(duplicateId, entry) !== 0 && changeFor(survivorId, entry) !== 0;
-  const passedOn = (entry: ShareTransaction): ShareTransaction => {
-    if (entry.fromShareholderId === duplicateId) return { ...entry, fromShareholderId: survivorId };
-    return entry.toShareholderId === duplicateId ? { ...entry, toShareholderId: survivorId } : entry;
-  };
-  const { entries } = historyOf(state.transactions, duplicateId);
-  const moved = entries.filter((entry) => !isBetweenThem(entry));
-  const dropped = entries.filter(isBetweenThem);
-  const ledger =
-    entries.length === 0
-      ? state.transactions
-      : state.transactions.filter((entry) => !isBetweenThem(entry)).map(passedOn);
-  return { ok: true, duplicate, survivor, merged, ledger, moved, dropped, droppedDetails };
+  const entries = entriesPassedOn(state.transactions, duplicateId, survivorId);
+  return { ok: true, duplicate, survivor, merged, droppedDetails, ...entries };
 }
 
 /** Makes one holder of two. Saved distributions are untouched. */
