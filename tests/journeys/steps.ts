@@ -84,6 +84,7 @@ export async function previews(user, pool, date) {
 
 export async function distributes(user, pool, date) {
   await previews(user, pool, date);
+  await user.sees('Total');
   await user.taps('Confirm');
 }
 
