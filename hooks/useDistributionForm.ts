@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo } from 'react';
+import { useMemo } from 'react';
 
 import { useRegisterState } from '@/contexts/RegisterContext';
 import { showSuccess } from '@/contexts/Toast';
@@ -81,11 +81,9 @@ export function useDistributionForm({ navigation }: ScreenProps<'NewDistribution
   const pool = rate?.poolMinor ?? form.understood('pool');
   const isBlocked = date && positionOn(state, date).outstanding === 0;
 
-  const shownDate = useDeferredValue(date);
-  const shownPool = useDeferredValue(pool);
   const preview = useMemo(
-    () => (shownDate && shownPool ? previewDistribution(state, shownDate, shownPool) : undefined),
-    [state, shownDate, shownPool],
+    () => (date && pool ? previewDistribution(state, date, pool) : undefined),
+    [state, date, pool],
   );
 
   function describeAmount(): string {
@@ -117,7 +115,7 @@ export function useDistributionForm({ navigation }: ScreenProps<'NewDistribution
     isByRate,
     switchDeclaration: () => form.set('declaredAs', isByRate ? 'pool' : 'rate'),
     amountHint: describeAmount(),
-    preview: isBlocked || preview?.outstanding === 0 ? undefined : preview,
+    preview: isBlocked ? undefined : preview,
     obstacle: isBlocked ? describeRefusal({ rule: 'nothing-outstanding', date }, state, marks) : undefined,
     futureEntriesNotice: describeFutureEntries(entriesAfter(state.transactions, useToday()), marks),
     // While saving, the distribution would be its own equal.
