@@ -1,8 +1,6 @@
 import { company, distributionOf, issue, transfer } from '../samples';
 import * as steps from './steps';
 
-const NOW = '2026-06-15 12:00';
-const OPTIONS = { now: '2026-06-15T12:00:00Z' };
 const SALE = [issue('2023-01-01', 'A', 1000), transfer('2024-02-01', 'A', 'B', 50, { reference: 'Deed 4' })];
 const PAID = ['2023-12-31', '2024-12-31', '2025-12-31'].map((date, index) =>
   distributionOf(
@@ -25,6 +23,10 @@ const PASTED = {
   entries: [issue('2024-01-01', 'B', 600, IN_BATCH), issue('2024-01-02', 'C', 400, IN_BATCH)],
 };
 
+/** The browser's clock runs on from the start of a journey, so `?` stands for the minute's last digit. */
+const timed = (user, text) =>
+  user.expect.stringMatching(`^${text.replace(/[|()]/g, '\\$&').replace('?', '\\d')}$`);
+
 async function opensLog(user) {
   await user.opensTab('Ledger');
   await user.taps('Corrections');
@@ -45,14 +47,16 @@ async function putsBack(user, rowText) {
 
 export const corrections = {
   async 'an edit is on the entry, in the ledger and in the log, with its time and reason'(user) {
-    await user.starts(company({ entries: SALE }), { ...OPTIONS, timeZone: 'Asia/Tokyo' });
+    await user.starts(company({ entries: SALE }), { timeZone: 'Asia/Tokyo' });
     await opensLog(user);
     await user.sees('No corrections yet');
     await user.taps('Back');
     await user.tapsRow('from A to B');
     await user.seesFacts({ Entered: '2024-01-01 09:00', Corrections: 'None' });
     await changesQuantity(user, '500', 'Typing slip');
-    await user.seesRows(['Transaction edited | Quantity 50 → 500 | 2026-06-15 21:00 | Reason: Typing slip']);
+    await user.seesRows([
+      timed(user, 'Transaction edited | Quantity 50 → 500 | 2026-06-15 21:0? | Reason: Typing slip'),
+    ]);
     await user.taps('Back');
     await user.restarts();
     await user.opensTab('Ledger');
@@ -63,13 +67,13 @@ export const corrections = {
     await user.taps('Corrections');
     await user.tapsRow('Transfer of 500 shares from A to B on 2024-02-01');
     await user.sees('Quantity 50 → 500');
-    await user.seesFacts({ When: '2026-06-15 21:00', Reason: 'Typing slip' });
+    await user.seesFacts({ When: timed(user, '2026-06-15 21:0?'), Reason: 'Typing slip' });
     await user.taps('Open transaction');
     await user.seesFacts({ Quantity: '500', Corrections: '1' });
   },
 
   async 'a deletion warns of saved dividends, takes a reason, and can be put back'(user) {
-    await user.starts(company({ entries: SALE, distributions: PAID }), OPTIONS);
+    await user.starts(company({ entries: SALE, distributions: PAID }));
     await steps.opensEntry(user, 'from A to B');
     await user.taps('Delete transaction');
     await user.sees(touches(2, '2024-12-31'));
@@ -85,8 +89,8 @@ export const corrections = {
     await user.taps('Put back');
     const subject = 'Transfer of 50 shares from A to B on 2024-02-01';
     await user.seesRows([
-      `Transaction put back | ${subject} | ${NOW} | Reason: Signed after all`,
-      `Transaction deleted | ${subject} | ${NOW} | Reason: Never signed`,
+      timed(user, `Transaction put back | ${subject} | 2026-06-15 12:0? | Reason: Signed after all`),
+      timed(user, `Transaction deleted | ${subject} | 2026-06-15 12:0? | Reason: Never signed`),
     ]);
     user.expect(await user.stored('transactions')).toEqual(company({ entries: SALE }).transactions);
     await user.tapsRow('Transaction deleted');
@@ -95,7 +99,7 @@ export const corrections = {
   },
 
   async 'putting back an old edit says what it does to the entry as it is now'(user) {
-    await user.starts(company({ entries: SALE }), OPTIONS);
+    await user.starts(company({ entries: SALE }));
     await steps.opensEntry(user, 'from A to B');
     for (const quantity of ['60', '70', '80', '90']) await changesQuantity(user, quantity);
     await user.missesText('Quantity 50 → 60');
@@ -111,7 +115,7 @@ export const corrections = {
   async 'putting back is refused where the ledger no longer allows it, and leads to the entry that fails'(
     user,
   ) {
-    await user.starts(company({ entries: SALE }), OPTIONS);
+    await user.starts(company({ entries: SALE }));
     await steps.deletesEntry(user, 'from A to B');
     await steps.records(user, 'Buyback', { from: 'A', quantity: '1000' });
     await opensLog(user);
@@ -127,7 +131,7 @@ export const corrections = {
   },
 
   async 'the log is searched by its words, reasons and days'(user) {
-    await user.starts(company({ entries: SALE }), OPTIONS);
+    await user.starts(company({ entries: SALE }));
     await steps.opensEntry(user, 'from A to B');
     await changesQuantity(user, '500', 'Auditor’s query');
     await user.taps('Delete transaction');
@@ -147,7 +151,7 @@ export const corrections = {
   },
 
   async 'an entry that is deleted while its screen lies beneath says so'(user) {
-    await user.starts(company({ entries: SALE }), OPTIONS);
+    await user.starts(company({ entries: SALE }));
     await steps.opensEntry(user, 'from A to B');
     await changesQuantity(user, '500');
     await user.tapsRow('Transaction edited');
@@ -207,7 +211,7 @@ export const corrections = {
         ['C', 400, 40],
       ]),
     ];
-    await user.starts(company({ ...PASTED, entries, distributions }), OPTIONS);
+    await user.starts(company({ ...PASTED, entries, distributions }));
     await steps.opensEntry(user, '2025-01-01');
     await user.missesControl('Remove the whole batch');
     await user.taps('Back');
@@ -223,14 +227,17 @@ export const corrections = {
     await user.seesRows(['Issue | to C | 2025-01-01 | 5']);
     await user.taps('Corrections');
     await user.seesRows([
-      `Batch removed | 2 transactions (1,000 shares) and 2 shareholders, entered 2024-01-01 00:00 | ${NOW} | Reason: Wrong list`,
+      timed(
+        user,
+        `Batch removed | 2 transactions (1,000 shares) and 2 shareholders, entered 2024-01-01 00:00 | 2026-06-15 12:0? | Reason: Wrong list`,
+      ),
     ]);
     user.expect((await user.stored('shareholders')).map(({ name }) => name)).toEqual(['A', 'C']);
   },
 
   async 'a batch that funds a later entry is not removed'(user) {
     const entries = [...PASTED.entries, transfer('2025-01-01', 'B', 'A', 10)];
-    await user.starts(company({ ...PASTED, entries }), OPTIONS);
+    await user.starts(company({ ...PASTED, entries }));
     await steps.opensEntry(user, 'to C');
     await user.taps('Remove the whole batch');
     await user.taps('Remove');
