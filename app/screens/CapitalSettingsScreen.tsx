@@ -12,6 +12,7 @@ import { useFigures } from '@/hooks/useFigures';
 import { useSpaceUsed } from '@/hooks/useSpaceUsed';
 import { findCurrency } from '@/services/rules';
 
+const ONLY_COPY = 'The register exists on this phone alone. Nothing is backed up or sent anywhere.';
 const NEW_PHONE =
   'A new phone: from Android 12, the system’s own phone-to-phone transfer can carry the register. On an iPhone it is left out of iCloud and of backups, so do not count on it moving. Check the register on the new phone before you wipe the old one.';
 
@@ -27,6 +28,11 @@ export function CapitalSettingsScreen(props: ScreenProps<'CapitalSettings'>): Re
       title="Capital Settings"
       onBack={isFirstRun ? undefined : navigation.goBack}
       onSave={save}
+      smallPrint={
+        <AppText kind="small" muted>
+          {isFirstRun ? ONLY_COPY : `${ONLY_COPY}\n\n${NEW_PHONE}`}
+        </AppText>
+      }
       {...form.status}
     >
       {intro && <AppText muted>{intro}</AppText>}
@@ -61,14 +67,6 @@ export function CapitalSettingsScreen(props: ScreenProps<'CapitalSettings'>): Re
             At the limit nothing more can be added. Deleting old distributions frees the most.
           </AppText>
         </Surface>
-      )}
-      <AppText kind="small" muted>
-        The register exists on this phone alone. Nothing is backed up or sent anywhere.
-      </AppText>
-      {!isFirstRun && (
-        <AppText kind="small" muted>
-          {NEW_PHONE}
-        </AppText>
       )}
     </FormPage>
   );
