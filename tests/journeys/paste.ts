@@ -136,8 +136,8 @@ export const paste = {
 
   async 'a paste past the limit is refused at once, and leaving a paste asks first'(user) {
     await user.starts(EMPTY);
-    await pastesHolders(user, `Name\n${'Ada\n'.repeat(10_100)}`);
-    await user.sees('One paste can have at most 10,000 rows. Paste the list in parts.');
+    await pastesHolders(user, 'Ada Okafor, '.repeat(500));
+    await user.sees('One paste can have at most 200 columns.');
     await user.seesValue('Your list', '');
     await user.types('Your list', MEMBERS);
     await user.seesControl('Paste another list');
