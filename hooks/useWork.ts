@@ -4,6 +4,8 @@ import type { Work } from '@/services/rules';
 
 // Half a frame, so that a tap or keystroke gets its turn.
 const SLICE_MS = 8;
+// Drawing the screen after every slice would take longer than the work.
+const SLICES_PER_REPORT = 16;
 
 type Step<Result> = IteratorResult<number, Result>;
 
@@ -28,16 +30,19 @@ export function useWork<Result>(start: () => Work<Result>): { result?: Result; p
 
   useEffect(() => {
     if (step.done) return undefined;
-    const timer = setTimeout(() => {
+    let timer = setTimeout(goOn, 0, 1);
+    function goOn(slices: number): void {
       try {
-        setLatest({ work, step: doSlice(work) });
+        const next = doSlice(work);
+        if (next.done || slices === SLICES_PER_REPORT) setLatest({ work, step: next });
+        else timer = setTimeout(goOn, 0, slices + 1);
       } catch (error) {
         // Thrown from an update, it reaches the error boundary.
         setLatest(() => {
           throw error;
         });
       }
-    });
+    }
     return () => clearTimeout(timer);
   }, [work, step]);
 

@@ -3,7 +3,7 @@ import { readNotes } from '@/services/rules';
 import { COLLECTIONS, StorageError, type Collection, type Repository } from '@/services/storage/repository';
 
 import { refuse, refuseField, type Change, type Command, type Refused } from './command';
-import { withLog } from './corrections/log';
+import { hasOnlyGrown, withLog } from './corrections/log';
 import type { Phone } from './phone';
 import type { RegisterState } from './state';
 
@@ -38,8 +38,7 @@ async function saveDifference(repository: Saver, before: RegisterState, after: R
     (name) => name === 'corrections' || recordsOf(after, name).length < recordsOf(before, name).length,
   );
   const collections = Object.fromEntries(changed.map((name) => [name, recordsOf(after, name)]));
-  // Only the deletion of a holder changes items that are in the log already.
-  const onlyGrown = changed.includes('shareholders') ? [] : (['corrections'] as const);
+  const onlyGrown = hasOnlyGrown(before.corrections, after.corrections) ? (['corrections'] as const) : [];
   await repository.saveTogether(collections, { isDeletion, onlyGrown });
 }
 

@@ -126,6 +126,36 @@ describe('the log', () => {
     expect(JSON.stringify(corrections)).not.toMatch(/example\.com|Private/);
   });
 
+  test('cannot be rewritten by a command', async () => {
+    const erase = (state) => ({ ok: true, recordId: '', state: { ...state, corrections: [] } });
+    const { corrections } = await after(
+      SAME_DAY,
+      () => deleteEntry('t2'),
+      () => erase,
+    );
+    expect(corrections).toHaveLength(1);
+  });
+
+  test.each([
+    ['alone', ({ id }) => service.deleteShareholder(id)],
+    ['with their batch', ({ batchId }) => service.removeBatch(batchId)],
+  ])(
+    'loses the details of a holder who is deleted %s on the device too, however long it is',
+    async (_how, remove) => {
+      const storage = new FakeStorage(await diskWith(SAME_DAY));
+      const { register } = await service.openRegister(repositoryOn(storage), samplePhone());
+      const details = { name: 'D', registrationNumber: '4' };
+      const { recordId } = await register.run(
+        service.addHolders([{ ...details, address: 'Secret Road' }], 'batch'),
+      );
+      await register.run(saveShareholder(details, recordId));
+      for (let count = 0; count < 40; count++)
+        await register.run(edit('t2', { reference: `${count}`.padEnd(2000, '.') })(register.current()));
+      await register.run(remove(service.holderById(register.current().shareholders, recordId)));
+      expect([...storage.disk.values()].join()).not.toContain('Secret Road');
+    },
+  );
+
   test('refuses a reason past the limit, and changes nothing', async () => {
     const { register } = await openSample(SAME_DAY);
     const before = register.current();

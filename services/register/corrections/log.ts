@@ -24,8 +24,13 @@ function withoutDetailsOf(
 /** The state after a change, with an item in its log for all that the change did to existing records. */
 export function withLog(old: RegisterState, change: Change, phone: Phone, reason?: string): RegisterState {
   const { alterations, deletedHolders } = alterationsOf(old, change, phone);
-  if (alterations.length === 0) return change.state;
+  // Whatever a command did to the log itself counts for nothing.
+  if (alterations.length === 0) return { ...change.state, corrections: old.corrections };
   const at = phone.now().toISOString();
   const items = alterations.map((alteration) => ({ id: phone.newId(), at, reason, ...alteration }));
   return { ...change.state, corrections: withoutDetailsOf(deletedHolders, old.corrections).concat(items) };
 }
+
+/** Whether the change that led from one log to the other only added items to it. */
+export const hasOnlyGrown = (before: readonly Correction[], after: readonly Correction[]): boolean =>
+  after.slice(before.length).every(({ kind }) => kind !== 'holder-deleted' && kind !== 'batch-removed');
