@@ -51,6 +51,14 @@ export type DistributionForm = {
   confirm(): void;
 };
 
+function usePreview(date?: string, pool?: number): Preview | undefined {
+  const state = useRegisterState();
+  return useMemo(
+    () => (date && pool ? previewDistribution(state, date, pool) : undefined),
+    [state, date, pool],
+  );
+}
+
 export function useDistributionForm({ navigation }: ScreenProps<'NewDistribution'>): DistributionForm {
   const state = useRegisterState();
   const { currency } = state.capital!;
@@ -81,10 +89,7 @@ export function useDistributionForm({ navigation }: ScreenProps<'NewDistribution
   const pool = rate?.poolMinor ?? form.understood('pool');
   const isBlocked = date && positionOn(state, date).outstanding === 0;
 
-  const preview = useMemo(
-    () => (date && pool ? previewDistribution(state, date, pool) : undefined),
-    [state, date, pool],
-  );
+  const preview = usePreview(date, pool);
 
   function describeAmount(): string {
     if (!pool || !preview) return `In ${currency}`;
