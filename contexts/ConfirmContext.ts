@@ -7,6 +7,8 @@ export type Question = {
   notice?: string;
   /** Offers a field for the reason that the corrections log keeps. */
   takesReason?: boolean;
+  /** What that field starts with. */
+  reason?: string;
   yes: string;
   no?: string;
   dangerous?: boolean;

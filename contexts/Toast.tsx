@@ -5,6 +5,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { corner, lift, palette, size, space, tones, typography, type Tone } from '@/theme';
 
+export const NOTHING_CHANGED = 'Nothing was changed';
+
 const SHOWN_MS = 5000;
 const UNDER_TITLE_CARD = space.medium + size.bar + space.tight;
 

@@ -64,3 +64,18 @@ test('the toast leaves Back clear, and comes again at any moment of its going', 
   const back = await user.control('Back').boundingBox();
   expect((await toast.boundingBox()).y).toBeGreaterThanOrEqual(back.y + back.height);
 });
+
+for (const holder of ['A', 'C']) {
+  test(`a tap on the line of ${holder} in an issue to all brings its field into view`, async ({ user }) => {
+    const holders = ['A', 'B', 'C'];
+    const entries = holders.map((name) => issue('2024-01-01', name, 10));
+    await user.starts(company({ holders, entries }), SMALL_PHONE);
+    await steps.beginsEntry(user, 'Issue');
+    await user.taps('Issue to all holders');
+    await user.types('New shares', '1');
+    await user.types('For every', '3');
+    await user.tapsRow(holder);
+    await isWhollyInView(user.input('Shares taken up'));
+    await isWhollyInView(user.control('Leave out'));
+  });
+}

@@ -3,7 +3,8 @@ import { useEffect } from 'react';
 
 import type { Question } from '@/contexts/ConfirmContext';
 import { useRegisterState } from '@/contexts/RegisterContext';
-import { describeRefusal, saveCapital, type CapitalDetails } from '@/services/register';
+import { NOTHING_CHANGED, showSuccess } from '@/contexts/Toast';
+import { describeRefusal, saveCapital, type CapitalDetails, type Change } from '@/services/register';
 import {
   authorizedShares,
   findCurrency,
@@ -39,7 +40,7 @@ type CapitalForm = {
 export function useCapitalForm({ navigation, route }: ScreenProps<'CapitalSettings'>): CapitalForm {
   const state = useRegisterState();
   const { capital: saved, position } = state;
-  const { marks, money } = useFigures();
+  const { marks, money, countOf } = useFigures();
   const localCurrency = findCurrency(useLocales()[0].currencyCode ?? '')?.code ?? 'USD';
 
   const initial = {
@@ -97,6 +98,13 @@ export function useCapitalForm({ navigation, route }: ScreenProps<'CapitalSettin
     };
   }
 
+  function leaveSaved({ state: next }: Change): void {
+    const { parValue, currency: code } = next.capital!;
+    const words = `Saved: ${countOf(next.authorized, 'authorized share')} of ${money(parValue, code)}`;
+    showSuccess(next.capital === saved ? NOTHING_CHANGED : words);
+    form.leave(navigation.goBack);
+  }
+
   return {
     form,
     isFirstRun: !saved,
@@ -109,7 +117,6 @@ export function useCapitalForm({ navigation, route }: ScreenProps<'CapitalSettin
     parHint: par && `Reads as ${money(par, currency)}`,
     authorized: limit?.ok ? limit.shares : undefined,
     // After the first save, the navigator itself replaces this screen.
-    save: () =>
-      form.submit(saveCapital, { ask: question(), onDone: () => saved && form.leave(navigation.goBack) }),
+    save: () => form.submit(saveCapital, { ask: question(), onDone: saved && leaveSaved }),
   };
 }

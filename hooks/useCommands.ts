@@ -44,6 +44,8 @@ export function useCommands(): Commands {
   const guard = useTapGuard();
   const { marks } = useFigures();
   const running = useRef(false);
+  // A question that is asked again after a failure keeps the reason that was typed.
+  const failed = useRef<Pick<Question, 'text' | 'reason'>>(undefined);
   const [busy, setBusy] = useState(false);
   const [refusal, setRefusal] = useState<RefusalWords>();
   const clearRefusal = useCallback(() => setRefusal(undefined), []);
@@ -85,9 +87,12 @@ export function useCommands(): Commands {
 
   async function carryOut(command: Command | undefined, { ask, reason, onDone }: RunOptions): Promise<void> {
     if (!command) return;
-    const consent = ask ? await confirm(ask) : {};
+    const consent = ask
+      ? await confirm(ask.text === failed.current?.text ? { ...ask, ...failed.current } : ask)
+      : {};
     if (!consent) return;
     const outcome = await save(command, consent.reason ?? reason);
+    failed.current = ask && !outcome.ok ? { text: ask.text, ...consent } : undefined;
     if (outcome.ok) onDone?.(outcome);
     else showRefusal(outcome.refusal);
   }

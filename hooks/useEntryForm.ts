@@ -1,7 +1,7 @@
 import { useEffect, useMemo } from 'react';
 
 import { useRegisterState } from '@/contexts/RegisterContext';
-import { showSuccess } from '@/contexts/Toast';
+import { NOTHING_CHANGED, showSuccess } from '@/contexts/Toast';
 import type { ScreenProps } from '@/navigation/routes';
 import {
   addEntry,
@@ -123,7 +123,8 @@ export function useEntryForm({ navigation, route }: ScreenProps<'TransactionForm
   function submit(onSaved: (words: string, entry: ShareTransaction) => void): void {
     function onDone({ state: next, recordId }: Change): void {
       const entry = entryById(next.transactions, recordId)!;
-      onSaved(`Saved: ${describeEntry(next, entry, marks)}`, entry);
+      const isUnchanged = id && next.corrections === state.corrections;
+      onSaved(isUnchanged ? NOTHING_CHANGED : `Saved: ${describeEntry(next, entry, marks)}`, entry);
     }
     form.submit((details) => (id ? editEntry(id, details) : addEntry(details)), { onDone });
   }

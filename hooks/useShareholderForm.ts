@@ -1,7 +1,7 @@
 import { useCallback, useState } from 'react';
 
 import { useRegisterState } from '@/contexts/RegisterContext';
-import { showSuccess } from '@/contexts/Toast';
+import { NOTHING_CHANGED, showSuccess } from '@/contexts/Toast';
 import type { ScreenProps } from '@/navigation/routes';
 import {
   compilingDirectory,
@@ -91,7 +91,7 @@ export function useShareholderForm({ navigation, route }: ScreenProps<'Sharehold
   }
 
   function goBackWith(saved: Shareholder): void {
-    showSuccess(saved === original ? 'Nothing was changed' : `Saved: ${nameAndNumber(saved)}`);
+    showSuccess(saved === original ? NOTHING_CHANGED : `Saved: ${nameAndNumber(saved)}`);
     if (!forParty) return navigation.goBack();
     navigation.popTo('TransactionForm', { picked: { party: forParty, holderId: saved.id } }, { merge: true });
   }

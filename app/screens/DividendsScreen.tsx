@@ -10,6 +10,7 @@ import { DistributionHead, Indented } from '@/components/dividends/DistributionH
 import { Due } from '@/components/dividends/Due';
 import { PayoutRow, PayoutTotal, savedLine } from '@/components/dividends/PayoutRow';
 import { useRegisterState } from '@/contexts/RegisterContext';
+import { showSuccess } from '@/contexts/Toast';
 import { useCommands } from '@/hooks/useCommands';
 import { useDividendList, type DividendItem } from '@/hooks/useDividendList';
 import type { TabProps } from '@/navigation/routes';
@@ -28,6 +29,7 @@ export function DividendsScreen({ navigation }: TabProps): ReactElement {
     const text = `The payout lines of ${pool} on ${recordDate} go for good. Corrections keeps only the dates, the pool and the number of recipients.`;
     void run(() => deleteDistribution(id), {
       ask: { title: 'Delete this distribution?', text, takesReason: true, yes: 'Delete', dangerous: true },
+      onDone: () => showSuccess(`Deleted: ${pool}, record date ${recordDate}`),
     });
   }
 

@@ -6,23 +6,18 @@ import { Page } from '@/components/base/Page';
 import { Surface } from '@/components/base/Surface';
 import { useFigures } from '@/hooks/useFigures';
 import type { ScreenProps } from '@/navigation/routes';
-import { describeWorking, nameAndNumber } from '@/services/register';
+import { describeWorking, nameAndNumber, payeeOf } from '@/services/register';
 
 export function PayoutWorkingScreen({ navigation, route }: ScreenProps<'PayoutWorking'>): ReactElement {
   const { line, pool, working } = route.params;
   const { shares, outstanding, wholeUnits, remainder, rank, holders, leftover } = working;
   const { count, minor } = useFigures();
   const unit = minor(1, pool);
-  const holder = {
-    id: line.shareholderId,
-    name: line.nameAtTime,
-    registrationNumber: line.registrationNumberAtTime,
-  };
 
   return (
     <Page scrolls title="Why this amount" onBack={navigation.goBack}>
       <Surface>
-        <AppText kind="heading">{nameAndNumber(holder)}</AppText>
+        <AppText kind="heading">{nameAndNumber(payeeOf(line))}</AppText>
         <Fact label="Pool" value={minor(pool.poolMinor, pool)} />
         <Fact label="× Shares held" value={count(shares)} />
         <Fact label="÷ Shares outstanding" value={count(outstanding)} />

@@ -18,7 +18,7 @@ type Props = { question: Question; onAnswer(consent?: Consent): void };
 
 export function Dialog({ question, onAnswer }: Props): ReactElement {
   const { title, text, notice, takesReason, yes, no = 'Cancel', dangerous } = question;
-  const [typed, setTyped] = useState('');
+  const [typed, setTyped] = useState(question.reason ?? '');
   const reason = readNotes(typed);
 
   return (

@@ -10,6 +10,8 @@ import { describeEntry, entryToPutBack, putBack } from '@/services/register';
 import { describeNothingToPutBack, describePutBack } from '@/services/register/corrections';
 import type { Correction } from '@/services/rules';
 
+const MERGED_SINCE = 'Its two shareholders have been merged into one since, so it cannot be put back.';
+
 type Props = { item: Correction; run: Commands['run']; onDone(): void };
 
 /** Offers to undo a correction to an entry, or says why there is nothing to undo. */
@@ -18,8 +20,8 @@ export function PutBack({ item, run, onDone }: Props): ReactElement | null {
   const { marks } = useFigures();
   const restored = useMemo(() => entryToPutBack(state, item), [state, item]);
 
-  if (!restored) {
-    const cause = describeNothingToPutBack(state, item);
+  if (!restored || restored.fromShareholderId === restored.toShareholderId) {
+    const cause = restored ? MERGED_SINCE : describeNothingToPutBack(state, item);
     return cause ? (
       <AppText kind="small" muted>
         {cause}

@@ -52,7 +52,7 @@ export function HolderDividends({
     if (item.type !== 'year') {
       return (
         <Due {...item} subject={paidOn(item.distribution)}>
-          {item.type === 'line' ? <PaymentRow {...item} /> : undefined}
+          {item.type === 'line' ? <PaymentRow {...item} holderId={holder.id} /> : undefined}
         </Due>
       );
     }

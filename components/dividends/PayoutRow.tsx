@@ -6,8 +6,10 @@ import { Row } from '@/components/base/Row';
 import { useFigures, type Figures } from '@/hooks/useFigures';
 import type { Routes } from '@/navigation/routes';
 import {
+  nameAndNumber,
   numberLabel,
   paidOn,
+  payeeOf,
   termsOf,
   workingOfLine,
   type Payment,
@@ -53,14 +55,18 @@ export function PayoutRow(props: Props): ReactElement {
 }
 
 /** A line as its holder's history shows it. */
-export function PaymentRow(payment: Payment): ReactElement {
+export function PaymentRow({ holderId, ...payment }: Payment & { holderId: string }): ReactElement {
   const { line, distribution } = payment;
   const figures = useFigures();
   return (
     <Row
       badge={<Badge tone="green" icon="cash-outline" />}
       title={paidOn(distribution)}
-      lines={[stakeOf(line, figures), distribution.paymentDate && `Record date ${distribution.recordDate}`]}
+      lines={[
+        stakeOf(line, figures),
+        distribution.paymentDate && `Record date ${distribution.recordDate}`,
+        line.shareholderId !== holderId && `Paid as ${nameAndNumber(payeeOf(line))}`,
+      ]}
       note={distribution.note}
       figure={figures.minor(line.amountMinor, distribution)}
       onPress={useOpenWorking(savedLine(payment))}

@@ -1,10 +1,11 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useContext, useRef, type ReactElement } from 'react';
+import { StyleSheet, View, type HostInstance } from 'react-native';
 
 import { Button, ButtonRow } from '@/components/base/Button';
 import { Row } from '@/components/base/Row';
 import { Surface } from '@/components/base/Surface';
 import { TextBox } from '@/components/form/TextBox';
+import { RevealContext } from '@/contexts/RevealContext';
 import { useFigures } from '@/hooks/useFigures';
 import { isolated, numberLabel, type Holding } from '@/services/register';
 import { allotmentLine, describeShareAmount, type Allotment } from '@/services/register/entitlements';
@@ -27,13 +28,28 @@ export function EntitlementRow({ allotment, holding, isOpen, onToggle, onLower }
   const problem = taken.ok ? undefined : taken.message;
   const lowered = quantity === 0 ? 'left out' : 'lowered';
 
+  // The field may open below the fold. Only a tap scrolls to it, and not a cell that the list reuses.
+  const reveal = useContext(RevealContext);
+  const line = useRef<HostInstance>(null);
+  const isOpening = useRef(false);
+
+  function toggle(): void {
+    isOpening.current = !isOpen;
+    onToggle();
+  }
+
+  function revealOpened(): void {
+    if (isOpening.current) reveal(line.current!);
+    isOpening.current = false;
+  }
+
   function settle(text?: string): void {
     onLower(text);
     onToggle();
   }
 
   return (
-    <View style={styles.line}>
+    <View ref={line} style={styles.line}>
       <Row
         title={holder.name}
         titleColor={problem && tones.red.ink}
@@ -47,10 +63,10 @@ export function EntitlementRow({ allotment, holding, isOpen, onToggle, onLower }
         figure={problem ? undefined : count(quantity)}
         caption={quantity < entitled ? lowered : 'new'}
         expanded={holder.archived ? undefined : isOpen}
-        onPress={holder.archived ? undefined : onToggle}
+        onPress={holder.archived ? undefined : toggle}
       />
       {isOpen && (
-        <Surface>
+        <Surface onLayout={revealOpened}>
           <TextBox
             label="Shares taken up"
             kind="count"

@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { AppText } from '@/components/base/AppText';
 import { Button } from '@/components/base/Button';
@@ -102,8 +102,8 @@ export function PartyChooser({
 }: Chooser<string> & { party: PastedParty }): ReactElement {
   const { shareholders, position } = useRegisterState();
   const [typed, setTyped] = useState(party.namesakes.length > 0 ? party.name : '');
-  const selectable = useMemo(() => shareholders.filter(({ archived }) => !archived), [shareholders]);
-  const { found, query, pending } = useSearch(selectable, typed, holderTermsOf);
+  // Archived holders are listed too, or they would be added a second time.
+  const { found, query, pending } = useSearch(shareholders, typed, holderTermsOf);
   return (
     <Overlay title="Who is this?" onBack={onBack}>
       <SearchBox label="Search name or number" value={typed} onChange={setTyped} />
@@ -121,7 +121,9 @@ export function PartyChooser({
         keyOf={({ id }) => id}
         rowFor={(holder) => (
           <HolderRow
+            chooses
             holder={holder}
+            query={query}
             shares={balanceOf(position, holder.id)}
             onPress={() => onChoose(holder.id)}
           />

@@ -43,4 +43,15 @@ export const capital = {
       .expect(await user.stored('corrections'))
       .toMatchObject([{ kind: 'capital-edited', reason: 'Resolution 12' }]);
   },
+
+  async 'Save says what the capital now is, or that nothing was changed'(user) {
+    await user.starts(ISSUED);
+    await user.taps('Capital Settings');
+    await user.taps('Save');
+    await user.sees('Nothing was changed');
+    await user.taps('Capital Settings');
+    await user.types('Authorized capital', '200000');
+    await user.taps('Save');
+    await user.sees('Saved: 20,000 authorized shares of USD 10.00');
+  },
 };

@@ -245,4 +245,46 @@ export const corrections = {
     await user.seesControl('Open that entry');
     user.expect(await user.stored('transactions')).toHaveLength(3);
   },
+
+  async 'a reason alone is no correction, and Save says so'(user) {
+    await user.starts(company({ entries: SALE }));
+    await steps.opensEntry(user, 'Deed 4');
+    await changesQuantity(user, '50', 'Checked');
+    await user.sees('Nothing was changed');
+  },
+
+  async 'a question keeps its reason through a failed write'(user) {
+    await user.starts(company({ entries: SALE, distributions: PAID.slice(0, 1) }));
+    await user.opensTab('Dividends');
+    await user.tapsRow('2023-12-31');
+    await user.fillsDisk();
+    await user.taps('Delete distribution');
+    await user.types('Reason', 'Never paid');
+    await user.taps('Delete');
+    await user.sees('Could not save — try again');
+    await user.fillsDisk(false);
+    await user.taps('Delete distribution');
+    await user.seesValue('Reason', 'Never paid');
+    await user.taps('Delete');
+    await user.sees('Deleted: USD 10.00, record date 2023-12-31');
+    user.expect(await user.stored('corrections')).toMatchObject([{ reason: 'Never paid' }]);
+  },
+
+  async 'after a merge, a payout says whose it was, and a transfer between the two stays deleted'(user) {
+    await user.starts(company({ entries: SALE, distributions: PAID }));
+    await steps.deletesEntry(user, 'Deed 4');
+    await steps.opensHolder(user, 'B');
+    await user.taps('Merge into another');
+    await user.tapsRow('A');
+    await user.taps('Merge');
+    await user.sees('Merge these shareholders?');
+    await user.taps('Merge');
+    await user.taps('Dividends, 3');
+    await user.sees('Paid as B (RN-2)');
+    await user.taps('Back');
+    await opensLog(user);
+    await user.tapsRow('Transaction deleted');
+    await user.sees('Its two shareholders have been merged into one since, so it cannot be put back.');
+    await user.missesControl('Put back');
+  },
 };

@@ -1,4 +1,4 @@
-import { company, issue } from '../samples';
+import { company, distributionOf, issue } from '../samples';
 import * as steps from './steps';
 
 const EMPTY = company({ holders: [] });
@@ -122,10 +122,13 @@ export const paste = {
     await user.sees('2 shareholders have this name. Choose which.');
     await user.taps('Choose who it is');
     await user.tapsRow('RN-3');
-    await user.sees('Shares “10”: This leaves Mrs A with −10 shares on 2021-01-01');
+    await user.sees(
+      /^From “Mrs A”: This leaves Mrs A with −10 shares on 2021-01-01\. No shareholder has this name/,
+    );
     await user.tapsRow('Mrs A');
     await user.tapsRow('Ada');
     await user.sees('New shareholder, RN-4');
+    await user.sees('from Ada to Sam (RN-3)');
     await user.taps('Confirm');
     await user.sees('Saved: 1 shareholder and 2 transactions');
     user.expect((await user.stored('transactions')).slice(1)).toMatchObject([
@@ -146,5 +149,31 @@ export const paste = {
     await user.taps('Paste another list');
     await user.taps('Start again');
     await user.seesValue('Your list', '');
+  },
+
+  async 'a paste says which saved dividends it touches, and whom a number stands for'(user) {
+    const distributions = ['2020-12-31', '2021-12-31'].map((date) =>
+      distributionOf(date, date, [['A', 100, 100]]),
+    );
+    await user.starts(company({ entries: [issue('2020-01-01', 'A', 100)], distributions }));
+    await pastesEntries(user, cells(['Date', 'From', 'To', 'Shares'], ['2021-01-01', 'rn-1', 'RN-2', '10']));
+    await user.sees('from A to B');
+    await user.sees(/^This changes the holdings behind 1 saved dividend, from 2021-12-31\./);
+    await user.taps('Confirm');
+
+    await pastesHolders(user, cells(['Name', 'Shares'], ['Ada', '5']));
+    await user.sees('Adds 1 shareholder and 1 transaction.');
+    await user.missesText(/saved dividend/);
+    await user.picksDate('Date of the opening shares', '2020-06-01');
+    await user.sees(/^This changes the holdings behind 2 saved dividends, from 2020-12-31\./);
+  },
+
+  async 'a party who is archived is found, and is not added a second time'(user) {
+    await user.starts(company({ holders: [{ name: 'Ada Okafor', archived: true }] }));
+    await pastesEntries(user, cells(['Date', 'To', 'Shares'], ['2021-01-01', 'Mrs Okafor', '10']));
+    await user.tapsRow('Mrs Okafor');
+    await user.types('Search name or number', 'okafor');
+    await user.tapsRow('Archived');
+    await user.sees(/^To “Mrs Okafor”: .*archived/);
   },
 };

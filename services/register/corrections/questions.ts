@@ -5,8 +5,8 @@ import {
   partiesOf,
   type Correction,
   type Distribution,
-  type Ledger,
   type Marks,
+  type Movement,
   type ShareTransaction,
 } from '@/services/rules';
 
@@ -58,8 +58,11 @@ export function describeNothingToPutBack(state: RegisterState, item: Correction)
     : 'This transaction has been given another date since.';
 }
 
-/** The distributions on whose record date these entries, taken together, leave someone with more or less. */
-function distributionsBehind(distributions: readonly Distribution[], entries: Ledger): Distribution[] {
+/** The distributions on whose record date these entries, oldest first and taken together, leave someone with more or less. */
+export function distributionsBehind(
+  distributions: readonly Distribution[],
+  entries: readonly Movement[],
+): Distribution[] {
   const changes = new Map<string, number>();
   let next = 0;
   return [...distributions]

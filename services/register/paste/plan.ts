@@ -6,12 +6,13 @@ import { asBatch } from '../commands/batches';
 import { addEntries } from '../commands/entries';
 import { addHolders } from '../commands/shareholders';
 import type { RegisterState } from '../state';
+import { describeTouched } from '../wording/records';
 import { describeRefusal } from '../wording/refusals';
 import type { Draft, HolderRef, Paste, PasteLine } from './draft';
 import { draftEntries } from './entries';
 import { draftHolders } from './holders';
 import { offerNumbers } from './numbers';
-import { markShortfalls } from './trial';
+import { markShortfalls, touchedBy } from './trial';
 
 export type RowStatus = 'problem' | 'added' | 'already' | 'left-out' | 'passed-over';
 
@@ -97,7 +98,7 @@ export function* planPaste(state: RegisterState, paste: Paste): Work<PastePlan> 
       paste.list,
       rows.added.map((index) => lines[index].row),
       entries.map(({ line }) => lines[line].row),
-    ),
+    ).concat(describeTouched(touchedBy(draft, state), marks) ?? []),
     issued: sums.issue,
     outstandingAfter: state.position.outstanding + sums.issue - sums.buyback,
     authorizedNeeded,

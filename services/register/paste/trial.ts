@@ -2,15 +2,19 @@
 import {
   columnOf,
   comparable,
+  compareText,
   isRecord,
   LIMITS,
   placedLast,
   replay,
   splicedLedger,
   withProblem,
+  type Distribution,
+  type Unplaced,
   type Work,
 } from '@/services/rules';
 
+import { distributionsBehind } from '../corrections/questions';
 import { holderById } from '../queries/directory';
 import type { RegisterState } from '../state';
 import { countOf, isolated } from '../wording/records';
@@ -19,9 +23,28 @@ import type { Draft, HolderRef, Paste } from './draft';
 // Each shortfall costs a replay.
 const MOST_SHORTFALLS = 50;
 const TRIAL = 'trial ';
+const STRANGER = 'No shareholder has this name. Mend it, or say who it is under “New names”';
 
 const idOf = (ref?: HolderRef): string | undefined => (typeof ref === 'number' ? TRIAL + ref : ref);
 const placeOf = (id: string): number => (id.startsWith(TRIAL) ? Number(id.slice(TRIAL.length)) : -1);
+
+const trialEntries = ({ entries }: Draft): Unplaced[] =>
+  entries.map(({ type, date, from, to, quantity }, place) => ({
+    id: TRIAL + place,
+    type,
+    date,
+    fromShareholderId: idOf(from),
+    toShareholderId: idOf(to),
+    quantity,
+    createdAt: '',
+  }));
+
+/** The saved distributions whose holdings the paste would change. */
+export function touchedBy(draft: Draft, { distributions }: RegisterState): Distribution[] {
+  if (distributions.length === 0) return [];
+  const entries = trialEntries(draft).sort((a, b) => compareText(a.date, b.date));
+  return distributionsBehind(distributions, entries);
+}
 
 /** The cells of the rows that add no entry yet. Whoever they name may be short only for that reason. */
 function cellsInWaiting({ lines, entries }: Draft): Set<string> {
@@ -34,18 +57,7 @@ function cellsInWaiting({ lines, entries }: Draft): Set<string> {
 export function* markShortfalls(state: RegisterState, { list, options }: Paste, draft: Draft): Work<void> {
   const { entries, lines, holders } = draft;
   if (entries.every(({ type }) => type === 'issue')) return;
-  let ledger = placedLast(
-    state.transactions,
-    entries.map(({ type, date, from, to, quantity }, place) => ({
-      id: TRIAL + place,
-      type,
-      date,
-      fromShareholderId: idOf(from),
-      toShareholderId: idOf(to),
-      quantity,
-      createdAt: '',
-    })),
-  );
+  let ledger = placedLast(state.transactions, trialEntries(draft));
   let waiting: Set<string> | undefined;
 
   for (let round = 0; round < MOST_SHORTFALLS; round++) {
@@ -64,7 +76,14 @@ export function* markShortfalls(state: RegisterState, { list, options }: Paste, 
         own ?? entries.findLast(({ from, date }) => from === shareholderId && date < transaction.date)!;
       const left = `This leaves ${isolated(name)} with ${countOf(-shortfall, 'share', options.marks)} on ${transaction.date}`;
       const cause = own ? left : `${left}, at a transaction that the register has already`;
-      lines[line] = withProblem(lines[line], { column: columnOf(list, 'shares'), cause });
+      // A new holder who only ever gives shares is most likely a name that is spelt another way.
+      const isStranger = typeof own?.from === 'number' && !entries.some(({ to }) => to === own.from);
+      lines[line] = withProblem(
+        lines[line],
+        isStranger
+          ? { column: columnOf(list, 'from') ?? columnOf(list, 'party'), cause: `${cause}. ${STRANGER}` }
+          : { column: columnOf(list, 'shares'), cause },
+      );
     }
     // Making up the shortfall keeps it from failing the rows that follow.
     const loan = {

@@ -11,9 +11,10 @@ import {
   type PastedHolder,
 } from '@/services/rules';
 
+import { cachedBy } from '../queries/cached';
 import { holderById, holderWithNumber } from '../queries/directory';
-import { countOf, isolated, nameAndNumber, numberLabel, TYPE_LABELS } from '../wording/records';
-import type { PastedParty, PasteLine } from './draft';
+import { countOf, holderLabel, isolated, nameAndNumber, numberLabel, TYPE_LABELS } from '../wording/records';
+import type { HolderRef, PastedParty, PasteLine } from './draft';
 import { statusOf, type PastePlan } from './plan';
 
 export type RowWords = { title: string; lines: string[]; note?: string; shares?: number };
@@ -43,9 +44,19 @@ function describeHolder(plan: PastePlan, index: number, holder: PastedHolder): R
   };
 }
 
-function describeEntryRow(plan: PastePlan, entry: PastedEntry): RowWords {
+const entriesByLine = cachedBy(({ entries }: PastePlan) => new Map(entries.map((each) => [each.line, each])));
+
+/** A party is named as the ledger will name them, since its cell may hold a number or another spelling. */
+function describeEntryRow(plan: PastePlan, index: number, entry: PastedEntry): RowWords {
   const { type, from, to, date, quantity, pricePerShare, reference = '' } = entry;
-  const parties = [from && `from ${isolated(from)}`, to && `to ${isolated(to)}`].filter(Boolean).join(' ');
+  const drafted = entriesByLine(plan).get(index);
+  const named = (cell: string, ref?: HolderRef): string =>
+    typeof ref === 'string'
+      ? holderLabel(plan.state, ref)
+      : isolated(ref === undefined ? cell : plan.holders[ref].name);
+  const parties = [from && `from ${named(from, drafted?.from)}`, to && `to ${named(to, drafted?.to)}`]
+    .filter(Boolean)
+    .join(' ');
   const lines = [parties, joined([date, priceOf(plan, pricePerShare)])];
   return { title: TYPE_LABELS[type], lines, note: excerpt(reference), shares: quantity };
 }
@@ -68,7 +79,7 @@ export function describeRow(plan: PastePlan, index: number): RowWords {
   }
   const place = [`Row ${row.number}`, describeStatus(plan, line)].filter(Boolean).join(', ');
   if (!value || status === 'left-out') return { title: place, lines: [], note: describeCells(row.cells) };
-  const words = 'type' in value ? describeEntryRow(plan, value) : describeHolder(plan, index, value);
+  const words = 'type' in value ? describeEntryRow(plan, index, value) : describeHolder(plan, index, value);
   return line.already
     ? { ...words, lines: [...words.lines, place] }
     : { ...words, note: joined([place, words.note]) };

@@ -19,6 +19,7 @@ import { currentIdOf, identityTermsOf } from '../queries/directory';
 import { validPosition } from '../queries/holdings';
 import { paidOn, type Payment } from '../queries/payouts';
 import type { Holders, RegisterState } from '../state';
+import { payeeOf } from '../wording/records';
 
 export type StatementLine = Readonly<
   Flow & {
@@ -64,9 +65,8 @@ function poolsByCurrency(paid: readonly Distribution[]): Statement['dividends'] 
   return [...pools];
 }
 
-function lineOfDeleted([id, payments]: [string, Payment[]]): StatementLine {
-  const { nameAtTime, registrationNumberAtTime } = payments[payments.length - 1].line;
-  const holder = { id, name: nameAtTime, registrationNumber: registrationNumberAtTime };
+function lineOfDeleted(payments: Payment[]): StatementLine {
+  const holder = payeeOf(payments[payments.length - 1].line);
   return { ...NO_FLOW, holder, opening: 0, closing: 0, payments };
 }
 
@@ -105,7 +105,7 @@ export function* statementFor(state: RegisterState, period: Period): Work<Statem
     issued: end.issued - start.issued,
     boughtBack: end.treasury - start.treasury,
     dividends: poolsByCurrency(paid),
-    lines: lines.concat([...unclaimed].map(lineOfDeleted)),
+    lines: lines.concat([...unclaimed.values()].map(lineOfDeleted)),
   };
 }
 

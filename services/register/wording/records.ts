@@ -5,6 +5,7 @@ import {
   type HolderIdentity,
   type Ledger,
   type Marks,
+  type PayoutLine,
   type TransactionType,
   type Unplaced,
 } from '@/services/rules';
@@ -28,6 +29,13 @@ export const isolated = (text: string): string =>
 
 export const nameAndNumber = (holder: HolderIdentity): string =>
   `${isolated(holder.name)} (${isolated(holder.registrationNumber)})`;
+
+/** Whom a payout line was saved for. */
+export const payeeOf = (line: PayoutLine): HolderIdentity => ({
+  id: line.shareholderId,
+  name: line.nameAtTime,
+  registrationNumber: line.registrationNumberAtTime,
+});
 
 /** A registration number that stands alone. One with no letter could be taken for a count of shares. */
 export const numberLabel = (registrationNumber: string): string =>
