@@ -7,28 +7,39 @@ import type { Distribution, Position } from '@/services/rules';
 import { useContradicted } from './useContradicted';
 import { useSearch } from './useSearch';
 
-/** A distribution with more lines than this can be searched. */
+/** A distribution with more lines than this can be searched, and narrowed to those that differ. */
 export const SHORT_DISTRIBUTION = 8;
 
 export type DividendItem =
   | PayoutItem
   /** `position` is there if the distribution is contradicted. */
-  | { type: 'head'; distribution: Distribution; isExpanded: boolean; position?: Position }
-  | { type: 'total'; distribution: Distribution; matches?: number };
+  | {
+      type: 'head';
+      distribution: Distribution;
+      isExpanded: boolean;
+      isNarrowed: boolean;
+      position?: Position;
+    }
+  | { type: 'total'; distribution: Distribution; isNarrowed: boolean; matches?: number };
 
 type DividendList = {
   items: readonly DividendItem[];
   isChecking: boolean;
   toggle(distribution: Distribution): void;
+  toggleNarrowed(distribution: Distribution): void;
   /** Offered while a long distribution is expanded. */
   search?: { typed: string; onChange(text: string): void };
   query: string;
 };
 
+const toggled = (ids: readonly string[], id: string): string[] =>
+  ids.includes(id) ? ids.filter((each) => each !== id) : [...ids, id];
+
 export function useDividendList(): DividendList {
   const { distributions, shareholders } = useRegisterState();
   const contradicted = useContradicted();
   const [expandedIds, setExpandedIds] = useState<readonly string[]>([]);
+  const [narrowedIds, setNarrowedIds] = useState<readonly string[]>([]);
   const [typed, setTyped] = useState('');
 
   const all = latestDistributionsFirst(distributions);
@@ -45,33 +56,32 @@ export function useDividendList(): DividendList {
     const isSearching = query.trim() !== '';
     return (isSearching ? expanded : all).flatMap((distribution): DividendItem[] => {
       const isExpanded = expanded.includes(distribution);
-      const head: DividendItem = {
-        type: 'head',
-        distribution,
-        isExpanded,
-        position: contradicted?.get(distribution),
-      };
+      const position = contradicted?.get(distribution);
+      const isNarrowed = position !== undefined && narrowedIds.includes(distribution.id);
+      const head: DividendItem = { type: 'head', distribution, isExpanded, isNarrowed, position };
       if (!isExpanded) return [head];
-      const own = found.filter((item) => item.distribution === distribution);
+      const own = found.filter(
+        (item) => item.distribution === distribution && (!isNarrowed || item.discrepancy),
+      );
       const ofType = (type: PayoutItem['type']): PayoutItem[] => own.filter((item) => item.type === type);
       const total: DividendItem = {
         type: 'total',
         distribution,
+        isNarrowed,
         matches: isSearching ? own.length : undefined,
       };
       return [head, ...ofType('line'), total, ...ofType('unpaid')];
     });
-  }, [all, expanded, contradicted, found, query]);
+  }, [all, expanded, narrowedIds, contradicted, found, query]);
 
   return {
     items,
     isChecking: !contradicted,
     toggle({ id }) {
-      setExpandedIds(
-        expandedIds.includes(id) ? expandedIds.filter((each) => each !== id) : [...expandedIds, id],
-      );
+      setExpandedIds(toggled(expandedIds, id));
       setTyped('');
     },
+    toggleNarrowed: ({ id }) => setNarrowedIds(toggled(narrowedIds, id)),
     search: canSearch ? { typed, onChange: setTyped } : undefined,
     query,
   };

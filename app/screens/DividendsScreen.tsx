@@ -23,7 +23,7 @@ const keyOf = (item: DividendItem): string =>
 export function DividendsScreen({ navigation }: TabProps): ReactElement {
   const state = useRegisterState();
   const { run, refusal } = useCommands();
-  const { items, isChecking, toggle, search, query } = useDividendList();
+  const { items, isChecking, toggle, toggleNarrowed, search, query } = useDividendList();
 
   function remove({ id, recordDate }: Distribution, pool: string): void {
     const text = `The payout lines of ${pool} on ${recordDate} go for good. Corrections keeps only the dates, the pool and the number of recipients.`;
@@ -40,13 +40,14 @@ export function DividendsScreen({ navigation }: TabProps): ReactElement {
         <DistributionHead
           {...item}
           onToggle={() => toggle(distribution)}
+          onToggleNarrowed={() => toggleNarrowed(distribution)}
           onDelete={(pool) => remove(distribution, pool)}
         />
       );
     }
     return (
       <Indented>
-        {item.type === 'total' && <PayoutTotal terms={termsOf(distribution)} matches={item.matches} />}
+        {item.type === 'total' && <PayoutTotal {...item} terms={termsOf(distribution)} />}
         {item.type === 'unpaid' && (
           <Due {...item} subject={describeParty(state, item.discrepancy.shareholderId)} />
         )}

@@ -2,9 +2,10 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Badge } from '@/components/base/Badge';
-import { IconButton } from '@/components/base/Button';
+import { Button, IconButton } from '@/components/base/Button';
 import { FoldedText } from '@/components/base/FoldedText';
 import { Row } from '@/components/base/Row';
+import { SHORT_DISTRIBUTION } from '@/hooks/useDividendList';
 import { useFigures } from '@/hooks/useFigures';
 import { termsOf } from '@/services/register';
 import { formatMoney, type Distribution, type Position } from '@/services/rules';
@@ -16,9 +17,12 @@ import { PerShare } from './PerShare';
 type Props = {
   distribution: Distribution;
   isExpanded: boolean;
+  /** Whether only the lines that differ are shown. */
+  isNarrowed: boolean;
   /** What the ledger now gives for the record date, if that contradicts the lines. */
   position?: Position;
   onToggle(): void;
+  onToggleNarrowed(): void;
   onDelete(pool: string): void;
 };
 
@@ -31,8 +35,10 @@ function explanationOf({ outstanding }: Position, recordDate: string): string {
 export function DistributionHead({
   distribution,
   isExpanded,
+  isNarrowed,
   position,
   onToggle,
+  onToggleNarrowed,
   onDelete,
 }: Props): ReactElement {
   const { marks, countOf } = useFigures();
@@ -60,6 +66,13 @@ export function DistributionHead({
         </DueNote>
       ) : (
         row
+      )}
+      {isExpanded && position && lines.length > SHORT_DISTRIBUTION && (
+        <Button
+          look="quiet"
+          label={isNarrowed ? 'Show all lines' : 'Show only the differences'}
+          onPress={onToggleNarrowed}
+        />
       )}
       {isExpanded && (
         <View style={[styles.indented, styles.beside]}>

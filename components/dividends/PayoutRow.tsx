@@ -74,12 +74,14 @@ export function PaymentRow({ holderId, ...payment }: Payment & { holderId: strin
   );
 }
 
+type TotalProps = { terms: PayoutTerms; matches?: number; isNarrowed?: boolean };
+
 /** `matches` is how many lines a search has left in view. The total is still of them all. */
-export function PayoutTotal({ terms, matches }: { terms: PayoutTerms; matches?: number }): ReactElement {
+export function PayoutTotal({ terms, matches, isNarrowed }: TotalProps): ReactElement {
   const { minor, countOf } = useFigures();
   return (
     <Row
-      title={matches === undefined ? 'Total' : 'Total of all lines'}
+      title={matches === undefined && !isNarrowed ? 'Total' : 'Total of all lines'}
       lines={[matches !== undefined && `The search found ${countOf(matches, 'line')}`]}
       figure={minor(terms.totalMinor, terms)}
     />

@@ -155,6 +155,27 @@ export const dividends = {
     ]);
   },
 
+  async 'a long distribution that is contradicted can show only its differences'(user) {
+    const entries = [
+      ...MEMBERS.map((name) => issue('2024-01-01', name, 1)),
+      transfer('2024-02-01', 'Member L', 'Noor', 1),
+    ];
+    const paid = distributionOf(
+      'd',
+      '2024-12-31',
+      MEMBERS.map((name) => [name, 1, 100]),
+    );
+    await user.starts(company({ holders: [...MEMBERS, 'Noor'], entries, distributions: [paid] }));
+    await user.opensTab('Dividends');
+    await user.tapsRow('12 recipients');
+    await user.taps('Show only the differences');
+    await user.seesTitles(['2024-12-31', 'Member L', 'Total of all lines']);
+    await user.sees('Overpaid by USD 1.00');
+    await user.sees('Noor (RN-13): no line was saved');
+    await user.taps('Show all lines');
+    await user.sees('Member A');
+  },
+
   async 'deleting a distribution says that its lines go for good, and is logged with its reason'(user) {
     await user.starts(company({ entries: SOLD, distributions: [PAID] }));
     await user.opensTab('Dividends');
