@@ -1,5 +1,7 @@
 import { Buffer } from 'node:buffer';
 import { createHash } from 'node:crypto';
+import { readFileSync } from 'node:fs';
+import { gunzipSync } from 'node:zlib';
 
 import { createDurableRepository } from '@/services/storage/durableRepository';
 import { COLLECTIONS } from '@/services/storage/repository';
@@ -21,6 +23,8 @@ export class FakeStorage {
   looksForUnlisted = true;
   /** The characters that the store can hold. */
   capacity = Infinity;
+  /** iOS writes a whole new file before it frees the old one. */
+  replacesInPlace = true;
   reads = 0;
   writes = 0;
   bytesWritten = 0;
@@ -58,7 +62,7 @@ export class FakeStorage {
   write(key, value) {
     if (!this.killed) this.writes++;
     if (this.killed) throw new Error('Killed');
-    const growth = (value?.length ?? 0) - (this.disk.get(key)?.length ?? 0);
+    const growth = (value?.length ?? 0) - (this.replacesInPlace ? (this.disk.get(key)?.length ?? 0) : 0);
     // Android's cap undoes the write whole, so it does not linger.
     if (growth > 0 && this.capacity < Infinity && this.used + growth > this.capacity)
       throw new Error('Database or disk is full');
@@ -118,6 +122,10 @@ export async function diskWith(collections) {
   await saveAll(repositoryOn(storage), collections);
   return storage.disk;
 }
+
+/** The keys and values of a phone, as a release left them. */
+export const storedFixture = (name) =>
+  Object.entries(JSON.parse(gunzipSync(readFileSync(`services/storage/fixtures/${name}.json.gz`))));
 
 /** Every collection, as `load` gives it. */
 export async function loadAll(repository) {

@@ -69,9 +69,14 @@ async function ownDocument(
   collection: Collection,
   found: AllFound,
 ): Promise<DocumentContent | undefined> {
-  const document = found[collection].intact.find(Boolean);
-  if (document) return document.content;
-  return (await hadDocument(disk, collection, found)) ? undefined : NO_RECORDS;
+  const { copies, intact } = found[collection];
+  const document = intact.find(Boolean);
+  if (!document) return (await hadDocument(disk, collection, found)) ? undefined : NO_RECORDS;
+  // A copy that gave an error may be intact, and the only one without a rejected change.
+  documentKeys(collection).forEach((key, i) => {
+    if (!intact[i] && copies[i] !== READ_ERROR) disk.owed.set(key, document.text);
+  });
+  return document.content;
 }
 
 const isHalfReplaced = ({ intact: [own, spare] }: Found): boolean =>

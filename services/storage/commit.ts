@@ -54,26 +54,41 @@ export type Commit = {
   versions: Versions;
   /** The commit record to put back after a failure. */
   previous: string | undefined;
+  /** The store has no room for the new parts' spares until the replaced parts are gone. */
+  isTight: boolean;
 };
 
 /** Commits all of the drafts and returns the new record, or rejects and commits none. */
-export async function commit(disk: Disk, { number, drafts, versions, previous }: Commit): Promise<string> {
+export async function commit(
+  disk: Disk,
+  { number, drafts, versions, previous, isTight }: Commit,
+): Promise<string> {
   for (const { collection, added } of drafts) {
-    for (const { name, text } of added) await writeBoth(disk, partKeys(collection, name), text);
+    for (const { name, text } of added) {
+      const [own, spare] = partKeys(collection, name);
+      await writeBoth(disk, isTight ? [own] : [own, spare], text);
+      if (isTight) disk.owed.set(spare, text);
+    }
   }
 
   // A document that is still owed travels on with each record, so that no change waits for mending.
   const changed = drafts.map(({ collection }) => collection);
   const isOwed = (collection: Collection): boolean =>
     documentKeys(collection).some((key) => disk.owed.has(key));
-  const record = await sealRecord(disk, number, versions, [...changed, ...COLLECTIONS.filter(isOwed)]);
+  const stillOwed = COLLECTIONS.filter(isOwed);
+  const record = await sealRecord(disk, number, versions, [...changed, ...stillOwed]);
 
   const [own, spare] = COMMIT_KEYS;
+  let isInSpare = false;
   try {
-    await writeBoth(disk, [spare, own], record);
+    await writeBoth(disk, [spare], record);
+    isInSpare = true;
+    await writeBoth(disk, [own], record);
   } catch (error) {
     // A write that reports failure may still be cached, or stored later.
     if (previous) for (const key of COMMIT_KEYS) disk.owed.set(key, previous);
+    // A store that takes no write may still remove a value. The documents stand in for it, if none is owed.
+    if (isInSpare && stillOwed.length === 0) await disk.store.multiRemove([spare]).catch(() => undefined);
     await payOwed(disk, COMMIT_KEYS).catch(() => undefined);
     throw error;
   }

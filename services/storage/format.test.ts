@@ -1,6 +1,3 @@
-import { readFileSync } from 'node:fs';
-import { gunzipSync } from 'node:zlib';
-
 import { editEntry, openRegister } from '@/services/register';
 import {
   atEveryWrite,
@@ -9,6 +6,7 @@ import {
   loadAll,
   repositoryOn,
   sha256,
+  storedFixture,
   WRITE_FAULTS,
 } from '@/tests/fakeStorage';
 import { LONG_LOG, LONG_REGISTER } from '@/tests/longRegister';
@@ -76,9 +74,7 @@ describe.each([
   [1, { ...LONG_REGISTER, corrections: [] }],
   [2, { ...LONG_REGISTER, corrections: LONG_LOG }],
 ])('a stored register of format %i in many parts', (format, collections) => {
-  const disk = Object.entries(
-    JSON.parse(gunzipSync(readFileSync(`services/storage/fixtures/format-${format}-parts.json.gz`))),
-  );
+  const disk = storedFixture(`format-${format}-parts`);
   const opened = async (storage) => JSON.stringify(await loadAll(repositoryOn(storage)));
   const changes = { transactions: collections.transactions.slice(0, -1), corrections: LONG_LOG.slice(0, 1) };
   const change = (repository) => repository.saveTogether(changes);

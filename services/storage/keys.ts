@@ -14,6 +14,8 @@ export const documentKeys = (collection: Collection): Pair => pair(ROOT + collec
 export const partKeys = (collection: Collection, name: string): Pair =>
   pair(`${ROOT}${collection}/part/${name}`);
 
+export const isPartKey = (key: string): boolean => key.split('/')[2] === 'part';
+
 /** The names of a collection's parts among these keys. */
 export function partNamesIn(keys: readonly string[], collection: Collection): Set<string> {
   const [root] = partKeys(collection, '');

@@ -16,7 +16,7 @@ export type Part = { name: string; text: string };
 /** With 'first-intact', a spare is read only in place of a damaged part. */
 export type Copies = 'both' | 'first-intact';
 
-const padded = (piece: string): string => piece.padEnd(LEAST_LENGTH);
+export const padded = (piece: string): string => piece.padEnd(LEAST_LENGTH);
 // Only a run's last piece can be this short, and it ends in a bracket.
 const unpadded = (text: string): string => (text.length === LEAST_LENGTH ? text.trimEnd() : text);
 

@@ -5,6 +5,7 @@ import {
   loadAll,
   repositoryOn,
   sha256,
+  storedFixture,
   WRITE_FAULTS,
 } from '@/tests/fakeStorage';
 import { LONG_LOG, LONG_REGISTER } from '@/tests/longRegister';
@@ -102,7 +103,7 @@ describe('when iOS loses its manifest', () => {
     expect(Object.values(await loadAll(repositoryOn(storage))).flat()).toEqual([]);
   });
 
-  test('a short part of format 1 has had a file since the first save', async () => {
+  test('a short part of format 1 has a file once it has been opened', async () => {
     const part = '[{"id":"t"}]';
     const name = (await sha256(part)).slice(0, 24);
     const document = await sealDocument('distributions', `{"runs":[["${name}"]]}`, sha256, 1);
@@ -111,8 +112,31 @@ describe('when iOS loses its manifest', () => {
       storage.disk.set(`register/distributions${copy}`, document);
       storage.disk.set(`register/distributions/part/${name}${copy}`, part);
     }
-    await repositoryOn(storage).save('corrections', []);
+    await opened(storage);
     storage.loseManifest();
     expect(await repositoryOn(storage.restarted()).load('distributions')).toEqual([{ id: 't' }]);
   });
+});
+
+test('a rejected change does not come back from the spare when the commit record is then lost', async () => {
+  const storage = new FakeStorage(await diskWith(SHORT));
+  const setItem = storage.setItem.bind(storage);
+  let isFull = false;
+  storage.setItem = (key, value) =>
+    (isFull ||= key === 'register/commit') ? Promise.reject(new Error('Full')) : setItem(key, value);
+  await expect(repositoryOn(storage).save('transactions', [])).rejects.toThrow();
+  storage.disk.delete('register/commit');
+  expect(await opened(storage.restarted())).toBe(JSON.stringify(SHORT));
+});
+
+test('a store of format 1 that has lost a copy is mended on opening, so it survives the loss of the other', async () => {
+  const disk = storedFixture('format-1-parts');
+  const expected = JSON.stringify({ ...LONG_REGISTER, corrections: [] });
+  for (const key of ['register/capital', disk.find(([each]) => /part\/\w+$/.test(each))[0]]) {
+    const storage = new FakeStorage(disk);
+    storage.disk.delete(key);
+    await opened(storage);
+    storage.disk.delete(`${key}/spare`);
+    expect(await opened(storage.restarted())).toBe(expected);
+  }
 });

@@ -1,25 +1,63 @@
 // Room kept in hand. A deletion writes before it frees, so it could not otherwise go through on a full store.
 
 import { readCopy, type Disk } from './disk';
-import { RESERVE_KEY } from './keys';
+import { partKeys, RESERVE_KEY } from './keys';
+import { padded, readPart } from './parts';
+import { COLLECTIONS, type Collection } from './repository';
+import { bytesOf } from './space';
+import type { Draft, Version } from './version';
 
 const LEAST_LENGTH = 15_000;
 // Two copies each of a run, of the log's last run, and of both collections' lists of runs.
 const MOST_LENGTH = 480_000;
 
+type Stored = Record<Collection, Pick<Version, 'runs'>>;
+
 export type Reserve = {
   /** Whether the room in hand suits records of this size. */
   suits(bytes: number): Promise<boolean>;
   topUp(bytes: number): Promise<void>;
-  /** Does the work, and if it fails for lack of room, gives up the reserve and does it again. */
-  spendOn<T>(work: () => Promise<T>): Promise<T>;
+  /** Writes the drafts. For lack of room it gives up the reserve and tries again, and then borrows spares. */
+  spendOn(
+    write: (isTight: boolean) => Promise<void>,
+    drafts: readonly Draft[],
+    stored: Stored,
+  ): Promise<void>;
 };
 
-/** It grows by doubling, so that few saves rewrite it. */
+/** Both commit records may carry all of a small register, escaped. It doubles, so that few saves rewrite it. */
 function lengthFor(bytes: number): number {
   let length = LEAST_LENGTH;
-  while (length < MOST_LENGTH && length < 2 * bytes + LEAST_LENGTH / 2) length *= 2;
+  while (length < MOST_LENGTH && length < 3 * bytes + LEAST_LENGTH / 2) length *= 2;
   return length;
+}
+
+/**
+ * Makes room for one copy of the drafts' parts, and as much again as a reserve, by removing spares: first those
+ * of the parts that the drafts replace. Each is owed from then on, and none goes unless its part is intact.
+ */
+async function borrowSpares(disk: Disk, drafts: readonly Draft[], stored: Stored): Promise<void> {
+  const lenders = [
+    ...drafts.map(({ collection, dropped }) => ({ collection, names: dropped })),
+    ...COLLECTIONS.map((each) => ({
+      collection: each,
+      names: stored[each].runs.flatMap((run) => run.parts),
+    })),
+  ];
+  let wanted = drafts
+    .flatMap(({ added }) => added)
+    .reduce((sum, { text }) => sum + bytesOf(text), MOST_LENGTH);
+  for (const { collection, names } of lenders) {
+    for (const name of names) {
+      if (wanted <= 0) return;
+      const [own, spare] = partKeys(collection, name);
+      const piece = await readPart(disk, collection, name, 'both');
+      if (piece === undefined || disk.owed.has(own) || disk.owed.has(spare)) continue;
+      disk.owed.set(spare, padded(piece));
+      await disk.store.multiRemove([spare]);
+      wanted -= bytesOf(piece);
+    }
+  }
 }
 
 export function createReserve(disk: Disk): Reserve {
@@ -53,11 +91,11 @@ export function createReserve(disk: Disk): Reserve {
       await fill(lengthFor(bytes));
       held = lengthFor(bytes);
     },
-    spendOn: (work) =>
-      work().catch(async (error: unknown) => {
+    spendOn: (write, drafts, stored) =>
+      write(false).catch(async (error: unknown) => {
         if (!(await isStoreFull())) throw error;
         await disk.store.multiRemove([RESERVE_KEY]);
-        return work();
+        return write(false).catch(() => borrowSpares(disk, drafts, stored).then(() => write(true)));
       }),
   };
 }

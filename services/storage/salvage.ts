@@ -3,7 +3,15 @@
 import type { Catalogue } from './catalogue';
 import { digestOf, LEAST_LENGTH, READ_ERROR, readCopy, type Disk } from './disk';
 import { readListedRun, type ListedRun } from './format';
-import { COMMIT_KEYS, documentKeys, keptInPlaceKey, partKeys, partNamesIn, setAsideKey } from './keys';
+import {
+  COMMIT_KEYS,
+  documentKeys,
+  isPartKey,
+  keptInPlaceKey,
+  partKeys,
+  partNamesIn,
+  setAsideKey,
+} from './keys';
 import { groupIntoRuns, readRun, readRuns } from './parts';
 import { COLLECTIONS, type Collection, type Gap } from './repository';
 import type { StoredRecord, StoredRun } from './runs';
@@ -85,9 +93,14 @@ export async function readRemains(
 
 /**
  * Copies each damaged value, and the documents as they stood, to keys that nothing removes.
- * A value that cannot be read is marked to stay in place.
+ * A value that cannot be read is marked to stay in place, and so is a part that there is no room to copy.
  */
-export async function setAside(disk: Disk, catalogue: Catalogue, remains: readonly Remains[]): Promise<void> {
+export async function setAside(
+  disk: Disk,
+  catalogue: Catalogue,
+  remains: readonly Remains[],
+  isTight: boolean,
+): Promise<void> {
   const keys = new Set([
     ...COLLECTIONS.map((collection) => documentKeys(collection)[0]),
     ...(catalogue.isInDoubt ? COMMIT_KEYS : []),
@@ -95,7 +108,7 @@ export async function setAside(disk: Disk, catalogue: Catalogue, remains: readon
   ]);
   for (const key of keys) {
     const copy = await readCopy(disk, key);
-    if (copy === READ_ERROR) {
+    if (copy === READ_ERROR || (isTight && isPartKey(key))) {
       await disk.store.setItem(keptInPlaceKey(key), key.padEnd(LEAST_LENGTH));
     } else if (copy) {
       await disk.store.setItem(

@@ -55,17 +55,17 @@ export function createSession(store: KeyValueStore, sha256: Sha256): Session {
   }
 
   async function tidy(): Promise<void> {
-    // A store without a commit record is left as it is until its first save.
-    if (!last.record) return;
+    // A store without a commit record is left as it is until its first save, unless it needs mending.
+    if (!last.record && disk.owed.size === 0) return;
     const hasCause =
       disk.owed.size > 0 || (await strays.existBeside(known)) || !(await reserve.suits(bytesIn(known)));
     if (!hasCause) return;
     const versions = await readAll();
     await strays.clear(versions).catch(ignore);
+    last.record ??= await begin(disk, last.number, versions);
     await copyOut(disk);
-    // Before mending, which must not take the room that a deletion needs.
-    await reserve.topUp(bytesIn(versions));
     await payOwed(disk, [...disk.owed.keys()]);
+    await reserve.topUp(bytesIn(versions));
   }
 
   async function save(changes: Changes, options?: SaveOptions): Promise<void> {
@@ -89,17 +89,17 @@ export function createSession(store: KeyValueStore, sha256: Sha256): Session {
     const versions = { ...before, ...versionsIn(drafts) };
     const isDeletion = admitChange(bytesIn(before), bytesIn(versions), options);
 
-    async function write(): Promise<void> {
+    async function write(isTight: boolean): Promise<void> {
       await strays.clear(before).catch(ignore);
       const previous = (last.record ??= await begin(disk, last.number, before));
       if (!isDeletion) await reserve.topUp(bytesIn(versions));
       strays.watch(drafts);
-      last = { number, record: await commit(disk, { number, drafts, versions, previous }) };
+      last = { number, record: await commit(disk, { number, drafts, versions, previous, isTight }) };
       known = versions;
     }
 
     try {
-      await (isDeletion ? reserve.spendOn(write) : write());
+      await (isDeletion ? reserve.spendOn(write, drafts, before) : write(false));
     } finally {
       await tidy().catch(ignore);
     }
@@ -123,11 +123,14 @@ export function createSession(store: KeyValueStore, sha256: Sha256): Session {
       ),
     );
     const versions = versionsIn(drafts) as Versions;
-    await reserve.spendOn(async () => {
-      await setAside(disk, catalogue, Object.values(remains));
+
+    async function write(isTight: boolean): Promise<void> {
+      await setAside(disk, catalogue, Object.values(remains), isTight);
       const previous = catalogue.lastCommit?.text;
-      last = { number, record: await commit(disk, { number, drafts, versions, previous }) };
-    });
+      last = { number, record: await commit(disk, { number, drafts, versions, previous, isTight }) };
+    }
+
+    await reserve.spendOn(write, drafts, remains);
     known = versions;
     strays.listAgain();
     await tidy().catch(ignore);

@@ -1,7 +1,17 @@
 import { Buffer } from 'node:buffer';
 
 import { LIMITS } from '@/services/rules';
-import { diskWith, FakeStorage, loadAll, repositoryOn, resolves, saveAll } from '@/tests/fakeStorage';
+import {
+  atEveryWrite,
+  diskWith,
+  FakeStorage,
+  loadAll,
+  repositoryOn,
+  resolves,
+  saveAll,
+  storedFixture,
+  WRITE_FAULTS,
+} from '@/tests/fakeStorage';
 import { LONG_LOG, LONG_REGISTER } from '@/tests/longRegister';
 import { company, issue, shareholdersOf, times } from '@/tests/samples';
 
@@ -22,6 +32,9 @@ function withoutAnEntry({ transactions, corrections }) {
 
 const loseASpare = (storage) =>
   storage.disk.delete([...storage.disk.keys()].findLast((key) => /shareholders.*spare/.test(key)));
+
+const lackingSpares = ({ disk }) =>
+  [...disk.keys()].filter((key) => !/spare|reserve/.test(key) && !disk.has(`${key}/spare`));
 
 describe.each([
   ['short', SHORT],
@@ -63,8 +76,7 @@ describe.each([
     await repository.save('transactions', []);
     await repository.save('transactions', addition.slice(-1));
     await loadAll(repository);
-    const keys = [...storage.disk.keys()].filter((key) => !/spare|reserve/.test(key));
-    expect(keys.filter((key) => !storage.disk.has(`${key}/spare`))).toEqual([]);
+    expect(lackingSpares(storage)).toEqual([]);
   });
 
   test('clears stray parts to make room', async () => {
@@ -130,4 +142,57 @@ describe.each([
       shareholders: collections.shareholders.slice(1),
     });
   });
+});
+
+describe('a deletion that needs more room than the reserve gives', () => {
+  const entries = company({
+    entries: times(200, () => issue('2024-01-01', 'A', 1, { reference: 'x'.repeat(1000) })),
+  }).transactions;
+  const before = { ...SHORT, transactions: entries };
+  const after = { ...before, transactions: entries.filter((_entry, index) => index % 2) };
+  const removeBatch = (repository) => repository.save('transactions', after.transactions);
+  const atItsCap = (disk) => {
+    const storage = new FakeStorage(disk);
+    storage.disk.delete('register/reserve');
+    return Object.assign(storage, { capacity: storage.used });
+  };
+
+  test('goes through on borrowed spares, which are then given back', async () => {
+    const storage = atItsCap(await diskWith(before));
+    await removeBatch(repositoryOn(storage));
+    expect(lackingSpares(storage)).toEqual([]);
+    expect(await stored(storage)).toBe(JSON.stringify(after));
+  });
+
+  test('loses nothing to a kill at any write, nor where a spare is the only copy', async () => {
+    const disk = await diskWith(before);
+    disk.delete([...disk.keys()].find((key) => key.includes('/part/')));
+    await atEveryWrite(atItsCap(disk), removeBatch, WRITE_FAULTS['a kill'], async (saved, storage) =>
+      expect(await stored(storage)).toBe(JSON.stringify(saved ? after : before)),
+    );
+  });
+
+  test('goes through in a full store of format 1, which has no reserve', async () => {
+    const storage = atItsCap(storedFixture('format-1-parts'));
+    const collections = { ...LONG_REGISTER, corrections: [] };
+    const changes = withoutAnEntry(collections);
+    await repositoryOn(storage).saveTogether(changes, { isDeletion: true });
+    expect(await stored(storage)).toBe(JSON.stringify({ ...collections, ...changes }));
+  });
+});
+
+test.each([75, 195])('on iOS, the reserve covers deletions among %i entries', async (count) => {
+  let expected = {
+    ...company({ entries: times(count, () => issue('2024-01-01', 'A', 1)) }),
+    corrections: [],
+  };
+  const storage = new FakeStorage(await diskWith(expected));
+  Object.assign(storage, { capacity: storage.used, replacesInPlace: false });
+  const repository = repositoryOn(storage);
+  for (let round = 0; round < 3; round++) {
+    const changes = withoutAnEntry(expected);
+    await repository.saveTogether(changes, { isDeletion: true });
+    expected = { ...expected, ...changes };
+  }
+  expect(await stored(storage)).toBe(JSON.stringify(expected));
 });

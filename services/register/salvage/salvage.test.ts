@@ -211,3 +211,14 @@ test('a capital profile that is entered again must cover the shares issued', asy
   const { refusal } = await register.run(saveCapital({ ...WHOLE.capital[0], authorizedCapital: '3999' }));
   expect([refusal.rule, storage.writes]).toEqual(['below-issued', 0]);
 });
+
+test('a damaged store that is also full can go on', async () => {
+  const whole = await wholeStore();
+  const part = partWith(whole, 'distributions', 'd2');
+  const storage = damaged(whole, part, DAMAGE.garbled);
+  const garbled = storage.disk.get(`${part}/spare`);
+  storage.capacity = storage.used;
+  await (await salvage(repositoryOn(storage))).goOn();
+  expect(idsOf((await open(storage.restarted())).register.current().distributions)).toEqual(['d0', 'd1']);
+  expect([...storage.disk.values()].includes(garbled)).toBe(true);
+});
