@@ -55,10 +55,13 @@ export function createSession(store: KeyValueStore, sha256: Sha256): Session {
   }
 
   async function tidy(): Promise<void> {
-    // A store without a commit record is left as it is until its first save, unless it needs mending.
-    if (!last.record && disk.owed.size === 0) return;
+    // A new store, or one of format 1, is left as it is until its first save, unless it needs mending.
+    if (!last.record && last.number === 0 && disk.owed.size === 0) return;
     const hasCause =
-      disk.owed.size > 0 || (await strays.existBeside(known)) || !(await reserve.suits(bytesIn(known)));
+      !last.record ||
+      disk.owed.size > 0 ||
+      (await strays.existBeside(known)) ||
+      !(await reserve.suits(bytesIn(known)));
     if (!hasCause) return;
     const versions = await readAll();
     await strays.clear(versions).catch(ignore);

@@ -108,9 +108,10 @@ test('a copy that goes back to an earlier save is damage like any other', async 
 describe('without its commit record, a register', () => {
   const without = (disk, lost) => new FakeStorage([...disk].filter(([key]) => !lost.test(key)));
 
-  test('opens whole, and saves again', async () => {
+  test('opens whole, writes the record again, and saves', async () => {
     const storage = without(await diskWith(LONG), /commit/);
     expect(await opened(storage)).toBe(textOf(LONG));
+    expect(storage.disk.has('register/commit')).toBe(true);
     const changes = changeTo(LONG, ['transactions']);
     await repositoryOn(storage).saveTogether(changes);
     expect(await opened(storage.restarted())).toBe(textOf({ ...LONG, ...changes }));
