@@ -3,7 +3,7 @@ import { useEffect, useMemo, useRef, useState } from 'react';
 import { useRegisterState } from '@/contexts/RegisterContext';
 import { showSuccess } from '@/contexts/Toast';
 import type { ScreenProps } from '@/navigation/routes';
-import { capTable, describeTouched, positionOn, type Holding } from '@/services/register';
+import { capTable, currenciesUsed, describeTouched, positionOn, type Holding } from '@/services/register';
 import {
   allot,
   describeArchived,
@@ -19,9 +19,9 @@ import {
   accept,
   compareText,
   readDate,
-  readDecimal,
   readIssueDate,
   readNotes,
+  readPrice,
   readQuantity,
   type Ratio,
 } from '@/services/rules';
@@ -62,7 +62,7 @@ export function useIssueToAllForm({ navigation, route }: ScreenProps<'IssueToAll
       perHeld: '',
       recordDate: firstDate,
       issueDate: firstDate,
-      pricePerShare: '',
+      price: '',
       reference: '',
     },
     {
@@ -70,7 +70,8 @@ export function useIssueToAllForm({ navigation, route }: ScreenProps<'IssueToAll
       perHeld: (text) => readQuantity(text, marks),
       recordDate: (text) => readDate(text, today()),
       issueDate: (text, { recordDate }) => readIssueDate(text, recordDate, today()),
-      pricePerShare: (text) => (text.trim() ? readDecimal(text, marks, currency) : accept(undefined)),
+      price: (text) =>
+        text.trim() ? readPrice(text, currency, currenciesUsed(state), marks) : accept(undefined),
       reference: readNotes,
     },
   );

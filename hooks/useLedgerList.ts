@@ -3,7 +3,7 @@ import { useCallback, useMemo } from 'react';
 import { useRegisterState } from '@/contexts/RegisterContext';
 import { entriesOfType } from '@/services/register';
 import { findCorrected } from '@/services/register/corrections';
-import { entryTermsAmong } from '@/services/register/entrySearch';
+import { entryTermsFor } from '@/services/register/entrySearch';
 import type { ShareTransaction, TransactionType } from '@/services/rules';
 
 import { useLongSearch } from './useLongSearch';
@@ -19,7 +19,7 @@ export type LedgerList = Search<ShareTransaction> & {
 export function useLedgerList(typed: string, type?: TransactionType): LedgerList {
   const { transactions, shareholders, corrections } = useRegisterState();
   const newestFirst = useMemo(() => transactions.slice().reverse(), [transactions]);
-  const search = useLongSearch(newestFirst, typed, entryTermsAmong(shareholders));
+  const search = useLongSearch(newestFirst, typed, entryTermsFor(typed, shareholders));
   const { result: corrected } = useWork(useCallback(() => findCorrected(corrections), [corrections]));
   return { ...search, found: type ? entriesOfType(search.found, type) : search.found, corrected };
 }

@@ -2,6 +2,7 @@ import { useCallback, useMemo, useState } from 'react';
 
 import { useRegisterState } from '@/contexts/RegisterContext';
 import { showSuccess } from '@/contexts/Toast';
+import { currenciesUsed } from '@/services/register';
 import { describeAdded, planPaste, savePaste, type Paste, type PastePlan } from '@/services/register/paste';
 import type { ListKind, PastedList, PasteOptions } from '@/services/rules';
 
@@ -12,12 +13,15 @@ import { useToday } from './useToday';
 import { useWork } from './useWork';
 
 export function usePasteOptions(dayFirst?: boolean): PasteOptions {
-  const { currency = '', companyName } = useRegisterState().capital ?? {};
+  const state = useRegisterState();
+  const { currency = '', companyName } = state.capital ?? {};
+  // As text, so that a save which adds no currency leaves the options as they are.
+  const used = currenciesUsed(state).join();
   const { marks } = useFigures();
   const today = useToday();
   return useMemo(
-    () => ({ marks, today, currency, companyName, dayFirst }),
-    [marks, today, currency, companyName, dayFirst],
+    () => ({ marks, today, currency, currencies: used.split(','), companyName, dayFirst }),
+    [marks, today, currency, used, companyName, dayFirst],
   );
 }
 

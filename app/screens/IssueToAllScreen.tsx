@@ -43,12 +43,7 @@ export function IssueToAllScreen(props: ScreenProps<'IssueToAll'>): ReactElement
         <Notice key={text} tone="amber" text={text} />
       ))}
       {allotment && (
-        <AllotmentFigures
-          allotment={allotment}
-          outstanding={outstanding}
-          currency={currency}
-          price={form.understood('pricePerShare')}
-        />
+        <AllotmentFigures allotment={allotment} outstanding={outstanding} price={form.understood('price')} />
       )}
     </>
   );

@@ -6,19 +6,19 @@ import { Fact } from '@/components/base/Fact';
 import { Surface } from '@/components/base/Surface';
 import { useFigures } from '@/hooks/useFigures';
 import { describeShareAmount, type Allotment } from '@/services/register/entitlements';
-import { valueOfShares } from '@/services/rules';
+import { valueOfShares, type Price } from '@/services/rules';
 import { space } from '@/theme';
 
-type Props = { allotment: Allotment; outstanding: number; price?: string; currency: string };
+type Props = { allotment: Allotment; outstanding: number; price?: Price };
 
-export function AllotmentFigures({ allotment, outstanding, price, currency }: Props): ReactElement {
+export function AllotmentFigures({ allotment, outstanding, price }: Props): ReactElement {
   const { count, countOf, money, marks } = useFigures();
   const { offer, total, notTakenUp, dropped } = allotment;
   return (
     <Surface style={styles.card}>
       <Fact label="Fractions dropped" value={describeShareAmount(dropped, offer.ratio, marks)} />
       {notTakenUp > 0 && <Fact label="Not taken up" value={countOf(notTakenUp, 'share')} />}
-      <Fact label="Total price" value={price && money(valueOfShares(total, price), currency)} />
+      <Fact label="Total price" value={price && money(valueOfShares(total, price.amount), price.currency)} />
       <Fact label="Outstanding afterwards" value={count(BigInt(outstanding) + BigInt(total))} />
       <AppText kind="small" muted>
         Tap a holder to lower their line or leave them out.

@@ -13,11 +13,7 @@ export function IssueTermsFields({
 }: Pick<IssueToAllForm, 'form' | 'currency'>): ReactElement {
   const { countOf, money } = useFigures();
   const { field, understood } = form;
-  const [newShares, perHeld, price] = [
-    understood('newShares'),
-    understood('perHeld'),
-    understood('pricePerShare'),
-  ];
+  const [newShares, perHeld, price] = [understood('newShares'), understood('perHeld'), understood('price')];
   return (
     <Surface>
       <FieldPair>
@@ -45,8 +41,8 @@ export function IssueTermsFields({
           label="Price"
           optional
           kind="amount"
-          hint={price ? `${money(price, currency)} per share` : `Per share, in ${currency}`}
-          field={field('pricePerShare')}
+          hint={price ? `${money(price.amount, price.currency)} per share` : `Per share, in ${currency}`}
+          field={field('price')}
           next={field('reference')}
         />
         <TextField label="Reference" optional kind="phrase" field={field('reference')} />

@@ -23,5 +23,5 @@ export function CompanyLine({ name, holders }: { name?: string; holders: number 
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'baseline', gap: space.small, paddingHorizontal: space.tight },
-  name: { flex: 1 },
+  name: { flex: 1, minWidth: 0 },
 });

@@ -4,6 +4,7 @@ import {
   entitlementsOf,
   readTakenUp,
   type Marks,
+  type Price,
   type Ratio,
   type Reading,
   type ShareAmount,
@@ -36,7 +37,7 @@ export type Allotment = Readonly<{
 
 export type AllotmentLine = Readonly<{ entitled: number; dropped: ShareAmount; taken: Reading<number> }>;
 
-export type IssueTerms = Readonly<{ issueDate: string; pricePerShare?: string; reference?: string }>;
+export type IssueTerms = Readonly<{ issueDate: string; price?: Price; reference?: string }>;
 
 const balancesOf = cachedBy((holdings: readonly Holding[]) => holdings.map(({ shares }) => shares));
 
@@ -87,14 +88,15 @@ export function allotmentLine({ offer }: Allotment, { holder, shares }: Holding)
 /** Saves an ordinary Issue for each holder who gets shares, all as one batch. */
 export function issueToAll(
   { holdings, quantities }: Allotment,
-  { issueDate, pricePerShare, reference }: IssueTerms,
+  { issueDate, price, reference }: IssueTerms,
 ): Command {
   const entries = holdings.map(({ holder }, index) => ({
     type: 'issue' as const,
     date: issueDate,
     toShareholderId: holder.id,
     quantity: quantities[index],
-    pricePerShare,
+    pricePerShare: price?.amount,
+    priceCurrency: price?.currency,
     reference,
   }));
   return asBatch((batchId) =>

@@ -1,5 +1,5 @@
 // What entries are found by. Many share a date or a party, so their terms are put together from kept pieces.
-import { searchTerms, type SearchTerms, type ShareTransaction } from '@/services/rules';
+import { searchTerms, spellingsOfDate, type SearchTerms, type ShareTransaction } from '@/services/rules';
 
 import { cachedBy } from '../queries/cached';
 import { currentIdOf, holderById, identityTermsOf } from '../queries/directory';
@@ -7,7 +7,7 @@ import type { Holders } from '../state';
 
 const NO_TERMS: SearchTerms = [];
 
-type Pieces = Readonly<Record<'ofText' | 'ofHolder', (key?: string) => SearchTerms>>;
+type Pieces = Readonly<Record<'ofText' | 'ofSpeltDate' | 'ofHolder', (key?: string) => SearchTerms>>;
 
 function keeping(termsOf: (key: string) => SearchTerms): (key?: string) => SearchTerms {
   const kept = new Map<string, SearchTerms>();
@@ -22,6 +22,7 @@ function keeping(termsOf: (key: string) => SearchTerms): (key?: string) => Searc
 /** The terms of any text, and of whomever a holder's id stands for now. */
 export const piecesAmong = cachedBy((holders: Holders): Pieces => ({
   ofText: keeping((text) => searchTerms({ others: [text] })),
+  ofSpeltDate: keeping((date) => searchTerms({ names: spellingsOfDate(date) })),
   ofHolder: keeping((id) => {
     const holder = holderById(holders, id) ?? holderById(holders, currentIdOf(holders, id));
     return holder ? identityTermsOf(holder) : NO_TERMS;
@@ -29,9 +30,19 @@ export const piecesAmong = cachedBy((holders: Holders): Pieces => ({
 }));
 
 /** An entry is found by its parties, its date and its reference. */
-export const entryTermsAmong = cachedBy((holders: Holders) => {
+const entryTermsAmong = cachedBy((holders: Holders) => {
   const { ofText, ofHolder } = piecesAmong(holders);
   return cachedBy(({ date, fromShareholderId: from, toShareholderId: to, reference }: ShareTransaction) =>
     ofText(date).concat(ofHolder(from), ofHolder(to), ofText(reference)),
   );
 });
+
+const speltTermsAmong = cachedBy((holders: Holders) => {
+  const termsOf = entryTermsAmong(holders);
+  const { ofSpeltDate } = piecesAmong(holders);
+  return (entry: ShareTransaction) => termsOf(entry).concat(ofSpeltDate(entry.date));
+});
+
+/** Other spellings of a date count only beside a year, or a search for Mar would find all of March. */
+export const entryTermsFor = (query: string, holders: Holders): ((entry: ShareTransaction) => SearchTerms) =>
+  (/\b(18|19|20)\d\d\b/.test(query) ? speltTermsAmong : entryTermsAmong)(holders);

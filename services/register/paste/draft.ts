@@ -43,6 +43,7 @@ export type DraftEntry = Readonly<{
   to?: HolderRef;
   quantity: number;
   pricePerShare?: string;
+  priceCurrency?: string;
   reference?: string;
 }>;
 

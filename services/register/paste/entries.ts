@@ -91,7 +91,7 @@ export function* draftEntries(
     if (index % ROWS_PER_STEP === 0) yield 0.8;
     const line = lines[index];
     if (!isReadable(line) || (from && from.ref === undefined) || (to && to.ref === undefined)) continue;
-    const { type, date, quantity, pricePerShare, reference } = value;
+    const { type, date, quantity, pricePerShare, priceCurrency, reference } = value;
     const entry = {
       line: index,
       type,
@@ -100,6 +100,7 @@ export function* draftEntries(
       to: to?.ref,
       quantity,
       pricePerShare,
+      priceCurrency,
       reference,
     };
     if (stored.claim(entry) && line.row.decision !== 'kept') {

@@ -33,7 +33,17 @@ export function* draftHolders(
     if (index % ROWS_PER_STEP === 0) yield index / lines.length;
     const line = lines[index];
     if (!isRecord(line)) continue;
-    const { name, registrationNumber = '', email, address, notes, shares, date, pricePerShare } = line.value;
+    const {
+      name,
+      registrationNumber = '',
+      email,
+      address,
+      notes,
+      shares,
+      date,
+      pricePerShare,
+      priceCurrency,
+    } = line.value;
     const key = registrationKey(registrationNumber);
     const owner = holderWithNumberKey(state.shareholders, key);
     const holder = key
@@ -60,6 +70,7 @@ export function* draftHolders(
         to,
         quantity: shares,
         pricePerShare,
+        priceCurrency,
       });
     }
   }

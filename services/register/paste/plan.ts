@@ -111,15 +111,18 @@ export function savePaste({ state: shown, holders, entries, canSave }: PastePlan
   const addAll = asBatch((batchId) =>
     andThen(addHolders(holders, batchId), ({ recordIds }) => {
       const idOf = (ref?: HolderRef): string | undefined => (typeof ref === 'number' ? recordIds[ref] : ref);
-      const details = entries.map(({ type, date, from, to, quantity, pricePerShare, reference }) => ({
-        type,
-        date,
-        fromShareholderId: idOf(from),
-        toShareholderId: idOf(to),
-        quantity,
-        pricePerShare,
-        reference,
-      }));
+      const details = entries.map(
+        ({ type, date, from, to, quantity, pricePerShare, priceCurrency, reference }) => ({
+          type,
+          date,
+          fromShareholderId: idOf(from),
+          toShareholderId: idOf(to),
+          quantity,
+          pricePerShare,
+          priceCurrency,
+          reference,
+        }),
+      );
       return addEntries(details, batchId);
     }),
   );

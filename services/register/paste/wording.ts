@@ -26,16 +26,18 @@ const joined = (parts: readonly (string | false | undefined)[]): string => parts
 
 export const describeCells = (cells: readonly string[]): string => excerpt(joined(cells));
 
-function priceOf({ paste: { options } }: PastePlan, price?: string): string | undefined {
-  return price && `at ${formatMoney(price, options.currency, options.marks)}`;
+function priceOf(
+  { paste: { options } }: PastePlan,
+  { pricePerShare: price, priceCurrency }: PastedHolder | PastedEntry,
+): string | undefined {
+  return price && `at ${formatMoney(price, priceCurrency!, options.marks)}`;
 }
 
 function describeHolder(plan: PastePlan, index: number, holder: PastedHolder): RowWords {
-  const { name, registrationNumber, email, address, notes, shares, date, pricePerShare } = holder;
+  const { name, registrationNumber, email, address, notes, shares, date } = holder;
   const place = plan.holderOfLine.get(index);
   const offered = place !== undefined && `${numberLabel(plan.holders[place].registrationNumber)} (offered)`;
-  const issue =
-    shares !== undefined && joined([date ?? plan.paste.openingDate, priceOf(plan, pricePerShare)]);
+  const issue = shares !== undefined && joined([date ?? plan.paste.openingDate, priceOf(plan, holder)]);
   return {
     title: name,
     lines: [joined([registrationNumber ? numberLabel(registrationNumber) : offered, issue])],
@@ -48,7 +50,7 @@ const entriesByLine = cachedBy(({ entries }: PastePlan) => new Map(entries.map((
 
 /** A party is named as the ledger will name them, since its cell may hold a number or another spelling. */
 function describeEntryRow(plan: PastePlan, index: number, entry: PastedEntry): RowWords {
-  const { type, from, to, date, quantity, pricePerShare, reference = '' } = entry;
+  const { type, from, to, date, quantity, reference = '' } = entry;
   const drafted = entriesByLine(plan).get(index);
   const named = (cell: string, ref?: HolderRef): string =>
     typeof ref === 'string'
@@ -57,7 +59,7 @@ function describeEntryRow(plan: PastePlan, index: number, entry: PastedEntry): R
   const parties = [from && `from ${named(from, drafted?.from)}`, to && `to ${named(to, drafted?.to)}`]
     .filter(Boolean)
     .join(' ');
-  const lines = [parties, joined([date, priceOf(plan, pricePerShare)])];
+  const lines = [parties, joined([date, priceOf(plan, entry)])];
   return { title: TYPE_LABELS[type], lines, note: excerpt(reference), shares: quantity };
 }
 

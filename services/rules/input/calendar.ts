@@ -1,3 +1,6 @@
+import type { Month } from 'date-fns';
+import { enUS } from 'date-fns/locale/en-US';
+
 import { LIMITS } from '../limits';
 import { accept, reject, rejectAtOnce, type Reading } from './reading';
 
@@ -24,4 +27,15 @@ export function readDate(text: string, today: string, unchanged?: string): Readi
   if (text === unchanged) return accept(text);
   const date = readAnyDate(text);
   return date.ok && text > today ? rejectAtOnce('The date cannot be in the future') : date;
+}
+
+/** The ways in which people write a date: with the month's name, or in figures with the day or the month first. */
+export function spellingsOfDate(date: string): string[] {
+  const [year, month, day] = date.split('-');
+  const figures = [
+    [day, month],
+    [month, day],
+  ].flatMap((pair) => [pair, pair.map(Number)]);
+  const name = enUS.localize.month((Number(month) - 1) as Month, { width: 'wide' });
+  return [`${Number(day)} ${name} ${year}`, ...figures.map((pair) => `${pair.join('/')}/${year}`)];
 }

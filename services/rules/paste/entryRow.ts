@@ -16,6 +16,7 @@ export type PastedEntry = {
   toNumber?: string;
   quantity: number;
   pricePerShare?: string;
+  priceCurrency?: string;
   reference?: string;
 };
 
@@ -96,6 +97,7 @@ export function readEntryRow(row: RowReader): PastedEntry {
   if (from && to && comparable(fromNumber ?? from) === comparable(toNumber ?? to)) {
     row.refuse('to', 'A transfer needs two different shareholders');
   }
+  const price = row.price();
   return {
     date: date ?? '',
     type: type ?? 'issue',
@@ -104,7 +106,8 @@ export function readEntryRow(row: RowReader): PastedEntry {
     to,
     toNumber,
     quantity: row.take('shares', readQuantity(row.written('shares'), options.marks)) ?? 0,
-    pricePerShare: row.price(),
+    pricePerShare: price?.amount,
+    priceCurrency: price?.currency,
     reference: row.optional('reference', readNotes),
   };
 }

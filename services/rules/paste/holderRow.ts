@@ -8,6 +8,7 @@ export type PastedHolder = Omit<ShareholderDetails, 'registrationNumber'> & {
   shares?: number;
   date?: string;
   pricePerShare?: string;
+  priceCurrency?: string;
 };
 
 export const NAME_MEANINGS: readonly Meaning[] = ['name', 'lastName', 'firstName', 'organization'];
@@ -33,6 +34,7 @@ export function readHolderRow(row: RowReader): PastedHolder {
   };
   const name = shareholderReaders.name(nameIn(row), NO_TEXTS);
   const nameColumn = NAME_MEANINGS.find((meaning) => row.has(meaning)) ?? 'name';
+  const price = row.price();
   return {
     name: row.take(nameColumn, name) ?? '',
     registrationNumber: field('registrationNumber'),
@@ -41,6 +43,7 @@ export function readHolderRow(row: RowReader): PastedHolder {
     notes: field('notes'),
     shares: row.take('shares', row.shares()) || undefined,
     date: row.optional('date', row.context.readDate),
-    pricePerShare: row.price(),
+    pricePerShare: price?.amount,
+    priceCurrency: price?.currency,
   };
 }

@@ -1,5 +1,5 @@
 // Reads each row by itself. A row that has not changed since the last reading is not read again.
-import { accept, readCount, readDecimal, type Reading } from '../input';
+import { accept, readCount, readPrice, type Price, type Reading } from '../input';
 import type { Work } from '../work';
 import { dateParts, orderShownBy, readDateParts, type DateParts } from './dates';
 import { figureInTotal } from './labels';
@@ -158,12 +158,19 @@ export function* readLines<Value>(
     return (readings[dayFirst ? 1 : 0] ??= readDateParts(cell, parts, !!dayFirst, options.today));
   }
   // A list has few prices, each on many rows.
-  const prices = new Map<string, Reading<string>>();
-  function readPrice(cell: string): Reading<string> {
-    if (!prices.has(cell)) prices.set(cell, readDecimal(cell, options.marks, options.currency));
-    return prices.get(cell)!;
+  const prices = new Map<string, Reading<Price>>();
+  function readCachedPrice(cell: string, named?: string): Reading<Price> {
+    const { currency, currencies = [], marks } = options;
+    const key = `${named} ${cell}`;
+    if (!prices.has(key)) prices.set(key, readPrice(cell, named ?? currency, named ? [] : currencies, marks));
+    return prices.get(key)!;
   }
-  const context: RowContext = { columns: columnsOf(list.layout), options, readDate, readPrice };
+  const context: RowContext = {
+    columns: columnsOf(list.layout),
+    options,
+    readDate,
+    readPrice: readCachedPrice,
+  };
   const usualLength = usualLengthOf(list);
   const { rows } = list;
   const lines: Line<Value>[] = [];

@@ -9,6 +9,8 @@ export type PasteOptions = Readonly<{
   marks: Marks;
   today: string;
   currency: string;
+  /** Those that a price can name. One that names none is in `currency`. */
+  currencies?: readonly string[];
   /** For a column of dates that does not settle the order itself. */
   dayFirst?: boolean;
   /** A party of this name is the company itself. */

@@ -1,5 +1,5 @@
 // Reads the cells of one row, and collects all that is wrong with them.
-import { accept, readCount, type Reading } from '../input';
+import { accept, readCount, type Price, type Reading } from '../input';
 import { findCurrency } from '../money';
 import type { PasteOptions } from './list';
 import type { Meaning } from './meanings';
@@ -17,7 +17,7 @@ export type RowContext = Readonly<{
   columns: Columns;
   options: PasteOptions;
   readDate: (cell: string) => Reading<string>;
-  readPrice: (cell: string) => Reading<string>;
+  readPrice: (cell: string, currency?: string) => Reading<Price>;
 }>;
 
 const PLACEHOLDER = /^([-–—−]+|n\/a|n\.a\.?|none|nil|null|\(blank\))$/i;
@@ -75,14 +75,19 @@ export class RowReader {
     return NO_SHARES.test(text) ? accept(0) : readCount(text, this.context.options.marks);
   }
 
-  price(): string | undefined {
+  price(): Price | undefined {
     const text = this.text('price');
     if (!text) return undefined;
-    const { currency } = this.context.options;
     const named = this.text('currency').toUpperCase();
-    if (named && named !== currency && !findCurrency(currency)?.signs.includes(named)) {
-      return this.refuse('currency', `Prices are pasted in ${currency}. Convert the price, or clear it`);
-    }
-    return this.take('price', this.context.readPrice(text));
+    if (!named) return this.take('price', this.context.readPrice(text));
+    const { currency, currencies = [currency] } = this.context.options;
+    const code = findCurrency(currency)?.signs.includes(named)
+      ? currency
+      : currencies.find((each) => each === named);
+    if (code) return this.take('price', this.context.readPrice(text, code));
+    return this.refuse(
+      'currency',
+      `Prices are pasted in ${currencies.join(' or ')}. Convert the price, or clear it`,
+    );
   }
 }

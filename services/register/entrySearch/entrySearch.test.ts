@@ -1,0 +1,28 @@
+import { finished, searching } from '@/services/rules';
+import { company, issue } from '@/tests/samples';
+
+import { entryTermsFor } from '.';
+
+const { shareholders, transactions } = company({
+  holders: ['Marta', 'Ben'],
+  entries: [
+    issue('2020-03-05', 'Ben', 1),
+    issue('2020-05-03', 'Ben', 1),
+    issue('2020-12-25', 'Marta', 1, { reference: 'AGM of March 2019' }),
+  ],
+});
+
+test.each([
+  ['2020-03', ['t0']],
+  ['March 2020 ben', ['t0']],
+  ['3 May 2020', ['t1']],
+  ['Dec 25, 2020', ['t2']],
+  ['25.12.2020', ['t2']],
+  ['12/25/2020', ['t2']],
+  ['03/05/2020', ['t0', 't1']],
+  ['March 2019', ['t2']],
+  ['mar', ['t2']],
+])('searching the ledger for %j finds %j', (query, ids) => {
+  const found = finished(searching(transactions, query, entryTermsFor(query, shareholders)));
+  expect(found.map(({ id }) => id)).toEqual(ids);
+});
