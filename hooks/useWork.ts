@@ -1,4 +1,5 @@
-import { useEffect, useMemo, useState } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { useContext, useEffect, useMemo, useState } from 'react';
 
 import type { Work } from '@/services/rules';
 
@@ -19,6 +20,7 @@ function doSlice<Result>(work: Work<Result>): Step<Result> {
 /**
  * Does work a slice at a time, and begins again whenever `start` changes, so `start` must be memoized.
  * Short work is done by the first render. There is no result until the current work is done.
+ * The rest waits while the screen is out of sight, so that it does not slow the one in use.
  */
 export function useWork<Result>(start: () => Work<Result>): { result?: Result; progress: number } {
   const begun = useMemo(() => {
@@ -27,11 +29,20 @@ export function useWork<Result>(start: () => Work<Result>): { result?: Result; p
   }, [start]);
   const [latest, setLatest] = useState(begun);
   const { work, step } = latest.work === begun.work ? latest : begun;
+  const navigation = useContext(NavigationContext);
 
   useEffect(() => {
     if (step.done) return undefined;
     let timer = setTimeout(goOn, 0, 1);
+    let stopWaiting: (() => void) | undefined;
     function goOn(slices: number): void {
+      if (navigation?.isFocused() === false) {
+        stopWaiting = navigation.addListener('focus', () => {
+          stopWaiting?.();
+          timer = setTimeout(goOn, 0, slices);
+        });
+        return;
+      }
       try {
         const next = doSlice(work);
         if (next.done || slices === SLICES_PER_REPORT) setLatest({ work, step: next });
@@ -43,8 +54,11 @@ export function useWork<Result>(start: () => Work<Result>): { result?: Result; p
         });
       }
     }
-    return () => clearTimeout(timer);
-  }, [work, step]);
+    return () => {
+      clearTimeout(timer);
+      stopWaiting?.();
+    };
+  }, [work, step, navigation]);
 
   return step.done ? { result: step.value, progress: 1 } : { progress: step.value };
 }

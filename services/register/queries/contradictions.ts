@@ -7,6 +7,7 @@ import {
   splitPool,
   startReplay,
   type Distribution,
+  type Ledger,
   type Movement,
   type PayoutLine,
   type Position,
@@ -14,6 +15,7 @@ import {
 } from '@/services/rules';
 
 import type { Holders, RegisterState } from '../state';
+import { cachedBy, cachedByPair } from './cached';
 import { currentIdOf, holderById } from './directory';
 import { validPosition } from './holdings';
 import { termsOf } from './payouts';
@@ -57,16 +59,22 @@ function agreesWith(position: Position, distribution: Distribution, holders: Hol
 /** The contradicted distributions, each with the position that the ledger now gives for its record date. */
 export type Contradicted = ReadonlyMap<Distribution, Position>;
 
+type Basis = Pick<RegisterState, 'transactions' | 'authorized' | 'shareholders' | 'distributions'>;
+
+// Dividends and each holder's screen ask the same question.
+const answers = cachedBy((_ledger: Ledger) =>
+  cachedByPair((_holders: Holders, _distributions: Basis['distributions']): { found?: Contradicted } => ({})),
+);
+
 /** Checks every distribution in one pass over the ledger. */
 export function* findContradicted({
   transactions,
   authorized,
   shareholders,
   distributions,
-}: Pick<
-  RegisterState,
-  'transactions' | 'authorized' | 'shareholders' | 'distributions'
->): Work<Contradicted> {
+}: Basis): Work<Contradicted> {
+  const answer = answers(transactions)(shareholders, distributions);
+  if (answer.found) return answer.found;
   const contradicted = new Map<Distribution, Position>();
   const replayTo = startReplay(transactions, authorized);
   const oldestFirst = [...distributions].sort((a, b) => compareText(a.recordDate, b.recordDate));
@@ -75,7 +83,7 @@ export function* findContradicted({
     yield done / oldestFirst.length;
     if (!agreesWith(position, distribution, shareholders)) contradicted.set(distribution, position);
   }
-  return contradicted;
+  return (answer.found = contradicted);
 }
 
 /** Splits a distribution's pool again, over the position that the ledger now gives for its record date. */
