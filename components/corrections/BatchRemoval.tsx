@@ -7,8 +7,8 @@ import { useRegisterState } from '@/contexts/RegisterContext';
 import { showSuccess } from '@/contexts/Toast';
 import type { Commands } from '@/hooks/useCommands';
 import { useNotation } from '@/hooks/useNotation';
-import { removeBatch, type RegisterState } from '@/services/register';
-import { describeBatchRemoval, hasAnythingToRemove } from '@/services/register/corrections';
+import { hasAnythingToRemove, removeBatch, type RegisterState } from '@/services/register';
+import { describeBatchRemoval } from '@/services/register/corrections';
 
 type Props = {
   batchId?: string;

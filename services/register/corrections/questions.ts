@@ -13,7 +13,6 @@ import {
 import { batchById, totalsOfBatch } from '../queries/batches';
 import { distributionsTouched } from '../queries/contradictions';
 import { entryById } from '../queries/entries';
-import { hasTransactions } from '../queries/removal';
 import type { Holders, RegisterState } from '../state';
 import { countOf, describeEntry, describeTouched, nameAndNumber } from '../wording/records';
 import { changesBetween, describeChange, entryFields, type Notation } from './fields';
@@ -85,12 +84,6 @@ function describeStaying(staying: Holders, marks: Marks): string {
     staying.length > MOST_NAMES ? ` and ${countOf(staying.length - MOST_NAMES, 'other', marks)}` : '';
   return `${countOf(staying.length, 'shareholder', marks)} will stay, since other records depend on them: ${names}${more}.`;
 }
-
-/** Holders who stayed when their batch was removed still remember it. */
-export const hasAnythingToRemove = (state: RegisterState, batchId: string): boolean =>
-  state.shareholders.some(
-    (holder) => holder.batchId === batchId && !holder.mergedIds && !hasTransactions(state, holder.id),
-  ) || state.transactions.some((entry) => entry.batchId === batchId);
 
 export function describeBatchRemoval(
   state: RegisterState,

@@ -1,6 +1,7 @@
 import { partiesOf, type Ledger } from '@/services/rules';
 
 import type { Holders, RegisterState } from '../state';
+import { hasTransactions } from './removal';
 
 /** `shares` is the sum of the entries' quantities, as text since it can pass 2^53. */
 export type BatchTotals = Readonly<{ enteredAt: string; holders: number; entries: number; shares: string }>;
@@ -20,6 +21,12 @@ export function batchById(
     staying: members.filter(stays),
   };
 }
+
+/** Holders who stayed when their batch was removed still remember it. */
+export const hasAnythingToRemove = (state: RegisterState, batchId: string): boolean =>
+  state.shareholders.some(
+    (holder) => holder.batchId === batchId && !holder.mergedIds && !hasTransactions(state, holder.id),
+  ) || state.transactions.some((entry) => entry.batchId === batchId);
 
 export function totalsOfBatch(holders: Holders, entries: Ledger): BatchTotals {
   return {

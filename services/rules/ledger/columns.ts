@@ -1,4 +1,4 @@
-// A ledger's figures as columns of numbers, which replay four times as fast as its records do.
+// A ledger's figures as columns of numbers, which replay several times as fast as its records do.
 // Only the replay reads them. Everywhere else a ledger is its entries and nothing more.
 import { spliced } from '../ordering';
 import type { Ledger } from '../records';
