@@ -7,6 +7,7 @@ import {
   deleteEntry,
   deleteShareholder,
   editEntry,
+  hasAnythingToRemove,
   mergeHolders,
   moveEntry,
   putBack,
@@ -22,7 +23,6 @@ import {
   entriesOfMerge,
   findCorrected,
   findCorrections,
-  hasAnythingToRemove,
 } from '.';
 
 const notation = { marks: ENGLISH, moment: (at) => at.slice(0, 10) };
