@@ -84,6 +84,8 @@ function createUser(browser, contextOptions, problems) {
     },
     restarts: () => page.reload(),
     async stored(collection) {
+      // A tap returns before the save that it starts has ended.
+      await expect(page.getByText('Saving…', { exact: true })).toHaveCount(0);
       const disk = await page.evaluate(() => Object.entries(localStorage));
       return repositoryOn(new FakeStorage(disk)).load(collection);
     },
