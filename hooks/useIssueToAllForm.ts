@@ -3,7 +3,14 @@ import { useEffect, useMemo, useRef, useState } from 'react';
 import { useRegisterState } from '@/contexts/RegisterContext';
 import { showSuccess } from '@/contexts/Toast';
 import type { ScreenProps } from '@/navigation/routes';
-import { capTable, currenciesUsed, describeTouched, positionOn, type Holding } from '@/services/register';
+import {
+  capTable,
+  currenciesUsed,
+  describeTouched,
+  earliestDistributionsFirst,
+  positionOn,
+  type Holding,
+} from '@/services/register';
 import {
   allot,
   describeArchived,
@@ -17,7 +24,6 @@ import {
 } from '@/services/register/entitlements';
 import {
   accept,
-  compareText,
   readDate,
   readIssueDate,
   readNotes,
@@ -102,9 +108,9 @@ export function useIssueToAllForm({ navigation, route }: ScreenProps<'IssueToAll
 
   const ledgerNotices = useMemo(() => {
     if (!issueDate) return [];
-    const touched = state.distributions
-      .filter((distribution) => distribution.recordDate >= issueDate)
-      .sort((a, b) => compareText(a.recordDate, b.recordDate));
+    const touched = earliestDistributionsFirst(state.distributions).filter(
+      (distribution) => distribution.recordDate >= issueDate,
+    );
     return [describeEarlierBatch(state, issueDate, marks), describeTouched(touched, marks)];
   }, [state, issueDate, marks]);
 

@@ -1,7 +1,6 @@
 // What the user is told before deleting an entry, putting one back or removing a batch.
 import {
   changeFor,
-  compareText,
   partiesOf,
   type Correction,
   type Distribution,
@@ -13,6 +12,7 @@ import {
 import { batchById, totalsOfBatch } from '../queries/batches';
 import { distributionsTouched } from '../queries/contradictions';
 import { entryById } from '../queries/entries';
+import { earliestDistributionsFirst } from '../queries/payouts';
 import type { Holders, RegisterState } from '../state';
 import { countOf, describeEntry, describeTouched, nameAndNumber } from '../wording/records';
 import { changesBetween, describeChange, entryFields, type Notation } from './fields';
@@ -64,18 +64,16 @@ export function distributionsBehind(
 ): Distribution[] {
   const changes = new Map<string, number>();
   let next = 0;
-  return [...distributions]
-    .sort((a, b) => compareText(a.recordDate, b.recordDate))
-    .filter(({ recordDate }) => {
-      for (; next < entries.length && entries[next].date <= recordDate; next++) {
-        for (const id of partiesOf(entries[next])) {
-          const change = (changes.get(id) ?? 0) + changeFor(id, entries[next]);
-          if (change === 0) changes.delete(id);
-          else changes.set(id, change);
-        }
+  return earliestDistributionsFirst(distributions).filter(({ recordDate }) => {
+    for (; next < entries.length && entries[next].date <= recordDate; next++) {
+      for (const id of partiesOf(entries[next])) {
+        const change = (changes.get(id) ?? 0) + changeFor(id, entries[next]);
+        if (change === 0) changes.delete(id);
+        else changes.set(id, change);
       }
-      return changes.size > 0;
-    });
+    }
+    return changes.size > 0;
+  });
 }
 
 function describeStaying(staying: Holders, marks: Marks): string {

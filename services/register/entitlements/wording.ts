@@ -1,12 +1,4 @@
-import {
-  countBefore,
-  countThrough,
-  formatCount,
-  LIMITS,
-  type Marks,
-  type Ratio,
-  type ShareAmount,
-} from '@/services/rules';
+import { entriesOn, formatCount, LIMITS, type Marks, type Ratio, type ShareAmount } from '@/services/rules';
 
 import type { RegisterState } from '../state';
 import { countOf, holderLabel } from '../wording/records';
@@ -64,9 +56,7 @@ export function describeEarlierBatch(
   date: string,
   marks: Marks,
 ): string | undefined {
-  const issues = transactions
-    .slice(countBefore(transactions, { date, seq: -Infinity }), countThrough(transactions, date))
-    .filter(({ type, batchId }) => type === 'issue' && batchId);
+  const issues = entriesOn(transactions, date).filter(({ type, batchId }) => type === 'issue' && batchId);
   if (issues.length === 0) return undefined;
   return `The ledger already has a batch of ${countOf(issues.length, 'issue', marks)} on ${date}. Check that this is not the same again.`;
 }

@@ -2,7 +2,6 @@
 import {
   balanceOf,
   changeFor,
-  compareText,
   partiesOf,
   splitPool,
   startReplay,
@@ -18,7 +17,7 @@ import type { Holders, RegisterState } from '../state';
 import { cachedBy, cachedByPair } from './cached';
 import { currentIdOf, holderById } from './directory';
 import { validPosition } from './holdings';
-import { termsOf } from './payouts';
+import { earliestDistributionsFirst, termsOf } from './payouts';
 
 /** A holder whose shares or amount the ledger now gives otherwise. Amounts are in minor units. */
 export type Discrepancy = Readonly<{
@@ -77,7 +76,7 @@ export function* findContradicted({
   if (answer.found) return answer.found;
   const contradicted = new Map<Distribution, Position>();
   const replayTo = startReplay(transactions, authorized);
-  const oldestFirst = [...distributions].sort((a, b) => compareText(a.recordDate, b.recordDate));
+  const oldestFirst = earliestDistributionsFirst(distributions);
   for (const [done, distribution] of oldestFirst.entries()) {
     const position = validPosition(replayTo(distribution.recordDate));
     yield done / oldestFirst.length;
@@ -138,9 +137,7 @@ export function distributionsTouched(
   const parties = [before, after].flatMap((entry) => (entry ? partiesOf(entry) : []));
   const effect = (id: string, date: string, entry?: Movement): number =>
     entry && entry.date <= date ? changeFor(id, entry) : 0;
-  return distributions
-    .filter(({ recordDate }) =>
-      parties.some((id) => effect(id, recordDate, before) !== effect(id, recordDate, after)),
-    )
-    .sort((a, b) => compareText(a.recordDate, b.recordDate));
+  return earliestDistributionsFirst(distributions).filter(({ recordDate }) =>
+    parties.some((id) => effect(id, recordDate, before) !== effect(id, recordDate, after)),
+  );
 }

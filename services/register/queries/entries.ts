@@ -1,7 +1,7 @@
 import {
   changeFor,
-  countBefore,
   countThrough,
+  entriesOn,
   holderHistory,
   type Ledger,
   type Shareholder,
@@ -46,15 +46,13 @@ export function entriesLike(
   like: Pick<Unplaced, 'date' | 'type' | 'fromShareholderId' | 'toShareholderId' | 'quantity'>,
 ): Ledger {
   const { date, type, fromShareholderId: from, toShareholderId: to, quantity } = like;
-  return ledger
-    .slice(countBefore(ledger, { date, seq: -Infinity }), countThrough(ledger, date))
-    .filter(
-      (entry) =>
-        entry.quantity === quantity &&
-        entry.type === type &&
-        entry.fromShareholderId === from &&
-        entry.toShareholderId === to,
-    );
+  return entriesOn(ledger, date).filter(
+    (entry) =>
+      entry.quantity === quantity &&
+      entry.type === type &&
+      entry.fromShareholderId === from &&
+      entry.toShareholderId === to,
+  );
 }
 
 /** The company's currency, then every other that a price, a dividend or an earlier capital profile was in. */

@@ -100,8 +100,14 @@ export const isSavedAlready = ({ basis, recordDate, currency, poolMinor }: Previ
 /** Without a payment date, the record date serves. */
 export const paidOn = ({ paymentDate, recordDate }: Distribution): string => paymentDate ?? recordDate;
 
+/** By record date, then in the order in which they were confirmed. */
+export const earliestDistributionsFirst = cachedBy(
+  (distributions: readonly Distribution[]): readonly Distribution[] =>
+    [...distributions].sort((a, b) => compareText(a.recordDate, b.recordDate)),
+);
+
 export const latestDistributionsFirst = cachedBy((distributions: readonly Distribution[]) =>
-  [...distributions].reverse().sort((a, b) => compareText(b.recordDate, a.recordDate)),
+  [...earliestDistributionsFirst(distributions)].reverse(),
 );
 
 export type Payment = Readonly<{ distribution: Distribution; line: PayoutLine }>;

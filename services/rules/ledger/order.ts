@@ -17,9 +17,16 @@ export const countBefore = (ledger: Ledger, point: LedgerPoint): number =>
 /** How many entries stand at the close of a date. */
 export const countThrough = (ledger: Ledger, date: string): number => countBefore(ledger, closeOf(date));
 
+/** How many entries stand at the start of a date. */
+export const countUntil = (ledger: Ledger, date: string): number =>
+  countBefore(ledger, { date, seq: -Infinity });
+
+export const entriesOn = (ledger: Ledger, date: string): Ledger =>
+  ledger.slice(countUntil(ledger, date), countThrough(ledger, date));
+
 /** Which of its date's entries this one is, counting from 1. */
 export function placeOnDate(ledger: Ledger, index: number): { place: number; of: number } {
   const { date } = ledger[index];
-  const before = countBefore(ledger, { date, seq: -Infinity });
+  const before = countUntil(ledger, date);
   return { place: index - before + 1, of: countThrough(ledger, date) - before };
 }

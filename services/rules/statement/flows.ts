@@ -1,4 +1,4 @@
-import { countBefore, countThrough } from '../ledger/order';
+import { countThrough, countUntil } from '../ledger/order';
 import type { Ledger } from '../records';
 import type { Work } from '../work';
 import type { Period } from './period';
@@ -13,8 +13,6 @@ const plus = (sum: Turnover, quantity: number): Turnover =>
   typeof sum === 'number' && sum + quantity <= Number.MAX_SAFE_INTEGER
     ? sum + quantity
     : BigInt(sum) + BigInt(quantity);
-
-const countUntil = (ledger: Ledger, date: string): number => countBefore(ledger, { date, seq: -Infinity });
 
 /** A date at whose close the ledger stands as it does when the period starts. */
 export const eveOf = (ledger: Ledger, { from }: Period): string =>
