@@ -21,6 +21,7 @@ import { ShareholderFormScreen } from './screens/ShareholderFormScreen';
 import { StatementScreen } from './screens/StatementScreen';
 import { TransactionDetailScreen } from './screens/TransactionDetailScreen';
 import { TransactionFormScreen } from './screens/TransactionFormScreen';
+import { withScreenState } from './ScreenState';
 import { Tabs } from './Tabs';
 
 const Stack = createNativeStackNavigator<Routes>();
@@ -42,7 +43,7 @@ export function Navigator(): ReactElement {
 
   return (
     <NavigationContainer theme={THEME} documentTitle={{ enabled: false }}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenLayout={withScreenState} screenOptions={{ headerShown: false }}>
         {hasCapital && (
           <>
             <Stack.Screen name="Tabs" component={Tabs} />

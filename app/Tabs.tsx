@@ -11,6 +11,7 @@ import { DividendsScreen } from './screens/DividendsScreen';
 import { LedgerScreen } from './screens/LedgerScreen';
 import { RegisterScreen } from './screens/RegisterScreen';
 import { ShareholdersScreen } from './screens/ShareholdersScreen';
+import { withScreenState } from './ScreenState';
 
 const Tab = createBottomTabNavigator();
 
@@ -30,6 +31,7 @@ export function Tabs(): ReactElement {
   const { bottom } = useSafeAreaInsets();
   return (
     <Tab.Navigator
+      screenLayout={withScreenState}
       screenOptions={{
         headerShown: false,
         tabBarInactiveTintColor: palette.mutedInk,

@@ -1,8 +1,9 @@
-import { createContext, useContext, useSyncExternalStore } from 'react';
+import { createContext, useContext } from 'react';
 
 import type { Register, RegisterState } from '@/services/register';
 
 export const RegisterContext = createContext<Register | undefined>(undefined);
+export const ScreenStateContext = createContext<RegisterState | undefined>(undefined);
 
 export function useRegister(): Register {
   const register = useContext(RegisterContext);
@@ -11,6 +12,7 @@ export function useRegister(): Register {
 }
 
 export function useRegisterState(): RegisterState {
-  const { subscribe, current } = useRegister();
-  return useSyncExternalStore(subscribe, current);
+  const state = useContext(ScreenStateContext);
+  if (!state) throw new Error('The register was read outside a screen');
+  return state;
 }
