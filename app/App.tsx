@@ -8,6 +8,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { ConfirmHost } from '@/components/base/ConfirmHost';
 import { TapGuardHost } from '@/components/base/TapShield';
+import { MarksHost } from '@/contexts/MarksContext';
 import { RegisterContext } from '@/contexts/RegisterContext';
 import { ToastHost } from '@/contexts/Toast';
 import { useOpening } from '@/hooks/useOpening';
@@ -62,7 +63,9 @@ export function App({ repository }: Props): ReactElement {
           <StatusBar style="dark" />
           <TapGuardHost>
             <ErrorBoundary FallbackComponent={RenderFailure}>
-              <OpenedRegister repository={repository} />
+              <MarksHost>
+                <OpenedRegister repository={repository} />
+              </MarksHost>
             </ErrorBoundary>
           </TapGuardHost>
           <ToastHost />

@@ -1,15 +1,8 @@
-import { useLocales } from 'expo-localization';
 import { useMemo } from 'react';
 
+import { useMarks } from '@/contexts/MarksContext';
 import { countOf } from '@/services/register';
-import {
-  formatCount,
-  formatDecimal,
-  formatMoney,
-  fromUnits,
-  usableMarks,
-  type Marks,
-} from '@/services/rules';
+import { formatCount, formatDecimal, formatMoney, fromUnits, type Marks } from '@/services/rules';
 
 /** Figures as this phone writes them. */
 export type Figures = {
@@ -22,10 +15,9 @@ export type Figures = {
 };
 
 export function useFigures(): Figures {
-  const [{ decimalSeparator, digitGroupingSeparator, regionCode }] = useLocales();
-  return useMemo(() => {
-    const marks = usableMarks(decimalSeparator, digitGroupingSeparator, regionCode);
-    return {
+  const marks = useMarks();
+  return useMemo(
+    () => ({
       marks,
       count: (count) => formatCount(count, marks),
       countOf: (count, noun) => countOf(count, noun, marks),
@@ -33,6 +25,7 @@ export function useFigures(): Figures {
       money: (decimal, currency) => formatMoney(decimal, currency, marks),
       minor: (amountMinor, { currency, currencyDecimals }) =>
         formatMoney(fromUnits(amountMinor, currencyDecimals), currency, marks, currencyDecimals),
-    };
-  }, [decimalSeparator, digitGroupingSeparator, regionCode]);
+    }),
+    [marks],
+  );
 }
