@@ -15,6 +15,7 @@ import {
   type Refusal,
 } from '@/services/register';
 
+import { afterFrame } from './afterFrame';
 import { useFigures } from './useFigures';
 
 export type RefusalWords = {
@@ -78,7 +79,7 @@ export function useCommands(): Commands {
     guard.setSaving(true);
     try {
       // Lets "Saving…" be drawn before a long command holds the thread.
-      await new Promise((resolve) => setTimeout(resolve));
+      await new Promise<void>(afterFrame);
       return await register.run(command, reason);
     } finally {
       guard.setSaving(false);

@@ -3,6 +3,8 @@ import { useContext, useEffect, useMemo, useState } from 'react';
 
 import type { Work } from '@/services/rules';
 
+import { afterFrame } from './afterFrame';
+
 // Half a frame, so that a tap or keystroke gets its turn.
 const SLICE_MS = 8;
 // Drawing the screen after every slice would take longer than the work.
@@ -33,20 +35,20 @@ export function useWork<Result>(start: () => Work<Result>): { result?: Result; p
 
   useEffect(() => {
     if (step.done) return undefined;
-    let timer = setTimeout(goOn, 0, 1);
-    let stopWaiting: (() => void) | undefined;
+    let cancel = afterFrame(() => goOn(1));
     function goOn(slices: number): void {
       if (navigation?.isFocused() === false) {
-        stopWaiting = navigation.addListener('focus', () => {
-          stopWaiting?.();
-          timer = setTimeout(goOn, 0, slices);
+        cancel = navigation.addListener('focus', () => {
+          cancel();
+          cancel = afterFrame(() => goOn(slices));
         });
         return;
       }
       try {
         const next = doSlice(work);
-        if (next.done || slices === SLICES_PER_REPORT) setLatest({ work, step: next });
-        else timer = setTimeout(goOn, 0, slices + 1);
+        if (next.done || slices === SLICES_PER_REPORT) return setLatest({ work, step: next });
+        const timer = setTimeout(goOn, 0, slices + 1);
+        cancel = () => clearTimeout(timer);
       } catch (error) {
         // Thrown from an update, it reaches the error boundary.
         setLatest(() => {
@@ -54,10 +56,7 @@ export function useWork<Result>(start: () => Work<Result>): { result?: Result; p
         });
       }
     }
-    return () => {
-      clearTimeout(timer);
-      stopWaiting?.();
-    };
+    return () => cancel();
   }, [work, step, navigation]);
 
   return step.done ? { result: step.value, progress: 1 } : { progress: step.value };
