@@ -21,6 +21,8 @@ type Props<Item> = {
 // FlashList draws only the rows in view, but lays out all that it is given. So it is given more as needed.
 const FIRST_REACH = 200;
 const REACH_GROWTH = 8;
+// What FlashList draws beyond the screen on a phone. In a browser it would draw twice as much.
+const DRAWN_AHEAD = 250;
 const KEEP_OFFSET = { disabled: true };
 
 export function RecordList<Item>(props: Props<Item>): ReactElement {
@@ -42,6 +44,7 @@ export function RecordList<Item>(props: Props<Item>): ReactElement {
       keyExtractor={keyOf}
       getItemType={typeOf}
       renderItem={({ item, index }) => <View style={styles.cell}>{rowFor(item, index)}</View>}
+      drawDistance={DRAWN_AHEAD}
       onEndReached={() => rows < items.length && setReach({ view, rows: rows * REACH_GROWTH })}
       onEndReachedThreshold={4}
       ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : undefined}

@@ -34,7 +34,7 @@ export function HolderDividends({
 }): ReactElement {
   const { distributions, shareholders, historyRead } = useRegisterState();
   const { money } = useFigures();
-  const payments = useMemo(() => paymentsTo(distributions, holder), [distributions, holder]);
+  const payments = paymentsTo(distributions, holder);
   const contradicted = useContradicted();
   const { result: discrepancies } = useWork(
     useCallback(

@@ -9,7 +9,7 @@ import { Surface } from '@/components/base/Surface';
 import { Working } from '@/components/base/Working';
 import { useRegisterState } from '@/contexts/RegisterContext';
 import { useFigures } from '@/hooks/useFigures';
-import { describeParties, historyOf, numberLabel, TYPE_LABELS, type MergePlan } from '@/services/register';
+import { describeParties, numberLabel, TYPE_LABELS, type MergePlan } from '@/services/register';
 import { timesPaid } from '@/services/register/holders';
 import { balanceOf } from '@/services/rules';
 
@@ -26,7 +26,7 @@ const Heading = ({ text }: { text: string }): ReactElement => (
 export function MergePreview({ plan, header }: { plan: MergePlan; header: ReactNode }): ReactElement {
   const state = useRegisterState();
   const { count } = useFigures();
-  const { duplicate, merged, ledger, moved, dropped, droppedDetails } = plan;
+  const { duplicate, merged, history, moved, dropped, droppedDetails } = plan;
   const entries = useMemo(() => dropped.concat(moved), [dropped, moved]);
 
   const summary = (
@@ -57,7 +57,7 @@ export function MergePreview({ plan, header }: { plan: MergePlan; header: ReactN
         </AppText>
       </Surface>
       <Heading text="What is kept" />
-      <HolderSummary holder={merged} history={historyOf(ledger, merged.id)} />
+      <HolderSummary holder={merged} history={history} />
       <HolderParticulars holder={merged} />
       {entries.length > 0 && <Heading text="The duplicate’s transactions" />}
     </>

@@ -70,7 +70,14 @@ test('merged holders are as one record had always been, and no one else and no s
         const group = order.slice(0, size);
         const survivor = group[size - 1];
         for (let step = 1; step < size; step++) {
+          const plan = planMerge(register.current(), group[step - 1], group[step]);
           expect((await register.run(mergeHolders(group[step - 1], group[step]))).ok).toBe(true);
+          const ofSurvivor = register
+            .current()
+            .transactions.filter((entry) =>
+              [entry.fromShareholderId, entry.toShareholderId].includes(group[step]),
+            );
+          expect(plan.history.entries).toEqual(ofSurvivor);
         }
         const after = register.current();
 

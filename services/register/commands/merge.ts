@@ -1,7 +1,11 @@
 import {
+  byLedgerOrder,
   changeFor,
+  holderHistory,
+  insertInOrder,
   readFormerNames,
   readNotes,
+  type HolderHistory,
   type Ledger,
   type Shareholder,
   type ShareTransaction,
@@ -9,6 +13,8 @@ import {
 
 import { refuse, refuseField, type Command, type Refused } from '../command';
 import { holderById, idsOf } from '../queries/directory';
+import { historyOf } from '../queries/entries';
+import { hasTransactions } from '../queries/removal';
 import type { RegisterState } from '../state';
 import { withLedger } from './ledgerChecks';
 import { withHolder } from './shareholders';
@@ -17,9 +23,9 @@ export type MergePlan = Readonly<{
   ok: true;
   duplicate: Shareholder;
   survivor: Shareholder;
-  /** The survivor and the ledger as they will be. */
+  /** The survivor, and their part of the ledger, as they will be. */
   merged: Shareholder;
-  ledger: Ledger;
+  history: HolderHistory;
   /** The duplicate's entries that pass to the survivor, and the transfers between the two, which go. */
   moved: Ledger;
   dropped: Ledger;
@@ -33,24 +39,16 @@ function joinedNotes(kept = '', added = ''): string | undefined {
   return joined.ok ? joined.value : kept || added;
 }
 
-function entriesPassedOn(
-  before: Ledger,
-  duplicateId: string,
-  survivorId: string,
-): Pick<MergePlan, 'ledger' | 'moved' | 'dropped'> {
-  const [ledger, moved, dropped]: ShareTransaction[][] = [[], [], []];
+/** The entries with the survivor in the duplicate's place, and without the transfers between the two. */
+function passedOn(before: Ledger, duplicateId: string, survivorId: string): Ledger {
+  const after: ShareTransaction[] = [];
   before.forEach((entry) => {
     const change = changeFor(duplicateId, entry);
-    if (change === 0) {
-      ledger.push(entry);
-    } else if (changeFor(survivorId, entry) !== 0) {
-      dropped.push(entry);
-    } else {
-      moved.push(entry);
-      ledger.push({ ...entry, [change > 0 ? 'toShareholderId' : 'fromShareholderId']: survivorId });
-    }
+    if (change === 0) after.push(entry);
+    else if (changeFor(survivorId, entry) === 0)
+      after.push({ ...entry, [change > 0 ? 'toShareholderId' : 'fromShareholderId']: survivorId });
   });
-  return { ledger: moved.length + dropped.length > 0 ? ledger : before, moved, dropped };
+  return after;
 }
 
 export function planMerge(
@@ -85,8 +83,12 @@ export function planMerge(
     notes: notes && merged.notes?.includes(notes) ? undefined : notes,
   };
 
-  const entries = entriesPassedOn(state.transactions, duplicateId, survivorId);
-  return { ok: true, duplicate, survivor, merged, droppedDetails, ...entries };
+  const { entries } = historyOf(state.transactions, duplicateId);
+  const moved = entries.filter((entry) => changeFor(survivorId, entry) === 0);
+  const dropped = entries.filter((entry) => changeFor(survivorId, entry) !== 0);
+  const ofBoth = insertInOrder(historyOf(state.transactions, survivorId).entries, moved, byLedgerOrder);
+  const history = holderHistory(passedOn(ofBoth, duplicateId, survivorId), survivorId);
+  return { ok: true, duplicate, survivor, merged, history, moved, dropped, droppedDetails };
 }
 
 /** Makes one holder of two. Saved distributions are untouched. */
@@ -96,8 +98,11 @@ export function mergeHolders(duplicateId: string, survivorId: string): Command {
     if (!plan.ok) return plan;
     const shareholders = state.shareholders.filter((holder) => holder !== plan.duplicate);
     const change = withHolder({ ...state, shareholders }, plan.survivor, plan.merged, phone);
+    const ledger = hasTransactions(state, duplicateId)
+      ? passedOn(state.transactions, duplicateId, survivorId)
+      : state.transactions;
     // No other balance changes, and the survivor stays archived only if neither of the two held shares.
-    const outcome = withLedger(change.state, plan.ledger, []);
+    const outcome = withLedger(change.state, ledger, []);
     return outcome.ok ? { ...outcome, recordId: survivorId } : outcome;
   };
 }

@@ -14,7 +14,7 @@ import {
 } from '@/services/rules';
 
 import type { RegisterState } from '../state';
-import { cachedBy } from './cached';
+import { cachedBy, cachedByPair } from './cached';
 import { idsOf } from './directory';
 import { capTable, positionOn, type Holding } from './holdings';
 
@@ -113,15 +113,17 @@ export const latestDistributionsFirst = cachedBy((distributions: readonly Distri
 export type Payment = Readonly<{ distribution: Distribution; line: PayoutLine }>;
 
 /** A holder's payout lines, with those of the duplicates merged into them, the latest paid first. */
-export function paymentsTo(distributions: readonly Distribution[], holder: Shareholder): Payment[] {
-  const payments = latestDistributionsFirst(distributions).flatMap((distribution) =>
-    idsOf(holder).flatMap((id) => {
-      const line = distribution.lines.find((each) => each.shareholderId === id);
-      return line ? [{ distribution, line }] : [];
-    }),
-  );
-  return payments.sort((a, b) => compareText(paidOn(b.distribution), paidOn(a.distribution)));
-}
+export const paymentsTo = cachedByPair(
+  (distributions: readonly Distribution[], holder: Shareholder): readonly Payment[] => {
+    const payments = latestDistributionsFirst(distributions).flatMap((distribution) =>
+      idsOf(holder).flatMap((id) => {
+        const line = distribution.lines.find((each) => each.shareholderId === id);
+        return line ? [{ distribution, line }] : [];
+      }),
+    );
+    return payments.sort((a, b) => compareText(paidOn(b.distribution), paidOn(a.distribution)));
+  },
+);
 
 /** What payments come to in each currency, as plain decimals. */
 export function totalsOf(payments: readonly Payment[]): [currency: string, total: string][] {

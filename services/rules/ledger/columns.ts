@@ -1,5 +1,5 @@
 // A ledger's figures as columns of numbers, which replay several times as fast as its records do.
-// Only the replay reads them. Everywhere else a ledger is its entries and nothing more.
+// They stay in this folder. Everywhere else a ledger is its entries and nothing more.
 import { spliced } from '../ordering';
 import type { Ledger } from '../records';
 import { flawOf, partiesOf } from './entry';
@@ -8,6 +8,7 @@ export const ISSUE = 1;
 export const TRANSFER = 2;
 export const BUYBACK = 3;
 const TYPE_CODES = { issue: ISSUE, transfer: TRANSFER, buyback: BUYBACK };
+const NO_ONE = -1;
 
 export type Columns = Readonly<{
   /** 0 for an entry with a flaw. */
@@ -22,8 +23,8 @@ export type Columns = Readonly<{
 const blankColumns = (length: number, accounts: Columns['accounts']): Columns => ({
   types: new Uint8Array(length),
   quantities: new Float64Array(length),
-  fromAccounts: new Int32Array(length),
-  toAccounts: new Int32Array(length),
+  fromAccounts: new Int32Array(length).fill(NO_ONE),
+  toAccounts: new Int32Array(length).fill(NO_ONE),
   accounts,
 });
 
@@ -51,6 +52,13 @@ const columnsByLedger = new WeakMap<Ledger, Columns>();
 export function columnsOf(ledger: Ledger): Columns {
   if (!columnsByLedger.has(ledger)) columnsByLedger.set(ledger, toColumns(ledger));
   return columnsByLedger.get(ledger)!;
+}
+
+/** The entries to which a holder is a party. */
+export function entriesNaming(ledger: Ledger, shareholderId: string): Ledger {
+  const { fromAccounts, toAccounts, accounts } = columnsOf(ledger);
+  const account = accounts.get(shareholderId);
+  return ledger.filter((_entry, i) => fromAccounts[i] === account || toAccounts[i] === account);
 }
 
 /** The ledger with `count` entries from `start` replaced by `added`. The columns of the rest carry over. */

@@ -1,4 +1,5 @@
 import type { Ledger, ShareTransaction } from '../records';
+import { entriesNaming } from './columns';
 import { changeFor } from './entry';
 import { byLedgerOrder, closeOf, countBefore, type LedgerPoint } from './order';
 
@@ -10,7 +11,7 @@ export type HolderHistory = Readonly<{
 }>;
 
 export function holderHistory(ledger: Ledger, shareholderId: string): HolderHistory {
-  const entries = ledger.filter((entry) => changeFor(shareholderId, entry) !== 0);
+  const entries = entriesNaming(ledger, shareholderId);
   let balance = 0;
   const balances = entries.map((entry) => (balance += changeFor(shareholderId, entry)));
   return { shareholderId, entries, balances };
