@@ -1,4 +1,4 @@
-import { formatCount, LIMITS, type Marks, type Remedy, type Shareholder } from '@/services/rules';
+import { formatCount, LIMITS, SAME_PARTY, type Marks, type Remedy, type Shareholder } from '@/services/rules';
 
 import type { Refusal } from '../refusal';
 import type { RegisterState } from '../state';
@@ -34,7 +34,7 @@ export function describeRefusal(refusal: Refusal, state: RegisterState, marks: M
     case 'unknown-party':
       return 'Choose a shareholder';
     case 'same-party':
-      return 'A transfer needs two different shareholders';
+      return SAME_PARTY;
     case 'overdrawn':
       return `This change leaves Shareholder ${holderLabel(state, refusal.shareholderId)} with ${shares(-refusal.shortfall)} on ${refusal.transaction.date}.`;
     case 'over-authorized':

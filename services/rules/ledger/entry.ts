@@ -10,6 +10,8 @@ export const PARTIES: Readonly<Record<TransactionType, Readonly<Record<Party, bo
 
 export type Flaw = 'bad-quantity' | 'bad-parties' | 'same-party';
 
+export const SAME_PARTY = 'A transfer needs two different shareholders';
+
 /** Who gets or gives how many shares, and when. */
 export type Movement = Pick<ShareTransaction, 'date' | 'fromShareholderId' | 'toShareholderId' | 'quantity'>;
 

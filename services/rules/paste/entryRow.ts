@@ -1,5 +1,5 @@
 import { comparable, readNotes, readOptional, readQuantity } from '../input';
-import { PARTIES, type Party } from '../ledger';
+import { PARTIES, SAME_PARTY, type Party } from '../ledger';
 import { LIMITS } from '../limits';
 import type { TransactionType } from '../records';
 import type { PastedList } from './list';
@@ -95,7 +95,7 @@ export function readEntryRow(row: RowReader): PastedEntry {
   const fromNumber = from && numberOf(row, 'from');
   const toNumber = to && numberOf(row, 'to');
   if (from && to && comparable(fromNumber ?? from) === comparable(toNumber ?? to)) {
-    row.refuse('to', 'A transfer needs two different shareholders');
+    row.refuse('to', SAME_PARTY);
   }
   const price = row.price();
   return {
