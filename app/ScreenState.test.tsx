@@ -12,17 +12,17 @@ import { withScreenState } from './ScreenState';
 
 const Tab = createBottomTabNavigator();
 
-test('a screen in sight is never drawn from an old state, and the others follow it', async () => {
+/** Two tabs that note each time they are drawn, and from how many holders. */
+async function twoTabs() {
   const { register } = await openSample(company({ holders: ['A'] }));
   const navigation = createNavigationContainerRef();
   const drawn = [];
-  function Screen({ route }) {
+  function Screen({ route: { name } }) {
     const holders = useRegisterState().shareholders.length;
-    const sight = useIsFocused() ? 'in sight' : 'hidden';
-    useLayoutEffect(
-      () => void drawn.push(`${route.name}, ${sight}: ${holders}`),
-      [route.name, sight, holders],
-    );
+    const isInSight = useIsFocused();
+    useLayoutEffect(() => {
+      drawn.push({ name, isInSight, holders, latest: register.current().shareholders.length });
+    }, [name, isInSight, holders]);
     return null;
   }
   await render(
@@ -35,16 +35,37 @@ test('a screen in sight is never drawn from an old state, and the others follow 
       </NavigationContainer>
     </RegisterContext>,
   );
-  const add = (name) => register.run(saveShareholder({ name, registrationNumber: name }));
   drawn.length = 0;
+  const add = (name) => register.run(saveShareholder({ name, registrationNumber: name }));
+  return { navigation, drawn, add };
+}
 
+test('a change is drawn on the screen in sight, and then on the others', async () => {
+  const { drawn, add } = await twoTabs();
   await act(() => add('B'));
-  expect(drawn.splice(0)).toEqual(['First, in sight: 2', 'Second, hidden: 2']);
+  expect(drawn).toMatchObject([
+    { name: 'First', isInSight: true, holders: 2 },
+    { name: 'Second', isInSight: false, holders: 2 },
+  ]);
+});
 
-  await act(async () => {
-    await add('C');
-    navigation.navigate('Second');
-  });
-  expect(drawn.filter((line) => line.startsWith('Second, in sight'))).toEqual(['Second, in sight: 3']);
-  expect(drawn).toContain('First, hidden: 3');
+test('however quickly saves and tabs follow each other, no screen in sight is behind, and none goes back', async () => {
+  const { navigation, drawn, add } = await twoTabs();
+  // Outside `act`, React leaves transitions waiting while it draws what is urgent.
+  jest.replaceProperty(globalThis, 'IS_REACT_ACT_ENVIRONMENT', false);
+  for (const [index, name] of ['Second', 'First', 'Second', 'First'].entries()) {
+    await add(`Holder ${index}`);
+    for (let turn = 0; turn < 10; turn++) await Promise.resolve();
+    navigation.navigate(name);
+    for (let turn = 0; turn < 10; turn++) await Promise.resolve();
+  }
+  jest.restoreAllMocks();
+  await act(() => new Promise((resolve) => setTimeout(resolve, 50)));
+
+  expect(drawn.filter(({ isInSight, holders, latest }) => isInSight && holders !== latest)).toEqual([]);
+  for (const tab of ['First', 'Second']) {
+    const counts = drawn.filter(({ name }) => name === tab).map(({ holders }) => holders);
+    expect(counts).toEqual([...counts].sort());
+    expect(counts.at(-1)).toBe(5);
+  }
 });

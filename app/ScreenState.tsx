@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { startTransition, useEffect, useState, useSyncExternalStore, type ReactElement } from 'react';
+import { useDeferredValue, useState, useSyncExternalStore, type ReactElement } from 'react';
 
 import { ScreenStateContext, useRegister } from '@/contexts/RegisterContext';
 
@@ -10,9 +10,9 @@ function ScreenState({ children }: Props): ReactElement {
   const { subscribe, current } = useRegister();
   const latest = useSyncExternalStore(subscribe, current);
   const isFocused = useIsFocused();
+  const isItsTurn = useDeferredValue(latest) === latest;
   const [shown, setShown] = useState(latest);
-  if (isFocused && shown !== latest) setShown(latest);
-  useEffect(() => startTransition(() => setShown(latest)), [latest]);
+  if ((isFocused || isItsTurn) && shown !== latest) setShown(latest);
 
   return <ScreenStateContext value={shown}>{children}</ScreenStateContext>;
 }
