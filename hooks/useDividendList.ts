@@ -50,7 +50,7 @@ export function useDividendList(): DividendList {
     [expanded, shareholders, contradicted],
   );
   const termsOf = useCallback((item: PayoutItem) => payoutTermsOf(item, shareholders), [shareholders]);
-  const { found, query } = useSearch(payouts, canSearch ? typed : '', termsOf);
+  const { found, query, pending } = useSearch(payouts, canSearch ? typed : '', termsOf);
 
   const items = useMemo(() => {
     const isSearching = query.trim() !== '';
@@ -68,11 +68,11 @@ export function useDividendList(): DividendList {
         type: 'total',
         distribution,
         isNarrowed,
-        matches: isSearching ? own.length : undefined,
+        matches: isSearching && !pending ? own.length : undefined,
       };
       return [head, ...ofType('line'), total, ...ofType('unpaid')];
     });
-  }, [all, expanded, narrowedIds, contradicted, found, query]);
+  }, [all, expanded, narrowedIds, contradicted, found, query, pending]);
 
   return {
     items,

@@ -15,7 +15,8 @@ export function useLongSearch<Item>(
   const top = useMemo(() => items.slice(0, FIRST_ITEMS), [items]);
   const early = useSearch(top, typed, termsOf);
   const whole = useSearch(items, typed, termsOf);
-  if (whole.query !== early.query) return { ...early, pending: true };
+  const isBehind = whole.query !== early.query || whole.found.length < early.found.length;
+  if (isBehind) return { ...early, pending: true };
   // A keystroke alone changes nothing here, so that a memoized list is not drawn again before the letter is.
   return { ...whole, pending: whole.pending && whole.query === typed };
 }

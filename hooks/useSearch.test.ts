@@ -3,15 +3,17 @@ import { act, renderHook } from '@testing-library/react-native';
 import { searchTerms } from '@/services/rules';
 import { times } from '@/tests/samples';
 
+import { useLongSearch } from './useLongSearch';
 import { useSearch } from './useSearch';
+
+function slowTermsOf(number) {
+  jest.setSystemTime(Date.now() + 1);
+  return searchTerms({ codes: [number] });
+}
 
 test('a long search keeps the last result until the next is ready', async () => {
   jest.useFakeTimers();
   const numbers = times(500, (index) => `RN-${500 - index}`);
-  const slowTermsOf = (number) => {
-    jest.setSystemTime(Date.now() + 1);
-    return searchTerms({ codes: [number] });
-  };
   const { result, rerender } = await renderHook((query) => useSearch(numbers, query, slowTermsOf), {
     initialProps: '',
   });
@@ -20,4 +22,26 @@ test('a long search keeps the last result until the next is ready', async () => 
   for (let slice = 0; slice < 6; slice++) await act(() => jest.runOnlyPendingTimersAsync());
   expect(result.current).toMatchObject({ query: 'RN-4', pending: false });
   expect(result.current.found.slice(0, 2)).toEqual(['RN-4', 'RN-499']);
+});
+
+test.each([
+  ['a search', useSearch],
+  ['a long search', useLongSearch],
+])('%s never shows items that have since been replaced', async (_name, useIt) => {
+  jest.useFakeTimers();
+  const holdingsOf = (shares) => times(500, (index) => ({ number: `RN-${index}`, shares }));
+  const termsOf = ({ number }) => slowTermsOf(number);
+  const { result, rerender } = await renderHook((items) => useIt(items, 'RN-499', termsOf), {
+    initialProps: holdingsOf(600),
+  });
+  const finishes = async () => {
+    for (let slice = 0; slice < 8; slice++) await act(() => jest.runOnlyPendingTimersAsync());
+  };
+
+  await finishes();
+  expect(result.current.found).toEqual([{ number: 'RN-499', shares: 600 }]);
+  await rerender(holdingsOf(1600));
+  expect(result.current).toMatchObject({ found: [], pending: true });
+  await finishes();
+  expect(result.current).toMatchObject({ found: [{ number: 'RN-499', shares: 1600 }], pending: false });
 });

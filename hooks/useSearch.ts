@@ -12,7 +12,12 @@ export type Search<Item> = {
   pending: boolean;
 };
 
-/** Searches without holding up typing, and keeps the last result meanwhile. Memoize `items` and `termsOf`. */
+const NOTHING: readonly never[] = [];
+
+/**
+ * Searches without holding up typing. Meanwhile it keeps the last result, unless the items have changed, since
+ * that would show old figures. Memoize `items` and `termsOf`.
+ */
 export function useSearch<Item>(
   items: readonly Item[],
   typed: string,
@@ -20,8 +25,9 @@ export function useSearch<Item>(
 ): Search<Item> {
   const query = useDeferredValue(typed);
   const { result } = useWork(useCallback(() => searching(items, query, termsOf), [items, query, termsOf]));
-  const [last, setLast] = useState({ found: result ?? [], query });
-  if (!result) return { ...last, pending: true };
-  if (result !== last.found || query !== last.query) setLast({ found: result, query });
+  const [last, setLast] = useState({ items, found: result ?? NOTHING, query });
+  if (!result)
+    return { found: last.items === items ? last.found : NOTHING, query: last.query, pending: true };
+  if (result !== last.found || query !== last.query) setLast({ items, found: result, query });
   return { found: result, query, pending: query !== typed };
 }

@@ -27,10 +27,8 @@ export function NewDistributionScreen(props: ScreenProps<'NewDistribution'>): Re
 
   function rowFor(holding: Holding): ReactElement {
     const index = holdings.indexOf(holding);
-    // What a search found can be a moment behind the preview.
-    if (!preview || index < 0) return <></>;
-    const workOut = () => workingOf(preview.poolMinor, holdings, index);
-    return <PayoutRow line={previewLine(preview, index)} terms={preview} workOut={workOut} />;
+    const workOut = () => workingOf(preview!.poolMinor, holdings, index);
+    return <PayoutRow line={previewLine(preview!, index)} terms={preview!} workOut={workOut} />;
   }
 
   return (
