@@ -9,12 +9,11 @@ type Records = Pick<RegisterState, 'shareholders' | 'transactions' | 'distributi
 const NOTES =
   'This shareholder’s record was lost. Check the name and number, and enter the other details again.';
 
-/** The latest name and number that a snapshot or the log has for each of these holders. */
-function lastKnown(
-  ids: ReadonlySet<string>,
-  { distributions, corrections }: Records,
-): Map<string, HolderIdentity> {
-  const latest = new Map<string, HolderIdentity & { at: string }>();
+type Known = HolderIdentity & Pick<Shareholder, 'formerNames' | 'mergedIds'>;
+
+/** The latest name and number that a snapshot or the log has for each of these holders, and who else they were. */
+function lastKnown(ids: ReadonlySet<string>, { distributions, corrections }: Records): Map<string, Known> {
+  const latest = new Map<string, Known & { at: string }>();
   function note(at: string, { id, name, registrationNumber }: HolderIdentity): void {
     if (ids.has(id) && at >= (latest.get(id)?.at ?? '')) latest.set(id, { at, id, name, registrationNumber });
   }
@@ -28,7 +27,12 @@ function lastKnown(
     }
   }
   for (const item of corrections) {
-    if (item.kind === 'holder-edited' || item.kind === 'holders-merged') note(item.at, item.after);
+    if ((item.kind !== 'holder-edited' && item.kind !== 'holders-merged') || !ids.has(item.after.id))
+      continue;
+    note(item.at, item.after);
+    // Without these, a merged duplicate's dividends would no longer count as theirs.
+    const { id, formerNames, mergedIds } = item.after;
+    Object.assign(latest.get(id)!, { formerNames, mergedIds });
   }
   return latest;
 }
@@ -53,6 +57,8 @@ export function placeholdersFor(records: Records, phone: Phone): Shareholder[] {
       id,
       name,
       registrationNumber: number,
+      formerNames: known.get(id)?.formerNames,
+      mergedIds: known.get(id)?.mergedIds,
       notes: NOTES,
       archived: false,
       createdAt,

@@ -1,3 +1,4 @@
+import { finished } from '@/services/rules';
 import { COLLECTIONS } from '@/services/storage';
 import { atEveryWrite, diskWith, FakeStorage, repositoryOn, WRITE_FAULTS } from '@/tests/fakeStorage';
 import { LONG_LOG, LONG_REGISTER } from '@/tests/longRegister';
@@ -5,7 +6,20 @@ import { samplePhone } from '@/tests/openSample';
 import { company, distributionOf, ENGLISH, issue, transfer } from '@/tests/samples';
 
 import { describeGoingOn, salvageRegister } from '.';
-import { addEntry, openRegister, putBack, saveCapital, saveShareholder } from '..';
+import {
+  addEntry,
+  confirmDistribution,
+  findContradicted,
+  holderById,
+  mergeHolders,
+  openRegister,
+  paymentsTo,
+  previewDistribution,
+  putBack,
+  saveCapital,
+  saveShareholder,
+  totalsOf,
+} from '..';
 import format1 from '../../storage/fixtures/format-1.json';
 
 const WHOLE = { ...LONG_REGISTER, corrections: LONG_LOG };
@@ -183,6 +197,25 @@ test('a placeholder takes the latest name that is known, and never a number that
     ['Bea', 'RN-9'],
     ['Unknown shareholder 2', 'LOST-2'],
   ]);
+});
+
+test('a placeholder keeps the former names and dividends of those who were merged into them', async () => {
+  const entries = [issue('2024-01-01', 'A', 60), issue('2024-01-01', 'B', 30), issue('2024-01-01', 'C', 10)];
+  const storage = await wholeStore(company({ holders: ['A', 'B', 'C'], entries }));
+  const { register } = await open(storage);
+  const pay = (date) =>
+    register.run(confirmDistribution(previewDistribution(register.current(), date, 10_000)));
+  await pay('2024-06-01');
+  await register.run(mergeHolders('A', 'B'));
+  await pay('2024-07-01');
+  const wreck = damaged(storage, 'register/shareholders');
+
+  await (await salvage(repositoryOn(wreck))).goOn();
+  const state = (await open(wreck.restarted())).register.current();
+  const survivor = holderById(state.shareholders, 'B');
+  expect(survivor).toMatchObject({ notes: expect.stringContaining('lost'), formerNames: ['A'] });
+  expect(totalsOf(paymentsTo(state.distributions, survivor))).toEqual([['USD', '180']]);
+  expect(finished(findContradicted(state)).size).toBe(0);
 });
 
 test('an entry that was set aside can be put back once what it rests on is there again', async () => {
