@@ -25,10 +25,13 @@ export type Reserve = {
   ): Promise<void>;
 };
 
-/** Both commit records may carry all of a small register, escaped. It doubles, so that few saves rewrite it. */
+/**
+ * Both commit records may carry all of a small register, escaped, and its log outgrows the entries that are
+ * deleted. The length doubles, so that few saves rewrite it.
+ */
 function lengthFor(bytes: number): number {
   let length = LEAST_LENGTH;
-  while (length < MOST_LENGTH && length < 3 * bytes + LEAST_LENGTH / 2) length *= 2;
+  while (length < MOST_LENGTH && length < 6 * bytes + LEAST_LENGTH / 2) length *= 2;
   return length;
 }
 
