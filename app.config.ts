@@ -27,7 +27,7 @@ const withLargeDatabase: ConfigPlugin = (config) =>
 const config: ExpoConfig = {
   name: isDevelopment ? 'Share Register Dev' : 'Share Register',
   slug: 'share-register',
-  version: '2.0.0',
+  version: '2.0.1',
   orientation: 'portrait',
   userInterfaceStyle: 'light',
   icon: './assets/icon.png',
