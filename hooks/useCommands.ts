@@ -11,12 +11,11 @@ import {
   entryById,
   type Change,
   type Command,
-  type Outcome,
   type Refusal,
 } from '@/services/register';
 
-import { afterFrame } from './afterFrame';
 import { useFigures } from './useFigures';
+import { whileSaving } from './whileSaving';
 
 export type RefusalWords = {
   text: string;
@@ -75,24 +74,13 @@ export function useCommands(): Commands {
     setRefusal({ text, detail: failing?.text, advice: failing?.remedy, action });
   }
 
-  async function save(command: Command, reason?: string): Promise<Outcome> {
-    guard.setSaving(true);
-    try {
-      // Lets "Saving…" be drawn before a long command holds the thread.
-      await new Promise<void>(afterFrame);
-      return await register.run(command, reason);
-    } finally {
-      guard.setSaving(false);
-    }
-  }
-
   async function carryOut(command: Command | undefined, { ask, reason, onDone }: RunOptions): Promise<void> {
     if (!command) return;
     const consent = ask
       ? await confirm(ask.text === failed.current?.text ? { ...ask, ...failed.current } : ask)
       : {};
     if (!consent) return;
-    const outcome = await save(command, consent.reason ?? reason);
+    const outcome = await whileSaving(guard, () => register.run(command, consent.reason ?? reason));
     failed.current = ask && !outcome.ok ? { text: ask.text, ...consent } : undefined;
     if (outcome.ok) onDone?.(outcome);
     else showRefusal(outcome.refusal);

@@ -7,6 +7,7 @@ import { describeRefusal, type Register } from '@/services/register';
 import { describeQuestion, type Salvaged } from '@/services/register/salvage';
 
 import { useFigures } from './useFigures';
+import { whileSaving } from './whileSaving';
 
 export type SalvageSteps = {
   /** The register to show in the usual screens: to be read, or to be given its capital profile. */
@@ -33,14 +34,11 @@ export function useSalvage(salvaged: Salvaged, onMended: () => void): SalvageSte
     const question = describeQuestion(salvaged, salvaged.missing, marks);
     if (!(await confirm({ ...question, yes: 'Go on', dangerous: true }))) return;
     if (!salvaged.sound.capital) return setShown(salvaged.awaitingCapital());
-    guard.setSaving(true);
     try {
-      await salvaged.goOn();
+      await whileSaving(guard, () => salvaged.goOn());
       onMended();
     } catch {
       showFailure(describeRefusal({ rule: 'not-saved' }, salvaged.sound, marks));
-    } finally {
-      guard.setSaving(false);
     }
   }
 

@@ -8,7 +8,6 @@ export const palette = {
   accent: '#0062CC',
   onAccent: '#FFFFFF',
   scrim: 'rgba(0, 0, 0, 0.45)',
-  clear: 'transparent',
 } as const;
 
 /** A text colour with the tint that it stands on. */

@@ -125,12 +125,22 @@ export const paymentsTo = cachedByPair(
   },
 );
 
-/** What payments come to in each currency, as plain decimals. */
-export function totalsOf(payments: readonly Payment[]): [currency: string, total: string][] {
+/** An amount as a plain decimal. */
+export type CurrencyAmount = readonly [currency: string, amount: string];
+
+export function totalsByCurrency(amounts: readonly CurrencyAmount[]): CurrencyAmount[] {
   const totals = new Map<string, string>();
-  for (const { distribution, line } of payments) {
-    const amount = fromUnits(line.amountMinor, distribution.currencyDecimals);
-    totals.set(distribution.currency, addDecimals(totals.get(distribution.currency) ?? '0', amount));
-  }
+  amounts.forEach(([currency, amount]) =>
+    totals.set(currency, addDecimals(totals.get(currency) ?? '0', amount)),
+  );
   return [...totals];
 }
+
+/** What payments come to in each currency. */
+export const totalsOf = (payments: readonly Payment[]): CurrencyAmount[] =>
+  totalsByCurrency(
+    payments.map(({ distribution, line }) => [
+      distribution.currency,
+      fromUnits(line.amountMinor, distribution.currencyDecimals),
+    ]),
+  );

@@ -1,6 +1,5 @@
 // The company's and each holder's figures for a period.
 import {
-  addDecimals,
   balanceOf,
   eveOf,
   flowsIn,
@@ -17,7 +16,7 @@ import {
 
 import { currentIdOf, identityTermsOf } from '../queries/directory';
 import { validPosition } from '../queries/holdings';
-import { paidOn, type Payment } from '../queries/payouts';
+import { paidOn, totalsByCurrency, type CurrencyAmount, type Payment } from '../queries/payouts';
 import type { Holders, RegisterState } from '../state';
 import { payeeOf } from '../wording/records';
 
@@ -38,7 +37,7 @@ export type Statement = Readonly<{
   end: Standing;
   issued: number;
   boughtBack: number;
-  dividends: readonly [currency: string, total: string][];
+  dividends: readonly CurrencyAmount[];
   /** Everyone who held shares or was paid in the period, by name. */
   lines: readonly StatementLine[];
 }>;
@@ -57,12 +56,6 @@ function* paymentsByHolder(paid: readonly Distribution[], holders: Holders): Wor
     }
   }
   return payments;
-}
-
-function poolsByCurrency(paid: readonly Distribution[]): Statement['dividends'] {
-  const pools = new Map<string, string>();
-  paid.forEach(({ currency, pool }) => pools.set(currency, addDecimals(pools.get(currency) ?? '0', pool)));
-  return [...pools];
 }
 
 function lineOfDeleted(payments: Payment[]): StatementLine {
@@ -104,7 +97,7 @@ export function* statementFor(state: RegisterState, period: Period): Work<Statem
     end: { outstanding: end.outstanding, holders: holdersAtEnd },
     issued: end.issued - start.issued,
     boughtBack: end.treasury - start.treasury,
-    dividends: poolsByCurrency(paid),
+    dividends: totalsByCurrency(paid.map(({ currency, pool }) => [currency, pool])),
     lines: lines.concat([...unclaimed.values()].map(lineOfDeleted)),
   };
 }
