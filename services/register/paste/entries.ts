@@ -16,6 +16,7 @@ import type { RegisterState } from '../state';
 import { describeRefusal } from '../wording/refusals';
 import { isReadable, ROWS_PER_STEP, type Draft, type DraftEntry, type Paste, type PasteLine } from './draft';
 import { formerIdentities } from './former';
+import { COUNTED_ALREADY, countedInOpening } from './opening';
 import { Parties } from './parties';
 
 type Terms = Pick<DraftEntry, 'date' | 'type' | 'quantity'>;
@@ -123,14 +124,16 @@ export function* draftEntries(
     parties.filter(({ key, isMatched }) => !isMatched && !partyChoices.has(key)).map(({ ref }) => ref),
   );
   const isUnaskedNew = (ref: DraftEntry['from']): boolean => typeof ref === 'number' && unasked.has(ref);
+  const isCounted = countedInOpening(state);
+  function doubtAbout(entry: DraftEntry): string | undefined {
+    if (stored.hasLookalike(entry) && (isUnaskedNew(entry.from) || isUnaskedNew(entry.to))) return LOOKALIKE;
+    return isCounted(entry) ? COUNTED_ALREADY : undefined;
+  }
   const entries = fresh.filter((entry) => {
     const line = lines[entry.line];
-    const isInDoubt =
-      stored.hasLookalike(entry) &&
-      line.row.decision !== 'kept' &&
-      (isUnaskedNew(entry.from) || isUnaskedNew(entry.to));
-    if (isInDoubt) lines[entry.line] = withProblem(line, { cause: LOOKALIKE, isDoubt: true });
-    return !isInDoubt;
+    const cause = line.row.decision === 'kept' ? undefined : doubtAbout(entry);
+    if (cause) lines[entry.line] = withProblem(line, { cause, isDoubt: true });
+    return !cause;
   });
   const problems = reading.problems.slice();
   return {

@@ -222,6 +222,41 @@ describe('transactions', () => {
     ]);
   });
 
+  describe('after holders were pasted with their shares', () => {
+    const HISTORY = ['2012-01-01,,Ada,100', '2015-01-01,Ada,Ben,40'];
+    const doubted = (plan) =>
+      problemsOf(plan).map((problem) => /^Row (\d).*may count this already/.exec(problem)[1]);
+
+    test.each([
+      ['on one date', 'Name,Shares\nAda,60\nBen,40'],
+      ['since they joined', 'Name,Shares,Date\nAda,60,2012-01-01\nBen,40,2015-01-01'],
+    ])('%s, the history that those count is not added unasked', async (_when, members) => {
+      const { plan, paste } = await registerOf({ holders: [] });
+      await paste('holders', members);
+      const asked = plan('entries', list(...HISTORY));
+      expect([doubted(asked), asked.canSave, asked.outstandingAfter]).toEqual([['2', '3'], false, 100]);
+      const change = (each) => withDecision(each, [2, 3], 'kept');
+      expect(plan('entries', list(...HISTORY), { change })).toMatchObject({
+        canSave: true,
+        outstandingAfter: 200,
+      });
+    });
+
+    test('later transactions are added', async () => {
+      const { paste, holdings } = await registerOf({ holders: [] });
+      await paste('holders', 'Name,Number,Shares\nAda,1,60\nBen,2,40');
+      await paste('entries', list('2026-01-02,Ada,Ben,5'));
+      expect(holdings()).toEqual({ 'Ada 1': 55, 'Ben 2': 45 });
+    });
+  });
+
+  test('a history can be pasted in parts, the later one first', async () => {
+    const { paste, register } = await registerOf({ holders: [] });
+    await paste('entries', list('2020-01-01,,Ada,100', '2021-01-01,Ada,Ben,40'));
+    await paste('entries', list('2012-01-01,,Ada,7'));
+    expect(register.current().position.outstanding).toBe(107);
+  });
+
   test('an unreadable issue does not make its holder’s sales into problems', async () => {
     const { plan } = await registerOf();
     const text = list('2020-01-01,,A,ten', '2020-01-02,A,B,5');

@@ -95,7 +95,10 @@ export function readEntryRow(row: RowReader): PastedEntry {
   const fromNumber = from && numberOf(row, 'from');
   const toNumber = to && numberOf(row, 'to');
   if (from && to && comparable(fromNumber ?? from) === comparable(toNumber ?? to)) {
-    row.refuse('to', SAME_PARTY);
+    row.refuse(
+      'to',
+      fromNumber && toNumber ? SAME_PARTY : `${SAME_PARTY}. If two have this name, give their numbers`,
+    );
   }
   const price = row.price();
   return {
