@@ -41,7 +41,8 @@ export function correctionTermsIn(
 
   function ofWords(item: Correction): SearchTerms[] {
     const { title, subject, lines, details } = describeCorrection(item, state, notation);
-    const texts = [title, subject, ...lines, ...details.map(({ value }) => value)];
+    const dropped = item.kind === 'holders-merged' ? item.droppedEntries.map((each) => each.reference) : [];
+    const texts = [title, subject, ...lines, ...details.map(({ value }) => value), ...dropped];
     return [...texts.map(ofText), ofHolder(subjectOf(item))];
   }
 

@@ -214,6 +214,12 @@ test('an entry’s items are found by any of its values, and by a party who was 
   expect(found('benedict')).toEqual(['entry-edited', 'holder-edited']);
 });
 
+test('a merge is found by the duplicate’s number, and by the reference of a transfer that it dropped', async () => {
+  const state = await stateAfter([mergeHolders('Ada', 'Ben')]);
+  for (const query of ['RN-1', 'deed 4'])
+    expect(finished(searching(state.corrections, query, correctionTermsIn(state, notation)))).toHaveLength(1);
+});
+
 test('records that were lost are listed', async () => {
   const item = { kind: 'records-lost', losses: ['3 transactions', '1 shareholder'] };
   expect(textOf(item, await stateAfter([]))).toEqual(['Records lost', '3 transactions', '1 shareholder']);

@@ -9,6 +9,7 @@ const { shareholders, transactions } = company({
     issue('2020-03-05', 'Ben', 1),
     issue('2020-05-03', 'Ben', 1),
     issue('2020-12-25', 'Marta', 1, { reference: 'AGM of March 2019' }),
+    issue('2021-12-20', 'Ben', 1),
   ],
 });
 
@@ -20,6 +21,10 @@ test.each([
   ['25.12.2020', ['t2']],
   ['12/25/2020', ['t2']],
   ['03/05/2020', ['t0', 't1']],
+  ['25/12/20', ['t2']],
+  ['5.3.20', ['t0', 't1']],
+  ['03/2020', ['t0']],
+  ['2012', []],
   ['March 2019', ['t2']],
   ['mar', ['t2']],
 ])('searching the ledger for %j finds %j', (query, ids) => {

@@ -1,13 +1,20 @@
 // What entries are found by. Many share a date or a party, so their terms are put together from kept pieces.
-import { searchTerms, spellingsOfDate, type SearchTerms, type ShareTransaction } from '@/services/rules';
+import {
+  dateStyleIn,
+  searchTerms,
+  spellingsOfDate,
+  type DateStyle,
+  type SearchTerms,
+  type ShareTransaction,
+} from '@/services/rules';
 
-import { cachedBy } from '../queries/cached';
+import { cachedBy, cachedByKey } from '../queries/cached';
 import { currentIdOf, holderById, identityTermsOf } from '../queries/directory';
 import type { Holders } from '../state';
 
 const NO_TERMS: SearchTerms = [];
 
-type Pieces = Readonly<Record<'ofText' | 'ofSpeltDate' | 'ofHolder', (key?: string) => SearchTerms>>;
+type Pieces = Readonly<Record<'ofText' | 'ofHolder', (key?: string) => SearchTerms>>;
 
 function keeping(termsOf: (key: string) => SearchTerms): (key?: string) => SearchTerms {
   const kept = new Map<string, SearchTerms>();
@@ -22,7 +29,6 @@ function keeping(termsOf: (key: string) => SearchTerms): (key?: string) => Searc
 /** The terms of any text, and of whomever a holder's id stands for now. */
 export const piecesAmong = cachedBy((holders: Holders): Pieces => ({
   ofText: keeping((text) => searchTerms({ others: [text] })),
-  ofSpeltDate: keeping((date) => searchTerms({ names: spellingsOfDate(date) })),
   ofHolder: keeping((id) => {
     const holder = holderById(holders, id) ?? holderById(holders, currentIdOf(holders, id));
     return holder ? identityTermsOf(holder) : NO_TERMS;
@@ -37,12 +43,14 @@ const entryTermsAmong = cachedBy((holders: Holders) => {
   );
 });
 
-const speltTermsAmong = cachedBy((holders: Holders) => {
+const speltTermsAmong = cachedByKey((holders: Holders, style: DateStyle) => {
   const termsOf = entryTermsAmong(holders);
-  const { ofSpeltDate } = piecesAmong(holders);
-  return (entry: ShareTransaction) => termsOf(entry).concat(ofSpeltDate(entry.date));
+  const ofDate = keeping((date) => searchTerms({ names: spellingsOfDate(date, style) }));
+  return (entry: ShareTransaction) => termsOf(entry).concat(ofDate(entry.date));
 });
 
-/** Other spellings of a date count only beside a year, or a search for Mar would find all of March. */
-export const entryTermsFor = (query: string, holders: Holders): ((entry: ShareTransaction) => SearchTerms) =>
-  (/\b(18|19|20)\d\d\b/.test(query) ? speltTermsAmong : entryTermsAmong)(holders);
+/** An entry is also found by its date as the query writes one. */
+export function entryTermsFor(query: string, holders: Holders): (entry: ShareTransaction) => SearchTerms {
+  const style = dateStyleIn(query);
+  return style ? speltTermsAmong(holders, style) : entryTermsAmong(holders);
+}
