@@ -18,10 +18,11 @@ export function PayoutWorkingScreen({ navigation, route }: ScreenProps<'PayoutWo
     <Page scrolls title="Why this amount" onBack={navigation.goBack}>
       <Surface>
         <AppText kind="heading">{nameAndNumber(payeeOf(line))}</AppText>
+        <Fact label="Record date" value={pool.recordDate} />
         <Fact label="Pool" value={minor(pool.poolMinor, pool)} />
         <Fact label="× Shares held" value={count(shares)} />
         <Fact label="÷ Shares outstanding" value={count(outstanding)} />
-        <Fact label="= In whole units" value={minor(wholeUnits, pool)} />
+        <Fact label="= Rounded down" value={minor(wholeUnits, pool)} />
         <Fact
           label="Remainder"
           value={remainder === 0 ? 'None' : `${count(remainder)} ÷ ${count(outstanding)} of ${unit}`}

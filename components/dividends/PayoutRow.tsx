@@ -24,11 +24,11 @@ const stakeOf = (line: PayoutLine, { countOf, percent }: Figures): string =>
 
 function useOpenWorking({ line, terms, workOut }: Props): () => void {
   const navigation = useNavigation<NavigationProp<Routes>>();
-  const { currency, currencyDecimals, poolMinor } = terms;
+  const { recordDate, currency, currencyDecimals, poolMinor } = terms;
   return () =>
     navigation.navigate('PayoutWorking', {
       line,
-      pool: { currency, currencyDecimals, poolMinor },
+      pool: { recordDate, currency, currencyDecimals, poolMinor },
       working: workOut(),
     });
 }

@@ -37,7 +37,7 @@ export function MergePreview({ plan, header }: { plan: MergePlan; header: ReactN
         <Fact label="Shares held" value={count(balanceOf(state.position, duplicate.id))} />
         <Fact label="Transactions" value={count(moved.length)} />
         {state.historyRead ? (
-          <Fact label="Dividends paid" value={count(timesPaid(state.distributions, duplicate))} />
+          <Fact label="Saved dividends" value={count(timesPaid(state.distributions, duplicate))} />
         ) : (
           <Working label="Reading dividends…" />
         )}

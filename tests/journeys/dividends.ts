@@ -76,7 +76,7 @@ export const dividends = {
       Pool: 'USD 10.00',
       '× Shares held': '4',
       '÷ Shares outstanding': '6',
-      '= In whole units': 'USD 6.66',
+      '= Rounded down': 'USD 6.66',
       Remainder: '4 ÷ 6 of USD 0.01',
       'Units left over in all': '2',
       'Rank of this remainder': '1 of 3',

@@ -221,7 +221,7 @@ export const holderRecords = {
       Stays: 'Tom Reed (RN-1)',
       Duplicate: 'Thomas Reed (17)',
       Transactions: '1',
-      'Dividends paid': '1',
+      'Saved dividends': '1',
       'Registration number': 'No. 17',
       'Transfers between the two': '1',
       'Duplicate’s email': 'reed@example.com',

@@ -20,6 +20,7 @@ import { capTable, positionOn, type Holding } from './holdings';
 
 /** What a set of payout lines was worked out from, and what they add up to. */
 export type PayoutTerms = Readonly<{
+  recordDate: string;
   currency: string;
   currencyDecimals: number;
   poolMinor: number;
@@ -30,7 +31,6 @@ export type PayoutTerms = Readonly<{
 export type Preview = PayoutTerms &
   Readonly<{
     basis: RegisterState;
-    recordDate: string;
     holdings: readonly Holding[];
     /** One for each of the holdings. */
     amounts: readonly number[];
@@ -69,7 +69,8 @@ export function previewLine({ holdings, amounts, outstanding }: Preview, index: 
 
 /** From the snapshot alone. */
 export const termsOf = cachedBy(
-  ({ pool, currency, currencyDecimals: decimals, lines }: Distribution): PayoutTerms => ({
+  ({ recordDate, pool, currency, currencyDecimals: decimals, lines }: Distribution): PayoutTerms => ({
+    recordDate,
     currency,
     currencyDecimals: decimals,
     poolMinor: Number(toUnits(pool, decimals)),
