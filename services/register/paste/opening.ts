@@ -4,7 +4,7 @@ import type { RegisterState } from '../state';
 import type { DraftEntry, HolderRef } from './draft';
 
 export const COUNTED_ALREADY =
-  'The opening shares that were pasted with the holders may count this already. If they do, remove that batch and paste the holders without their shares';
+  'The opening shares that were pasted with the holders may count this already. If so, open one of them on Ledger, remove the whole batch, and paste the holders again without their shares';
 
 /** The date of each holder's opening shares. Such a batch has its holders, and only issues with no reference. */
 function openingDates({ shareholders, transactions }: RegisterState): Map<HolderRef | undefined, string> {
