@@ -27,6 +27,10 @@ function createUser(browser, contextOptions, problems) {
   const text = (shown) => onScreen(page.getByText(shown, { exact: true }));
   const input = (label) => onScreen(page.getByLabel(label, { exact: true }));
   const rows = () => onScreen(page.getByTestId('row'));
+  const rowWith = (shown) =>
+    rows()
+      .filter({ has: page.getByText(shown, { exact: true }) })
+      .first();
   const lines = (testID) => onScreen(page.getByTestId(testID)).evaluateAll(readLines);
   const control = (name) =>
     page
@@ -118,11 +122,13 @@ function createUser(browser, contextOptions, problems) {
     taps: (name) => control(name).click(),
     tapsTwice: (name) => control(name).evaluate((button) => [button, button].forEach((each) => each.click())),
     opensTab: (name) => page.getByTestId(`tab-${name}`).click(),
-    tapsRow: (shown) =>
-      rows()
-        .filter({ has: page.getByText(shown, { exact: true }) })
-        .first()
-        .click(),
+    tapsRow: (shown) => rowWith(shown).click(),
+    /** Scrolls a list down until it has drawn the row. */
+    scrollsToRow: (shown) =>
+      expect(async () => {
+        await onScreen(page.getByTestId('list')).evaluate((list) => list.scrollBy(0, 200));
+        await expect(rowWith(shown)).toBeVisible({ timeout: 200 });
+      }).toPass({ intervals: [0] }),
     types: (label, value) => input(label).fill(value),
     picksDate: (label, date) => input(label).fill(date),
 

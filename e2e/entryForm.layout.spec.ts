@@ -23,6 +23,7 @@ checksLayout('entry', IN_EUROS_NOW, async (user, look) => {
   await user.taps('Save');
   await user.sees(/^Saved: /);
   await look('saved');
+  await user.scrollsToRow('to Ada Okafor');
   await steps.editsEntry(user, 'to Ada Okafor');
   await user.types('Quantity', '1');
   await user.types('Reason', 'Misread');

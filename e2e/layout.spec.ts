@@ -32,6 +32,7 @@ async function tourFull(user, look) {
   await user.taps('Back');
   await user.opensTab('Ledger');
   await look('ledger');
+  await user.scrollsToRow('to Ada Okafor');
   await user.tapsRow('to Ada Okafor');
   await user.taps('Delete transaction');
   await look('dialog');
