@@ -1,6 +1,14 @@
 import { finished } from '@/services/rules';
 import { COLLECTIONS } from '@/services/storage';
-import { atEveryWrite, diskWith, FakeStorage, repositoryOn, WRITE_FAULTS } from '@/tests/fakeStorage';
+import {
+  atEveryWrite,
+  diskWith,
+  FakeStorage,
+  PAIR_DAMAGE,
+  repositoryOn,
+  withPairDamaged,
+  WRITE_FAULTS,
+} from '@/tests/fakeStorage';
 import { LONG_LOG, LONG_REGISTER } from '@/tests/longRegister';
 import { samplePhone } from '@/tests/openSample';
 import { company, distributionOf, ENGLISH, issue, transfer } from '@/tests/samples';
@@ -33,18 +41,6 @@ const idsOf = (records) => records.map(({ id }) => id).sort();
 const wholeStore = async (collections = WHOLE) =>
   new FakeStorage(await diskWith({ ...collections, corrections: collections.corrections ?? [] }));
 
-const DAMAGE = {
-  missing: (storage, key) => storage.disk.delete(key),
-  garbled: (storage, key) => storage.disk.set(key, `${key} ${storage.disk.get(key).slice(9)}`),
-  unreadable: (storage, key) => storage.unreadable.add(key),
-};
-
-function damaged(whole, key, damage = DAMAGE.missing) {
-  const storage = whole.restarted();
-  for (const copy of [key, `${key}/spare`]) damage(storage, copy);
-  return storage;
-}
-
 const partWith = (storage, collection, id) =>
   [...storage.disk].find(
     ([key, value]) => key.startsWith(`register/${collection}/part/`) && value.includes(`{"id":"${id}"`),
@@ -55,7 +51,7 @@ async function goOn(salvaged) {
   expect(await salvaged.awaitingCapital().run(saveCapital(WHOLE.capital[0]))).toMatchObject({ ok: true });
 }
 
-test.each(Object.entries(DAMAGE))(
+test.each(Object.entries(PAIR_DAMAGE))(
   'with any value and its spare %s, all that survived can be read and kept',
   async (how, damage) => {
     const whole = await wholeStore();
@@ -63,7 +59,7 @@ test.each(Object.entries(DAMAGE))(
     expect(keys).toHaveLength(18);
 
     for (const key of keys) {
-      const storage = damaged(whole, key, damage);
+      const storage = withPairDamaged(whole, key, damage);
       const before = new Map(storage.disk);
       const opening = await open(storage);
       if (opening.ok) {
@@ -130,16 +126,16 @@ test.each([
   ['corrections', 'c0', '151 corrections, made before 2022-11-17'],
 ])('the loss of the %s around %s is told as "%s"', async (collection, id, words) => {
   const whole = await wholeStore();
-  expect((await salvage(repositoryOn(damaged(whole, partWith(whole, collection, id))))).missing).toEqual([
-    words,
-  ]);
+  expect(
+    (await salvage(repositoryOn(withPairDamaged(whole, partWith(whole, collection, id))))).missing,
+  ).toEqual([words]);
 });
 
 test.each(Object.entries(WRITE_FAULTS))(
   'going on with %s at any write loses nothing more',
   async (_fault, setFault) => {
     const whole = await wholeStore({ ...WHOLE, distributions: [] });
-    const start = damaged(whole, partWith(whole, 'transactions', 't0'), DAMAGE.garbled);
+    const start = withPairDamaged(whole, partWith(whole, 'transactions', 't0'), PAIR_DAMAGE.garbled);
     const expected = await salvage(repositoryOn(start.restarted()));
     await atEveryWrite(
       start,
@@ -161,7 +157,7 @@ test.each(Object.entries(WRITE_FAULTS))(
 
 test('a register of format 1 is salvaged too, and goes on in the present format', async () => {
   const whole = new FakeStorage(Object.entries(format1));
-  const storage = damaged(whole, 'register/shareholders');
+  const storage = withPairDamaged(whole, 'register/shareholders');
   const salvaged = await salvage(repositoryOn(storage));
   expect(salvaged.missing).toEqual(['An unknown number of shareholders']);
   await salvaged.goOn();
@@ -208,7 +204,7 @@ test('a placeholder keeps the former names and dividends of those who were merge
   await pay('2024-06-01');
   await register.run(mergeHolders('A', 'B'));
   await pay('2024-07-01');
-  const wreck = damaged(storage, 'register/shareholders');
+  const wreck = withPairDamaged(storage, 'register/shareholders');
 
   await (await salvage(repositoryOn(wreck))).goOn();
   const state = (await open(wreck.restarted())).register.current();
@@ -239,7 +235,7 @@ test('an entry that was set aside can be put back once what it rests on is there
 });
 
 test('a capital profile that is entered again must cover the shares issued', async () => {
-  const storage = damaged(await wholeStore(), 'register/capital');
+  const storage = withPairDamaged(await wholeStore(), 'register/capital');
   const register = (await salvage(repositoryOn(storage))).awaitingCapital();
   const { refusal } = await register.run(saveCapital({ ...WHOLE.capital[0], authorizedCapital: '3999' }));
   expect([refusal.rule, storage.writes]).toEqual(['below-issued', 0]);
@@ -248,7 +244,7 @@ test('a capital profile that is entered again must cover the shares issued', asy
 test('a damaged store that is also full can go on', async () => {
   const whole = await wholeStore();
   const part = partWith(whole, 'distributions', 'd2');
-  const storage = damaged(whole, part, DAMAGE.garbled);
+  const storage = withPairDamaged(whole, part, PAIR_DAMAGE.garbled);
   const garbled = storage.disk.get(`${part}/spare`);
   storage.capacity = storage.used;
   await (await salvage(repositoryOn(storage))).goOn();
