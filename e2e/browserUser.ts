@@ -26,6 +26,7 @@ function createUser(browser, contextOptions, problems) {
   let page;
   const text = (shown) => onScreen(page.getByText(shown, { exact: true }));
   const input = (label) => onScreen(page.getByLabel(label, { exact: true }));
+  const list = () => onScreen(page.getByTestId('list'));
   const rows = () => onScreen(page.getByTestId('row'));
   const rowWith = (shown) =>
     rows()
@@ -42,7 +43,7 @@ function createUser(browser, contextOptions, problems) {
     expect,
     control,
     input,
-    list: () => onScreen(page.getByTestId('list')),
+    list,
     get page() {
       return page;
     },
@@ -126,7 +127,7 @@ function createUser(browser, contextOptions, problems) {
     /** Scrolls a list down until it has drawn the row. */
     scrollsToRow: (shown) =>
       expect(async () => {
-        await onScreen(page.getByTestId('list')).evaluate((list) => list.scrollBy(0, 200));
+        await list().evaluate((element) => element.scrollBy(0, 200));
         await expect(rowWith(shown)).toBeVisible({ timeout: 200 });
       }).toPass({ intervals: [0] }),
     types: (label, value) => input(label).fill(value),

@@ -161,15 +161,16 @@ export const WRITE_FAULTS = {
   'refusals from then on': (storage, first) => (storage.fails = (write) => write >= first),
 };
 
-/** For `withPairDamaged`. */
-export const PAIR_DAMAGE = {
+export const keysWithSpare = ({ disk }) => [...disk.keys()].filter((key) => disk.has(`${key}/spare`));
+
+export const VALUE_DAMAGE = {
   missing: (storage, key) => storage.disk.delete(key),
   garbled: (storage, key) => storage.disk.set(key, `${key} ${storage.disk.get(key).slice(9)}`),
   unreadable: (storage, key) => storage.unreadable.add(key),
 };
 
 /** The same phone after a restart, with a value and its spare damaged. */
-export function withPairDamaged(whole, key, damage = PAIR_DAMAGE.missing) {
+export function withPairDamaged(whole, key, damage = VALUE_DAMAGE.missing) {
   const storage = whole.restarted();
   for (const copy of [key, `${key}/spare`]) damage(storage, copy);
   return storage;

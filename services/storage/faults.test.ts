@@ -1,4 +1,13 @@
-import { atEveryWrite, diskWith, FakeStorage, repositoryOn, resolves, sha256 } from '@/tests/fakeStorage';
+import {
+  atEveryWrite,
+  diskWith,
+  FakeStorage,
+  keysWithSpare,
+  repositoryOn,
+  resolves,
+  sha256,
+  VALUE_DAMAGE,
+} from '@/tests/fakeStorage';
 import { company, issue, times, transactionsOf } from '@/tests/samples';
 
 import { sealDocument } from './document';
@@ -89,9 +98,9 @@ describe.each(CHANGES)('%s', (_name, before, after) => {
 });
 
 const DAMAGE = {
-  missing: (storage, key) => storage.disk.delete(key),
+  missing: VALUE_DAMAGE.missing,
   emptied: (storage, key) => storage.disk.set(key, ''),
-  unreadable: (storage, key) => storage.unreadable.add(key),
+  unreadable: VALUE_DAMAGE.unreadable,
   'cut short': (storage, key) => storage.disk.set(key, storage.disk.get(key).trimEnd().slice(0, -2)),
   'changed in a figure': (storage, key) =>
     storage.disk.set(
@@ -127,9 +136,7 @@ describe.each([
     'both copies of any value %s is an error, and nothing is written',
     async (_how, damage) => {
       const whole = await storageWith(transactions);
-      for (const key of [...whole.disk.keys()].filter(
-        (each) => each.startsWith(OWN_KEY) && whole.disk.has(`${each}/spare`),
-      )) {
+      for (const key of keysWithSpare(whole).filter((each) => each.startsWith(OWN_KEY))) {
         const storage = whole.restarted();
         for (const copy of [key, `${key}/spare`, 'register/shareholders']) damage(storage, copy);
         await expect(loadAll(storage)).rejects.toMatchObject({ problem: 'unreadable' });

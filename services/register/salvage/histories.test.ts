@@ -1,18 +1,23 @@
 import * as fc from 'fast-check';
 
 import { COLLECTIONS } from '@/services/storage';
-import { diskWith, FakeStorage, PAIR_DAMAGE, repositoryOn, withPairDamaged } from '@/tests/fakeStorage';
+import {
+  diskWith,
+  FakeStorage,
+  keysWithSpare,
+  repositoryOn,
+  VALUE_DAMAGE,
+  withPairDamaged,
+} from '@/tests/fakeStorage';
 import { samplePhone } from '@/tests/openSample';
 import { slowReplay } from '@/tests/oracle';
 import { commandFor, steps } from '@/tests/randomCommands';
-import { company, ENGLISH, issue, times } from '@/tests/samples';
+import { goOnAndReopen, idsOf, open, salvage } from '@/tests/salvaging';
+import { company, issue, times } from '@/tests/samples';
 
-import { salvageRegister } from '.';
-import { openRegister, saveCapital, saveShareholder } from '..';
 import { recordsOf } from '../register';
 
 const textsOf = (records) => records.map((record) => JSON.stringify(record));
-const idsOf = (records) => records.map(({ id }) => id).sort();
 const holdingsOf = ({ position }) => Object.fromEntries([...position.balances].filter(([, held]) => held));
 
 /** A phone on which a company of this many members has run these steps. */
@@ -21,11 +26,9 @@ async function livedIn(members, run) {
   const entries = holders.map((name) => issue('2024-01-01', name, 6));
   const storage = new FakeStorage(await diskWith(company({ holders, entries })));
   const phone = samplePhone();
-  const open = (store) => openRegister(repositoryOn(store), phone);
-  const { register } = await open(storage);
+  const { register } = await open(storage, phone);
   for (const step of run) await register.run(commandFor(register.current(), step));
-  const salvage = (store) => salvageRegister(repositoryOn(store), phone, { marks: ENGLISH, moment: String });
-  return { whole: storage, original: register.current(), open, salvage };
+  return { whole: storage, original: register.current(), phone };
 }
 
 /** Nothing is altered or made up, nothing outside the lost value is gone, and each loss is told. */
@@ -46,37 +49,31 @@ function expectSurvivors({ found, placeholders, losses }, original, key, lostVal
 test('after any history, losing any value and its spare leaves the rest to read and to go on from', async () => {
   const seen = { parts: 0, mergedPlaceholders: 0, setAside: 0 };
   const sizes = fc.oneof(fc.integer({ min: 3, max: 8 }), fc.integer({ min: 330, max: 450 }));
-  const damages = fc.constantFrom(...Object.keys(PAIR_DAMAGE));
+  const damages = fc.constantFrom(...Object.keys(VALUE_DAMAGE));
   const property = fc.asyncProperty(sizes, steps, damages, async (members, run, how) => {
-    const { whole, original, open, salvage } = await livedIn(members, run);
-    for (const [key, value] of [...whole.disk].filter(([each]) => whole.disk.has(`${each}/spare`))) {
-      const storage = withPairDamaged(whole, key, PAIR_DAMAGE[how]);
+    const { whole, original, phone } = await livedIn(members, run);
+    for (const key of keysWithSpare(whole)) {
+      const storage = withPairDamaged(whole, key, VALUE_DAMAGE[how]);
       const before = new Map(storage.disk);
-      const opening = await open(storage);
+      const opening = await open(storage, phone);
       if (opening.ok) {
         for (const name of COLLECTIONS)
           expect(recordsOf(opening.register.current(), name)).toEqual(recordsOf(original, name));
         continue;
       }
 
-      const salvaged = await salvage(storage);
-      expectSurvivors(salvaged, original, key, value);
+      const salvaged = await salvage(repositoryOn(storage), phone);
+      expectSurvivors(salvaged, original, key, whole.disk.get(key));
       if (salvaged.isCapTableRight) expect(holdingsOf(salvaged.found)).toEqual(holdingsOf(original));
       expect([storage.writes, storage.disk]).toEqual([0, before]);
 
-      if (salvaged.sound.capital) await salvaged.goOn();
-      else await salvaged.awaitingCapital().run(saveCapital(original.capital));
-      const after = Object.assign(storage.restarted(), { unreadable: storage.unreadable });
-      const { register } = await open(after);
-      const { recordId } = await register.run(saveShareholder({ name: 'New', registrationNumber: 'N-1' }));
-
-      const state = (await open(after.restarted())).register.current();
+      const { state, newHolderId } = await goOnAndReopen(salvaged, storage, original.capital, phone);
       const { found } = salvaged;
       const setAside = state.corrections
         .slice(found.corrections.length)
         .flatMap((item) => (item.kind === 'entry-deleted' ? item.before : []));
       expect(idsOf([...state.transactions, ...setAside])).toEqual(idsOf(found.transactions));
-      expect(idsOf(state.shareholders)).toEqual(idsOf([...found.shareholders, { id: recordId }]));
+      expect(idsOf(state.shareholders)).toEqual(idsOf([...found.shareholders, { id: newHolderId }]));
       expect(textsOf(state.distributions)).toEqual(textsOf(found.distributions));
       expect(state.corrections.slice(0, found.corrections.length)).toEqual(found.corrections);
       const { balance } = slowReplay(state.transactions, 100_000);

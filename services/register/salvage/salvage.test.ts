@@ -4,38 +4,32 @@ import {
   atEveryWrite,
   diskWith,
   FakeStorage,
-  PAIR_DAMAGE,
+  keysWithSpare,
   repositoryOn,
+  VALUE_DAMAGE,
   withPairDamaged,
   WRITE_FAULTS,
 } from '@/tests/fakeStorage';
 import { LONG_LOG, LONG_REGISTER } from '@/tests/longRegister';
-import { samplePhone } from '@/tests/openSample';
+import { goOnAndReopen, idsOf, open, salvage } from '@/tests/salvaging';
 import { company, distributionOf, ENGLISH, issue, transfer } from '@/tests/samples';
 
-import { describeGoingOn, salvageRegister } from '.';
+import { describeGoingOn } from '.';
 import {
   addEntry,
   confirmDistribution,
   findContradicted,
   holderById,
   mergeHolders,
-  openRegister,
   paymentsTo,
   previewDistribution,
   putBack,
   saveCapital,
-  saveShareholder,
   totalsOf,
 } from '..';
 import format1 from '../../storage/fixtures/format-1.json';
 
 const WHOLE = { ...LONG_REGISTER, corrections: LONG_LOG };
-const NOTATION = { marks: ENGLISH, moment: (at) => at.slice(0, 10) };
-
-const open = (storage) => openRegister(repositoryOn(storage), samplePhone());
-const salvage = (repository) => salvageRegister(repository, samplePhone(), NOTATION);
-const idsOf = (records) => records.map(({ id }) => id).sort();
 
 /** The last change is to the log, so that the commit record has no third copy of any other document. */
 const wholeStore = async (collections = WHOLE) =>
@@ -46,16 +40,11 @@ const partWith = (storage, collection, id) =>
     ([key, value]) => key.startsWith(`register/${collection}/part/`) && value.includes(`{"id":"${id}"`),
   )[0];
 
-async function goOn(salvaged) {
-  if (salvaged.sound.capital) return salvaged.goOn();
-  expect(await salvaged.awaitingCapital().run(saveCapital(WHOLE.capital[0]))).toMatchObject({ ok: true });
-}
-
-test.each(Object.entries(PAIR_DAMAGE))(
+test.each(Object.entries(VALUE_DAMAGE))(
   'with any value and its spare %s, all that survived can be read and kept',
   async (how, damage) => {
     const whole = await wholeStore();
-    const keys = [...whole.disk.keys()].filter((key) => whole.disk.has(`${key}/spare`));
+    const keys = keysWithSpare(whole);
     expect(keys).toHaveLength(18);
 
     for (const key of keys) {
@@ -95,13 +84,7 @@ test.each(Object.entries(PAIR_DAMAGE))(
       });
       expect([storage.writes, storage.disk]).toEqual([0, before]);
 
-      await goOn(salvaged);
-      const after = Object.assign(storage.restarted(), { unreadable: storage.unreadable });
-      const { register } = await open(after);
-      expect(await register.run(saveShareholder({ name: 'New', registrationNumber: 'N-1' }))).toMatchObject({
-        ok: true,
-      });
-      const state = (await open(after.restarted())).register.current();
+      const { after, state } = await goOnAndReopen(salvaged, storage, WHOLE.capital[0]);
       const setAside = state.corrections
         .slice(survivors.corrections.length)
         .flatMap((item) => item.before ?? []);
@@ -135,7 +118,7 @@ test.each(Object.entries(WRITE_FAULTS))(
   'going on with %s at any write loses nothing more',
   async (_fault, setFault) => {
     const whole = await wholeStore({ ...WHOLE, distributions: [] });
-    const start = withPairDamaged(whole, partWith(whole, 'transactions', 't0'), PAIR_DAMAGE.garbled);
+    const start = withPairDamaged(whole, partWith(whole, 'transactions', 't0'), VALUE_DAMAGE.garbled);
     const expected = await salvage(repositoryOn(start.restarted()));
     await atEveryWrite(
       start,
@@ -244,7 +227,7 @@ test('a capital profile that is entered again must cover the shares issued', asy
 test('a damaged store that is also full can go on', async () => {
   const whole = await wholeStore();
   const part = partWith(whole, 'distributions', 'd2');
-  const storage = withPairDamaged(whole, part, PAIR_DAMAGE.garbled);
+  const storage = withPairDamaged(whole, part, VALUE_DAMAGE.garbled);
   const garbled = storage.disk.get(`${part}/spare`);
   storage.capacity = storage.used;
   await (await salvage(repositoryOn(storage))).goOn();
