@@ -23,6 +23,7 @@ const zones = [
     from: ['tests', ...LAYERS.slice(0, index)].map((above) => `./${above}`),
   })),
   { target: './services', from: './theme' },
+  { target: './services/rules/money', from: './services/rules/input' },
 ];
 
 const CLOCK = [

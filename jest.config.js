@@ -3,17 +3,38 @@ const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 const [untransformed, ...otherPatterns] = transformIgnorePatterns;
 const ES_MODULES = ['uuid', 'quickselect', 'react-error-boundary', '@shopify/flash-list'];
 
+const ON_BOTH_PHONES = ['tests/phone/*.test.ts', 'tests/journeys/acceptance.ts'];
+const ON_ONE_PHONE = ['tests/journeys/*.ts', '{app,components,hooks}/**/*.test.ts?(x)'];
+
+const PLAIN_TYPESCRIPT = {
+  configFile: false,
+  presets: ['@babel/preset-typescript'],
+  plugins: ['@babel/plugin-transform-modules-commonjs'],
+};
+
+const inRoot = (pattern) => `<rootDir>/${pattern}`;
+
+const phone = (platform, tests) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: tests.map(inRoot),
+  testEnvironment: './tests/environment.js',
+  setupFilesAfterEnv: ['./tests/setup.ts'],
+  transformIgnorePatterns: [untransformed.replace('(?!(', `(?!(${ES_MODULES.join('|')}|`), ...otherPatterns],
+});
+
 module.exports = {
   testTimeout: 60_000,
-  projects: ['ios', 'android'].map((platform) => ({
-    displayName: platform,
-    preset: `jest-expo/${platform}`,
-    testMatch: ['**/*.test.ts?(x)'],
-    testEnvironment: './tests/environment.js',
-    setupFilesAfterEnv: ['./tests/setup.ts'],
-    transformIgnorePatterns: [
-      untransformed.replace('(?!(', `(?!(${ES_MODULES.join('|')}|`),
-      ...otherPatterns,
-    ],
-  })),
+  maxWorkers: '100%',
+  projects: [
+    {
+      displayName: 'node',
+      testMatch: ['services/**/*.test.ts', 'tests/*.test.ts'].map(inRoot),
+      transform: { '\\.[jt]s$': ['babel-jest', PLAIN_TYPESCRIPT] },
+      transformIgnorePatterns: ['/node_modules/(?!quickselect)'],
+      moduleNameMapper: { '^@/(.*)': inRoot('$1') },
+    },
+    phone('ios', [...ON_BOTH_PHONES, ...ON_ONE_PHONE]),
+    phone('android', ON_BOTH_PHONES),
+  ],
 };

@@ -7,7 +7,7 @@ const PORT = Number(process.env.PORT ?? 8091);
 export default defineConfig({
   fullyParallel: true,
   forbidOnly: true,
-  workers: 2,
+  workers: '100%',
   timeout: 120_000,
   expect: { timeout: 10_000 },
   reporter: 'list',
@@ -20,7 +20,7 @@ export default defineConfig({
   },
   webServer: { command: `npm run expo -- serve --port ${PORT}`, port: PORT },
   projects: [
-    { name: 'tests', testMatch: 'e2e/*.spec.ts' },
+    { name: 'tests', testMatch: ['e2e/*.spec.ts', 'tests/journeys/*.ts'] },
     { name: 'pictures', testMatch: 'scripts/*.shot.ts' },
     { name: 'bench', testMatch: 'bench/*.spec.ts', timeout: 1_800_000 },
   ],

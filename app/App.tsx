@@ -11,15 +11,15 @@ import { TapGuardHost } from '@/components/base/TapShield';
 import { MarksHost } from '@/contexts/MarksContext';
 import { RegisterContext } from '@/contexts/RegisterContext';
 import { ToastHost } from '@/contexts/Toast';
-import { useOpening } from '@/hooks/useOpening';
+import { useOpening } from '@/hooks/salvage/useOpening';
 import { describeOpenFailure } from '@/services/register';
 import type { Repository } from '@/services/storage';
 import { palette } from '@/theme';
 
 import { Navigator } from './Navigator';
-import { SalvagedRegister } from './SalvagedRegister';
-import { FailureScreen } from './screens/FailureScreen';
-import { OpeningScreen } from './screens/OpeningScreen';
+import { FailureScreen } from './salvage/FailureScreen';
+import { OpeningScreen } from './salvage/OpeningScreen';
+import { SalvagedRegister } from './salvage/SalvagedRegister';
 
 type Props = { repository: Repository };
 

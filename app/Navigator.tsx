@@ -6,22 +6,22 @@ import { useRegister } from '@/contexts/RegisterContext';
 import type { Routes } from '@/navigation/routes';
 import { palette } from '@/theme';
 
-import { CapitalSettingsScreen } from './screens/CapitalSettingsScreen';
-import { CorrectionDetailScreen } from './screens/CorrectionDetailScreen';
-import { CorrectionsScreen } from './screens/CorrectionsScreen';
-import { CurrencyPickerScreen } from './screens/CurrencyPickerScreen';
-import { HolderPickerScreen } from './screens/HolderPickerScreen';
-import { IssueToAllScreen } from './screens/IssueToAllScreen';
-import { MergeHolderScreen } from './screens/MergeHolderScreen';
-import { NewDistributionScreen } from './screens/NewDistributionScreen';
-import { PasteScreen } from './screens/PasteScreen';
-import { PayoutWorkingScreen } from './screens/PayoutWorkingScreen';
-import { ShareholderDetailScreen } from './screens/ShareholderDetailScreen';
-import { ShareholderFormScreen } from './screens/ShareholderFormScreen';
-import { StatementScreen } from './screens/StatementScreen';
-import { TransactionDetailScreen } from './screens/TransactionDetailScreen';
-import { TransactionFormScreen } from './screens/TransactionFormScreen';
+import { CapitalSettingsScreen } from './capital/CapitalSettingsScreen';
+import { CurrencyPickerScreen } from './capital/CurrencyPickerScreen';
+import { CorrectionDetailScreen } from './corrections/CorrectionDetailScreen';
+import { CorrectionsScreen } from './corrections/CorrectionsScreen';
+import { NewDistributionScreen } from './dividends/NewDistributionScreen';
+import { PayoutDerivationScreen } from './dividends/PayoutDerivationScreen';
+import { IssueToAllScreen } from './entitlements/IssueToAllScreen';
+import { MergeHolderScreen } from './holders/MergeHolderScreen';
+import { ShareholderDetailScreen } from './holders/ShareholderDetailScreen';
+import { ShareholderFormScreen } from './holders/ShareholderFormScreen';
+import { HolderPickerScreen } from './ledger/HolderPickerScreen';
+import { TransactionDetailScreen } from './ledger/TransactionDetailScreen';
+import { TransactionFormScreen } from './ledger/TransactionFormScreen';
+import { PasteScreen } from './paste/PasteScreen';
 import { withScreenState } from './ScreenState';
+import { StatementScreen } from './statement/StatementScreen';
 import { Tabs } from './Tabs';
 
 const Stack = createNativeStackNavigator<Routes>();
@@ -53,7 +53,7 @@ export function Navigator(): ReactElement {
             <Stack.Screen name="TransactionDetail" component={TransactionDetailScreen} />
             <Stack.Screen name="TransactionForm" component={TransactionFormScreen} />
             <Stack.Screen name="NewDistribution" component={NewDistributionScreen} />
-            <Stack.Screen name="PayoutWorking" component={PayoutWorkingScreen} />
+            <Stack.Screen name="PayoutDerivation" component={PayoutDerivationScreen} />
             <Stack.Screen name="Corrections" component={CorrectionsScreen} />
             <Stack.Screen name="CorrectionDetail" component={CorrectionDetailScreen} />
             <Stack.Screen name="IssueToAll" component={IssueToAllScreen} />

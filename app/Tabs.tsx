@@ -7,10 +7,10 @@ import { Icon } from '@/components/base/Icon';
 import { Tappable } from '@/components/base/Tappable';
 import { palette, size, typography } from '@/theme';
 
-import { DividendsScreen } from './screens/DividendsScreen';
-import { LedgerScreen } from './screens/LedgerScreen';
-import { RegisterScreen } from './screens/RegisterScreen';
-import { ShareholdersScreen } from './screens/ShareholdersScreen';
+import { RegisterScreen } from './capTable/RegisterScreen';
+import { DividendsScreen } from './dividends/DividendsScreen';
+import { ShareholdersScreen } from './holders/ShareholdersScreen';
+import { LedgerScreen } from './ledger/LedgerScreen';
 import { withScreenState } from './ScreenState';
 
 const Tab = createBottomTabNavigator();

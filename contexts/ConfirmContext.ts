@@ -13,6 +13,11 @@ export type Question = {
   no?: string;
   dangerous?: boolean;
 };
+/** The question before a logged change that takes something away. */
+export function askTo(verb: string, what: string, words: Pick<Question, 'text' | 'notice'>): Question {
+  return { title: `${verb} ${what}?`, ...words, takesReason: true, yes: verb, dangerous: true };
+}
+
 export type Consent = { reason?: string };
 /** Gives nothing where the answer is no. */
 export type Confirm = (question: Question) => Promise<Consent | undefined>;

@@ -13,7 +13,11 @@ export type TapGuard = {
   /** Whether a tap counts. One that does guards its spot until `release`. */
   admits(tap: GestureResponderEvent): boolean;
   release(): void;
-  setSaving(isSaving: boolean): void;
+  /**
+   * Shows "Saving…" and takes no other tap until the save has ended. It starts at once, since a paused Android
+   * app gets no timers. `onEnded` runs before anything is drawn again.
+   */
+  whileSaving<Result>(save: () => Promise<Result>, onEnded: (result: Result) => void): Promise<void>;
 };
 
 export function createTapGuard(): TapGuard {
@@ -40,7 +44,16 @@ export function createTapGuard(): TapGuard {
       return true;
     },
     release: () => update({ spot: undefined }),
-    setSaving: (isSaving) => update({ isSaving }),
+    async whileSaving(save, onEnded) {
+      update({ isSaving: true });
+      let result;
+      try {
+        result = await save();
+      } finally {
+        update({ isSaving: false });
+      }
+      onEnded(result);
+    },
   };
 }
 

@@ -1,5 +1,5 @@
 // What only a real browser can show: tabs, quota, scrolling, focus and typing.
-import * as steps from '@/tests/journeys/steps';
+import * as steps from '@/tests/steps';
 import { company, distributionOf, issue, times } from '@/tests/samples';
 
 import { expect, onScreen, test } from './browserUser';

@@ -169,3 +169,8 @@ export const test = base.extend({
 });
 
 export { expect };
+
+/** Declares a test for each journey. */
+export function journeys(byName) {
+  for (const [name, journey] of Object.entries(byName)) test(name, ({ user }) => journey(user));
+}

@@ -1,4 +1,4 @@
-import * as steps from '@/tests/journeys/steps';
+import * as steps from '@/tests/steps';
 import { DEMO } from '@/tests/demo';
 import { transactionsOf, transfer } from '@/tests/samples';
 

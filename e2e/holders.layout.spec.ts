@@ -1,5 +1,5 @@
 import { DEMO, EXTREME } from '@/tests/demo';
-import * as steps from '@/tests/journeys/steps';
+import * as steps from '@/tests/steps';
 
 import { checksLayout } from './layout';
 

@@ -1,5 +1,5 @@
 // What only a real pointer and a real layout can show on the shareholders' screens.
-import * as steps from '@/tests/journeys/steps';
+import * as steps from '@/tests/steps';
 import { company, issue, times, transfer } from '@/tests/samples';
 
 import { expect, onScreen, test } from './browserUser';

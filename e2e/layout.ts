@@ -7,6 +7,9 @@ const PHONES = {
   'large text': { width: 375, height: 667, fontScale: 1.786 },
 };
 
+// Roles, names and contrast are the same at every size, and the largest phone draws the most rows.
+const AXE_PHONE = '390 points';
+
 /** Text that is clipped without being marked as folded, runs off the screen or lies on other text, and controls too small for a thumb. */
 function layoutFaults() {
   const faults = [];
@@ -45,12 +48,12 @@ function layoutFaults() {
  */
 export function checksLayout(name, collections, tour, options) {
   for (const [phoneName, phone] of Object.entries(PHONES)) {
-    test(`the ${name} screens fit ${phoneName} and pass axe`, async ({ user }, { project }) => {
+    test(`the ${name} screens fit ${phoneName}`, async ({ user }, { project }) => {
       await user.starts(collections, { ...options, ...phone });
       await expect(user.page.getByRole('button').first()).toBeVisible();
       await tour(user, (screen) =>
         test.step(screen, async () => {
-          await user.findsNoViolation();
+          if (phoneName === AXE_PHONE) await user.findsNoViolation();
           const picture = `${name}-${phoneName.split(' ')[0]}-${screen}.png`;
           await user.page.screenshot({ path: `${project.outputDir}/screens/${picture}` });
           expect.soft(await user.page.evaluate(layoutFaults), screen).toEqual([]);

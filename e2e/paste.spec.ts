@@ -1,4 +1,4 @@
-import * as steps from '@/tests/journeys/steps';
+import * as steps from '@/tests/steps';
 import { times } from '@/tests/samples';
 
 import { expect, test } from './browserUser';

@@ -1,5 +1,5 @@
 // On a small phone, the result of every Save is in view without scrolling.
-import * as steps from '@/tests/journeys/steps';
+import * as steps from '@/tests/steps';
 import { company, issue, transfer } from '@/tests/samples';
 
 import { expect, onScreen, test } from './browserUser';

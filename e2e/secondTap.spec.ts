@@ -1,5 +1,5 @@
 // Real pointer taps, which land on whatever is at their spot by then.
-import * as steps from '@/tests/journeys/steps';
+import * as steps from '@/tests/steps';
 import { company, issue, times } from '@/tests/samples';
 
 import { expect, test } from './browserUser';

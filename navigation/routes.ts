@@ -1,8 +1,8 @@
 import type { NavigationProp } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-import type { PayoutTerms } from '@/services/register';
-import type { Party, PayoutLine, TransactionType, Working } from '@/services/rules';
+import type { PayoutSummary } from '@/services/register';
+import type { Party, PayoutLine, TransactionType, Derivation } from '@/services/rules';
 
 export type Routes = {
   Tabs: undefined;
@@ -18,10 +18,10 @@ export type Routes = {
     | { id?: string; type?: TransactionType; holderId?: string; picked?: { party: Party; holderId: string } }
     | undefined;
   NewDistribution: undefined;
-  PayoutWorking: {
+  PayoutDerivation: {
     line: PayoutLine;
-    pool: Omit<PayoutTerms, 'outstanding' | 'totalMinor'>;
-    working: Working;
+    pool: Omit<PayoutSummary, 'outstanding' | 'totalMinor'>;
+    derivation: Derivation;
   };
   /** `id` is the duplicate. */
   MergeHolder: { id: string };

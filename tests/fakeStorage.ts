@@ -127,6 +127,9 @@ export async function diskWith(collections) {
 export const storedFixture = (name) =>
   Object.entries(JSON.parse(gunzipSync(readFileSync(`services/storage/fixtures/${name}.json.gz`))));
 
+/** The collections that format 1 did not have, empty. */
+export const NO_LATER_RECORDS = Object.fromEntries(COLLECTIONS.slice(4).map((name) => [name, []]));
+
 /** Every collection, as `load` gives it. */
 export async function loadAll(repository) {
   const collections = {};

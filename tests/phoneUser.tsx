@@ -160,3 +160,7 @@ export const user = {
     expect([value.getFullYear(), value.getMonth() + 1, value.getDate()]).toEqual(date.split('-').map(Number));
   },
 };
+
+/** Declares a test for each journey. */
+export const journeys = (byName) =>
+  test.each(Object.entries(byName))('%s', (_name, journey) => journey(user));

@@ -1,5 +1,4 @@
-import { openRegister, saveCapital, saveShareholder } from '@/services/register';
-import { salvageRegister } from '@/services/register/salvage';
+import { openRegister, salvageRegister, saveCapital, saveShareholder } from '@/services/register';
 
 import { repositoryOn } from './fakeStorage';
 import { samplePhone } from './openSample';

@@ -3,7 +3,7 @@ import { Keyboard, ScrollView, StyleSheet } from 'react-native';
 import { KeyboardStickyView, useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import type { RefusalWords } from '@/hooks/useCommands';
+import type { RefusalWords } from '@/hooks/base/useCommands';
 import { palette, space } from '@/theme';
 
 import { Notice } from './Notice';

@@ -4,14 +4,14 @@ import { SafeAreaView, type Edge } from 'react-native-safe-area-context';
 
 import { FooterContext } from '@/contexts/FooterContext';
 import { useGuarded } from '@/contexts/TapGuard';
-import type { RefusalWords } from '@/hooks/useCommands';
+import type { RefusalWords } from '@/hooks/base/useCommands';
 import { palette, size, space } from '@/theme';
 
 import { AppText } from './AppText';
 import { IconButton } from './Button';
 import { Footer } from './Footer';
+import { Spinner } from './Spinner';
 import { surface } from './Surface';
-import { Working } from './Working';
 
 export type PageProps = {
   title: string;
@@ -37,7 +37,7 @@ function SavingSign(): ReactElement | false {
   return (
     useGuarded('isSaving') && (
       <View style={styles.saving}>
-        <Working label="Saving…" />
+        <Spinner label="Saving…" />
       </View>
     )
   );

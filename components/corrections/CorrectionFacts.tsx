@@ -5,8 +5,8 @@ import { Fact } from '@/components/base/Fact';
 import { FoldedText } from '@/components/base/FoldedText';
 import { Surface } from '@/components/base/Surface';
 import { useRegisterState } from '@/contexts/RegisterContext';
-import { useNotation } from '@/hooks/useNotation';
-import { describeCorrection } from '@/services/register/corrections';
+import { useNotation } from '@/hooks/base/useNotation';
+import { describeCorrection } from '@/services/register';
 import type { Correction } from '@/services/rules';
 
 /** All that an item of the log says: what was changed, when and why. The actions come before the finer details. */

@@ -5,7 +5,7 @@ import { Badge } from '@/components/base/Badge';
 import type { IconName } from '@/components/base/Icon';
 import { Row } from '@/components/base/Row';
 import { useRegisterState } from '@/contexts/RegisterContext';
-import { describeCorrection, subjectOf, type Notation } from '@/services/register/corrections';
+import { describeCorrection, subjectOf, type Notation } from '@/services/register';
 import type { Correction } from '@/services/rules';
 import type { Tone } from '@/theme';
 
@@ -22,6 +22,7 @@ const LOOKS: Record<Correction['kind'], Look> = {
   'holder-deleted': DELETED,
   'holders-merged': { tone: 'blue', icon: 'git-merge' },
   'capital-edited': EDITED,
+  'distribution-edited': EDITED,
   'distribution-deleted': DELETED,
   'batch-removed': DELETED,
   'records-lost': { tone: 'amber', icon: 'warning-outline' },

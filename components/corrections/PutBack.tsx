@@ -4,10 +4,15 @@ import { AppText } from '@/components/base/AppText';
 import { Button } from '@/components/base/Button';
 import { useRegisterState } from '@/contexts/RegisterContext';
 import { showSuccess } from '@/contexts/Toast';
-import type { Commands } from '@/hooks/useCommands';
-import { useFigures } from '@/hooks/useFigures';
-import { describeEntry, entryToPutBack, putBack } from '@/services/register';
-import { describeNothingToPutBack, describePutBack } from '@/services/register/corrections';
+import type { Commands } from '@/hooks/base/useCommands';
+import { useFigures } from '@/hooks/base/useFigures';
+import {
+  describeEntry,
+  describeNothingToPutBack,
+  describePutBack,
+  entryToPutBack,
+  putBack,
+} from '@/services/register';
 import type { Correction } from '@/services/rules';
 
 const MERGED_SINCE = 'Its two shareholders have been merged into one since, so it cannot be put back.';

@@ -4,11 +4,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/base/Button';
 import { Fact } from '@/components/base/Fact';
+import { Spinner } from '@/components/base/Spinner';
 import { Surface } from '@/components/base/Surface';
-import { Working } from '@/components/base/Working';
-import { useCorrections } from '@/hooks/useCorrections';
-import { useFigures } from '@/hooks/useFigures';
-import { useNotation } from '@/hooks/useNotation';
+import { useFigures } from '@/hooks/base/useFigures';
+import { useNotation } from '@/hooks/base/useNotation';
+import { useCorrections } from '@/hooks/corrections/useCorrections';
 import { space } from '@/theme';
 
 import { CorrectionRow } from './CorrectionRow';
@@ -28,7 +28,7 @@ export function RecordHistory({ record }: { record: { id: string; createdAt: str
       <Surface>
         <Fact label="Entered" value={notation.moment(record.createdAt)} />
         {total === undefined ? (
-          <Working label="Reading corrections…" />
+          <Spinner label="Reading corrections…" />
         ) : (
           <Fact label="Corrections" value={total > 0 ? count(total) : 'None'} />
         )}

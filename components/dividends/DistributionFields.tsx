@@ -6,7 +6,7 @@ import { Surface } from '@/components/base/Surface';
 import { Tappable } from '@/components/base/Tappable';
 import { DateField } from '@/components/form/DateField';
 import { TextField } from '@/components/form/TextField';
-import type { DistributionForm } from '@/hooks/useDistributionForm';
+import type { DistributionForm } from '@/hooks/dividends/useDistributionForm';
 import { palette, space } from '@/theme';
 
 // Beyond this, a date needs the whole line.

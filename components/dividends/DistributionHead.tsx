@@ -5,9 +5,9 @@ import { Badge } from '@/components/base/Badge';
 import { Button, IconButton } from '@/components/base/Button';
 import { FoldedText } from '@/components/base/FoldedText';
 import { Row } from '@/components/base/Row';
-import { SHORT_DISTRIBUTION } from '@/hooks/useDividendList';
-import { useFigures } from '@/hooks/useFigures';
-import { termsOf } from '@/services/register';
+import { useFigures } from '@/hooks/base/useFigures';
+import { SHORT_DISTRIBUTION } from '@/hooks/dividends/useDividendList';
+import { payoutSummaryOf } from '@/services/register';
 import { formatMoney, type Distribution, type Position } from '@/services/rules';
 import { space, tones } from '@/theme';
 
@@ -78,7 +78,7 @@ export function DistributionHead({
         <View style={[styles.indented, styles.beside]}>
           <View style={styles.terms}>
             <FoldedText label="Note" text={note} />
-            <PerShare terms={termsOf(distribution)} />
+            <PerShare terms={payoutSummaryOf(distribution)} />
           </View>
           <IconButton
             label="Delete distribution"

@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/base/AppText';
-import { useFigures } from '@/hooks/useFigures';
+import { useFigures } from '@/hooks/base/useFigures';
 import type { Discrepancy } from '@/services/register';
 import type { Distribution } from '@/services/rules';
 import { corner, space, tones } from '@/theme';

@@ -3,12 +3,12 @@ import { useCallback, useMemo, type ReactElement, type ReactNode } from 'react';
 import { EmptyState } from '@/components/base/EmptyState';
 import { Fact } from '@/components/base/Fact';
 import { RecordList } from '@/components/base/RecordList';
+import { Spinner } from '@/components/base/Spinner';
 import { Surface } from '@/components/base/Surface';
-import { Working } from '@/components/base/Working';
 import { useRegisterState } from '@/contexts/RegisterContext';
-import { useContradicted } from '@/hooks/useContradicted';
-import { useFigures } from '@/hooks/useFigures';
-import { useWork } from '@/hooks/useWork';
+import { useFigures } from '@/hooks/base/useFigures';
+import { useWork } from '@/hooks/base/useWork';
+import { useContradicted } from '@/hooks/dividends/useContradicted';
 import {
   discrepanciesOf,
   holderDividendItems,
@@ -24,15 +24,11 @@ import type { Shareholder } from '@/services/rules';
 import { Due } from './Due';
 import { PaymentRow } from './PayoutRow';
 
+type Props = { holder: Shareholder; header: ReactNode };
+
 /** A holder's dividends, with their totals and what the ledger now makes due, beneath the screen's `header`. */
-export function HolderDividends({
-  holder,
-  header,
-}: {
-  holder: Shareholder;
-  header: ReactNode;
-}): ReactElement {
-  const { distributions, shareholders, historyRead } = useRegisterState();
+export function HolderDividends({ holder, header }: Props): ReactElement {
+  const { distributions, shareholders } = useRegisterState();
   const { money } = useFigures();
   const payments = paymentsTo(distributions, holder);
   const contradicted = useContradicted();
@@ -46,7 +42,7 @@ export function HolderDividends({
     () => holderDividendItems(payments, discrepancies ?? new Map()),
     [payments, discrepancies],
   );
-  const isSettled = historyRead && contradicted && discrepancies;
+  const isSettled = contradicted && discrepancies;
 
   function rowFor(item: PayoutItem | YearItem): ReactElement {
     if (item.type !== 'year') {
@@ -83,7 +79,7 @@ export function HolderDividends({
               ))}
             </Surface>
           )}
-          {!isSettled && <Working label="Checking the dividends against the ledger…" />}
+          {!isSettled && <Spinner label="Checking the dividends against the ledger…" />}
         </>
       }
       items={items}

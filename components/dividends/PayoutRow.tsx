@@ -3,40 +3,40 @@ import type { ReactElement } from 'react';
 
 import { Badge } from '@/components/base/Badge';
 import { Row } from '@/components/base/Row';
-import { useFigures, type Figures } from '@/hooks/useFigures';
+import { useFigures, type Figures } from '@/hooks/base/useFigures';
 import type { Routes } from '@/navigation/routes';
 import {
+  derivationOfLine,
   nameAndNumber,
   numberLabel,
   paidOn,
   payeeOf,
-  termsOf,
-  workingOfLine,
+  payoutSummaryOf,
   type Payment,
-  type PayoutTerms,
+  type PayoutSummary,
 } from '@/services/register';
-import { gotLeftoverUnit, type PayoutLine, type Working } from '@/services/rules';
+import { gotLeftoverUnit, type Derivation, type PayoutLine } from '@/services/rules';
 
-type Props = { line: PayoutLine; terms: PayoutTerms; workOut(): Working };
+type Props = { line: PayoutLine; terms: PayoutSummary; derive(): Derivation };
 
 const stakeOf = (line: PayoutLine, { countOf, percent }: Figures): string =>
   `${countOf(line.shares, 'share')} · ${percent(line.percentage)}`;
 
-function useOpenWorking({ line, terms, workOut }: Props): () => void {
+function useOpenDerivation({ line, terms, derive }: Props): () => void {
   const navigation = useNavigation<NavigationProp<Routes>>();
   const { recordDate, currency, currencyDecimals, poolMinor } = terms;
   return () =>
-    navigation.navigate('PayoutWorking', {
+    navigation.navigate('PayoutDerivation', {
       line,
       pool: { recordDate, currency, currencyDecimals, poolMinor },
-      working: workOut(),
+      derivation: derive(),
     });
 }
 
 export const savedLine = ({ distribution, line }: Payment): Props => ({
   line,
-  terms: termsOf(distribution),
-  workOut: () => workingOfLine(distribution, line),
+  terms: payoutSummaryOf(distribution),
+  derive: () => derivationOfLine(distribution, line),
 });
 
 /** A line as its distribution shows it, saved or previewed. */
@@ -49,7 +49,7 @@ export function PayoutRow(props: Props): ReactElement {
       lines={[numberLabel(line.registrationNumberAtTime), stakeOf(line, figures)]}
       figure={figures.minor(line.amountMinor, terms)}
       caption={gotLeftoverUnit(line, terms.poolMinor, terms.outstanding) ? 'rounded up' : undefined}
-      onPress={useOpenWorking(props)}
+      onPress={useOpenDerivation(props)}
     />
   );
 }
@@ -69,12 +69,12 @@ export function PaymentRow({ holderId, ...payment }: Payment & { holderId: strin
       ]}
       note={distribution.note}
       figure={figures.minor(line.amountMinor, distribution)}
-      onPress={useOpenWorking(savedLine(payment))}
+      onPress={useOpenDerivation(savedLine(payment))}
     />
   );
 }
 
-type TotalProps = { terms: PayoutTerms; matches?: number; isNarrowed?: boolean };
+type TotalProps = { terms: PayoutSummary; matches?: number; isNarrowed?: boolean };
 
 /** `matches` is how many lines a search has left in view. The total is still of them all. */
 export function PayoutTotal({ terms, matches, isNarrowed }: TotalProps): ReactElement {

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 
 import { AppText } from '@/components/base/AppText';
-import { useFigures } from '@/hooks/useFigures';
-import type { PayoutTerms } from '@/services/register';
+import { useFigures } from '@/hooks/base/useFigures';
+import type { PayoutSummary } from '@/services/register';
 import { amountPerShare, formatMoney } from '@/services/rules';
 
-export function PerShare({ terms }: { terms: PayoutTerms }): ReactElement {
+export function PerShare({ terms }: { terms: PayoutSummary }): ReactElement {
   const { marks, countOf } = useFigures();
   const { poolMinor, outstanding, currency, currencyDecimals } = terms;
   const { amount, isExact } = amountPerShare(poolMinor, outstanding, currencyDecimals);

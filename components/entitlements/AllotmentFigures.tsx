@@ -4,8 +4,8 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/base/AppText';
 import { Fact } from '@/components/base/Fact';
 import { Surface } from '@/components/base/Surface';
-import { useFigures } from '@/hooks/useFigures';
-import { describeShareAmount, type Allotment } from '@/services/register/entitlements';
+import { useFigures } from '@/hooks/base/useFigures';
+import { describeShareAmount, type Allotment } from '@/services/register';
 import { valueOfShares, type Price } from '@/services/rules';
 import { space } from '@/theme';
 

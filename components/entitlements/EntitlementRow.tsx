@@ -6,9 +6,15 @@ import { Row } from '@/components/base/Row';
 import { Surface } from '@/components/base/Surface';
 import { TextBox } from '@/components/form/TextBox';
 import { RevealContext } from '@/contexts/RevealContext';
-import { useFigures } from '@/hooks/useFigures';
-import { isolated, numberLabel, type Holding } from '@/services/register';
-import { allotmentLine, describeShareAmount, type Allotment } from '@/services/register/entitlements';
+import { useFigures } from '@/hooks/base/useFigures';
+import {
+  allotmentLine,
+  describeShareAmount,
+  isolated,
+  numberLabel,
+  type Allotment,
+  type Holding,
+} from '@/services/register';
 import { space, tones } from '@/theme';
 
 type Props = {

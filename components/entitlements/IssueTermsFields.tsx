@@ -4,8 +4,8 @@ import { Surface } from '@/components/base/Surface';
 import { DateField } from '@/components/form/DateField';
 import { FieldPair } from '@/components/form/FieldPair';
 import { TextField } from '@/components/form/TextField';
-import { useFigures } from '@/hooks/useFigures';
-import type { IssueToAllForm } from '@/hooks/useIssueToAllForm';
+import { useFigures } from '@/hooks/base/useFigures';
+import type { IssueToAllForm } from '@/hooks/entitlements/useIssueToAllForm';
 
 export function IssueTermsFields({
   form,

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { useField, type FieldHandle } from '@/hooks/useField';
+import { useField, type FieldHandle } from '@/hooks/form/useField';
 
 import { ChoiceBox } from './ChoiceBox';
 import { FieldFrame } from './FieldFrame';

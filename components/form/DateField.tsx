@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/base/Button';
-import { useField, type FieldHandle } from '@/hooks/useField';
-import { useToday } from '@/hooks/useToday';
+import { useToday } from '@/hooks/base/useToday';
+import { useField, type FieldHandle } from '@/hooks/form/useField';
 
 import { DateInput } from './DateInput';
 import { FieldFrame, type FieldWords } from './FieldFrame';

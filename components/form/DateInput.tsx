@@ -5,7 +5,7 @@ import DateTimePicker, {
 import type { ReactElement } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 
-import { localTime, momentOn } from '@/hooks/phoneZone';
+import { localTime, momentOn } from '@/hooks/base/phoneZone';
 import { LIMITS } from '@/services/rules';
 import { palette, size } from '@/theme';
 

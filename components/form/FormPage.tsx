@@ -5,12 +5,12 @@ import { Button, ButtonRow } from '@/components/base/Button';
 import { Notice } from '@/components/base/Notice';
 import { Page, pageContent } from '@/components/base/Page';
 import { Surface } from '@/components/base/Surface';
-import type { FormStatus } from '@/hooks/useRecordForm';
+import type { FormStatus } from '@/hooks/form/useRecordForm';
 
 import { FormScroller } from './FormScroller';
 import { TextField } from './TextField';
 
-type Props = Omit<FormStatus, 'busy'> & {
+type Props = FormStatus & {
   title: string;
   onBack?: () => void;
   notice?: string;

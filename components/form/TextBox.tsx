@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Platform, StyleSheet, TextInput, type HostInstance, type TextInputProps } from 'react-native';
 
-import { useFigures } from '@/hooks/useFigures';
+import { useFigures } from '@/hooks/base/useFigures';
 import { palette, size, space, typography } from '@/theme';
 
 import { fieldBox, FieldFrame, type FrameProps } from './FieldFrame';

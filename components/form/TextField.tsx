@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import type { TextInputProps } from 'react-native';
 
-import { useField, type FieldHandle } from '@/hooks/useField';
+import { useField, type FieldHandle } from '@/hooks/form/useField';
 
 import type { FieldWords } from './FieldFrame';
 import { TextBox, type TextKind } from './TextBox';

@@ -3,15 +3,15 @@ import type { ReactElement } from 'react';
 import { Fact } from '@/components/base/Fact';
 import { FoldedText } from '@/components/base/FoldedText';
 import { Surface } from '@/components/base/Surface';
-import { useRegisterState } from '@/contexts/RegisterContext';
-import { useFigures } from '@/hooks/useFigures';
+import { useFirstFigures } from '@/contexts/RegisterContext';
+import { useFigures } from '@/hooks/base/useFigures';
 import { describeParty, TYPE_LABELS } from '@/services/register';
 import { valueOfShares, type ShareTransaction } from '@/services/rules';
 
 type Props = { entry: ShareTransaction; order: { place: number; of: number } };
 
 export function EntryFacts({ entry, order: { place, of } }: Props): ReactElement {
-  const state = useRegisterState();
+  const state = useFirstFigures();
   const { count, money } = useFigures();
   const { pricePerShare: price, priceCurrency = '' } = entry;
   return (

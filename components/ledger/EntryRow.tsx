@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Badge } from '@/components/base/Badge';
 import type { IconName } from '@/components/base/Icon';
 import { Row } from '@/components/base/Row';
-import { useFigures } from '@/hooks/useFigures';
+import { useFigures } from '@/hooks/base/useFigures';
 import { TYPE_LABELS } from '@/services/register';
 import type { ShareTransaction, TransactionType } from '@/services/rules';
 import { tones, type Tone } from '@/theme';

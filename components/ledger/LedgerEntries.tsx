@@ -1,33 +1,35 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/base/AppText';
 import { EmptyState } from '@/components/base/EmptyState';
 import { RecordList } from '@/components/base/RecordList';
 import { Segments } from '@/components/base/Segments';
-import { useRegisterState } from '@/contexts/RegisterContext';
-import { useFigures } from '@/hooks/useFigures';
-import type { LedgerList } from '@/hooks/useLedgerList';
+import { MatchCount } from '@/components/search/MatchCount';
+import { NoMatch } from '@/components/search/NoMatch';
+import { useFirstFigures } from '@/contexts/RegisterContext';
+import { useFigures } from '@/hooks/base/useFigures';
+import type { LedgerList } from '@/hooks/ledger/useLedgerList';
 import type { TabProps } from '@/navigation/routes';
 import { describeParties } from '@/services/register';
 import type { ShareTransaction, TransactionType } from '@/services/rules';
 import { space } from '@/theme';
 
 import { EntryRow, TYPE_OPTIONS } from './EntryRow';
-import { MatchCount } from './MatchCount';
 
 export type TypeFilter = TransactionType | 'all';
 type Props = LedgerList & TabProps & { filter: TypeFilter; onFilter(filter: TypeFilter): void };
 
 const FILTERS = [{ value: 'all', label: 'All' } as const, ...TYPE_OPTIONS];
 
+const ADVICE = 'a name, a registration number, a reference, or a date such as 2024-03';
 const yearOf = (entry?: ShareTransaction): string | undefined => entry?.date.slice(0, 4);
 
-/** The ledger under a heading for each year. Memoized, since its screen renders at every slice of a long search. */
-export const LedgerEntries = memo(function LedgerEntries(props: Props): ReactElement {
+/** The ledger under a heading for each year. */
+export function LedgerEntries(props: Props): ReactElement {
   const { corrected, filter, onFilter, navigation, ...search } = props;
   const { found, query, pending } = search;
-  const state = useRegisterState();
+  const state = useFirstFigures();
   const { count } = useFigures();
   const noun = filter === 'all' ? 'transaction' : filter;
 
@@ -52,11 +54,7 @@ export const LedgerEntries = memo(function LedgerEntries(props: Props): ReactEle
     query.trim() === '' ? (
       <EmptyState icon="swap-horizontal" title={`No ${noun}s recorded`} text="Tap + to record one." />
     ) : (
-      <EmptyState
-        icon="search"
-        title={`No ${noun} matches`}
-        text={`Try a name, a registration number, a reference, or a date such as 2024-03${filter === 'all' ? '' : ', or choose All'}.`}
-      />
+      <NoMatch noun={noun} advice={ADVICE + (filter === 'all' ? '' : ', or choose All')} />
     );
 
   return (
@@ -75,7 +73,7 @@ export const LedgerEntries = memo(function LedgerEntries(props: Props): ReactEle
       empty={pending ? undefined : empty}
     />
   );
-});
+}
 
 const styles = StyleSheet.create({
   year: { paddingHorizontal: space.tight, paddingBottom: space.small },

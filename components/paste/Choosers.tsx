@@ -6,11 +6,10 @@ import { EmptyState } from '@/components/base/EmptyState';
 import { RecordList } from '@/components/base/RecordList';
 import { Row } from '@/components/base/Row';
 import { SearchBox } from '@/components/base/SearchBox';
-import { HolderRow } from '@/components/shareholders/HolderRow';
+import { HolderRow } from '@/components/holders/HolderRow';
 import { useRegisterState } from '@/contexts/RegisterContext';
-import { useSearch } from '@/hooks/useSearch';
-import { holderTermsOf } from '@/services/register';
-import { describeCells, NEW_HOLDER, partyLabel, type PastedParty } from '@/services/register/paste';
+import { useSearch } from '@/hooks/search/useSearch';
+import { describeCells, holderTermsOf, NEW_HOLDER, partyLabel, type PastedParty } from '@/services/register';
 import {
   balanceOf,
   columnName,

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 
 import { AppText } from '@/components/base/AppText';
 import { Button, ButtonRow } from '@/components/base/Button';
-import { Working } from '@/components/base/Working';
-import { useFigures } from '@/hooks/useFigures';
-import type { PasteForm } from '@/hooks/usePaste';
-import { describeAdded, type PreviewItem } from '@/services/register/paste';
+import { Spinner } from '@/components/base/Spinner';
+import { useFigures } from '@/hooks/base/useFigures';
+import type { PasteForm } from '@/hooks/paste/usePaste';
+import { describeAdded, type PreviewItem } from '@/services/register';
 
 type Props = { form: PasteForm; onOpen(item: PreviewItem): void };
 
@@ -25,7 +25,7 @@ export function NextStep({ form: { plan, progress, confirm, setDayFirst }, onOpe
     </>
   );
   if (!plan || progress !== undefined)
-    return step(<Working label="Checking the rows…" progress={progress} />, 'Confirm');
+    return step(<Spinner label="Checking the rows…" progress={progress} />, 'Confirm');
   if (plan.canSave) return step(`Adds ${describeAdded(plan)}.`, 'Confirm', confirm);
 
   if (plan.dateOrder && plan.dateOrder.dayFirst === undefined) {

@@ -3,12 +3,12 @@ import type { ReactElement } from 'react';
 import { AppText } from '@/components/base/AppText';
 import { Button } from '@/components/base/Button';
 import { Page, pageContent } from '@/components/base/Page';
+import { Spinner } from '@/components/base/Spinner';
 import { Surface } from '@/components/base/Surface';
-import { Working } from '@/components/base/Working';
 import { FormScroller } from '@/components/form/FormScroller';
 import { TextBox } from '@/components/form/TextBox';
-import { useLeaveGuard } from '@/hooks/useLeaveGuard';
-import { usePasteBox } from '@/hooks/usePasteBox';
+import { useLeaveGuard } from '@/hooks/form/useLeaveGuard';
+import { usePasteBox } from '@/hooks/paste/usePasteBox';
 import { LIMITS, type ListKind, type PastedList } from '@/services/rules';
 
 const TITLES: Record<ListKind, string> = { holders: 'Paste Holders', entries: 'Paste Transactions' };
@@ -23,7 +23,7 @@ type Props = { kind: ListKind; onRead(list: PastedList): void; onBack(): void };
 
 export function PasteBox({ kind, onRead, onBack }: Props): ReactElement {
   const { text, error, isReading, change, read } = usePasteBox(kind, onRead);
-  useLeaveGuard(text.trim() !== '', false);
+  useLeaveGuard(text.trim() !== '');
 
   return (
     <Page
@@ -35,7 +35,7 @@ export function PasteBox({ kind, onRead, onBack }: Props): ReactElement {
         <Surface>
           <AppText>Copy the cells from your spreadsheet, with their headings, and paste them here.</AppText>
           {isReading ? (
-            <Working label="Reading the list…" />
+            <Spinner label="Reading the list…" />
           ) : (
             <TextBox
               label="Your list"

@@ -5,8 +5,8 @@ import { IconButton } from '@/components/base/Button';
 import { Page } from '@/components/base/Page';
 import { RecordList } from '@/components/base/RecordList';
 import { useConfirm, type Question } from '@/contexts/ConfirmContext';
-import { usePaste } from '@/hooks/usePaste';
-import { mended, previewItems, type PastePlan, type PreviewItem } from '@/services/register/paste';
+import { usePaste } from '@/hooks/paste/usePaste';
+import { mended, previewItems, type PastePlan, type PreviewItem } from '@/services/register';
 import { withHeading, withMeaning, type ListKind, type PastedList } from '@/services/rules';
 
 import { HeadingChooser, MeaningChooser, PartyChooser } from './Choosers';

@@ -5,7 +5,7 @@ import { AppText } from '@/components/base/AppText';
 import { Badge } from '@/components/base/Badge';
 import type { IconName } from '@/components/base/Icon';
 import { Row } from '@/components/base/Row';
-import { useFigures } from '@/hooks/useFigures';
+import { useFigures } from '@/hooks/base/useFigures';
 import {
   describePastedParty,
   describeRow,
@@ -14,7 +14,7 @@ import {
   type PastePlan,
   type PreviewItem,
   type RowStatus,
-} from '@/services/register/paste';
+} from '@/services/register';
 import { space, type Tone } from '@/theme';
 
 const BADGES: Record<RowStatus, { tone: Tone; icon: IconName }> = {

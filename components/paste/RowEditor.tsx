@@ -6,7 +6,7 @@ import { pageContent } from '@/components/base/Page';
 import { Surface } from '@/components/base/Surface';
 import { FormScroller } from '@/components/form/FormScroller';
 import { TextBox } from '@/components/form/TextBox';
-import { useFigures } from '@/hooks/useFigures';
+import { useFigures } from '@/hooks/base/useFigures';
 import {
   decisionsFor,
   reachOf,
@@ -14,7 +14,7 @@ import {
   type Mend,
   type PasteLine,
   type PastePlan,
-} from '@/services/register/paste';
+} from '@/services/register';
 import { columnName, LIMITS } from '@/services/rules';
 
 import { Overlay } from './Overlay';

@@ -7,14 +7,14 @@ import { Segments } from '@/components/base/Segments';
 import { Surface } from '@/components/base/Surface';
 import { DateInput } from '@/components/form/DateInput';
 import { FieldFrame } from '@/components/form/FieldFrame';
-import { useFigures } from '@/hooks/useFigures';
-import type { PasteForm } from '@/hooks/usePaste';
+import { useFigures } from '@/hooks/base/useFigures';
+import type { PasteForm } from '@/hooks/paste/usePaste';
 import {
   describeAuthorizedNeeded,
   describeOfferedNumbers,
   describePassedOver,
   type PastePlan,
-} from '@/services/register/paste';
+} from '@/services/register';
 
 const ORDERS = [
   { value: 'day', label: 'Day first' },

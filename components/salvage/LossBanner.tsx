@@ -5,7 +5,7 @@ import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 import { AppText } from '@/components/base/AppText';
 import { Icon } from '@/components/base/Icon';
 import { Tappable } from '@/components/base/Tappable';
-import { summarizeLosses } from '@/services/register/salvage';
+import { summarizeLosses } from '@/services/register';
 import { size, space, tones } from '@/theme';
 
 type Props = { missing: readonly string[]; onReview(): void; children: ReactNode };

@@ -3,8 +3,8 @@ import { StyleSheet } from 'react-native';
 
 import { Fact } from '@/components/base/Fact';
 import { Surface } from '@/components/base/Surface';
-import { useFigures } from '@/hooks/useFigures';
-import type { Statement } from '@/services/register/statement';
+import { useFigures } from '@/hooks/base/useFigures';
+import type { Statement } from '@/services/register';
 import { space } from '@/theme';
 
 export function CompanyFigures({ statement }: { statement: Statement }): ReactElement {

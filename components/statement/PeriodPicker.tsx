@@ -5,7 +5,7 @@ import { Surface } from '@/components/base/Surface';
 import { DateInput } from '@/components/form/DateInput';
 import { FieldFrame } from '@/components/form/FieldFrame';
 import { FieldPair } from '@/components/form/FieldPair';
-import { useToday } from '@/hooks/useToday';
+import { useToday } from '@/hooks/base/useToday';
 import { recentYears, type Period } from '@/services/rules';
 
 const YEARS = [

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { Row } from '@/components/base/Row';
-import { useFigures } from '@/hooks/useFigures';
-import { isolated, numberLabel, totalsOf } from '@/services/register';
-import { describeMembership, type StatementLine } from '@/services/register/statement';
+import { useFigures } from '@/hooks/base/useFigures';
+import { describeMembership, isolated, numberLabel, totalsOf, type StatementLine } from '@/services/register';
 import { formatPercentage } from '@/services/rules';
 
 type Props = { line: StatementLine; outstanding: number; onPress?: () => void };

@@ -1,3 +1,5 @@
+import type { Alteration } from '@/services/rules';
+
 import type { Phone } from './phone';
 import type { Refusal } from './refusal';
 import type { RegisterState } from './state';
@@ -7,9 +9,8 @@ export type Change = {
   state: RegisterState;
   /** The record that the command was about. Of several, the last. */
   recordId: string;
-  /** What the log cannot tell from the two states: an entry that is back, and a batch that goes as one. */
-  restoredId?: string;
-  removedBatchId?: string;
+  /** Log items that the command makes itself, in place of those for the records that they cover. */
+  logged?: { items: readonly Alteration[]; covers: readonly { id: string }[] };
 };
 
 /** `index` says which of several holders or entries to be added was refused. */

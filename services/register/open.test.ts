@@ -1,5 +1,5 @@
 import { LIMITS } from '@/services/rules';
-import { StorageError } from '@/services/storage';
+import { StorageError } from '@/services/storage/repository';
 import { diskWith, FakeStorage, repositoryOn } from '@/tests/fakeStorage';
 import { openSample, samplePhone } from '@/tests/openSample';
 import { company, distributionOf, issue, times, transfer } from '@/tests/samples';
@@ -68,8 +68,9 @@ describe('the history', () => {
     const earlier = { id: 'c', at: '2024-06-01T00:00:00.000Z', kind: 'holder-deleted', before: { id: 'Z' } };
     const storage = new FakeStorage(await diskWith({ ...PAID, corrections: [earlier] }));
     const { early, outcome } = await openAndRename(storage);
-    expect(early).toMatchObject({ historyRead: false, distributions: [], position: { issued: 10 } });
-    expect(outcome.state).toMatchObject({ historyRead: true, distributions: PAID.distributions });
+    expect(early).toMatchObject({ position: { issued: 10 } });
+    expect(early).not.toHaveProperty('distributions');
+    expect(outcome.state).toMatchObject({ distributions: PAID.distributions });
     expect(await repositoryOn(storage.restarted()).load('corrections')).toMatchObject([
       earlier,
       { kind: 'holder-edited' },

@@ -1,11 +1,4 @@
-import {
-  authorizedShares,
-  byLedgerOrder,
-  findCurrency,
-  inOrder,
-  replay,
-  type CapitalProfile,
-} from '@/services/rules';
+import { authorizedBy, byLedgerOrder, inOrder, replay } from '@/services/rules';
 import {
   StorageError,
   type Collection,
@@ -14,10 +7,10 @@ import {
   type StorageProblem,
 } from '@/services/storage/repository';
 
+import { holderById } from './holders/directory';
 import { inNameOrder, type Phone } from './phone';
-import { holderById } from './queries/directory';
-import { createRegister, type History, type Register } from './register';
-import type { RegisterState } from './state';
+import { createRegister, type Register } from './register';
+import type { FirstFigures, History } from './state';
 
 /** `collection` is absent where the fault lies in no one collection. */
 export type OpenFailure = { ok: false; problem: StorageProblem; collection?: Collection };
@@ -41,13 +34,7 @@ export const failureOf = (error: unknown): OpenFailure =>
     ? { ok: false, problem: error.problem, collection: error.collection }
     : { ok: false, problem: 'unreadable' };
 
-/** The shares that a stored profile authorizes, unless it makes no sense. */
-export function authorizedBy({ currency, authorizedCapital, parValue }: CapitalProfile): number | undefined {
-  const limit = authorizedShares(authorizedCapital, parValue);
-  return limit.ok && findCurrency(currency) ? limit.shares : undefined;
-}
-
-async function readFirstFigures(load: Load, phone: Phone): Promise<RegisterState> {
+async function readFirstFigures(load: Load, phone: Phone): Promise<FirstFigures> {
   const [capital] = await load('capital');
   const authorized = capital ? authorizedBy(capital) : 0;
   if (authorized === undefined) throw damageTo('capital');
@@ -63,8 +50,7 @@ async function readFirstFigures(load: Load, phone: Phone): Promise<RegisterState
   const namesStranger = [...position.balances.keys()].some((id) => !holderById(shareholders, id));
   if (namesStranger) throw damageTo('shareholders');
 
-  const history = { distributions: [], corrections: [], historyRead: false };
-  return { capital, shareholders, transactions, ...history, authorized, position };
+  return { capital, shareholders, transactions, authorized, position };
 }
 
 /**
@@ -87,7 +73,11 @@ export async function openRegister(
     }, phone);
     const register = createRegister(state, repository, phone, history);
     await onFirstFigures?.(register);
-    giveHistory({ distributions: await load('distributions'), corrections: await load('corrections') });
+    giveHistory({
+      distributions: await load('distributions'),
+      corrections: await load('corrections'),
+      batches: await load('batches'),
+    });
     // The register is whole, so a spare that cannot be mended now can wait for the next opening.
     await repository.mend().catch(() => undefined);
     return { ok: true, register };

@@ -1,17 +1,17 @@
 import { createQueue } from '@/services/queue';
 import { readNotes } from '@/services/rules';
-import { COLLECTIONS, StorageError, type Collection, type Repository } from '@/services/storage/repository';
+import { COLLECTIONS, StorageError, type Repository } from '@/services/storage/repository';
 
 import { refuse, refuseField, type Change, type Command, type Refused } from './command';
-import { hasOnlyGrown, withLog } from './corrections/log';
+import { withLog } from './corrections/log';
 import type { Phone } from './phone';
-import type { RegisterState } from './state';
+import { isWhole, recordsOf, type FirstFigures, type History, type RegisterState } from './state';
 
 export type Outcome = Change | Refused;
 
 /** The one door for the screens. */
 export type Register = {
-  current(): RegisterState;
+  current(): FirstFigures;
   subscribe(listener: () => void): () => void;
   /**
    * Commands run one at a time. All that one changes is saved together with its items in the log, which
@@ -22,14 +22,7 @@ export type Register = {
   spaceUsed(): Promise<number>;
 };
 
-export type History = Pick<RegisterState, 'distributions' | 'corrections'>;
-
 type Saver = Pick<Repository, 'saveTogether' | 'spaceUsed'>;
-
-export function recordsOf(state: RegisterState, collection: Collection): readonly unknown[] {
-  if (collection !== 'capital') return state[collection];
-  return state.capital ? [state.capital] : [];
-}
 
 async function saveDifference(repository: Saver, before: RegisterState, after: RegisterState): Promise<void> {
   const changed = COLLECTIONS.filter((name) => after[name] !== before[name]);
@@ -38,13 +31,13 @@ async function saveDifference(repository: Saver, before: RegisterState, after: R
     (name) => name === 'corrections' || recordsOf(after, name).length < recordsOf(before, name).length,
   );
   const collections = Object.fromEntries(changed.map((name) => [name, recordsOf(after, name)]));
-  const onlyGrown = hasOnlyGrown(before.corrections, after.corrections) ? (['corrections'] as const) : [];
-  await repository.saveTogether(collections, { isDeletion, onlyGrown });
+
+  await repository.saveTogether(collections, { isDeletion });
 }
 
 /** Commands wait for the `history`. If it turns out to be lost, the register can only be read. */
 export function createRegister(
-  opened: RegisterState,
+  opened: FirstFigures,
   repository: Saver,
   phone: Phone,
   history: Promise<History | undefined>,
@@ -58,21 +51,18 @@ export function createRegister(
     listeners.forEach((listener) => listener());
   }
 
-  const isWritable = history.then((read) => {
-    if (read) show({ ...state, ...read, historyRead: true });
-    return read !== undefined;
-  });
+  void history.then((read) => read && show({ ...state, ...read }));
 
   return {
     current: () => state,
-    spaceUsed: () => isWritable.then(() => repository.spaceUsed()),
+    spaceUsed: () => history.then(() => repository.spaceUsed()),
     subscribe(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);
     },
     run: (command, reasonText = '') =>
       inTurn(async () => {
-        if (!(await isWritable)) return refuse({ rule: 'read-only' });
+        if (!(await history) || !isWhole(state)) return refuse({ rule: 'read-only' });
         const reason = readNotes(reasonText);
         if (!reason.ok) return refuseField('reason', reason);
         const change = command(state, phone);
@@ -85,7 +75,7 @@ export function createRegister(
           return refuse({ rule: isTooLarge ? 'too-large' : 'not-saved' });
         }
         show(next);
-        return { ...change, state };
+        return { ...change, state: next };
       }),
   };
 }

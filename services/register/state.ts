@@ -1,4 +1,5 @@
 import type {
+  Batch,
   CapitalProfile,
   Correction,
   Distribution,
@@ -6,22 +7,35 @@ import type {
   Position,
   Shareholder,
 } from '@/services/rules';
+import type { Collection, RecordOf } from '@/services/storage/repository';
 
 /** Shareholders in name order, as `inNameOrder` gives it. */
 export type Holders = readonly Shareholder[];
 
-/** The whole register. A change makes a new state, which shares all that did not change. */
-export type RegisterState = Readonly<{
-  capital?: CapitalProfile;
-  shareholders: Holders;
-  transactions: Ledger;
-  /** In the order in which they were confirmed. */
+/** The collections that are read after the first screen shows. Each is in the order of entry. */
+export type History = Readonly<{
   distributions: readonly Distribution[];
-  /** Oldest first. */
   corrections: readonly Correction[];
-  /** Distributions and corrections are read after the first screen shows, and are empty until then. */
-  historyRead: boolean;
-  authorized: number;
-  /** After the whole ledger. */
-  position: Position;
+  batches: readonly Batch[];
 }>;
+
+/** What the first screen needs. The history is missing until it has been read. */
+export type FirstFigures = Partial<History> &
+  Readonly<{
+    capital?: CapitalProfile;
+    shareholders: Holders;
+    transactions: Ledger;
+    authorized: number;
+    /** After the whole ledger. */
+    position: Position;
+  }>;
+
+/** The whole register. A change makes a new state, which shares all that did not change. */
+export type RegisterState = Omit<FirstFigures, keyof History> & History;
+
+export const isWhole = (state: FirstFigures): state is RegisterState => state.corrections !== undefined;
+
+export function recordsOf<C extends Collection>(state: RegisterState, collection: C): readonly RecordOf[C][] {
+  const records: unknown = state[collection] ?? [];
+  return (Array.isArray(records) ? records : [records]) as RecordOf[C][];
+}

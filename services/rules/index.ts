@@ -1,3 +1,4 @@
+export * from './capital';
 export * from './dividends';
 export * from './entitlements';
 export * from './holders';
@@ -8,5 +9,6 @@ export * from './money';
 export * from './ordering';
 export * from './paste';
 export type * from './records';
+export * from './search';
 export * from './statement';
 export * from './work';

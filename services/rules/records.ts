@@ -46,6 +46,14 @@ export type ShareTransaction = Readonly<{
 /** Transactions in (date, seq) order. */
 export type Ledger = readonly ShareTransaction[];
 
+/** What a batch is. One that was stored without a record of its own is of unknown kind. */
+export type BatchTerms = Readonly<
+  | { kind: 'opening-shares' | 'pasted-history' }
+  | { kind: 'issue-to-all'; newShares: number; perHeld: number; recordDate: string; issueDate: string }
+>;
+
+export type Batch = BatchTerms & Readonly<{ id: string; createdAt: string }>;
+
 export type PayoutLine = Readonly<{
   shareholderId: string;
   nameAtTime: string;
@@ -66,6 +74,8 @@ export type Distribution = Readonly<{
   createdAt: string;
   lines: readonly PayoutLine[];
 }>;
+
+export type LoggedDistribution = Omit<Distribution, 'lines'>;
 
 /** All that the log keeps of a holder who was deleted. */
 export type HolderIdentity = Pick<Shareholder, 'id' | 'name' | 'registrationNumber'>;
@@ -95,7 +105,8 @@ export type Alteration = Readonly<
       droppedEntries: readonly ShareTransaction[];
     }
   | { kind: 'capital-edited'; before: CapitalProfile; after: CapitalProfile }
-  | { kind: 'distribution-deleted'; before: Omit<Distribution, 'lines' | 'note'>; recipients: number }
+  | { kind: 'distribution-edited'; before: LoggedDistribution; after: LoggedDistribution }
+  | { kind: 'distribution-deleted'; before: Omit<LoggedDistribution, 'note'>; recipients: number }
   | { kind: 'batch-removed'; enteredAt: string; holders: number; entries: number; shares: string }
   /** The user went on after damage. Each loss is a sentence. */
   | { kind: 'records-lost'; losses: readonly string[] }

@@ -1,7 +1,7 @@
 // Works out which version of each collection was last committed. It writes nothing.
 
-import { oweWhereDifferent, READ_ERROR, readCopies, readCopy, type Copy, type Disk } from './disk';
-import { FORMAT, sealDocument, unsealCopies, type Unsealed } from './document';
+import { queueRepairs, READ_ERROR, readCopies, readCopy, type Copy, type Disk } from './disk';
+import { unsealCopies, type Unsealed } from './document';
 import { FIRST_FORMAT_WITH, type CommitContent, type DocumentContent } from './format';
 import { COMMIT_KEYS, documentKeys, partNamesIn, STARTED_KEY } from './keys';
 import { COLLECTIONS, forEachCollection, type Collection } from './repository';
@@ -38,15 +38,13 @@ async function committedDocument(
   { collections, documents }: CommitContent,
 ): Promise<DocumentContent | undefined> {
   const listed = collections[collection];
-  const isListed = (each?: Unsealed<DocumentContent>): boolean => each?.content.commit === listed?.commit;
-  // A collection that the register predates gets its first document.
-  const carried = listed
-    ? documents[collection]
-    : await sealDocument(collection, JSON.stringify(NO_RECORDS), disk.sha256);
+  if (!listed) return NO_RECORDS;
+  const isListed = (each?: Unsealed<DocumentContent>): boolean => each?.content.commit === listed.commit;
+
   const document =
     intact.filter(Boolean).find(isListed) ??
-    (await unsealCopies<DocumentContent>(collection, [carried ?? null], disk.sha256))[0];
-  if (document) oweWhereDifferent(disk, documentKeys(collection), copies, document.text);
+    (await unsealCopies<DocumentContent>(collection, [documents[collection] ?? null], disk.sha256))[0];
+  if (document) queueRepairs(disk, documentKeys(collection), copies, document.text);
   return document?.content;
 }
 
@@ -63,7 +61,7 @@ async function hadDocument(disk: Disk, collection: Collection, found: AllFound):
   );
 }
 
-/** Without a commit record, each document speaks for itself. */
+/** Without a commit record, a collection's first intact copy counts. */
 async function ownDocument(
   disk: Disk,
   collection: Collection,
@@ -74,13 +72,13 @@ async function ownDocument(
   if (!document) return (await hadDocument(disk, collection, found)) ? undefined : NO_RECORDS;
   // A copy that gave an error may be intact, and the only one without a rejected change.
   documentKeys(collection).forEach((key, i) => {
-    if (!intact[i] && copies[i] !== READ_ERROR) disk.owed.set(key, document.text);
+    if (!intact[i] && copies[i] !== READ_ERROR) disk.queued.set(key, document.text);
   });
   return document.content;
 }
 
 const isHalfReplaced = ({ intact: [own, spare] }: Found): boolean =>
-  own?.format === FORMAT && spare?.format === FORMAT && own.text !== spare.text;
+  [own, spare].every((copy) => copy?.content.commit !== undefined) && commitOf(own) !== commitOf(spare);
 
 export async function readCatalogue(disk: Disk): Promise<Catalogue> {
   const [copies, found] = await Promise.all([
@@ -103,11 +101,11 @@ export async function readCatalogue(disk: Disk): Promise<Catalogue> {
   const { number } = lastCommit.content;
   // The spare is written first, so until a document bears it out it may hold a change that was rejected.
   const isInDoubt = copies[0] === READ_ERROR && number > proven;
-  // Nothing is owed on the strength of a guess.
-  const debtor = isInDoubt ? { ...disk, owed: new Map<string, string>() } : disk;
-  oweWhereDifferent(debtor, COMMIT_KEYS, copies, lastCommit.text);
+  // While the last commit is in doubt, repairs go to a throwaway queue, so that none is ever written.
+  const repairTarget = isInDoubt ? { ...disk, queued: new Map<string, string>() } : disk;
+  queueRepairs(repairTarget, COMMIT_KEYS, copies, lastCommit.text);
   const documents = await forEachCollection((collection) =>
-    committedDocument(debtor, collection, found[collection], lastCommit.content),
+    committedDocument(repairTarget, collection, found[collection], lastCommit.content),
   );
   return { lastCommit, number, documents, isInDoubt };
 }

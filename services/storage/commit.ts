@@ -4,12 +4,12 @@
 // commit. The record carries the new documents, which are copied to their own keys only afterwards. So both old
 // copies of everything stand until the commit, and two new ones stand from then on.
 
-import { payOwed, type Disk } from './disk';
+import { writeQueued, type Disk } from './disk';
 import { sealDocument } from './document';
 import { FIRST_FORMAT_WITH, type CommitContent } from './format';
 import { COMMIT_KEYS, documentKeys, partKeys } from './keys';
 import { COLLECTIONS, type Collection } from './repository';
-import type { Draft, Versions } from './version';
+import type { PendingVersion, Versions } from './version';
 
 async function sealRecord(
   disk: Disk,
@@ -29,12 +29,12 @@ async function sealRecord(
 async function writeBoth(disk: Disk, keys: readonly string[], text: string): Promise<void> {
   for (const key of keys) {
     await disk.store.setItem(key, text);
-    disk.owed.delete(key);
+    disk.queued.delete(key);
   }
 }
 
 /**
- * Gives a new store, or one of format 1, its documents and a first commit record, and returns that record.
+ * Gives a new store, or one of an earlier format, its documents and a commit record, and returns that record.
  * No record changes, so a kill at any write does no harm. An older app refuses the store from then on.
  */
 export async function begin(disk: Disk, number: number, versions: Versions): Promise<string> {
@@ -49,8 +49,8 @@ export async function begin(disk: Disk, number: number, versions: Versions): Pro
 
 export type Commit = {
   number: number;
-  drafts: readonly Draft[];
-  /** Of every collection, once the drafts are in. */
+  pending: readonly PendingVersion[];
+  /** Of every collection, once the pending versions are in. */
   versions: Versions;
   /** The commit record to put back after a failure. */
   previous: string | undefined;
@@ -58,25 +58,25 @@ export type Commit = {
   isTight: boolean;
 };
 
-/** Commits all of the drafts and returns the new record, or rejects and commits none. */
+/** Commits all of the pending versions and returns the new record, or rejects and commits none. */
 export async function commit(
   disk: Disk,
-  { number, drafts, versions, previous, isTight }: Commit,
+  { number, pending, versions, previous, isTight }: Commit,
 ): Promise<string> {
-  for (const { collection, added } of drafts) {
+  for (const { collection, added } of pending) {
     for (const { name, text } of added) {
       const [own, spare] = partKeys(collection, name);
       await writeBoth(disk, isTight ? [own] : [own, spare], text);
-      if (isTight) disk.owed.set(spare, text);
+      if (isTight) disk.queued.set(spare, text);
     }
   }
 
-  // A document that is still owed travels on with each record, so that no change waits for mending.
-  const changed = drafts.map(({ collection }) => collection);
-  const isOwed = (collection: Collection): boolean =>
-    documentKeys(collection).some((key) => disk.owed.has(key));
-  const stillOwed = COLLECTIONS.filter(isOwed);
-  const record = await sealRecord(disk, number, versions, [...changed, ...stillOwed]);
+  // A document that is still queued travels on with each record, so that no change waits for mending.
+  const changed = pending.map(({ collection }) => collection);
+  const isQueued = (collection: Collection): boolean =>
+    documentKeys(collection).some((key) => disk.queued.has(key));
+  const stillQueued = COLLECTIONS.filter(isQueued);
+  const record = await sealRecord(disk, number, versions, [...changed, ...stillQueued]);
 
   const [own, spare] = COMMIT_KEYS;
   let isInSpare = false;
@@ -86,15 +86,15 @@ export async function commit(
     await writeBoth(disk, [own], record);
   } catch (error) {
     // A write that reports failure may still be cached, or stored later.
-    if (previous) for (const key of COMMIT_KEYS) disk.owed.set(key, previous);
-    // A store that takes no write may still remove a value. The documents stand in for it, if none is owed.
-    if (isInSpare && stillOwed.length === 0) await disk.store.multiRemove([spare]).catch(() => undefined);
-    await payOwed(disk, COMMIT_KEYS).catch(() => undefined);
+    if (previous) for (const key of COMMIT_KEYS) disk.queued.set(key, previous);
+    // A store that takes no write may still remove a value. The documents stand in for it, if none is queued.
+    if (isInSpare && stillQueued.length === 0) await disk.store.multiRemove([spare]).catch(() => undefined);
+    await writeQueued(disk, COMMIT_KEYS).catch(() => undefined);
     throw error;
   }
 
   for (const collection of changed) {
-    for (const key of documentKeys(collection)) disk.owed.set(key, versions[collection].text);
+    for (const key of documentKeys(collection)) disk.queued.set(key, versions[collection].text);
   }
   return record;
 }
@@ -102,5 +102,9 @@ export async function commit(
 /** Copies committed documents to their keys: own keys first, so that a spare which differs shows an unfinished copy. */
 export function copyOut(disk: Disk): Promise<void> {
   const pairs = COLLECTIONS.map(documentKeys);
-  return payOwed(disk, [...COMMIT_KEYS, ...pairs.map(([own]) => own), ...pairs.map(([, spare]) => spare)]);
+  return writeQueued(disk, [
+    ...COMMIT_KEYS,
+    ...pairs.map(([own]) => own),
+    ...pairs.map(([, spare]) => spare),
+  ]);
 }

@@ -12,8 +12,8 @@ export type Sha256 = (text: string) => Promise<string>;
 export type Disk = {
   readonly store: KeyValueStore;
   readonly sha256: Sha256;
-  /** Values that belong under these keys, and are not known to be there. */
-  readonly owed: Map<string, string>;
+  /** Writes that are still to be made, by key: repairs, and the copies that follow a commit. */
+  readonly queued: Map<string, string>;
 };
 
 /** A read that gave an error. The value may well be intact. */
@@ -28,35 +28,38 @@ export const LEAST_LENGTH = 1025;
 export const digestOf = async (text: string, sha256: Sha256): Promise<string> =>
   (await sha256(text)).slice(0, DIGEST_LENGTH);
 
-/** Errors pass, so a read that gives one is made again. */
-async function readPatiently({ store, owed }: Disk, key: string): Promise<{ copy: Copy; hadError: boolean }> {
+/** A read error is often temporary, so the read is tried once more. */
+async function readWithRetry(
+  { store, queued }: Disk,
+  key: string,
+): Promise<{ copy: Copy; hadError: boolean }> {
   try {
-    return { copy: owed.get(key) ?? (await store.getItem(key)), hadError: false };
+    return { copy: queued.get(key) ?? (await store.getItem(key)), hadError: false };
   } catch {
     return { copy: await store.getItem(key).catch((): Copy => READ_ERROR), hadError: true };
   }
 }
 
 export const readCopy = async (disk: Disk, key: string): Promise<Copy> =>
-  (await readPatiently(disk, key)).copy;
+  (await readWithRetry(disk, key)).copy;
 
 /** Both copies of a value. */
 export async function readCopies(disk: Disk, keys: readonly string[]): Promise<Copy[]> {
-  const reads = await Promise.all(keys.map((key) => readPatiently(disk, key)));
+  const reads = await Promise.all(keys.map((key) => readWithRetry(disk, key)));
   const exists = reads.some(({ copy }) => copy !== null);
   // Without this project's patch, iOS forgets a key that it failed to read, and then says that it has no value.
   return reads.map(({ copy, hadError }) => (exists && hadError ? (copy ?? READ_ERROR) : copy));
 }
 
-export function oweWhereDifferent(disk: Disk, keys: readonly string[], copies: Copy[], text: string): void {
-  copies.forEach((copy, i) => copy !== text && disk.owed.set(keys[i], text));
+export function queueRepairs(disk: Disk, keys: readonly string[], copies: Copy[], text: string): void {
+  copies.forEach((copy, i) => copy !== text && disk.queued.set(keys[i], text));
 }
 
-/** Writes what is owed under these keys, in their order. It stops at a failure. */
-export async function payOwed({ store, owed }: Disk, keys: readonly string[]): Promise<void> {
+/** Makes the writes that are queued for these keys, in their order. It stops at a failure. */
+export async function writeQueued({ store, queued }: Disk, keys: readonly string[]): Promise<void> {
   for (const key of keys) {
-    const text = owed.get(key);
+    const text = queued.get(key);
     if (text !== undefined) await store.setItem(key, text);
-    owed.delete(key);
+    queued.delete(key);
   }
 }

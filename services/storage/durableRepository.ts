@@ -42,11 +42,11 @@ export function createDurableRepository(store: KeyValueStore, sha256: Sha256): R
 
     salvage: () =>
       inTurn(async () => {
-        const wreck = await session.readWreck();
+        const damaged = await session.readDamaged();
         return {
-          survivors: wreck.remains as unknown as Salvage['survivors'],
-          isLastChangeInDoubt: wreck.catalogue.isInDoubt,
-          replaceWith: (records) => inTurn(() => session.rebuild(wreck, records)),
+          recovered: damaged.remains as unknown as Salvage['recovered'],
+          isLastChangeInDoubt: damaged.catalogue.isInDoubt,
+          replaceWith: (records) => inTurn(() => session.rebuild(damaged, records)),
         };
       }),
 

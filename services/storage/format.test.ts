@@ -4,6 +4,7 @@ import {
   diskWith,
   FakeStorage,
   loadAll,
+  NO_LATER_RECORDS,
   repositoryOn,
   sha256,
   storedFixture,
@@ -71,8 +72,8 @@ test('a stored register of format 1 takes a change, and loses nothing else', asy
 });
 
 describe.each([
-  [1, { ...LONG_REGISTER, corrections: [] }],
-  [2, { ...LONG_REGISTER, corrections: LONG_LOG }],
+  [1, { ...LONG_REGISTER, ...NO_LATER_RECORDS }],
+  [2, { ...LONG_REGISTER, ...NO_LATER_RECORDS, corrections: LONG_LOG }],
 ])('a stored register of format %i in many parts', (format, collections) => {
   const disk = storedFixture(`format-${format}-parts`);
   const opened = async (storage) => JSON.stringify(await loadAll(repositoryOn(storage)));
@@ -94,7 +95,7 @@ describe.each([
         );
         // Format 1's reader refuses a store in which a document that it knows has a later format.
         if (saved)
-          expect(storage.disk.get('register/capital')).toMatch(/^\{"format":2,"digest":"\w{24}","content":/);
+          expect(storage.disk.get('register/capital')).toMatch(/^\{"format":3,"digest":"\w{24}","content":/);
       }),
   );
 });

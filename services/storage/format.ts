@@ -23,6 +23,7 @@ export const FIRST_FORMAT_WITH: Readonly<Record<Collection, number>> = {
   transactions: 1,
   distributions: 1,
   corrections: 2,
+  batches: 3,
 };
 
 export function readListedRun(run: readonly ListedRun[number][]): {

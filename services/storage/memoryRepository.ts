@@ -39,13 +39,13 @@ export function createMemoryRepository(): MemoryRepository {
     spaceUsed: async () => bytesIn(documents),
     mend: async () => undefined,
     async salvage() {
-      const survivors = await forEachCollection(async (each) => ({
+      const recovered = await forEachCollection(async (each) => ({
         records: await repository.load(each),
         gaps: [],
         isShuffled: false,
       }));
       return {
-        survivors: survivors as Salvage['survivors'],
+        recovered: recovered as Salvage['recovered'],
         isLastChangeInDoubt: false,
         replaceWith: (records) => repository.saveTogether(records, { isDeletion: true }),
       };

@@ -1,6 +1,6 @@
 // The values that hold a large collection's JSON. A part is named by its digest, and never changed.
 
-import { DIGEST_LENGTH, digestOf, LEAST_LENGTH, oweWhereDifferent, readCopies, readCopy } from './disk';
+import { DIGEST_LENGTH, digestOf, LEAST_LENGTH, queueRepairs, readCopies, readCopy } from './disk';
 import type { Disk, Sha256 } from './disk';
 import { readListedRun, type ListedRun } from './format';
 import { partKeys } from './keys';
@@ -43,7 +43,7 @@ export function groupIntoRuns(names: Iterable<string>): string[][] {
   return [...runs.values()].map((parts) => parts.sort((a, b) => placeOf(a) - placeOf(b)));
 }
 
-/** The part's piece of JSON, if a copy is intact. A copy that was read and differs is owed. */
+/** The part's piece of JSON, if a copy is intact. A copy that was read and differs is queued. */
 export async function readPart(
   disk: Disk,
   collection: Collection,
@@ -57,7 +57,7 @@ export async function readPart(
     if (typeof copy !== 'string') continue;
     const piece = unpadded(copy);
     if ((await digestOf(piece, disk.sha256)) !== name.slice(0, DIGEST_LENGTH)) continue;
-    oweWhereDifferent(disk, keys, copies, padded(piece));
+    queueRepairs(disk, keys, copies, padded(piece));
     return piece;
   }
   return undefined;

@@ -3,6 +3,7 @@ import {
   diskWith,
   FakeStorage,
   loadAll,
+  NO_LATER_RECORDS,
   repositoryOn,
   sha256,
   storedFixture,
@@ -14,7 +15,7 @@ import { company, issue, times } from '@/tests/samples';
 import { sealDocument } from './document';
 import format1 from './fixtures/format-1.json';
 
-const SHORT = { ...company({ entries: [issue('2024-01-01', 'A', 5)] }), corrections: [] };
+const SHORT = { ...company({ entries: [issue('2024-01-01', 'A', 5)] }), ...NO_LATER_RECORDS };
 const opened = async (storage) => JSON.stringify(await loadAll(repositoryOn(storage)));
 
 describe('after a save that failed at any write, and a restart', () => {
@@ -84,8 +85,8 @@ describe('when iOS loses its manifest', () => {
 
   test.each([
     ['a short register', SHORT],
-    ['a register with short parts', { ...company({ entries }), corrections: [] }],
-    ['a long register', { ...LONG_REGISTER, corrections: LONG_LOG }],
+    ['a register with short parts', { ...company({ entries }), ...NO_LATER_RECORDS }],
+    ['a long register', { ...LONG_REGISTER, ...NO_LATER_RECORDS, corrections: LONG_LOG }],
   ])('%s opens whole, saves, and can be cleared', async (_name, collections) => {
     const storage = new FakeStorage(await diskWith(collections));
     const whole = new Map(storage.disk);
@@ -131,7 +132,7 @@ test('a rejected change does not come back from the spare when the commit record
 
 test('a store of format 1 that has lost a copy is mended on opening, so it survives the loss of the other', async () => {
   const disk = storedFixture('format-1-parts');
-  const expected = JSON.stringify({ ...LONG_REGISTER, corrections: [] });
+  const expected = JSON.stringify({ ...LONG_REGISTER, ...NO_LATER_RECORDS });
   for (const key of ['register/capital', disk.find(([each]) => /part\/\w+$/.test(each))[0]]) {
     const storage = new FakeStorage(disk);
     storage.disk.delete(key);

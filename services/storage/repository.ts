@@ -1,4 +1,5 @@
 import type {
+  Batch,
   CapitalProfile,
   Correction,
   Distribution,
@@ -12,6 +13,7 @@ export type RecordOf = {
   transactions: ShareTransaction;
   distributions: Distribution;
   corrections: Correction;
+  batches: Batch;
 };
 export type Collection = keyof RecordOf;
 export const COLLECTIONS: readonly Collection[] = [
@@ -20,6 +22,7 @@ export const COLLECTIONS: readonly Collection[] = [
   'transactions',
   'distributions',
   'corrections',
+  'batches',
 ];
 
 export async function forEachCollection<T>(
@@ -35,8 +38,6 @@ export type Changes = { [C in Collection]?: readonly RecordOf[C][] };
 export type SaveOptions = {
   /** Accepts the change at any size, and on a full store. A change that adds no bytes needs no such mark. */
   isDeletion?: boolean;
-  /** Collections that begin with all of their stored records, which then need not be compared. */
-  onlyGrown?: readonly Collection[];
 };
 
 export type LoadOptions = {
@@ -44,13 +45,13 @@ export type LoadOptions = {
   mendsLater?: boolean;
 };
 
-/** Lost records: how many, and the index of the survivor that follows them, each where it is known. */
+/** Lost records: how many, and the index of the record that follows them, each where it is known. */
 export type Gap = { at?: number; count?: number };
 
 export type Salvage = {
   /** `isShuffled` where the records' order is lost. */
-  survivors: { [C in Collection]: { records: RecordOf[C][]; gaps: Gap[]; isShuffled: boolean } };
-  /** The survivors may lack the last change, or hold one that was rejected. */
+  recovered: { [C in Collection]: { records: RecordOf[C][]; gaps: Gap[]; isShuffled: boolean } };
+  /** The recovered records may lack the last change, or hold one that was rejected. */
   isLastChangeInDoubt: boolean;
   /** Sets the damaged values aside, and makes these records the register. */
   replaceWith(records: Required<Changes>): Promise<void>;

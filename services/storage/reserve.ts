@@ -1,11 +1,11 @@
-// Room kept in hand. A deletion writes before it frees, so it could not otherwise go through on a full store.
+// Space set aside as filler. A deletion writes before it frees, so it could not otherwise go through on a full store.
 
 import { readCopy, type Disk } from './disk';
 import { partKeys, RESERVE_KEY } from './keys';
 import { padded, readPart } from './parts';
 import { COLLECTIONS, type Collection } from './repository';
 import { bytesOf } from './space';
-import type { Draft, Version } from './version';
+import type { PendingVersion, Version } from './version';
 
 const LEAST_LENGTH = 15_000;
 // Two copies each of a run, of the log's last run, and of both collections' lists of runs.
@@ -14,13 +14,13 @@ const MOST_LENGTH = 480_000;
 type Stored = Record<Collection, Pick<Version, 'runs'>>;
 
 export type Reserve = {
-  /** Whether the room in hand suits records of this size. */
+  /** Whether the reserve is large enough for records of this size. */
   suits(bytes: number): Promise<boolean>;
   topUp(bytes: number): Promise<void>;
-  /** Writes the drafts. For lack of room it gives up the reserve and tries again, and then borrows spares. */
+  /** Writes the pending versions. For lack of room it gives up the reserve and tries again, and then borrows spares. */
   spendOn(
     write: (isTight: boolean) => Promise<void>,
-    drafts: readonly Draft[],
+    pending: readonly PendingVersion[],
     stored: Stored,
   ): Promise<void>;
 };
@@ -36,18 +36,18 @@ function lengthFor(bytes: number): number {
 }
 
 /**
- * Makes room for one copy of the drafts' parts, and as much again as a reserve, by removing spares: first those
- * of the parts that the drafts replace. Each is owed from then on, and none goes unless its part is intact.
+ * Makes room for one copy of the new parts, and as much again as a reserve, by removing spares: first those
+ * of the parts that the pending versions replace. Each is queued to be written again, and none goes unless its part is intact.
  */
-async function borrowSpares(disk: Disk, drafts: readonly Draft[], stored: Stored): Promise<void> {
+async function borrowSpares(disk: Disk, pending: readonly PendingVersion[], stored: Stored): Promise<void> {
   const lenders = [
-    ...drafts.map(({ collection, dropped }) => ({ collection, names: dropped })),
+    ...pending.map(({ collection, dropped }) => ({ collection, names: dropped })),
     ...COLLECTIONS.map((each) => ({
       collection: each,
       names: stored[each].runs.flatMap((run) => run.parts),
     })),
   ];
-  let wanted = drafts
+  let wanted = pending
     .flatMap(({ added }) => added)
     .reduce((sum, { text }) => sum + bytesOf(text), MOST_LENGTH);
   for (const { collection, names } of lenders) {
@@ -55,8 +55,8 @@ async function borrowSpares(disk: Disk, drafts: readonly Draft[], stored: Stored
       if (wanted <= 0) return;
       const [own, spare] = partKeys(collection, name);
       const piece = await readPart(disk, collection, name, 'both');
-      if (piece === undefined || disk.owed.has(own) || disk.owed.has(spare)) continue;
-      disk.owed.set(spare, padded(piece));
+      if (piece === undefined || disk.queued.has(own) || disk.queued.has(spare)) continue;
+      disk.queued.set(spare, padded(piece));
       await disk.store.multiRemove([spare]);
       wanted -= bytesOf(piece);
     }
@@ -94,11 +94,11 @@ export function createReserve(disk: Disk): Reserve {
       await fill(lengthFor(bytes));
       held = lengthFor(bytes);
     },
-    spendOn: (write, drafts, stored) =>
+    spendOn: (write, pending, stored) =>
       write(false).catch(async (error: unknown) => {
         if (!(await isStoreFull())) throw error;
         await disk.store.multiRemove([RESERVE_KEY]);
-        return write(false).catch(() => borrowSpares(disk, drafts, stored).then(() => write(true)));
+        return write(false).catch(() => borrowSpares(disk, pending, stored).then(() => write(true)));
       }),
   };
 }

@@ -52,23 +52,15 @@ function cutIntoRuns(records: readonly StoredRecord[], texts: readonly string[])
   return runs;
 }
 
-/**
- * Covers the records with the stored runs that still stand among them, and with new runs in between.
- * The first `unchanged` records are taken to be as stored.
- */
+/** Covers the records with the stored runs that still stand among them, and with new runs in between. */
 export function planRuns(
   records: readonly StoredRecord[],
   stored: readonly StoredRun[],
-  unchanged = 0,
 ): (StoredRun | NewRun)[] {
   const plan: (StoredRun | NewRun)[] = [];
   let covered = 0;
-  for (const run of stored) {
-    if (covered + run.records.length > unchanged) break;
-    plan.push(run);
-    covered += run.records.length;
-  }
-  const byFirstId = new Map(stored.slice(plan.length).map((run) => [run.records[0].id, run]));
+
+  const byFirstId = new Map(stored.map((run) => [run.records[0].id, run]));
 
   function coverUpTo(end: number): void {
     if (end === covered) return;
@@ -83,7 +75,7 @@ export function planRuns(
     for (const run of cutIntoRuns(records.slice(covered, end), texts)) plan.push(run);
   }
 
-  for (let next = covered; next < records.length;) {
+  for (let next = 0; next < records.length;) {
     const run = byFirstId.get(records[next].id);
     if (run && standsAt(run, records, next)) {
       coverUpTo(next);

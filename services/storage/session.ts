@@ -2,7 +2,7 @@
 
 import { readCatalogue, type Catalogue } from './catalogue';
 import { begin, commit, copyOut } from './commit';
-import { payOwed, type Disk, type KeyValueStore, type Sha256 } from './disk';
+import { writeQueued, type Disk, type KeyValueStore, type Sha256 } from './disk';
 import { readPart, type Copies } from './parts';
 import { COLLECTIONS, forEachCollection, StorageError } from './repository';
 import type { Changes, Collection, SaveOptions } from './repository';
@@ -11,9 +11,9 @@ import type { StoredRecord } from './runs';
 import { readRemains, setAside, type Remains } from './salvage';
 import { admitChange, bytesIn } from './space';
 import { createStrays } from './strays';
-import { draftVersion, readVersion, type Draft, type Versions } from './version';
+import { prepareVersion, readVersion, type PendingVersion, type Versions } from './version';
 
-export type Wreck = { catalogue: Catalogue; remains: Record<Collection, Remains> };
+export type DamagedStore = { catalogue: Catalogue; remains: Record<Collection, Remains> };
 
 export type Session = {
   read(collection: Collection, wanted: Copies): Promise<StoredRecord[]>;
@@ -23,27 +23,29 @@ export type Session = {
   checkCopies(collection: Collection, parts: readonly string[]): Promise<void>;
   /** Mends and clears up, if there is cause. Where that fails, a later call tries again. */
   tidy(): Promise<void>;
-  readWreck(): Promise<Wreck>;
-  rebuild(wreck: Wreck, records: Required<Changes>): Promise<void>;
+  readDamaged(): Promise<DamagedStore>;
+  rebuild(damaged: DamagedStore, records: Required<Changes>): Promise<void>;
 };
 
 const ignore = (): undefined => undefined;
-const versionsIn = (drafts: readonly Draft[]): Partial<Versions> =>
-  Object.fromEntries(drafts.map(({ collection, version }) => [collection, version]));
+const versionsIn = (pending: readonly PendingVersion[]): Partial<Versions> =>
+  Object.fromEntries(pending.map(({ collection, version }) => [collection, version]));
 
 export function createSession(store: KeyValueStore, sha256: Sha256): Session {
-  const disk: Disk = { store, sha256, owed: new Map() };
+  const disk: Disk = { store, sha256, queued: new Map() };
   const reserve = createReserve(disk);
   const strays = createStrays(disk);
   let known: Partial<Versions> = {};
-  let last: { number: number; record?: string } = { number: 0 };
+  // `lacksCollections` marks the commit record of an earlier format.
+  let last: { number: number; record?: string; lacksCollections?: boolean } = { number: 0 };
 
   async function read(collection: Collection, wanted: Copies): Promise<StoredRecord[]> {
     delete known[collection];
     const { lastCommit, number, documents, isInDoubt } = await readCatalogue(disk);
     if (isInDoubt) throw new StorageError('unreadable');
     if (number !== last.number) known = {};
-    last = { number, record: lastCommit?.text };
+    const lacksCollections = COLLECTIONS.some((each) => lastCommit && !lastCommit.content.collections[each]);
+    last = { number, record: lastCommit?.text, lacksCollections };
     const { version, records } = await readVersion(disk, collection, documents[collection], wanted);
     known[collection] = version;
     return records;
@@ -56,10 +58,10 @@ export function createSession(store: KeyValueStore, sha256: Sha256): Session {
 
   async function tidy(): Promise<void> {
     // A new store, or one of format 1, is left as it is until its first save, unless it needs mending.
-    if (!last.record && last.number === 0 && disk.owed.size === 0) return;
+    if (!last.record && last.number === 0 && disk.queued.size === 0) return;
     const hasCause =
       !last.record ||
-      disk.owed.size > 0 ||
+      disk.queued.size > 0 ||
       (await strays.existBeside(known)) ||
       !(await reserve.suits(bytesIn(known)));
     if (!hasCause) return;
@@ -67,42 +69,36 @@ export function createSession(store: KeyValueStore, sha256: Sha256): Session {
     await strays.clear(versions).catch(ignore);
     last.record ??= await begin(disk, last.number, versions);
     await copyOut(disk);
-    await payOwed(disk, [...disk.owed.keys()]);
+    await writeQueued(disk, [...disk.queued.keys()]);
     await reserve.topUp(bytesIn(versions));
   }
 
   async function save(changes: Changes, options?: SaveOptions): Promise<void> {
     const before = await readAll();
     const number = last.number + 1;
-    const drafts = await Promise.all(
+    const pending = await Promise.all(
       COLLECTIONS.filter((each) => changes[each]).map((each) =>
-        draftVersion(
-          each,
-          {
-            records: changes[each]!,
-            stored: before[each].runs,
-            unchanged: options?.onlyGrown?.includes(each) ? before[each].count : 0,
-          },
-          number,
-          sha256,
-        ),
+        prepareVersion(each, changes[each]!, before[each].runs, number, sha256),
       ),
     );
-    if (drafts.length === 0) return;
-    const versions = { ...before, ...versionsIn(drafts) };
+    if (pending.length === 0) return;
+    const versions = { ...before, ...versionsIn(pending) };
     const isDeletion = admitChange(bytesIn(before), bytesIn(versions), options);
 
     async function write(isTight: boolean): Promise<void> {
       await strays.clear(before).catch(ignore);
-      const previous = (last.record ??= await begin(disk, last.number, before));
+      if (!last.record || last.lacksCollections) {
+        last = { number: last.number, record: await begin(disk, last.number, before) };
+      }
+      const previous = last.record;
       if (!isDeletion) await reserve.topUp(bytesIn(versions));
-      strays.watch(drafts);
-      last = { number, record: await commit(disk, { number, drafts, versions, previous, isTight }) };
+      strays.watch(pending);
+      last = { number, record: await commit(disk, { number, pending, versions, previous, isTight }) };
       known = versions;
     }
 
     try {
-      await (isDeletion ? reserve.spendOn(write, drafts, before) : write(false));
+      await (isDeletion ? reserve.spendOn(write, pending, before) : write(false));
     } finally {
       await tidy().catch(ignore);
     }
@@ -112,32 +108,30 @@ export function createSession(store: KeyValueStore, sha256: Sha256): Session {
     await Promise.all(parts.map((name) => readPart(disk, collection, name, 'both')));
   }
 
-  async function readWreck(): Promise<Wreck> {
+  async function readDamaged(): Promise<DamagedStore> {
     const catalogue = await readCatalogue(disk);
     const remains = await forEachCollection((collection) => readRemains(disk, catalogue, collection));
     return { catalogue, remains };
   }
 
-  async function rebuild({ catalogue, remains }: Wreck, records: Required<Changes>): Promise<void> {
+  async function rebuild({ catalogue, remains }: DamagedStore, records: Required<Changes>): Promise<void> {
     const number = catalogue.number + 1;
-    const drafts = await Promise.all(
-      COLLECTIONS.map((each) =>
-        draftVersion(each, { records: records[each], stored: remains[each].runs }, number, sha256),
-      ),
+    const pending = await Promise.all(
+      COLLECTIONS.map((each) => prepareVersion(each, records[each], remains[each].runs, number, sha256)),
     );
-    const versions = versionsIn(drafts) as Versions;
+    const versions = versionsIn(pending) as Versions;
 
     async function write(isTight: boolean): Promise<void> {
       await setAside(disk, catalogue, Object.values(remains), isTight);
       const previous = catalogue.lastCommit?.text;
-      last = { number, record: await commit(disk, { number, drafts, versions, previous, isTight }) };
+      last = { number, record: await commit(disk, { number, pending, versions, previous, isTight }) };
     }
 
-    await reserve.spendOn(write, drafts, remains);
+    await reserve.spendOn(write, pending, remains);
     known = versions;
     strays.listAgain();
     await tidy().catch(ignore);
   }
 
-  return { read, readAll, save, checkCopies, tidy: () => tidy().catch(ignore), readWreck, rebuild };
+  return { read, readAll, save, checkCopies, tidy: () => tidy().catch(ignore), readDamaged, rebuild };
 }

@@ -6,6 +6,7 @@ import {
   diskWith,
   FakeStorage,
   loadAll,
+  NO_LATER_RECORDS,
   repositoryOn,
   resolves,
   saveAll,
@@ -15,10 +16,10 @@ import {
 import { LONG_LOG, LONG_REGISTER } from '@/tests/longRegister';
 import { company, issue, shareholdersOf, times } from '@/tests/samples';
 
-import { createMemoryRepository } from '.';
+import { createMemoryRepository } from './memoryRepository';
 
-const LONG = { ...LONG_REGISTER, corrections: LONG_LOG };
-const SHORT = { ...company({ entries: times(30, () => issue('2024-01-01', 'A', 1)) }), corrections: [] };
+const LONG = { ...LONG_REGISTER, ...NO_LATER_RECORDS, corrections: LONG_LOG };
+const SHORT = { ...company({ entries: times(30, () => issue('2024-01-01', 'A', 1)) }), ...NO_LATER_RECORDS };
 const stored = async (storage) => JSON.stringify(await loadAll(repositoryOn(storage.restarted())));
 
 /** A deletion as the register makes it: the log grows by more than the ledger shrinks. */
@@ -174,7 +175,7 @@ describe('a deletion that needs more room than the reserve gives', () => {
 
   test('goes through in a full store of format 1, which has no reserve', async () => {
     const storage = atItsCap(storedFixture('format-1-parts'));
-    const collections = { ...LONG_REGISTER, corrections: [] };
+    const collections = { ...LONG_REGISTER, ...NO_LATER_RECORDS };
     const changes = withoutAnEntry(collections);
     await repositoryOn(storage).saveTogether(changes, { isDeletion: true });
     expect(await stored(storage)).toBe(JSON.stringify({ ...collections, ...changes }));
@@ -184,7 +185,7 @@ describe('a deletion that needs more room than the reserve gives', () => {
 test.each([75, 195])('on iOS, the reserve covers deletions among %i entries', async (count) => {
   let expected = {
     ...company({ entries: times(count, () => issue('2024-01-01', 'A', 1)) }),
-    corrections: [],
+    ...NO_LATER_RECORDS,
   };
   const storage = new FakeStorage(await diskWith(expected));
   Object.assign(storage, { capacity: storage.used, replacesInPlace: false });

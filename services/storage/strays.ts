@@ -1,13 +1,13 @@
 // Parts that no document points to: replaced ones, and those of a change that failed or was killed.
 
-import { payOwed, type Disk } from './disk';
+import { writeQueued, type Disk } from './disk';
 import { COMMIT_KEYS, keptInPlaceKey, partKeys, partNamesIn } from './keys';
 import { COLLECTIONS } from './repository';
-import type { Draft, Versions } from './version';
+import type { PendingVersion, Versions } from './version';
 
 export type Strays = {
   /** Notes the parts that a change leaves behind, whether it succeeds or fails. */
-  watch(drafts: readonly Draft[]): void;
+  watch(pending: readonly PendingVersion[]): void;
   /** Whether the store has parts beside those that these versions use. */
   existBeside(versions: Partial<Versions>): Promise<boolean>;
   clear(versions: Versions): Promise<void>;
@@ -42,8 +42,8 @@ export function createStrays(disk: Disk): Strays {
   }
 
   return {
-    watch(drafts) {
-      for (const { collection, added, dropped } of drafts) {
+    watch(pending) {
+      for (const { collection, added, dropped } of pending) {
         for (const name of [...added.map((part) => part.name), ...dropped])
           suspects.get(collection)!.add(name);
       }
@@ -52,9 +52,9 @@ export function createStrays(disk: Disk): Strays {
     existBeside: async (versions) => (await strayKeys(versions)).length > 0,
     async clear(versions) {
       // Until a failed commit record is put back, the store may still point to that change's parts.
-      await payOwed(disk, COMMIT_KEYS);
+      await writeQueued(disk, COMMIT_KEYS);
       const keys = await strayKeys(versions);
-      for (const key of keys) disk.owed.delete(key);
+      for (const key of keys) disk.queued.delete(key);
       if (keys.length > 0) await disk.store.multiRemove(keys);
       for (const names of suspects.values()) names.clear();
     },

@@ -13,7 +13,8 @@ import {
 import { LONG_LOG, LONG_REGISTER } from '@/tests/longRegister';
 import { company, issue } from '@/tests/samples';
 
-import { COLLECTIONS, createMemoryRepository } from '.';
+import { createMemoryRepository } from './memoryRepository';
+import { COLLECTIONS } from './repository';
 
 const SHORT = { ...company({ entries: [issue('2024-01-01', 'A', 5)] }), corrections: LONG_LOG.slice(0, 2) };
 const LONG = { ...LONG_REGISTER, distributions: [], corrections: LONG_LOG };
@@ -21,7 +22,7 @@ const LONG = { ...LONG_REGISTER, distributions: [], corrections: LONG_LOG };
 const withOneMore = (records) => [...records, { ...records[0], id: `added${records.length}` }];
 const changeTo = (before, names) =>
   Object.fromEntries(names.map((name) => [name, withOneMore(before[name])]));
-const textOf = (collections) => JSON.stringify(COLLECTIONS.map((name) => collections[name]));
+const textOf = (collections) => JSON.stringify(COLLECTIONS.map((name) => collections[name] ?? []));
 const opened = async (storage) => textOf(await loadAll(repositoryOn(storage)));
 
 const CHANGES = [

@@ -20,7 +20,7 @@ export type Version = {
 export type Versions = Record<Collection, Version>;
 
 /** A version that is not stored yet, with the parts that it adds and the names of those that it may free. */
-export type Draft = { collection: Collection; version: Version; added: Part[]; dropped: string[] };
+export type PendingVersion = { collection: Collection; version: Version; added: Part[]; dropped: string[] };
 
 type Body = { runs: readonly StoredRun[] } | { json: string; count: number };
 
@@ -64,17 +64,14 @@ export async function readVersion(
   return { version: await seal(collection, commit, { runs }, disk.sha256), records: recordsIn(runs) };
 }
 
-export async function draftVersion(
+export async function prepareVersion(
   collection: Collection,
-  {
-    records,
-    stored,
-    unchanged,
-  }: { records: readonly StoredRecord[]; stored: readonly StoredRun[]; unchanged?: number },
+  records: readonly StoredRecord[],
+  stored: readonly StoredRun[],
   commit: number,
   sha256: Sha256,
-): Promise<Draft> {
-  const plan = planRuns(records, stored, unchanged);
+): Promise<PendingVersion> {
+  const plan = planRuns(records, stored);
   const kept = new Set(plan);
   const dropped = stored.filter((run) => !kept.has(run)).flatMap((run) => run.parts);
   const [only = { json: '[]' }] = plan;

@@ -1,11 +1,13 @@
+import { journeys } from '#user';
+
 import { buyback, company, issue, transfer } from '../samples';
-import * as steps from './steps';
+import * as steps from '../steps';
 
 const ISSUED = [issue('2024-01-01', 'A', 600), issue('2024-01-02', 'B', 400)];
 const EVEN = [...ISSUED, transfer('2024-02-01', 'A', 'B', 100)];
 const EVEN_ROWS = ['A | RN-1 | 500 | 50.0000%', 'B | RN-2 | 500 | 50.0000%'];
 
-export const acceptance = {
+journeys({
   async 'check 1: capital setup'(user) {
     await user.starts();
     await steps.choosesCurrency(user, 'us dollar', 'USD');
@@ -164,4 +166,4 @@ export const acceptance = {
       'Total | USD 50.00',
     ]);
   },
-};
+});

@@ -1,9 +1,11 @@
+import { journeys } from '#user';
+
 import { company, issue } from '../samples';
 
 const ISSUED = company({ capital: { parValue: '10' }, entries: [issue('2024-01-01', 'A', 1000)] });
 const TOO_FEW = 'This authorizes 500 shares, fewer than the 1,000 already issued, treasury shares included';
 
-export const capital = {
+journeys({
   async 'a capital that is too small is no error while it is typed, and is then the capital’s own'(user) {
     await user.starts(ISSUED);
     await user.taps('Capital Settings');
@@ -54,4 +56,4 @@ export const capital = {
     await user.taps('Save');
     await user.sees('Saved: 20,000 authorized shares of USD 10.00');
   },
-};
+});

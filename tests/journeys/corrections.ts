@@ -1,5 +1,7 @@
+import { journeys } from '#user';
+
 import { company, distributionOf, issue, transfer } from '../samples';
-import * as steps from './steps';
+import * as steps from '../steps';
 
 const SALE = [issue('2023-01-01', 'A', 1000), transfer('2024-02-01', 'A', 'B', 50, { reference: 'Deed 4' })];
 const PAID = ['2023-12-31', '2024-12-31', '2025-12-31'].map((date, index) =>
@@ -45,7 +47,7 @@ async function putsBack(user, rowText) {
   await user.taps('Put back');
 }
 
-export const corrections = {
+journeys({
   async 'an edit is on the entry, in the ledger and in the log, with its time and reason'(user) {
     await user.starts(company({ entries: SALE }), { timeZone: 'Asia/Tokyo' });
     await opensLog(user);
@@ -287,4 +289,4 @@ export const corrections = {
     await user.sees('Its two shareholders have been merged into one since, so it cannot be put back.');
     await user.missesControl('Put back');
   },
-};
+});

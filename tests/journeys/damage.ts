@@ -1,5 +1,7 @@
+import { journeys } from '#user';
+
 import { opensWithout, PAID } from '../damagedRegister';
-import * as steps from './steps';
+import * as steps from '../steps';
 
 const CAP_TABLE = ['Ann | RN-1 | 6 | 60.0000%', 'Bo | RN-2 | 4 | 40.0000%'];
 
@@ -8,7 +10,7 @@ async function goesOn(user) {
   await user.taps('Go on');
 }
 
-export const damage = {
+journeys({
   async 'with a dividend lost, the cap table shows as usual, and nothing changes until the user goes on'(
     user,
   ) {
@@ -98,4 +100,4 @@ export const damage = {
     await goesOn(user);
     await user.sees('No shares issued yet');
   },
-};
+});

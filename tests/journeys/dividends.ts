@@ -1,5 +1,7 @@
+import { journeys } from '#user';
+
 import { company, distributionOf, issue, times, transfer } from '../samples';
-import * as steps from './steps';
+import * as steps from '../steps';
 
 const MARK = 'The ledger now gives other holdings';
 const SOLD = [issue('2024-01-01', 'A', 1000), transfer('2024-02-01', 'A', 'B', 50)];
@@ -24,7 +26,7 @@ async function setsTransferTo(user, quantity) {
   await user.opensTab('Dividends');
 }
 
-export const dividends = {
+journeys({
   async 'a correction marks the dividend behind it and shows what is due, until it is undone'(user) {
     await user.starts(company({ entries: SOLD, distributions: [PAID] }));
     await setsTransferTo(user, '500');
@@ -189,4 +191,4 @@ export const dividends = {
     user.expect(item).toMatchObject({ before: { pool: '100' }, recipients: 2, reason: 'Never paid' });
     user.expect(item.before).not.toHaveProperty('lines');
   },
-};
+});

@@ -1,5 +1,7 @@
+import { journeys } from '#user';
+
 import { company, distributionOf, issue, transfer } from '../samples';
-import * as steps from './steps';
+import * as steps from '../steps';
 
 const SEARCH = 'Search name or number';
 const EQUAL = /An equal transaction is already recorded\. You can still save\./;
@@ -24,7 +26,7 @@ const PAID = company({
   ],
 });
 
-export const entryForm = {
+journeys({
   async 'Save says what was saved, though a filter hides it'(user) {
     await user.starts(company({ entries: SOLD_ON }));
     await user.opensTab('Ledger');
@@ -175,4 +177,4 @@ export const entryForm = {
     await user.taps('Issue to all holders');
     await user.missesText(/New Transaction|Discard changes/);
   },
-};
+});

@@ -1,5 +1,7 @@
+import { journeys } from '#user';
+
 import { company, distributionOf, issue, times, transfer } from '../samples';
-import * as steps from './steps';
+import * as steps from '../steps';
 
 const SEARCH = 'Search name or number';
 
@@ -38,7 +40,7 @@ async function previewsMerge(user, duplicate, survivor) {
   await user.tapsRow(survivor);
 }
 
-export const holderRecords = {
+journeys({
   async 'a rename keeps the old name with no further step, and search finds it'(user) {
     await user.starts(company({ holders: ['Ann Lee', 'Bo'] }));
     await steps.opensHolder(user, 'Ann Lee');
@@ -288,4 +290,4 @@ export const holderRecords = {
     await previewsMerge(user, 'A', 'B');
     await user.sees(/at most 20 former names\. Remove some from either record, then merge\./);
   },
-};
+});

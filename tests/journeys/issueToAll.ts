@@ -1,5 +1,7 @@
+import { journeys } from '#user';
+
 import { buyback, company, issue, times, transfer } from '../samples';
-import * as steps from './steps';
+import * as steps from '../steps';
 
 const ENTRIES = [
   issue('2024-01-01', 'A', 119),
@@ -19,7 +21,7 @@ async function offers(user, newShares, perHeld) {
 
 const savedIssues = async (user) => (await user.stored('transactions')).filter(({ batchId }) => batchId);
 
-export const issueToAll = {
+journeys({
   async 'a bonus issue takes four taps, shows the fractions dropped, and gives treasury none'(user) {
     await user.starts(company(THREE));
     await offers(user, '12', '10');
@@ -133,4 +135,4 @@ export const issueToAll = {
     await user.taps('Confirm');
     await user.sees('Saved: 78 shares issued to 39 holders on 2026-06-15');
   },
-};
+});

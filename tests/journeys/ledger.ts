@@ -1,5 +1,7 @@
+import { journeys } from '#user';
+
 import { buyback, company, issue, transfer } from '../samples';
-import * as steps from './steps';
+import * as steps from '../steps';
 
 const SOLD_ON = [issue('2024-01-01', 'A', 100), transfer('2024-02-01', 'A', 'B', 100)];
 const SAME_DAY = [issue('2024-01-01', 'A', 10), transfer('2024-01-01', 'A', 'B', 10)];
@@ -28,7 +30,7 @@ const aroundMidnight = Object.entries(UTC_OFFSETS).flatMap(([timeZone, offset]) 
   ]),
 );
 
-export const ledger = {
+journeys({
   ...Object.fromEntries(aroundMidnight),
 
   async 'a deleted issue is gone from every list, detail and total'(user) {
@@ -196,4 +198,4 @@ export const ledger = {
     await user.taps('Back to today');
     await user.seesFacts({ 'Authorized shares': '100,000', 'Treasury shares': '100' });
   },
-};
+});

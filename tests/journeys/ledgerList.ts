@@ -1,5 +1,7 @@
+import { journeys } from '#user';
+
 import { buyback, company, issue, times, transfer } from '../samples';
-import * as steps from './steps';
+import * as steps from '../steps';
 
 const SEARCH = 'Search party, reference or date';
 const FAMILY = company({
@@ -23,7 +25,7 @@ async function opensLedger(user, collections) {
   await user.opensTab('Ledger');
 }
 
-export const ledgerList = {
+journeys({
   async 'the ledger has a heading for each year that it shows, and references on their rows'(user) {
     await opensLedger(user, FAMILY);
     await user.seesRows([BUYBACK, DEATH, SECOND_ISSUE, FIRST_ISSUE]);
@@ -93,4 +95,4 @@ export const ledgerList = {
     await user.taps('Paste transactions');
     await user.missesText('No transactions recorded');
   },
-};
+});

@@ -1,7 +1,9 @@
-import { buyback, company, distributionOf, issue, transfer } from '../samples';
-import * as steps from './steps';
+import { journeys } from '#user';
 
-export const money = {
+import { buyback, company, distributionOf, issue, transfer } from '../samples';
+import * as steps from '../steps';
+
+journeys({
   async 'IQD is split to three decimals'(user) {
     const holders = ['A', 'B', 'C'];
     const entries = holders.map((name) => issue('2024-01-01', name, 1));
@@ -101,4 +103,4 @@ export const money = {
     await user.sees('No distributions yet');
     user.expect(await user.stored('distributions')).toEqual([]);
   },
-};
+});

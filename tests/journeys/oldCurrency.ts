@@ -1,5 +1,7 @@
+import { journeys } from '#user';
+
 import { company, issue } from '../samples';
-import * as steps from './steps';
+import * as steps from '../steps';
 
 const NOW_IN_YEN = company({
   capital: { currency: 'JPY' },
@@ -11,7 +13,7 @@ const pricesStored = async (user) =>
     .slice(1)
     .map((entry) => `${entry.priceCurrency} ${entry.pricePerShare}`);
 
-export const oldCurrency = {
+journeys({
   async 'a pasted price can name any currency that the register has used'(user) {
     await user.starts(NOW_IN_YEN);
     await user.opensTab('Ledger');
@@ -36,4 +38,4 @@ export const oldCurrency = {
     await user.sees(/^Saved: 2 shares/);
     user.expect(await pricesStored(user)).toEqual(['USD 1.5']);
   },
-};
+});

@@ -1,5 +1,7 @@
+import { journeys } from '#user';
+
 import { company, distributionOf, issue } from '../samples';
-import * as steps from './steps';
+import * as steps from '../steps';
 
 const EMPTY = company({ holders: [] });
 
@@ -21,7 +23,7 @@ const MEMBERS = cells(
   ['Total', '', '', '1,500'],
 );
 
-export const paste = {
+journeys({
   async 'a list of holders is previewed, saved, and adds nothing the second time'(user) {
     await user.starts(EMPTY);
     await pastesHolders(user, MEMBERS);
@@ -176,4 +178,4 @@ export const paste = {
     await user.tapsRow('Archived');
     await user.sees(/^To “Mrs Okafor”: .*archived/);
   },
-};
+});

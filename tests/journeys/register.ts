@@ -1,6 +1,8 @@
+import { journeys } from '#user';
+
 import { company, issue, transfer } from '../samples';
 
-export const register = {
+journeys({
   async 'Register counts its holders, and a past date stays named after a visit to another tab'(user) {
     await user.starts(
       company({ entries: [issue('2024-01-01', 'A', 100), transfer('2025-01-01', 'A', 'B', 40)] }),
@@ -36,4 +38,4 @@ export const register = {
     await user.starts(company(), { locale: 'en-IN' });
     await user.seesFacts({ 'Authorized shares': '1,00,000' });
   },
-};
+});

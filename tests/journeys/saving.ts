@@ -1,5 +1,7 @@
+import { journeys } from '#user';
+
 import { company, distributionOf, issue, transfer } from '../samples';
-import * as steps from './steps';
+import * as steps from '../steps';
 
 const COMPANY = company({
   holders: ['A', 'B', 'Idle', { name: 'Old', archived: true }],
@@ -137,7 +139,7 @@ const tappedTwice = [
   },
 ]);
 
-export const saving = {
+journeys({
   ...Object.fromEntries([...onFullDisk, ...tappedTwice]),
 
   async 'the word that a record was added goes when the next one fails'(user) {
@@ -175,4 +177,4 @@ export const saving = {
     await user.taps('Retry');
     await user.sees('The capital profile could not be read');
   },
-};
+});

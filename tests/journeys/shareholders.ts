@@ -1,5 +1,7 @@
+import { journeys } from '#user';
+
 import { buyback, company, distributionOf, issue, transfer } from '../samples';
-import * as steps from './steps';
+import * as steps from '../steps';
 
 const SEARCH = 'Search name or number';
 const MEMBERS = company({
@@ -7,7 +9,7 @@ const MEMBERS = company({
   entries: [issue('2024-01-01', 'Zoë Adams', 10), issue('2024-06-01', 'Jörg Müller', 30)],
 });
 
-export const shareholders = {
+journeys({
   async 'the empty list invites the first shareholder'(user) {
     await user.starts(company({ holders: [] }));
     await user.opensTab('Shareholders');
@@ -265,4 +267,4 @@ export const shareholders = {
     await user.tapsRow('2024-05-01');
     await user.seesTitles(['2024-05-01', 'A', 'Total']);
   },
-};
+});

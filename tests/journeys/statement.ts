@@ -1,3 +1,5 @@
+import { journeys } from '#user';
+
 import { buyback, company, distributionOf, issue, transfer } from '../samples';
 
 const YEARS = company({
@@ -45,7 +47,7 @@ const YEARS = company({
   ],
 });
 
-export const statement = {
+journeys({
   async 'last year’s statement is two taps from Register, and counts dividends when they were paid'(user) {
     await user.starts(YEARS);
     await user.taps('Statement');
@@ -92,4 +94,4 @@ export const statement = {
     await user.picksDate('First day', '2019-01-01');
     await user.sees('No one held shares in this period');
   },
-};
+});

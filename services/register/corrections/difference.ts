@@ -3,7 +3,7 @@ import type { Compare } from '@/services/rules';
 type Identified = Readonly<{ id: string }>;
 
 export type Edit<Item> = Readonly<{ before: Item; after: Item }>;
-export type Difference<Item> = Readonly<{ added: Item[]; removed: Item[]; replaced: Edit<Item>[] }>;
+export type Difference<Item> = Readonly<{ removed: Item[]; replaced: Edit<Item>[] }>;
 
 /** The fields in which two versions of a record differ. When it was last saved is no difference. */
 export function changedFields<Item extends object>(before: Item, after: Item): (keyof Item)[] {
@@ -20,7 +20,8 @@ export function changedFields<Item extends object>(before: Item, after: Item): (
 export function differenceBetween<Item extends Identified>(
   before: readonly Item[],
   after: readonly Item[],
-  compare: Compare<Item>,
+  compare: Compare<Item> = () => 0,
+  ignoredIds: ReadonlySet<string> = new Set(),
 ): Difference<Item> {
   const gone = new Map<string, Item>();
   const come: Item[] = [];
@@ -38,13 +39,12 @@ export function differenceBetween<Item extends Identified>(
     }
   }
 
-  const added: Item[] = [];
+  ignoredIds.forEach((id) => gone.delete(id));
   const replaced: Edit<Item>[] = [];
   for (const item of come) {
     const old = gone.get(item.id);
-    if (!old) added.push(item);
-    else if (old !== item) replaced.push({ before: old, after: item });
+    if (old && old !== item) replaced.push({ before: old, after: item });
     gone.delete(item.id);
   }
-  return { added, removed: [...gone.values()], replaced };
+  return { removed: [...gone.values()], replaced };
 }

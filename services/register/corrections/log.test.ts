@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { COLLECTIONS } from '@/services/storage';
+import { COLLECTIONS } from '@/services/storage/repository';
 import { diskWith, FakeStorage, repositoryOn } from '@/tests/fakeStorage';
 import { openSample, samplePhone } from '@/tests/openSample';
 import { commandFor, STARTING_COMPANY, steps } from '@/tests/randomCommands';

@@ -1,10 +1,11 @@
 import type { Correction, Shareholder } from '@/services/rules';
 
 import type { Change } from '../command';
-import type { Phone } from '../phone';
-import { idsOf } from '../queries/directory';
+import { currentIdOf, identityOf, idsOf } from '../holders/directory';
+import { inNameOrder, type Phone } from '../phone';
 import type { RegisterState } from '../state';
-import { alterationsOf, identityOf } from './alterations';
+import { alterationsOf } from './alterations';
+import { differenceBetween } from './difference';
 
 /** The one way in which an item ever changes: a deleted holder leaves their name and number, and no more. */
 function withoutDetailsOf(
@@ -23,14 +24,13 @@ function withoutDetailsOf(
 
 /** The state after a change, with an item in its log for all that the change did to existing records. */
 export function withLog(old: RegisterState, change: Change, phone: Phone, reason?: string): RegisterState {
-  const { alterations, deletedHolders } = alterationsOf(old, change, phone);
-  // Whatever a command did to the log itself counts for nothing.
+  const alterations = alterationsOf(old, change, phone);
+  // The log is rebuilt from the old one, so that no command can alter it.
   if (alterations.length === 0) return { ...change.state, corrections: old.corrections };
+  const { shareholders } = change.state;
+  const { removed } = differenceBetween(old.shareholders, shareholders, inNameOrder(phone));
+  const deletedHolders = removed.filter(({ id }) => currentIdOf(shareholders, id) === id);
   const at = phone.now().toISOString();
   const items = alterations.map((alteration) => ({ id: phone.newId(), at, reason, ...alteration }));
   return { ...change.state, corrections: withoutDetailsOf(deletedHolders, old.corrections).concat(items) };
 }
-
-/** Whether the change that led from one log to the other only added items to it. */
-export const hasOnlyGrown = (before: readonly Correction[], after: readonly Correction[]): boolean =>
-  after.slice(before.length).every(({ kind }) => kind !== 'holder-deleted' && kind !== 'batch-removed');

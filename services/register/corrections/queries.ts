@@ -1,13 +1,11 @@
-// Finding items in the log. It can be as long as the ledger, so each walk through it is a Work.
-import { type Correction, type Shareholder, type ShareTransaction, type Work } from '@/services/rules';
+// Finding items in the log.
+import type { Correction, Shareholder, ShareTransaction } from '@/services/rules';
 
-import { currentIdOf, holderById, idsOf } from '../queries/directory';
-import { entryById } from '../queries/entries';
+import { currentIdOf, holderById, idsOf } from '../holders/directory';
+import { entryById } from '../ledger/queries';
 import type { RegisterState } from '../state';
 
 type Log = RegisterState['corrections'];
-
-const ITEMS_PER_STEP = 1000;
 
 /** The id of the entry, holder, capital or distribution that an item is about. Of a merge, the holder who stayed. */
 export function subjectOf(item: Correction): string | undefined {
@@ -15,35 +13,28 @@ export function subjectOf(item: Correction): string | undefined {
   return 'before' in item ? item.before.id : undefined;
 }
 
-/** Visits the items, newest first, with the id of each record that they changed. */
-function* walking(log: Log, visit: (recordId: string, item: Correction) => void): Work<void> {
-  for (let index = log.length - 1; index >= 0; index--) {
-    const item = log[index];
-    const subject = subjectOf(item);
-    if (subject) visit(subject, item);
-    if (item.kind === 'holders-merged') {
-      item.movedEntryIds.forEach((id) => visit(id, item));
-      item.droppedEntries.forEach(({ id }) => visit(id, item));
-    }
-    if (index > 0 && index % ITEMS_PER_STEP === 0) yield 1 - index / log.length;
-  }
-}
+const entryIdsOfMerge = (item: Correction & { kind: 'holders-merged' }): string[] =>
+  item.droppedEntries.map(({ id }) => id).concat(item.movedEntryIds);
 
-/** The ids of all records that have been corrected. */
-export function* findCorrected(log: Log): Work<ReadonlySet<string>> {
+/** The ids of the entries in the ledger that have been corrected. */
+export function findCorrected(log: Log): ReadonlySet<string> {
   const ids = new Set<string>();
-  yield* walking(log, (id) => ids.add(id));
+  log.forEach((item) => {
+    if (item.kind === 'holders-merged') item.movedEntryIds.forEach((id) => ids.add(id));
+    else if ('after' in item) ids.add(item.after.id);
+  });
   return ids;
 }
 
 /** Newest first: the whole log, or the corrections of an entry, or of a holder and those merged into them. */
-export function* findCorrections(log: Log, holders: readonly Shareholder[], recordId?: string): Work<Log> {
+export function findCorrections(log: Log, holders: readonly Shareholder[], recordId?: string): Log {
   if (recordId === undefined) return log.slice().reverse();
   const holder = holderById(holders, recordId);
-  const ids = new Set(holder ? idsOf(holder) : [recordId]);
-  const found: Correction[] = [];
-  yield* walking(log, (id, item) => ids.has(id) && found.push(item));
-  return found;
+  const ids: (string | undefined)[] = holder ? idsOf(holder) : [recordId];
+  const isAbout = (item: Correction): boolean =>
+    ids.includes(subjectOf(item)) ||
+    (item.kind === 'holders-merged' && entryIdsOfMerge(item).includes(recordId));
+  return log.filter(isAbout).reverse();
 }
 
 export const correctionById = (log: Log, id: string): Correction | undefined =>

@@ -1,11 +1,14 @@
 // What the items of the log are found by.
 import { partiesOf, type Correction, type SearchTerms, type ShareTransaction } from '@/services/rules';
 
-import { piecesAmong } from '../entrySearch';
-import { cachedBy } from '../queries/cached';
+import { cachedBy } from '../cached';
+import { holderLabel } from '../holders/wording';
+import { ENTRY_FIELDS } from '../ledger/fields';
+import { piecesAmong } from '../ledger/search';
+import { TYPE_LABELS } from '../ledger/wording';
 import type { RegisterState } from '../state';
-import { holderLabel, TYPE_LABELS } from '../wording/records';
-import { changedEntryLabels, priceOf, type Notation } from './fields';
+import type { Notation } from '../wording';
+import { changedFields } from './difference';
 import { subjectOf } from './queries';
 import { describeCorrection, TITLES } from './words';
 
@@ -29,11 +32,22 @@ export function correctionTermsIn(
 
   // Most items are about entries. Their values are taken as they are, since wording them all takes too long.
   function ofEntries(item: Correction, versions: ShareTransaction[]): SearchTerms[] {
-    const texts = [TITLES[item.kind], ...(item.kind === 'entry-edited' ? changedEntryLabels(item) : [])];
+    const texts = [
+      TITLES[item.kind],
+      ...(item.kind === 'entry-edited'
+        ? changedFields(item.before, item.after).map((name) => ENTRY_FIELDS[name].label ?? '')
+        : []),
+    ];
     const pieces = texts.map(ofText);
     versions.forEach((entry) => {
       const { type, date, quantity, reference } = entry;
-      const values = [TYPE_LABELS[type], date, String(quantity), priceOf(entry, notation.marks), reference];
+      const values = [
+        TYPE_LABELS[type],
+        date,
+        String(quantity),
+        ENTRY_FIELDS.pricePerShare.show!(entry, { state, marks: notation.marks }),
+        reference,
+      ];
       pieces.push(...values.map(ofText), ...partiesOf(entry).map(ofParty));
     });
     return pieces;

@@ -16,14 +16,10 @@ import {
   saveShareholder,
   setArchived,
 } from '..';
-import {
-  correctionTermsIn,
-  describeBatchRemoval,
-  describeCorrection,
-  entriesOfMerge,
-  findCorrected,
-  findCorrections,
-} from '.';
+import { describeBatchRemoval } from '../batches/wording';
+import { entriesOfMerge, findCorrected, findCorrections } from './queries';
+import { correctionTermsIn } from './search';
+import { describeCorrection } from './words';
 
 const notation = { marks: ENGLISH, moment: (at) => at.slice(0, 10) };
 const SAMPLE = company({
@@ -188,11 +184,11 @@ test('a merge belongs to the holder who stays, with the duplicate’s correction
   const rename = saveShareholder({ name: 'Benn', registrationNumber: 'RN-2' }, 'Ben');
   const state = await stateAfter([rename, setArchived('Dee', true), mergeHolders('Ben', 'Ada')]);
   const { corrections, shareholders } = state;
-  const kindsOf = (id) => finished(findCorrections(corrections, shareholders, id)).map(({ kind }) => kind);
+  const kindsOf = (id) => findCorrections(corrections, shareholders, id).map(({ kind }) => kind);
   expect(kindsOf('Ada')).toEqual(['holders-merged', 'holder-edited']);
   expect(kindsOf('t1')).toEqual(['holders-merged']);
   expect(kindsOf('t0')).toEqual([]);
-  expect(['t0', 't1'].map((id) => finished(findCorrected(corrections)).has(id))).toEqual([false, true]);
+  expect(['t0', 't1'].map((id) => findCorrected(corrections).has(id))).toEqual([false, true]);
   expect(entriesOfMerge(state, corrections[2])).toMatchObject([
     { entry: { id: 't2', toShareholderId: 'Ben' }, isDropped: true },
     { entry: { id: 't1', toShareholderId: 'Ada' }, isDropped: false },

@@ -1,28 +1,28 @@
 // Each kind of item in the log, in words.
 import {
   formatCount,
-  formatDecimal,
   formatMoney,
+  HOLDER_FIELDS,
   type Correction,
   type LoggedHolder,
-  type Marks,
   type ShareTransaction,
 } from '@/services/rules';
 
-import type { BatchTotals } from '../queries/batches';
+import { describeBatch } from '../batches/wording';
+import { CAPITAL_FIELDS } from '../capital/fields';
+import { DISTRIBUTION_FIELDS } from '../dividends/fields';
+import { nameAndNumber } from '../holders/wording';
+import { ENTRY_FIELDS } from '../ledger/fields';
+import { describeEntry } from '../ledger/wording';
 import type { RegisterState } from '../state';
-import { countOf, describeEntry, nameAndNumber } from '../wording/records';
+import { countOf, type Notation } from '../wording';
 import {
-  capitalFields,
   changesBetween,
   describeChange,
-  entryExtras,
-  entryFields,
-  holderFields,
+  fieldsOf,
   isLongChange,
   type Field,
   type FieldChange,
-  type Notation,
 } from './fields';
 
 export type CorrectionWords = Readonly<{
@@ -53,6 +53,7 @@ export const TITLES: Readonly<Record<Correction['kind'], string>> = {
   'holder-deleted': 'Shareholder deleted',
   'holders-merged': 'Shareholders merged',
   'capital-edited': 'Capital edited',
+  'distribution-edited': 'Distribution edited',
   'distribution-deleted': 'Distribution deleted',
   'batch-removed': 'Batch removed',
   'records-lost': 'Records lost',
@@ -61,29 +62,20 @@ export const TITLES: Readonly<Record<Correction['kind'], string>> = {
 const DETAILS_ERASED = 'Their details were erased when the shareholder was deleted';
 const isErased = (holder: LoggedHolder): boolean => holder.createdAt === undefined;
 
-/** "600 transactions (12,000 shares) and 598 shareholders". */
-export function describeBatch({ entries, shares, holders }: BatchTotals, marks: Marks): string {
-  const quantity = `${formatDecimal(shares, marks)} share${shares === '1' ? '' : 's'}`;
-  return [
-    entries > 0 && `${countOf(entries, 'transaction', marks)} (${quantity})`,
-    holders > 0 && countOf(holders, 'shareholder', marks),
-  ]
-    .filter(Boolean)
-    .join(' and ');
-}
-
 function partsOf(item: Correction, state: RegisterState, { marks, moment }: Notation): Parts {
+  const context = { state, marks };
+  const { pricePerShare, reference } = ENTRY_FIELDS;
   const entered = (at?: string): Field => ({ label: 'Entered', value: at && moment(at) });
   const onWholeEntry = (entry: ShareTransaction): Parts => ({
     subject: describeEntry(state, entry, marks),
-    details: [...entryExtras(entry, marks), entered(entry.createdAt)],
+    details: [...fieldsOf({ pricePerShare, reference }, entry, context), entered(entry.createdAt)],
   });
 
   switch (item.kind) {
     case 'entry-edited':
       return {
         subject: describeEntry(state, item.after, marks),
-        changes: changesBetween(item, (entry) => entryFields(state, entry, marks)),
+        changes: changesBetween(ENTRY_FIELDS, item, context),
       };
     case 'entry-moved': {
       const [before, after] = item.places.map((place) => formatCount(place, marks));
@@ -99,7 +91,7 @@ function partsOf(item: Correction, state: RegisterState, { marks, moment }: Nota
     case 'holder-edited': {
       const { before, after } = item;
       const subject = nameAndNumber(after);
-      const changes = changesBetween(item, holderFields);
+      const changes = changesBetween(HOLDER_FIELDS, item, context);
       if (before.archived !== after.archived && changes.length === 1)
         return { title: `Shareholder ${after.archived ? 'archived' : 'unarchived'}`, subject };
       return { subject, changes, remarks: [isErased(after) && DETAILS_ERASED] };
@@ -108,7 +100,7 @@ function partsOf(item: Correction, state: RegisterState, { marks, moment }: Nota
       return { subject: nameAndNumber(item.before) };
     case 'holders-merged': {
       const { duplicate, after, movedEntryIds: moved, droppedEntries: dropped } = item;
-      const kept = holderFields(duplicate)
+      const kept = fieldsOf(HOLDER_FIELDS, duplicate, context)
         .filter(({ isText }) => isText)
         .map((field) => ({ ...field, label: `Duplicate’s ${field.label.toLowerCase()}` }));
       return {
@@ -118,13 +110,16 @@ function partsOf(item: Correction, state: RegisterState, { marks, moment }: Nota
           dropped.length > 0 && `${countOf(dropped.length, 'transfer', marks)} between the two dropped`,
           isErased(after) && DETAILS_ERASED,
         ],
-        changes: changesBetween(item, holderFields),
+        changes: changesBetween(HOLDER_FIELDS, item, context),
         details: [...kept, { ...entered(duplicate.createdAt), label: 'Duplicate entered' }],
       };
     }
     case 'capital-edited':
+      return { changes: changesBetween(CAPITAL_FIELDS, item, context) };
+    case 'distribution-edited':
       return {
-        changes: changesBetween(item, (capital) => capitalFields(capital, marks)),
+        subject: `Record date ${item.after.recordDate}`,
+        changes: changesBetween(DISTRIBUTION_FIELDS, item, context),
       };
     case 'distribution-deleted': {
       const { pool, currency, currencyDecimals, recordDate, paymentDate, createdAt } = item.before;

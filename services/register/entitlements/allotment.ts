@@ -11,11 +11,10 @@ import {
   type Shareholder,
 } from '@/services/rules';
 
+import { asBatch } from '../batches/commands';
+import type { Holding } from '../capTable/holdings';
 import type { Command } from '../command';
-import { asBatch } from '../commands/batches';
-import { addEntries } from '../commands/entries';
-import { cachedBy } from '../queries/cached';
-import type { Holding } from '../queries/holdings';
+import { addEntries } from '../ledger/commands';
 
 /** `lowerings` has what was typed on each line that the user changed, by the holder's id. */
 export type Offer = Readonly<{ ratio: Ratio; lowerings: ReadonlyMap<string, string>; marks: Marks }>;
@@ -37,9 +36,12 @@ export type Allotment = Readonly<{
 
 export type AllotmentLine = Readonly<{ entitled: number; dropped: ShareAmount; taken: Reading<number> }>;
 
-export type IssueTerms = Readonly<{ issueDate: string; price?: Price; reference?: string }>;
-
-const balancesOf = cachedBy((holdings: readonly Holding[]) => holdings.map(({ shares }) => shares));
+export type IssueTerms = Readonly<{
+  recordDate: string;
+  issueDate: string;
+  price?: Price;
+  reference?: string;
+}>;
 
 function takenUpBy(holder: Shareholder, entitled: number, { lowerings, marks }: Offer): Reading<number> {
   if (holder.archived) return accept(0);
@@ -49,7 +51,10 @@ function takenUpBy(holder: Shareholder, entitled: number, { lowerings, marks }: 
 
 /** Gives nothing where the ratio makes more shares than can be counted. */
 export function allot(holdings: readonly Holding[], offer: Offer): Allotment | undefined {
-  const entitlements = entitlementsOf(balancesOf(holdings), offer.ratio);
+  const entitlements = entitlementsOf(
+    holdings.map(({ shares }) => shares),
+    offer.ratio,
+  );
   if (!entitlements) return undefined;
   const archived: Shareholder[] = [];
   let misread: Shareholder | undefined;
@@ -87,8 +92,8 @@ export function allotmentLine({ offer }: Allotment, { holder, shares }: Holding)
 
 /** Saves an ordinary Issue for each holder who gets shares, all as one batch. */
 export function issueToAll(
-  { holdings, quantities }: Allotment,
-  { issueDate, price, reference }: IssueTerms,
+  { holdings, quantities, offer }: Allotment,
+  { recordDate, issueDate, price, reference }: IssueTerms,
 ): Command {
   const entries = holdings.map(({ holder }, index) => ({
     type: 'issue' as const,
@@ -99,7 +104,7 @@ export function issueToAll(
     priceCurrency: price?.currency,
     reference,
   }));
-  return asBatch((batchId) =>
+  return asBatch({ kind: 'issue-to-all', ...offer.ratio, recordDate, issueDate }, (batchId) =>
     addEntries(
       entries.filter(({ quantity }) => quantity > 0),
       batchId,

@@ -1,7 +1,16 @@
-import { entriesOn, formatCount, LIMITS, type Marks, type Ratio, type ShareAmount } from '@/services/rules';
+import {
+  entriesOn,
+  excessOver,
+  formatCount,
+  LIMITS,
+  type Marks,
+  type Ratio,
+  type ShareAmount,
+} from '@/services/rules';
 
+import { holderLabel } from '../holders/wording';
 import type { RegisterState } from '../state';
-import { countOf, holderLabel } from '../wording/records';
+import { countOf } from '../wording';
 import type { Allotment } from './allotment';
 
 /** Why an allotment cannot be saved. `needsCapital` says that more authorized shares would help. */
@@ -19,8 +28,8 @@ export function obstacleTo(
   state: RegisterState,
   marks: Marks,
 ): Obstacle | undefined {
-  const { issued, unissued } = state.position;
-  if (!allotment || allotment.total > LIMITS.count - issued) {
+  const { issued } = state.position;
+  if (!allotment || excessOver(LIMITS.count, issued, allotment.total) > 0) {
     return { text: 'This ratio gives more shares than any company can authorize.' };
   }
   const { misread, total, notTakenUp } = allotment;
@@ -29,10 +38,11 @@ export function obstacleTo(
     const why = notTakenUp > 0 ? 'Everyone is left out' : 'No one gets a whole share';
     return { text: `${why}, so there is nothing to issue.` };
   }
-  if (total <= unissued) return undefined;
+  const excess = excessOver(state.authorized, issued, total);
+  if (excess <= 0) return undefined;
   const needed = formatCount(issued + total, marks);
   return {
-    text: `This needs ${needed} authorized shares, ${formatCount(total - unissued, marks)} more than now.`,
+    text: `This needs ${needed} authorized shares, ${formatCount(excess, marks)} more than now.`,
     needsCapital: true,
   };
 }

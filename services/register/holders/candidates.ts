@@ -1,7 +1,7 @@
 import type { Shareholder } from '@/services/rules';
 
-import { namesakesOf } from '../queries/directory';
 import type { Holders } from '../state';
+import { namesakesOf } from './directory';
 
 /** Whom a holder could be merged with: first those who share a name, a former name or the email, then the rest. */
 export function mergeCandidates(holders: Holders, holder: Shareholder): Holders {

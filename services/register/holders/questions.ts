@@ -1,11 +1,11 @@
 // What the user is told before deleting or merging a holder.
 import type { Distribution, Marks, Shareholder } from '@/services/rules';
 
-import type { MergePlan } from '../commands/merge';
-import type { Consequence } from '../corrections/questions';
-import { paymentsTo } from '../queries/payouts';
+import { paymentsTo } from '../dividends/payouts';
 import type { RegisterState } from '../state';
-import { countOf, nameAndNumber } from '../wording/records';
+import { countOf, type Consequence } from '../wording';
+import type { MergePlan } from './merge';
+import { nameAndNumber } from './wording';
 
 /** How many saved distributions have a line for a holder. After a merge, one can have several. */
 export const timesPaid = (distributions: readonly Distribution[], holder: Shareholder): number =>

@@ -11,16 +11,16 @@ import {
   type Work,
 } from '@/services/rules';
 
-import { holderById } from '../queries/directory';
+import { holderById } from '../holders/directory';
+import { describeRefusal } from '../refusalWording';
 import type { RegisterState } from '../state';
-import { describeRefusal } from '../wording/refusals';
 import { isReadable, ROWS_PER_STEP, type Draft, type DraftEntry, type Paste, type PasteLine } from './draft';
 import { formerIdentities } from './former';
 import { COUNTED_ALREADY, countedInOpening } from './opening';
 import { Parties } from './parties';
 
 type Terms = Pick<DraftEntry, 'date' | 'type' | 'quantity'>;
-const termsOf = ({ date, type, quantity }: Terms): string => `${date} ${type} ${quantity}`;
+const entryKey = ({ date, type, quantity }: Terms): string => `${date} ${type} ${quantity}`;
 
 /** The stored entries on a list's dates. Each stands for one pasted row at most, so that equal rows all count. */
 class StoredEntries {
@@ -31,7 +31,7 @@ class StoredEntries {
     for (let index = 0; index < ledger.length; index++) {
       const entry = ledger[index];
       if (!dates.has(entry.date)) continue;
-      const key = `${termsOf(entry)} ${entry.fromShareholderId} ${entry.toShareholderId}`;
+      const key = `${entryKey(entry)} ${entry.fromShareholderId} ${entry.toShareholderId}`;
       const equals = this.byParties.get(key);
       if (equals) equals.push(entry);
       else this.byParties.set(key, [entry]);
@@ -41,19 +41,19 @@ class StoredEntries {
 
   private count(entry: ShareTransaction, change: number): void {
     if (entry.batchId)
-      this.pastedLeft.set(termsOf(entry), (this.pastedLeft.get(termsOf(entry)) ?? 0) + change);
+      this.pastedLeft.set(entryKey(entry), (this.pastedLeft.get(entryKey(entry)) ?? 0) + change);
   }
 
   claim(entry: DraftEntry): boolean {
     const stored =
-      this.byParties.size > 0 && this.byParties.get(`${termsOf(entry)} ${entry.from} ${entry.to}`)?.pop();
+      this.byParties.size > 0 && this.byParties.get(`${entryKey(entry)} ${entry.from} ${entry.to}`)?.pop();
     if (stored) this.count(stored, -1);
     return !!stored;
   }
 
   /** Whether an earlier paste has an entry that differs only in its parties, and that no row stands for. */
   hasLookalike(entry: DraftEntry): boolean {
-    return this.pastedLeft.size > 0 && !!this.pastedLeft.get(termsOf(entry));
+    return this.pastedLeft.size > 0 && !!this.pastedLeft.get(entryKey(entry));
   }
 }
 

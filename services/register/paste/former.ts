@@ -1,8 +1,8 @@
 // A list may be older than a rename, a new number or a merge. Its rows must still find their holders.
 import { comparable, registrationKey, type HolderIdentity, type Shareholder } from '@/services/rules';
 
-import { cachedByPair } from '../queries/cached';
-import { currentIdOf, holderById } from '../queries/directory';
+import { cachedByPair } from '../cached';
+import { currentIdOf, holderById } from '../holders/directory';
 import type { Holders, RegisterState } from '../state';
 
 type Index = Map<string, Shareholder[]>;

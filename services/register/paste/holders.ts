@@ -10,9 +10,9 @@ import {
   type Work,
 } from '@/services/rules';
 
-import { holderWithNumberKey, namesakesOf } from '../queries/directory';
+import { holderWithNumberKey, namesakesOf } from '../holders/directory';
+import { describeRefusal } from '../refusalWording';
 import type { RegisterState } from '../state';
-import { describeRefusal } from '../wording/refusals';
 import { isReadable, ROWS_PER_STEP, type Draft, type DraftEntry, type Paste, type PasteLine } from './draft';
 import { formerIdentities } from './former';
 

@@ -1,16 +1,7 @@
-import { nextRegistrationNumber, registrationKey, type ShareholderDetails } from '@/services/rules';
+import { numbersAfter, registrationKey, type ShareholderDetails } from '@/services/rules';
 
-import { suggestedNumber } from '../queries/directory';
+import { suggestedNumber } from '../holders/directory';
 import type { Holders } from '../state';
-
-/** Counts on from `first`, in the digits that differ in `second`. */
-function seriesFrom(first: string, second: string): (step: number) => string {
-  let kept = 0;
-  while (first[first.length - 1 - kept] === second[second.length - 1 - kept]) kept++;
-  const after = first.slice(first.length - kept);
-  const [, before, counter] = /^([^]*?)(\d{1,15})$/.exec(first.slice(0, first.length - kept))!;
-  return (step) => before + String(Number(counter) + step).padStart(counter.length, '0') + after;
-}
 
 /**
  * Gives each holder without a number the next one, in the pattern of the list's own numbers, or else of the
@@ -24,11 +15,9 @@ export function offerNumbers(holders: ShareholderDetails[], stored: Holders): st
   );
   const own = holders.findLast(({ registrationNumber }) => /\d/.test(registrationNumber))?.registrationNumber;
 
-  const seriesLike = (pattern: string): ((step: number) => string) | undefined => {
-    const first = nextRegistrationNumber(pattern, keys);
-    const second = first && nextRegistrationNumber(first, [...keys, registrationKey(first)]);
-    return second ? seriesFrom(first, second) : undefined;
-  };
-  const numberAt = seriesLike(own ?? suggestedNumber(stored)) ?? seriesLike('0') ?? seriesFrom('N1', 'N2');
+  const numberAt =
+    numbersAfter(own ?? suggestedNumber(stored), keys) ??
+    numbersAfter('0', keys) ??
+    numbersAfter('N0', keys)!;
   return lacking.map((holder, step) => (holder.registrationNumber = numberAt(step)));
 }

@@ -1,7 +1,7 @@
 // Who the parties of pasted transactions are.
 import { comparable, registrationKey, type ShareholderDetails } from '@/services/rules';
 
-import { holderById, holderWithNumber, namesakesOf } from '../queries/directory';
+import { holderById, holderWithNumber, namesakesOf } from '../holders/directory';
 import type { Holders } from '../state';
 import { NEW_HOLDER, type HolderRef, type PastedParty } from './draft';
 import type { Former } from './former';

@@ -1,18 +1,25 @@
 // All that the preview of a paste shows, and that Confirm saves.
-import { cautionsAbout, LIMITS, readEntryList, readHolderList, type Work } from '@/services/rules';
+import {
+  cautionsAbout,
+  excessOver,
+  LIMITS,
+  readEntryList,
+  readHolderList,
+  type Work,
+} from '@/services/rules';
 
+import { asBatch } from '../batches/commands';
 import { andThen, refuse, type Command } from '../command';
-import { asBatch } from '../commands/batches';
-import { addEntries } from '../commands/entries';
-import { addHolders } from '../commands/shareholders';
+import { describeTouched } from '../dividends/touched';
+import { addHolders } from '../holders/commands';
+import { addEntries } from '../ledger/commands';
+import { describeRefusal } from '../refusalWording';
 import type { RegisterState } from '../state';
-import { describeTouched } from '../wording/records';
-import { describeRefusal } from '../wording/refusals';
 import type { Draft, HolderRef, Paste, PasteLine } from './draft';
 import { draftEntries } from './entries';
 import { draftHolders } from './holders';
 import { offerNumbers } from './numbers';
-import { markShortfalls, touchedBy } from './trial';
+import { markShortfalls, trialEntries } from './trial';
 
 export type RowStatus = 'problem' | 'added' | 'already' | 'left-out' | 'passed-over';
 
@@ -85,7 +92,7 @@ export function* planPaste(state: RegisterState, paste: Paste): Work<PastePlan> 
     problems.push(describeRefusal({ rule: 'too-many', records }, state, marks));
   }
   const authorizedNeeded =
-    issuedAfter > state.authorized && issuedAfter <= LIMITS.count ? issuedAfter : undefined;
+    excessOver(state.authorized, issuedAfter) > 0 && issuedAfter <= LIMITS.count ? issuedAfter : undefined;
   const isSettled =
     problems.length + rows.problem.length === 0 && parties.every(({ ref }) => ref !== undefined);
   return {
@@ -98,7 +105,7 @@ export function* planPaste(state: RegisterState, paste: Paste): Work<PastePlan> 
       paste.list,
       rows.added.map((index) => lines[index].row),
       entries.map(({ line }) => lines[line].row),
-    ).concat(describeTouched(touchedBy(draft, state), marks) ?? []),
+    ).concat(describeTouched(state, [], trialEntries(draft), marks) ?? []),
     issued: sums.issue,
     outstandingAfter: state.position.outstanding + sums.issue - sums.buyback,
     authorizedNeeded,
@@ -107,24 +114,20 @@ export function* planPaste(state: RegisterState, paste: Paste): Work<PastePlan> 
 }
 
 /** Saves what the preview showed as one batch, or nothing. */
-export function savePaste({ state: shown, holders, entries, canSave }: PastePlan): Command {
-  const addAll = asBatch((batchId) =>
-    andThen(addHolders(holders, batchId), ({ recordIds }) => {
-      const idOf = (ref?: HolderRef): string | undefined => (typeof ref === 'number' ? recordIds[ref] : ref);
-      const details = entries.map(
-        ({ type, date, from, to, quantity, pricePerShare, priceCurrency, reference }) => ({
-          type,
-          date,
-          fromShareholderId: idOf(from),
-          toShareholderId: idOf(to),
-          quantity,
-          pricePerShare,
-          priceCurrency,
-          reference,
-        }),
-      );
-      return addEntries(details, batchId);
-    }),
+export function savePaste({ state: shown, holders, entries, canSave, paste }: PastePlan): Command {
+  const addAll = asBatch(
+    { kind: paste.kind === 'holders' ? 'opening-shares' : 'pasted-history' },
+    (batchId) =>
+      andThen(addHolders(holders, batchId), ({ recordIds }) => {
+        const idOf = (ref?: HolderRef): string | undefined =>
+          typeof ref === 'number' ? recordIds[ref] : ref;
+        const details = entries.map((each) => ({
+          ...each,
+          fromShareholderId: idOf(each.from),
+          toShareholderId: idOf(each.to),
+        }));
+        return addEntries(details, batchId);
+      }),
   );
   return (state, phone) => {
     const isCurrent = (['capital', 'shareholders', 'transactions', 'corrections'] as const).every(

@@ -2,22 +2,19 @@
 import {
   columnOf,
   comparable,
-  compareText,
   isRecord,
   LIMITS,
   placedLast,
   replay,
   splicedLedger,
   withProblem,
-  type Distribution,
   type Unplaced,
   type Work,
 } from '@/services/rules';
 
-import { distributionsBehind } from '../corrections/questions';
-import { holderById } from '../queries/directory';
+import { holderById } from '../holders/directory';
 import type { RegisterState } from '../state';
-import { countOf, isolated } from '../wording/records';
+import { countOf, isolated } from '../wording';
 import type { Draft, HolderRef, Paste } from './draft';
 
 // Each shortfall costs a replay.
@@ -28,7 +25,7 @@ const STRANGER = 'No shareholder has this name. Mend it, or say who it is under 
 const idOf = (ref?: HolderRef): string | undefined => (typeof ref === 'number' ? TRIAL + ref : ref);
 const placeOf = (id: string): number => (id.startsWith(TRIAL) ? Number(id.slice(TRIAL.length)) : -1);
 
-const trialEntries = ({ entries }: Draft): Unplaced[] =>
+export const trialEntries = ({ entries }: Draft): Unplaced[] =>
   entries.map(({ type, date, from, to, quantity }, place) => ({
     id: TRIAL + place,
     type,
@@ -38,13 +35,6 @@ const trialEntries = ({ entries }: Draft): Unplaced[] =>
     quantity,
     createdAt: '',
   }));
-
-/** The saved distributions whose holdings the paste would change. */
-export function touchedBy(draft: Draft, { distributions }: RegisterState): Distribution[] {
-  if (distributions.length === 0) return [];
-  const entries = trialEntries(draft).sort((a, b) => compareText(a.date, b.date));
-  return distributionsBehind(distributions, entries);
-}
 
 /** The cells of the rows that add no entry yet. Whoever they name may be short only for that reason. */
 function cellsInWaiting({ lines, entries }: Draft): Set<string> {

@@ -11,9 +11,11 @@ import {
   type PastedHolder,
 } from '@/services/rules';
 
-import { cachedBy } from '../queries/cached';
-import { holderById, holderWithNumber } from '../queries/directory';
-import { countOf, holderLabel, isolated, nameAndNumber, numberLabel, TYPE_LABELS } from '../wording/records';
+import { cachedBy } from '../cached';
+import { holderById, holderWithNumber } from '../holders/directory';
+import { holderLabel, nameAndNumber, numberLabel } from '../holders/wording';
+import { TYPE_LABELS } from '../ledger/wording';
+import { countOf, isolated } from '../wording';
 import type { HolderRef, PastedParty, PasteLine } from './draft';
 import { statusOf, type PastePlan } from './plan';
 

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { COLLECTIONS } from '@/services/storage';
+import { COLLECTIONS } from '@/services/storage/repository';
 import {
   diskWith,
   FakeStorage,
@@ -15,7 +15,7 @@ import { commandFor, steps } from '@/tests/randomCommands';
 import { goOnAndReopen, idsOf, open, salvage } from '@/tests/salvaging';
 import { company, issue, times } from '@/tests/samples';
 
-import { recordsOf } from '../register';
+import { recordsOf } from '../state';
 
 const textsOf = (records) => records.map((record) => JSON.stringify(record));
 const holdingsOf = ({ position }) => Object.fromEntries([...position.balances].filter(([, held]) => held));

@@ -1,12 +1,12 @@
 import type { Collection, RecordOf, Salvage } from '@/services/storage/repository';
 
-/** Records that are gone. `after` and `before` are the survivors on either side, where their place is known. */
+/** Records that are gone. `after` and `before` are the recovered records on either side, where their place is known. */
 export type Loss = {
   [C in Collection]: { collection: C; count?: number; after?: RecordOf[C]; before?: RecordOf[C] };
 }[Collection];
 
-export function lossesIn(survivors: Salvage['survivors'], collection: Collection): Loss[] {
-  const { records, gaps } = survivors[collection];
+export function lossesIn(recovered: Salvage['recovered'], collection: Collection): Loss[] {
+  const { records, gaps } = recovered[collection];
   return gaps.map(({ at, count }) => {
     const neighbours = at === undefined ? {} : { after: records[at - 1], before: records[at] };
     return { collection, count, ...neighbours } as Loss;

@@ -1,7 +1,8 @@
 import { partiesOf, registrationKey, type HolderIdentity, type Shareholder } from '@/services/rules';
 
+import { payeeOf } from '../dividends/payouts';
+import { holderById } from '../holders/directory';
 import type { Phone } from '../phone';
-import { holderById } from '../queries/directory';
 import type { RegisterState } from '../state';
 
 type Records = Pick<RegisterState, 'shareholders' | 'transactions' | 'distributions' | 'corrections'>;
@@ -17,15 +18,7 @@ function lastKnown(ids: ReadonlySet<string>, { distributions, corrections }: Rec
   function note(at: string, { id, name, registrationNumber }: HolderIdentity): void {
     if (ids.has(id) && at >= (latest.get(id)?.at ?? '')) latest.set(id, { at, id, name, registrationNumber });
   }
-  for (const { createdAt, lines } of distributions) {
-    for (const {
-      shareholderId: id,
-      nameAtTime: name,
-      registrationNumberAtTime: registrationNumber,
-    } of lines) {
-      note(createdAt, { id, name, registrationNumber });
-    }
-  }
+  for (const { createdAt, lines } of distributions) lines.forEach((line) => note(createdAt, payeeOf(line)));
   for (const item of corrections) {
     if ((item.kind !== 'holder-edited' && item.kind !== 'holders-merged') || !ids.has(item.after.id))
       continue;

@@ -1,5 +1,6 @@
 // What is left of a damaged register, and the sound register that can be made of it.
 import {
+  authorizedBy,
   balanceOf,
   byLedgerOrder,
   compareText,
@@ -13,9 +14,9 @@ import {
 } from '@/services/rules';
 import { COLLECTIONS, type Salvage } from '@/services/storage/repository';
 
-import { authorizedBy } from '../open';
+import { validPosition } from '../capTable/holdings';
+import { FIRST_COLLECTIONS } from '../open';
 import { inNameOrder, type Phone } from '../phone';
-import { validPosition } from '../queries/holdings';
 import type { RegisterState } from '../state';
 import { lossesIn, type Loss } from './losses';
 import { placeholdersFor } from './placeholders';
@@ -42,19 +43,20 @@ function inTimeOrder<Item>(
   return isShuffled ? inOrder(records, (a, b) => compareText(timeOf(a), timeOf(b))) : records;
 }
 
-export function remnantOf({ survivors, isLastChangeInDoubt }: Salvage, phone: Phone): Remnant {
-  const capital = survivors.capital.records.find(authorizedBy);
+export function remnantOf({ recovered, isLastChangeInDoubt }: Salvage, phone: Phone): Remnant {
+  const capital = recovered.capital.records.find(authorizedBy);
   const authorized = (capital && authorizedBy(capital)) ?? LIMITS.count;
   const losses: Loss[] = COLLECTIONS.flatMap((collection) => {
-    if (collection !== 'capital') return lossesIn(survivors, collection);
+    if (collection !== 'capital') return lossesIn(recovered, collection);
     return capital ? [] : [{ collection }];
   });
 
   const records = {
-    shareholders: inOrder(survivors.shareholders.records, inNameOrder(phone)),
-    transactions: inOrder(survivors.transactions.records, byLedgerOrder),
-    distributions: inTimeOrder(survivors.distributions, (each) => each.createdAt),
-    corrections: inTimeOrder(survivors.corrections, (each) => each.at),
+    shareholders: inOrder(recovered.shareholders.records, inNameOrder(phone)),
+    transactions: inOrder(recovered.transactions.records, byLedgerOrder),
+    distributions: inTimeOrder(recovered.distributions, (each) => each.createdAt),
+    corrections: inTimeOrder(recovered.corrections, (each) => each.at),
+    batches: recovered.batches.records,
   };
   const placeholders = placeholdersFor(records, phone);
   const shareholders = insertInOrder(records.shareholders, placeholders, inNameOrder(phone));
@@ -63,7 +65,7 @@ export function remnantOf({ survivors, isLastChangeInDoubt }: Salvage, phone: Ph
   const failing = new Set(failingEntries);
   const transactions = records.transactions.filter((entry) => !failing.has(entry));
   const position = validPosition(replay(transactions, authorized));
-  const found = { ...records, capital, shareholders, historyRead: true, authorized, position };
+  const found = { ...records, capital, shareholders, authorized, position };
 
   const mustUnarchive = (holder: Shareholder): boolean =>
     holder.archived && balanceOf(position, holder.id) > 0;
@@ -83,6 +85,6 @@ export function remnantOf({ survivors, isLastChangeInDoubt }: Salvage, phone: Ph
     isCapTableRight:
       !isLastChangeInDoubt &&
       placeholders.length + failingEntries.length === 0 &&
-      losses.every(({ collection }) => collection === 'distributions' || collection === 'corrections'),
+      losses.every(({ collection }) => !FIRST_COLLECTIONS.includes(collection)),
   };
 }

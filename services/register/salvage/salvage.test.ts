@@ -1,5 +1,5 @@
 import { finished } from '@/services/rules';
-import { COLLECTIONS } from '@/services/storage';
+import { COLLECTIONS } from '@/services/storage/repository';
 import {
   atEveryWrite,
   diskWith,
@@ -14,7 +14,6 @@ import { LONG_LOG, LONG_REGISTER } from '@/tests/longRegister';
 import { goOnAndReopen, idsOf, open, salvage } from '@/tests/salvaging';
 import { company, distributionOf, ENGLISH, issue, transfer } from '@/tests/samples';
 
-import { describeGoingOn } from '.';
 import {
   addEntry,
   confirmDistribution,
@@ -28,8 +27,9 @@ import {
   totalsOf,
 } from '..';
 import format1 from '../../storage/fixtures/format-1.json';
+import { describeGoingOn } from './wording';
 
-const WHOLE = { ...LONG_REGISTER, corrections: LONG_LOG };
+const WHOLE = { batches: [], ...LONG_REGISTER, corrections: LONG_LOG };
 
 /** The last change is to the log, so that the commit record has no third copy of any other document. */
 const wholeStore = async (collections = WHOLE) =>
@@ -45,7 +45,7 @@ test.each(Object.entries(VALUE_DAMAGE))(
   async (how, damage) => {
     const whole = await wholeStore();
     const keys = keysWithSpare(whole);
-    expect(keys).toHaveLength(18);
+    expect(keys).toHaveLength(COLLECTIONS.length + 13);
 
     for (const key of keys) {
       const storage = withPairDamaged(whole, key, damage);
@@ -64,17 +64,17 @@ test.each(Object.entries(VALUE_DAMAGE))(
           ? name === 'capital'
           : key.startsWith(`register/${name}/part/`) &&
             (/-\d$/.test(key) ? id === 'd2' : whole.disk.get(key).includes(`{"id":"${id}"`));
-      const survivors = Object.fromEntries(
+      const recovered = Object.fromEntries(
         COLLECTIONS.map((name) => [name, WHOLE[name].filter((each) => !isLost(name, each))]),
       );
       const { found, placeholders, losses } = salvaged;
       expect(found.shareholders.filter((each) => !placeholders.includes(each))).toEqual(
-        survivors.shareholders,
+        recovered.shareholders,
       );
       for (const name of ['transactions', 'distributions', 'corrections'])
-        expect(JSON.stringify(found[name])).toBe(JSON.stringify(survivors[name]));
+        expect(JSON.stringify(found[name])).toBe(JSON.stringify(recovered[name]));
       expect(losses.map(({ collection, count = 1 }) => [collection, count])).toEqual(
-        COLLECTIONS.map((name) => [name, WHOLE[name].length - survivors[name].length]).filter(
+        COLLECTIONS.map((name) => [name, WHOLE[name].length - recovered[name].length]).filter(
           ([, count]) => count > 0,
         ),
       );
@@ -86,10 +86,10 @@ test.each(Object.entries(VALUE_DAMAGE))(
 
       const { after, state } = await goOnAndReopen(salvaged, storage, WHOLE.capital[0]);
       const setAside = state.corrections
-        .slice(survivors.corrections.length)
+        .slice(recovered.corrections.length)
         .flatMap((item) => item.before ?? []);
-      expect(idsOf([...state.transactions, ...setAside])).toEqual(idsOf(survivors.transactions));
-      expect(idsOf(state.distributions)).toEqual(idsOf(survivors.distributions));
+      expect(idsOf([...state.transactions, ...setAside])).toEqual(idsOf(recovered.transactions));
+      expect(idsOf(state.distributions)).toEqual(idsOf(recovered.distributions));
       expect(state.shareholders).toHaveLength(401);
 
       const kept = [...after.disk.values()].map((value) => value.trimEnd());
@@ -191,9 +191,9 @@ test('a placeholder keeps the former names and dividends of those who were merge
 
   await (await salvage(repositoryOn(wreck))).goOn();
   const state = (await open(wreck.restarted())).register.current();
-  const survivor = holderById(state.shareholders, 'B');
-  expect(survivor).toMatchObject({ notes: expect.stringContaining('lost'), formerNames: ['A'] });
-  expect(totalsOf(paymentsTo(state.distributions, survivor))).toEqual([['USD', '180']]);
+  const record = holderById(state.shareholders, 'B');
+  expect(record).toMatchObject({ notes: expect.stringContaining('lost'), formerNames: ['A'] });
+  expect(totalsOf(paymentsTo(state.distributions, record))).toEqual([['USD', '180']]);
   expect(finished(findContradicted(state)).size).toBe(0);
 });
 

@@ -1,11 +1,11 @@
 import { COLLECTIONS, type Changes, type Repository } from '@/services/storage/repository';
 
-import type { Notation } from '../corrections';
 import { withLog } from '../corrections/log';
 import { failureOf, type OpenFailure } from '../open';
 import type { Phone } from '../phone';
-import { createRegister, recordsOf, type Register } from '../register';
-import type { RegisterState } from '../state';
+import { createRegister, type Register } from '../register';
+import { recordsOf, type RegisterState } from '../state';
+import type { Notation } from '../wording';
 import { remnantOf, type Remnant } from './remnant';
 import { describeLosses, SET_ASIDE_REASON } from './wording';
 

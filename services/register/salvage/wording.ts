@@ -1,7 +1,6 @@
 import { formatCount, type Marks } from '@/services/rules';
 
-import type { Notation } from '../corrections';
-import { countOf, isolated } from '../wording/records';
+import { countOf, isolated, type Notation } from '../wording';
 import type { Loss } from './losses';
 import type { Remnant } from './remnant';
 
@@ -10,6 +9,7 @@ const NOUNS = {
   transactions: 'transaction',
   distributions: 'distribution',
   corrections: 'correction',
+  batches: 'batch description',
 };
 
 export const SET_ASIDE_REASON = 'Set aside after records were lost';
@@ -46,6 +46,8 @@ function whereabouts(loss: Exclude<Loss, { collection: 'capital' }>, { moment }:
       const [after, before] = [loss.after, loss.before].map((item) => item && moment(item.at));
       return rangeOf(after, before, ['made between', 'made after', 'made before']);
     }
+    default:
+      return '';
   }
 }
 

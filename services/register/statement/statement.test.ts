@@ -6,7 +6,7 @@ import { slowReplay } from '@/tests/oracle';
 import { buyback, company, distributionOf, issue, transactionsOf, transfer } from '@/tests/samples';
 
 import { mergeHolders } from '..';
-import { describeMembership, statementFor } from '.';
+import { describeMembership, statementFor } from './statement';
 
 const NAMES = ['A', 'B', 'C', 'D'];
 const DATES = ['2023-12-31', '2024-01-01', '2024-01-02', '2024-06-30', '2024-12-31', '2025-01-01'];

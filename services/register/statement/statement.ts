@@ -14,11 +14,11 @@ import {
   type Work,
 } from '@/services/rules';
 
-import { currentIdOf, identityTermsOf } from '../queries/directory';
-import { validPosition } from '../queries/holdings';
-import { paidOn, totalsByCurrency, type CurrencyAmount, type Payment } from '../queries/payouts';
+import { validPosition } from '../capTable/holdings';
+import { paidOn, payeeOf, totalsByCurrency, type CurrencyAmount, type Payment } from '../dividends/payouts';
+import { currentIdOf } from '../holders/directory';
+import { identityTermsOf } from '../holders/search';
 import type { Holders, RegisterState } from '../state';
-import { payeeOf } from '../wording/records';
 
 export type StatementLine = Readonly<
   Flow & {
@@ -42,17 +42,15 @@ export type Statement = Readonly<{
   lines: readonly StatementLine[];
 }>;
 
-const HOLDERS_PER_STEP = 1000;
 const NO_FLOW: Flow = { sharesIn: 0, sharesOut: 0 };
 
 function* paymentsByHolder(paid: readonly Distribution[], holders: Holders): Work<Map<string, Payment[]>> {
   const payments = new Map<string, Payment[]>();
   for (const distribution of paid) {
-    for (let i = 0; i < distribution.lines.length; i++) {
-      const line = distribution.lines[i];
+    yield 0;
+    for (const line of distribution.lines) {
       const id = currentIdOf(holders, line.shareholderId);
       (payments.get(id) ?? payments.set(id, []).get(id)!).push({ distribution, line });
-      if (i % HOLDERS_PER_STEP === 0) yield 1;
     }
   }
   return payments;
@@ -68,17 +66,14 @@ export function* statementFor(state: RegisterState, period: Period): Work<Statem
   const { transactions, shareholders } = state;
   const replayTo = startReplay(transactions, state.authorized);
   const start = validPosition(replayTo(eveOf(transactions, period)));
-  yield 0;
   const end = validPosition(replayTo(period.to));
-  yield 0;
-  const flows = yield* flowsIn(transactions, period);
+  const flows = flowsIn(transactions, period);
   const paid = state.distributions.filter((each) => period.from <= paidOn(each) && paidOn(each) <= period.to);
   const unclaimed = yield* paymentsByHolder(paid, shareholders);
 
   const lines: StatementLine[] = [];
   let [holdersAtStart, holdersAtEnd] = [0, 0];
-  for (let i = 0; i < shareholders.length; i++) {
-    const holder = shareholders[i];
+  for (const holder of shareholders) {
     const opening = balanceOf(start, holder.id);
     const closing = balanceOf(end, holder.id);
     const { sharesIn, sharesOut } = flows.get(holder.id) ?? NO_FLOW;
@@ -89,7 +84,6 @@ export function* statementFor(state: RegisterState, period: Period): Work<Statem
     if (opening > 0 || sharesIn > 0 || payments.length > 0) {
       lines.push({ holder, opening, sharesIn, sharesOut, closing, payments });
     }
-    if (i % HOLDERS_PER_STEP === 0) yield 1;
   }
 
   return {

@@ -1,4 +1,4 @@
 export * from './declaration';
 export { formatPercentage } from './proportion';
 export { gotLeftoverUnit, splitPool, type Claim } from './split';
-export * from './working';
+export * from './derivation';

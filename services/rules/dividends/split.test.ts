@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 
 import { slowSplit } from '@/tests/oracle';
 
-import { formatPercentage, gotLeftoverUnit, splitPool, workingOf } from '..';
+import { formatPercentage, gotLeftoverUnit, splitPool, derivationOf } from '..';
 
 const MOST = Number.MAX_SAFE_INTEGER;
 const upTo = (max) => fc.bigInt({ min: 1n, max: BigInt(max) }).map(Number);
@@ -35,7 +35,7 @@ test('payouts match the oracle, sum to the pool, and are each the floor or ceili
 test('the working of a line gives its amount, and names a tie rule exactly when the units ran out among equals', () => {
   const property = fc.property(pools, holdings, fc.nat(), (pool, shares, pick) => {
     const index = pick % shares.length;
-    const { wholeUnits, remainder, outstanding, rank, leftover, decidedBy } = workingOf(
+    const { wholeUnits, remainder, outstanding, rank, leftover, decidedBy } = derivationOf(
       pool,
       holdersOf(shares),
       index,

@@ -1,3 +1,3 @@
-export * from './details';
+export * from './fields';
 export * from './formerNames';
 export * from './registrationNumber';

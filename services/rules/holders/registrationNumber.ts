@@ -46,10 +46,14 @@ function seriesAround(number: string, start: number, width: number, keys: readon
 }
 
 /**
- * The next free number in the pattern of `latest`. Of its runs of digits, the counter is the one that most
+ * The free numbers in the pattern of `latest`, by their step from 0.
+ * Of its runs of digits, the counter is the one that most
  * keys vary in, then the one that is no year, then the last.
  */
-export function nextRegistrationNumber(latest: string, keys: readonly string[]): string | undefined {
+export function numbersAfter(
+  latest: string,
+  keys: readonly string[],
+): ((step: number) => string) | undefined {
   const number = withAsciiDigits(latest);
   let best: Series | undefined;
   for (const run of number.matchAll(/\d+/g)) {
@@ -58,6 +62,8 @@ export function nextRegistrationNumber(latest: string, keys: readonly string[]):
     if (!best || series.members > best.members || (series.members === best.members && !isYear)) best = series;
   }
   if (!best) return undefined;
-  const next = best.before + String(best.highest + BigInt(1)).padStart(best.width, '0') + best.after;
-  return next.length <= LIMITS.registrationNumberLength ? next : undefined;
+  const { before, highest, width, after } = best;
+  const numberAt = (step: number): string =>
+    before + String(highest + BigInt(step + 1)).padStart(width, '0') + after;
+  return numberAt(LIMITS.pasteRows).length <= LIMITS.registrationNumberLength ? numberAt : undefined;
 }

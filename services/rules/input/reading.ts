@@ -2,6 +2,7 @@
 export type Misreading = { ok: false; message: string; atOnce?: true };
 export type Reading<T> = { ok: true; value: T } | Misreading;
 
+export type FieldsReading<Values> = { ok: true; value: Values } | (Misreading & { field: string });
 export type Texts<Values> = Record<keyof Values, string>;
 /** One reader for each field of an input. Forms and commands share them. */
 export type Readers<Values> = {
@@ -12,10 +13,7 @@ export const accept = <T>(value: T): Reading<T> => ({ ok: true, value });
 export const reject = (message: string): Misreading => ({ ok: false, message });
 export const rejectAtOnce = (message: string): Misreading => ({ ok: false, message, atOnce: true });
 
-export function readFields<Values>(
-  readers: Readers<Values>,
-  texts: Texts<Values>,
-): { ok: true; value: Values } | (Misreading & { field: string }) {
+export function readFields<Values>(readers: Readers<Values>, texts: Texts<Values>): FieldsReading<Values> {
   const values = {} as Values;
   for (const field of Object.keys(readers) as (keyof Values & string)[]) {
     const reading = readers[field](texts[field], texts);

@@ -1,4 +1,5 @@
-import { nextRegistrationNumber, registrationKey, shareholderReaders } from '..';
+import { registrationKey, shareholderReaders } from '..';
+import { numbersAfter } from '../holders/registrationNumber';
 
 test.each([
   ['STRASSE 1', 'straße  1'],
@@ -21,7 +22,7 @@ test.each([
   [['99999999999999999999'], '100000000000000000000'],
   [['Founder'], undefined],
 ])('after %j comes %j', (numbers, next) => {
-  expect(nextRegistrationNumber(numbers[numbers.length - 1], numbers.map(registrationKey))).toBe(next);
+  expect(numbersAfter(numbers.at(-1), numbers.map(registrationKey))?.(0)).toBe(next);
 });
 
 test.each([

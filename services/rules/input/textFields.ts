@@ -1,4 +1,5 @@
 import { LIMITS } from '../limits';
+import { findCurrency } from '../money/currencies';
 import { ENGLISH_MARKS, formatCount } from '../money/numberFormat';
 import { accept, reject, rejectAtOnce, type Reading } from './reading';
 import { hasVisibleCharacter, withoutInvisible } from './text';
@@ -23,7 +24,7 @@ export function readRequired(text: string, label: string, limit: number): Readin
   return reading.value === undefined ? reject(`${label} is required`) : accept(reading.value);
 }
 
-export function readEmail(text: string): Reading<string | undefined> {
+export function readEmail(text = ''): Reading<string | undefined> {
   // A Japanese or Chinese keyboard types ＠ and ．, and a paste can bring direction marks along.
   const reading = readOptional(withoutInvisible(text).normalize('NFKC'), 'Email', LIMITS.emailLength);
   if (!reading.ok || reading.value === undefined || EMAIL.test(reading.value)) return reading;
@@ -33,5 +34,8 @@ export function readEmail(text: string): Reading<string | undefined> {
 export const readCompanyName = (text: string): Reading<string | undefined> =>
   readOptional(text, 'Company name', LIMITS.nameLength);
 
-export const readNotes = (text: string): Reading<string | undefined> =>
+export const readNotes = (text = ''): Reading<string | undefined> =>
   readOptional(text, 'This text', LIMITS.notesLength);
+
+export const readCurrency = (code: string): Reading<string> =>
+  findCurrency(code) ? accept(code) : reject('Choose a currency');

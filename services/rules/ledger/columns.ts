@@ -10,7 +10,7 @@ export const BUYBACK = 3;
 const TYPE_CODES = { issue: ISSUE, transfer: TRANSFER, buyback: BUYBACK };
 const NO_ONE = -1;
 
-export type Columns = Readonly<{
+export type LedgerColumns = Readonly<{
   /** 0 for an entry with a flaw. */
   types: Uint8Array;
   quantities: Float64Array;
@@ -20,7 +20,7 @@ export type Columns = Readonly<{
   accounts: ReadonlyMap<string, number>;
 }>;
 
-const blankColumns = (length: number, accounts: Columns['accounts']): Columns => ({
+const blankColumns = (length: number, accounts: LedgerColumns['accounts']): LedgerColumns => ({
   types: new Uint8Array(length),
   quantities: new Float64Array(length),
   fromAccounts: new Int32Array(length).fill(NO_ONE),
@@ -29,7 +29,7 @@ const blankColumns = (length: number, accounts: Columns['accounts']): Columns =>
 });
 
 /** A holder who has no account among the `known` gets one in a copy of them. */
-function toColumns(entries: Ledger, known: Columns['accounts'] = new Map()): Columns {
+function toColumns(entries: Ledger, known: LedgerColumns['accounts'] = new Map()): LedgerColumns {
   const hasNewHolder = entries.some((entry) => partiesOf(entry).some((id) => !known.has(id)));
   const copy = hasNewHolder ? new Map(known) : undefined;
   const openAccount = (id: string): number => copy!.set(id, copy!.size).size - 1;
@@ -47,9 +47,9 @@ function toColumns(entries: Ledger, known: Columns['accounts'] = new Map()): Col
   return columns;
 }
 
-const columnsByLedger = new WeakMap<Ledger, Columns>();
+const columnsByLedger = new WeakMap<Ledger, LedgerColumns>();
 
-export function columnsOf(ledger: Ledger): Columns {
+export function columnsOf(ledger: Ledger): LedgerColumns {
   if (!columnsByLedger.has(ledger)) columnsByLedger.set(ledger, toColumns(ledger));
   return columnsByLedger.get(ledger)!;
 }

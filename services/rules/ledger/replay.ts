@@ -1,6 +1,7 @@
+import { excessOver } from '../capital/authorized';
 import { inOrder } from '../ordering';
 import type { Ledger, ShareTransaction } from '../records';
-import { BUYBACK, columnsOf, ISSUE, TRANSFER, type Columns } from './columns';
+import { BUYBACK, columnsOf, ISSUE, TRANSFER, type LedgerColumns } from './columns';
 import { flawOf, type Flaw } from './entry';
 import { byLedgerOrder, countThrough } from './order';
 
@@ -56,7 +57,7 @@ function advance(tally: Tally, ledger: Ledger, end: number, authorized: number):
 
     switch (types[i]) {
       case ISSUE: {
-        const excess = quantity - (authorized - tally.issued);
+        const excess = excessOver(authorized, tally.issued, quantity);
         if (excess > 0) return faultAt(ledger[i], { rule: 'over-authorized', authorized, excess });
         shares[to] = (shares[to] ?? 0) + quantity;
         tally.issued += quantity;
@@ -86,7 +87,7 @@ function advance(tally: Tally, ledger: Ledger, end: number, authorized: number):
 
 function positionOf(
   { shares, issued, treasury }: Tally,
-  { accounts }: Columns,
+  { accounts }: LedgerColumns,
   authorized: number,
 ): Position {
   const balances = new Map<string, number>();

@@ -1,4 +1,3 @@
-export * from './capital';
 export * from './currencies';
 export { addDecimals, fromUnits, isDecimal, toUnits, valueOfShares } from './decimal';
 export * from './numberFormat';

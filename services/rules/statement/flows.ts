@@ -1,13 +1,10 @@
 import { countThrough, countUntil } from '../ledger/order';
 import type { Ledger } from '../records';
-import type { Work } from '../work';
 import type { Period } from './period';
 
 /** The same shares can change hands many times, so a sum of movements can pass 2^53. */
 export type Turnover = number | bigint;
 export type Flow = { sharesIn: Turnover; sharesOut: Turnover };
-
-const ENTRIES_PER_STEP = 2000;
 
 const plus = (sum: Turnover, quantity: number): Turnover =>
   typeof sum === 'number' && sum + quantity <= Number.MAX_SAFE_INTEGER
@@ -19,7 +16,7 @@ export const eveOf = (ledger: Ledger, { from }: Period): string =>
   ledger[countUntil(ledger, from) - 1]?.date ?? '';
 
 /** The shares that each party of a period's entries got and gave. */
-export function* flowsIn(ledger: Ledger, { from, to }: Period): Work<ReadonlyMap<string, Readonly<Flow>>> {
+export function flowsIn(ledger: Ledger, { from, to }: Period): ReadonlyMap<string, Readonly<Flow>> {
   const flows = new Map<string, Flow>();
   const flowOf = (id: string): Flow => flows.get(id) ?? flows.set(id, { sharesIn: 0, sharesOut: 0 }).get(id)!;
   const start = countUntil(ledger, from);
@@ -35,7 +32,6 @@ export function* flowsIn(ledger: Ledger, { from, to }: Period): Work<ReadonlyMap
       const taker = flowOf(toShareholderId);
       taker.sharesIn = plus(taker.sharesIn, quantity);
     }
-    if (i % ENTRIES_PER_STEP === 0) yield (i - start) / (end - start);
   }
   return flows;
 }

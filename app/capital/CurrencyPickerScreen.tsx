@@ -1,0 +1,40 @@
+import { useState, type ReactElement } from 'react';
+
+import { Badge } from '@/components/base/Badge';
+import { Page } from '@/components/base/Page';
+import { RecordList } from '@/components/base/RecordList';
+import { Row } from '@/components/base/Row';
+import { SearchBox } from '@/components/base/SearchBox';
+import { NoMatch } from '@/components/search/NoMatch';
+import type { ScreenProps } from '@/navigation/routes';
+import { searchCurrencies } from '@/services/rules';
+
+const CHOSEN = { tone: 'green', icon: 'checkmark' } as const;
+const OTHER = { tone: 'blue', icon: 'cash-outline' } as const;
+
+export function CurrencyPickerScreen({ navigation, route }: ScreenProps<'CurrencyPicker'>): ReactElement {
+  const { current } = route.params;
+  const [query, setQuery] = useState('');
+  const currencies = searchCurrencies(query, current);
+
+  return (
+    <Page title="Currency" onBack={navigation.goBack}>
+      <SearchBox label="Search by code or name" value={query} onChange={setQuery} />
+      <RecordList
+        view={query}
+        items={currencies}
+        keyOf={({ code }) => code}
+        rowFor={({ code, name }) => (
+          <Row
+            badge={<Badge {...(code === current ? CHOSEN : OTHER)} />}
+            chooses
+            title={code}
+            lines={[name]}
+            onPress={() => navigation.popTo('CapitalSettings', { picked: { currency: code } })}
+          />
+        )}
+        empty={<NoMatch noun="currency" advice="its three-letter code, such as EUR" />}
+      />
+    </Page>
+  );
+}

@@ -1,0 +1,78 @@
+import type { ReactElement } from 'react';
+
+import { Button } from '@/components/base/Button';
+import { Segments } from '@/components/base/Segments';
+import { Surface } from '@/components/base/Surface';
+import { FieldFrame } from '@/components/form/FieldFrame';
+import { FormPage } from '@/components/form/FormPage';
+import { TextField } from '@/components/form/TextField';
+import { useShareholderForm } from '@/hooks/holders/useShareholderForm';
+import type { ScreenProps } from '@/navigation/routes';
+import { isolated } from '@/services/register';
+
+const OLD_NAME_CHOICES = [
+  { value: 'keep', label: 'Keep as former name' },
+  { value: 'drop', label: 'Don’t keep' },
+];
+
+export function ShareholderFormScreen(props: ScreenProps<'ShareholderForm'>): ReactElement {
+  const { form, isNew, replacedName, namesakeNotice, offeredNumber, save, saveAndAdd } =
+    useShareholderForm(props);
+  const { field } = form;
+
+  return (
+    <FormPage
+      title={isNew ? 'New Shareholder' : 'Edit Shareholder'}
+      onBack={props.navigation.goBack}
+      onSave={save}
+      onSaveAndAdd={saveAndAdd}
+      {...form.status}
+    >
+      <Surface>
+        <TextField
+          label="Name"
+          kind="name"
+          autoFocus={isNew}
+          hint={namesakeNotice}
+          field={field('name')}
+          next={field('registrationNumber')}
+        />
+        {replacedName && (
+          <FieldFrame label={`Old name: ${isolated(replacedName)}`}>
+            <Segments
+              label="Old name"
+              options={OLD_NAME_CHOICES}
+              value={form.texts.oldName}
+              onChange={(choice) => form.set('oldName', choice)}
+            />
+          </FieldFrame>
+        )}
+        <TextField
+          label="Registration number"
+          kind="code"
+          field={field('registrationNumber')}
+          next={field('email')}
+        />
+        {offeredNumber && (
+          <Button
+            look="quiet"
+            label={`Use ${offeredNumber}`}
+            onPress={() => form.set('registrationNumber', offeredNumber)}
+          />
+        )}
+        <TextField label="Email" optional kind="email" field={field('email')} next={field('address')} />
+        <TextField label="Address" optional kind="lines" field={field('address')} />
+        {!isNew && (
+          <TextField
+            label="Former names"
+            optional
+            kind="lines"
+            hint="One to a line. Search finds them too."
+            field={field('formerNames')}
+          />
+        )}
+        <TextField label="Notes" optional kind="prose" field={field('notes')} />
+      </Surface>
+    </FormPage>
+  );
+}

@@ -1,0 +1,50 @@
+import { useMemo, type ReactElement } from 'react';
+
+import { AppText } from '@/components/base/AppText';
+import { Button } from '@/components/base/Button';
+import { Surface } from '@/components/base/Surface';
+import { askTo } from '@/contexts/ConfirmContext';
+import { useFirstFigures } from '@/contexts/RegisterContext';
+import { showSuccess } from '@/contexts/Toast';
+import type { Commands } from '@/hooks/base/useCommands';
+import { useNotation } from '@/hooks/base/useNotation';
+import {
+  describeBatchRemoval,
+  hasAnythingToRemove,
+  isWhole,
+  removeBatch,
+  type RegisterState,
+} from '@/services/register';
+
+type Props = {
+  batchId?: string;
+  /** The screen's own, so that a refusal shows on its page. */
+  run: Commands['run'];
+  onRemoved(state: RegisterState): void;
+};
+
+/** Says that a record came in a batch, and offers to remove the batch. */
+export function BatchRemoval({ batchId, run, onRemoved }: Props): ReactElement | null {
+  const state = useFirstFigures();
+  const notation = useNotation();
+  const isOffered = useMemo(() => !!batchId && hasAnythingToRemove(state, batchId), [state, batchId]);
+  if (!batchId || !isOffered || !isWhole(state)) return null;
+
+  const remove = (): Promise<void> =>
+    run(() => removeBatch(batchId), {
+      ask: askTo('Remove', 'this batch', describeBatchRemoval(state, batchId, notation)),
+      onDone(change) {
+        showSuccess('Batch removed');
+        onRemoved(change.state);
+      },
+    });
+
+  return (
+    <Surface>
+      <AppText kind="small" muted>
+        Entered in a batch: a paste, or an issue to all holders.
+      </AppText>
+      <Button look="danger" label="Remove the whole batch" onPress={remove} />
+    </Surface>
+  );
+}

@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+
+import { AppText } from '@/components/base/AppText';
+import { Button, ButtonRow } from '@/components/base/Button';
+import { askTo } from '@/contexts/ConfirmContext';
+import { useFirstFigures } from '@/contexts/RegisterContext';
+import { showSuccess } from '@/contexts/Toast';
+import type { Commands } from '@/hooks/base/useCommands';
+import { useFigures } from '@/hooks/base/useFigures';
+import {
+  deleteShareholder,
+  describeHolderDeletion,
+  isWhole,
+  nameAndNumber,
+  obstacleToArchiving,
+  obstacleToDeleting,
+  setArchived,
+  type RegisterState,
+} from '@/services/register';
+import type { Shareholder } from '@/services/rules';
+
+type Props = { holder: Shareholder; run: Commands['run']; onMerge(): void; onDeleted(): void };
+
+/** Merge, and Delete, Archive or Unarchive as the holder's history allows, or the reason why it does not. */
+export function HolderActions({ holder, run, onMerge, onDeleted }: Props): ReactElement {
+  const state = useFirstFigures();
+  const { marks } = useFigures();
+  const canDelete = !obstacleToDeleting(state, holder);
+  const canArchive = !obstacleToArchiving(state, holder);
+  const say = (what: string): void => showSuccess(`${what}: ${nameAndNumber(holder)}`);
+
+  const archive = (archived: boolean) => () =>
+    run(() => setArchived(holder.id, archived), { onDone: () => say(archived ? 'Archived' : 'Unarchived') });
+  const remove = (whole: RegisterState): Promise<void> =>
+    run(() => deleteShareholder(holder.id), {
+      ask: askTo('Delete', 'this shareholder', describeHolderDeletion(whole, holder, marks)),
+      onDone() {
+        say('Deleted');
+        onDeleted();
+      },
+    });
+
+  return (
+    <>
+      <ButtonRow>
+        {holder.archived && <Button look="quiet" label="Unarchive" onPress={archive(false)} />}
+        {!holder.archived && !canDelete && canArchive && (
+          <Button look="quiet" label="Archive" onPress={archive(true)} />
+        )}
+        {state.shareholders.length > 1 && (
+          <Button look="quiet" label="Merge into another" onPress={onMerge} />
+        )}
+        {/* The question says whether they were paid, which only the history tells. */}
+        {canDelete && isWhole(state) && (
+          <Button look="danger" label="Delete shareholder" onPress={() => remove(state)} />
+        )}
+      </ButtonRow>
+      {!canDelete && (
+        <AppText kind="small" muted>
+          {canArchive
+            ? 'A shareholder with transactions cannot be deleted. Once archived, they are hidden from new transactions and keep their history.'
+            : 'A shareholder with transactions cannot be deleted, and one who holds shares cannot be archived.'}
+        </AppText>
+      )}
+    </>
+  );
+}

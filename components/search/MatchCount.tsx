@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react';
+
+import { AppText } from '@/components/base/AppText';
+import { useFigures } from '@/hooks/base/useFigures';
+import type { Search } from '@/hooks/search/useSearch';
+
+/** Says how many records a search found, or that the ones shown are not yet all. */
+export function MatchCount({
+  found,
+  query,
+  pending,
+  noun,
+}: Search<unknown> & { noun: string }): ReactElement | null {
+  const { countOf } = useFigures();
+  if (query.trim() === '' || (found.length === 0 && !pending)) return null;
+  return (
+    <AppText role="status" kind="small" muted>
+      {pending ? 'Searching…' : `${countOf(found.length, noun)} found`}
+    </AppText>
+  );
+}

@@ -1,0 +1,102 @@
+import { StackActions, useNavigation, useRoute } from '@react-navigation/native';
+import { useCallback, useEffect, useRef, useState } from 'react';
+
+import { useConfirm, type Question } from '@/contexts/ConfirmContext';
+import { useRegister } from '@/contexts/RegisterContext';
+import { useTapGuard } from '@/contexts/TapGuard';
+import { showFailure } from '@/contexts/Toast';
+import {
+  describeFailingEntry,
+  describeRefusal,
+  entryById,
+  type Change,
+  type Command,
+  type Outcome,
+  type Refusal,
+} from '@/services/register';
+
+import { useFigures } from './useFigures';
+
+export type RefusalWords = {
+  text: string;
+  detail?: string;
+  advice?: string;
+  action?: { label: string; onPress(): void };
+};
+export type RunOptions = { ask?: Question; reason?: string; onDone?(change: Change): void };
+
+type Prepare = () => Command | Promise<Command | undefined>;
+
+export type Commands = {
+  refusal?: RefusalWords;
+  clearRefusal(): void;
+  /** Prepares a command, asks if told to, and runs it. The app takes no other action while it saves. */
+  run(prepare: Prepare, options?: RunOptions): Promise<void>;
+};
+
+/** How a screen changes the register. A refusal is shown in place, and a failed write as a toast. */
+export function useCommands(): Commands {
+  const register = useRegister();
+  const navigation = useNavigation();
+  const ownId = (useRoute().params as { id?: string } | undefined)?.id;
+  const confirm = useConfirm();
+  const guard = useTapGuard();
+  const { marks } = useFigures();
+  const running = useRef(false);
+  // A question that is asked again after a failure keeps the reason that was typed.
+  const failed = useRef<Pick<Question, 'text' | 'reason'>>(undefined);
+  const [refusal, setRefusal] = useState<RefusalWords>();
+  const clearRefusal = useCallback(() => setRefusal(undefined), []);
+
+  // The user may leave to mend what was refused.
+  useEffect(() => navigation.addListener('blur', clearRefusal), [navigation, clearRefusal]);
+  // Android's back button is not a tap.
+  useEffect(
+    () =>
+      navigation.addListener(
+        'beforeRemove',
+        (leaving) => guard.current().isSaving && leaving.preventDefault(),
+      ),
+    [navigation, guard],
+  );
+
+  function showRefusal(refused: Refusal): void {
+    const state = register.current();
+    const text = describeRefusal(refused, state, marks);
+    if (refused.rule === 'not-saved') return showFailure(text);
+    const failing = describeFailingEntry(refused, state, marks);
+    const id = failing?.id;
+    const leadsOn = id !== ownId && entryById(state.transactions, id);
+    const open = (): void => navigation.dispatch(StackActions.push('TransactionDetail', { id }));
+    const action = leadsOn ? { label: 'Open that entry', onPress: open } : undefined;
+    setRefusal({ text, detail: failing?.text, advice: failing?.remedy, action });
+  }
+
+  async function carryOut(command: Command | undefined, { ask, reason, onDone }: RunOptions): Promise<void> {
+    if (!command) return;
+    const consent = ask
+      ? await confirm(ask.text === failed.current?.text ? { ...ask, ...failed.current } : ask)
+      : {};
+    if (!consent) return;
+    const save = (): Promise<Outcome> => register.run(command, consent.reason ?? reason);
+    await guard.whileSaving(save, (outcome) => {
+      failed.current = ask && !outcome.ok ? { text: ask.text, ...consent } : undefined;
+      if (outcome.ok) onDone?.(outcome);
+      else showRefusal(outcome.refusal);
+    });
+  }
+
+  async function run(prepare: Prepare, options: RunOptions = {}): Promise<void> {
+    // A screen that is sliding away after a save can still be tapped.
+    if (running.current || !navigation.isFocused()) return;
+    running.current = true;
+    clearRefusal();
+    try {
+      await carryOut(await prepare(), options);
+    } finally {
+      running.current = false;
+    }
+  }
+
+  return { refusal, clearRefusal, run };
+}

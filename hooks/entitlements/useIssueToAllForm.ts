@@ -1,0 +1,153 @@
+import { useEffect, useMemo, useRef, useState } from 'react';
+
+import { useRegisterState } from '@/contexts/RegisterContext';
+import { showSuccess } from '@/contexts/Toast';
+import { useFigures } from '@/hooks/base/useFigures';
+import { today } from '@/hooks/base/useToday';
+import { useRecordForm, type RecordForm } from '@/hooks/form/useRecordForm';
+import type { ScreenProps } from '@/navigation/routes';
+import {
+  allot,
+  capTable,
+  currenciesUsed,
+  describeArchived,
+  describeEarlierBatch,
+  describeTouched,
+  issueToAll,
+  obstacleTo,
+  positionOn,
+  type Allotment,
+  type Holding,
+  type IssueTerms,
+  type Obstacle,
+  type Offer,
+} from '@/services/register';
+import {
+  accept,
+  readDate,
+  readIssueDate,
+  readNotes,
+  readPrice,
+  readQuantity,
+  type Ratio,
+} from '@/services/rules';
+
+type Details = Ratio & IssueTerms;
+
+export type IssueToAllForm = {
+  form: RecordForm<Details>;
+  currency: string;
+  /** Those who held shares on the record date. */
+  holdings: readonly Holding[];
+  allotment?: Allotment;
+  obstacle?: Obstacle;
+  notices: string[];
+  outstanding: number;
+  /** Without a text, the holder gets their whole entitlement again. */
+  lower(holderId: string, text?: string): void;
+  confirm(): void;
+};
+
+const NO_ONE: readonly Holding[] = [];
+
+export function useIssueToAllForm({ navigation, route }: ScreenProps<'IssueToAll'>): IssueToAllForm {
+  const state = useRegisterState();
+  const { currency } = state.capital!;
+  const { marks, countOf } = useFigures();
+  const firstDate = route.params?.date || today();
+  const form = useRecordForm<Details>(
+    {
+      newShares: '',
+      perHeld: '',
+      recordDate: firstDate,
+      issueDate: firstDate,
+      price: '',
+      reference: '',
+    },
+    {
+      newShares: (text) => readQuantity(text, marks),
+      perHeld: (text) => readQuantity(text, marks),
+      recordDate: (text) => readDate(text, today()),
+      issueDate: (text, { recordDate }) => readIssueDate(text, recordDate, today()),
+      price: (text) =>
+        text.trim() ? readPrice(text, currency, currenciesUsed(state), marks) : accept(undefined),
+      reference: readNotes,
+    },
+  );
+  const [lowerings, setLowerings] = useState<Offer['lowerings']>(new Map());
+
+  // The issue date follows the record date until it is set apart.
+  const { set, texts } = form;
+  const followed = useRef(firstDate);
+  useEffect(() => {
+    if (followed.current === texts.recordDate) return;
+    if (texts.issueDate === followed.current) set('issueDate', texts.recordDate);
+    followed.current = texts.recordDate;
+  }, [set, texts.recordDate, texts.issueDate]);
+
+  const [newShares, perHeld] = [form.understood('newShares'), form.understood('perHeld')];
+  const [recordDate, issueDate] = [form.understood('recordDate'), form.understood('issueDate')];
+  const holdings = useMemo(
+    () => (recordDate ? capTable(state, positionOn(state, recordDate)) : NO_ONE),
+    [state, recordDate],
+  );
+  const { allotment, obstacle } = useMemo((): Pick<IssueToAllForm, 'allotment' | 'obstacle'> => {
+    if (!recordDate) return {};
+    if (holdings.length === 0) return { obstacle: { text: `No shares were outstanding on ${recordDate}.` } };
+    if (!newShares || !perHeld) return {};
+    const allotted = allot(holdings, { ratio: { newShares, perHeld }, lowerings, marks });
+    return { allotment: allotted, obstacle: obstacleTo(allotted, state, marks) };
+  }, [state, recordDate, holdings, newShares, perHeld, lowerings, marks]);
+
+  const notices = useMemo(() => {
+    if (!allotment) return [];
+    // One entry stands for them all, since they share their date.
+    const added = issueDate
+      ? [{ date: issueDate, toShareholderId: allotment.holdings[0].holder.id, quantity: 1 }]
+      : [];
+    return [
+      describeArchived(allotment, state, marks),
+      issueDate && describeEarlierBatch(state, issueDate, marks),
+      describeTouched(state, [], added, marks),
+    ];
+  }, [state, allotment, issueDate, marks]);
+
+  function lower(holderId: string, text?: string): void {
+    setLowerings((earlier) => {
+      const next = new Map(earlier);
+      if (text === undefined) next.delete(holderId);
+      else next.set(holderId, text);
+      return next;
+    });
+  }
+
+  function confirm(): void {
+    // If a keystroke got in before the preview was redrawn, the tap was not meant for these figures.
+    const isPreviewed = (details: Details): boolean =>
+      details.newShares === newShares && details.perHeld === perHeld && details.recordDate === recordDate;
+    form.submit(
+      (details) => (allotment && isPreviewed(details) ? issueToAll(allotment, details) : undefined),
+      {
+        onDone() {
+          const { total, recipients } = allotment!;
+          form.leave(navigation.goBack);
+          showSuccess(
+            `Saved: ${countOf(total, 'share')} issued to ${countOf(recipients, 'holder')} on ${issueDate}`,
+          );
+        },
+      },
+    );
+  }
+
+  return {
+    form,
+    currency,
+    holdings,
+    allotment,
+    obstacle,
+    outstanding: state.position.outstanding,
+    notices: notices.filter((notice) => notice !== undefined),
+    lower,
+    confirm,
+  };
+}

@@ -1,0 +1,171 @@
+import { useEffect, useMemo } from 'react';
+
+import { useRegisterState } from '@/contexts/RegisterContext';
+import { NOTHING_CHANGED, showSuccess } from '@/contexts/Toast';
+import { useFigures } from '@/hooks/base/useFigures';
+import { today } from '@/hooks/base/useToday';
+import { useRecordForm, type RecordForm } from '@/hooks/form/useRecordForm';
+import type { ScreenProps } from '@/navigation/routes';
+import {
+  addEntry,
+  currenciesUsed,
+  describeEntry,
+  describeParty,
+  describeRefusal,
+  editEntry,
+  entryById,
+  type Change,
+  type EntryDetails,
+} from '@/services/register';
+import {
+  accept,
+  flawOf,
+  PARTIES,
+  readDate,
+  readNotes,
+  readPrice,
+  readQuantity,
+  reject,
+  typeableAmount,
+  type Party,
+  type Price,
+  type Reading,
+  type ShareTransaction,
+  type TransactionType,
+} from '@/services/rules';
+
+import { blankTexts, partiesFor, textsOf, type EntryTexts } from './entryTexts';
+import { useEntryNotes } from './useEntryNotes';
+
+type EntryForm = {
+  form: RecordForm<EntryDetails>;
+  isNew: boolean;
+  type: TransactionType;
+  setType(type: TransactionType): void;
+  partyShown(party: Party): string | undefined;
+  pick(party: Party): void;
+  supply?: string;
+  quantityHint?: string;
+  priceHint: string;
+  currency: string;
+  /** Those that the price can be in. There are none until there is a price. */
+  currencies: readonly string[];
+  setCurrency(currency: string): void;
+  notice?: string;
+  save(): void;
+  saveAndAdd?: () => void;
+  issueToAll?: () => void;
+};
+
+export function useEntryForm({ navigation, route }: ScreenProps<'TransactionForm'>): EntryForm {
+  const { id, type: firstType = 'issue', holderId, picked } = route.params ?? {};
+  const state = useRegisterState();
+  const { transactions } = state;
+  const { marks, countOf, money } = useFigures();
+  const edited = useMemo(() => entryById(transactions, id), [transactions, id]);
+
+  function readParty(party: Party, texts: EntryTexts): Reading<string | undefined> {
+    const type = texts.type as TransactionType;
+    const chosen = texts[`${party}ShareholderId`];
+    if (!PARTIES[type][party]) return accept(undefined);
+    if (!chosen) return reject(describeRefusal({ rule: 'unknown-party', party }, state, marks));
+    const isSame = party === 'to' && flawOf(type, 1, texts.fromShareholderId, chosen) === 'same-party';
+    return isSame ? reject(describeRefusal({ rule: 'same-party' }, state, marks)) : accept(chosen);
+  }
+
+  const priceIn = ({ pricePerShare: text, priceCurrency }: EntryTexts): Reading<Price | undefined> =>
+    text.trim() === '' ? accept(undefined) : readPrice(text, priceCurrency, currenciesUsed(state), marks);
+
+  function readOfPrice(part: keyof Price, texts: EntryTexts): Reading<string | undefined> {
+    const price = priceIn(texts);
+    return price.ok ? accept(price.value?.[part]) : price;
+  }
+
+  const companyCurrency = state.capital!.currency;
+  const form = useRecordForm<EntryDetails>(
+    edited
+      ? textsOf(edited, companyCurrency, marks)
+      : blankTexts(firstType, today(), companyCurrency, holderId),
+    {
+      type: (text) => accept(text as TransactionType),
+      date: (text) => readDate(text, today(), edited?.date),
+      fromShareholderId: (_, texts) => readParty('from', texts),
+      toShareholderId: (_, texts) => readParty('to', texts),
+      quantity: (text) => readQuantity(text, marks),
+      pricePerShare: (_, texts) => readOfPrice('amount', texts),
+      priceCurrency: (_, texts) => readOfPrice('currency', texts),
+      reference: readNotes,
+    },
+    { takesReason: id !== undefined },
+  );
+
+  const { set, texts, understood } = form;
+  useEffect(() => picked && set(`${picked.party}ShareholderId`, picked.holderId), [picked, set]);
+
+  const type = texts.type as TransactionType;
+  const date = understood('date');
+  const quantity = understood('quantity');
+  const price = understood('pricePerShare');
+  const currency = understood('priceCurrency') ?? texts.priceCurrency;
+  const { supply, equalEntry, touchedDividends } = useEntryNotes(
+    {
+      type,
+      date,
+      quantity,
+      fromShareholderId: understood('fromShareholderId'),
+      toShareholderId: understood('toShareholderId'),
+    },
+    edited,
+  );
+  const notices = [equalEntry, touchedDividends].filter(Boolean);
+
+  function submit(onSaved: (words: string, entry: ShareTransaction) => void): void {
+    function onDone({ state: next, recordId }: Change): void {
+      const entry = entryById(next.transactions, recordId)!;
+      const isUnchanged = id && next.corrections === state.corrections;
+      onSaved(isUnchanged ? NOTHING_CHANGED : `Saved: ${describeEntry(next, entry, marks)}`, entry);
+    }
+    form.submit((details) => (id ? editEntry(id, details) : addEntry(details)), { onDone });
+  }
+
+  // It takes this form's place, and its date. Only other typing is worth the question before leaving.
+  function issueToAll(): void {
+    const open = (): void => navigation.replace('IssueToAll', { date });
+    if (texts.quantity || texts.pricePerShare || texts.reference) open();
+    else form.leave(open);
+  }
+
+  return {
+    form,
+    isNew: !id,
+    type,
+    setType(next) {
+      const parties = partiesFor(next, texts);
+      set('type', next);
+      set('fromShareholderId', parties.fromShareholderId);
+      set('toShareholderId', parties.toShareholderId);
+    },
+    partyShown: (party) => describeParty(state, texts[`${party}ShareholderId`]),
+    pick: (party) => navigation.navigate('HolderPicker', { party, date: date ?? today(), editedId: id }),
+    supply,
+    quantityHint: quantity ? `Reads as ${countOf(quantity, 'share')}` : undefined,
+    priceHint: price ? `Reads as ${money(price, currency)}` : `In ${currency}`,
+    currency,
+    currencies: texts.pricePerShare.trim() === '' ? [] : currenciesUsed(state),
+    setCurrency(next) {
+      set('priceCurrency', next);
+      // A code or sign in the text would overrule the choice.
+      if (price) set('pricePerShare', typeableAmount(price, next, marks));
+    },
+    notice: notices.join('\n') || undefined,
+    save: () =>
+      submit((words) => {
+        showSuccess(words);
+        form.leave(navigation.goBack);
+      }),
+    saveAndAdd: id
+      ? undefined
+      : () => submit((words, entry) => form.startOver(blankTexts(entry.type, entry.date, currency), words)),
+    issueToAll: !id && type === 'issue' && !texts.toShareholderId ? issueToAll : undefined,
+  };
+}

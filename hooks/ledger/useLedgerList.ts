@@ -1,0 +1,22 @@
+import { useMemo } from 'react';
+
+import { useFirstFigures } from '@/contexts/RegisterContext';
+import { useSearch, type Search } from '@/hooks/search/useSearch';
+import { entryTermsFor, findCorrected } from '@/services/register';
+import type { ShareTransaction, TransactionType } from '@/services/rules';
+
+export type LedgerList = Search<ShareTransaction> & {
+  /** The ids to mark, once the log has been read. */
+  corrected?: ReadonlySet<string>;
+};
+
+/** The entries that match a search and a type, newest first. */
+export function useLedgerList(typed: string, type?: TransactionType): LedgerList {
+  const { transactions, shareholders, corrections } = useFirstFigures();
+  const newestFirst = useMemo(() => transactions.slice().reverse(), [transactions]);
+  const search = useSearch(newestFirst, typed, entryTermsFor(typed, shareholders));
+  const { found: all } = search;
+  const found = useMemo(() => (type ? all.filter((entry) => entry.type === type) : all), [all, type]);
+  const corrected = useMemo(() => corrections && findCorrected(corrections), [corrections]);
+  return { ...search, found, corrected };
+}

@@ -1,0 +1,41 @@
+import type { BatchTerms } from '@/services/rules';
+
+import { refuse, type Command } from '../command';
+import { withLedger } from '../ledger/checks';
+import { batchById, totalsOfBatch } from './queries';
+
+/** A command whose records are marked as one batch, which is stored with what it is. */
+export function asBatch(terms: BatchTerms, commandFor: (batchId: string) => Command): Command {
+  return (state, phone) => {
+    const batch = { id: phone.newId(), ...terms, createdAt: phone.now().toISOString() };
+    return commandFor(batch.id)({ ...state, batches: [...state.batches, batch] }, phone);
+  };
+}
+
+/** Removes a batch's entries, and its holders bar those whom other entries name. */
+export function removeBatch(batchId: string): Command {
+  return (state) => {
+    const { holders, entries } = batchById(state, batchId);
+    if (holders.length + entries.length === 0) return refuse({ rule: 'not-found' });
+    const outcome = withLedger(state, without(state.transactions, entries), entries);
+    if (!outcome.ok) return outcome;
+    const batches = without(
+      state.batches,
+      state.batches.filter(({ id }) => id === batchId),
+    );
+    return {
+      ok: true,
+      state: { ...outcome.state, shareholders: without(state.shareholders, holders), batches },
+      recordId: batchId,
+      logged: {
+        items: [{ kind: 'batch-removed', ...totalsOfBatch(holders, entries) }],
+        covers: [...holders, ...entries],
+      },
+    };
+  };
+}
+
+function without<Item>(items: readonly Item[], gone: readonly Item[]): readonly Item[] {
+  const isGone = new Set(gone);
+  return gone.length === 0 ? items : items.filter((item) => !isGone.has(item));
+}

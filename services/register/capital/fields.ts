@@ -1,0 +1,21 @@
+import { authorizedBy, formatCount, formatMoney, type CapitalProfile } from '@/services/rules';
+
+import { NOT_LOGGED, type FieldTable, type LoggedField, type WordingContext } from '../corrections/fields';
+
+const asMoney =
+  (name: 'authorizedCapital' | 'parValue') =>
+  (capital: CapitalProfile, { marks }: WordingContext): string =>
+    formatMoney(capital[name], capital.currency, marks);
+
+export const CAPITAL_FIELDS: FieldTable<CapitalProfile> & { shares: LoggedField<CapitalProfile> } = {
+  id: NOT_LOGGED,
+  companyName: { label: 'Company name' },
+  currency: { label: 'Currency', show: ({ currency }) => currency },
+  authorizedCapital: { label: 'Authorized capital', show: asMoney('authorizedCapital') },
+  parValue: { label: 'Par value per share', show: asMoney('parValue') },
+  shares: {
+    label: 'Authorized shares',
+    show: (capital, { marks }) => formatCount(authorizedBy(capital) ?? 0, marks),
+  },
+  updatedAt: NOT_LOGGED,
+};

@@ -1,2 +1,0 @@
-export * from './allotment';
-export * from './wording';

@@ -1,0 +1,76 @@
+import {
+  comparable,
+  numbersAfter,
+  registrationKey,
+  type HolderIdentity,
+  type Shareholder,
+} from '@/services/rules';
+
+import { cachedBy } from '../cached';
+import type { Holders } from '../state';
+
+function indexBy(keyOf: (holder: Shareholder) => string): (holders: Holders) => Map<string, Shareholder> {
+  return cachedBy((holders: Holders) => {
+    const index = new Map<string, Shareholder>();
+    holders.forEach((holder) => index.set(keyOf(holder), holder));
+    return index;
+  });
+}
+
+const holdersById = indexBy((holder) => holder.id);
+const holdersByNumber = indexBy((holder) => registrationKey(holder.registrationNumber));
+const namesakesByName = cachedBy((holders: Holders) => {
+  const groups = new Map<string, Shareholder[]>();
+  holders.forEach((holder) => {
+    const key = comparable(holder.name);
+    const group = groups.get(key);
+    if (group) group.push(holder);
+    else groups.set(key, [holder]);
+  });
+  return groups;
+});
+const survivorsByMergedId = cachedBy((holders: Holders) => {
+  const survivors = new Map<string, string>();
+  holders.forEach(({ id, mergedIds }) => mergedIds?.forEach((mergedId) => survivors.set(mergedId, id)));
+  return survivors;
+});
+
+export const holderById = (holders: Holders, id?: string): Shareholder | undefined =>
+  id === undefined ? undefined : holdersById(holders).get(id);
+
+export const holderWithNumberKey = (holders: Holders, key: string): Shareholder | undefined =>
+  holdersByNumber(holders).get(key);
+
+export const holderWithNumber = (holders: Holders, number: string): Shareholder | undefined =>
+  holderWithNumberKey(holders, registrationKey(number));
+
+/** Everyone who has this name. */
+export const namesakesOf = (holders: Holders, name: string): Holders =>
+  namesakesByName(holders).get(comparable(name)) ?? [];
+
+/** The ids that stand for a holder in snapshots and the log: their own, and those merged into them. */
+export const idsOf = ({ id, mergedIds = [] }: Shareholder): string[] => [id, ...mergedIds];
+
+/** Whom an id in a snapshot or the log stands for now. */
+export const currentIdOf = (holders: Holders, id: string): string =>
+  survivorsByMergedId(holders).get(id) ?? id;
+
+/** The number that follows on from the holder who was added last, of those whose number has digits. */
+export const suggestedNumber = (holders: Holders): string => {
+  let latest: Shareholder | undefined;
+  holders.forEach((holder) => {
+    if (
+      (!latest || holder.createdAt >= latest.createdAt) &&
+      /\d/.test(registrationKey(holder.registrationNumber))
+    )
+      latest = holder;
+  });
+  const keys = [...holdersByNumber(holders).keys()];
+  return (latest && numbersAfter(latest.registrationNumber, keys)?.(0)) ?? '';
+};
+
+export const identityOf = ({ id, name, registrationNumber }: HolderIdentity): HolderIdentity => ({
+  id,
+  name,
+  registrationNumber,
+});

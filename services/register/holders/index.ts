@@ -1,4 +1,0 @@
-export * from './candidates';
-export * from './matching';
-export * from './questions';
-export * from './tenure';

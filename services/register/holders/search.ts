@@ -1,0 +1,46 @@
+import {
+  finished,
+  HOLDER_FIELDS,
+  searchedTextsOf,
+  searching,
+  searchTerms,
+  type SearchedAs,
+  type SearchTerms,
+  type Shareholder,
+} from '@/services/rules';
+
+import { cachedBy } from '../cached';
+import { isolated } from '../wording';
+
+type SearchedText = ReturnType<typeof searchedTextsOf>[number];
+
+function termsFrom(texts: readonly SearchedText[]): SearchTerms {
+  const record: Record<SearchedAs, string[]> = { codes: [], names: [], others: [] };
+  texts.forEach(({ kind, text }) => record[kind].push(text));
+  return searchTerms(record);
+}
+
+/** What a holder is found by wherever they appear: their numbers and their names. */
+export const identityTermsOf = cachedBy((holder: Shareholder) =>
+  termsFrom(searchedTextsOf(holder).filter(({ kind }) => kind !== 'others')),
+);
+
+/** What a holder is found by in a list of holders. */
+export const holderTermsOf = cachedBy((holder: Shareholder) => termsFrom(searchedTextsOf(holder)));
+
+/** Why a search found a holder, where their name and number do not show it: the fewest details that it takes. */
+export function describeMatch(holder: Shareholder, query: string): string[] {
+  const texts = searchedTextsOf(holder);
+  const isShown = ({ field }: SearchedText): boolean => field === 'name' || field === 'registrationNumber';
+  // From the end, so that a former name is given in preference to an email that spells it.
+  const needed = texts.reduceRight((kept, each) => {
+    const without = kept.filter((other) => other !== each || isShown(other));
+    return finished(searching([holder], query, () => termsFrom(without))).length > 0 ? without : kept;
+  }, texts);
+  return needed
+    .filter((each) => !isShown(each))
+    .map(({ field, kind, text }) => {
+      const label = kind === 'others' ? `${HOLDER_FIELDS[field].label}:` : 'Formerly';
+      return `${label} ${isolated(text.replace(/,?\s*\n\s*/g, ', '))}`;
+    });
+}

@@ -1,0 +1,39 @@
+import type { HolderIdentity } from '@/services/rules';
+
+import { cachedBy } from '../cached';
+import type { FirstFigures, RegisterState } from '../state';
+import { isolated } from '../wording';
+import { currentIdOf, holderById, namesakesOf } from './directory';
+
+export const nameAndNumber = (holder: HolderIdentity): string =>
+  `${isolated(holder.name)} (${isolated(holder.registrationNumber)})`;
+
+/** A registration number that stands alone. One with no letter could be taken for a count of shares. */
+export const numberLabel = (registrationNumber: string): string =>
+  /\p{L}/u.test(registrationNumber) ? registrationNumber : `No. ${registrationNumber}`;
+
+/** A party of an entry, if there is one. */
+export function describeParty({ shareholders }: FirstFigures, id?: string): string | undefined {
+  const holder = holderById(shareholders, id);
+  return holder && nameAndNumber(holder);
+}
+
+const departedHolders = cachedBy((log: RegisterState['corrections']) => {
+  const departed = new Map<string, HolderIdentity>();
+  log.forEach((item) => {
+    if (item.kind === 'holder-deleted') departed.set(item.before.id, item.before);
+    if (item.kind === 'holders-merged') departed.set(item.duplicate.id, item.duplicate);
+  });
+  return departed;
+});
+
+/** A holder's name, with their number where someone else has the same name or they have left the register. */
+export function holderLabel({ shareholders, corrections }: FirstFigures, id: string): string {
+  const holder = holderById(shareholders, id);
+  if (holder)
+    return namesakesOf(shareholders, holder.name).length > 1 ? nameAndNumber(holder) : isolated(holder.name);
+  const departed =
+    (corrections && departedHolders(corrections).get(id)) ??
+    holderById(shareholders, currentIdOf(shareholders, id));
+  return departed ? nameAndNumber(departed) : 'a deleted shareholder';
+}

@@ -1,0 +1,71 @@
+// What every change to the ledger must pass.
+import {
+  balanceOf,
+  PARTIES,
+  partiesOf,
+  remedyFor,
+  replay,
+  type Ledger,
+  type Replay,
+  type ShareTransaction,
+  type Unplaced,
+} from '@/services/rules';
+
+import { refuse, refuseField, type Change, type Refused } from '../command';
+import { holderById } from '../holders/directory';
+import type { RegisterState } from '../state';
+import { ENTRY_FIELD_NAMES, ENTRY_FIELDS, type EntryContext, type EntryDetails } from './fields';
+import { isSelectable } from './queries';
+
+type Origin = Pick<ShareTransaction, 'id' | 'batchId' | 'createdAt'>;
+
+/** Checks all that a replay cannot see, and drops the party that the type does not have. */
+export function checkedEntry(
+  details: EntryDetails,
+  { id, batchId, createdAt }: Origin,
+  context: EntryContext,
+): { ok: true; entry: Unplaced } | Refused {
+  const { state, existing } = context;
+  if (!state.capital) return refuse({ rule: 'no-capital' });
+
+  const values: Record<string, unknown> = {};
+  for (const name of ENTRY_FIELD_NAMES) {
+    const reading = ENTRY_FIELDS[name].read?.(details, context);
+    if (reading && !reading.ok) return refuseField(name, reading);
+    values[name] = reading ? reading.value : details[name as keyof EntryDetails];
+  }
+  const entry = Object.assign(values as EntryDetails, { id, batchId, createdAt });
+
+  for (const party of ['from', 'to'] as const) {
+    if (!PARTIES[entry.type][party]) continue;
+    const holder = holderById(state.shareholders, entry[`${party}ShareholderId`]);
+    if (!holder) return refuse({ rule: 'unknown-party', party });
+    if (!isSelectable(holder, existing)) return refuse({ rule: 'archived-party', holder });
+  }
+  return { ok: true, entry };
+}
+
+/**
+ * Accepts a ledger if it replays, and leaves no archived holder with shares. `changed` has every version of the
+ * entries that differ, and a refusal's `index` points into it.
+ */
+export function withLedger(
+  state: RegisterState,
+  transactions: Ledger,
+  changed: readonly Unplaced[],
+  position: Replay = replay(transactions, state.authorized),
+): Change | Refused {
+  if (!position.ok) {
+    const { fault } = position;
+    const index = changed.findIndex(({ id }) => id === fault.transactionId);
+    const remedy = remedyFor(transactions, fault, state.authorized, index >= 0);
+    return { ...refuse({ ...fault, remedy }), index: index < 0 ? undefined : index };
+  }
+  for (const id of changed.flatMap(partiesOf)) {
+    const holder = holderById(state.shareholders, id);
+    const shares = holder?.archived ? balanceOf(position, id) : 0;
+    if (holder && shares > 0) return refuse({ rule: 'archived-with-shares', holder, shares });
+  }
+  const recordId = changed[changed.length - 1]?.id ?? '';
+  return { ok: true, state: { ...state, transactions, position }, recordId };
+}

@@ -1,0 +1,76 @@
+import {
+  canMove,
+  LIMITS,
+  moved,
+  placedLast,
+  placedLatestValid,
+  replay,
+  splicedLedger,
+  type Direction,
+  type Unplaced,
+} from '@/services/rules';
+
+import { refuse, type Command } from '../command';
+import { checkedEntry, withLedger } from './checks';
+import type { EntryDetails } from './fields';
+import { indexOfEntry } from './queries';
+
+function onEntry(id: string, command: (index: number) => Command): Command {
+  return (state, phone) => {
+    const index = indexOfEntry(state.transactions, id);
+    return index < 0 ? refuse({ rule: 'not-found' }) : command(index)(state, phone);
+  };
+}
+
+/** Adds entries, each last on its date, with one replay for them all. */
+export function addEntries(list: readonly EntryDetails[], batchId?: string): Command {
+  return (state, phone) => {
+    if (state.transactions.length + list.length > LIMITS.transactions) {
+      return refuse({ rule: 'too-many', records: 'transactions' });
+    }
+    const today = phone.today();
+    const createdAt = phone.now().toISOString();
+    const entries: Unplaced[] = [];
+    for (let index = 0; index < list.length; index++) {
+      const checked = checkedEntry(list[index], { id: phone.newId(), createdAt, batchId }, { state, today });
+      if (!checked.ok) return { ...checked, index };
+      entries.push(checked.entry);
+    }
+    return withLedger(state, placedLast(state.transactions, entries), entries);
+  };
+}
+
+export const addEntry = (details: EntryDetails): Command => addEntries([details]);
+
+export function editEntry(id: string, details: EntryDetails): Command {
+  return onEntry(id, (index) => (state, phone) => {
+    const existing = state.transactions[index];
+    const checked = checkedEntry(details, existing, { state, today: phone.today(), existing });
+    if (!checked.ok) return checked;
+    const { entry } = checked;
+    if (entry.date === existing.date) {
+      const inPlace = splicedLedger(state.transactions, index, 1, [{ ...entry, seq: existing.seq }]);
+      return withLedger(state, inPlace, [entry, existing]);
+    }
+    const others = splicedLedger(state.transactions, index, 1);
+    const { ledger, result } = placedLatestValid(others, entry, state.authorized);
+    return withLedger(state, ledger, [entry, existing], result);
+  });
+}
+
+export function moveEntry(id: string, direction: Direction): Command {
+  return onEntry(id, (index) => (state) => {
+    const ledger = state.transactions;
+    if (!canMove(ledger, index, direction)) return refuse({ rule: 'no-neighbour' });
+    const swapped = moved(ledger, index, direction);
+    const result = replay(swapped, state.authorized);
+    // No remedy is offered: it would be to move the entry back.
+    return result.ok ? withLedger(state, swapped, [ledger[index]], result) : refuse(result.fault);
+  });
+}
+
+export function deleteEntry(id: string): Command {
+  return onEntry(id, (index) => (state) => {
+    return withLedger(state, splicedLedger(state.transactions, index, 1), [state.transactions[index]]);
+  });
+}

@@ -1,0 +1,39 @@
+import {
+  changeFor,
+  countThrough,
+  entriesOn,
+  type Ledger,
+  type Shareholder,
+  type ShareTransaction,
+  type Unplaced,
+} from '@/services/rules';
+
+// From the end, where the entries that people open mostly are.
+export const indexOfEntry = (ledger: Ledger, id?: string): number =>
+  id === undefined ? -1 : ledger.findLastIndex((entry) => entry.id === id);
+
+export const entryById = (ledger: Ledger, id?: string): ShareTransaction | undefined =>
+  ledger[indexOfEntry(ledger, id)];
+
+/** An archived holder can be a party only of an entry that names them already. */
+export const isSelectable = (holder: Shareholder, edited?: ShareTransaction): boolean =>
+  !holder.archived || (edited !== undefined && changeFor(holder.id, edited) !== 0);
+
+/** The entries that are dated after a day, as they are when the clock was wrong or the phone flew west. */
+export const entriesAfter = (ledger: Ledger, date: string): Ledger =>
+  ledger.slice(countThrough(ledger, date));
+
+/** The entries with this date, type, parties and quantity. */
+export function entriesLike(
+  ledger: Ledger,
+  like: Pick<Unplaced, 'date' | 'type' | 'fromShareholderId' | 'toShareholderId' | 'quantity'>,
+): Ledger {
+  const { date, type, fromShareholderId: from, toShareholderId: to, quantity } = like;
+  return entriesOn(ledger, date).filter(
+    (entry) =>
+      entry.quantity === quantity &&
+      entry.type === type &&
+      entry.fromShareholderId === from &&
+      entry.toShareholderId === to,
+  );
+}

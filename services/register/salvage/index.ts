@@ -1,3 +1,0 @@
-export * from './salvage';
-export * from './wording';
-export * from './survivors';

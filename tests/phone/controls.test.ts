@@ -1,0 +1,151 @@
+// What only a phone has, checked through its nearest stand-in: props, and calls to focus.
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { BackHandler, Keyboard, Platform, TextInput } from 'react-native';
+
+import * as rules from '@/services/rules/dividends/proportion';
+import * as replay from '@/services/rules/ledger/replay';
+import { createMemoryRepository } from '@/services/storage';
+import { saveAll } from '@/tests/fakeStorage';
+import * as steps from '@/tests/steps';
+import { user } from '@/tests/phoneUser';
+import { company, distributionOf, issue, times } from '@/tests/samples';
+
+const propsOf = (label) => screen.getByLabelText(label).props;
+const lastFocused = () => TextInput.prototype.focus.mock.contexts.at(-1)?.props['aria-label'];
+
+describe('the keyboard', () => {
+  test('suits each field, and corrects neither numbers nor emails', async () => {
+    await user.starts(company());
+    await steps.opensHolderForm(user);
+    expect(propsOf('Name')).toMatchObject({ autoCapitalize: 'words', autoFocus: true });
+    expect(propsOf('Registration number')).toMatchObject({ autoCorrect: false });
+    expect(propsOf('Email')).toMatchObject({
+      keyboardType: 'email-address',
+      autoCapitalize: 'none',
+      autoCorrect: false,
+    });
+    expect(screen.getByTestId('form').props).toMatchObject({
+      bottomOffset: 64,
+      keyboardShouldPersistTaps: 'handled',
+    });
+    await user.taps('Back');
+    await steps.beginsEntry(user, 'Issue');
+    expect([propsOf('Quantity').keyboardType, propsOf('Price per share').keyboardType]).toEqual([
+      'number-pad',
+      'decimal-pad',
+    ]);
+  });
+
+  test('has the comma on a phone that writes decimals with one', async () => {
+    await user.starts(company(), { locale: 'de-DE' });
+    await steps.beginsEntry(user, 'Issue');
+    // The iOS pad shows the phone's own mark. Some Android pads have only a dot.
+    expect(propsOf('Price per share').keyboardType).toBe(Platform.OS === 'ios' ? 'decimal-pad' : 'default');
+  });
+
+  test('leaves room to scroll to the end of a list under a search box', async () => {
+    await user.starts(company());
+    await user.opensTab('Shareholders');
+    // Of the scroll views, only the one that insets itself by the keyboard's height takes this prop.
+    expect(screen.getByTestId('list').props.bottomOffset).toBeDefined();
+  });
+
+  test('moves on with Next, and stays up for Save and add another', async () => {
+    const dismiss = jest.spyOn(Keyboard, 'dismiss');
+    await user.starts(company());
+    await steps.opensHolderForm(user);
+    await steps.fillsHolder(user, 'C', 'RN-3');
+    for (const [label, next] of Object.entries({
+      Name: 'Registration number',
+      'Registration number': 'Email',
+      Email: 'Address',
+    })) {
+      expect(propsOf(label)).toMatchObject({ returnKeyType: 'next', submitBehavior: 'submit' });
+      await fireEvent(screen.getByLabelText(label), 'submitEditing');
+      await user.settle();
+      expect(lastFocused()).toBe(next);
+    }
+    await user.taps('Save and add another');
+    expect(lastFocused()).toBe('Name');
+    expect(dismiss).not.toHaveBeenCalled();
+  });
+});
+
+test('the date picker reaches from 1800 to the end of today', async () => {
+  await user.starts(company(), { timeZone: 'Asia/Tokyo', now: '2026-01-15T00:01:00+09:00' });
+  await steps.beginsEntry(user, 'Issue');
+  const { minimumDate, maximumDate } = await user.openDatePicker('Date');
+  expect([minimumDate.getFullYear(), maximumDate.toISOString()]).toEqual([1800, '2026-01-15T14:59:59.000Z']);
+});
+
+if (Platform.OS === 'android') {
+  test('the system’s back button asks before dropping input', async () => {
+    const listen = jest.spyOn(BackHandler, 'addEventListener');
+    await user.starts(company());
+    await steps.opensHolderForm(user);
+    await user.types('Name', 'C');
+    await act(async () => listen.mock.calls.findLast(([event]) => event === 'hardwareBackPress')[1]());
+    await user.sees('Discard changes?');
+  });
+}
+
+test('the in-memory repository’s failed write shows the toast and keeps the input', async () => {
+  const repository = await saveAll(createMemoryRepository(), company());
+  await user.starts({}, { repository });
+  repository.failNextWrite = true;
+  await steps.addsHolder(user, 'C', 'RN-3');
+  await user.sees('Could not save — try again');
+  await user.seesValue('Registration number', 'RN-3');
+});
+
+test('a render error shows a screen with Retry', async () => {
+  console.error.mockImplementation(() => {});
+  const broken = jest.spyOn(rules, 'formatPercentage').mockImplementation(() => {
+    throw new Error('A fault in drawing');
+  });
+  await user.starts(company({ entries: [issue('2024-01-01', 'A', 5)] }));
+  await user.sees('Something went wrong');
+  broken.mockRestore();
+  console.error.mockClear();
+  await user.taps('Retry');
+  await user.seesTitles(['A']);
+});
+
+test('a keystroke never replays the ledger', async () => {
+  await user.starts(company({ entries: [issue('2024-01-01', 'A', 5), issue('2025-01-01', 'B', 5)] }));
+  const replays = jest.spyOn(replay, 'replay');
+  await steps.previews(user, '1', '2024-06-01');
+  replays.mockClear();
+  for (const text of ['10', '100']) await user.types('Pool amount', text);
+  expect(replays).not.toHaveBeenCalled();
+  await user.taps('Back');
+  await user.taps('Discard');
+  await steps.beginsEntry(user, 'Buyback', { date: '2024-06-01', from: 'A' });
+  expect(replays).toHaveBeenCalledTimes(1);
+  for (const text of ['1', '12']) await user.types('Quantity', text);
+  expect(replays).toHaveBeenCalledTimes(1);
+});
+
+test('long lists draw only a screenful of rows', async () => {
+  const holders = times(3000, (index) => `H${index}`);
+  const distributions = [
+    distributionOf(
+      'd',
+      '2024-05-01',
+      times(10_000, (index) => [`H${index}`, 1, 1]),
+    ),
+  ];
+  await user.starts(
+    company({ holders, entries: times(20_000, () => issue('2024-01-01', 'H0', 1)), distributions }),
+  );
+  const drawn = [];
+  await user.opensTab('Dividends');
+  await user.tapsRow('2024-05-01');
+  drawn.push(user.rows().length);
+  await user.opensTab('Shareholders');
+  drawn.push(user.rows().length);
+  await user.tapsRow('H0');
+  drawn.push(user.rows().length);
+  expect(user.rows()[0]).toContain('Balance 20,000');
+  expect(drawn.filter((rows) => rows < 5 || rows > 40)).toEqual([]);
+});
