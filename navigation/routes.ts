@@ -6,7 +6,8 @@ import type { Party, PayoutLine, TransactionType, Derivation } from '@/services/
 
 export type Routes = {
   Tabs: undefined;
-  CapitalSettings: { picked?: { currency: string } } | undefined;
+  /** `asCorrection`: the figures were too small for the records being entered, so they were probably mistyped. */
+  CapitalSettings: { asCorrection?: boolean; picked?: { currency: string } } | undefined;
   CurrencyPicker: { current: string };
   /** `date`: the past date that Register was showing. */
   ShareholderDetail: { id: string; date?: string };

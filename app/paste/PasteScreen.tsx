@@ -14,7 +14,7 @@ export function PasteScreen({ navigation, route }: ScreenProps<'Paste'>): ReactE
       {...page}
       pasted={pasted}
       onStartAgain={() => setPasted(undefined)}
-      onOpenCapital={() => navigation.navigate('CapitalSettings')}
+      onOpenCapital={() => navigation.navigate('CapitalSettings', { asCorrection: true })}
     />
   ) : (
     <PasteBox {...page} onRead={setPasted} />

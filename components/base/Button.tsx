@@ -49,6 +49,17 @@ export function IconButton({
   );
 }
 
+/** An action in words alone, for a title card or a seldom-used choice. `name` is its longer spoken name. */
+export function TextButton({ label, name, onPress }: Action & { name?: string }): ReactElement {
+  return (
+    <Tappable aria-label={name} onPress={() => void onPress()} style={styles.text}>
+      <AppText kind="label" color={palette.accent} maxFontSizeMultiplier={1.3}>
+        {label}
+      </AppText>
+    </Tappable>
+  );
+}
+
 export function FloatingButton({ label, onPress }: Action): ReactElement {
   return (
     <Tappable aria-label={label} onPress={() => void onPress()} style={styles.floating}>
@@ -69,6 +80,7 @@ const styles = StyleSheet.create({
   label: { textAlign: 'center' },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.small },
   icon: { alignItems: 'center' },
+  text: { paddingHorizontal: space.small },
   floating: {
     position: 'absolute',
     // In the middle, since figures stand on the right.

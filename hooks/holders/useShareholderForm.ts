@@ -14,9 +14,9 @@ import {
   namesakesOf,
   numberLabel,
   saveShareholder,
-  suggestedNumber,
   type Change,
 } from '@/services/register';
+import { numbersToOffer } from '@/services/register/holders/numbers';
 import {
   accept,
   isRename,
@@ -64,7 +64,7 @@ export function useShareholderForm({ navigation, route }: ScreenProps<'Sharehold
   const { shareholders } = state;
   const { marks } = useFigures();
   const [original] = useState(() => holderById(shareholders, id));
-  const suggested = useMemo(() => suggestedNumber(shareholders), [shareholders]);
+  const suggested = useMemo(() => numbersToOffer(state)(0), [state]);
 
   const form = useRecordForm<Fields>(
     textsOf(original ?? { name: soughtName }),

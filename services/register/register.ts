@@ -4,6 +4,7 @@ import { COLLECTIONS, StorageError, type Repository } from '@/services/storage/r
 
 import { refuse, refuseField, type Change, type Command, type Refused } from './command';
 import { withLog } from './corrections/log';
+import { withLoggedNumbers } from './holders/numbers';
 import type { Phone } from './phone';
 import { isWhole, recordsOf, type FirstFigures, type History, type RegisterState } from './state';
 
@@ -51,7 +52,11 @@ export function createRegister(
     listeners.forEach((listener) => listener());
   }
 
-  void history.then((read) => read && show({ ...state, ...read }));
+  void history.then(
+    (read) =>
+      read &&
+      show({ ...state, ...read, shareholders: withLoggedNumbers(state.shareholders, read.corrections) }),
+  );
 
   return {
     current: () => state,

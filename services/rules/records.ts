@@ -16,6 +16,8 @@ export type Shareholder = Readonly<{
   registrationNumber: string;
   address?: string;
   formerNames?: readonly string[];
+  /** From a renumbering or a merge. */
+  formerNumbers?: readonly string[];
   notes?: string;
   archived: boolean;
   /** The duplicates that were merged into this holder. Their payout lines count as this holder's. */
@@ -107,7 +109,15 @@ export type Alteration = Readonly<
   | { kind: 'capital-edited'; before: CapitalProfile; after: CapitalProfile }
   | { kind: 'distribution-edited'; before: LoggedDistribution; after: LoggedDistribution }
   | { kind: 'distribution-deleted'; before: Omit<LoggedDistribution, 'note'>; recipients: number }
-  | { kind: 'batch-removed'; enteredAt: string; holders: number; entries: number; shares: string }
+  /** `named` has the removed holders whom other items name. */
+  | {
+      kind: 'batch-removed';
+      enteredAt: string;
+      holders: number;
+      entries: number;
+      shares: string;
+      named?: readonly HolderIdentity[];
+    }
   /** The user went on after damage. Each loss is a sentence. */
   | { kind: 'records-lost'; losses: readonly string[] }
 >;

@@ -12,20 +12,24 @@ import { changedFields } from '../corrections/difference';
 import { inNameOrder, type Phone } from '../phone';
 import type { RegisterState } from '../state';
 import { holderById, holderWithNumberKey } from './directory';
+import { withFormerNumber } from './numbers';
 import { obstacleToArchiving, obstacleToDeleting } from './removal';
 
-/** Replaces a holder by a new version, unless that is no different. */
-export function withHolder(
-  state: RegisterState,
-  old: Shareholder,
-  changes: Partial<Shareholder>,
-  phone: Phone,
-): Change {
-  const holder = { ...old, ...changes, updatedAt: phone.now().toISOString() };
-  if (changedFields(old, holder).length === 0) return { ok: true, state, recordId: old.id };
-  const others = state.shareholders.filter((each) => each !== old);
-  const shareholders = insertInOrder(others, [holder], inNameOrder(phone));
-  return { ok: true, state: { ...state, shareholders }, recordId: old.id };
+/** Replaces holders by new versions, except those that are no different. */
+export function withHolders(state: RegisterState, versions: readonly Shareholder[], phone: Phone): Change {
+  const updatedAt = phone.now().toISOString();
+  const changed = versions
+    .filter((holder) => changedFields(holderById(state.shareholders, holder.id)!, holder).length > 0)
+    .map((holder) => ({ ...holder, updatedAt }));
+  const recordId = versions[versions.length - 1]?.id ?? '';
+  if (changed.length === 0) return { ok: true, state, recordId };
+  const ids = new Set(changed.map(({ id }) => id));
+  const others = state.shareholders.filter(({ id }) => !ids.has(id));
+  return {
+    ok: true,
+    state: { ...state, shareholders: insertInOrder(others, changed, inNameOrder(phone)) },
+    recordId,
+  };
 }
 
 function onHolder(id: string, command: (holder: Shareholder) => Command): Command {
@@ -78,22 +82,32 @@ export function addHolders(
   };
 }
 
-/** Adds a shareholder, or edits the one that `id` names. Without `formerNames`, an edit keeps theirs. */
-export function saveShareholder(input: HolderInput, id?: string): Command {
-  if (id === undefined) return addHolders([input]);
-  return onHolder(id, (existing) => (state, phone) => {
-    const checked = readHolder({ ...input, formerNames: input.formerNames ?? existing.formerNames });
-    if (!checked.ok) return refuseField(checked.field, checked);
-    const owner = holderWithNumberKey(state.shareholders, registrationKey(input.registrationNumber));
-    if (owner && owner !== existing) return refuse({ rule: 'number-taken', holder: owner });
-    return withHolder(state, existing, checked.value, phone);
-  });
+/** Edits holders, each once. A field that an edit leaves out stays as it is, and a replaced number is kept. */
+export function editHolders(edits: readonly (Partial<HolderInput> & { id: string })[]): Command {
+  return (state, phone) => {
+    const byNumber = new Map<string, Shareholder>();
+    for (let index = 0; index < edits.length; index++) {
+      const existing = holderById(state.shareholders, edits[index].id);
+      if (!existing) return { ...refuse({ rule: 'not-found' }), index };
+      const checked = readHolder({ ...existing, ...edits[index] });
+      if (!checked.ok) return { ...refuseField(checked.field, checked), index };
+      const key = registrationKey(checked.value.registrationNumber);
+      const owner = byNumber.get(key) ?? holderWithNumberKey(state.shareholders, key);
+      if (owner && owner !== existing) return { ...refuse({ rule: 'number-taken', holder: owner }), index };
+      byNumber.set(key, withFormerNumber({ ...existing, ...checked.value }, existing.registrationNumber));
+    }
+    return withHolders(state, [...byNumber.values()], phone);
+  };
 }
+
+/** Adds a shareholder, or edits the one that `id` names. */
+export const saveShareholder = (input: HolderInput, id?: string): Command =>
+  id === undefined ? addHolders([input]) : editHolders([{ ...input, id }]);
 
 export function setArchived(id: string, archived: boolean): Command {
   return onHolder(id, (holder) => (state, phone) => {
     const obstacle = archived && obstacleToArchiving(state, holder);
-    return obstacle ? refuse(obstacle) : withHolder(state, holder, { archived }, phone);
+    return obstacle ? refuse(obstacle) : withHolders(state, [{ ...holder, archived }], phone);
   });
 }
 

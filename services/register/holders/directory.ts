@@ -1,13 +1,7 @@
-import {
-  comparable,
-  numbersAfter,
-  registrationKey,
-  type HolderIdentity,
-  type Shareholder,
-} from '@/services/rules';
+import { comparable, registrationKey, type HolderIdentity, type Shareholder } from '@/services/rules';
 
 import { cachedBy } from '../cached';
-import type { Holders } from '../state';
+import type { Holders, RegisterState } from '../state';
 
 function indexBy(keyOf: (holder: Shareholder) => string): (holders: Holders) => Map<string, Shareholder> {
   return cachedBy((holders: Holders) => {
@@ -55,22 +49,19 @@ export const idsOf = ({ id, mergedIds = [] }: Shareholder): string[] => [id, ...
 export const currentIdOf = (holders: Holders, id: string): string =>
   survivorsByMergedId(holders).get(id) ?? id;
 
-/** The number that follows on from the holder who was added last, of those whose number has digits. */
-export const suggestedNumber = (holders: Holders): string => {
-  let latest: Shareholder | undefined;
-  holders.forEach((holder) => {
-    if (
-      (!latest || holder.createdAt >= latest.createdAt) &&
-      /\d/.test(registrationKey(holder.registrationNumber))
-    )
-      latest = holder;
-  });
-  const keys = [...holdersByNumber(holders).keys()];
-  return (latest && numbersAfter(latest.registrationNumber, keys)?.(0)) ?? '';
-};
-
 export const identityOf = ({ id, name, registrationNumber }: HolderIdentity): HolderIdentity => ({
   id,
   name,
   registrationNumber,
 });
+
+/** Each name and number that the log has for a holder from before a change, oldest first. */
+export function identitiesIn(log: RegisterState['corrections']): HolderIdentity[] {
+  const identities: HolderIdentity[] = [];
+  log.forEach((item) => {
+    if (item.kind === 'holder-edited' || item.kind === 'holder-deleted') identities.push(item.before);
+    else if (item.kind === 'holders-merged') identities.push(item.duplicate);
+    else if (item.kind === 'batch-removed') item.named?.forEach((holder) => identities.push(holder));
+  });
+  return identities;
+}

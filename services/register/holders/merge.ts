@@ -16,7 +16,7 @@ import { refuse, refuseField, type Command, type Refused } from '../command';
 import { withLedger } from '../ledger/checks';
 import { withHolderIds } from '../ledger/fields';
 import type { RegisterState } from '../state';
-import { withHolder } from './commands';
+import { withHolders } from './commands';
 import { holderById } from './directory';
 import { hasTransactions } from './removal';
 
@@ -83,7 +83,7 @@ export function mergeHolders(duplicateId: string, survivorId: string): Command {
     const plan = planMerge(state, duplicateId, survivorId);
     if (!plan.ok) return plan;
     const shareholders = state.shareholders.filter((holder) => holder !== plan.duplicate);
-    const change = withHolder({ ...state, shareholders }, plan.survivor, plan.merged, phone);
+    const change = withHolders({ ...state, shareholders }, [plan.merged], phone);
     const ledger = hasTransactions(state, duplicateId)
       ? passedOn(state.transactions, duplicateId, survivorId)
       : state.transactions;

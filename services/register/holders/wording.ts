@@ -3,7 +3,7 @@ import type { HolderIdentity } from '@/services/rules';
 import { cachedBy } from '../cached';
 import type { FirstFigures, RegisterState } from '../state';
 import { isolated } from '../wording';
-import { currentIdOf, holderById, namesakesOf } from './directory';
+import { currentIdOf, holderById, identitiesIn, namesakesOf } from './directory';
 
 export const nameAndNumber = (holder: HolderIdentity): string =>
   `${isolated(holder.name)} (${isolated(holder.registrationNumber)})`;
@@ -18,14 +18,9 @@ export function describeParty({ shareholders }: FirstFigures, id?: string): stri
   return holder && nameAndNumber(holder);
 }
 
-const departedHolders = cachedBy((log: RegisterState['corrections']) => {
-  const departed = new Map<string, HolderIdentity>();
-  log.forEach((item) => {
-    if (item.kind === 'holder-deleted') departed.set(item.before.id, item.before);
-    if (item.kind === 'holders-merged') departed.set(item.duplicate.id, item.duplicate);
-  });
-  return departed;
-});
+const departedHolders = cachedBy(
+  (log: RegisterState['corrections']) => new Map(identitiesIn(log).map((each) => [each.id, each])),
+);
 
 /** A holder's name, with their number where someone else has the same name or they have left the register. */
 export function holderLabel({ shareholders, corrections }: FirstFigures, id: string): string {

@@ -67,7 +67,7 @@ function* drafted(state: RegisterState, paste: Paste): Work<Draft> {
 export function* planPaste(state: RegisterState, paste: Paste): Work<PastePlan> {
   const draft = yield* drafted(state, paste);
   const { lines, holders, entries, parties, problems } = draft;
-  const offeredNumbers = offerNumbers(holders, state.shareholders);
+  const offeredNumbers = offerNumbers(holders, state);
   yield 1;
 
   const rows: Record<RowStatus, number[]> = {

@@ -52,6 +52,13 @@ const FIELDS = {
     merge: (kept = [], added = [], { name }) => [...kept, ...added, name],
     search: 'names',
   },
+  formerNumbers: {
+    read: null,
+    // The change of number, or the merge, is logged itself.
+    label: null,
+    merge: (kept = [], added = [], { registrationNumber }) => [...kept, ...added, registrationNumber],
+    search: 'codes',
+  },
   email: { read: readEmail, label: 'Email', merge: fillIfEmpty, search: 'others' },
   address: {
     read: (text = '') => readOptional(text, 'Address', LIMITS.addressLength),
