@@ -8,10 +8,15 @@ import { palette } from '@/theme';
 
 import { CapitalSettingsScreen } from './capital/CapitalSettingsScreen';
 import { CurrencyPickerScreen } from './capital/CurrencyPickerScreen';
+import { EarlierCapitalScreen } from './capital/EarlierCapitalScreen';
 import { CorrectionDetailScreen } from './corrections/CorrectionDetailScreen';
 import { CorrectionsScreen } from './corrections/CorrectionsScreen';
+import { DistributionFormScreen } from './dividends/DistributionFormScreen';
 import { NewDistributionScreen } from './dividends/NewDistributionScreen';
-import { PayoutDerivationScreen } from './dividends/PayoutDerivationScreen';
+import { OwedScreen } from './dividends/OwedScreen';
+import { PayoutScreen } from './dividends/PayoutScreen';
+import { PreviewedPayoutScreen } from './dividends/PreviewedPayoutScreen';
+import { SettleScreen } from './dividends/SettleScreen';
 import { IssueToAllScreen } from './entitlements/IssueToAllScreen';
 import { MergeHolderScreen } from './holders/MergeHolderScreen';
 import { ShareholderDetailScreen } from './holders/ShareholderDetailScreen';
@@ -53,7 +58,12 @@ export function Navigator(): ReactElement {
             <Stack.Screen name="TransactionDetail" component={TransactionDetailScreen} />
             <Stack.Screen name="TransactionForm" component={TransactionFormScreen} />
             <Stack.Screen name="NewDistribution" component={NewDistributionScreen} />
-            <Stack.Screen name="PayoutDerivation" component={PayoutDerivationScreen} />
+            <Stack.Screen name="PreviewedPayout" component={PreviewedPayoutScreen} />
+            <Stack.Screen name="DistributionForm" component={DistributionFormScreen} />
+            <Stack.Screen name="Payout" component={PayoutScreen} />
+            <Stack.Screen name="Settle" component={SettleScreen} />
+            <Stack.Screen name="Owed" component={OwedScreen} />
+            <Stack.Screen name="EarlierCapital" component={EarlierCapitalScreen} />
             <Stack.Screen name="Corrections" component={CorrectionsScreen} />
             <Stack.Screen name="CorrectionDetail" component={CorrectionDetailScreen} />
             <Stack.Screen name="IssueToAll" component={IssueToAllScreen} />

@@ -1,14 +1,15 @@
 import type { NavigationProp } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-import type { PayoutSummary } from '@/services/register';
-import type { Party, PayoutLine, TransactionType, Derivation } from '@/services/rules';
+import type { Declaration } from '@/services/register';
+import type { Derivation, Party, PayoutLine, TransactionType } from '@/services/rules';
 
 export type Routes = {
   Tabs: undefined;
   /** `asCorrection`: the figures were too small for the records being entered, so they were probably mistyped. */
   CapitalSettings: { asCorrection?: boolean; picked?: { currency: string } } | undefined;
-  CurrencyPicker: { current: string };
+  EarlierCapital: { replacedOn?: string; picked?: { currency: string } } | undefined;
+  CurrencyPicker: { current: string; returnTo: 'CapitalSettings' | 'EarlierCapital' };
   /** `date`: the past date that Register was showing. */
   ShareholderDetail: { id: string; date?: string };
   /** `forParty`: the new holder goes back into the transaction being entered. `name` starts the form. */
@@ -19,11 +20,13 @@ export type Routes = {
     | { id?: string; type?: TransactionType; holderId?: string; picked?: { party: Party; holderId: string } }
     | undefined;
   NewDistribution: undefined;
-  PayoutDerivation: {
-    line: PayoutLine;
-    pool: Omit<PayoutSummary, 'outstanding' | 'totalMinor'>;
-    derivation: Derivation;
-  };
+  PreviewedPayout: { line: PayoutLine; terms: Declaration; derivation: Derivation };
+  DistributionForm: { id: string };
+  /** `shareholderId` is as the line has it, which may be from before a merge. */
+  Payout: { distributionId: string; shareholderId: string };
+  /** Without a holder, all differences. `returned`: the amount, in minor units, of a payment that came back. */
+  Settle: { distributionId: string; shareholderId?: string; returned?: number };
+  Owed: undefined;
   /** `id` is the duplicate. */
   MergeHolder: { id: string };
   /** `recordId` narrows the log to one record. */

@@ -32,7 +32,9 @@ const MAKERS = {
   remove: (_state, _step, entry) => service.deleteEntry(entry.id),
   putBack: ({ corrections }, { pick }) => service.putBack(oneOf(corrections, pick) ?? {}),
   pay: (state, { date, pick }) =>
-    service.confirmDistribution(service.previewDistribution(state, date, 1 + (pick % 997))),
+    service.confirmDistribution(
+      service.previewDistribution(state, { recordDate: date, poolMinor: 1 + (pick % 997) }),
+    ),
   rename: (_state, { other }, _entry, holder) =>
     service.saveShareholder({ name: `N${other % 9}`, registrationNumber: `${other}` }, holder.id),
   merge: ({ shareholders }, { other }, _entry, holder) =>

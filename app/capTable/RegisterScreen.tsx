@@ -1,6 +1,7 @@
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 
-import { IconButton } from '@/components/base/Button';
+import { AppText } from '@/components/base/AppText';
+import { IconButton, TextButton } from '@/components/base/Button';
 import { Notice } from '@/components/base/Notice';
 import { Page } from '@/components/base/Page';
 import { RecordList } from '@/components/base/RecordList';
@@ -13,8 +14,24 @@ import { useFirstFigures } from '@/contexts/RegisterContext';
 import { useFigures } from '@/hooks/base/useFigures';
 import { useToday } from '@/hooks/base/useToday';
 import type { TabProps } from '@/navigation/routes';
-import { capTable, describeFutureEntries, entriesAfter, positionOn } from '@/services/register';
-import { formatPercentage, readDate } from '@/services/rules';
+import {
+  capTable,
+  describeFutureEntries,
+  describeOverissue,
+  EARLIEST_CAPITAL,
+  entriesAfter,
+  positionOn,
+  type Holding,
+} from '@/services/register';
+import { capitalOn, formatPercentage, isEarliest, readDate, type Position } from '@/services/rules';
+
+function useCapTable(pastDate?: string): { position: Position; holdings: readonly Holding[] } {
+  const state = useFirstFigures();
+  return useMemo(() => {
+    const position = pastDate ? positionOn(state, pastDate) : state.position;
+    return { position, holdings: capTable(state, position) };
+  }, [state, pastDate]);
+}
 
 export function RegisterScreen({ navigation }: TabProps): ReactElement {
   const state = useFirstFigures();
@@ -23,9 +40,11 @@ export function RegisterScreen({ navigation }: TabProps): ReactElement {
   const [picked, setPicked] = useState<string>();
   const date = readDate(picked ?? today, today);
   const pastDate = date.ok && date.value < today ? date.value : undefined;
-  const position = pastDate ? positionOn(state, pastDate) : state.position;
-  const holdings = capTable(state, position);
-  const future = pastDate ? undefined : describeFutureEntries(entriesAfter(state.transactions, today), marks);
+  const { position, holdings } = useCapTable(pastDate);
+  const capital = pastDate ? capitalOn(state.capital!, pastDate) : state.capital!;
+  const notice = pastDate
+    ? describeOverissue(capital, position.issued, 'by this day', marks)
+    : describeFutureEntries(entriesAfter(state.transactions, today), marks);
 
   return (
     <Page
@@ -33,11 +52,7 @@ export function RegisterScreen({ navigation }: TabProps): ReactElement {
       title="Register"
       action={
         <>
-          <IconButton
-            label="Statement"
-            icon="document-text-outline"
-            onPress={() => navigation.navigate('Statement')}
-          />
+          <TextButton label="Statement" onPress={() => navigation.navigate('Statement')} />
           <IconButton
             label="View another date"
             icon="calendar-outline"
@@ -64,9 +79,14 @@ export function RegisterScreen({ navigation }: TabProps): ReactElement {
         view={picked}
         header={
           <>
-            {future && <Notice tone="amber" text={future} />}
+            {notice && <Notice tone="amber" text={notice} />}
             <CompanyLine name={state.capital?.companyName} holders={holdings.length} />
-            <Totals position={position} capital={pastDate ? undefined : state.capital} />
+            <Totals position={position} capital={capital} />
+            {pastDate && isEarliest(state.capital!, capital) && (
+              <AppText kind="small" muted>
+                {EARLIEST_CAPITAL}
+              </AppText>
+            )}
           </>
         }
         items={holdings}
@@ -75,6 +95,7 @@ export function RegisterScreen({ navigation }: TabProps): ReactElement {
           <HolderRow
             holder={holder}
             shares={shares}
+            showsFormerNames={!!pastDate}
             caption={percent(formatPercentage(shares, position.outstanding))}
             onPress={() => navigation.navigate('ShareholderDetail', { id: holder.id, date: pastDate })}
           />

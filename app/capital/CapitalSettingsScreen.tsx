@@ -1,37 +1,52 @@
 import type { ReactElement } from 'react';
 
 import { AppText } from '@/components/base/AppText';
+import { TextButton } from '@/components/base/Button';
 import { Fact } from '@/components/base/Fact';
+import { Row } from '@/components/base/Row';
+import { Segments } from '@/components/base/Segments';
 import { Surface } from '@/components/base/Surface';
-import { ChoiceField } from '@/components/form/ChoiceField';
+import { CapitalFields } from '@/components/capital/CapitalFields';
+import { DateField } from '@/components/form/DateField';
 import { FormPage } from '@/components/form/FormPage';
 import { TextField } from '@/components/form/TextField';
+import { useRegisterState } from '@/contexts/RegisterContext';
 import { useFigures } from '@/hooks/base/useFigures';
 import { useCapitalForm } from '@/hooks/capital/useCapitalForm';
 import { useSpaceUsed } from '@/hooks/capital/useSpaceUsed';
 import type { ScreenProps } from '@/navigation/routes';
-import { findCurrency } from '@/services/rules';
+import { describeCapital } from '@/services/register';
 
 const ONLY_COPY = 'The register exists on this phone alone. Nothing is backed up or sent anywhere.';
 const NEW_PHONE =
   'A new phone: from Android 12, the system’s own phone-to-phone transfer can carry the register. On an iPhone it is left out of iCloud and of backups, so do not count on it moving. Check the register on the new phone before you wipe the old one.';
 
+const CHANGES = [
+  { value: 'dated', label: 'From a date' },
+  { value: 'correction', label: 'A correction' },
+];
+
 export function CapitalSettingsScreen(props: ScreenProps<'CapitalSettings'>): ReactElement {
   const { navigation } = props;
-  const { form, isFirstRun, intro, capitalHint, parHint, authorized, save } = useCapitalForm(props);
+  const { form, intro, isChangeOfCapital, save } = useCapitalForm(props);
+  const { capital } = useRegisterState();
   const spaceUsed = useSpaceUsed();
-  const { count } = useFigures();
+  const { marks } = useFigures();
   const { field, texts } = form;
+  const isFirstRun = !capital;
+  const isDated = texts.change === 'dated';
 
   return (
     <FormPage
       title="Capital Settings"
       onBack={isFirstRun ? undefined : navigation.goBack}
       onSave={save}
-      smallPrint={
-        <AppText kind="small" muted>
-          {isFirstRun ? ONLY_COPY : `${ONLY_COPY}\n\n${NEW_PHONE}`}
-        </AppText>
+      summary={
+        isChangeOfCapital
+          ? isDated
+            ? `In force from ${texts.effectiveFrom}. The old figures stay for the days before.`
+            : 'A correction: the old figures are replaced.'
+          : undefined
       }
       {...form.status}
     >
@@ -44,22 +59,30 @@ export function CapitalSettingsScreen(props: ScreenProps<'CapitalSettings'>): Re
           field={field('companyName')}
           next={field('authorizedCapital')}
         />
-        <ChoiceField
-          label="Currency"
-          field={field('currency')}
-          shown={`${texts.currency} · ${findCurrency(texts.currency)?.name}`}
-          onPress={() => navigation.navigate('CurrencyPicker', { current: texts.currency })}
-        />
-        <TextField
-          label="Authorized capital"
-          kind="amount"
-          hint={capitalHint}
-          field={field('authorizedCapital')}
-          next={field('parValue')}
-        />
-        <TextField label="Par value per share" kind="amount" hint={parHint} field={field('parValue')} />
-        <Fact label="Authorized shares" value={authorized === undefined ? '—' : count(authorized)} />
+        <CapitalFields form={form} explains={isFirstRun} />
+        {isChangeOfCapital && (
+          <Segments
+            label="This change is"
+            options={CHANGES}
+            value={texts.change}
+            onChange={(change) => form.set('change', change)}
+          />
+        )}
+        {isChangeOfCapital && isDated && <DateField label="In force from" field={field('effectiveFrom')} />}
       </Surface>
+      {capital?.earlier
+        ?.map((each) => (
+          <Row
+            key={each.replacedOn}
+            title={`Before ${each.replacedOn}`}
+            lines={[describeCapital(each, marks)]}
+            onPress={() => navigation.navigate('EarlierCapital', { replacedOn: each.replacedOn })}
+          />
+        ))
+        .reverse()}
+      {capital && (
+        <TextButton label="Add an earlier capital" onPress={() => navigation.navigate('EarlierCapital')} />
+      )}
       {spaceUsed && (
         <Surface>
           <Fact label="Space used" value={spaceUsed} />
@@ -68,6 +91,9 @@ export function CapitalSettingsScreen(props: ScreenProps<'CapitalSettings'>): Re
           </AppText>
         </Surface>
       )}
+      <AppText kind="small" muted>
+        {isFirstRun ? ONLY_COPY : `${ONLY_COPY}\n\n${NEW_PHONE}`}
+      </AppText>
     </FormPage>
   );
 }

@@ -1,74 +1,112 @@
 import type { ReactElement } from 'react';
 
-import { Button } from '@/components/base/Button';
+import { Badge } from '@/components/base/Badge';
+import { Button, TextButton } from '@/components/base/Button';
 import { EmptyState } from '@/components/base/EmptyState';
 import { Page, Toolbar } from '@/components/base/Page';
 import { RecordList } from '@/components/base/RecordList';
+import { Row } from '@/components/base/Row';
 import { SearchBox } from '@/components/base/SearchBox';
+import { Segments } from '@/components/base/Segments';
 import { Spinner } from '@/components/base/Spinner';
+import { DistributionActions } from '@/components/dividends/DistributionActions';
 import { DistributionHead, Indented } from '@/components/dividends/DistributionHead';
-import { Due } from '@/components/dividends/Due';
-import { PayoutRow, PayoutTotal, savedLine } from '@/components/dividends/PayoutRow';
-import { askTo } from '@/contexts/ConfirmContext';
+import { PayoutRow, PayoutTotal } from '@/components/dividends/PayoutRow';
+import { StatusNote } from '@/components/dividends/StatusNote';
 import { useRegisterState } from '@/contexts/RegisterContext';
-import { showSuccess } from '@/contexts/Toast';
 import { useCommands } from '@/hooks/base/useCommands';
-import { useDividendList, type DividendItem } from '@/hooks/dividends/useDividendList';
+import { useToday } from '@/hooks/base/useToday';
+import { SHORT_DISTRIBUTION, useDividendList, type DividendItem } from '@/hooks/dividends/useDividendList';
+import { useDebts } from '@/hooks/dividends/useReviews';
 import type { TabProps } from '@/navigation/routes';
-import { deleteDistribution, describeParty, keyOfPayout, payoutSummaryOf } from '@/services/register';
-import type { Distribution } from '@/services/rules';
+import {
+  holderOfStatus,
+  keyOfPayout,
+  numberLabel,
+  payeeIdOf,
+  payoutSummaryOf,
+  type PayoutItem,
+} from '@/services/register';
+
+const ORDERS = [
+  { value: 'shares', label: 'Shares' },
+  { value: 'name', label: 'Name' },
+  { value: 'number', label: 'Number' },
+] as const;
 
 const keyOf = (item: DividendItem): string =>
-  item.type === 'line' || item.type === 'unpaid' ? keyOfPayout(item) : `${item.distribution.id} ${item.type}`;
+  item.type === 'line' || item.type === 'unlisted'
+    ? keyOfPayout(item)
+    : `${item.distribution.id} ${item.type}`;
 
 export function DividendsScreen({ navigation }: TabProps): ReactElement {
   const state = useRegisterState();
+  const today = useToday();
   const { run, refusal } = useCommands();
-  const { items, isChecking, toggle, toggleNarrowed, search, query } = useDividendList();
+  const { items, reviews, toggle, toggleNarrowed, order, setOrder, search, query } = useDividendList();
+  const debts = useDebts(reviews);
 
-  function remove({ id, recordDate }: Distribution, pool: string): void {
-    const text = `The payout lines of ${pool} on ${recordDate} go for good. Corrections keeps only the dates, the pool and the number of recipients.`;
-    void run(() => deleteDistribution(id), {
-      ask: askTo('Delete', 'this distribution', { text }),
-      onDone: () => showSuccess(`Deleted: ${pool}, record date ${recordDate}`),
-    });
+  function payoutRow(item: PayoutItem): ReactElement {
+    const { distribution } = item;
+    const open = (): void =>
+      navigation.navigate('Payout', { distributionId: distribution.id, shareholderId: payeeIdOf(item) });
+    if (item.type === 'line')
+      return <PayoutRow line={item.line} terms={payoutSummaryOf(distribution)} onPress={open} />;
+    const { name, registrationNumber } = holderOfStatus(state, item.status);
+    return <Row title={name} lines={[numberLabel(registrationNumber), 'No line was saved']} onPress={open} />;
   }
 
   function rowFor(item: DividendItem): ReactElement {
     const { distribution } = item;
-    if (item.type === 'head') {
+    if (item.type !== 'head') {
       return (
-        <DistributionHead
-          {...item}
-          onToggle={() => toggle(distribution)}
-          onToggleNarrowed={() => toggleNarrowed(distribution)}
-          onDelete={(pool) => remove(distribution, pool)}
-        />
+        <Indented>
+          {item.type === 'total' ? (
+            <PayoutTotal {...item} terms={payoutSummaryOf(distribution)} />
+          ) : (
+            <StatusNote {...item} today={today}>
+              {payoutRow(item)}
+            </StatusNote>
+          )}
+        </Indented>
       );
     }
+    const isLong = distribution.lines.length > SHORT_DISTRIBUTION;
     return (
-      <Indented>
-        {item.type === 'total' && <PayoutTotal {...item} terms={payoutSummaryOf(distribution)} />}
-        {item.type === 'unpaid' && (
-          <Due {...item} subject={describeParty(state, item.discrepancy.shareholderId)} />
+      <DistributionHead {...item} today={today} onToggle={() => toggle(distribution)}>
+        <DistributionActions {...item} today={today} run={run} navigation={navigation} />
+        {isLong && (
+          <Segments label="Order by" showsLabel options={ORDERS} value={order} onChange={setOrder} />
         )}
-        {item.type === 'line' && (
-          <Due {...item}>
-            <PayoutRow {...savedLine(item)} />
-          </Due>
+        {isLong && !!item.review?.statuses.size && (
+          <TextButton
+            label={item.isNarrowed ? 'Show all lines' : 'Show only the differences'}
+            onPress={() => toggleNarrowed(distribution)}
+          />
         )}
-      </Indented>
+      </DistributionHead>
     );
   }
 
   return (
-    <Page inTab title="Dividends" action={isChecking && <Spinner label="Checking…" />} refusal={refusal}>
+    <Page inTab title="Dividends" action={!reviews && <Spinner label="Checking…" />} refusal={refusal}>
       <Toolbar>
         <Button label="New distribution" onPress={() => navigation.navigate('NewDistribution')} />
       </Toolbar>
       {search && <SearchBox label="Search name or number" value={search.typed} onChange={search.onChange} />}
       <RecordList
         view={query}
+        header={
+          owed.length > 0 &&
+          !query && (
+            <Row
+              badge={<Badge tone="amber" icon="alert" />}
+              title="Still owed"
+              lines={owed}
+              onPress={() => navigation.navigate('Owed')}
+            />
+          )
+        }
         items={items}
         keyOf={keyOf}
         typeOf={({ type }) => type}

@@ -13,10 +13,11 @@ import { useDistributionForm } from '@/hooks/dividends/useDistributionForm';
 import { SHORT_DISTRIBUTION } from '@/hooks/dividends/useDividendList';
 import { useSearch } from '@/hooks/search/useSearch';
 import type { ScreenProps } from '@/navigation/routes';
-import { holdingTermsOf, previewLine, type Holding } from '@/services/register';
+import { holdingTermsOf, previewLine, rateOf, type Holding } from '@/services/register';
 import { derivationOf } from '@/services/rules';
 
 export function NewDistributionScreen(props: ScreenProps<'NewDistribution'>): ReactElement {
+  const { navigation } = props;
   const distribution = useDistributionForm(props);
   const { form, preview, obstacle, futureEntriesNotice, equalNotice, confirm } = distribution;
   // While there is a search, it takes the place of the fields.
@@ -27,14 +28,23 @@ export function NewDistributionScreen(props: ScreenProps<'NewDistribution'>): Re
 
   function rowFor(holding: Holding): ReactElement {
     const index = holdings.indexOf(holding);
-    const derive = () => derivationOf(preview!.poolMinor, holdings, index);
-    return <PayoutRow line={previewLine(preview!, index)} terms={preview!} derive={derive} />;
+    const line = previewLine(preview!, index);
+    function explain(): void {
+      const { recordDate, currency, currencyDecimals, poolMinor, rate } = preview!;
+      const terms = { recordDate, currency, currencyDecimals, poolMinor, rate };
+      navigation.navigate('PreviewedPayout', {
+        line,
+        terms,
+        derivation: derivationOf(poolMinor, holdings, index, rateOf(terms)),
+      });
+    }
+    return <PayoutRow line={line} terms={preview!} onPress={explain} />;
   }
 
   return (
     <Page
       title="New Distribution"
-      onBack={props.navigation.goBack}
+      onBack={navigation.goBack}
       action={
         (isSearching || holdings.length > SHORT_DISTRIBUTION) && (
           <IconButton

@@ -19,7 +19,7 @@ import { useCommands } from '@/hooks/base/useCommands';
 import { useFigures } from '@/hooks/base/useFigures';
 import { useCorrections } from '@/hooks/corrections/useCorrections';
 import type { ScreenProps } from '@/navigation/routes';
-import { currentIdOf, holderById, timesPaid } from '@/services/register';
+import { countDividendsOf, currentIdOf, holderById, isWhole } from '@/services/register';
 import { holderHistory } from '@/services/rules';
 
 type Section = 'overview' | 'dividends' | 'corrections';
@@ -37,10 +37,9 @@ export function ShareholderDetailScreen({
   const holder = holderById(state.shareholders, id);
   const history = useMemo(() => holderHistory(state.transactions, id), [state.transactions, id]);
   const corrections = useCorrections(id);
-  const { distributions } = state;
-  const paid = useMemo(
-    () => (holder && distributions ? count(timesPaid(distributions, holder)) : undefined),
-    [distributions, holder, count],
+  const dividends = useMemo(
+    () => (holder && isWhole(state) ? count(countDividendsOf(state, holder)) : undefined),
+    [state, holder, count],
   );
 
   if (!holder) {
@@ -60,7 +59,7 @@ export function ShareholderDetailScreen({
       label="Section"
       options={[
         { value: 'overview', label: 'Overview' },
-        { value: 'dividends', label: 'Dividends', count: paid },
+        { value: 'dividends', label: 'Dividends', count: dividends },
         { value: 'corrections', label: 'Corrections', count: corrections && count(corrections.length) },
       ]}
       value={section}
@@ -122,7 +121,13 @@ export function ShareholderDetailScreen({
           onOpen={(entryId) => navigation.navigate('TransactionDetail', { id: entryId })}
         />
       )}
-      {section === 'dividends' && <HolderDividends holder={holder} header={shortHeader} />}
+      {section === 'dividends' && (
+        <HolderDividends
+          holder={holder}
+          header={shortHeader}
+          onOpen={(payout) => navigation.navigate('Payout', payout)}
+        />
+      )}
       {section === 'corrections' && (
         <>
           {shortHeader}

@@ -7,6 +7,7 @@ import { RecordList } from '@/components/base/RecordList';
 import { SearchBox } from '@/components/base/SearchBox';
 import { Segments } from '@/components/base/Segments';
 import { Spinner } from '@/components/base/Spinner';
+import { OwedNotice } from '@/components/dividends/OwedNotice';
 import { CompanyFigures } from '@/components/statement/CompanyFigures';
 import { PeriodPicker } from '@/components/statement/PeriodPicker';
 import { StatementRow } from '@/components/statement/StatementRow';
@@ -16,16 +17,28 @@ import { useStatement, type StatementFilter } from '@/hooks/statement/useStateme
 import type { ScreenProps } from '@/navigation/routes';
 import { isInRegister } from '@/services/register';
 
+const FILTERS = [
+  { value: 'all', label: 'All holders' },
+  { value: 'changed', label: 'Changed' },
+  { value: 'joined', label: 'Joined' },
+  { value: 'left', label: 'Left' },
+] as const;
+
 const EMPTY = {
   searched: { title: 'No one matches', text: 'Try part of a name or number, or another period.' },
   changed: { title: 'No holding changed in this period', text: 'Choose All holders to see everyone.' },
+  joined: { title: 'No one joined in this period', text: 'Choose All holders to see everyone.' },
+  left: { title: 'No one left in this period', text: 'Choose All holders to see everyone.' },
   all: { title: 'No one held shares in this period', text: 'Choose other dates above.' },
 };
 
 export function StatementScreen({ navigation }: ScreenProps<'Statement'>): ReactElement {
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState<StatementFilter>('all');
-  const { period, setPeriod, errors, isWorking, statement, changed, search } = useStatement(query, filter);
+  const { period, setPeriod, errors, isWorking, statement, debts, lines, search } = useStatement(
+    query,
+    filter,
+  );
   const { count } = useFigures();
   const date = period.to < useToday() ? period.to : undefined;
   const isSearching = search.query.trim() !== '';
@@ -36,13 +49,13 @@ export function StatementScreen({ navigation }: ScreenProps<'Statement'>): React
       {!isSearching && <PeriodPicker period={period} errors={errors} onChange={setPeriod} />}
       {isWorking && <Spinner label="Working out the statement…" />}
       {statement && !isSearching && <CompanyFigures statement={statement} />}
+      {statement && !isSearching && (
+        <OwedNotice title="Still owed on this period’s dividends" debts={debts} navigation={navigation} />
+      )}
       {statement && (
         <Segments
           label="Show"
-          options={[
-            { value: 'all', label: 'All holders', count: count(statement.lines.length) },
-            { value: 'changed', label: 'Changed', count: count(changed) },
-          ]}
+          options={FILTERS.map((option) => ({ ...option, count: count(lines[option.value].length) }))}
           value={filter}
           onChange={setFilter}
         />

@@ -27,7 +27,10 @@ type Props = {
 export function BatchRemoval({ batchId, run, onRemoved }: Props): ReactElement | null {
   const state = useFirstFigures();
   const notation = useNotation();
-  const isOffered = useMemo(() => !!batchId && hasAnythingToRemove(state, batchId), [state, batchId]);
+  const isOffered = useMemo(
+    () => !!batchId && isWhole(state) && hasAnythingToRemove(state, batchId),
+    [state, batchId],
+  );
   if (!batchId || !isOffered || !isWhole(state)) return null;
 
   const remove = (): Promise<void> =>

@@ -4,7 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '@/components/base/AppText';
 import { Surface } from '@/components/base/Surface';
 import { useFigures } from '@/hooks/base/useFigures';
-import { valueOfShares, type CapitalProfile, type Position } from '@/services/rules';
+import { authorizedBy, valueOfShares, type CapitalTerms, type Position } from '@/services/rules';
 import { corner, size, space, typography } from '@/theme';
 
 // A bold digit's width.
@@ -38,30 +38,22 @@ function Total({
   );
 }
 
-/** Without `capital`, which has no history, the cards that depend on it are left out. */
-export function Totals({
-  position,
-  capital,
-}: {
-  position: Position;
-  capital?: CapitalProfile;
-}): ReactElement {
+export function Totals({ position, capital }: { position: Position; capital: CapitalTerms }): ReactElement {
   const { count, money } = useFigures();
-  const { issued, unissued, treasury, outstanding } = position;
+  const { issued, treasury, outstanding } = position;
+  const authorized = authorizedBy(capital)!;
   return (
     <View style={styles.cards}>
-      {capital && <Total label="Authorized shares" value={count(issued + unissued)} />}
+      <Total label="Authorized shares" value={count(authorized)} />
       <Total label="Issued shares" value={count(issued)} />
       <Total label="Treasury shares" value={count(treasury)} />
       <Total label="Outstanding shares" value={count(outstanding)} />
-      {capital && <Total label="Unissued shares" value={count(unissued)} share={0.35} />}
-      {capital && (
-        <Total
-          label="Nominal value of outstanding shares"
-          value={money(valueOfShares(outstanding, capital.parValue), capital.currency)}
-          share={0.65}
-        />
-      )}
+      <Total label="Unissued shares" value={count(authorized - issued)} share={0.35} />
+      <Total
+        label="Nominal value of outstanding shares"
+        value={money(valueOfShares(outstanding, capital.parValue), capital.currency)}
+        share={0.65}
+      />
     </View>
   );
 }

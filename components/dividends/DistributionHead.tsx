@@ -1,92 +1,83 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Badge } from '@/components/base/Badge';
-import { Button, IconButton } from '@/components/base/Button';
 import { FoldedText } from '@/components/base/FoldedText';
 import { Row } from '@/components/base/Row';
 import { useFigures } from '@/hooks/base/useFigures';
-import { SHORT_DISTRIBUTION } from '@/hooks/dividends/useDividendList';
-import { payoutSummaryOf } from '@/services/register';
-import { formatMoney, type Distribution, type Position } from '@/services/rules';
-import { space, tones } from '@/theme';
+import {
+  describeBasis,
+  describeDebts,
+  isPayable,
+  paymentDateOf,
+  payoutSummaryOf,
+  type Review,
+} from '@/services/register';
+import { formatMoney, type Distribution } from '@/services/rules';
+import { space } from '@/theme';
 
-import { DueNote } from './Due';
 import { PerShare } from './PerShare';
+import { RowNote } from './StatusNote';
 
 type Props = {
   distribution: Distribution;
+  review?: Review;
   isExpanded: boolean;
-  /** Whether only the lines that differ are shown. */
-  isNarrowed: boolean;
-  /** What the ledger now gives for the record date, if that contradicts the lines. */
-  position?: Position;
+  today: string;
   onToggle(): void;
-  onToggleNarrowed(): void;
-  onDelete(pool: string): void;
+  /** What follows the terms while it is expanded. */
+  children: ReactNode;
 };
-
-function explanationOf({ outstanding }: Position, recordDate: string): string {
-  return outstanding === 0
-    ? `No shares were outstanding on ${recordDate} after all, so nothing was due.`
-    : 'The lines are as they were saved. Beneath each that differs is what the same pool gives now. The differences sum to zero.';
-}
 
 export function DistributionHead({
   distribution,
+  review,
   isExpanded,
-  isNarrowed,
-  position,
+  today,
   onToggle,
-  onToggleNarrowed,
-  onDelete,
+  children,
 }: Props): ReactElement {
   const { marks, countOf } = useFigures();
-  const { recordDate, paymentDate, lines, note } = distribution;
-  const pool = formatMoney(distribution.pool, distribution.currency, marks, distribution.currencyDecimals);
-  const row = (
-    <Row
-      badge={<Badge tone={position ? 'amber' : 'green'} icon={isExpanded ? 'chevron-up' : 'chevron-down'} />}
-      title={recordDate}
-      lines={[countOf(lines.length, 'recipient'), paymentDate && `Payment date ${paymentDate}`]}
-      note={isExpanded ? undefined : note}
-      figure={pool}
-      expanded={isExpanded}
-      onPress={onToggle}
-    />
-  );
+  const { recordDate, paymentDate, lines, note, pool, currency, currencyDecimals } = distribution;
+  const payable = isPayable(distribution, today);
+  const warning = useMemo(() => {
+    if (!review) return '';
+    if (payable || review.isPastLimit)
+      return review.isContradicted ? 'The holdings have changed since it was declared' : '';
+    return describeDebts([{ distribution, unsettled: review.unsettled }], marks).join('\n');
+  }, [distribution, review, payable, marks]);
+
   return (
     <View style={styles.head}>
-      {position ? (
-        <DueNote
-          title="The ledger now gives other holdings"
-          text={isExpanded ? explanationOf(position, recordDate) : undefined}
-        >
-          {row}
-        </DueNote>
-      ) : (
-        row
-      )}
-      {isExpanded && position && lines.length > SHORT_DISTRIBUTION && (
-        <Button
-          look="quiet"
-          label={isNarrowed ? 'Show all lines' : 'Show only the differences'}
-          onPress={onToggleNarrowed}
+      <RowNote
+        tone={warning ? 'amber' : 'grey'}
+        title={warning}
+        text={isExpanded && review ? describeBasis(distribution, review, marks) : undefined}
+      >
+        <Row
+          badge={
+            <Badge
+              tone={warning ? 'amber' : payable ? 'blue' : 'green'}
+              icon={isExpanded ? 'chevron-up' : 'chevron-down'}
+            />
+          }
+          title={recordDate}
+          lines={[
+            countOf(lines.length, 'recipient'),
+            payable ? `Payable on ${paymentDateOf(distribution)}` : paymentDate && `Paid on ${paymentDate}`,
+          ]}
+          note={isExpanded ? undefined : note}
+          figure={formatMoney(pool, currency, marks, currencyDecimals)}
+          expanded={isExpanded}
+          onPress={onToggle}
         />
-      )}
+      </RowNote>
       {isExpanded && (
-        <View style={[styles.indented, styles.beside]}>
-          <View style={styles.terms}>
-            <FoldedText label="Note" text={note} />
-            <PerShare terms={payoutSummaryOf(distribution)} />
-          </View>
-          <IconButton
-            label="Delete distribution"
-            icon="trash-outline"
-            color={tones.red.ink}
-            onPress={() => onDelete(pool)}
-          />
-        </View>
+        <Indented>
+          <FoldedText label="Note" text={note} />
+          <PerShare terms={payoutSummaryOf(distribution)} />
+          {children}
+        </Indented>
       )}
     </View>
   );
@@ -94,12 +85,10 @@ export function DistributionHead({
 
 /** Sets what belongs to an expanded distribution in from its head. */
 export function Indented({ children }: { children: ReactNode }): ReactElement {
-  return <View style={styles.indented}>{children}</View>;
+  return <View style={[styles.head, styles.indented]}>{children}</View>;
 }
 
 const styles = StyleSheet.create({
   head: { gap: space.small },
   indented: { marginLeft: space.gutter },
-  beside: { flexDirection: 'row', alignItems: 'center', gap: space.small },
-  terms: { flex: 1, gap: space.small },
 });

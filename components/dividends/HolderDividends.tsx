@@ -1,69 +1,86 @@
-import { useCallback, useMemo, type ReactElement, type ReactNode } from 'react';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
 
 import { EmptyState } from '@/components/base/EmptyState';
 import { Fact } from '@/components/base/Fact';
 import { RecordList } from '@/components/base/RecordList';
+import { Row } from '@/components/base/Row';
 import { Spinner } from '@/components/base/Spinner';
 import { Surface } from '@/components/base/Surface';
 import { useRegisterState } from '@/contexts/RegisterContext';
 import { useFigures } from '@/hooks/base/useFigures';
-import { useWork } from '@/hooks/base/useWork';
-import { useContradicted } from '@/hooks/dividends/useContradicted';
+import { useToday } from '@/hooks/base/useToday';
+import { useReviews } from '@/hooks/dividends/useReviews';
+import type { Routes } from '@/navigation/routes';
 import {
-  discrepanciesOf,
+  hasMovedMoney,
   holderDividendItems,
+  isPayable,
+  isSettlement,
   keyOfPayout,
-  paidOn,
+  nameAndNumber,
+  payeeIdOf,
+  payeeOf,
+  paymentDateOf,
   paymentsTo,
+  totalOwed,
   totalsOf,
-  type PayoutItem,
-  type YearItem,
+  type HolderDividendItem,
 } from '@/services/register';
 import type { Shareholder } from '@/services/rules';
 
-import { Due } from './Due';
-import { PaymentRow } from './PayoutRow';
+import { SettlementRow, stakeOf } from './PayoutRow';
+import { StatusNote } from './StatusNote';
 
-type Props = { holder: Shareholder; header: ReactNode };
+type Props = { holder: Shareholder; header: ReactNode; onOpen(payout: Routes['Payout']): void };
 
-/** A holder's dividends, with their totals and what the ledger now makes due, beneath the screen's `header`. */
-export function HolderDividends({ holder, header }: Props): ReactElement {
-  const { distributions, shareholders } = useRegisterState();
-  const { money } = useFigures();
-  const payments = paymentsTo(distributions, holder);
-  const contradicted = useContradicted();
-  const { result: discrepancies } = useWork(
-    useCallback(
-      () => discrepanciesOf(holder.id, contradicted ?? new Map(), shareholders),
-      [holder.id, contradicted, shareholders],
-    ),
-  );
+function keyOf(item: HolderDividendItem): string {
+  if (item.type === 'year') return item.year;
+  return item.type === 'settlement' ? item.settlement.id : keyOfPayout(item);
+}
+
+/** A holder's dividends, with what was paid, is payable and is owed, beneath the screen's `header`. */
+export function HolderDividends({ holder, header, onOpen }: Props): ReactElement {
+  const state = useRegisterState();
+  const figures = useFigures();
+  const { totals, minor } = figures;
+  const today = useToday();
+  const reviews = useReviews();
+  const payments = useMemo(() => paymentsTo(state, holder), [state, holder]);
   const items = useMemo(
-    () => holderDividendItems(payments, discrepancies ?? new Map()),
-    [payments, discrepancies],
+    () => holderDividendItems(holder.id, payments, reviews ?? new Map(), today),
+    [holder.id, payments, reviews, today],
   );
-  const isSettled = contradicted && discrepancies;
+  const debts = items.flatMap((item) =>
+    'status' in item && item.status && !isPayable(item.distribution, today)
+      ? { distribution: item.distribution, unsettled: [item.status] }
+      : [],
+  );
 
-  function rowFor(item: PayoutItem | YearItem): ReactElement {
-    if (item.type !== 'year') {
-      return (
-        <Due {...item} subject={paidOn(item.distribution)}>
-          {item.type === 'line' ? <PaymentRow {...item} holderId={holder.id} /> : undefined}
-        </Due>
-      );
-    }
-    const { year, totals } = item;
+  function rowFor(item: HolderDividendItem): ReactElement {
+    if (item.type === 'year')
+      return <Fact label={`Paid in ${item.year}`} value={totals(item.paid) || 'Nothing'} />;
+    const { distribution } = item;
+    const open = (shareholderId: string) => () => onOpen({ distributionId: distribution.id, shareholderId });
+    const recordDate = `Record date ${distribution.recordDate}`;
+    if (item.type === 'settlement')
+      return <SettlementRow settlement={item.settlement} about={recordDate} onPress={open(holder.id)} />;
+
+    const line = item.type === 'line' ? item.line : undefined;
     return (
-      <>
-        {totals.length === 0 && <Fact label={`Year ${year}`} value="Nothing paid" />}
-        {totals.map(([currency, total]) => (
-          <Fact
-            key={currency}
-            label={`Year ${year}${totals.length > 1 ? `, in ${currency}` : ''}`}
-            value={money(total, currency)}
-          />
-        ))}
-      </>
+      <StatusNote {...item} today={today}>
+        <Row
+          title={paymentDateOf(distribution)}
+          lines={[
+            line ? stakeOf(line, figures) : 'No line was saved',
+            distribution.paymentDate && recordDate,
+            line && line.shareholderId !== holder.id && `Saved as ${nameAndNumber(payeeOf(line))}`,
+          ]}
+          note={distribution.note}
+          figure={line && minor(line.amountMinor, distribution)}
+          caption={isPayable(distribution, today) ? 'Payable' : undefined}
+          onPress={open(payeeIdOf(item))}
+        />
+      </StatusNote>
     );
   }
 
@@ -72,21 +89,32 @@ export function HolderDividends({ holder, header }: Props): ReactElement {
       header={
         <>
           {header}
-          {payments.length > 0 && (
+          {items.length > 0 && (
             <Surface>
-              {totalsOf(payments).map(([currency, total]) => (
-                <Fact key={currency} label={`Total in ${currency}`} value={money(total, currency)} />
-              ))}
+              <Fact
+                label="Total paid"
+                value={totals(totalsOf(payments.filter((each) => hasMovedMoney(each, today)))) || 'Nothing'}
+              />
+              <Fact
+                label="Payable"
+                value={totals(
+                  totalsOf(
+                    payments.filter((each) => !isSettlement(each.record) && !hasMovedMoney(each, today)),
+                  ),
+                )}
+              />
+              <Fact label="Owed to them" value={totals(totalOwed(debts, 1).totals)} />
+              <Fact label="Owed by them" value={totals(totalOwed(debts, -1).totals)} />
             </Surface>
           )}
-          {!isSettled && <Spinner label="Checking the dividends against the ledger…" />}
+          {!reviews && <Spinner label="Checking the dividends against the ledger…" />}
         </>
       }
       items={items}
-      keyOf={(item) => (item.type === 'year' ? item.year : keyOfPayout(item))}
+      keyOf={keyOf}
       typeOf={({ type }) => type}
       rowFor={rowFor}
-      empty={isSettled ? <EmptyState icon="cash-outline" title="No dividends yet" /> : undefined}
+      empty={reviews && <EmptyState icon="cash-outline" title="No dividends yet" />}
     />
   );
 }

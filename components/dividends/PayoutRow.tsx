@@ -1,75 +1,41 @@
-import { useNavigation, type NavigationProp } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { Badge } from '@/components/base/Badge';
 import { Row } from '@/components/base/Row';
 import { useFigures, type Figures } from '@/hooks/base/useFigures';
-import type { Routes } from '@/navigation/routes';
-import {
-  derivationOfLine,
-  nameAndNumber,
-  numberLabel,
-  paidOn,
-  payeeOf,
-  payoutSummaryOf,
-  type Payment,
-  type PayoutSummary,
-} from '@/services/register';
-import { gotLeftoverUnit, type Derivation, type PayoutLine } from '@/services/rules';
+import { isRoundedUp, numberLabel, SETTLEMENT_LABELS, type PayoutSummary } from '@/services/register';
+import type { PayoutLine, Settlement } from '@/services/rules';
 
-type Props = { line: PayoutLine; terms: PayoutSummary; derive(): Derivation };
+type Props = { line: PayoutLine; terms: PayoutSummary; onPress(): void };
 
-const stakeOf = (line: PayoutLine, { countOf, percent }: Figures): string =>
+export const stakeOf = (line: PayoutLine, { countOf, percent }: Figures): string =>
   `${countOf(line.shares, 'share')} · ${percent(line.percentage)}`;
 
-function useOpenDerivation({ line, terms, derive }: Props): () => void {
-  const navigation = useNavigation<NavigationProp<Routes>>();
-  const { recordDate, currency, currencyDecimals, poolMinor } = terms;
-  return () =>
-    navigation.navigate('PayoutDerivation', {
-      line,
-      pool: { recordDate, currency, currencyDecimals, poolMinor },
-      derivation: derive(),
-    });
-}
-
-export const savedLine = ({ distribution, line }: Payment): Props => ({
-  line,
-  terms: payoutSummaryOf(distribution),
-  derive: () => derivationOfLine(distribution, line),
-});
-
 /** A line as its distribution shows it, saved or previewed. */
-export function PayoutRow(props: Props): ReactElement {
-  const { line, terms } = props;
+export function PayoutRow({ line, terms, onPress }: Props): ReactElement {
   const figures = useFigures();
   return (
     <Row
       title={line.nameAtTime}
       lines={[numberLabel(line.registrationNumberAtTime), stakeOf(line, figures)]}
       figure={figures.minor(line.amountMinor, terms)}
-      caption={gotLeftoverUnit(line, terms.poolMinor, terms.outstanding) ? 'rounded up' : undefined}
-      onPress={useOpenDerivation(props)}
+      caption={isRoundedUp(line, terms) ? 'rounded up' : undefined}
+      onPress={onPress}
     />
   );
 }
 
-/** A line as its holder's history shows it. */
-export function PaymentRow({ holderId, ...payment }: Payment & { holderId: string }): ReactElement {
-  const { line, distribution } = payment;
-  const figures = useFigures();
+type SettlementProps = { settlement: Settlement; about?: string; onPress?: () => void };
+
+export function SettlementRow({ settlement, about, onPress }: SettlementProps): ReactElement {
+  const { minor } = useFigures();
+  const { date, kind, note, amountMinor } = settlement;
   return (
     <Row
-      badge={<Badge tone="green" icon="cash-outline" />}
-      title={paidOn(distribution)}
-      lines={[
-        stakeOf(line, figures),
-        distribution.paymentDate && `Record date ${distribution.recordDate}`,
-        line.shareholderId !== holderId && `Paid as ${nameAndNumber(payeeOf(line))}`,
-      ]}
-      note={distribution.note}
-      figure={figures.minor(line.amountMinor, distribution)}
-      onPress={useOpenDerivation(savedLine(payment))}
+      title={date}
+      lines={[about, note]}
+      figure={minor(amountMinor, settlement)}
+      caption={SETTLEMENT_LABELS[kind]}
+      onPress={onPress}
     />
   );
 }

@@ -26,11 +26,12 @@ type Props = {
 };
 
 export function EntitlementRow({ allotment, holding, isOpen, onToggle, onLower }: Props): ReactElement {
-  const { count, countOf, marks } = useFigures();
+  const { count, readsAs, marks } = useFigures();
   const { holder, shares } = holding;
   const { ratio, lowerings } = allotment.offer;
   const { entitled, dropped, taken } = allotmentLine(allotment, holding);
   const quantity = taken.ok ? taken.value : 0;
+  const typed = lowerings.get(holder.id) ?? String(entitled);
   const problem = taken.ok ? undefined : taken.message;
   const lowered = quantity === 0 ? 'left out' : 'lowered';
 
@@ -77,9 +78,9 @@ export function EntitlementRow({ allotment, holding, isOpen, onToggle, onLower }
             label="Shares taken up"
             kind="count"
             selectTextOnFocus
-            hint={`Reads as ${countOf(quantity, 'share')}, of at most ${count(entitled)}`}
+            hint={readsAs(typed, quantity) ?? `At most ${count(entitled)}`}
             error={problem}
-            value={lowerings.get(holder.id) ?? String(entitled)}
+            value={typed}
             onChangeText={onLower}
           />
           <ButtonRow>

@@ -1,6 +1,7 @@
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
+import { AppText } from '@/components/base/AppText';
 import { Button, ButtonRow } from '@/components/base/Button';
 import { Notice } from '@/components/base/Notice';
 import { Page, pageContent } from '@/components/base/Page';
@@ -16,23 +17,30 @@ type Props = FormStatus & {
   notice?: string;
   onSave(): void;
   onSaveAndAdd?: () => void;
-  /** Stands last, after the reason. */
-  smallPrint?: ReactNode;
+  /** What saving would do, in a line above the button. */
+  summary?: string;
   children: ReactNode;
 };
 
 export function FormPage(props: Props): ReactElement {
-  const { title, onBack, notice, refusal, added, reason, onSave, onSaveAndAdd, smallPrint, children } = props;
+  const { title, onBack, notice, refusal, added, reason, onSave, onSaveAndAdd, summary, children } = props;
   const scroller = useRef<KeyboardAwareScrollViewRef>(null);
   useEffect(() => {
     if (added) scroller.current?.scrollTo({ y: 0, animated: false });
   }, [added]);
 
   const footer = (
-    <ButtonRow>
-      {onSaveAndAdd && <Button look="quiet" label="Save and add another" onPress={onSaveAndAdd} />}
-      <Button label="Save" onPress={onSave} />
-    </ButtonRow>
+    <>
+      {summary && (
+        <AppText testID="summary" kind="small" muted maxFontSizeMultiplier={1.3}>
+          {summary}
+        </AppText>
+      )}
+      <ButtonRow>
+        {onSaveAndAdd && <Button look="quiet" label="Save and add another" onPress={onSaveAndAdd} />}
+        <Button label="Save" onPress={onSave} />
+      </ButtonRow>
+    </>
   );
 
   return (
@@ -51,7 +59,6 @@ export function FormPage(props: Props): ReactElement {
             />
           </Surface>
         )}
-        {smallPrint}
       </FormScroller>
     </Page>
   );

@@ -1,15 +1,18 @@
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Fact } from '@/components/base/Fact';
 import { Surface } from '@/components/base/Surface';
 import { useFirstFigures } from '@/contexts/RegisterContext';
 import { useFigures } from '@/hooks/base/useFigures';
-import { positionOn, tenureOf } from '@/services/register';
+import { describePriceTotals, positionOn, tenureOf } from '@/services/register';
 import {
   balanceOf,
+  capitalOn,
   formatPercentage,
+  priceTotalsOf,
   valueOfShares,
+  type CapitalTerms,
   type HolderHistory,
   type Shareholder,
 } from '@/services/rules';
@@ -27,16 +30,26 @@ type Props = {
 /** Who a holder is, what they hold and since when. */
 export function HolderSummary({ holder, history, date }: Props): ReactElement {
   const state = useFirstFigures();
-  const { count, money, percent } = useFigures();
-  const { parValue, currency } = state.capital!;
+  const { count, money, percent, marks } = useFigures();
+  const capital = state.capital!;
+  const paidIn = useMemo(
+    () => priceTotalsOf(history.entries.filter(({ type }) => type === 'issue')),
+    [history],
+  );
   const shares = history.balances[history.balances.length - 1] ?? 0;
   const { firstHeld, since, ceased } = tenureOf(history);
 
-  const stake = (when: string, held: number, outstanding: number): ReactElement => (
+  const stake = (
+    when: string,
+    held: number,
+    outstanding: number,
+    { parValue, currency }: CapitalTerms,
+  ): ReactElement => (
     <>
       <View style={styles.rule} />
       <Fact label={`Shares${when}`} value={count(held)} />
       <Fact label={`Ownership${when}`} value={percent(formatPercentage(held, outstanding))} />
+      <Fact label={`Nominal value${when}`} value={money(valueOfShares(held, parValue), currency)} />
     </>
   );
   const past = date && positionOn(state, date);
@@ -44,9 +57,9 @@ export function HolderSummary({ holder, history, date }: Props): ReactElement {
   return (
     <Surface>
       <HolderIdentity holder={holder} />
-      {past && stake(` on ${date}`, balanceOf(past, holder.id), past.outstanding)}
-      {stake(date ? ' today' : '', shares, state.position.outstanding)}
-      <Fact label="Nominal value" value={money(valueOfShares(shares, parValue), currency)} />
+      {past && stake(` on ${date}`, balanceOf(past, holder.id), past.outstanding, capitalOn(capital, date))}
+      {stake(date ? ' today' : '', shares, state.position.outstanding, capital)}
+      <Fact label="Paid the company" value={describePriceTotals(paidIn, 'issue', marks)} />
       {(ceased || firstHeld !== since) && <Fact label="First held" value={firstHeld} />}
       <Fact label={ceased ? 'Ceased on' : 'Holder since'} value={ceased ?? since} />
     </Surface>

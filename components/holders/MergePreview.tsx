@@ -8,7 +8,13 @@ import { Row } from '@/components/base/Row';
 import { Surface } from '@/components/base/Surface';
 import { useRegisterState } from '@/contexts/RegisterContext';
 import { useFigures } from '@/hooks/base/useFigures';
-import { describeParties, numberLabel, timesPaid, TYPE_LABELS, type MergePlan } from '@/services/register';
+import {
+  countDividendsOf,
+  describeParties,
+  numberLabel,
+  TYPE_LABELS,
+  type MergePlan,
+} from '@/services/register';
 import { balanceOf } from '@/services/rules';
 
 import { HolderParticulars } from './HolderParticulars';
@@ -35,7 +41,7 @@ export function MergePreview({ plan, header }: { plan: MergePlan; header: ReactN
         <Fact label="Shares held" value={count(balanceOf(state.position, duplicate.id))} />
         <Fact label="Transactions" value={count(moved.length)} />
 
-        <Fact label="Saved dividends" value={count(timesPaid(state.distributions, duplicate))} />
+        <Fact label="Saved dividends" value={count(countDividendsOf(state, duplicate))} />
 
         <AppText kind="small" muted>
           Saved dividends stay as they are, and count towards the one who stays.

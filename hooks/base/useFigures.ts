@@ -2,7 +2,17 @@ import { useMemo } from 'react';
 
 import { useMarks } from '@/contexts/MarksContext';
 import { countOf } from '@/services/register';
-import { formatCount, formatDecimal, formatMoney, fromUnits, type Marks } from '@/services/rules';
+import {
+  formatCount,
+  formatDecimal,
+  formatMinor,
+  formatMoney,
+  isWorthEchoing,
+  typeableAmount,
+  type CurrencyAmount,
+  type Marks,
+  type MinorUnit,
+} from '@/services/rules';
 
 /** Figures as this phone writes them. */
 export type Figures = {
@@ -11,7 +21,11 @@ export type Figures = {
   countOf(count: number, noun: string): string;
   percent(percentage: string): string;
   money(decimal: string, currency: string): string;
-  minor(amountMinor: number, terms: { currency: string; currencyDecimals: number }): string;
+  minor(amountMinor: number, unit: MinorUnit): string;
+  /** How a typed amount, or without a currency a number of shares, was understood, if that tells anything. */
+  readsAs(typed: string, value: string | number | undefined, currency?: string): string | undefined;
+  /** A line for each currency. */
+  totals(totals: readonly CurrencyAmount[]): string;
 };
 
 export function useFigures(): Figures {
@@ -23,8 +37,12 @@ export function useFigures(): Figures {
       countOf: (count, noun) => countOf(count, noun, marks),
       percent: (percentage) => `${formatDecimal(percentage, marks)}%`,
       money: (decimal, currency) => formatMoney(decimal, currency, marks),
-      minor: (amountMinor, { currency, currencyDecimals }) =>
-        formatMoney(fromUnits(amountMinor, currencyDecimals), currency, marks, currencyDecimals),
+      minor: (amountMinor, unit) => formatMinor(amountMinor, unit, marks),
+      readsAs(typed, value, currency) {
+        if (value === undefined || !isWorthEchoing(typed, String(value), marks, currency)) return undefined;
+        return `Reads as ${currency ? `${currency} ${typeableAmount(String(value), currency, marks)}` : countOf(Number(value), 'share', marks)}`;
+      },
+      totals: (totals) => totals.map(([currency, total]) => formatMoney(total, currency, marks)).join('\n'),
     }),
     [marks],
   );

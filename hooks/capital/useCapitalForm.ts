@@ -1,38 +1,39 @@
 import { useLocales } from 'expo-localization';
-import { useEffect } from 'react';
+import { useState } from 'react';
 
 import type { Question } from '@/contexts/ConfirmContext';
 import { useRegisterState } from '@/contexts/RegisterContext';
 import { NOTHING_CHANGED, showSuccess } from '@/contexts/Toast';
 import { useFigures } from '@/hooks/base/useFigures';
+import { today } from '@/hooks/base/useToday';
 import { useRecordForm, type RecordForm } from '@/hooks/form/useRecordForm';
 import type { ScreenProps } from '@/navigation/routes';
-import { describeRefusal, saveCapital, type CapitalDetails, type Change } from '@/services/register';
 import {
-  authorizedShares,
+  currenciesUsed,
+  readEffectiveDate,
+  saveCapital,
+  type CapitalDetails,
+  type Change,
+} from '@/services/register';
+import {
+  accept,
   findCurrency,
-  readCapital,
+  isSameCapital,
   readCompanyName,
-  readCurrency,
-  readDecimal,
-  reject,
-  rejectAtOnce,
-  typeableAmount,
-  type Readers,
-  type Reading,
+  type CapitalTerms,
   type Texts,
 } from '@/services/rules';
 
-const ZERO_RULES = { authorizedCapital: 'capital-not-positive', parValue: 'par-not-positive' } as const;
-type Figure = keyof typeof ZERO_RULES;
+import { capitalReaders, capitalTexts, readCapitalFigures } from './capitalReaders';
+
+/** `change` is "dated" or "correction". */
+type Fields = CapitalDetails & { change: string; effectiveFrom?: string };
 
 type CapitalForm = {
-  form: RecordForm<CapitalDetails>;
-  isFirstRun: boolean;
+  form: RecordForm<Fields>;
   intro?: string;
-  capitalHint?: string;
-  parHint?: string;
-  authorized?: number;
+  /** Whether the figures differ from those that transactions were entered under. */
+  isChangeOfCapital: boolean;
   save(): void;
 };
 
@@ -41,51 +42,48 @@ export function useCapitalForm({ navigation, route }: ScreenProps<'CapitalSettin
   const { capital: saved, position } = state;
   const { marks, money, countOf } = useFigures();
   const localCurrency = findCurrency(useLocales()[0].currencyCode ?? '')?.code ?? 'USD';
+  const wasLost = !saved && state.corrections.length > 0;
 
-  const initial = {
-    companyName: saved?.companyName ?? '',
-    currency: saved?.currency ?? localCurrency,
-    authorizedCapital: saved ? typeableAmount(saved.authorizedCapital, saved.currency, marks) : '',
-    parValue: saved ? typeableAmount(saved.parValue, saved.currency, marks) : '',
-  };
-
-  /** Reads one of the two figures. A fault of the pair is the capital's once that is changed, and else par's. */
-  function readFigure(field: Figure, texts: Texts<CapitalDetails>): Reading<string> {
-    const capital = readCapital(texts.authorizedCapital, texts.currency, marks);
-    const par = readDecimal(texts.parValue, marks, texts.currency);
-    const own = field === 'parValue' ? par : capital;
-    if (own.ok && own.value === '0')
-      return reject(describeRefusal({ rule: ZERO_RULES[field] }, state, marks));
-    if (!capital.ok || !par.ok || capital.value === '0' || par.value === '0') return own;
-
-    const limit = authorizedShares(capital.value, par.value, position.issued);
-    const blamed = saved && capital.value !== saved.authorizedCapital ? 'authorizedCapital' : 'parValue';
-    if (limit.ok || blamed !== field) return own;
-    // A capital passes through figures that are too small as it is typed, so its errors wait.
-    return (field === 'parValue' ? rejectAtOnce : reject)(describeRefusal(limit.fault, state, marks));
+  function firstCurrency(): string {
+    if (!wasLost) return localCurrency;
+    // Unless the surviving records are all in one currency, the user has to say.
+    const used = currenciesUsed(state);
+    return used.length === 1 ? used[0] : '';
   }
 
-  const readers: Readers<CapitalDetails> = {
-    companyName: readCompanyName,
-    currency: readCurrency,
-    authorizedCapital: (_text, texts) => readFigure('authorizedCapital', texts),
-    parValue: (_text, texts) => readFigure('parValue', texts),
-  };
-  const form = useRecordForm<CapitalDetails>(initial, readers, { takesReason: saved !== undefined });
+  function typedTerms(texts: Texts<CapitalTerms>): Partial<CapitalTerms> {
+    const { authorizedCapital: capital, parValue: par } = readCapitalFigures(texts, marks);
+    return {
+      currency: texts.currency,
+      authorizedCapital: capital.ok ? capital.value : undefined,
+      parValue: par.ok ? par.value : undefined,
+    };
+  }
+  const isChange = (texts: Texts<CapitalTerms>): boolean =>
+    !!saved && state.transactions.length > 0 && !isSameCapital(saved, typedTerms(texts));
 
-  const { set } = form;
-  const picked = route.params?.picked;
-  useEffect(() => picked && set('currency', picked.currency), [picked, set]);
-
-  const { currency } = form.texts;
-  // Each figure is shown as understood even while the two do not fit together.
-  const [capital, par] = [
-    readCapital(form.texts.authorizedCapital, currency, marks),
-    readDecimal(form.texts.parValue, marks, currency),
-  ].map((reading) => (reading.ok ? reading.value : undefined));
-  const limit = capital && par ? authorizedShares(capital, par) : undefined;
+  const [initial] = useState(() => ({
+    companyName: saved?.companyName ?? '',
+    ...capitalTexts(saved ?? { currency: firstCurrency() }, marks),
+    change: route.params?.asCorrection ? 'correction' : 'dated',
+    effectiveFrom: today(),
+  }));
+  const form = useRecordForm<Fields>(
+    initial,
+    {
+      companyName: readCompanyName,
+      ...capitalReaders(state, marks, saved, position.issued),
+      change: accept,
+      effectiveFrom: (text, texts) =>
+        texts.change === 'dated' && isChange(texts)
+          ? readEffectiveDate(text, saved!, today())
+          : accept(undefined),
+    },
+    { takesReason: saved !== undefined },
+  );
 
   function question(): Question | undefined {
+    const { currency = '', parValue: par } = typedTerms(form.texts);
     if (!saved || !par || position.issued === 0) return undefined;
     if (currency === saved.currency && par === saved.parValue) return undefined;
     return {
@@ -104,18 +102,18 @@ export function useCapitalForm({ navigation, route }: ScreenProps<'CapitalSettin
     form.leave(navigation.goBack);
   }
 
+  const intro = wasLost
+    ? 'The capital profile was lost. Enter it again.'
+    : 'Start with the company’s capital. You can change it later.';
   return {
     form,
-    isFirstRun: !saved,
-    intro: saved
-      ? undefined
-      : state.shareholders.length > 0
-        ? 'The capital profile was lost. Enter it again.'
-        : 'Start your share register with the company’s capital. You can change it later.',
-    capitalHint: capital && `Reads as ${currency} ${typeableAmount(capital, currency, marks)}`,
-    parHint: par && `Reads as ${money(par, currency)}`,
-    authorized: limit?.ok ? limit.shares : undefined,
+    intro: saved ? undefined : intro,
+    isChangeOfCapital: isChange(form.texts),
     // After the first save, the navigator itself replaces this screen.
-    save: () => form.submit(saveCapital, { ask: question(), onDone: saved && leaveSaved }),
+    save: () =>
+      form.submit((fields) => saveCapital(fields, fields.effectiveFrom), {
+        ask: question(),
+        onDone: saved && leaveSaved,
+      }),
   };
 }

@@ -19,6 +19,7 @@ import {
 } from '@/services/register';
 import {
   accept,
+  fromUnits,
   readDate,
   readNotes,
   readPaymentDate,
@@ -52,18 +53,26 @@ export type DistributionForm = {
   confirm(): void;
 };
 
-function usePreview(positionAt: (date: string) => Position, date?: string, pool = 0): Preview | undefined {
+function usePreview(
+  positionAt: (date: string) => Position,
+  recordDate?: string,
+  poolMinor = 0,
+  rate?: string,
+): Preview | undefined {
   const state = useRegisterState();
   return useMemo(
-    () => (date && pool ? previewDistribution(state, date, pool, positionAt(date)) : undefined),
-    [state, date, pool, positionAt],
+    () =>
+      recordDate && poolMinor
+        ? previewDistribution(state, { recordDate, poolMinor, rate }, positionAt(recordDate))
+        : undefined,
+    [state, recordDate, poolMinor, rate, positionAt],
   );
 }
 
 export function useDistributionForm({ navigation }: ScreenProps<'NewDistribution'>): DistributionForm {
   const state = useRegisterState();
   const { currency } = state.capital!;
-  const { marks, money, minor, countOf } = useFigures();
+  const { marks, money, minor, countOf, readsAs } = useFigures();
 
   const positionAt = useMemo(() => cachedByText((date) => positionOn(state, date)), [state]);
   const readers: Readers<DistributionDetails> = {
@@ -81,7 +90,14 @@ export function useDistributionForm({ navigation }: ScreenProps<'NewDistribution
     note: readNotes,
   };
   const form = useRecordForm<DistributionDetails>(
-    { recordDate: today(), paymentDate: '', declaredAs: 'pool', pool: '', rate: '', note: '' },
+    {
+      recordDate: today(),
+      paymentDate: '',
+      declaredAs: state.distributions.at(-1)?.declaredAs ?? 'pool',
+      pool: '',
+      rate: '',
+      note: '',
+    },
     readers,
   );
 
@@ -89,14 +105,19 @@ export function useDistributionForm({ navigation }: ScreenProps<'NewDistribution
   const date = form.understood('recordDate');
   const rate = form.understood('rate');
   const pool = rate?.poolMinor ?? form.understood('pool');
-  const isBlocked = date && positionAt(date).outstanding === 0;
+  const noShares =
+    date && positionAt(date).outstanding === 0 ? ({ rule: 'nothing-outstanding', date } as const) : undefined;
+  const obstacle = state.gaps.length > 0 ? ({ rule: 'ledger-incomplete' } as const) : noShares;
 
-  const preview = usePreview(positionAt, date, pool);
+  const preview = usePreview(positionAt, date, pool, rate?.rate);
 
   function describeAmount(): string {
     if (!pool || !preview) return `In ${currency}`;
     const total = minor(pool, preview);
-    if (!rate) return `Reads as ${total}`;
+    if (!rate)
+      return (
+        readsAs(form.texts.pool, fromUnits(pool, preview.currencyDecimals), currency) ?? `In ${currency}`
+      );
     const rounding = rate.unrounded ? `, rounded down from ${money(rate.unrounded, currency)}` : '';
     return `${money(rate.rate, currency)} a share makes a pool of ${total}${rounding}`;
   }
@@ -122,8 +143,8 @@ export function useDistributionForm({ navigation }: ScreenProps<'NewDistribution
     isByRate,
     switchDeclaration: () => form.set('declaredAs', isByRate ? 'pool' : 'rate'),
     amountHint: describeAmount(),
-    preview: isBlocked ? undefined : preview,
-    obstacle: isBlocked ? describeRefusal({ rule: 'nothing-outstanding', date }, state, marks) : undefined,
+    preview: obstacle ? undefined : preview,
+    obstacle: obstacle && describeRefusal(obstacle, state, marks),
     futureEntriesNotice: describeFutureEntries(entriesAfter(state.transactions, useToday()), marks),
     equalNotice:
       preview && isSavedAlready(preview)

@@ -54,6 +54,7 @@ export function useIssueToAllForm({ navigation, route }: ScreenProps<'IssueToAll
   const state = useRegisterState();
   const { currency } = state.capital!;
   const { marks, countOf } = useFigures();
+  const currencies = useMemo(() => currenciesUsed(state), [state]);
   const firstDate = route.params?.date || today();
   const form = useRecordForm<Details>(
     {
@@ -69,8 +70,7 @@ export function useIssueToAllForm({ navigation, route }: ScreenProps<'IssueToAll
       perHeld: (text) => readQuantity(text, marks),
       recordDate: (text) => readDate(text, today()),
       issueDate: (text, { recordDate }) => readIssueDate(text, recordDate, today()),
-      price: (text) =>
-        text.trim() ? readPrice(text, currency, currenciesUsed(state), marks) : accept(undefined),
+      price: (text) => (text.trim() ? readPrice(text, currency, currencies, marks) : accept(undefined)),
       reference: readNotes,
     },
   );

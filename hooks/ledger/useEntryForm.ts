@@ -44,7 +44,9 @@ type EntryForm = {
   setType(type: TransactionType): void;
   partyShown(party: Party): string | undefined;
   pick(party: Party): void;
+  available?: number;
   supply?: string;
+  effect?: string;
   quantityHint?: string;
   priceHint: string;
   currency: string;
@@ -61,7 +63,8 @@ export function useEntryForm({ navigation, route }: ScreenProps<'TransactionForm
   const { id, type: firstType = 'issue', holderId, picked } = route.params ?? {};
   const state = useRegisterState();
   const { transactions } = state;
-  const { marks, countOf, money } = useFigures();
+  const { marks, readsAs } = useFigures();
+  const currencies = useMemo(() => currenciesUsed(state), [state]);
   const edited = useMemo(() => entryById(transactions, id), [transactions, id]);
 
   function readParty(party: Party, texts: EntryTexts): Reading<string | undefined> {
@@ -74,7 +77,7 @@ export function useEntryForm({ navigation, route }: ScreenProps<'TransactionForm
   }
 
   const priceIn = ({ pricePerShare: text, priceCurrency }: EntryTexts): Reading<Price | undefined> =>
-    text.trim() === '' ? accept(undefined) : readPrice(text, priceCurrency, currenciesUsed(state), marks);
+    text.trim() === '' ? accept(undefined) : readPrice(text, priceCurrency, currencies, marks);
 
   function readOfPrice(part: keyof Price, texts: EntryTexts): Reading<string | undefined> {
     const price = priceIn(texts);
@@ -107,17 +110,18 @@ export function useEntryForm({ navigation, route }: ScreenProps<'TransactionForm
   const quantity = understood('quantity');
   const price = understood('pricePerShare');
   const currency = understood('priceCurrency') ?? texts.priceCurrency;
-  const { supply, equalEntry, touchedDividends } = useEntryNotes(
+  const { notices, ...notes } = useEntryNotes(
     {
       type,
       date,
       quantity,
+      pricePerShare: price,
+      priceCurrency: currency,
       fromShareholderId: understood('fromShareholderId'),
       toShareholderId: understood('toShareholderId'),
     },
     edited,
   );
-  const notices = [equalEntry, touchedDividends].filter(Boolean);
 
   function submit(onSaved: (words: string, entry: ShareTransaction) => void): void {
     function onDone({ state: next, recordId }: Change): void {
@@ -147,11 +151,11 @@ export function useEntryForm({ navigation, route }: ScreenProps<'TransactionForm
     },
     partyShown: (party) => describeParty(state, texts[`${party}ShareholderId`]),
     pick: (party) => navigation.navigate('HolderPicker', { party, date: date ?? today(), editedId: id }),
-    supply,
-    quantityHint: quantity ? `Reads as ${countOf(quantity, 'share')}` : undefined,
-    priceHint: price ? `Reads as ${money(price, currency)}` : `In ${currency}`,
+    ...notes,
+    quantityHint: readsAs(texts.quantity, quantity),
+    priceHint: readsAs(texts.pricePerShare, price, currency) ?? `In ${currency}`,
     currency,
-    currencies: texts.pricePerShare.trim() === '' ? [] : currenciesUsed(state),
+    currencies: texts.pricePerShare.trim() === '' ? [] : currencies,
     setCurrency(next) {
       set('priceCurrency', next);
       // A code or sign in the text would overrule the choice.

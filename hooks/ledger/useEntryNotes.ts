@@ -2,21 +2,31 @@ import { useMemo } from 'react';
 
 import { useRegisterState } from '@/contexts/RegisterContext';
 import { useFigures } from '@/hooks/base/useFigures';
-import { describeTouched, entriesLike, type EntryDetails } from '@/services/register';
+import {
+  describeEffect,
+  describeIssuePastCapital,
+  describeTouched,
+  entriesLike,
+  EQUAL_ENTRY,
+  issuedUnderEarlierCapitals,
+  positionOn,
+  type EntryDetails,
+} from '@/services/register';
 import { availability, flawOf, holderHistory, type ShareTransaction } from '@/services/rules';
 
 /** As much of an entry as its form can read so far. */
-export type PartialEntry = Pick<EntryDetails, 'type'> &
-  Partial<Pick<EntryDetails, 'date' | 'fromShareholderId' | 'toShareholderId' | 'quantity'>>;
+export type PartialEntry = Pick<EntryDetails, 'type'> & Partial<EntryDetails>;
 
 type EntryNotes = {
-  /** How many shares the entry can draw on. */
+  /** How many shares the entry can draw on, and that in words. */
+  available?: number;
   supply?: string;
-  equalEntry?: string;
-  touchedDividends?: string;
+  /** Its total price, and what it does to each party's percentage. */
+  effect?: string;
+  notices: string[];
 };
 
-/** What the register has to say about an entry before it is saved. */
+/** What the register has to say about an entry before it is saved. No keystroke replays the ledger. */
 export function useEntryNotes(typed: PartialEntry, edited?: ShareTransaction): EntryNotes {
   const state = useRegisterState();
   const { transactions, position } = state;
@@ -27,27 +37,32 @@ export function useEntryNotes(typed: PartialEntry, edited?: ShareTransaction): E
     () => (from && date ? availability(holderHistory(transactions, from), date, edited) : undefined),
     [transactions, from, date, edited],
   );
+  const onItsDate = useMemo(() => (date ? positionOn(state, date) : undefined), [state, date]);
+  const earlierCapitals = useMemo(() => issuedUnderEarlierCapitals(state), [state]);
 
-  const notices = useMemo(() => {
-    if (!date || !quantity || flawOf(type, quantity, from, to)) return {};
-    const entry = { type, date, fromShareholderId: from, toShareholderId: to, quantity };
-    const hasEqual = entriesLike(transactions, entry).some((other) => other !== edited);
-    return {
-      equalEntry: hasEqual ? 'An equal transaction is already recorded. You can still save.' : undefined,
-      touchedDividends: describeTouched(state, edited ? [edited] : [], [entry], marks),
-    };
-  }, [state, transactions, edited, type, date, from, to, quantity, marks]);
-
-  function describeSupply(): string | undefined {
+  function supplyOf(): Pick<EntryNotes, 'available' | 'supply'> {
     if (type === 'issue') {
-      const unissued = position.unissued + (edited?.type === 'issue' ? edited.quantity : 0);
-      return `${countOf(unissued, 'unissued share')} available`;
+      const available = position.unissued + (edited?.type === 'issue' ? edited.quantity : 0);
+      return { available, supply: `${countOf(available, 'unissued share')} available` };
     }
-    if (!holding) return undefined;
-    const held = `Held ${countOf(holding.held, 'share')} on ${date}`;
-    if (holding.available === holding.held) return held;
-    return `${held}. Other entries leave ${count(holding.available)} available.`;
+    if (!holding) return {};
+    const { held, available } = holding;
+    const limit = available === held ? '' : `. Other entries leave ${count(available)} available.`;
+    return { available, supply: `Held ${countOf(held, 'share')} on ${date}${limit}` };
   }
 
-  return { supply: describeSupply(), ...notices };
+  if (!date || !quantity || flawOf(type, quantity, from, to)) return { ...supplyOf(), notices: [] };
+  const entry = { ...typed, date, quantity, seq: edited?.date === date ? edited.seq : undefined };
+  const notices = [
+    entriesLike(transactions, entry).some((other) => other !== edited)
+      ? `${EQUAL_ENTRY} You can still save.`
+      : undefined,
+    describeIssuePastCapital(earlierCapitals, entry, edited, marks),
+    describeTouched(state, edited ? [edited] : [], [entry], marks),
+  ];
+  return {
+    ...supplyOf(),
+    effect: describeEffect(state, onItsDate!, entry, edited, marks),
+    notices: notices.filter((each) => each !== undefined),
+  };
 }

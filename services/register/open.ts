@@ -50,7 +50,7 @@ async function readFirstFigures(load: Load, phone: Phone): Promise<FirstFigures>
   const namesStranger = [...position.balances.keys()].some((id) => !holderById(shareholders, id));
   if (namesStranger) throw damageTo('shareholders');
 
-  return { capital, shareholders, transactions, authorized, position };
+  return { capital, shareholders, transactions, gaps: await load('gaps'), authorized, position };
 }
 
 /**
@@ -77,6 +77,7 @@ export async function openRegister(
       distributions: await load('distributions'),
       corrections: await load('corrections'),
       batches: await load('batches'),
+      settlements: await load('settlements'),
     });
     // The register is whole, so a spare that cannot be mended now can wait for the next opening.
     await repository.mend().catch(() => undefined);

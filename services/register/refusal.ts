@@ -1,6 +1,6 @@
 import type { CapitalFault, LedgerFault, Party, Remedy, Shareholder } from '@/services/rules';
 
-/** Why a command changed nothing. `wording/refusals.ts` puts it in words. */
+/** Why a command changed nothing. `refusalWording.ts` puts it in words. */
 export type Refusal =
   | CapitalFault
   | (LedgerFault & { remedy?: Remedy })
@@ -13,4 +13,5 @@ export type Refusal =
   | { rule: 'nothing-outstanding'; date: string }
   | { rule: 'no-capital' | 'not-found' | 'no-neighbour' | 'stale-preview' | 'same-holder' }
   | { rule: 'nothing-to-put-back' | 'party-deleted' }
+  | { rule: 'paid-already' | 'nothing-to-settle' | 'ledger-incomplete' }
   | { rule: 'read-only' | 'too-large' | 'not-saved' };

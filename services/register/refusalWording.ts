@@ -69,6 +69,12 @@ export function describeRefusal(refusal: Refusal, state: FirstFigures, marks: Ma
       return 'There is nothing to put back: the entry is as it was, or has changed again since.';
     case 'party-deleted':
       return 'A shareholder in this entry has been deleted. Add them again, and enter it anew.';
+    case 'paid-already':
+      return 'The payment date has come, so this dividend cannot be declared again. Settle its differences instead.';
+    case 'nothing-to-settle':
+      return 'There is nothing to record: the amounts have changed.';
+    case 'ledger-incomplete':
+      return 'Transactions are missing, so the holdings may be wrong. Mend the ledger first.';
     case 'read-only':
       return 'Nothing can be changed while records are missing. Review what is missing to go on.';
     case 'too-large':

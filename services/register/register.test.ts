@@ -66,7 +66,10 @@ describe('commands', () => {
       company({ entries: [issue('2024-01-01', 'A', 2), issue('2024-01-01', 'B', 1)] }),
     );
     await register.run(
-      confirmDistribution(previewDistribution(register.current(), '2024-01-01', 1), ' Interim '),
+      confirmDistribution(
+        previewDistribution(register.current(), { recordDate: '2024-01-01', poolMinor: 1 }),
+        ' Interim ',
+      ),
     );
     expect(await repository.load('distributions')).toEqual([
       {
@@ -120,12 +123,14 @@ describe('refusals', () => {
     [
       'No shares were outstanding on 2023-01-01, so there is no one to pay.',
       ISSUED,
-      (state) => confirmDistribution(previewDistribution(state, '2023-01-01', 100)),
+      (state) =>
+        confirmDistribution(previewDistribution(state, { recordDate: '2023-01-01', poolMinor: 100 })),
     ],
     [
       'The register has changed. Check the new preview, then confirm again.',
       ISSUED,
-      (state) => confirmDistribution(previewDistribution({ ...state }, '2024-01-01', 100)),
+      (state) =>
+        confirmDistribution(previewDistribution({ ...state }, { recordDate: '2024-01-01', poolMinor: 100 })),
     ],
   ])('%s', async (message, collections, commandFor) => {
     expect(await refusalOf(collections, commandFor)).toBe(message);
@@ -168,6 +173,6 @@ describe('refusals', () => {
   });
 
   function confirmOne(state) {
-    return confirmDistribution(previewDistribution(state, '2024-01-01', 100));
+    return confirmDistribution(previewDistribution(state, { recordDate: '2024-01-01', poolMinor: 100 }));
   }
 });

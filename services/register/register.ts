@@ -21,6 +21,8 @@ export type Register = {
   run(command: Command, reason?: string): Promise<Outcome>;
   /** In bytes, as `LIMITS.totalBytes` counts them. */
   spaceUsed(): Promise<number>;
+  /** The phone's order of names. */
+  compareNames: Phone['compareNames'];
 };
 
 type Saver = Pick<Repository, 'saveTogether' | 'spaceUsed'>;
@@ -60,6 +62,7 @@ export function createRegister(
 
   return {
     current: () => state,
+    compareNames: phone.compareNames,
     spaceUsed: () => history.then(() => repository.spaceUsed()),
     subscribe(listener) {
       listeners.add(listener);

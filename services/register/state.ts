@@ -4,7 +4,9 @@ import type {
   Correction,
   Distribution,
   Ledger,
+  LedgerGap,
   Position,
+  Settlement,
   Shareholder,
 } from '@/services/rules';
 import type { Collection, RecordOf } from '@/services/storage/repository';
@@ -17,6 +19,7 @@ export type History = Readonly<{
   distributions: readonly Distribution[];
   corrections: readonly Correction[];
   batches: readonly Batch[];
+  settlements: readonly Settlement[];
 }>;
 
 /** What the first screen needs. The history is missing until it has been read. */
@@ -25,6 +28,8 @@ export type FirstFigures = Partial<History> &
     capital?: CapitalProfile;
     shareholders: Holders;
     transactions: Ledger;
+    /** While there are any, no figure that rests on the ledger can be trusted. */
+    gaps: readonly LedgerGap[];
     authorized: number;
     /** After the whole ledger. */
     position: Position;

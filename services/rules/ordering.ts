@@ -38,3 +38,9 @@ export function insertInOrder<T>(items: readonly T[], added: readonly T[], compa
   }
   return merged.concat(items.slice(next));
 }
+
+/** The list itself if nothing goes, so that it is not saved again. */
+export function without<Item>(items: readonly Item[], gone: readonly Item[]): readonly Item[] {
+  const isGone = new Set(gone);
+  return gone.length === 0 ? items : items.filter((item) => !isGone.has(item));
+}

@@ -1,13 +1,24 @@
 // Records are never changed in place: storage and the query caches take the same object to mean the same content.
 
-export type CapitalProfile = Readonly<{
-  id: 'main';
-  companyName?: string;
-  currency: string;
-  authorizedCapital: string;
-  parValue: string;
-  updatedAt: string;
-}>;
+export type CapitalTerms = Readonly<{ currency: string; authorizedCapital: string; parValue: string }>;
+
+/** It was in force up to the day before `replacedOn`. */
+export type EarlierCapital = CapitalTerms & Readonly<{ replacedOn: string }>;
+
+/** From the start of one day to the close of another. */
+export type Period = Readonly<{ from: string; to: string }>;
+
+/** Its terms are today's. */
+export type CapitalProfile = CapitalTerms &
+  Readonly<{
+    id: 'main';
+    companyName?: string;
+    /** Oldest first. */
+    earlier?: readonly EarlierCapital[];
+    /** What the statement showed last, unless that was this year. */
+    statementPeriod?: Period;
+    updatedAt: string;
+  }>;
 
 export type Shareholder = Readonly<{
   id: string;
@@ -56,14 +67,9 @@ export type BatchTerms = Readonly<
 
 export type Batch = BatchTerms & Readonly<{ id: string; createdAt: string }>;
 
-export type PayoutLine = Readonly<{
-  shareholderId: string;
-  nameAtTime: string;
-  registrationNumberAtTime: string;
-  shares: number;
-  percentage: string;
-  amountMinor: number;
-}>;
+export type Payee = Readonly<{ shareholderId: string; nameAtTime: string; registrationNumberAtTime: string }>;
+
+export type PayoutLine = Payee & Readonly<{ shares: number; percentage: string; amountMinor: number }>;
 
 export type Distribution = Readonly<{
   id: string;
@@ -72,10 +78,34 @@ export type Distribution = Readonly<{
   pool: string;
   currency: string;
   currencyDecimals: number;
+  /** How the lines were worked out. Before format 3 this was not stored, and nor was the rate. */
+  declaredAs?: 'pool' | 'rate';
+  /** Per share. Where `declaredAs` is missing, the user has supplied it since. */
+  rate?: string;
   note?: string;
   createdAt: string;
   lines: readonly PayoutLine[];
 }>;
+
+/** Money that was paid or came back beside a distribution's lines, or a difference that was waived. */
+export type Settlement = Payee &
+  Readonly<{
+    id: string;
+    distributionId: string;
+    kind: 'paid' | 'returned' | 'waived';
+    /** What it takes off the sum owed to the holder. Money that came back, or an overpayment waived, is below 0. */
+    amountMinor: number;
+    currency: string;
+    currencyDecimals: number;
+    date: string;
+    note?: string;
+    /** Shared by those that were recorded in one step. */
+    groupId: string;
+    createdAt: string;
+  }>;
+
+/** Transactions were lost, and the user has not yet called the ledger mended. Each loss is a sentence. */
+export type LedgerGap = Readonly<{ id: string; losses: readonly string[] }>;
 
 export type LoggedDistribution = Omit<Distribution, 'lines'>;
 
@@ -108,7 +138,19 @@ export type Alteration = Readonly<
     }
   | { kind: 'capital-edited'; before: CapitalProfile; after: CapitalProfile }
   | { kind: 'distribution-edited'; before: LoggedDistribution; after: LoggedDistribution }
-  | { kind: 'distribution-deleted'; before: Omit<LoggedDistribution, 'note'>; recipients: number }
+  | {
+      kind: 'distribution-redeclared';
+      before: LoggedDistribution;
+      after: LoggedDistribution;
+      recipients: readonly [number, number];
+    }
+  | { kind: 'settlement-removed'; before: Settlement }
+  | {
+      kind: 'distribution-deleted';
+      before: Omit<LoggedDistribution, 'note'>;
+      recipients: number;
+      settlements?: number;
+    }
   /** `named` has the removed holders whom other items name. */
   | {
       kind: 'batch-removed';
@@ -118,8 +160,8 @@ export type Alteration = Readonly<
       shares: string;
       named?: readonly HolderIdentity[];
     }
-  /** The user went on after damage. Each loss is a sentence. */
-  | { kind: 'records-lost'; losses: readonly string[] }
+  /** The user went on after damage, or has made up for it. Each loss is a sentence. */
+  | { kind: 'records-lost' | 'ledger-mended'; losses: readonly string[] }
 >;
 
 /** An item of the log. `at` is an ISO datetime. */

@@ -24,6 +24,8 @@ export const FIRST_FORMAT_WITH: Readonly<Record<Collection, number>> = {
   distributions: 1,
   corrections: 2,
   batches: 3,
+  settlements: 3,
+  gaps: 3,
 };
 
 export function readListedRun(run: readonly ListedRun[number][]): {

@@ -3,6 +3,8 @@ import type {
   CapitalProfile,
   Correction,
   Distribution,
+  LedgerGap,
+  Settlement,
   Shareholder,
   ShareTransaction,
 } from '@/services/rules';
@@ -14,6 +16,8 @@ export type RecordOf = {
   distributions: Distribution;
   corrections: Correction;
   batches: Batch;
+  settlements: Settlement;
+  gaps: LedgerGap;
 };
 export type Collection = keyof RecordOf;
 export const COLLECTIONS: readonly Collection[] = [
@@ -23,6 +27,8 @@ export const COLLECTIONS: readonly Collection[] = [
   'distributions',
   'corrections',
   'batches',
+  'settlements',
+  'gaps',
 ];
 
 export async function forEachCollection<T>(

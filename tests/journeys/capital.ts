@@ -15,7 +15,7 @@ journeys({
     }
     await user.taps('Save');
     await user.sees(TOO_FEW);
-    await user.sees('Reads as USD 10.00');
+    await user.missesText('Reads as USD 10.00');
     await user.missesText('Reads as USD 5,000.00');
 
     await user.types('Authorized capital', '50000');

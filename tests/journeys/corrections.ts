@@ -282,7 +282,7 @@ journeys({
     await user.sees('Merge these shareholders?');
     await user.taps('Merge');
     await user.taps('Dividends, 3');
-    await user.sees('Paid as B (RN-2)');
+    await user.sees('Saved as B (RN-2)');
     await user.taps('Back');
     await opensLog(user);
     await user.tapsRow('Transaction deleted');

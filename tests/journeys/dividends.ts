@@ -3,7 +3,7 @@ import { journeys } from '#user';
 import { company, distributionOf, issue, times, transfer } from '../samples';
 import * as steps from '../steps';
 
-const MARK = 'The ledger now gives other holdings';
+const MARK = 'Still owed';
 const SOLD = [issue('2024-01-01', 'A', 1000), transfer('2024-02-01', 'A', 'B', 50)];
 const PAID = distributionOf('d', '2024-12-31', [
   ['A', 950, 9500],
@@ -33,19 +33,19 @@ journeys({
     await user.sees(MARK);
     await user.tapsRow('2024-12-31');
     await user.seesRows(PAID_ROWS);
-    await user.sees('Overpaid by USD 45.00');
-    await user.sees('Underpaid by USD 45.00');
-    await user.sees('Now due USD 50.00 on 500 shares');
+    await user.sees('USD 45.00 owed by them');
+    await user.sees('USD 45.00 owed to them');
+    await user.sees('Paid USD 5.00. Should have been USD 50.00, on 500 shares.');
 
     await steps.opensHolder(user, 'B');
     await user.taps('Dividends, 1');
-    await user.sees('Underpaid by USD 45.00');
-    await user.seesFacts({ 'Total in USD': 'USD 5.00' });
+    await user.sees('USD 45.00 owed to them');
+    await user.seesFacts({ 'Total paid': 'USD 5.00', 'Owed to them': 'USD 45.00' });
     await user.taps('Back');
 
     await setsTransferTo(user, '50');
     await user.seesRows(PAID_ROWS);
-    await user.missesText(new RegExp(`${MARK}|paid by`));
+    await user.missesText(/owed/);
   },
 
   async 'a holder who had no line is listed with what is now due'(user) {
@@ -53,12 +53,12 @@ journeys({
     await user.starts(company({ holders: ['A', 'B', 'C'], entries, distributions: [PAID] }));
     await user.opensTab('Dividends');
     await user.tapsRow('2024-12-31');
-    await user.sees('C (RN-3): no line was saved');
-    await user.sees('Now due USD 10.00 on 100 shares');
-    await user.sees('Overpaid by USD 10.00');
+    await user.seesRows([...PAID_ROWS, 'C | RN-3 | No line was saved']);
+    await user.sees('Paid USD 0.00. Should have been USD 10.00, on 100 shares.');
+    await user.sees('USD 10.00 owed by them');
     await steps.opensHolder(user, 'C');
     await user.taps('Dividends, 0');
-    await user.sees('2024-12-31: no line was saved');
+    await user.seesRows(['2024-12-31 | No line was saved']);
   },
 
   async 'a dividend says so if no shares were outstanding after all'(user) {
@@ -107,7 +107,7 @@ journeys({
     await user.seesRows(['2026-06-15 | 1 recipient | USD 41.62']);
   },
 
-  async 'a payment date is not before the record date, and sets the year of a holder’s total'(user) {
+  async 'a payment date is not before the record date, and until then the dividend is only payable'(user) {
     await user.starts(company({ entries: SOLD, distributions: [PAID] }));
     await steps.previews(user, '200', '2025-12-31');
     await user.taps('Add a payment date');
@@ -115,10 +115,15 @@ journeys({
     await user.sees('The payment date cannot be before the record date');
     await user.picksDate('Payment date', '2026-07-01');
     await user.taps('Confirm');
-    await user.sees('Payment date 2026-07-01');
+    await user.sees('Payable on 2026-07-01');
     await steps.opensHolder(user, 'B');
     await user.taps('Dividends, 2');
-    await user.seesFacts({ 'Total in USD': 'USD 15.00', 'Year 2026': 'USD 10.00', 'Year 2024': 'USD 5.00' });
+    await user.seesFacts({
+      'Total paid': 'USD 5.00',
+      Payable: 'USD 10.00',
+      'Paid in 2026': 'Nothing',
+      'Paid in 2024': 'USD 5.00',
+    });
     await user.seesTitles(['2026-07-01', '2024-12-31']);
   },
 
@@ -155,6 +160,24 @@ journeys({
       'Member L | RN-12 | 1 share · 8.3333% | USD 1.00',
       'Total of all lines | The search found 1 line | USD 12.00',
     ]);
+    await steps.distributes(user, '24');
+    await user.sees('USD 24.00');
+    await user.seesValue('Search name or number', '');
+  },
+
+  async 'a long distribution is ordered by name or by number'(user) {
+    const holders = MEMBERS.slice(0, 9).reverse();
+    const lines = holders.map((name, index) => [name, index === 4 ? 2 : 1, 100]);
+    const entries = lines.map(([name, shares]) => issue('2024-01-01', name, shares));
+    const saved = distributionOf('d', '2024-12-31', lines);
+    saved.lines.sort((a, b) => b.shares - a.shares);
+    await user.starts(company({ holders, entries, distributions: [saved] }), { height: 1400 });
+    await user.opensTab('Dividends');
+    await user.tapsRow('9 recipients');
+    await user.taps('Name');
+    await user.seesTitles(['2024-12-31', ...holders.toReversed(), 'Total']);
+    await user.taps('Number');
+    await user.seesTitles(['2024-12-31', ...holders, 'Total']);
   },
 
   async 'a long distribution that is contradicted can show only its differences'(user) {
@@ -171,9 +194,9 @@ journeys({
     await user.opensTab('Dividends');
     await user.tapsRow('12 recipients');
     await user.taps('Show only the differences');
-    await user.seesTitles(['2024-12-31', 'Member L', 'Total of all lines']);
-    await user.sees('Overpaid by USD 1.00');
-    await user.sees('Noor (RN-13): no line was saved');
+    await user.seesTitles(['2024-12-31', 'Member L', 'Total of all lines', 'Noor']);
+    await user.sees('USD 1.00 owed by them');
+    await user.sees('No line was saved');
     await user.taps('Show all lines');
     await user.sees('Member A');
   },

@@ -76,7 +76,7 @@ journeys({
     await steps.beginsEntry(user, 'Issue', { to: 'A', quantity: '1', price: 'JPY 2' });
     await user.seesChosen('JPY');
     await user.taps('USD');
-    await user.sees('Reads as USD 2.00');
+    await user.sees('In USD');
     await user.taps('Save and add another');
     await user.sees('In USD');
     user
@@ -87,7 +87,7 @@ journeys({
   async 'a register with one currency offers no choice of it'(user) {
     await user.starts(company());
     await steps.beginsEntry(user, 'Issue', { price: '2' });
-    await user.sees('Reads as USD 2.00');
+    await user.sees('In USD');
     await user.missesText('Price in');
   },
 
@@ -107,7 +107,8 @@ journeys({
   async 'a new entry says which dividends it touches, and asks for no reason'(user) {
     await user.starts(PAID);
     await steps.beginsEntry(user, 'Issue', { to: 'B', quantity: '1' });
-    await user.sees('Reads as 1 share');
+    await user.sees(/^B 5\.0000% → 5\.0949%$/);
+    await user.missesText(/^Reads as/);
     await user.missesText(/saved dividend|^Reason/);
     await user.picksDate('Date', '2025-06-30');
     await user.sees(/behind 1 saved dividend, from 2025-06-30/);

@@ -192,7 +192,7 @@ journeys({
     await steps.opensHolder(user, 'A');
     await user.taps('Delete shareholder');
     await user.sees(/Corrections keeps their name and number, and none of their other details/);
-    await user.sees(/^They were paid in 1 saved dividend\./);
+    await user.sees(/^They are named in 1 saved dividend\./);
     await user.types('Reason', 'Never a member');
     await user.taps('Delete');
     await user.sees('Deleted: A (RN-1)');
@@ -243,7 +243,7 @@ journeys({
       'Issue | from the company | 2010-01-01 | +600 | Balance 600',
     ]);
     await user.taps('Dividends, 2');
-    await user.seesFacts({ 'Total in USD': 'USD 20.00' });
+    await user.seesFacts({ 'Total paid': 'USD 20.00' });
     await user.restarts();
     await steps.seesRegister(user, {}, ['Tom Reed | RN-1 | 700 | 70.0000%', 'Ann | RN-3 | 300 | 30.0000%']);
     user.expect(await user.stored('distributions')).toEqual(ENTERED_TWICE.distributions);

@@ -112,7 +112,7 @@ journeys({
   async 'a price of 12,50 on a German phone survives an edit'(user) {
     await user.starts(company({ capital: { currency: 'EUR' } }), { locale: 'de-DE' });
     await steps.beginsEntry(user, 'Issue', { to: 'A', quantity: '1.000', price: '12,50' });
-    await user.sees('Reads as EUR 12,50');
+    await user.sees(/^Total EUR 12\.500,00 · /);
     await user.taps('Save');
     await user.seesRows(['Issue | to A | 2026-06-15 | at EUR 12,50 | 1.000']);
     await steps.editsEntry(user, 'to A');
@@ -186,7 +186,7 @@ journeys({
     await user.seesTitles(['Buyback', 'Buyback', 'Transfer', 'Issue']);
   },
 
-  async 'the register shows a past date without the capital cards, and returns in one tap'(user) {
+  async 'the register shows a past date with all its cards, and returns in one tap'(user) {
     await user.starts(company({ entries: [...SOLD_ON, buyback('2024-03-01', 'B', 100)] }));
     await user.sees('No shares outstanding');
     await user.taps('View another date');
@@ -194,7 +194,7 @@ journeys({
     await user.sees('As at the close of 2024-01-31');
     await user.seesFacts({ 'Issued shares': '100', 'Treasury shares': '0', 'Outstanding shares': '100' });
     await user.seesRows(['A | RN-1 | 100 | 100.0000%']);
-    await user.missesText(/Authorized shares|Unissued shares|Nominal value/);
+    await user.seesFacts({ 'Authorized shares': '100,000', 'Unissued shares': '99,900' });
     await user.taps('Back to today');
     await user.seesFacts({ 'Authorized shares': '100,000', 'Treasury shares': '100' });
   },

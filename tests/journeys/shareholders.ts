@@ -172,7 +172,7 @@ journeys({
       'Issue | from the company | 2014-01-01 | +600 | Balance 600',
     ]);
     await user.taps('Dividends, 3');
-    await user.seesFacts({ 'Total in USD': 'USD 30.75', 'Total in JPY': 'JPY 700' });
+    await user.seesFacts({ 'Total paid': 'JPY 700\nUSD 30.75' });
     await user.seesRows([
       '2023-01-01 | 300 shares · 100.0000% | JPY 700',
       '2022-01-01 | 300 shares · 100.0000% | USD 20.25',

@@ -64,8 +64,8 @@ journeys({
       'Dividends paid': 'USD 100.00\nEUR 11.00',
     });
     await user.seesRows([
-      'Ann | RN-1 | Opening 600 | In 200 · Out 0 | Dividends USD 60.00 | Dividends EUR 8.00 | Closing 800 | 72.7273%',
-      'Bob | RN-2 · Left | Opening 300 | In 0 · Out 300 | Dividends USD 30.00 | Closing 0 | 0.0000%',
+      'Ann | RN-1 | Opening 600 | In 200 · Out 0 | Paid in: 1 issue with no price | Dividends USD 60.00 | Dividends EUR 8.00 | Closing 800 | 72.7273%',
+      'Bob | RN-2 · Left | Opening 300 | In 0 · Out 300 | Paid out: 1 buyback with no price | Dividends USD 30.00 | Closing 0 | 0.0000%',
       'Cy | RN-3 · Joined | Opening 0 | In 200 · Out 0 | Dividends EUR 2.00 | Closing 200 | 18.1818%',
       'Di | RN-4 | Opening 100 | In 0 · Out 0 | Dividends USD 10.00 | Dividends EUR 1.00 | Closing 100 | 9.0909%',
     ]);
@@ -87,7 +87,7 @@ journeys({
     await user.starts(YEARS);
     await user.taps('Statement');
     await user.picksDate('Last day', '2026-12-31');
-    await user.seesFacts({ 'Dividends paid': 'USD 0.11' });
+    await user.seesFacts({ 'Dividends paid': 'None', 'Dividends payable': 'USD 0.11' });
     await user.picksDate('Last day', '2019-12-31');
     await user.sees('The period cannot end before it starts');
     await user.seesRows([]);

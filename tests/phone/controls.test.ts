@@ -121,9 +121,9 @@ test('a keystroke never replays the ledger', async () => {
   await user.taps('Back');
   await user.taps('Discard');
   await steps.beginsEntry(user, 'Buyback', { date: '2024-06-01', from: 'A' });
-  expect(replays).toHaveBeenCalledTimes(1);
+  replays.mockClear();
   for (const text of ['1', '12']) await user.types('Quantity', text);
-  expect(replays).toHaveBeenCalledTimes(1);
+  expect(replays).not.toHaveBeenCalled();
 });
 
 test('long lists draw only a screenful of rows', async () => {

@@ -1,4 +1,4 @@
-import type { BatchTerms } from '@/services/rules';
+import { without, type BatchTerms } from '@/services/rules';
 
 import { refuse, type Command } from '../command';
 import { withLedger } from '../ledger/checks';
@@ -33,9 +33,4 @@ export function removeBatch(batchId: string): Command {
       },
     };
   };
-}
-
-function without<Item>(items: readonly Item[], gone: readonly Item[]): readonly Item[] {
-  const isGone = new Set(gone);
-  return gone.length === 0 ? items : items.filter((item) => !isGone.has(item));
 }

@@ -1,19 +1,25 @@
-import { partiesOf, type Ledger } from '@/services/rules';
+import type { Ledger } from '@/services/rules';
 
-import { hasTransactions } from '../holders/removal';
-import type { FirstFigures, Holders } from '../state';
+import type { Holders, RegisterState } from '../state';
 
 /** `shares` is the sum of the entries' quantities, as text since it can pass 2^53. */
 export type BatchTotals = Readonly<{ enteredAt: string; holders: number; entries: number; shares: string }>;
 
 /** What removing a batch would take away, and the holders who would stay since other records depend on them. */
 export function batchById(
-  { shareholders, transactions }: FirstFigures,
+  { shareholders, transactions, distributions, settlements }: RegisterState,
   batchId: string,
 ): { holders: Holders; entries: Ledger; staying: Holders } {
   const members = shareholders.filter((holder) => holder.batchId === batchId);
-  const others = members.length > 0 ? transactions.filter((entry) => entry.batchId !== batchId) : [];
-  const named = new Set(others.flatMap(partiesOf));
+  const named = new Set<string | undefined>();
+  if (members.length > 0) {
+    transactions.forEach(
+      (entry) => entry.batchId !== batchId && named.add(entry.fromShareholderId).add(entry.toShareholderId),
+    );
+    [settlements, ...distributions.map(({ lines }) => lines)].forEach((payees) =>
+      payees.forEach((payee) => named.add(payee.shareholderId)),
+    );
+  }
   const stays = ({ id, mergedIds }: Holders[number]): boolean => named.has(id) || mergedIds !== undefined;
   return {
     holders: members.filter((holder) => !stays(holder)),
@@ -23,10 +29,9 @@ export function batchById(
 }
 
 /** Holders who stayed when their batch was removed still remember it. */
-export const hasAnythingToRemove = (state: FirstFigures, batchId: string): boolean =>
-  state.shareholders.some(
-    (holder) => holder.batchId === batchId && !holder.mergedIds && !hasTransactions(state, holder.id),
-  ) || state.transactions.some((entry) => entry.batchId === batchId);
+export const hasAnythingToRemove = (state: RegisterState, batchId: string): boolean =>
+  state.transactions.some((entry) => entry.batchId === batchId) ||
+  batchById(state, batchId).holders.length > 0;
 
 export function totalsOfBatch(holders: Holders, entries: Ledger): BatchTotals {
   return {

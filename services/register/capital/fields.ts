@@ -1,6 +1,7 @@
 import { authorizedBy, formatCount, formatMoney, type CapitalProfile } from '@/services/rules';
 
 import { NOT_LOGGED, type FieldTable, type LoggedField, type WordingContext } from '../corrections/fields';
+import { describeCapital } from './wording';
 
 const asMoney =
   (name: 'authorizedCapital' | 'parValue') =>
@@ -17,5 +18,11 @@ export const CAPITAL_FIELDS: FieldTable<CapitalProfile> & { shares: LoggedField<
     label: 'Authorized shares',
     show: (capital, { marks }) => formatCount(authorizedBy(capital) ?? 0, marks),
   },
+  earlier: {
+    label: 'Earlier capitals',
+    show: ({ earlier }, { marks }) =>
+      earlier?.map((each) => `${describeCapital(each, marks)} before ${each.replacedOn}`).join('; '),
+  },
+  statementPeriod: NOT_LOGGED,
   updatedAt: NOT_LOGGED,
 };

@@ -6,14 +6,14 @@ import {
   placeOnDate,
   type Alteration,
   type Compare,
-  type Distribution,
   type Ledger,
-  type LoggedDistribution,
   type ShareTransaction,
 } from '@/services/rules';
 import type { Collection, RecordOf } from '@/services/storage/repository';
 
 import type { Change } from '../command';
+import { withoutLines } from '../dividends/payouts';
+import { settlementsOf } from '../dividends/review';
 import { identityOf } from '../holders/directory';
 import { inNameOrder, type Phone } from '../phone';
 import { recordsOf, type RegisterState } from '../state';
@@ -29,8 +29,6 @@ type Logger<Item> = {
 
 const isEdited = <Item extends object>({ before, after }: Edit<Item>): boolean =>
   changedFields(before, after).some((field) => field !== 'seq');
-
-const withoutLines = ({ lines: _lines, ...rest }: Distribution): LoggedDistribution => rest;
 
 /** Entries that got a new seq only to let the change's own entry by have not moved. */
 function movesAmong(renumbered: Edit<ShareTransaction>[], oldLedger: Ledger, change: Change): Alteration[] {
@@ -71,7 +69,7 @@ const LOGGERS: { [C in LoggedCollection]: Logger<RecordOf[C]> } = {
     ],
   },
   distributions: {
-    itemsFor: ({ replaced, removed }) => [
+    itemsFor: ({ replaced, removed }, old) => [
       ...replaced.map(({ before, after }) => ({
         kind: 'distribution-edited' as const,
         before: withoutLines(before),
@@ -81,9 +79,19 @@ const LOGGERS: { [C in LoggedCollection]: Logger<RecordOf[C]> } = {
         kind: 'distribution-deleted' as const,
         before,
         recipients: lines.length,
+        settlements: settlementsOf(old, before).length || undefined,
       })),
     ],
   },
+  settlements: {
+    // No command edits one. If one did, the old version would count as removed.
+    itemsFor: ({ replaced, removed }) =>
+      [...replaced.map(({ before }) => before), ...removed].map((before) => ({
+        kind: 'settlement-removed',
+        before,
+      })),
+  },
+  gaps: { itemsFor: ({ removed }) => removed.map(({ losses }) => ({ kind: 'ledger-mended', losses })) },
   // A batch's description comes and goes with its records, whose removal is logged.
   batches: { itemsFor: () => [] },
 };

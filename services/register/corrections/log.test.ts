@@ -82,7 +82,10 @@ describe('the log', () => {
       () => service.setArchived('C', false),
       () => saveShareholder({ name: 'D', registrationNumber: '4' }),
       () => service.addEntry({ type: 'issue', date: '2020-01-01', toShareholderId: 'A', quantity: 1 }),
-      (state) => service.confirmDistribution(service.previewDistribution(state, '2025-01-01', 5)),
+      (state) =>
+        service.confirmDistribution(
+          service.previewDistribution(state, { recordDate: '2025-01-01', poolMinor: 5 }),
+        ),
     );
     expect(corrections).toEqual([]);
   });

@@ -1,6 +1,7 @@
 // Each kind of item in the log, in words.
 import {
   formatCount,
+  formatMinor,
   formatMoney,
   HOLDER_FIELDS,
   type Correction,
@@ -10,7 +11,9 @@ import {
 
 import { describeBatch } from '../batches/wording';
 import { CAPITAL_FIELDS } from '../capital/fields';
-import { DISTRIBUTION_FIELDS } from '../dividends/fields';
+import { DISTRIBUTION_FIELDS, SETTLEMENT_FIELDS } from '../dividends/fields';
+import { payeeOf } from '../dividends/payouts';
+import { SETTLEMENT_LABELS } from '../dividends/wording';
 import { nameAndNumber } from '../holders/wording';
 import { ENTRY_FIELDS } from '../ledger/fields';
 import { describeEntry } from '../ledger/wording';
@@ -54,9 +57,12 @@ export const TITLES: Readonly<Record<Correction['kind'], string>> = {
   'holders-merged': 'Shareholders merged',
   'capital-edited': 'Capital edited',
   'distribution-edited': 'Distribution edited',
+  'distribution-redeclared': 'Distribution declared again',
+  'settlement-removed': 'Settlement removed',
   'distribution-deleted': 'Distribution deleted',
   'batch-removed': 'Batch removed',
   'records-lost': 'Records lost',
+  'ledger-mended': 'Ledger called mended',
 };
 
 const DETAILS_ERASED = 'Their details were erased when the shareholder was deleted';
@@ -121,15 +127,35 @@ function partsOf(item: Correction, state: RegisterState, { marks, moment }: Nota
         subject: `Record date ${item.after.recordDate}`,
         changes: changesBetween(DISTRIBUTION_FIELDS, item, context),
       };
+    case 'distribution-redeclared': {
+      const [before, after] = item.recipients.map((count) => formatCount(count, marks));
+      return {
+        subject: `Record date ${item.after.recordDate}`,
+        changes: [
+          ...changesBetween(DISTRIBUTION_FIELDS, item, context),
+          { label: 'Recipients', before, after },
+        ],
+      };
+    }
+    case 'settlement-removed': {
+      const { before } = item;
+      const amount = formatMinor(Math.abs(before.amountMinor), before, marks);
+      return {
+        subject: `${SETTLEMENT_LABELS[before.kind]} ${amount} on ${before.date}: ${nameAndNumber(payeeOf(before))}`,
+        details: [...fieldsOf(SETTLEMENT_FIELDS, before, context), entered(before.createdAt)],
+      };
+    }
     case 'distribution-deleted': {
       const { pool, currency, currencyDecimals, recordDate, paymentDate, createdAt } = item.before;
       const paid = formatMoney(pool, currency, marks, currencyDecimals);
       return {
         subject: `${paid} to ${countOf(item.recipients, 'recipient', marks)}, record date ${recordDate}`,
+        remarks: [!!item.settlements && `With its ${countOf(item.settlements, 'settlement', marks)}`],
         details: [{ label: 'Payment date', value: paymentDate }, entered(createdAt)],
       };
     }
     case 'records-lost':
+    case 'ledger-mended':
       return { remarks: item.losses };
     case 'batch-removed':
       return {

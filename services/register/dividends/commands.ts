@@ -3,18 +3,38 @@ import {
   fromUnits,
   LIMITS,
   readDate,
+  readFields,
   readNotes,
   readPaymentDate,
   readPool,
+  roundedDown,
+  without,
+  type Alteration,
+  type Distribution,
 } from '@/services/rules';
 
+import { positionOn } from '../capTable/holdings';
 import { refuse, refuseField, type Command } from '../command';
-import { previewLine, type Preview } from './payouts';
+import { changedFields } from '../corrections/difference';
+import type { RegisterState } from '../state';
+import { distributionReaders, type DistributionEdit } from './fields';
+import { isPayable } from './payments';
+import {
+  distributionById,
+  payoutSummaryOf,
+  previewDistribution,
+  previewLine,
+  rateOf,
+  withoutLines,
+  type Preview,
+} from './payouts';
+import { settlementsOf } from './review';
 
 /** Freezes exactly the payouts that were previewed. */
 export function confirmDistribution(preview: Preview, noteText = '', paymentDateText = ''): Command {
   return (state, phone) => {
-    const { basis, recordDate, currency, currencyDecimals, poolMinor, holdings } = preview;
+    const { basis, recordDate, currency, currencyDecimals, poolMinor, rate, holdings } = preview;
+    if (state.gaps.length > 0) return refuse({ rule: 'ledger-incomplete' });
     if (basis !== state) return refuse({ rule: 'stale-preview' });
     const date = readDate(recordDate, phone.today());
     if (!date.ok) return refuseField('recordDate', date);
@@ -23,19 +43,21 @@ export function confirmDistribution(preview: Preview, noteText = '', paymentDate
     const note = readNotes(noteText);
     if (!note.ok) return refuseField('note', note);
     const pool = fromUnits(poolMinor, currencyDecimals);
+    if (holdings.length === 0) return refuse({ rule: 'nothing-outstanding', date: recordDate });
     const amount = readPool(pool, currency, ENGLISH_MARKS);
     if (!amount.ok) return refuseField('pool', amount);
-    if (holdings.length === 0) return refuse({ rule: 'nothing-outstanding', date: recordDate });
     const lineCount = state.distributions.reduce((sum, { lines }) => sum + lines.length, holdings.length);
     if (lineCount > LIMITS.payoutLines) return refuse({ rule: 'too-many', records: 'payoutLines' });
 
-    const distribution = {
+    const distribution: Distribution = {
       id: phone.newId(),
       recordDate,
       paymentDate: paymentDate.value,
       pool,
       currency,
       currencyDecimals,
+      declaredAs: rate ? 'rate' : 'pool',
+      rate,
       note: note.value,
       createdAt: phone.now().toISOString(),
       lines: holdings.map((_, index) => previewLine(preview, index)),
@@ -45,10 +67,71 @@ export function confirmDistribution(preview: Preview, noteText = '', paymentDate
   };
 }
 
-export function deleteDistribution(id: string): Command {
-  return (state) => {
-    const distributions = state.distributions.filter((distribution) => distribution.id !== id);
-    if (distributions.length === state.distributions.length) return refuse({ rule: 'not-found' });
-    return { ok: true, state: { ...state, distributions }, recordId: id };
+export function onDistribution(id: string, command: (distribution: Distribution) => Command): Command {
+  return (state, phone) => {
+    const distribution = distributionById(state, id);
+    return distribution ? command(distribution)(state, phone) : refuse({ rule: 'not-found' });
   };
+}
+
+/** Its settlements go with it. */
+export function deleteDistribution(id: string): Command {
+  return onDistribution(id, (distribution) => (state) => {
+    const own = settlementsOf(state, distribution);
+    const next = {
+      ...state,
+      distributions: without(state.distributions, [distribution]),
+      settlements: without(state.settlements, own),
+    };
+    return { ok: true, state: next, recordId: id, logged: { items: [], covers: own } };
+  });
+}
+
+/** A saved dividend's terms, applied to the ledger as it is now. */
+export function previewAgain(state: RegisterState, distribution: Distribution): Preview {
+  const { recordDate, currency, rate } = distribution;
+  const position = positionOn(state, recordDate);
+  const perShare = rateOf(distribution);
+  const poolMinor = perShare
+    ? roundedDown(position.outstanding, perShare)
+    : payoutSummaryOf(distribution).poolMinor;
+  return previewDistribution(state, { recordDate, currency, rate, poolMinor }, position);
+}
+
+/** Replaces a dividend that is still payable by what `previewAgain` gave. */
+export function declareAgain(id: string, preview: Preview): Command {
+  return onDistribution(id, (before) => (state, phone) => {
+    if (!isPayable(before, phone.today()) || settlementsOf(state, before).length > 0)
+      return refuse({ rule: 'paid-already' });
+    const added = confirmDistribution(preview, before.note, before.paymentDate)(state, phone);
+    if (!added.ok) return added;
+    const after = distributionById(added.state, added.recordId)!;
+    const item: Alteration = {
+      kind: 'distribution-redeclared',
+      before: withoutLines(before),
+      after: withoutLines(after),
+      recipients: [before.lines.length, after.lines.length],
+    };
+    const distributions = without(added.state.distributions, [before]);
+    return {
+      ...added,
+      state: { ...added.state, distributions },
+      logged: { items: [item], covers: [before] },
+    };
+  });
+}
+
+export function editDistribution(
+  id: string,
+  { paymentDate = '', note = '', rate = '' }: DistributionEdit,
+): Command {
+  return onDistribution(id, (before) => (state) => {
+    const edit = readFields(distributionReaders(state, before, ENGLISH_MARKS), { paymentDate, note, rate });
+    if (!edit.ok) return refuseField(edit.field, edit);
+    const after = { ...before, ...edit.value };
+    if (changedFields(withoutLines(before), withoutLines(after)).length === 0)
+      return { ok: true, state, recordId: id };
+    const distributions = state.distributions.map((each) => (each === before ? after : each));
+    return { ok: true, state: { ...state, distributions }, recordId: id };
+  });
 }

@@ -1,63 +1,88 @@
 // The items of the two lists that show saved dividends: the Dividends tab, and a holder's own.
 import {
   compareText,
+  inOrder,
+  registrationSortKey,
   searchTerms,
+  type Compare,
+  type CurrencyAmount,
   type Distribution,
   type PayoutLine,
-  type Position,
   type SearchTerms,
+  type Settlement,
 } from '@/services/rules';
 
-import { cachedBy, cachedByPair } from '../cached';
+import { cachedBy } from '../cached';
 import { currentIdOf, holderById } from '../holders/directory';
 import { identityTermsOf } from '../holders/search';
 import type { Holders } from '../state';
-import { reassess, type Discrepancy } from './contradictions';
-import { paidOn, totalsOf, type Payment } from './payouts';
+import {
+  dateOfPayment,
+  hasMovedMoney,
+  isSettlement,
+  paymentDateOf,
+  totalsOf,
+  type Payment,
+} from './payments';
+import type { PayoutStatus } from './reassess';
+import type { Review, Reviews } from './review';
 
-/** A line as it was saved, or a holder who had none and is now due something. */
+/** A line as it was saved, or a holder who had none and was due something. */
 export type PayoutItem = Readonly<
-  | { type: 'line'; distribution: Distribution; line: PayoutLine; discrepancy?: Discrepancy }
-  | { type: 'unpaid'; distribution: Distribution; discrepancy: Discrepancy }
+  | { type: 'line'; distribution: Distribution; line: PayoutLine; status?: PayoutStatus }
+  | { type: 'unlisted'; distribution: Distribution; status: PayoutStatus }
 >;
 
-export type YearItem = Readonly<{ type: 'year'; year: string; totals: ReturnType<typeof totalsOf> }>;
+export type HolderDividendItem =
+  | PayoutItem
+  | Readonly<{ type: 'settlement'; distribution: Distribution; settlement: Settlement }>
+  | Readonly<{ type: 'year'; year: string; paid: CurrencyAmount[] }>;
 
-export const keyOfPayout = (item: PayoutItem): string =>
-  `${item.distribution.id} ${item.type === 'line' ? item.line.shareholderId : item.discrepancy.shareholderId}`;
+export type LineOrder = 'shares' | 'name' | 'number';
 
-/** A holder who was paid on several lines has their discrepancy beside one of them alone. */
-const carrierOf = ({ lines, shareholderId }: Discrepancy): PayoutLine | undefined =>
-  lines.find((line) => line.shareholderId === shareholderId) ?? lines[0];
+export const payeeIdOf = (item: PayoutItem): string =>
+  (item.type === 'line' ? item.line : item.status).shareholderId;
 
-function itemsWith(
-  distribution: Distribution,
-  lines: readonly PayoutLine[],
-  discrepancies: readonly Discrepancy[],
-): PayoutItem[] {
-  const byLine = new Map(discrepancies.map((each) => [carrierOf(each), each]));
-  const unpaid = discrepancies.filter((each) => each.lines.length === 0).sort((a, b) => b.shares - a.shares);
-  return [
-    ...lines.map((line): PayoutItem => ({ type: 'line', distribution, line, discrepancy: byLine.get(line) })),
-    ...unpaid.map((discrepancy): PayoutItem => ({ type: 'unpaid', distribution, discrepancy })),
-  ];
+export const keyOfPayout = (item: PayoutItem): string => `${item.distribution.id} ${payeeIdOf(item)}`;
+
+/** A holder with several lines has their status beside the first alone. */
+const lineItem = (distribution: Distribution, line: PayoutLine, status?: PayoutStatus): PayoutItem => ({
+  type: 'line',
+  distribution,
+  line,
+  status: status?.lines[0] === line ? status : undefined,
+});
+
+/** The lines are saved with the most shares first. */
+export function linesInOrder(
+  { lines }: Distribution,
+  order: LineOrder,
+  compareNames: Compare<string>,
+): readonly PayoutLine[] {
+  if (order === 'shares') return lines;
+  const keyed = lines.map((line) => ({
+    line,
+    key: order === 'name' ? line.nameAtTime : registrationSortKey(line.registrationNumberAtTime),
+  }));
+  const compare = order === 'name' ? compareNames : compareText;
+  return inOrder(keyed, (a, b) => compare(a.key, b.key)).map(({ line }) => line);
 }
 
-const itemsReassessed = cachedBy((holders: Holders) =>
-  cachedByPair((distribution: Distribution, position: Position) =>
-    itemsWith(distribution, distribution.lines, reassess(distribution, position, holders).discrepancies),
-  ),
-);
-
-/** An expanded distribution. `position` is given if it is contradicted. */
-export const payoutItems = (
+/** An expanded distribution. */
+export function payoutItems(
   distribution: Distribution,
+  lines: readonly PayoutLine[],
   holders: Holders,
-  position?: Position,
-): readonly PayoutItem[] =>
-  position
-    ? itemsReassessed(holders)(distribution, position)
-    : itemsWith(distribution, distribution.lines, []);
+  review?: Review,
+): PayoutItem[] {
+  const items = lines.map((line) =>
+    lineItem(distribution, line, review?.statuses.get(currentIdOf(holders, line.shareholderId))),
+  );
+  review?.statuses.forEach(
+    (status) => status.lines.length === 0 && items.push({ type: 'unlisted', distribution, status }),
+  );
+  return items;
+}
 
 const savedTermsOf = cachedBy(({ nameAtTime, registrationNumberAtTime }: PayoutLine) =>
   searchTerms({ codes: [registrationNumberAtTime], names: [nameAtTime] }),
@@ -65,33 +90,39 @@ const savedTermsOf = cachedBy(({ nameAtTime, registrationNumberAtTime }: PayoutL
 
 /** A line is found by the name and number that it was saved with, and by those that its holder has now. */
 export function payoutTermsOf(item: PayoutItem, holders: Holders): SearchTerms {
-  if (item.type === 'unpaid') return identityTermsOf(holderById(holders, item.discrepancy.shareholderId)!);
-  const { line } = item;
-  const holder = holderById(holders, currentIdOf(holders, line.shareholderId));
-  return savedTermsOf(line).concat(holder ? identityTermsOf(holder) : []);
+  const holder = holderById(holders, currentIdOf(holders, payeeIdOf(item)));
+  return (holder ? identityTermsOf(holder) : []).concat(item.type === 'line' ? savedTermsOf(item.line) : []);
 }
 
-/** A holder's dividends, the latest paid first, under each year's totals. */
+/** A holder's dividends, the latest first, under what was paid in each year. */
 export function holderDividendItems(
+  holderId: string,
   payments: readonly Payment[],
-  discrepancies: ReadonlyMap<Distribution, Discrepancy>,
-): (PayoutItem | YearItem)[] {
-  const yearOf = (distribution: Distribution): string => paidOn(distribution).slice(0, 4);
-  const distributions = [...new Set([...payments.map((each) => each.distribution), ...discrepancies.keys()])];
-  distributions.sort((a, b) => compareText(paidOn(b), paidOn(a)));
+  reviews: Reviews,
+  today: string,
+): HolderDividendItem[] {
+  const dated = payments.map((payment): { date: string; item: HolderDividendItem } => {
+    const { distribution, record } = payment;
+    return {
+      date: dateOfPayment(payment),
+      item: isSettlement(record)
+        ? { type: 'settlement', distribution, settlement: record }
+        : lineItem(distribution, record, reviews.get(distribution)?.statuses.get(holderId)),
+    };
+  });
+  reviews.forEach(({ statuses }, distribution) => {
+    const status = statuses.get(holderId);
+    if (status?.lines.length === 0)
+      dated.push({ date: paymentDateOf(distribution), item: { type: 'unlisted', distribution, status } });
+  });
+  dated.sort((a, b) => compareText(b.date, a.date));
 
-  return [...new Set(distributions.map(yearOf))].flatMap((year) => [
-    {
-      type: 'year' as const,
-      year,
-      totals: totalsOf(payments.filter((each) => yearOf(each.distribution) === year)),
-    },
-    ...distributions
-      .filter((distribution) => yearOf(distribution) === year)
-      .flatMap((distribution) => {
-        const lines = payments.filter((each) => each.distribution === distribution).map(({ line }) => line);
-        const discrepancy = discrepancies.get(distribution);
-        return itemsWith(distribution, lines, discrepancy ? [discrepancy] : []);
-      }),
-  ]);
+  return dated.flatMap(({ date, item }, index) => {
+    const year = date.slice(0, 4);
+    if (dated[index - 1]?.date.startsWith(year)) return [item];
+    const paid = totalsOf(
+      payments.filter((each) => dateOfPayment(each).startsWith(year) && hasMovedMoney(each, today)),
+    );
+    return [{ type: 'year' as const, year, paid }, item];
+  });
 }

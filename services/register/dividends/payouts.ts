@@ -1,32 +1,37 @@
+// A distribution's lines, previewed or saved.
 import {
-  addDecimals,
   compareText,
   currencyDecimals,
   derivationOf,
   formatPercentage,
-  fromUnits,
+  rateInMinorUnits,
+  roundedDown,
   splitPool,
   toUnits,
+  type Claim,
   type Derivation,
   type Distribution,
   type HolderIdentity,
+  type LoggedDistribution,
+  type Payee,
   type PayoutLine,
-  type Shareholder,
+  type Rate,
 } from '@/services/rules';
 
 import { capTable, positionOn, type Holding } from '../capTable/holdings';
-import { idsOf } from '../holders/directory';
 import type { RegisterState } from '../state';
 
-/** What a set of payout lines was worked out from, and what they add up to. */
-export type PayoutSummary = Readonly<{
+/** What a dividend is declared as. With a `rate` per share, the pool follows from it. */
+export type Declaration = Readonly<{
   recordDate: string;
   currency: string;
   currencyDecimals: number;
   poolMinor: number;
-  outstanding: number;
-  totalMinor: number;
+  rate?: string;
 }>;
+
+/** What a set of payout lines was worked out from, and what they add up to. */
+export type PayoutSummary = Declaration & Readonly<{ outstanding: number; totalMinor: number }>;
 
 export type Preview = PayoutSummary &
   Readonly<{
@@ -36,26 +41,21 @@ export type Preview = PayoutSummary &
     amounts: readonly number[];
   }>;
 
+export const rateOf = ({ rate, currencyDecimals }: Declaration | Distribution): Rate | undefined =>
+  rate ? rateInMinorUnits(rate, currencyDecimals) : undefined;
+
+/** The currency is the company's, unless the terms have their own. */
 export function previewDistribution(
   basis: RegisterState,
-  recordDate: string,
-  poolMinor: number,
-  position = positionOn(basis, recordDate),
+  terms: Pick<Declaration, 'recordDate' | 'poolMinor' | 'rate'> & { currency?: string },
+  position = positionOn(basis, terms.recordDate),
 ): Preview {
-  const { currency } = basis.capital!;
+  const { currency = basis.capital!.currency, poolMinor } = terms;
+  const declaration = { ...terms, currency, currencyDecimals: currencyDecimals(currency) };
   const holdings = capTable(basis, position);
-  const amounts = holdings.length > 0 ? splitPool(poolMinor, holdings) : [];
-  return {
-    basis,
-    recordDate,
-    currency,
-    currencyDecimals: currencyDecimals(currency),
-    poolMinor,
-    outstanding: position.outstanding,
-    totalMinor: amounts.reduce((sum, amount) => sum + amount, 0),
-    holdings,
-    amounts,
-  };
+  const amounts = holdings.length > 0 ? splitPool(poolMinor, holdings, rateOf(declaration)) : [];
+  const totalMinor = amounts.reduce((sum, amount) => sum + amount, 0);
+  return { ...declaration, basis, outstanding: position.outstanding, totalMinor, holdings, amounts };
 }
 
 /** One line of a preview. The screen asks only for those in view, and confirming asks for all. */
@@ -72,30 +72,34 @@ export function previewLine({ holdings, amounts, outstanding }: Preview, index: 
 }
 
 /** From the snapshot alone. */
-export const payoutSummaryOf = ({
-  recordDate,
-  pool,
-  currency,
-  currencyDecimals: decimals,
-  lines,
-}: Distribution): PayoutSummary => ({
-  recordDate,
-  currency,
-  currencyDecimals: decimals,
-  poolMinor: Number(toUnits(pool, decimals)),
-  outstanding: lines.reduce((sum, line) => sum + line.shares, 0),
-  totalMinor: lines.reduce((sum, line) => sum + line.amountMinor, 0),
+export function payoutSummaryOf(distribution: Distribution): PayoutSummary {
+  const { recordDate, pool, currency, currencyDecimals: decimals, declaredAs, rate, lines } = distribution;
+  return {
+    recordDate,
+    currency,
+    currencyDecimals: decimals,
+    poolMinor: Number(toUnits(pool, decimals)),
+    rate: declaredAs && rate,
+    outstanding: lines.reduce((sum, line) => sum + line.shares, 0),
+    totalMinor: lines.reduce((sum, line) => sum + line.amountMinor, 0),
+  };
+}
+
+export const claimOf = ({ shares, registrationNumberAtTime }: PayoutLine): Claim => ({
+  shares,
+  registrationNumber: registrationNumberAtTime,
 });
 
 /** How a line of a saved distribution came about, from the snapshot alone. */
 export function derivationOfLine(distribution: Distribution, line: PayoutLine): Derivation {
   const { lines } = distribution;
-  const claims = lines.map(({ shares, registrationNumberAtTime }) => ({
-    shares,
-    registrationNumber: registrationNumberAtTime,
-  }));
-  return derivationOf(payoutSummaryOf(distribution).poolMinor, claims, lines.indexOf(line));
+  const summary = payoutSummaryOf(distribution);
+  return derivationOf(summary.poolMinor, lines.map(claimOf), lines.indexOf(line), rateOf(summary));
 }
+
+export const isRoundedUp = ({ amountMinor, shares }: PayoutLine, summary: PayoutSummary): boolean =>
+  amountMinor >
+  roundedDown(shares, rateOf(summary) ?? { amount: summary.poolMinor, per: summary.outstanding });
 
 /** Whether a distribution of this pool on this record date has been saved already. */
 export const isSavedAlready = ({ basis, recordDate, currency, poolMinor }: Preview): boolean =>
@@ -106,55 +110,18 @@ export const isSavedAlready = ({ basis, recordDate, currency, poolMinor }: Previ
       payoutSummaryOf(saved).poolMinor === poolMinor,
   );
 
-/** Without a payment date, the record date serves. */
-export const paidOn = ({ paymentDate, recordDate }: Distribution): string => paymentDate ?? recordDate;
+export const distributionById = ({ distributions }: RegisterState, id: string): Distribution | undefined =>
+  distributions.find((each) => each.id === id);
 
 /** By record date, then in the order in which they were confirmed. */
 export const earliestDistributionsFirst = (distributions: readonly Distribution[]): Distribution[] =>
   [...distributions].sort((a, b) => compareText(a.recordDate, b.recordDate));
 
-export const latestDistributionsFirst = (distributions: readonly Distribution[]): Distribution[] =>
-  earliestDistributionsFirst(distributions).reverse();
+export const withoutLines = ({ lines: _lines, ...rest }: Distribution): LoggedDistribution => rest;
 
-export type Payment = Readonly<{ distribution: Distribution; line: PayoutLine }>;
-
-/** A holder's payout lines, with those of the duplicates merged into them, the latest paid first. */
-export const paymentsTo = (
-  distributions: readonly Distribution[],
-  holder: Shareholder,
-): readonly Payment[] => {
-  const payments = latestDistributionsFirst(distributions).flatMap((distribution) =>
-    idsOf(holder).flatMap((id) => {
-      const line = distribution.lines.find((each) => each.shareholderId === id);
-      return line ? [{ distribution, line }] : [];
-    }),
-  );
-  return payments.sort((a, b) => compareText(paidOn(b.distribution), paidOn(a.distribution)));
-};
-
-/** An amount as a plain decimal. */
-export type CurrencyAmount = readonly [currency: string, amount: string];
-
-export function totalsByCurrency(amounts: readonly CurrencyAmount[]): CurrencyAmount[] {
-  const totals = new Map<string, string>();
-  amounts.forEach(([currency, amount]) =>
-    totals.set(currency, addDecimals(totals.get(currency) ?? '0', amount)),
-  );
-  return [...totals];
-}
-
-/** What payments come to in each currency. */
-export const totalsOf = (payments: readonly Payment[]): CurrencyAmount[] =>
-  totalsByCurrency(
-    payments.map(({ distribution, line }) => [
-      distribution.currency,
-      fromUnits(line.amountMinor, distribution.currencyDecimals),
-    ]),
-  );
-
-/** Whom a payout line was saved for. */
-export const payeeOf = (line: PayoutLine): HolderIdentity => ({
-  id: line.shareholderId,
-  name: line.nameAtTime,
-  registrationNumber: line.registrationNumberAtTime,
+/** Whom a payout line or a settlement was saved for. */
+export const payeeOf = (saved: Payee): HolderIdentity => ({
+  id: saved.shareholderId,
+  name: saved.nameAtTime,
+  registrationNumber: saved.registrationNumberAtTime,
 });

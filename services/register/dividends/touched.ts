@@ -45,5 +45,5 @@ export function describeTouched(
   const touched = distributionsTouched(distributions, removed, added);
   if (touched.length === 0) return undefined;
   const dividends = countOf(touched.length, 'saved dividend', marks);
-  return `This changes the holdings behind ${dividends}, from ${touched[0].recordDate}. What was paid stays as saved, and Dividends shows any difference.`;
+  return `This changes the holdings behind ${dividends}, from ${touched[0].recordDate}. The lines stay as saved, and Dividends shows any difference.`;
 }

@@ -23,7 +23,7 @@ const namesakesByName = cachedBy((holders: Holders) => {
   });
   return groups;
 });
-const survivorsByMergedId = cachedBy((holders: Holders) => {
+export const survivorsByMergedId = cachedBy((holders: Holders) => {
   const survivors = new Map<string, string>();
   holders.forEach(({ id, mergedIds }) => mergedIds?.forEach((mergedId) => survivors.set(mergedId, id)));
   return survivors;

@@ -7,8 +7,9 @@ import { buyback, company, issue, times, transactionsOf, transfer } from '@/test
 
 import { positionOn } from '../capTable/holdings';
 import { confirmDistribution } from '../dividends/commands';
-import { findContradicted } from '../dividends/contradictions';
-import { paymentsTo, previewDistribution } from '../dividends/payouts';
+import { paymentsTo } from '../dividends/payments';
+import { previewDistribution } from '../dividends/payouts';
+import { reviewing } from '../dividends/review';
 import { mergeCandidates } from './candidates';
 import { holderById } from './directory';
 import { mergeHolders, planMerge } from './merge';
@@ -58,7 +59,11 @@ test('merged holders are as one record had always been, and no one else and no s
       async (entries, order, size) => {
         const { register, repository } = await openSample(company({ holders: HOLDERS, entries }));
         for (const day of DATES)
-          await register.run(confirmDistribution(previewDistribution(register.current(), day, 1001)));
+          await register.run(
+            confirmDistribution(
+              previewDistribution(register.current(), { recordDate: day, poolMinor: 1001 }),
+            ),
+          );
         const before = register.current();
         const snapshots = JSON.stringify(await repository.load('distributions'));
 
@@ -107,12 +112,12 @@ test('merged holders are as one record had always been, and no one else and no s
         const lines = before.distributions
           .flatMap((each) => each.lines)
           .filter((line) => group.includes(line.shareholderId));
-        const payments = paymentsTo(after.distributions, holderById(after.shareholders, survivor));
+        const payments = paymentsTo(after, holderById(after.shareholders, survivor));
         expect(sum(payments.map(({ line }) => line.amountMinor))).toBe(
           sum(lines.map((line) => line.amountMinor)),
         );
         expect(JSON.stringify(await repository.load('distributions'))).toBe(snapshots);
-        expect(finished(findContradicted(after, after.distributions)).size).toBe(0);
+        expect([...finished(reviewing(after)).values()].filter((each) => each.isContradicted)).toEqual([]);
         expect(after.corrections.map(({ kind }) => kind)).toEqual(times(size - 1, () => 'holders-merged'));
         expect(await repository.load('transactions')).toEqual(after.transactions);
       },

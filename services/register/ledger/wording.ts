@@ -1,9 +1,27 @@
-import type { Ledger, Marks, ShareTransaction, TransactionType, Unplaced } from '@/services/rules';
+import {
+  balanceOf,
+  changeFor,
+  formatDecimal,
+  formatMoney,
+  formatPercentage,
+  LIMITS,
+  partiesOf,
+  valueOfShares,
+  type Ledger,
+  type Marks,
+  type Movement,
+  type Position,
+  type PriceTotals,
+  type ShareTransaction,
+  type TransactionType,
+  type Unplaced,
+} from '@/services/rules';
 
 import { describeTouched } from '../dividends/touched';
 import { holderLabel } from '../holders/wording';
 import type { FirstFigures, RegisterState } from '../state';
 import { countOf, type Consequence } from '../wording';
+import type { EntryDetails } from './fields';
 
 export const TYPE_LABELS: Readonly<Record<TransactionType, string>> = {
   issue: 'Issue',
@@ -46,3 +64,47 @@ export const describeDeletion = (
   text: `${describeEntry(state, entry, marks)}. It stays in Corrections, and can be put back from there.`,
   notice: describeTouched(state, [entry], [], marks),
 });
+
+/** A line for each currency, and one for the entries that it leaves out, so that no sum is taken for whole. */
+export function describePriceTotals(
+  { totals, unpriced }: PriceTotals,
+  type: TransactionType,
+  marks: Marks,
+): string {
+  const lines = totals.map(([currency, total]) => formatMoney(total, currency, marks));
+  return lines.concat(unpriced > 0 ? `${countOf(unpriced, type, marks)} with no price` : []).join('\n');
+}
+
+export const EQUAL_ENTRY = 'An equal transaction is already recorded.';
+
+/** An entry's total price, and each party's percentage without it and with it, given the position on its date. */
+export function describeEffect(
+  state: FirstFigures,
+  position: Position,
+  entry: EntryDetails,
+  edited: ShareTransaction | undefined,
+  marks: Marks,
+): string | undefined {
+  const { date, quantity, pricePerShare: price, priceCurrency = '' } = entry;
+  const growthBy = (movement: Movement): number =>
+    partiesOf(movement).reduce((sum, id) => sum + changeFor(id, movement), 0);
+  const replaced = edited && edited.date <= date ? edited : { date, quantity: 0 };
+  const outstanding = position.outstanding - growthBy(replaced);
+  const percent = (shares: number, all: number): string | false =>
+    shares >= 0 &&
+    shares <= all &&
+    all <= LIMITS.count &&
+    `${formatDecimal(formatPercentage(shares, all), marks)}%`;
+
+  const stakes = partiesOf(entry).map((id) => {
+    const held = balanceOf(position, id) - changeFor(id, replaced);
+    const [before, after] = [
+      percent(held, outstanding),
+      percent(held + changeFor(id, entry), outstanding + growthBy(entry)),
+    ];
+    return before && after && `${holderLabel(state, id)} ${before} → ${after}`;
+  });
+  const total = price && `Total ${formatMoney(valueOfShares(quantity, price), priceCurrency, marks)}`;
+  const when = position === state.position ? '' : ` on ${date}`;
+  return [total, stakes.every(Boolean) && stakes.join(' · ') + when].filter(Boolean).join(' · ') || undefined;
+}

@@ -9,6 +9,8 @@ export const COLLECTION_NAMES: Readonly<Record<Collection, string>> = {
   distributions: 'distributions',
   corrections: 'corrections',
   batches: 'batch descriptions',
+  settlements: 'settlements',
+  gaps: 'notices of lost transactions',
 };
 
 export function describeOpenFailure({ problem, collection }: OpenFailure): { title: string; text: string } {

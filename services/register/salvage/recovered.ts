@@ -1,9 +1,8 @@
 import type { Correction, Distribution, PayoutLine, Shareholder, ShareTransaction } from '@/services/rules';
-import type { Collection } from '@/services/storage/repository';
 
 import type { Remnant } from './remnant';
 
-export type RecoveredList = Exclude<Collection, 'capital' | 'batches'>;
+export type RecoveredList = 'shareholders' | 'transactions' | 'distributions' | 'corrections';
 
 export type RecoveredRecord = { key: string } & (
   | { kind: 'holder'; holder: Shareholder }

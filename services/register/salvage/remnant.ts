@@ -57,6 +57,8 @@ export function remnantOf({ recovered, isLastChangeInDoubt }: Salvage, phone: Ph
     distributions: inTimeOrder(recovered.distributions, (each) => each.createdAt),
     corrections: inTimeOrder(recovered.corrections, (each) => each.at),
     batches: recovered.batches.records,
+    settlements: inTimeOrder(recovered.settlements, (each) => each.createdAt),
+    gaps: recovered.gaps.records,
   };
   const placeholders = placeholdersFor(records, phone);
   const shareholders = insertInOrder(records.shareholders, placeholders, inNameOrder(phone));

@@ -17,7 +17,6 @@ import { company, distributionOf, ENGLISH, issue, transfer } from '@/tests/sampl
 import {
   addEntry,
   confirmDistribution,
-  findContradicted,
   holderById,
   mergeHolders,
   paymentsTo,
@@ -27,9 +26,10 @@ import {
   totalsOf,
 } from '..';
 import format1 from '../../storage/fixtures/format-1.json';
+import { reviewing } from '../dividends/review';
 import { describeGoingOn } from './wording';
 
-const WHOLE = { batches: [], ...LONG_REGISTER, corrections: LONG_LOG };
+const WHOLE = { batches: [], settlements: [], gaps: [], ...LONG_REGISTER, corrections: LONG_LOG };
 
 /** The last change is to the log, so that the commit record has no third copy of any other document. */
 const wholeStore = async (collections = WHOLE) =>
@@ -183,7 +183,9 @@ test('a placeholder keeps the former names and dividends of those who were merge
   const storage = await wholeStore(company({ holders: ['A', 'B', 'C'], entries }));
   const { register } = await open(storage);
   const pay = (date) =>
-    register.run(confirmDistribution(previewDistribution(register.current(), date, 10_000)));
+    register.run(
+      confirmDistribution(previewDistribution(register.current(), { recordDate: date, poolMinor: 10_000 })),
+    );
   await pay('2024-06-01');
   await register.run(mergeHolders('A', 'B'));
   await pay('2024-07-01');
@@ -193,8 +195,8 @@ test('a placeholder keeps the former names and dividends of those who were merge
   const state = (await open(wreck.restarted())).register.current();
   const record = holderById(state.shareholders, 'B');
   expect(record).toMatchObject({ notes: expect.stringContaining('lost'), formerNames: ['A'] });
-  expect(totalsOf(paymentsTo(state.distributions, record))).toEqual([['USD', '180']]);
-  expect(finished(findContradicted(state)).size).toBe(0);
+  expect(totalsOf(paymentsTo(state, record))).toEqual([['USD', '180']]);
+  expect([...finished(reviewing(state)).values()].filter((each) => each.isContradicted)).toEqual([]);
 });
 
 test('an entry that was set aside can be put back once what it rests on is there again', async () => {

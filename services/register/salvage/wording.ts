@@ -10,15 +10,23 @@ const NOUNS = {
   distributions: 'distribution',
   corrections: 'correction',
   batches: 'batch description',
+  settlements: 'settlement',
+  gaps: 'earlier loss notice',
 };
 
 export const SET_ASIDE_REASON = 'Set aside after records were lost';
+
+const ENTERED = [
+  'entered between those of',
+  'entered after the one of',
+  'entered before the one of',
+] as const;
 
 /** `words` lead in a range with both ends, one with only a start, and one with only an end. */
 function rangeOf(
   after: string | undefined,
   before: string | undefined,
-  words: [string, string, string],
+  words: readonly [string, string, string],
 ): string {
   if (after && before) return `, ${words[0]} ${after} and ${before}`;
   if (after) return `, ${words[1]} ${after}`;
@@ -37,15 +45,13 @@ function whereabouts(loss: Exclude<Loss, { collection: 'capital' }>, { moment }:
       return rangeOf(after, before, ['dated between', 'dated on or after', 'dated on or before']);
     }
     case 'distributions':
-      return rangeOf(loss.after?.recordDate, loss.before?.recordDate, [
-        'entered between those of',
-        'entered after the one of',
-        'entered before the one of',
-      ]);
+      return rangeOf(loss.after?.recordDate, loss.before?.recordDate, ENTERED);
     case 'corrections': {
       const [after, before] = [loss.after, loss.before].map((item) => item && moment(item.at));
       return rangeOf(after, before, ['made between', 'made after', 'made before']);
     }
+    case 'settlements':
+      return rangeOf(loss.after?.date, loss.before?.date, ENTERED);
     default:
       return '';
   }

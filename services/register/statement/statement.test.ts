@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { finished } from '@/services/rules';
+import { finished, fromUnits, priceTotalsOf, toUnits } from '@/services/rules';
 import { openSample } from '@/tests/openSample';
 import { slowReplay } from '@/tests/oracle';
 import { buyback, company, distributionOf, issue, transactionsOf, transfer } from '@/tests/samples';
@@ -10,10 +10,11 @@ import { describeMembership, statementFor } from './statement';
 
 const NAMES = ['A', 'B', 'C', 'D'];
 const DATES = ['2023-12-31', '2024-01-01', '2024-01-02', '2024-06-30', '2024-12-31', '2025-01-01'];
+const TODAY = '2026-06-15';
 const YEAR = { from: '2024-01-01', to: '2024-12-31' };
 
 const statementOf = async (collections, period) =>
-  finished(statementFor((await openSample(company(collections))).register.current(), period));
+  finished(statementFor((await openSample(company(collections))).register.current(), period, TODAY));
 const sum = (items, valueOf) => items.reduce((total, item) => total + valueOf(item), 0);
 
 test('opening + in − out = closing for each holder, and the holders add up to the company', async () => {
@@ -77,8 +78,8 @@ test('opening + in − out = closing for each holder, and the holders add up to 
         const received = lines
           .flatMap((line) => line.payments)
           .filter((each) => each.distribution.currency === code);
-        expect(sum(received, ({ line }) => line.amountMinor)).toBe(cents);
-        expect(new Map(paid.dividends).get(code) ?? '0').toBe(String(cents / 100));
+        expect(sum(received, ({ record }) => record.amountMinor)).toBe(cents);
+        expect(new Map(paid.dividendsPaid).get(code) ?? '0').toBe(String(cents / 100));
       }
     },
   );
@@ -131,6 +132,66 @@ test('a merged duplicate’s dividends count for the holder who stays', async ()
     }),
   );
   await register.run(mergeHolders('B', 'A'));
-  const { lines } = finished(statementFor(register.current(), YEAR));
+  const { lines } = finished(statementFor(register.current(), YEAR, TODAY));
   expect(lines.map(({ holder, payments }) => [holder.id, payments.length])).toEqual([['A', 2]]);
+});
+
+test('the holders’ money adds up to the company’s, and consecutive periods to the whole', async () => {
+  const units = fc.bigInt({ min: 0n, max: 10n ** 17n });
+  const price = fc.option(fc.record({ units, priceCurrency: fc.constantFrom('USD', 'JPY') }));
+  const entry = fc.tuple(
+    fc.constantFrom(issue, buyback),
+    fc.constantFrom(...DATES),
+    fc.constantFrom(...NAMES),
+    fc.integer({ min: 1, max: 1e13 }),
+    price,
+  );
+  const inUnits = ({ totals }, code) => toUnits(new Map(totals).get(code) ?? '0', 10);
+  const total = (amounts) => amounts.reduce((a, b) => a + b, 0n);
+
+  const property = fc.asyncProperty(fc.array(entry, { maxLength: 20, size: 'max' }), async (drawn) => {
+    const entries = [
+      ...NAMES.map((name) => issue('2000-01-01', name, 1e15)),
+      ...drawn.map(([make, date, name, quantity, at]) =>
+        make(
+          date,
+          name,
+          quantity,
+          at && { pricePerShare: fromUnits(at.units, 10), priceCurrency: at.priceCurrency },
+        ),
+      ),
+    ];
+    const contents = { capital: { authorizedCapital: '9000000000000000' }, holders: NAMES, entries };
+    const [whole, ...halves] = await Promise.all(
+      [
+        [DATES[0], DATES[5]],
+        [DATES[0], '2024-01-01'],
+        ['2024-01-02', DATES[5]],
+      ].map(([from, to]) => statementOf(contents, { from, to })),
+    );
+    for (const [make, side, list] of [
+      [issue, 'paidIn', 'issues'],
+      [buyback, 'paidOut', 'buybacks'],
+    ]) {
+      const own = drawn.filter(([each]) => each === make);
+      const ofHolders = whole.lines.map((line) => priceTotalsOf(line[list]));
+      for (const parts of [[whole[side]], ofHolders, halves.map((half) => half[side])]) {
+        expect(sum(parts, ({ unpriced }) => unpriced)).toBe(own.filter(([, , , , at]) => !at).length);
+        for (const code of ['USD', 'JPY']) {
+          const exact = own.map(([, , , quantity, at]) =>
+            at?.priceCurrency === code ? BigInt(quantity) * at.units : 0n,
+          );
+          expect(total(parts.map((part) => inUnits(part, code)))).toBe(total(exact));
+        }
+      }
+    }
+  });
+  await fc.assert(property, { seed: 23, numRuns: 60 });
+});
+
+test('a price of 0.0001 on the most shares is exact', async () => {
+  const most = Number.MAX_SAFE_INTEGER;
+  const entries = [issue('2024-01-01', 'A', most, { pricePerShare: '0.0001', priceCurrency: 'USD' })];
+  const { paidIn } = await statementOf({ capital: { authorizedCapital: String(most) }, entries }, YEAR);
+  expect(paidIn).toEqual({ totals: [['USD', '900719925474.0991']], unpriced: 0 });
 });

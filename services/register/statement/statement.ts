@@ -1,24 +1,40 @@
 // The company's and each holder's figures for a period.
 import {
   balanceOf,
+  capitalIn,
   eveOf,
   flowsIn,
+  noFlow,
+  priceTotalsOf,
   searchTerms,
   startReplay,
+  totalsByCurrency,
+  without,
+  type CapitalInPeriod,
+  type CurrencyAmount,
   type Distribution,
   type Flow,
   type HolderIdentity,
   type Period,
+  type PriceTotals,
   type SearchTerms,
   type Shareholder,
   type Work,
 } from '@/services/rules';
 
 import { validPosition } from '../capTable/holdings';
-import { paidOn, payeeOf, totalsByCurrency, type CurrencyAmount, type Payment } from '../dividends/payouts';
-import { currentIdOf } from '../holders/directory';
+import {
+  asPayments,
+  hasMovedMoney,
+  isPayable,
+  paymentDateOf,
+  totalsOf,
+  type Payment,
+} from '../dividends/payments';
+import { payeeOf } from '../dividends/payouts';
+import { survivorsByMergedId } from '../holders/directory';
 import { identityTermsOf } from '../holders/search';
-import type { Holders, RegisterState } from '../state';
+import type { RegisterState } from '../state';
 
 export type StatementLine = Readonly<
   Flow & {
@@ -26,6 +42,7 @@ export type StatementLine = Readonly<
     holder: Shareholder | HolderIdentity;
     opening: number;
     closing: number;
+    /** The money that dividends moved. */
     payments: readonly Payment[];
   }
 >;
@@ -37,66 +54,97 @@ export type Statement = Readonly<{
   end: Standing;
   issued: number;
   boughtBack: number;
-  dividends: readonly CurrencyAmount[];
+  paidIn: PriceTotals;
+  paidOut: PriceTotals;
+  capital: CapitalInPeriod;
+  dividendsPaid: readonly CurrencyAmount[];
+  dividendsPayable: readonly CurrencyAmount[];
   /** Everyone who held shares or was paid in the period, by name. */
   lines: readonly StatementLine[];
 }>;
 
-const NO_FLOW: Flow = { sharesIn: 0, sharesOut: 0 };
+const isWithin = ({ from, to }: Period, date: string): boolean => from <= date && date <= to;
 
-function* paymentsByHolder(paid: readonly Distribution[], holders: Holders): Work<Map<string, Payment[]>> {
-  const payments = new Map<string, Payment[]>();
-  for (const distribution of paid) {
-    yield 0;
-    for (const line of distribution.lines) {
-      const id = currentIdOf(holders, line.shareholderId);
-      (payments.get(id) ?? payments.set(id, []).get(id)!).push({ distribution, line });
-    }
-  }
-  return payments;
-}
+export const distributionsIn = ({ distributions }: RegisterState, period: Period): Distribution[] =>
+  distributions.filter((each) => isWithin(period, paymentDateOf(each)));
+
+const poolsOf = (distributions: readonly Distribution[]): CurrencyAmount[] =>
+  distributions.map(({ currency, pool }) => [currency, pool]);
 
 function lineOfDeleted(payments: Payment[]): StatementLine {
-  const holder = payeeOf(payments[payments.length - 1].line);
-  return { ...NO_FLOW, holder, opening: 0, closing: 0, payments };
+  const holder = payeeOf(payments[payments.length - 1].record);
+  return { ...noFlow(), holder, opening: 0, closing: 0, payments };
 }
 
-/** One replay gives both ends of the period. Dividends count on their payment dates. */
-export function* statementFor(state: RegisterState, period: Period): Work<Statement> {
+/** One replay gives both ends of the period. Dividends count on the days on which their money moved. */
+export function* statementFor(state: RegisterState, period: Period, today: string): Work<Statement> {
   const { transactions, shareholders } = state;
   const replayTo = startReplay(transactions, state.authorized);
-  const start = validPosition(replayTo(eveOf(transactions, period)));
+  const start = validPosition(replayTo(eveOf(transactions, period.from)));
   const end = validPosition(replayTo(period.to));
+  yield 0;
   const flows = flowsIn(transactions, period);
-  const paid = state.distributions.filter((each) => period.from <= paidOn(each) && paidOn(each) <= period.to);
-  const unclaimed = yield* paymentsByHolder(paid, shareholders);
+
+  const declared = distributionsIn(state, period);
+  const paid = declared.filter((each) => !isPayable(each, today));
+  const settled = asPayments(
+    state,
+    state.settlements.filter(({ date }) => isWithin(period, date)),
+  ).filter((each) => hasMovedMoney(each, today));
+  const survivors = survivorsByMergedId(shareholders);
+  const paymentsById = new Map<string, Payment[]>();
+  function count(payment: Payment): void {
+    const id = survivors.get(payment.record.shareholderId) ?? payment.record.shareholderId;
+    (paymentsById.get(id) ?? paymentsById.set(id, []).get(id)!).push(payment);
+  }
+  for (const distribution of paid) {
+    yield 0;
+    distribution.lines.forEach((record) => count({ distribution, record }));
+  }
+  settled.forEach(count);
 
   const lines: StatementLine[] = [];
-  let [holdersAtStart, holdersAtEnd] = [0, 0];
-  for (const holder of shareholders) {
+  const none = noFlow();
+  shareholders.forEach((holder) => {
     const opening = balanceOf(start, holder.id);
-    const closing = balanceOf(end, holder.id);
-    const { sharesIn, sharesOut } = flows.get(holder.id) ?? NO_FLOW;
-    const payments = unclaimed.get(holder.id) ?? [];
-    unclaimed.delete(holder.id);
-    if (opening > 0) holdersAtStart++;
-    if (closing > 0) holdersAtEnd++;
+    const { sharesIn, sharesOut, issues, buybacks } = flows.get(holder.id) ?? none;
+    const payments = paymentsById.get(holder.id) ?? [];
+    paymentsById.delete(holder.id);
     if (opening > 0 || sharesIn > 0 || payments.length > 0) {
-      lines.push({ holder, opening, sharesIn, sharesOut, closing, payments });
+      lines.push({
+        holder,
+        opening,
+        sharesIn,
+        sharesOut,
+        issues,
+        buybacks,
+        closing: balanceOf(end, holder.id),
+        payments,
+      });
     }
-  }
+  });
 
   return {
-    start: { outstanding: start.outstanding, holders: holdersAtStart },
-    end: { outstanding: end.outstanding, holders: holdersAtEnd },
+    start: { outstanding: start.outstanding, holders: lines.filter(({ opening }) => opening > 0).length },
+    end: { outstanding: end.outstanding, holders: lines.filter(({ closing }) => closing > 0).length },
     issued: end.issued - start.issued,
     boughtBack: end.treasury - start.treasury,
-    dividends: totalsByCurrency(paid.map(({ currency, pool }) => [currency, pool])),
-    lines: lines.concat([...unclaimed.values()].map(lineOfDeleted)),
+    paidIn: priceTotalsOf(lines.flatMap(({ issues }) => issues)),
+    paidOut: priceTotalsOf(lines.flatMap(({ buybacks }) => buybacks)),
+    capital: capitalIn(state.capital!, period),
+    dividendsPaid: totalsByCurrency([...poolsOf(paid), ...totalsOf(settled)]),
+    dividendsPayable: totalsByCurrency(poolsOf(without(declared, paid))),
+    lines: lines.concat([...paymentsById.values()].map(lineOfDeleted)),
   };
 }
 
-export const hasChanged = ({ sharesIn, sharesOut }: StatementLine): boolean => sharesIn > 0 || sharesOut > 0;
+/** Someone who came and went within the period has both joined and left. */
+export const STATEMENT_FILTERS = {
+  all: (): boolean => true,
+  changed: ({ sharesIn, sharesOut }: StatementLine): boolean => sharesIn > 0 || sharesOut > 0,
+  joined: ({ opening, sharesIn }: StatementLine): boolean => opening === 0 && sharesIn > 0,
+  left: ({ closing, sharesOut }: StatementLine): boolean => closing === 0 && sharesOut > 0,
+};
 
 export const isInRegister = (holder: StatementLine['holder']): holder is Shareholder => 'createdAt' in holder;
 
@@ -108,7 +156,7 @@ export const statementTermsOf = ({ holder }: StatementLine): SearchTerms =>
 /** Whether a holder came or went, judged by the two ends of the period. */
 export function describeMembership(line: StatementLine): string | undefined {
   if (!isInRegister(line.holder)) return 'Deleted';
-  if (line.opening > 0) return line.closing > 0 ? undefined : 'Left';
-  if (line.closing > 0) return 'Joined';
-  return hasChanged(line) ? 'Joined and left' : undefined;
+  const [joined, left] = [STATEMENT_FILTERS.joined(line), STATEMENT_FILTERS.left(line)];
+  if (joined) return left ? 'Joined and left' : 'Joined';
+  return left ? 'Left' : undefined;
 }

@@ -1,7 +1,7 @@
 import { LIMITS } from '../limits';
 import { findCurrency } from '../money/currencies';
 import { isDecimal, onCommonScale } from '../money/decimal';
-import type { CapitalProfile } from '../records';
+import type { CapitalTerms } from '../records';
 
 export type CapitalFault =
   | { rule: 'capital-not-positive' | 'par-not-positive' | 'not-a-multiple' | 'too-many-shares' }
@@ -30,8 +30,8 @@ export function authorizedShares(
   return { ok: true, shares };
 }
 
-/** The shares that a stored profile authorizes, unless it makes no sense. */
-export function authorizedBy({ currency, authorizedCapital, parValue }: CapitalProfile): number | undefined {
+/** The shares that stored terms authorize, unless they make no sense. */
+export function authorizedBy({ currency, authorizedCapital, parValue }: CapitalTerms): number | undefined {
   const limit = authorizedShares(authorizedCapital, parValue);
   return limit.ok && findCurrency(currency) ? limit.shares : undefined;
 }

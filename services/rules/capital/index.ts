@@ -1,1 +1,3 @@
 export * from './authorized';
+
+export * from './history';

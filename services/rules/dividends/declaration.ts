@@ -1,10 +1,11 @@
-// The other terms in which a dividend is declared. None of them changes the split.
+// The terms in which a dividend is declared, beside its pool.
 import { readAnyDate } from '../input/calendar';
 import { readDecimal, readPool } from '../input/numberFields';
 import { accept, reject, rejectAtOnce, type Reading } from '../input/reading';
 import { currencyDecimals } from '../money/currencies';
-import { fromUnits, plainDecimal, valueOfShares } from '../money/decimal';
+import { decimalPlaces, fromUnits, plainDecimal, toUnits, valueOfShares } from '../money/decimal';
 import { formatMoney, type Marks } from '../money/numberFormat';
+import type { Rate } from './split';
 
 const SHOWN_DIGITS = 4;
 
@@ -17,20 +18,27 @@ export function readPaymentDate(text: string, recordDate: string): Reading<strin
     : date;
 }
 
+/** A declared rate per share, as an exact fraction of minor units. */
+export function rateInMinorUnits(rate: string, decimals: number): Rate {
+  const places = Math.max(decimalPlaces(rate), decimals);
+  return { amount: toUnits(rate, places), per: Number(toUnits('1', places - decimals)) };
+}
+
 /** `unrounded` is rate × outstanding, where that is finer than the currency. */
 export type PoolAtRate = Readonly<{ rate: string; poolMinor: number; unrounded?: string }>;
 
-/** A rate per share, and the pool that it makes: rate × outstanding, rounded down to a minor unit. */
+/** The pool that a rate per share makes: rate × outstanding, rounded down to a minor unit. */
 export function readRate(
   text: string,
   outstanding: number,
   currency: string,
   marks: Marks,
 ): Reading<PoolAtRate> {
-  const rate = readDecimal(text, marks, currency);
-  if (!rate.ok) return rate;
+  const typed = readDecimal(text, marks, currency);
+  if (!typed.ok) return typed;
+  const rate = typed.value;
   const decimals = currencyDecimals(currency);
-  const product = valueOfShares(outstanding, rate.value);
+  const product = valueOfShares(outstanding, rate);
   const [whole, fraction = ''] = product.split('.');
   const rounded = plainDecimal(whole, fraction.slice(0, decimals));
   if (rounded === '0') {
@@ -41,7 +49,7 @@ export function readRate(
   const pool = readPool(rounded.replace('.', marks.decimal), currency, marks);
   if (!pool.ok) return pool;
   return accept({
-    rate: rate.value,
+    rate,
     poolMinor: pool.value,
     unrounded: rounded === product ? undefined : product,
   });

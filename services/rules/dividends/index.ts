@@ -1,4 +1,4 @@
 export * from './declaration';
 export { formatPercentage } from './proportion';
-export { gotLeftoverUnit, splitPool, type Claim } from './split';
+export { roundedDown, splitPool, type Claim, type Rate } from './split';
 export * from './derivation';

@@ -1,9 +1,10 @@
 export type Quotas = { floors: number[]; remainders: number[] };
 
-/** `amount × part ÷ whole` for each part, as an exact floor and remainder. No part is larger than the whole. */
-export function quotas(amount: number, parts: readonly number[], whole: number): Quotas {
-  const rest = amount % whole;
-  const perUnit = (amount - rest) / whole;
+/** `amount × part ÷ whole` for each part, as an exact floor and remainder. No floor is past 2^53 − 1. */
+export function quotas(amount: number | bigint, parts: readonly number[], whole: number): Quotas {
+  const isBig = typeof amount === 'bigint';
+  const rest = isBig ? Number(amount % BigInt(whole)) : amount % whole;
+  const perUnit = isBig ? Number(amount / BigInt(whole)) : (amount - rest) / whole;
   let bigRest: bigint | undefined;
   let bigWhole: bigint | undefined;
   const floors = new Array<number>(parts.length);

@@ -2,7 +2,8 @@ import * as fc from 'fast-check';
 
 import { slowSplit } from '@/tests/oracle';
 
-import { formatPercentage, gotLeftoverUnit, splitPool, derivationOf } from '..';
+import { derivationOf, formatPercentage, splitPool } from '..';
+import { roundedDown } from './split';
 
 const MOST = Number.MAX_SAFE_INTEGER;
 const upTo = (max) => fc.bigInt({ min: 1n, max: BigInt(max) }).map(Number);
@@ -26,7 +27,7 @@ test('payouts match the oracle, sum to the pool, and are each the floor or ceili
     amounts.forEach((amountMinor, index) => {
       const excess = BigInt(amountMinor) * BigInt(outstanding) - BigInt(pool) * BigInt(shares[index]);
       expect(-outstanding < excess && excess < outstanding).toBe(true);
-      expect(gotLeftoverUnit({ amountMinor, shares: shares[index] }, pool, outstanding)).toBe(excess > 0);
+      expect(amountMinor > roundedDown(shares[index], { amount: pool, per: outstanding })).toBe(excess > 0);
     });
   });
   fc.assert(property, { seed: 1, numRuns: 500 });

@@ -7,11 +7,14 @@ import { quotas, type Quotas } from './proportion';
 
 export type Claim = Readonly<{ registrationNumber: string; shares: number }>;
 
+/** What one share earns: `amount` ÷ `per`. Without a declared rate, that is the pool ÷ the shares outstanding. */
+export type Rate = Readonly<{ amount: number | bigint; per: number }>;
+
 /** Holders are known by their index among the claims. */
 export type Apportionment = Quotas & { outstanding: number; leftover: number; byPriority: Compare<number> };
 
 /** Each holder's quota rounded down, the units that leaves over, and the order in which they are handed out. */
-export function apportion(pool: number, holders: readonly Claim[]): Apportionment {
+export function apportion(pool: number, holders: readonly Claim[], rate?: Rate): Apportionment {
   const count = holders.length;
   const shares = new Array<number>(count);
   let outstanding = 0;
@@ -20,7 +23,7 @@ export function apportion(pool: number, holders: readonly Claim[]): Apportionmen
     throw new RangeError('A split needs a whole pool and outstanding shares, both within the limit');
   }
 
-  const { floors, remainders } = quotas(pool, shares, outstanding);
+  const { floors, remainders } = quotas(rate?.amount ?? pool, shares, rate?.per ?? outstanding);
   let leftover = pool;
   for (let i = 0; i < count; i++) leftover -= floors[i];
 
@@ -32,8 +35,8 @@ export function apportion(pool: number, holders: readonly Claim[]): Apportionmen
 }
 
 /** The one split. The amounts are in the order given, and sum to the pool. */
-export function splitPool(pool: number, holders: readonly Claim[]): number[] {
-  const { floors: amounts, leftover, byPriority } = apportion(pool, holders);
+export function splitPool(pool: number, holders: readonly Claim[], rate?: Rate): number[] {
+  const { floors: amounts, leftover, byPriority } = apportion(pool, holders, rate);
   if (leftover === 0) return amounts;
 
   const queue = new Array<number>(amounts.length);
@@ -44,10 +47,5 @@ export function splitPool(pool: number, holders: readonly Claim[]): number[] {
   return amounts;
 }
 
-export function gotLeftoverUnit(
-  line: Readonly<{ shares: number; amountMinor: number }>,
-  pool: number,
-  outstanding: number,
-): boolean {
-  return line.amountMinor > quotas(pool, [line.shares], outstanding).floors[0];
-}
+export const roundedDown = (shares: number, { amount, per }: Rate): number =>
+  quotas(amount, [shares], per).floors[0];

@@ -10,6 +10,8 @@ export type Figure = {
   decimal: string;
   /** What was typed after the decimal mark, or the dash that stands for no minor units. */
   fraction?: string;
+  /** The dot or comma that groups its digits. */
+  groupMark?: string;
   /** Its only mark is not the phone's decimal mark, yet was read as one. */
   hasForeignMark?: boolean;
   /** The figure as typed, if it has the shape `1.000` and was read as a decimal. */
@@ -79,11 +81,13 @@ function readDigits(text: string, marks: Marks, dashMark = ''): Figure | undefin
   if (!wellGrouped || /\D/.test(fraction) || (mark && whole.includes(mark))) return undefined;
 
   const decimal = plainDecimal(whole.replace(/\D/g, ''), fraction);
-  if (!mark) return { decimal, fraction: dashMark ? '-' : undefined };
+  const groupMark = /[.,]/.exec(whole)?.[0];
+  if (!mark) return { decimal, groupMark, fraction: dashMark ? '-' : undefined };
   return {
     decimal,
     fraction,
-    hasForeignMark: mark !== asciiTwins(marks.decimal) && !/[.,]/.test(whole),
+    groupMark,
+    hasForeignMark: mark !== asciiTwins(marks.decimal) && !groupMark,
     mayMeanThousands: THOUSAND_SHAPE.test(text) ? text : undefined,
   };
 }

@@ -3,6 +3,7 @@ import * as fc from 'fast-check';
 import { ENGLISH, FRENCH, GERMAN } from '@/tests/samples';
 
 import * as rules from '..';
+import { readParValue } from './numberFields';
 
 const INDIAN = { ...ENGLISH, inLakhs: true };
 const PHONES = [ENGLISH, INDIAN, GERMAN, FRENCH, { decimal: '.', group: '’' }, { decimal: '٫', group: '٬' }];
@@ -155,4 +156,19 @@ test.each([
   [',', '\u202f', FRENCH],
 ])('a phone that reports the marks %j and %j uses %j', (decimal, group, marks) => {
   expect(rules.usableMarks(decimal, group)).toEqual(marks);
+});
+
+test.each([
+  ['1.000', '1.000.000.000', 'IDR', ENGLISH, undefined],
+  ['1.000', '50000', 'USD', ENGLISH, undefined],
+  ['2.500', '1.000.000', 'IDR', ENGLISH, undefined],
+  ['5,000', '50000', 'EUR', GERMAN, undefined],
+  ['2.500', '1,000,000', 'USD', ENGLISH, '2.5'],
+  ['1.000', '1.000.000', 'IDR', GERMAN, '1000'],
+  ['1.000', '50000', 'KWD', ENGLISH, '1'],
+  ['Re. 1/-', 'Rs. 1,00,000/-', 'INR', ENGLISH, '1'],
+])('the par value %j beside the capital %j in %s', (par, capital, currency, marks, value) => {
+  expect(readParValue(par, capital, currency, marks)).toEqual(
+    value ? { ok: true, value } : { ok: false, message: expect.stringContaining('is ambiguous') },
+  );
 });

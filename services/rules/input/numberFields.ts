@@ -41,7 +41,7 @@ function readSum(text: string, currency: string, marks: Marks, mostDecimals?: nu
     : accept(decimal);
 }
 
-/** A par value or a price, as a plain decimal. */
+/** A price or a rate, as a plain decimal. */
 export function readDecimal(text: string, marks: Marks, currency?: string): Reading<string> {
   const figure = readFigure(text, marks, currency);
   if (!figure.ok) return figure;
@@ -49,6 +49,21 @@ export function readDecimal(text: string, marks: Marks, currency?: string): Read
   return mayMeanThousands && hasForeignMark
     ? ambiguous(figure.value, marks, currency)
     : withinDecimalLimit(decimal);
+}
+
+/** As a price, but `1.000` is ambiguous, and so is `1.250` beside a capital that groups with the same mark. */
+export function readParValue(
+  text: string,
+  capitalText: string,
+  currency: string,
+  marks: Marks,
+): Reading<string> {
+  const [par, capital] = [text, capitalText].map((each) => readFigure(each, marks, currency));
+  const typed = par.ok && !hasThirdDecimal(currency) && par.value.mayMeanThousands;
+  const groupMark = capital.ok && capital.value.groupMark;
+  return typed && (typed.endsWith('000') || (groupMark && typed.includes(groupMark)))
+    ? ambiguous(par.value, marks, currency)
+    : readDecimal(text, marks, currency);
 }
 
 export function readCapital(text: string, currency: string, marks: Marks): Reading<string> {
@@ -77,8 +92,8 @@ export function readQuantity(text: string, marks: Marks): Reading<number> {
   return count.ok && count.value < 1 ? reject('The quantity must be at least 1') : count;
 }
 
-/** A dividend pool, in minor units. */
-export function readPool(text: string, currency: string, marks: Marks): Reading<number> {
+/** A dividend pool or a part of one, in minor units. */
+export function readPool(text: string, currency: string, marks: Marks, noun = 'pool'): Reading<number> {
   const decimals = currencyDecimals(currency);
   const sum = readSum(text, currency, marks, decimals);
   if (!sum.ok) return sum;
@@ -86,9 +101,9 @@ export function readPool(text: string, currency: string, marks: Marks): Reading<
   const minor = toUnits(sum.value, decimals);
   if (minor > LIMITS.count) {
     const most = formatMoney(fromUnits(LIMITS.count, decimals), currency, marks);
-    return rejectAtOnce(`The pool can be at most ${most}`);
+    return rejectAtOnce(`The ${noun} can be at most ${most}`);
   }
-  return minor < 1 ? reject('The pool must be greater than 0') : accept(Number(minor));
+  return minor < 1 ? reject(`The ${noun} must be greater than 0`) : accept(Number(minor));
 }
 
 /** A stored amount as text that every money field reads back as that amount. */
@@ -96,4 +111,11 @@ export function typeableAmount(decimal: string, currency: string, marks: Marks):
   const needsFourthDecimal = THOUSAND_SHAPE.test(decimal) && !hasThirdDecimal(currency);
   const shown = formatDecimal(decimal, marks, needsFourthDecimal ? 4 : findCurrency(currency)?.decimals);
   return shown.length <= LIMITS.typedNumberLength ? shown : decimal.replace('.', marks.decimal);
+}
+
+/** Whether showing a figure as it was understood tells the user anything that their own typing does not. */
+export function isWorthEchoing(typed: string, decimal: string, marks: Marks, currency?: string): boolean {
+  const text = typed.trim();
+  const decimals = text.split(marks.decimal)[1]?.length;
+  return text !== formatDecimal(decimal, marks, decimals) || (!!currency && THOUSAND_SHAPE.test(text));
 }

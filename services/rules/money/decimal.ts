@@ -1,4 +1,4 @@
-// Exact arithmetic on plain decimals: strings such as "1234.5", with no sign, grouping or spare zeros.
+// Exact arithmetic on plain decimals: strings such as "1234.5", with no grouping or spare zeros.
 
 export function plainDecimal(whole: string, fraction: string): string {
   const decimals = fraction.replace(/0+$/, '');
@@ -16,6 +16,7 @@ export function toUnits(decimal: string, places: number): bigint {
 }
 
 export function fromUnits(units: bigint | number, places: number): string {
+  if (units < 0) return `-${fromUnits(-units, places)}`;
   const digits = String(units).padStart(places + 1, '0');
   const point = digits.length - places;
   return plainDecimal(digits.slice(0, point), digits.slice(point));
@@ -32,7 +33,18 @@ export function addDecimals(a: string, b: string): string {
 }
 
 /** What a number of shares comes to at a par value or a price. */
-export function valueOfShares(shares: number, perShare: string): string {
+export function valueOfShares(shares: number | bigint, perShare: string): string {
   const places = decimalPlaces(perShare);
   return fromUnits(toUnits(perShare, places) * BigInt(shares), places);
+}
+
+/** An amount as a plain decimal. */
+export type CurrencyAmount = readonly [currency: string, amount: string];
+
+export function totalsByCurrency(amounts: readonly CurrencyAmount[]): CurrencyAmount[] {
+  const totals = new Map<string, string>();
+  amounts.forEach(([currency, amount]) =>
+    totals.set(currency, addDecimals(totals.get(currency) ?? '0', amount)),
+  );
+  return [...totals];
 }

@@ -1,3 +1,10 @@
 export * from './currencies';
-export { addDecimals, fromUnits, isDecimal, toUnits, valueOfShares } from './decimal';
+export {
+  fromUnits,
+  isDecimal,
+  totalsByCurrency,
+  toUnits,
+  valueOfShares,
+  type CurrencyAmount,
+} from './decimal';
 export * from './numberFormat';

@@ -1,4 +1,5 @@
 import { findCurrency } from './currencies';
+import { fromUnits } from './decimal';
 
 /** The phone's number marks. With `inLakhs`, digits group the Indian way: 12,50,000. */
 export type Marks = Readonly<{ decimal: string; group: string; inLakhs?: true }>;
@@ -28,11 +29,11 @@ export function formatDecimal(decimal: string, marks: Marks, leastDecimals = 0):
   const [whole, fraction = ''] = decimal.split('.');
   const decimals = fraction.padEnd(leastDecimals, '0');
   const gaps = marks.inLakhs ? GAPS_IN_LAKHS : GAPS_IN_THREES;
-  return whole.replace(gaps, marks.group) + (decimals && marks.decimal + decimals);
+  return whole.replace(gaps, marks.group).replace('-', '−') + (decimals && marks.decimal + decimals);
 }
 
 export function formatCount(count: number | bigint, marks: Marks): string {
-  return (count < 0 ? '−' : '') + formatDecimal(String(count < 0 ? -count : count), marks);
+  return formatDecimal(String(count), marks);
 }
 
 export function formatMoney(
@@ -43,3 +44,11 @@ export function formatMoney(
 ): string {
   return `${currency} ${formatDecimal(decimal, marks, decimals)}`;
 }
+
+export type MinorUnit = Readonly<{ currency: string; currencyDecimals: number }>;
+
+export const formatMinor = (
+  amount: number,
+  { currency, currencyDecimals }: MinorUnit,
+  marks: Marks,
+): string => formatMoney(fromUnits(amount, currencyDecimals), currency, marks, currencyDecimals);

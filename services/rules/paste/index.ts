@@ -9,3 +9,4 @@ export { MEANING_NAMES, MEANINGS, type ListKind, type Meaning } from './meanings
 export * from './reading';
 export type { RowProblem } from './row';
 export { excerpt, TOP_ROWS, type SheetRow } from './sheet';
+export { likenessKey } from './names';

@@ -1,24 +1,31 @@
 import { countThrough, countUntil } from '../ledger/order';
-import type { Ledger } from '../records';
-import type { Period } from './period';
+import { totalsByCurrency, valueOfShares, type CurrencyAmount } from '../money/decimal';
+import type { Ledger, Period, ShareTransaction } from '../records';
 
 /** The same shares can change hands many times, so a sum of movements can pass 2^53. */
 export type Turnover = number | bigint;
-export type Flow = { sharesIn: Turnover; sharesOut: Turnover };
+/** Money passes between a holder and the company in `issues` and `buybacks` alone. */
+export type Flow = {
+  sharesIn: Turnover;
+  sharesOut: Turnover;
+  issues: ShareTransaction[];
+  buybacks: ShareTransaction[];
+};
+
+export const noFlow = (): Flow => ({ sharesIn: 0, sharesOut: 0, issues: [], buybacks: [] });
 
 const plus = (sum: Turnover, quantity: number): Turnover =>
   typeof sum === 'number' && sum + quantity <= Number.MAX_SAFE_INTEGER
     ? sum + quantity
     : BigInt(sum) + BigInt(quantity);
 
-/** A date at whose close the ledger stands as it does when the period starts. */
-export const eveOf = (ledger: Ledger, { from }: Period): string =>
-  ledger[countUntil(ledger, from) - 1]?.date ?? '';
+/** A date at whose close the ledger stands as it does when a day starts. */
+export const eveOf = (ledger: Ledger, day: string): string => ledger[countUntil(ledger, day) - 1]?.date ?? '';
 
 /** The shares that each party of a period's entries got and gave. */
 export function flowsIn(ledger: Ledger, { from, to }: Period): ReadonlyMap<string, Readonly<Flow>> {
   const flows = new Map<string, Flow>();
-  const flowOf = (id: string): Flow => flows.get(id) ?? flows.set(id, { sharesIn: 0, sharesOut: 0 }).get(id)!;
+  const flowOf = (id: string): Flow => flows.get(id) ?? flows.set(id, noFlow()).get(id)!;
   const start = countUntil(ledger, from);
   const end = countThrough(ledger, to);
 
@@ -27,11 +34,33 @@ export function flowsIn(ledger: Ledger, { from, to }: Period): ReadonlyMap<strin
     if (fromShareholderId) {
       const giver = flowOf(fromShareholderId);
       giver.sharesOut = plus(giver.sharesOut, quantity);
+      if (!toShareholderId) giver.buybacks.push(ledger[i]);
     }
     if (toShareholderId) {
       const taker = flowOf(toShareholderId);
       taker.sharesIn = plus(taker.sharesIn, quantity);
+      if (!fromShareholderId) taker.issues.push(ledger[i]);
     }
   }
   return flows;
+}
+
+/** `unpriced` counts the entries that have no price, and so are in no total. */
+export type PriceTotals = Readonly<{ totals: readonly CurrencyAmount[]; unpriced: number }>;
+
+/** Quantity × price over some entries, exactly, in each currency. */
+export function priceTotalsOf(entries: Ledger): PriceTotals {
+  // Many entries share a price, and exact products are slow.
+  const sharesAt = new Map<string, Turnover>();
+  let unpriced = 0;
+  entries.forEach(({ pricePerShare, priceCurrency, quantity }) => {
+    if (pricePerShare === undefined) return void unpriced++;
+    const key = `${priceCurrency} ${pricePerShare}`;
+    sharesAt.set(key, plus(sharesAt.get(key) ?? 0, quantity));
+  });
+  const amounts = [...sharesAt].map(([key, shares]): CurrencyAmount => {
+    const [currency, price] = key.split(' ');
+    return [currency, valueOfShares(shares, price)];
+  });
+  return { totals: totalsByCurrency(amounts), unpriced };
 }

@@ -1,10 +1,8 @@
 import { readAnyDate } from '../input/calendar';
 import { reject, type Reading } from '../input/reading';
+import type { Period } from '../records';
 
-/** From the start of one day to the close of another. */
-export type Period = Readonly<{ from: string; to: string }>;
-
-/** This year ends today, so that a dividend that is not yet due does not count as paid. */
+/** This year ends today. */
 export function recentYears(today: string): Record<'thisYear' | 'lastYear', Period> {
   const year = Number(today.slice(0, 4));
   return {

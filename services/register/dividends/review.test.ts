@@ -7,7 +7,8 @@ import { slowReplay } from '@/tests/oracle';
 import { commandFor, STARTING_COMPANY, steps } from '@/tests/randomCommands';
 import { company, distributionOf, issue, times } from '@/tests/samples';
 
-import { distributionsTouched, findContradicted, reassess } from '..';
+import { distributionsTouched, reassess } from '..';
+import { reviewing } from './review';
 
 const balancesOn = ({ transactions }, date) =>
   slowReplay(
@@ -34,14 +35,14 @@ test('a distribution is marked exactly when the oracle finds other balances, and
     for (const step of run) {
       if (!(await register.run(commandFor(register.current(), step))).ok) continue;
       const state = register.current();
-      const contradicted = finished(findContradicted(state));
+      const reviews = finished(reviewing(state));
       for (const distribution of state.distributions) {
-        const position = contradicted.get(distribution);
-        expect(position !== undefined).toBe(slowIsContradicted(state, distribution));
-        seen[position ? 'marked' : step.kind === 'merge' ? 'unmarkedAfterMerge' : 'unmarked']++;
-        if (!position) continue;
+        const { isContradicted, outstanding, statuses } = reviews.get(distribution);
+        expect(isContradicted).toBe(slowIsContradicted(state, distribution));
+        seen[isContradicted ? 'marked' : step.kind === 'merge' ? 'unmarkedAfterMerge' : 'unmarked']++;
+        if (!isContradicted) continue;
 
-        const { outstanding, discrepancies } = reassess(distribution, position, state.shareholders);
+        const discrepancies = [...statuses.values()];
         const pool = distribution.lines.reduce((sum, line) => sum + line.amountMinor, 0);
         expect(discrepancies.length).toBeGreaterThan(0);
         expect(discrepancies.reduce((sum, { owed }) => sum + owed, 0)).toBe(outstanding > 0 ? 0 : -pool);
@@ -87,7 +88,7 @@ test('a new registration number moves no tie in what is due', async () => {
     ['B', 1, 1],
   ]);
   const state = (await openSample(company({ holders, entries, distributions: [paid] }))).register.current();
-  expect(reassess(paid, state.position, state.shareholders).discrepancies).toMatchObject([
+  expect([...reassess(paid, state.position, state.shareholders).values()]).toMatchObject([
     { shareholderId: 'B', due: 0, owed: -1 },
     { shareholderId: 'C', due: 1, owed: 1 },
   ]);
@@ -100,9 +101,7 @@ test('any number of distributions are checked in one replay', async () => {
   const entries = [issue('2024-01-01', 'A', 1), issue('2024-08-01', 'B', 1)];
   const { register } = await openSample(company({ entries, distributions }));
   const started = jest.spyOn(replays, 'startReplay');
-  expect([...finished(findContradicted(register.current())).keys()].map(({ id }) => id)).toEqual([
-    'd1',
-    'd0',
-  ]);
+  const reviews = [...finished(reviewing(register.current()))];
+  expect(reviews.flatMap(([{ id }, { isContradicted }]) => (isContradicted ? id : []))).toEqual(['d0', 'd1']);
   expect(started).toHaveBeenCalledTimes(1);
 });
