@@ -4,6 +4,9 @@ import { withGradleProperties, type ConfigPlugin } from 'expo/config-plugins';
 // A development build loads its code over the network. It has its own identifier, and so its own data.
 const isDevelopment = process.env.APP_VARIANT === 'development';
 const identifier = isDevelopment ? 'app.shareregister.dev' : 'app.shareregister';
+const VERSION = '3.0.0';
+// Stores and installers need a number that grows with each version: 3.1.4 is 30104.
+const BUILD = VERSION.split('.').reduce((code, part) => code * 100 + Number(part), 0);
 const BLUE = '#0062CC';
 
 // All that Expo's template and the libraries ask for.
@@ -27,14 +30,19 @@ const withLargeDatabase: ConfigPlugin = (config) =>
 const config: ExpoConfig = {
   name: isDevelopment ? 'Share Register Dev' : 'Share Register',
   slug: 'share-register',
-  version: '2.0.1',
+  version: VERSION,
   orientation: 'portrait',
   userInterfaceStyle: 'light',
   icon: './assets/icon.png',
   updates: { enabled: false },
-  ios: { bundleIdentifier: identifier, infoPlist: { RCTAsyncStorageExcludeFromBackup: true } },
+  ios: {
+    bundleIdentifier: identifier,
+    buildNumber: String(BUILD),
+    infoPlist: { RCTAsyncStorageExcludeFromBackup: true },
+  },
   android: {
     package: identifier,
+    versionCode: BUILD,
     allowBackup: false,
     blockedPermissions: PERMISSIONS.map((name) => `android.permission.${name}`),
     adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: BLUE },
@@ -45,6 +53,7 @@ const config: ExpoConfig = {
     // The interface is in English, so an Arabic or Hebrew phone must not mirror it.
     ['expo-localization', { supportsRTL: false }],
     './plugins/withExtractionRules',
+    './plugins/withReleaseSigning',
   ],
 };
 

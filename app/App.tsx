@@ -24,7 +24,7 @@ import { SalvagedRegister } from './salvage/SalvagedRegister';
 type Props = { repository: Repository };
 
 function OpenedRegister({ repository }: Props): ReactElement {
-  const { reading, opening, salvaged, retry, salvage } = useOpening(repository);
+  const { reading, opening, salvaged, failedRetries, retry, salvage } = useOpening(repository);
   if (salvaged)
     return (
       <ConfirmHost>
@@ -34,7 +34,14 @@ function OpenedRegister({ repository }: Props): ReactElement {
   if (!opening) return <OpeningScreen reading={reading} />;
   if (!opening.ok) {
     const onSalvage = opening.problem === 'unreadable' ? salvage : undefined;
-    return <FailureScreen {...describeOpenFailure(opening)} onRetry={retry} onSalvage={onSalvage} />;
+    return (
+      <FailureScreen
+        {...describeOpenFailure(opening)}
+        failedRetries={failedRetries}
+        onRetry={retry}
+        onSalvage={onSalvage}
+      />
+    );
   }
   return (
     <RegisterContext value={opening.register}>

@@ -1,9 +1,11 @@
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { DefaultTheme, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useSyncExternalStore, type ReactElement } from 'react';
 
+import { LossBanner } from '@/components/salvage/LossBanner';
 import { useRegister } from '@/contexts/RegisterContext';
 import type { Routes } from '@/navigation/routes';
+import { summarizeLosses } from '@/services/register';
 import { palette } from '@/theme';
 
 import { CapitalSettingsScreen } from './capital/CapitalSettingsScreen';
@@ -25,6 +27,8 @@ import { HolderPickerScreen } from './ledger/HolderPickerScreen';
 import { TransactionDetailScreen } from './ledger/TransactionDetailScreen';
 import { TransactionFormScreen } from './ledger/TransactionFormScreen';
 import { PasteScreen } from './paste/PasteScreen';
+import { LedgerGapScreen } from './salvage/LedgerGapScreen';
+import { ReadOnlyScreen } from './salvage/ReadOnlyScreen';
 import { withScreenState } from './ScreenState';
 import { StatementScreen } from './statement/StatementScreen';
 import { Tabs } from './Tabs';
@@ -43,43 +47,54 @@ const THEME = {
 };
 
 export function Navigator(): ReactElement {
-  const { subscribe, current } = useRegister();
+  const { subscribe, current, lost } = useRegister();
   const hasCapital = useSyncExternalStore(subscribe, () => current().capital !== undefined);
 
+  const gaps = useSyncExternalStore(subscribe, () => current().gaps);
+  const container = useNavigationContainerRef<Routes>();
+  const form = <Screen,>(screen: Screen): Screen | typeof ReadOnlyScreen => (lost ? ReadOnlyScreen : screen);
+
+  const missing = summarizeLosses(gaps.flatMap(({ losses }) => losses));
   return (
-    <NavigationContainer theme={THEME} documentTitle={{ enabled: false }}>
-      <Stack.Navigator screenLayout={withScreenState} screenOptions={{ headerShown: false }}>
-        {hasCapital && (
-          <>
-            <Stack.Screen name="Tabs" component={Tabs} />
-            <Stack.Screen name="ShareholderDetail" component={ShareholderDetailScreen} />
-            <Stack.Screen name="ShareholderForm" component={ShareholderFormScreen} />
-            <Stack.Screen name="HolderPicker" component={HolderPickerScreen} />
-            <Stack.Screen name="TransactionDetail" component={TransactionDetailScreen} />
-            <Stack.Screen name="TransactionForm" component={TransactionFormScreen} />
-            <Stack.Screen name="NewDistribution" component={NewDistributionScreen} />
-            <Stack.Screen name="PreviewedPayout" component={PreviewedPayoutScreen} />
-            <Stack.Screen name="DistributionForm" component={DistributionFormScreen} />
-            <Stack.Screen name="Payout" component={PayoutScreen} />
-            <Stack.Screen name="Settle" component={SettleScreen} />
-            <Stack.Screen name="Owed" component={OwedScreen} />
-            <Stack.Screen name="EarlierCapital" component={EarlierCapitalScreen} />
-            <Stack.Screen name="Corrections" component={CorrectionsScreen} />
-            <Stack.Screen name="CorrectionDetail" component={CorrectionDetailScreen} />
-            <Stack.Screen name="IssueToAll" component={IssueToAllScreen} />
-            <Stack.Screen name="MergeHolder" component={MergeHolderScreen} />
-            <Stack.Screen name="Paste" component={PasteScreen} />
-            <Stack.Screen name="Statement" component={StatementScreen} />
-          </>
-        )}
-        {/* The new key takes the first run off the stack, which then starts at the tabs. */}
-        <Stack.Screen
-          name="CapitalSettings"
-          navigationKey={hasCapital ? 'later' : 'first'}
-          component={CapitalSettingsScreen}
-        />
-        <Stack.Screen name="CurrencyPicker" component={CurrencyPickerScreen} />
-      </Stack.Navigator>
-    </NavigationContainer>
+    <LossBanner
+      text={gaps.length > 0 && hasCapital ? `Figures may be wrong. ${missing}` : undefined}
+      onReview={() => container.navigate('LedgerGap')}
+    >
+      <NavigationContainer ref={container} theme={THEME} documentTitle={{ enabled: false }}>
+        <Stack.Navigator screenLayout={withScreenState} screenOptions={{ headerShown: false }}>
+          {hasCapital && (
+            <>
+              <Stack.Screen name="Tabs" component={Tabs} />
+              <Stack.Screen name="ShareholderDetail" component={ShareholderDetailScreen} />
+              <Stack.Screen name="ShareholderForm" component={form(ShareholderFormScreen)} />
+              <Stack.Screen name="HolderPicker" component={HolderPickerScreen} />
+              <Stack.Screen name="TransactionDetail" component={TransactionDetailScreen} />
+              <Stack.Screen name="TransactionForm" component={form(TransactionFormScreen)} />
+              <Stack.Screen name="NewDistribution" component={form(NewDistributionScreen)} />
+              <Stack.Screen name="PreviewedPayout" component={PreviewedPayoutScreen} />
+              <Stack.Screen name="DistributionForm" component={form(DistributionFormScreen)} />
+              <Stack.Screen name="Payout" component={PayoutScreen} />
+              <Stack.Screen name="Settle" component={form(SettleScreen)} />
+              <Stack.Screen name="Owed" component={OwedScreen} />
+              <Stack.Screen name="EarlierCapital" component={form(EarlierCapitalScreen)} />
+              <Stack.Screen name="Corrections" component={CorrectionsScreen} />
+              <Stack.Screen name="CorrectionDetail" component={CorrectionDetailScreen} />
+              <Stack.Screen name="IssueToAll" component={form(IssueToAllScreen)} />
+              <Stack.Screen name="MergeHolder" component={form(MergeHolderScreen)} />
+              <Stack.Screen name="Paste" component={form(PasteScreen)} />
+              <Stack.Screen name="LedgerGap" component={LedgerGapScreen} />
+              <Stack.Screen name="Statement" component={StatementScreen} />
+            </>
+          )}
+          {/* The new key takes the first run off the stack, which then starts at the tabs. */}
+          <Stack.Screen
+            name="CapitalSettings"
+            navigationKey={hasCapital ? 'later' : 'first'}
+            component={form(CapitalSettingsScreen)}
+          />
+          <Stack.Screen name="CurrencyPicker" component={CurrencyPickerScreen} />
+        </Stack.Navigator>
+      </NavigationContainer>
+    </LossBanner>
   );
 }

@@ -35,6 +35,7 @@ export type Routes = {
   Paste: { kind: 'holders' | 'entries' };
   IssueToAll: { date?: string } | undefined;
   Statement: undefined;
+  LedgerGap: undefined;
 };
 
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;

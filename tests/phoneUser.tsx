@@ -3,7 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, render, screen, waitFor, within } from '@testing-library/react-native';
 import { getLocales } from 'expo-localization';
-import { Platform } from 'react-native';
+import { BackHandler, Platform } from 'react-native';
 
 import { App } from '@/app/App';
 import { createDeviceRepository } from '@/services/storage';
@@ -47,6 +47,7 @@ async function openDatePicker(label) {
 beforeEach(() => {
   jest.useFakeTimers();
   jest.spyOn(console, 'error');
+  jest.spyOn(BackHandler, 'addEventListener');
 });
 
 afterEach(() => {
@@ -116,6 +117,13 @@ export const user = {
       [button, button].forEach((each) =>
         each.props.onClick({ nativeEvent: {}, target: each, currentTarget: each }),
       ),
+    );
+    await settle();
+  },
+  /** Android's own back button. */
+  async pressesBack() {
+    await act(async () =>
+      BackHandler.addEventListener.mock.calls.findLast(([event]) => event === 'hardwareBackPress')[1](),
     );
     await settle();
   },

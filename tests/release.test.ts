@@ -1,17 +1,24 @@
 import { execFileSync } from 'node:child_process';
-import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
+import { cpSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
 import { tmpdir } from 'node:os';
-import { join } from 'node:path';
+import { join, resolve } from 'node:path';
 
-import { dependencies } from '@/package.json';
+import { dependencies, version } from '@/package.json';
 
 const ASYNC_STORAGE = '@react-native-async-storage/async-storage';
 const node = (args, env) => JSON.parse(execFileSync(process.execPath, args, { env, stdio: 'pipe' }));
 
+const offline = (variant) => ({
+  ...process.env,
+  APP_VARIANT: variant,
+  EXPO_OFFLINE: '1',
+  EXPO_NO_TELEMETRY: '1',
+});
+const BUILD = version.replace(/\.(\d+)/g, (_, part) => part.padStart(2, '0'));
+
 function introspect(variant) {
-  const env = { ...process.env, APP_VARIANT: variant, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
   const cli = [require.resolve('expo/bin/cli'), 'config', '--type', 'introspect', '--json'];
-  return node(cli, env)._internal.modResults;
+  return node(cli, offline(variant))._internal.modResults;
 }
 
 /** Introspection skips the steps that write files, so this runs the plugin's in a folder of its own. */
@@ -40,6 +47,13 @@ describe('the release configuration', () => {
   test('asks for no permission', () => {
     expect(permissionsAsked(release)).toEqual([]);
     expect(Object.keys(release.ios.infoPlist).filter((key) => key.endsWith('UsageDescription'))).toEqual([]);
+  });
+
+  test('numbers the iOS build by the version', () => {
+    expect(release.ios.infoPlist).toMatchObject({
+      CFBundleShortVersionString: version,
+      CFBundleVersion: BUILD,
+    });
   });
 
   test('turns backup and updates off', () => {
@@ -86,6 +100,28 @@ describe('the release configuration', () => {
       value: '512',
     });
   });
+});
+
+test('a prebuilt Android project is numbered by the version, and signs a release with the builder’s key alone', () => {
+  const folder = mkdtempSync(join(tmpdir(), 'register-prebuild-'));
+  try {
+    for (const name of ['app.config.ts', 'package.json', 'plugins', 'assets'])
+      cpSync(name, join(folder, name), { recursive: true });
+    symlinkSync(resolve('node_modules'), join(folder, 'node_modules'), 'junction');
+    const prebuild = [require.resolve('expo/bin/cli'), 'prebuild', '--platform', 'android', '--no-install'];
+    execFileSync(process.execPath, prebuild, { cwd: folder, env: offline(''), stdio: 'pipe' });
+    const gradle = readFileSync(join(folder, 'android/app/build.gradle'), 'utf8');
+    expect(gradle).toContain(`versionCode ${BUILD}`);
+    expect(gradle).toContain(`versionName "${version}"`);
+    expect(
+      gradle
+        .match(/.*signingConfig\b.*/g)
+        .at(-1)
+        .trim(),
+    ).toBe('buildTypes.release.signingConfig = signingConfigs.release');
+  } finally {
+    rmSync(folder, { recursive: true });
+  }
 });
 
 test('the development variant keeps INTERNET alone', () => {

@@ -93,3 +93,8 @@ export async function seesRegister(user, facts, rows) {
   await user.seesFacts(facts);
   await user.seesRows(rows);
 }
+
+export async function beginsMerge(user, name) {
+  await opensHolder(user, name);
+  await user.taps('Merge into another');
+}

@@ -10,6 +10,7 @@ import { CapitalFields } from '@/components/capital/CapitalFields';
 import { DateField } from '@/components/form/DateField';
 import { FormPage } from '@/components/form/FormPage';
 import { TextField } from '@/components/form/TextField';
+import { SetAsideData } from '@/components/salvage/SetAsideData';
 import { useRegisterState } from '@/contexts/RegisterContext';
 import { useFigures } from '@/hooks/base/useFigures';
 import { useCapitalForm } from '@/hooks/capital/useCapitalForm';
@@ -83,6 +84,7 @@ export function CapitalSettingsScreen(props: ScreenProps<'CapitalSettings'>): Re
       {capital && (
         <TextButton label="Add an earlier capital" onPress={() => navigation.navigate('EarlierCapital')} />
       )}
+      {capital && <SetAsideData />}
       {spaceUsed && (
         <Surface>
           <Fact label="Space used" value={spaceUsed} />

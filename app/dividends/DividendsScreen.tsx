@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { Badge } from '@/components/base/Badge';
 import { Button, TextButton } from '@/components/base/Button';
-import { EmptyState } from '@/components/base/EmptyState';
 import { Page, Toolbar } from '@/components/base/Page';
 import { RecordList } from '@/components/base/RecordList';
 import { Row } from '@/components/base/Row';
@@ -11,8 +9,10 @@ import { Segments } from '@/components/base/Segments';
 import { Spinner } from '@/components/base/Spinner';
 import { DistributionActions } from '@/components/dividends/DistributionActions';
 import { DistributionHead, Indented } from '@/components/dividends/DistributionHead';
+import { OwedNotice } from '@/components/dividends/OwedNotice';
 import { PayoutRow, PayoutTotal } from '@/components/dividends/PayoutRow';
 import { StatusNote } from '@/components/dividends/StatusNote';
+import { NoneYet } from '@/components/salvage/NoneYet';
 import { useRegisterState } from '@/contexts/RegisterContext';
 import { useCommands } from '@/hooks/base/useCommands';
 import { useToday } from '@/hooks/base/useToday';
@@ -97,22 +97,16 @@ export function DividendsScreen({ navigation }: TabProps): ReactElement {
       <RecordList
         view={query}
         header={
-          owed.length > 0 &&
-          !query && (
-            <Row
-              badge={<Badge tone="amber" icon="alert" />}
-              title="Still owed"
-              lines={owed}
-              onPress={() => navigation.navigate('Owed')}
-            />
-          )
+          debts.length > 0 &&
+          !query && <OwedNotice title="Still owed" debts={debts} navigation={navigation} />
         }
         items={items}
         keyOf={keyOf}
         typeOf={({ type }) => type}
         rowFor={rowFor}
         empty={
-          <EmptyState
+          <NoneYet
+            collection="distributions"
             icon="cash-outline"
             title="No distributions yet"
             text="A distribution needs outstanding shares. Once shares are issued, a pool is split among their holders."

@@ -2,11 +2,12 @@ import type { ReactElement } from 'react';
 
 import { Button } from '@/components/base/Button';
 import { EmptyState } from '@/components/base/EmptyState';
+import { Notice } from '@/components/base/Notice';
 import { Page } from '@/components/base/Page';
 
-type Props = { title: string; text: string; onRetry(): void; onSalvage?: () => void };
+type Props = { title: string; text: string; failedRetries?: number; onRetry(): void; onSalvage?: () => void };
 
-export function FailureScreen({ title, text, onRetry, onSalvage }: Props): ReactElement {
+export function FailureScreen({ title, text, failedRetries, onRetry, onSalvage }: Props): ReactElement {
   return (
     <Page scrolls title="Share Register">
       <EmptyState
@@ -15,6 +16,12 @@ export function FailureScreen({ title, text, onRetry, onSalvage }: Props): React
         text={text}
         action={{ label: 'Retry', onPress: onRetry }}
       />
+      {!!failedRetries && (
+        <Notice
+          tone="red"
+          text={`Tried again ${failedRetries === 1 ? 'once' : `${failedRetries} times`}, and it still does not open.`}
+        />
+      )}
       {onSalvage && <Button look="quiet" label="Open what can be read" onPress={onSalvage} />}
     </Page>
   );

@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { LossBanner } from '@/components/salvage/LossBanner';
 import { RegisterContext } from '@/contexts/RegisterContext';
 import { useSalvage } from '@/hooks/salvage/useSalvage';
-import type { Salvaged } from '@/services/register';
+import { summarizeLosses, type Salvaged } from '@/services/register';
 
 import { Navigator } from '../Navigator';
 import { LossScreen } from './LossScreen';
@@ -22,7 +22,7 @@ export function SalvagedRegister({ salvaged, onReopen }: Props): ReactElement {
   if (shown) {
     return (
       <RegisterContext value={shown}>
-        <LossBanner missing={salvaged.missing} onReview={review}>
+        <LossBanner text={summarizeLosses(salvaged.missing)} onReview={review}>
           <Navigator />
         </LossBanner>
       </RegisterContext>

@@ -9,6 +9,7 @@ import { showSuccess } from '@/contexts/Toast';
 import type { Commands } from '@/hooks/base/useCommands';
 import { useNotation } from '@/hooks/base/useNotation';
 import {
+  describeBatchKind,
   describeBatchRemoval,
   hasAnythingToRemove,
   isWhole,
@@ -45,7 +46,7 @@ export function BatchRemoval({ batchId, run, onRemoved }: Props): ReactElement |
   return (
     <Surface>
       <AppText kind="small" muted>
-        Entered in a batch: a paste, or an issue to all holders.
+        {describeBatchKind(state, batchId, notation.marks)}
       </AppText>
       <Button look="danger" label="Remove the whole batch" onPress={remove} />
     </Surface>

@@ -5,7 +5,7 @@ import { Badge } from '@/components/base/Badge';
 import type { IconName } from '@/components/base/Icon';
 import { Row } from '@/components/base/Row';
 import { useRegisterState } from '@/contexts/RegisterContext';
-import { describeCorrection, subjectOf, type Notation } from '@/services/register';
+import { describeCorrection, subjectOf, undoneIn, type Notation } from '@/services/register';
 import type { Correction } from '@/services/rules';
 import type { Tone } from '@/theme';
 
@@ -40,13 +40,19 @@ type Props = {
 
 export function CorrectionRow({ item, notation, onScreenOf }: Props): ReactElement {
   const navigation = useNavigation();
-  const { title, subject, lines } = describeCorrection(item, useRegisterState(), notation);
+  const state = useRegisterState();
+  const { title, subject, lines } = describeCorrection(item, state, notation);
   const isOwn = onScreenOf !== undefined && item.kind !== 'holders-merged' && subjectOf(item) === onScreenOf;
   return (
     <Row
       badge={<Badge {...LOOKS[item.kind]} />}
       title={title}
-      lines={[!isOwn && subject, ...lines, notation.moment(item.at)]}
+      lines={[
+        !isOwn && subject,
+        ...lines,
+        notation.moment(item.at),
+        undoneIn(state.corrections).has(item.id) && 'Put back since',
+      ]}
       note={item.reason && `Reason: ${item.reason}`}
       onPress={() => navigation.dispatch(StackActions.push('CorrectionDetail', { id: item.id }))}
     />

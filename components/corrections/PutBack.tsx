@@ -6,16 +6,8 @@ import { useRegisterState } from '@/contexts/RegisterContext';
 import { showSuccess } from '@/contexts/Toast';
 import type { Commands } from '@/hooks/base/useCommands';
 import { useFigures } from '@/hooks/base/useFigures';
-import {
-  describeEntry,
-  describeNothingToPutBack,
-  describePutBack,
-  entryToPutBack,
-  putBack,
-} from '@/services/register';
+import { describeEntry, describePutBack, describeRefusal, planPutBack, putBack } from '@/services/register';
 import type { Correction } from '@/services/rules';
-
-const MERGED_SINCE = 'Its two shareholders have been merged into one since, so it cannot be put back.';
 
 type Props = { item: Correction; run: Commands['run']; onDone(): void };
 
@@ -23,27 +15,25 @@ type Props = { item: Correction; run: Commands['run']; onDone(): void };
 export function PutBack({ item, run, onDone }: Props): ReactElement | null {
   const state = useRegisterState();
   const { marks } = useFigures();
-  const restored = useMemo(() => entryToPutBack(state, item), [state, item]);
-
-  if (!restored || restored.fromShareholderId === restored.toShareholderId) {
-    const cause = restored ? MERGED_SINCE : describeNothingToPutBack(state, item);
-    return cause ? (
+  const plan = useMemo(() => planPutBack(state, item), [state, item]);
+  if (!plan) return null;
+  if (!plan.ok)
+    return (
       <AppText kind="small" muted>
-        {cause}
+        {describeRefusal(plan.refusal, state, marks)}
       </AppText>
-    ) : null;
-  }
+    );
 
   const ask = (): Promise<void> =>
     run(() => putBack(item), {
       ask: {
         title: 'Put this back?',
-        ...describePutBack(state, restored, marks),
+        ...describePutBack(state, plan, marks),
         takesReason: true,
         yes: 'Put back',
       },
       onDone() {
-        showSuccess(`Put back: ${describeEntry(state, restored, marks)}`);
+        showSuccess(`Put back: ${describeEntry(state, plan.restored, marks)}`);
         onDone();
       },
     });

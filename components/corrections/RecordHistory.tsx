@@ -6,6 +6,7 @@ import { Button } from '@/components/base/Button';
 import { Fact } from '@/components/base/Fact';
 import { Spinner } from '@/components/base/Spinner';
 import { Surface } from '@/components/base/Surface';
+import { useRegister } from '@/contexts/RegisterContext';
 import { useFigures } from '@/hooks/base/useFigures';
 import { useNotation } from '@/hooks/base/useNotation';
 import { useCorrections } from '@/hooks/corrections/useCorrections';
@@ -21,6 +22,7 @@ export function RecordHistory({ record }: { record: { id: string; createdAt: str
   const notation = useNotation();
   const { count, countOf } = useFigures();
   const corrections = useCorrections(record.id);
+  const none = useRegister().lost?.includes('corrections') ? 'None could be read' : 'None';
   const total = corrections?.length;
 
   return (
@@ -30,7 +32,7 @@ export function RecordHistory({ record }: { record: { id: string; createdAt: str
         {total === undefined ? (
           <Spinner label="Reading corrections…" />
         ) : (
-          <Fact label="Corrections" value={total > 0 ? count(total) : 'None'} />
+          <Fact label="Corrections" value={total > 0 ? count(total) : none} />
         )}
       </Surface>
       {corrections?.slice(0, SHOWN).map((item) => (

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { AppText } from '@/components/base/AppText';
 import { Button, ButtonRow } from '@/components/base/Button';
 import { askTo } from '@/contexts/ConfirmContext';
-import { useFirstFigures } from '@/contexts/RegisterContext';
+import { useFirstFigures, useRegister } from '@/contexts/RegisterContext';
 import { showSuccess } from '@/contexts/Toast';
 import type { Commands } from '@/hooks/base/useCommands';
 import { useFigures } from '@/hooks/base/useFigures';
@@ -23,6 +23,7 @@ type Props = { holder: Shareholder; run: Commands['run']; onMerge(): void; onDel
 
 /** Merge, and Delete, Archive or Unarchive as the holder's history allows, or the reason why it does not. */
 export function HolderActions({ holder, run, onMerge, onDeleted }: Props): ReactElement {
+  const register = useRegister();
   const state = useFirstFigures();
   const { marks } = useFigures();
   const canDelete = !obstacleToDeleting(state, holder);
@@ -31,9 +32,13 @@ export function HolderActions({ holder, run, onMerge, onDeleted }: Props): React
 
   const archive = (archived: boolean) => () =>
     run(() => setArchived(holder.id, archived), { onDone: () => say(archived ? 'Archived' : 'Unarchived') });
-  const remove = (whole: RegisterState): Promise<void> =>
+  const remove = async (whole: RegisterState): Promise<void> =>
     run(() => deleteShareholder(holder.id), {
-      ask: askTo('Delete', 'this shareholder', describeHolderDeletion(whole, holder, marks)),
+      ask: askTo(
+        'Delete',
+        'this shareholder',
+        describeHolderDeletion(whole, holder, marks, await register.hasSetAside().catch(() => true)),
+      ),
       onDone() {
         say('Deleted');
         onDeleted();

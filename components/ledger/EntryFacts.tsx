@@ -2,18 +2,20 @@ import type { ReactElement } from 'react';
 
 import { Fact } from '@/components/base/Fact';
 import { FoldedText } from '@/components/base/FoldedText';
+import { Notice } from '@/components/base/Notice';
 import { Surface } from '@/components/base/Surface';
 import { useFirstFigures } from '@/contexts/RegisterContext';
 import { useFigures } from '@/hooks/base/useFigures';
-import { describeParty, TYPE_LABELS } from '@/services/register';
+import { describeParty, describeRatioNow, isWhole, TYPE_LABELS } from '@/services/register';
 import { valueOfShares, type ShareTransaction } from '@/services/rules';
 
 type Props = { entry: ShareTransaction; order: { place: number; of: number } };
 
 export function EntryFacts({ entry, order: { place, of } }: Props): ReactElement {
   const state = useFirstFigures();
-  const { count, money } = useFigures();
+  const { count, money, marks } = useFigures();
   const { pricePerShare: price, priceCurrency = '' } = entry;
+  const ratioNow = entry.batchId && isWhole(state) && describeRatioNow(state, entry, marks);
   return (
     <Surface>
       <Fact label="Type" value={TYPE_LABELS[entry.type]} />
@@ -21,6 +23,7 @@ export function EntryFacts({ entry, order: { place, of } }: Props): ReactElement
       <Fact label="From" value={describeParty(state, entry.fromShareholderId)} />
       <Fact label="To" value={describeParty(state, entry.toShareholderId)} />
       <Fact label="Quantity" value={count(entry.quantity)} />
+      {ratioNow && <Notice tone="amber" text={ratioNow} />}
       <Fact label="Price per share" value={price && money(price, priceCurrency)} />
       <Fact label="Total price" value={price && money(valueOfShares(entry.quantity, price), priceCurrency)} />
       {of > 1 && <Fact label="Order on this date" value={`${count(place)} of ${count(of)}`} />}

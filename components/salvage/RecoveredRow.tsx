@@ -1,12 +1,15 @@
 import type { ReactElement } from 'react';
 
 import { Row } from '@/components/base/Row';
+import { SettlementRow } from '@/components/dividends/PayoutRow';
 import { useFigures } from '@/hooks/base/useFigures';
 import { useNotation } from '@/hooks/base/useNotation';
 import {
   describeCorrection,
   describeParties,
+  nameAndNumber,
   numberLabel,
+  payeeOf,
   TYPE_LABELS,
   type RecoveredRecord,
   type RegisterState,
@@ -50,7 +53,7 @@ export function RecoveredRow({ record, state, onToggle }: Props): ReactElement {
       return (
         <Row
           title={recordDate}
-          lines={[countOf(lines.length, 'recipient'), paymentDate && `Paid ${paymentDate}`, note]}
+          lines={[countOf(lines.length, 'recipient'), paymentDate && `Payment date ${paymentDate}`, note]}
           figure={money(pool, currency)}
           expanded={record.isOpen}
           onPress={() => onToggle(id)}
@@ -62,6 +65,10 @@ export function RecoveredRow({ record, state, onToggle }: Props): ReactElement {
       const lines = [numberLabel(line.registrationNumberAtTime), countOf(line.shares, 'share')];
       return <Row title={line.nameAtTime} lines={lines} figure={minor(line.amountMinor, distribution)} />;
     }
+    case 'settlement':
+      return (
+        <SettlementRow settlement={record.settlement} about={nameAndNumber(payeeOf(record.settlement))} />
+      );
     case 'correction': {
       const { item } = record;
       const { title, subject, lines } = describeCorrection(item, state, notation);

@@ -74,6 +74,9 @@ export function useCommands(): Commands {
 
   async function carryOut(command: Command | undefined, { ask, reason, onDone }: RunOptions): Promise<void> {
     if (!command) return;
+    // What would be refused is not worth a question.
+    const refused = ask && (await register.refusalOf(command));
+    if (refused) return showRefusal(refused);
     const consent = ask
       ? await confirm(ask.text === failed.current?.text ? { ...ask, ...failed.current } : ask)
       : {};

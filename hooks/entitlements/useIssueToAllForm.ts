@@ -12,6 +12,7 @@ import {
   currenciesUsed,
   describeArchived,
   describeEarlierBatch,
+  describeRefusal,
   describeTouched,
   issueToAll,
   obstacleTo,
@@ -92,6 +93,8 @@ export function useIssueToAllForm({ navigation, route }: ScreenProps<'IssueToAll
     [state, recordDate],
   );
   const { allotment, obstacle } = useMemo((): Pick<IssueToAllForm, 'allotment' | 'obstacle'> => {
+    if (state.gaps.length > 0)
+      return { obstacle: { text: describeRefusal({ rule: 'ledger-incomplete' }, state, marks) } };
     if (!recordDate) return {};
     if (holdings.length === 0) return { obstacle: { text: `No shares were outstanding on ${recordDate}.` } };
     if (!newShares || !perHeld) return {};

@@ -1,7 +1,9 @@
-import { useState } from 'react';
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useRef, useState } from 'react';
 
 import { askTo } from '@/contexts/ConfirmContext';
 import { useRegisterState } from '@/contexts/RegisterContext';
+import { useTapGuard } from '@/contexts/TapGuard';
 import { showSuccess } from '@/contexts/Toast';
 import { useCommands, type RefusalWords } from '@/hooks/base/useCommands';
 import { useFigures } from '@/hooks/base/useFigures';
@@ -35,12 +37,22 @@ export function useMerge(onMerged: () => void): Merge {
     setPlanned(next);
   }
 
+  // The system's way back leads from the preview to the choice, as the title's does.
+  const navigation = useNavigation();
+  const guard = useTapGuard();
+  const isMerged = useRef(false);
+  usePreventRemove(planned?.ok === true, ({ data }) => {
+    if (isMerged.current) navigation.dispatch(data.action);
+    else if (!guard.current().isSaving) show();
+  });
+
   function confirm(plan: MergePlan): void {
     const { duplicate, survivor } = plan;
     void run(() => mergeHolders(duplicate.id, survivor.id), {
       ask: askTo('Merge', 'these shareholders', { text: describeMerge(plan) }),
       onDone() {
         showSuccess(`Merged: ${nameAndNumber(duplicate)} into ${nameAndNumber(survivor)}`);
+        isMerged.current = true;
         onMerged();
       },
     });

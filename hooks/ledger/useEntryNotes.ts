@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 import { useRegisterState } from '@/contexts/RegisterContext';
 import { useFigures } from '@/hooks/base/useFigures';
 import {
+  describeDisplaced,
   describeEffect,
   describeIssuePastCapital,
   describeTouched,
@@ -26,7 +27,7 @@ type EntryNotes = {
   notices: string[];
 };
 
-/** What the register has to say about an entry before it is saved. No keystroke replays the ledger. */
+/** What the register has to say about an entry before it is saved.  */
 export function useEntryNotes(typed: PartialEntry, edited?: ShareTransaction): EntryNotes {
   const state = useRegisterState();
   const { transactions, position } = state;
@@ -58,6 +59,7 @@ export function useEntryNotes(typed: PartialEntry, edited?: ShareTransaction): E
       ? `${EQUAL_ENTRY} You can still save.`
       : undefined,
     describeIssuePastCapital(earlierCapitals, entry, edited, marks),
+    edited ? undefined : describeDisplaced(state, entry, marks),
     describeTouched(state, edited ? [edited] : [], [entry], marks),
   ];
   return {

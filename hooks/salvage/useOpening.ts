@@ -15,9 +15,15 @@ function thisPhone(): Phone {
 /** What there is to show. `onShown` lets the opening go on to the history. */
 type Progress = { reading?: Collection; opening?: Opening; salvaged?: Salvaged; onShown?(): void };
 
-export function useOpening(repository: Repository): Progress & { retry(): void; salvage(): void } {
+export function useOpening(repository: Repository): Progress & {
+  /** Counts the retries since the register last opened. */
+  failedRetries: number;
+  retry(): void;
+  salvage(): void;
+} {
   const notation = useNotation();
   const [progress, setProgress] = useState<Progress>({ reading: 'capital' });
+  const [failedRetries, setFailedRetries] = useState(0);
   const [attempt, setAttempt] = useState(0);
 
   useEffect(() => {
@@ -27,7 +33,10 @@ export function useOpening(repository: Repository): Progress & { retry(): void; 
       onReading: (reading) => show({ reading }),
       onFirstFigures: (register) =>
         new Promise((onShown) => show({ opening: { ok: true, register }, onShown })),
-    }).then((opening) => opening.ok || show({ opening }));
+    }).then((opening) => {
+      if (isCurrent && attempt > 0) setFailedRetries((count) => (opening.ok ? 0 : count + 1));
+      if (!opening.ok) show({ opening });
+    });
     return () => {
       isCurrent = false;
     };
@@ -45,5 +54,5 @@ export function useOpening(repository: Repository): Progress & { retry(): void; 
     );
   }
 
-  return { ...progress, retry, salvage };
+  return { ...progress, failedRetries, retry, salvage };
 }

@@ -9,6 +9,8 @@ export type Change = {
   state: RegisterState;
   /** The record that the command was about. Of several, the last. */
   recordId: string;
+  /** The log item that the change puts back. */
+  undoes?: string;
   /** Log items that the command makes itself, in place of those for the records that they cover. */
   logged?: { items: readonly Alteration[]; covers: readonly { id: string }[] };
 };

@@ -22,9 +22,11 @@ export * from './dividends/payouts';
 export * from './dividends/reassess';
 export * from './dividends/review';
 export * from './dividends/settlements';
+
 export * from './dividends/touched';
 export * from './dividends/wording';
 export * from './entitlements/allotment';
+export * from './entitlements/saved';
 export * from './entitlements/wording';
 export * from './holders/candidates';
 export * from './holders/commands';
@@ -40,9 +42,11 @@ export * from './ledger/commands';
 export * from './ledger/fields';
 export * from './ledger/queries';
 export * from './ledger/search';
+
 export * from './ledger/wording';
 export * from './paste';
 export * from './salvage/failure';
+export * from './salvage/gaps';
 export * from './salvage/recovered';
 export * from './salvage/salvage';
 export * from './salvage/wording';

@@ -1,5 +1,7 @@
 import type { CapitalFault, LedgerFault, Party, Remedy, Shareholder } from '@/services/rules';
 
+import type { PutBackObstacle } from './corrections/putBack';
+
 /** Why a command changed nothing. `refusalWording.ts` puts it in words. */
 export type Refusal =
   | CapitalFault
@@ -12,6 +14,7 @@ export type Refusal =
   | { rule: 'unknown-party'; party: Party }
   | { rule: 'nothing-outstanding'; date: string }
   | { rule: 'no-capital' | 'not-found' | 'no-neighbour' | 'stale-preview' | 'same-holder' }
-  | { rule: 'nothing-to-put-back' | 'party-deleted' }
+  | { rule: 'cannot-put-back'; obstacle: PutBackObstacle }
+  | { rule: 'none-replays' }
   | { rule: 'paid-already' | 'nothing-to-settle' | 'ledger-incomplete' }
   | { rule: 'read-only' | 'too-large' | 'not-saved' };

@@ -1,5 +1,6 @@
 import { formatCount, LIMITS, SAME_PARTY, type Marks, type Remedy, type Shareholder } from '@/services/rules';
 
+import type { PutBackObstacle } from './corrections/putBack';
 import { holderLabel, nameAndNumber } from './holders/wording';
 import { describeEntry } from './ledger/wording';
 import type { Refusal } from './refusal';
@@ -10,6 +11,17 @@ const RECORD_NAMES = {
   shareholders: 'shareholders',
   transactions: 'transactions',
   payoutLines: 'payout lines',
+};
+
+const PUT_BACK_OBSTACLES: Readonly<Record<PutBackObstacle, string>> = {
+  'done-already': 'This has been put back.',
+  'entry-gone': 'This transaction is no longer in the ledger.',
+  'as-it-was': 'This transaction is back as it was before this correction.',
+  'order-changed': 'The order on its date has changed again since. Open the transaction to move it.',
+  'type-changed':
+    'Its type has been changed since, and the old values no longer fit. Open the transaction to edit it.',
+  'party-deleted': 'A shareholder in this entry has been deleted. Add them again, and enter it anew.',
+  'parties-merged': 'Both of its sides would now be the same shareholder, so it cannot be put back.',
 };
 
 export function describeRefusal(refusal: Refusal, state: FirstFigures, marks: Marks): string {
@@ -65,10 +77,10 @@ export function describeRefusal(refusal: Refusal, state: FirstFigures, marks: Ma
       return 'The register has changed. Check the new preview, then confirm again.';
     case 'same-holder':
       return 'Choose another shareholder to merge into.';
-    case 'nothing-to-put-back':
-      return 'There is nothing to put back: the entry is as it was, or has changed again since.';
-    case 'party-deleted':
-      return 'A shareholder in this entry has been deleted. Add them again, and enter it anew.';
+    case 'cannot-put-back':
+      return PUT_BACK_OBSTACLES[refusal.obstacle];
+    case 'none-replays':
+      return 'None of them adds up yet. Enter the missing transactions first.';
     case 'paid-already':
       return 'The payment date has come, so this dividend cannot be declared again. Settle its differences instead.';
     case 'nothing-to-settle':

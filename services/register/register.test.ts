@@ -77,6 +77,7 @@ describe('commands', () => {
           ['A', 2, 1],
           ['B', 1, 0],
         ]),
+        declaredAs: 'pool',
         note: 'Interim',
         createdAt: expect.any(String),
       },

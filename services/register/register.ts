@@ -1,17 +1,20 @@
 import { createQueue } from '@/services/queue';
 import { readNotes } from '@/services/rules';
-import { COLLECTIONS, StorageError, type Repository } from '@/services/storage/repository';
+import { COLLECTIONS, StorageError, type Collection, type Repository } from '@/services/storage/repository';
 
 import { refuse, refuseField, type Change, type Command, type Refused } from './command';
 import { withLog } from './corrections/log';
 import { withLoggedNumbers } from './holders/numbers';
 import type { Phone } from './phone';
+import type { Refusal } from './refusal';
 import { isWhole, recordsOf, type FirstFigures, type History, type RegisterState } from './state';
 
 export type Outcome = Change | Refused;
 
 /** The one door for the screens. */
-export type Register = {
+export type Register = Pick<Repository, 'hasSetAside' | 'eraseSetAside'> & {
+  /** Set on a damaged register, which can only be read: the collections that have lost records. */
+  lost?: readonly Collection[];
   current(): FirstFigures;
   subscribe(listener: () => void): () => void;
   /**
@@ -19,13 +22,15 @@ export type Register = {
    * keep the `reason`. The state changes only once that save has resolved.
    */
   run(command: Command, reason?: string): Promise<Outcome>;
+  /** Whether `run` would refuse a command now. Nothing is saved. */
+  refusalOf(command: Command): Promise<Refusal | undefined>;
   /** In bytes, as `LIMITS.totalBytes` counts them. */
   spaceUsed(): Promise<number>;
   /** The phone's order of names. */
   compareNames: Phone['compareNames'];
 };
 
-type Saver = Pick<Repository, 'saveTogether' | 'spaceUsed'>;
+type Saver = Pick<Repository, 'saveTogether' | 'spaceUsed' | 'hasSetAside' | 'eraseSetAside'>;
 
 async function saveDifference(repository: Saver, before: RegisterState, after: RegisterState): Promise<void> {
   const changed = COLLECTIONS.filter((name) => after[name] !== before[name]);
@@ -60,7 +65,12 @@ export function createRegister(
       show({ ...state, ...read, shareholders: withLoggedNumbers(state.shareholders, read.corrections) }),
   );
 
+  const writable = async (): Promise<RegisterState | undefined> =>
+    (await history) && isWhole(state) ? state : undefined;
+
   return {
+    hasSetAside: () => repository.hasSetAside(),
+    eraseSetAside: () => repository.eraseSetAside(),
     current: () => state,
     compareNames: phone.compareNames,
     spaceUsed: () => history.then(() => repository.spaceUsed()),
@@ -68,16 +78,22 @@ export function createRegister(
       listeners.add(listener);
       return () => listeners.delete(listener);
     },
+    async refusalOf(command) {
+      const before = await writable();
+      const outcome = before ? command(before, phone) : refuse({ rule: 'read-only' });
+      return outcome.ok ? undefined : outcome.refusal;
+    },
     run: (command, reasonText = '') =>
       inTurn(async () => {
-        if (!(await history) || !isWhole(state)) return refuse({ rule: 'read-only' });
+        const before = await writable();
+        if (!before) return refuse({ rule: 'read-only' });
         const reason = readNotes(reasonText);
         if (!reason.ok) return refuseField('reason', reason);
-        const change = command(state, phone);
+        const change = command(before, phone);
         if (!change.ok) return change;
-        const next = withLog(state, change, phone, reason.value);
+        const next = withLog(before, change, phone, reason.value);
         try {
-          await saveDifference(repository, state, next);
+          await saveDifference(repository, before, next);
         } catch (error) {
           const isTooLarge = error instanceof StorageError && error.problem === 'too-large';
           return refuse({ rule: isTooLarge ? 'too-large' : 'not-saved' });

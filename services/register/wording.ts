@@ -8,7 +8,7 @@ export const countOf = (count: number, noun: string, marks: Marks): string =>
 export const isolated = (text: string): string =>
   /[\u0590-\u08ff\u200f\u202a-\u202e\u2066-\u2069\ufb1d-\ufefc]/.test(text) ? `\u2068${text}\u2069` : text;
 
-/** `notice` is there when the change touches saved dividends. */
+/** What a question says, and a consequence to weigh before answering it. */
 export type Consequence = Readonly<{ text: string; notice?: string }>;
 
 /** How this phone writes figures, and a moment given as an ISO datetime. */

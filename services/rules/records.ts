@@ -62,7 +62,15 @@ export type Ledger = readonly ShareTransaction[];
 /** What a batch is. One that was stored without a record of its own is of unknown kind. */
 export type BatchTerms = Readonly<
   | { kind: 'opening-shares' | 'pasted-history' }
-  | { kind: 'issue-to-all'; newShares: number; perHeld: number; recordDate: string; issueDate: string }
+  | {
+      kind: 'issue-to-all';
+      newShares: number;
+      perHeld: number;
+      recordDate: string;
+      issueDate: string;
+      /** By holder: the entitlement of each who took up a part of it. */
+      loweredFrom?: Readonly<Record<string, number>>;
+    }
 >;
 
 export type Batch = BatchTerms & Readonly<{ id: string; createdAt: string }>;
@@ -105,7 +113,12 @@ export type Settlement = Payee &
   }>;
 
 /** Transactions were lost, and the user has not yet called the ledger mended. Each loss is a sentence. */
-export type LedgerGap = Readonly<{ id: string; losses: readonly string[] }>;
+export type LedgerGap = Readonly<{
+  id: string;
+  losses: readonly string[];
+  /** The dates on which lost entries may have stood before those that were set aside. */
+  lastDates: readonly string[];
+}>;
 
 export type LoggedDistribution = Omit<Distribution, 'lines'>;
 
@@ -114,55 +127,62 @@ export type HolderIdentity = Pick<Shareholder, 'id' | 'name' | 'registrationNumb
 export type LoggedHolder = HolderIdentity & Partial<Shareholder>;
 
 /** What one item of the log says was changed. */
-export type Alteration = Readonly<
-  | { kind: 'entry-edited'; before: ShareTransaction; after: ShareTransaction }
-  /** The places count from 1, within the entry's date. */
-  | {
-      kind: 'entry-moved';
-      before: ShareTransaction;
-      after: ShareTransaction;
-      places: readonly [number, number];
-    }
-  | { kind: 'entry-deleted'; before: ShareTransaction }
-  | { kind: 'entry-restored'; after: ShareTransaction }
-  | { kind: 'holder-edited'; before: LoggedHolder; after: LoggedHolder }
-  | { kind: 'holder-deleted'; before: HolderIdentity }
-  | {
-      kind: 'holders-merged';
-      duplicate: LoggedHolder;
-      /** The holder who stays. */
-      before: LoggedHolder;
-      after: LoggedHolder;
-      movedEntryIds: readonly string[];
-      droppedEntries: readonly ShareTransaction[];
-    }
-  | { kind: 'capital-edited'; before: CapitalProfile; after: CapitalProfile }
-  | { kind: 'distribution-edited'; before: LoggedDistribution; after: LoggedDistribution }
-  | {
-      kind: 'distribution-redeclared';
-      before: LoggedDistribution;
-      after: LoggedDistribution;
-      recipients: readonly [number, number];
-    }
-  | { kind: 'settlement-removed'; before: Settlement }
-  | {
-      kind: 'distribution-deleted';
-      before: Omit<LoggedDistribution, 'note'>;
-      recipients: number;
-      settlements?: number;
-    }
-  /** `named` has the removed holders whom other items name. */
-  | {
-      kind: 'batch-removed';
-      enteredAt: string;
-      holders: number;
-      entries: number;
-      shares: string;
-      named?: readonly HolderIdentity[];
-    }
-  /** The user went on after damage, or has made up for it. Each loss is a sentence. */
-  | { kind: 'records-lost' | 'ledger-mended'; losses: readonly string[] }
->;
+export type Alteration = Readonly<{
+  /** The item that this one puts back. */
+  undoes?: string;
+}> &
+  Readonly<
+    | { kind: 'entry-edited'; before: ShareTransaction; after: ShareTransaction }
+    /** The places count from 1, within the entry's date. */
+    | {
+        kind: 'entry-moved';
+        before: ShareTransaction;
+        after: ShareTransaction;
+        places: readonly [number, number];
+        /** The entry that it changed places with. */
+        passedId?: string;
+      }
+    /** With a `gapId`, the entry was set aside until that gap in the ledger is filled. */
+    | { kind: 'entry-deleted'; before: ShareTransaction; gapId?: string }
+    | { kind: 'entry-restored'; after: ShareTransaction }
+    | { kind: 'holder-edited'; before: LoggedHolder; after: LoggedHolder }
+    | { kind: 'holder-deleted'; before: HolderIdentity }
+    | {
+        kind: 'holders-merged';
+        duplicate: LoggedHolder;
+        /** The holder who stays. */
+        before: LoggedHolder;
+        after: LoggedHolder;
+        movedEntryIds: readonly string[];
+        droppedEntries: readonly ShareTransaction[];
+      }
+    | { kind: 'capital-edited'; before: CapitalProfile; after: CapitalProfile }
+    | { kind: 'distribution-edited'; before: LoggedDistribution; after: LoggedDistribution }
+    | {
+        kind: 'distribution-redeclared';
+        before: LoggedDistribution;
+        after: LoggedDistribution;
+        recipients: readonly [number, number];
+      }
+    | { kind: 'settlement-removed'; before: Settlement }
+    | {
+        kind: 'distribution-deleted';
+        before: Omit<LoggedDistribution, 'note'>;
+        recipients: number;
+        settlements?: number;
+      }
+    /** `named` has the removed holders whom other items name. */
+    | {
+        kind: 'batch-removed';
+        enteredAt: string;
+        holders: number;
+        entries: number;
+        shares: string;
+        named?: readonly HolderIdentity[];
+      }
+    /** The user went on after damage, or has made up for it. Each loss is a sentence. */
+    | { kind: 'records-lost' | 'ledger-mended'; losses: readonly string[] }
+  >;
 
 /** An item of the log. `at` is an ISO datetime. */
 export type Correction = Alteration & Readonly<{ id: string; at: string; reason?: string }>;

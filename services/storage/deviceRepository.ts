@@ -16,6 +16,8 @@ export function createDeviceRepository(): Repository {
     spaceUsed: () => claimSoleUse().then(() => durable.spaceUsed()),
     mend: () => claimSoleUse().then(() => durable.mend()),
     salvage: () => claimSoleUse().then(() => durable.salvage()),
+    hasSetAside: () => claimSoleUse().then(() => durable.hasSetAside()),
+    eraseSetAside: () => claimSoleUse().then(() => durable.eraseSetAside()),
     clear: () => claimSoleUse().then(() => durable.clear()),
   };
 }

@@ -1,10 +1,16 @@
 import { createQueue } from '@/services/queue';
 
 import type { KeyValueStore, Sha256 } from './disk';
-import { COMMIT_KEYS, documentKeys, RESERVE_KEY, ROOT } from './keys';
+import { COMMIT_KEYS, documentKeys, isSetAsideKey, RESERVE_KEY, ROOT } from './keys';
 import { RUNS_READ_AT_ONCE } from './parts';
-import { COLLECTIONS } from './repository';
-import type { Collection, LoadOptions, RecordOf, Repository, Salvage } from './repository';
+import {
+  COLLECTIONS,
+  type Collection,
+  type LoadOptions,
+  type RecordOf,
+  type Repository,
+  type Salvage,
+} from './repository';
 import { createSession } from './session';
 import { bytesIn } from './space';
 
@@ -46,10 +52,13 @@ export function createDurableRepository(store: KeyValueStore, sha256: Sha256): R
         return {
           recovered: damaged.remains as unknown as Salvage['recovered'],
           isLastChangeInDoubt: damaged.catalogue.isInDoubt,
+          overwritten: damaged.overwritten,
           replaceWith: (records) => inTurn(() => session.rebuild(damaged, records)),
         };
       }),
 
+    hasSetAside: () => inTurn(async () => (await store.getAllKeys()).some(isSetAsideKey)),
+    eraseSetAside: () => inTurn(() => session.eraseSetAside()),
     clear: () =>
       inTurn(async () => {
         const listed = (await store.getAllKeys()).filter((key) => key.startsWith(ROOT));

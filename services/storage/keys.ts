@@ -26,3 +26,5 @@ export function partNamesIn(keys: readonly string[], collection: Collection): Se
 export const setAsideKey = (digest: string, key: string): string => `${ROOT}set-aside/${digest}/${key}`;
 /** Marks a value that could not be copied, and so must stay where it is. */
 export const keptInPlaceKey = (key: string): string => setAsideKey('in-place', key);
+
+export const isSetAsideKey = (key: string): boolean => key.startsWith(`${ROOT}set-aside/`);

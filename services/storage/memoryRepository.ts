@@ -47,9 +47,12 @@ export function createMemoryRepository(): MemoryRepository {
       return {
         recovered: recovered as Salvage['recovered'],
         isLastChangeInDoubt: false,
+        overwritten: [],
         replaceWith: (records) => repository.saveTogether(records, { isDeletion: true }),
       };
     },
+    hasSetAside: async () => false,
+    eraseSetAside: async () => undefined,
     clear: async () => write(withChanges({}, {})),
   };
   return repository;

@@ -59,7 +59,12 @@ export type Salvage = {
   recovered: { [C in Collection]: { records: RecordOf[C][]; gaps: Gap[]; isShuffled: boolean } };
   /** The recovered records may lack the last change, or hold one that was rejected. */
   isLastChangeInDoubt: boolean;
-  /** Sets the damaged values aside, and makes these records the register. */
+  /** The documents that give read errors. Their keys are fixed, so `replaceWith` must write over them. */
+  overwritten: (Collection | 'commit')[];
+  /**
+   * Sets the damaged values aside, and makes these records the register. It reads the store again first, and
+   * writes nothing if that gives anything else than it did.
+   */
   replaceWith(records: Required<Changes>): Promise<void>;
 };
 
@@ -76,6 +81,9 @@ export interface Repository {
   mend(): Promise<void>;
   /** Reads whatever can be read. It writes nothing. */
   salvage(): Promise<Salvage>;
+  /** Whether damaged values have been set aside. */
+  hasSetAside(): Promise<boolean>;
+  eraseSetAside(): Promise<void>;
   clear(): Promise<void>;
 }
 

@@ -1,21 +1,29 @@
 // Reads what is left of a damaged store, and keeps what could not be used.
 
-import type { Catalogue } from './catalogue';
+import { readCatalogue, type Catalogue } from './catalogue';
 import { digestOf, LEAST_LENGTH, READ_ERROR, readCopy, type Disk } from './disk';
 import { readListedRun, type ListedRun } from './format';
 import {
   COMMIT_KEYS,
   documentKeys,
   isPartKey,
+  isSetAsideKey,
   keptInPlaceKey,
   partKeys,
   partNamesIn,
   setAsideKey,
 } from './keys';
 import { groupIntoRuns, readRun, readRuns } from './parts';
-import { COLLECTIONS, type Collection, type Gap } from './repository';
+import {
+  COLLECTIONS,
+  forEachCollection,
+  StorageError,
+  type Collection,
+  type Gap,
+  type Salvage,
+} from './repository';
 import type { StoredRecord, StoredRun } from './runs';
-import { recordsIn } from './version';
+import { recordsIn, type Versions } from './version';
 
 export type Remains = {
   records: StoredRecord[];
@@ -77,11 +85,7 @@ async function remainsWithoutDocument(
   return { records: [...byId.values()], gaps, isShuffled: true, runs, damagedKeys };
 }
 
-export async function readRemains(
-  disk: Disk,
-  catalogue: Catalogue,
-  collection: Collection,
-): Promise<Remains> {
+async function readRemains(disk: Disk, catalogue: Catalogue, collection: Collection): Promise<Remains> {
   const document = catalogue.documents[collection];
   if (!document) {
     const listed = catalogue.lastCommit?.content.collections[collection];
@@ -91,25 +95,67 @@ export async function readRemains(
   return { records: [...document.records], gaps: [], isShuffled: false, runs: [], damagedKeys: [] };
 }
 
+export type DamagedStore = {
+  catalogue: Catalogue;
+  remains: Record<Collection, Remains>;
+  overwritten: Salvage['overwritten'];
+};
+
+/** The damaged values that going on writes over, since their keys are fixed. */
+function fixedKeysIn({
+  catalogue,
+  remains,
+}: Omit<DamagedStore, 'overwritten'>): Map<string, Collection | 'commit'> {
+  const keys = new Map<string, Collection | 'commit'>(
+    catalogue.isInDoubt ? COMMIT_KEYS.map((key) => [key, 'commit']) : [],
+  );
+  for (const collection of COLLECTIONS) {
+    for (const key of remains[collection].damagedKeys) if (!isPartKey(key)) keys.set(key, collection);
+  }
+  return keys;
+}
+
+export async function readDamaged(disk: Disk): Promise<DamagedStore> {
+  const catalogue = await readCatalogue(disk);
+  const remains = await forEachCollection((collection) => readRemains(disk, catalogue, collection));
+  const overwritten = new Set<Collection | 'commit'>();
+  for (const [key, name] of fixedKeysIn({ catalogue, remains })) {
+    if ((await readCopy(disk, key)) === READ_ERROR) overwritten.add(name);
+  }
+  return { catalogue, remains, overwritten: [...overwritten] };
+}
+
+export function isSameDamage(...readings: [DamagedStore, DamagedStore]): boolean {
+  const [first, second] = readings.map(({ catalogue, remains, overwritten }) =>
+    JSON.stringify([
+      catalogue.number,
+      catalogue.isInDoubt,
+      overwritten,
+      COLLECTIONS.map((each) => [...remains[each].damagedKeys].sort()),
+    ]),
+  );
+  return first === second;
+}
+
 /**
- * Copies each damaged value, and the documents as they stood, to keys that nothing removes.
- * A value that cannot be read is marked to stay in place, and so is a part that there is no room to copy.
+ * Copies each damaged value, and the documents as they stood, to keys that only the user erases.
+ * A part that cannot be read, or that there is no room to copy, is marked to stay in place. Rejects if a
+ * document cannot be copied, unless it was announced as `overwritten`.
  */
-export async function setAside(
-  disk: Disk,
-  catalogue: Catalogue,
-  remains: readonly Remains[],
-  isTight: boolean,
-): Promise<void> {
+export async function setAside(disk: Disk, damaged: DamagedStore, isTight: boolean): Promise<void> {
+  const fixed = fixedKeysIn(damaged);
   const keys = new Set([
     ...COLLECTIONS.map((collection) => documentKeys(collection)[0]),
-    ...(catalogue.isInDoubt ? COMMIT_KEYS : []),
-    ...remains.flatMap((each) => each.damagedKeys),
+    ...fixed.keys(),
+    ...COLLECTIONS.flatMap((collection) => damaged.remains[collection].damagedKeys),
   ]);
   for (const key of keys) {
     const copy = await readCopy(disk, key);
-    if (copy === READ_ERROR || (isTight && isPartKey(key))) {
+    if (isPartKey(key) && (copy === READ_ERROR || isTight)) {
       await disk.store.setItem(keptInPlaceKey(key), key.padEnd(LEAST_LENGTH));
+    } else if (copy === READ_ERROR) {
+      if (fixed.has(key) && !damaged.overwritten.includes(fixed.get(key)!))
+        throw new StorageError('unreadable');
     } else if (copy) {
       await disk.store.setItem(
         setAsideKey(await digestOf(copy, disk.sha256), key),
@@ -117,4 +163,16 @@ export async function setAside(
       );
     }
   }
+}
+
+/** Removes the copies, and the parts that were kept in place, unless a later save has written the same part. */
+export async function eraseSetAside({ store }: Disk, versions: Versions): Promise<void> {
+  const inUse = new Set(
+    COLLECTIONS.flatMap((each) => versions[each].runs.flatMap((run) => keysOf(each, run.parts))),
+  );
+  const keys = (await store.getAllKeys()).filter(isSetAsideKey);
+  const inPlace = keys
+    .map((key) => key.replace(keptInPlaceKey(''), ''))
+    .filter((key) => isPartKey(key) && !inUse.has(key));
+  if (keys.length > 0) await store.multiRemove([...inPlace, ...keys]);
 }

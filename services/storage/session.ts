@@ -1,19 +1,16 @@
 // What one process has read of the store, and the order in which it reads, changes and tidies.
 
-import { readCatalogue, type Catalogue } from './catalogue';
+import { readCatalogue } from './catalogue';
 import { begin, commit, copyOut } from './commit';
 import { writeQueued, type Disk, type KeyValueStore, type Sha256 } from './disk';
 import { readPart, type Copies } from './parts';
-import { COLLECTIONS, forEachCollection, StorageError } from './repository';
-import type { Changes, Collection, SaveOptions } from './repository';
+import { COLLECTIONS, StorageError, type Changes, type Collection, type SaveOptions } from './repository';
 import { createReserve } from './reserve';
 import type { StoredRecord } from './runs';
-import { readRemains, setAside, type Remains } from './salvage';
+import { eraseSetAside, isSameDamage, readDamaged, setAside, type DamagedStore } from './salvage';
 import { admitChange, bytesIn } from './space';
 import { createStrays } from './strays';
 import { prepareVersion, readVersion, type PendingVersion, type Versions } from './version';
-
-export type DamagedStore = { catalogue: Catalogue; remains: Record<Collection, Remains> };
 
 export type Session = {
   read(collection: Collection, wanted: Copies): Promise<StoredRecord[]>;
@@ -24,6 +21,7 @@ export type Session = {
   /** Mends and clears up, if there is cause. Where that fails, a later call tries again. */
   tidy(): Promise<void>;
   readDamaged(): Promise<DamagedStore>;
+  eraseSetAside(): Promise<void>;
   rebuild(damaged: DamagedStore, records: Required<Changes>): Promise<void>;
 };
 
@@ -108,13 +106,9 @@ export function createSession(store: KeyValueStore, sha256: Sha256): Session {
     await Promise.all(parts.map((name) => readPart(disk, collection, name, 'both')));
   }
 
-  async function readDamaged(): Promise<DamagedStore> {
-    const catalogue = await readCatalogue(disk);
-    const remains = await forEachCollection((collection) => readRemains(disk, catalogue, collection));
-    return { catalogue, remains };
-  }
-
-  async function rebuild({ catalogue, remains }: DamagedStore, records: Required<Changes>): Promise<void> {
+  async function rebuild(shown: DamagedStore, records: Required<Changes>): Promise<void> {
+    if (!isSameDamage(shown, await readDamaged(disk))) return;
+    const { catalogue, remains } = shown;
     const number = catalogue.number + 1;
     const pending = await Promise.all(
       COLLECTIONS.map((each) => prepareVersion(each, records[each], remains[each].runs, number, sha256)),
@@ -122,7 +116,7 @@ export function createSession(store: KeyValueStore, sha256: Sha256): Session {
     const versions = versionsIn(pending) as Versions;
 
     async function write(isTight: boolean): Promise<void> {
-      await setAside(disk, catalogue, Object.values(remains), isTight);
+      await setAside(disk, shown, isTight);
       const previous = catalogue.lastCommit?.text;
       last = { number, record: await commit(disk, { number, pending, versions, previous, isTight }) };
     }
@@ -133,5 +127,14 @@ export function createSession(store: KeyValueStore, sha256: Sha256): Session {
     await tidy().catch(ignore);
   }
 
-  return { read, readAll, save, checkCopies, tidy: () => tidy().catch(ignore), readDamaged, rebuild };
+  return {
+    read,
+    readAll,
+    save,
+    checkCopies,
+    tidy: () => tidy().catch(ignore),
+    readDamaged: () => readDamaged(disk),
+    rebuild,
+    eraseSetAside: async () => eraseSetAside(disk, await readAll()),
+  };
 }

@@ -28,6 +28,7 @@ journeys({
     await user.taps('Capital Settings');
     await user.types('Par value per share', '200');
     await user.sees(TOO_FEW);
+    await user.types('Authorized capital', '100000');
     await user.sees('Reads as USD 100,000.00');
     await user.missesText('Reads as USD 200.00');
   },

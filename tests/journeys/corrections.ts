@@ -92,11 +92,14 @@ journeys({
     const subject = 'Transfer of 50 shares from A to B on 2024-02-01';
     await user.seesRows([
       timed(user, `Transaction put back | ${subject} | 2026-06-15 12:0? | Reason: Signed after all`),
-      timed(user, `Transaction deleted | ${subject} | 2026-06-15 12:0? | Reason: Never signed`),
+      timed(
+        user,
+        `Transaction deleted | ${subject} | 2026-06-15 12:0? | Put back since | Reason: Never signed`,
+      ),
     ]);
     user.expect(await user.stored('transactions')).toEqual(company({ entries: SALE }).transactions);
     await user.tapsRow('Transaction deleted');
-    await user.sees('This transaction has been put back.');
+    await user.sees('This has been put back.');
     await user.missesControl('Put back');
   },
 
@@ -220,9 +223,9 @@ journeys({
     await user.tapsRow('to B');
     await user.taps('Remove the whole batch');
     await user.sees(
-      /^This removes 2 transactions \(1,000 shares\) and 2 shareholders, entered 2024-01-01 00:00/,
+      /^This removes 2 transactions \(1,000 shares\) and 1 shareholder, entered 2024-01-01 00:00/,
     );
-    await user.sees(/1 shareholder will stay, since other records depend on them: C \(RN-3\)\./);
+    await user.sees(/2 shareholders will stay, since other records depend on them: B \(RN-2\), C \(RN-3\)\./);
     await user.sees(touches(1, '2024-12-31'));
     await user.types('Reason', 'Wrong list');
     await user.taps('Remove');
@@ -231,7 +234,7 @@ journeys({
     await user.seesRows([
       timed(
         user,
-        `Batch removed | 2 transactions (1,000 shares) and 2 shareholders, entered 2024-01-01 00:00 | 2026-06-15 12:0? | Reason: Wrong list`,
+        `Batch removed | 2 transactions (1,000 shares) and 1 shareholder, entered 2024-01-01 00:00 | 2026-06-15 12:0? | Reason: Wrong list`,
       ),
     ]);
     user.expect((await user.stored('shareholders')).map(({ name }) => name)).toEqual(['A', 'C']);

@@ -18,8 +18,11 @@ journeys({
     await opensWithout(user, 'distributions');
     await user.sees('Missing: 1 distribution');
     await user.seesRows(CAP_TABLE);
-    await steps.addsHolder(user, 'Cy', 'RN-3');
+    await user.opensTab('Dividends');
+    await user.sees('None could be read');
+    await steps.opensHolderForm(user);
     await user.sees(/^Nothing can be changed while records are missing/);
+    await user.missesControl('Save');
 
     await user.taps('Review what is missing');
     await user.sees('The balances are right.');
@@ -78,11 +81,51 @@ journeys({
     await user.sees('Transfer of 4 shares from Ann to Bo on 2024-02-01');
   },
 
-  async 'a lost capital profile is asked for again'(user) {
-    await user.starts(PAID);
+  async 'a ledger with a hole says so on every screen, also after a restart, until it is mended'(user) {
+    await user.starts({ ...PAID, transactions: PAID.transactions.slice(1) });
+    await user.taps('Retry');
+    await user.sees('Tried again once, and it still does not open.');
+    await user.taps('Open what can be read');
+    await goesOn(user);
+    await user.sees('No shares issued yet');
+    await user.restarts();
+    await user.opensTab('Dividends');
+    await user.sees('2024-01-15');
+    await user.missesText(/owed/);
+    await steps.records(user, 'Issue', { date: '2024-01-01', to: 'Ann', quantity: '10' });
+    await steps.previews(user, '5');
+    await user.seesDisabled('Confirm');
+    await user.sees('Figures may be wrong. Missing: An unknown number of transactions');
+
+    await user.taps('Review what is missing');
+    await user.seesFacts({ 'Still set aside': '1' });
+    await user.taps('Put all back');
+    await user.seesFacts({ 'Still set aside': '0' });
+    await user.taps('The ledger is mended');
+    await user.taps('It is mended');
+    await user.missesText(/^Figures may be wrong/);
+    await user.seesTitles(['Ann', 'Bo', 'Total']);
+    await user.taps('Confirm');
+    await steps.seesRegister(user, {}, CAP_TABLE);
+
+    await steps.addsHolder(user, 'Cy', 'RN-3');
+    await user.tapsRow('Cy');
+    await user.taps('Delete shareholder');
+    await user.sees(/^Damaged data that was set aside may still hold their details/);
+    await user.taps('Delete');
+    await user.opensTab('Register');
+    await user.taps('Capital Settings');
+    await user.taps('Erase the damaged data');
+    await user.taps('Erase');
+    await user.missesText(/^Damaged data was set aside/);
+  },
+
+  async 'a lost capital profile is asked for again, in the currency of what survived'(user) {
+    await user.starts({ ...PAID, distributions: [{ ...PAID.distributions[0], currency: 'EUR' }] });
     await opensWithout(user, 'capital', 'capital profile');
     await goesOn(user);
     await user.sees('The capital profile was lost. Enter it again.');
+    await user.seesControl('Currency: EUR · Euro');
     await steps.setsUpCapital(user, '500', '1');
     await user.seesRows(CAP_TABLE);
     await user.missesControl('Review what is missing');

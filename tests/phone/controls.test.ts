@@ -1,14 +1,17 @@
 // What only a phone has, checked through its nearest stand-in: props, and calls to focus.
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { BackHandler, Keyboard, Platform, TextInput } from 'react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { Keyboard, Platform, TextInput } from 'react-native';
 
 import * as rules from '@/services/rules/dividends/proportion';
 import * as replay from '@/services/rules/ledger/replay';
 import { createMemoryRepository } from '@/services/storage';
+import { PAID } from '@/tests/damagedRegister';
 import { saveAll } from '@/tests/fakeStorage';
-import * as steps from '@/tests/steps';
 import { user } from '@/tests/phoneUser';
 import { company, distributionOf, issue, times } from '@/tests/samples';
+import * as steps from '@/tests/steps';
+
+import { opensWithout } from '../damagedRegister';
 
 const propsOf = (label) => screen.getByLabelText(label).props;
 const lastFocused = () => TextInput.prototype.focus.mock.contexts.at(-1)?.props['aria-label'];
@@ -80,12 +83,30 @@ test('the date picker reaches from 1800 to the end of today', async () => {
 
 if (Platform.OS === 'android') {
   test('the system’s back button asks before dropping input', async () => {
-    const listen = jest.spyOn(BackHandler, 'addEventListener');
     await user.starts(company());
     await steps.opensHolderForm(user);
     await user.types('Name', 'C');
-    await act(async () => listen.mock.calls.findLast(([event]) => event === 'hardwareBackPress')[1]());
+    await user.pressesBack();
     await user.sees('Discard changes?');
+  });
+
+  test('the system’s back button leads from a merge’s preview to the choice, and then out', async () => {
+    await user.starts(company());
+    await steps.beginsMerge(user, 'A');
+    await user.tapsRow('B');
+    await user.pressesBack();
+    await user.sees('Merge Into');
+    await user.pressesBack();
+    await user.seesControl('Delete shareholder');
+  });
+
+  test('the system’s back button leads from what survived to the damage, and goes on with nothing', async () => {
+    await user.starts(PAID);
+    await opensWithout(user, 'shareholders');
+    await user.taps('Read what survived');
+    await user.pressesBack();
+    await user.sees('What is missing');
+    await expect(user.stored('shareholders')).rejects.toMatchObject({ problem: 'unreadable' });
   });
 }
 

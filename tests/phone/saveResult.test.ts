@@ -1,10 +1,10 @@
 // What a phone does during and after a Save, checked through props and calls to the platform.
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
-import { AccessibilityInfo, BackHandler, Keyboard, Platform, StyleSheet, TextInput } from 'react-native';
+import { AccessibilityInfo, Keyboard, Platform, StyleSheet, TextInput } from 'react-native';
 
-import * as steps from '@/tests/steps';
 import { user } from '@/tests/phoneUser';
 import { company, issue } from '@/tests/samples';
+import * as steps from '@/tests/steps';
 
 const ISSUED = company({ entries: [issue('2024-01-01', 'A', 10), issue('2024-01-01', 'B', 5)] });
 
@@ -80,12 +80,11 @@ test('a saving form ignores taps and keys, but does nothing that would end editi
 
 if (Platform.OS === 'android') {
   test('the system’s back button waits for a save', async () => {
-    const listen = jest.spyOn(BackHandler, 'addEventListener');
     await user.starts(ISSUED);
     await steps.opensEntry(user, 'to B');
     const finishSave = await user.holdsSaves();
     await user.taps('Move earlier');
-    await act(async () => listen.mock.calls.findLast(([event]) => event === 'hardwareBackPress')[1]());
+    await user.pressesBack();
     await finishSave();
     await user.seesFacts({ 'Order on this date': '1 of 2' });
   });
@@ -100,4 +99,14 @@ test('a touch that was already on its way to the same spot is ignored, and a lat
   await act(() => jest.advanceTimersByTimeAsync(300));
   await touches('Move later', 130, 410);
   await user.seesFacts({ 'Order on this date': '2 of 2' });
+});
+
+test('a tapped save is stored though no timer fires, as in a paused Android app', async () => {
+  await user.starts(ISSUED);
+  await steps.beginsEntry(user, 'Issue', { to: 'A', quantity: '7' });
+  await fireEvent.press(user.control('Save'));
+  await act(async () => {
+    for (let turn = 0; turn < 5000; turn++) await Promise.resolve();
+  });
+  expect(await user.stored('transactions')).toHaveLength(3);
 });

@@ -1,6 +1,8 @@
-import { without, type BatchTerms } from '@/services/rules';
+import { partiesOf, without, type BatchTerms } from '@/services/rules';
 
 import { refuse, type Command } from '../command';
+import { entriesIn } from '../corrections/queries';
+import { identityOf } from '../holders/directory';
 import { withLedger } from '../ledger/checks';
 import { batchById, totalsOfBatch } from './queries';
 
@@ -19,6 +21,8 @@ export function removeBatch(batchId: string): Command {
     if (holders.length + entries.length === 0) return refuse({ rule: 'not-found' });
     const outcome = withLedger(state, without(state.transactions, entries), entries);
     if (!outcome.ok) return outcome;
+    const inLog = new Set(holders.length > 0 ? state.corrections.flatMap(entriesIn).flatMap(partiesOf) : []);
+    const named = holders.filter(({ id }) => inLog.has(id)).map(identityOf);
     const batches = without(
       state.batches,
       state.batches.filter(({ id }) => id === batchId),
@@ -28,7 +32,7 @@ export function removeBatch(batchId: string): Command {
       state: { ...outcome.state, shareholders: without(state.shareholders, holders), batches },
       recordId: batchId,
       logged: {
-        items: [{ kind: 'batch-removed', ...totalsOfBatch(holders, entries) }],
+        items: [{ kind: 'batch-removed', ...totalsOfBatch(holders, entries), named }],
         covers: [...holders, ...entries],
       },
     };

@@ -1,4 +1,4 @@
-import { formatDecimal, type Marks } from '@/services/rules';
+import { formatCount, formatDecimal, type Marks } from '@/services/rules';
 
 import { describeTouched } from '../dividends/touched';
 import { nameAndNumber } from '../holders/wording';
@@ -42,4 +42,14 @@ export function describeBatchRemoval(
     text: paragraphs.filter(Boolean).join('\n\n'),
     notice: describeTouched(state, entries, [], marks),
   };
+}
+
+/** How a record came to be in a batch. */
+export function describeBatchKind({ batches }: RegisterState, batchId: string, marks: Marks): string {
+  const batch = batches.find(({ id }) => id === batchId);
+  if (!batch) return 'Entered in a batch: a paste, or an issue to all holders.';
+  if (batch.kind !== 'issue-to-all')
+    return `Pasted in a list of ${batch.kind === 'opening-shares' ? 'holders' : 'transactions'}.`;
+  const [newShares, perHeld] = [batch.newShares, batch.perHeld].map((count) => formatCount(count, marks));
+  return `Part of an issue to all holders: ${newShares} for every ${perHeld} held on ${batch.recordDate}.`;
 }

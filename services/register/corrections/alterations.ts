@@ -40,7 +40,8 @@ function movesAmong(renumbered: Edit<ShareTransaction>[], oldLedger: Ledger, cha
 
   return (othersKeptOrder ? own : renumbered).flatMap((edit): Alteration[] => {
     const places = [placeIn(oldLedger, edit.before), placeIn(change.state.transactions, edit.after)] as const;
-    return places[0] === places[1] ? [] : [{ kind: 'entry-moved', ...edit, places }];
+    const passedId = oldLedger[countBefore(oldLedger, edit.before) + places[1] - places[0]]?.id;
+    return places[0] === places[1] ? [] : [{ kind: 'entry-moved', ...edit, places, passedId }];
   });
 }
 

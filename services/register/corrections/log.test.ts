@@ -29,6 +29,8 @@ async function after(collections, ...commandsFor) {
 const edit = (id, changes) => (state) =>
   editEntry(id, { ...service.entryById(state.transactions, id), ...changes });
 const undo = (index) => (state) => putBack(state.corrections.at(index));
+const questionAbout = (state, index) =>
+  service.describePutBack(state, service.planPutBack(state, state.corrections[index]), ENGLISH);
 const withoutSeq = ({ seq: _seq, ...values }) => values;
 
 describe('the log', () => {
@@ -129,6 +131,26 @@ describe('the log', () => {
     expect(JSON.stringify(corrections)).not.toMatch(/example\.com|Private/);
   });
 
+  test('loses the reasons that were typed for a deleted holder’s edits', async () => {
+    const { register } = await openSample(SAME_DAY);
+    await register.run(saveShareholder({ name: 'C', registrationNumber: '3' }, 'C'), 'Moved to Private Road');
+    const { state } = await register.run(service.deleteShareholder('C'), 'Never a member');
+    expect(state.corrections.map(({ reason }) => reason)).toEqual([undefined, 'Never a member']);
+  });
+
+  test('keeps the name of a removed batch’s holder only if an earlier item names them', async () => {
+    const holders = ['A', 'B'].map((name) => ({ name, batchId: 'b' }));
+    const state = await after(
+      company({ holders, entries: [issue('2024-01-01', 'A', 1)] }),
+      () => deleteEntry('t0'),
+      () => service.removeBatch('b'),
+    );
+    expect(['A', 'B'].map((id) => service.holderLabel(state, id))).toEqual([
+      'A (RN-1)',
+      'a deleted shareholder',
+    ]);
+  });
+
   test('cannot be rewritten by a command', async () => {
     const erase = (state) => ({ ok: true, recordId: '', state: { ...state, corrections: [] } });
     const { corrections } = await after(
@@ -185,6 +207,78 @@ describe('putting back', () => {
     expect(corrections).toHaveLength(commands.length);
   });
 
+  test('an edit brings back only its own fields, and says when a later edit changed one too', async () => {
+    const edits = [
+      edit('t2', { reference: 'Deed' }),
+      edit('t2', { quantity: 7 }),
+      edit('t2', { quantity: 8 }),
+    ];
+    const state = await after(SAME_DAY, ...edits, undo(0));
+    expect(state.transactions[2]).toEqual({ ...SAME_DAY.transactions[2], quantity: 8 });
+    expect(questionAbout(state, 1).notice).toMatch(
+      /^A later correction changed this too, and would be overwritten: Quantity\./,
+    );
+  });
+
+  test('a deleted entry that was typed in again gets the notice of an equal entry', async () => {
+    const state = await after(
+      SAME_DAY,
+      () => deleteEntry('t2'),
+      () => service.addEntry(SAME_DAY.transactions[2]),
+    );
+    expect(questionAbout(state, 0).notice).toMatch(/^An equal transaction is already recorded/);
+  });
+
+  test('a deleted transfer takes the nearest valid place, after its funding issue was entered again', async () => {
+    const [funding, other] = SAME_DAY.transactions;
+    const again = [funding, other, other].map((entry) => () => service.addEntry(entry));
+    const { transactions } = await after(
+      SAME_DAY,
+      () => deleteEntry('t2'),
+      () => deleteEntry('t0'),
+      ...again,
+      undo(0),
+    );
+    expect(transactions.map(({ id }) => id).indexOf('t2')).toBe(2);
+  });
+
+  test('any one item changes only what that item changed, and is then not offered again', async () => {
+    const seen = { 'entry-edited': 0, 'entry-moved': 0, 'entry-deleted': 0 };
+    const property = fc.asyncProperty(steps, async (run) => {
+      const { register } = await openSample(STARTING_COMPANY);
+      for (const step of run) await register.run(commandFor(register.current(), step));
+      for (const item of register.current().corrections) {
+        const old = register.current();
+        const { ok, state } = await register.run(putBack(item));
+        if (!ok) continue;
+        seen[item.kind]++;
+        const { id } = item.before;
+        const [others, othersBefore] = [state, old].map((each) =>
+          each.transactions.filter((entry) => entry.id !== id).map(withoutSeq),
+        );
+        expect([others, state.shareholders]).toEqual([othersBefore, old.shareholders]);
+
+        const [was, became] = [item.before, item.after ?? item.before].map((entry) =>
+          service.withPresentParties(state, entry),
+        );
+        const edited = Object.keys({ ...was, ...became }).filter((name) => was[name] !== became[name]);
+        const expected = {
+          ...(service.entryById(old.transactions, id) ?? was),
+          ...Object.fromEntries(edited.map((name) => [name, was[name]])),
+        };
+        expect(withoutSeq(service.entryById(state.transactions, id))).toEqual(withoutSeq(expected));
+        const placeIn = ({ transactions }, entryId) => service.indexOfEntry(transactions, entryId);
+        if (item.after?.date === was.date) expect(placeIn(state, id)).toBe(placeIn(old, item.passedId ?? id));
+        expect((await register.run(putBack(item))).refusal).toEqual({
+          rule: 'cannot-put-back',
+          obstacle: 'done-already',
+        });
+      }
+    });
+    await fc.assert(property, { seed: 22, numRuns: 100 });
+    expect(Math.min(...Object.values(seen))).toBeGreaterThan(10);
+  });
+
   test('gives an entry to the holder that its party was merged into', async () => {
     const { transactions } = await after(
       SAME_DAY,
@@ -197,7 +291,7 @@ describe('putting back', () => {
 
   test.each([
     ['leaves Shareholder A with −4 shares', [() => deleteEntry('t2'), edit('t0', { quantity: 1 })]],
-    ['nothing to put back', [() => deleteEntry('t2'), undo(0)]],
+    ['has been put back', [() => deleteEntry('t2'), undo(0)]],
     [
       'has been deleted',
       [() => deleteEntry('t2'), () => deleteEntry('t1'), () => service.deleteShareholder('B')],

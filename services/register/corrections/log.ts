@@ -15,9 +15,17 @@ function withoutDetailsOf(
   if (deleted.length === 0) return log;
   const ids = new Set(deleted.flatMap(idsOf));
   return log.map((item) => {
+    if (item.kind === 'settlement-removed' && ids.has(item.before.shareholderId)) {
+      return { ...item, reason: undefined, before: { ...item.before, note: undefined } };
+    }
     if ((item.kind !== 'holder-edited' && item.kind !== 'holders-merged') || !ids.has(item.after.id))
       return item;
-    const bare = { ...item, before: identityOf(item.before), after: identityOf(item.after) };
+    const bare = {
+      ...item,
+      reason: undefined,
+      before: identityOf(item.before),
+      after: identityOf(item.after),
+    };
     return item.kind === 'holders-merged' ? { ...bare, duplicate: identityOf(item.duplicate) } : bare;
   });
 }
@@ -31,6 +39,12 @@ export function withLog(old: RegisterState, change: Change, phone: Phone, reason
   const { removed } = differenceBetween(old.shareholders, shareholders, inNameOrder(phone));
   const deletedHolders = removed.filter(({ id }) => currentIdOf(shareholders, id) === id);
   const at = phone.now().toISOString();
-  const items = alterations.map((alteration) => ({ id: phone.newId(), at, reason, ...alteration }));
+  const items = alterations.map((alteration) => ({
+    id: phone.newId(),
+    at,
+    reason,
+    undoes: change.undoes,
+    ...alteration,
+  }));
   return { ...change.state, corrections: withoutDetailsOf(deletedHolders, old.corrections).concat(items) };
 }

@@ -1,63 +1,135 @@
+// Undoing one item of the log, and nothing that came after it.
 import {
-  LIMITS,
+  countBefore,
+  flawOf,
   partiesOf,
-  placedBySeq,
-  splicedLedger,
+  placedNearestValid,
+  type Alteration,
   type Correction,
+  type Direction,
   type ShareTransaction,
 } from '@/services/rules';
 
-import { refuse, type Command } from '../command';
-import { changedFields } from '../corrections/difference';
+import { cachedBy } from '../cached';
+import { refuse, type Change, type Command, type Refused } from '../command';
 import { currentIdOf, holderById } from '../holders/directory';
-import { withLedger } from '../ledger/checks';
+import { pastEntryLimit, replaceEntry, withLedger } from '../ledger/checks';
+import { moveEntry } from '../ledger/commands';
 import { withHolderIds } from '../ledger/fields';
 import { entryById, indexOfEntry } from '../ledger/queries';
 import type { RegisterState } from '../state';
+import { changedFields } from './difference';
 
-/** The entry as it would be once the correction is undone, if there is anything to undo. */
-export function entryToPutBack(state: RegisterState, item: Correction): ShareTransaction | undefined {
-  if (item.kind !== 'entry-deleted' && item.kind !== 'entry-edited' && item.kind !== 'entry-moved')
-    return undefined;
-  const { before } = item;
-  const current = entryById(state.transactions, before.id);
-  // A party may have been merged into another holder since.
-  const old = withHolderIds(before, (id) => currentIdOf(state.shareholders, id));
+export type PutBackPlan = Readonly<{
+  ok: true;
+  /** The entry as it is now, unless it was deleted, and as it would be. */
+  current?: ShareTransaction;
+  restored: ShareTransaction;
+  /** The fields that a later correction changed as well. */
+  changedAgain: readonly (keyof ShareTransaction)[];
+  move?: Direction;
+}>;
 
-  if (item.kind === 'entry-deleted') return current ? undefined : old;
-  if (!current) return undefined;
-  const isOnOldDate = current.date === before.date;
-  const seq = item.kind === 'entry-edited' && isOnOldDate ? current.seq : before.seq;
-  if (item.kind === 'entry-moved' && !isOnOldDate) return undefined;
-  const restored = { ...(item.kind === 'entry-moved' ? current : old), seq };
-  return changedFields<ShareTransaction>(current, restored).length > 0 ? restored : undefined;
+export type PutBackObstacle =
+  | 'done-already'
+  | 'entry-gone'
+  | 'as-it-was'
+  | 'order-changed'
+  | 'type-changed'
+  | 'party-deleted'
+  | 'parties-merged';
+
+const blocked = (obstacle: PutBackObstacle): Refused => refuse({ rule: 'cannot-put-back', obstacle });
+
+/** The ids of the items that have been put back. */
+export const undoneIn = cachedBy((log: RegisterState['corrections']): ReadonlySet<string> => {
+  const undone = new Set<string>();
+  log.forEach((item, index) => {
+    if (item.undoes) undone.add(item.undoes);
+    else if (item.kind === 'entry-restored') {
+      // Before format 3 this was not marked. Only its latest deletion could bring an entry back.
+      const deletion = log.findLast(
+        (each, at) => at < index && each.kind === 'entry-deleted' && each.before.id === item.after.id,
+      );
+      if (deletion) undone.add(deletion.id);
+    }
+  });
+  return undone;
+});
+
+/** An entry from the log, whose parties may have been merged into others since. */
+export const withPresentParties = (
+  { shareholders }: RegisterState,
+  entry: ShareTransaction,
+): ShareTransaction => withHolderIds(entry, (id) => currentIdOf(shareholders, id));
+
+export function obstacleToRestoring(
+  { shareholders }: RegisterState,
+  entry: ShareTransaction,
+): PutBackObstacle | undefined {
+  const flaw = flawOf(entry.type, entry.quantity, entry.fromShareholderId, entry.toShareholderId);
+  if (flaw) return flaw === 'same-party' ? 'parties-merged' : 'type-changed';
+  return partiesOf(entry).every((id) => holderById(shareholders, id)) ? undefined : 'party-deleted';
 }
 
-/** Restores a deleted or moved entry to its place, or an edited one to its old values. */
-export function putBack(item: Correction): Command {
-  return (state) => {
-    const entry = entryToPutBack(state, item);
-    if (!entry) return refuse({ rule: 'nothing-to-put-back' });
-    if (partiesOf(entry).some((id) => !holderById(state.shareholders, id)))
-      return refuse({ rule: 'party-deleted' });
+/** Gives nothing for an item of a kind that is never put back. */
+export function planPutBack(state: RegisterState, item: Correction): PutBackPlan | Refused | undefined {
+  if (item.kind !== 'entry-deleted' && item.kind !== 'entry-edited' && item.kind !== 'entry-moved')
+    return undefined;
+  if (undoneIn(state.corrections).has(item.id)) return blocked('done-already');
+  const index = indexOfEntry(state.transactions, item.before.id);
+  const current: ShareTransaction | undefined = state.transactions[index];
+  const before = withPresentParties(state, item.before);
+  function planned(
+    restored: ShareTransaction,
+    changedAgain: PutBackPlan['changedAgain'] = [],
+  ): PutBackPlan | Refused {
+    const obstacle = obstacleToRestoring(state, restored);
+    return obstacle ? blocked(obstacle) : { ok: true, current, restored, changedAgain };
+  }
 
-    const ledger = state.transactions;
-    const index = indexOfEntry(ledger, entry.id);
-    if (index < 0) {
-      if (ledger.length >= LIMITS.transactions) return refuse({ rule: 'too-many', records: 'transactions' });
-      const outcome = withLedger(state, placedBySeq(ledger, entry, 'before'), [entry]);
-      return outcome.ok
-        ? {
-            ...outcome,
-            logged: {
-              items: [{ kind: 'entry-restored', after: entryById(outcome.state.transactions, entry.id)! }],
-              covers: [],
-            },
-          }
-        : outcome;
-    }
-    const current = ledger[index];
-    const side = current.date === entry.date && current.seq < entry.seq ? 'after' : 'before';
-    return withLedger(state, placedBySeq(splicedLedger(ledger, index, 1), entry, side), [entry, current]);
+  if (item.kind === 'entry-deleted') return current ? blocked('done-already') : planned(before);
+  if (!current) return blocked('entry-gone');
+
+  if (item.kind === 'entry-moved') {
+    const step = item.places[0] - item.places[1];
+    const other = state.transactions[index + step];
+    const isPassed = item.passedId ? other?.id === item.passedId : other?.seq === before.seq;
+    return isPassed && Math.abs(step) === 1 && other.date === before.date && current.date === before.date
+      ? { ok: true, current, restored: current, changedAgain: [], move: step > 0 ? 'later' : 'earlier' }
+      : blocked('order-changed');
+  }
+
+  const after = withPresentParties(state, item.after);
+  const edited = changedFields(before, after).filter((name) => name !== 'seq');
+  // A price means nothing without its currency.
+  const fields = edited.some((name) => name.startsWith('price'))
+    ? [...edited, 'pricePerShare' as const, 'priceCurrency' as const]
+    : edited;
+  const restored: ShareTransaction = {
+    ...current,
+    ...Object.fromEntries(fields.map((name) => [name, before[name]])),
   };
+  if (changedFields(current, restored).length === 0) return blocked('as-it-was');
+  return planned(
+    restored.date === current.date ? restored : { ...restored, seq: before.seq },
+    fields.filter((name) => current[name] !== after[name]),
+  );
+}
+
+export function putBack(item: Correction): Command {
+  return (state, phone) => {
+    const plan = planPutBack(state, item) ?? refuse({ rule: 'not-found' });
+    if (!plan.ok) return plan;
+    const outcome = plan.move ? moveEntry(plan.restored.id, plan.move)(state, phone) : restore(state, plan);
+    return outcome.ok ? { ...outcome, undoes: item.id } : outcome;
+  };
+}
+
+function restore(state: RegisterState, { current, restored }: PutBackPlan): Change | Refused {
+  if (current) return replaceEntry(state, countBefore(state.transactions, current), restored);
+  const { ledger, result } = placedNearestValid(state.transactions, restored, state.authorized);
+  const outcome = pastEntryLimit(state, 1) || withLedger(state, ledger, [restored], result);
+  const item: Alteration = { kind: 'entry-restored', after: entryById(ledger, restored.id)! };
+  return outcome.ok ? { ...outcome, logged: { items: [item], covers: [] } } : outcome;
 }

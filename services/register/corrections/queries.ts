@@ -1,5 +1,5 @@
 // Finding items in the log.
-import type { Correction, Shareholder, ShareTransaction } from '@/services/rules';
+import type { Correction, Ledger, Shareholder, ShareTransaction } from '@/services/rules';
 
 import { currentIdOf, holderById, idsOf } from '../holders/directory';
 import { entryById } from '../ledger/queries';
@@ -61,4 +61,12 @@ export function entriesOfMerge({ transactions }: RegisterState, item: Correction
     ...item.droppedEntries.map((entry) => ({ entry, isDropped: true })),
     ...moved.map((entry) => ({ entry, isDropped: false })),
   ];
+}
+
+/** Each version of an entry that an item keeps. */
+export function entriesIn(item: Correction): Ledger {
+  if (item.kind === 'entry-edited') return [item.before, item.after];
+  if (item.kind === 'entry-deleted') return [item.before];
+  if (item.kind === 'holders-merged') return item.droppedEntries;
+  return item.kind === 'entry-moved' || item.kind === 'entry-restored' ? [item.after] : [];
 }

@@ -1,5 +1,5 @@
 // What the items of the log are found by.
-import { partiesOf, type Correction, type SearchTerms, type ShareTransaction } from '@/services/rules';
+import { partiesOf, type Correction, type Ledger, type SearchTerms } from '@/services/rules';
 
 import { cachedBy } from '../cached';
 import { holderLabel } from '../holders/wording';
@@ -9,14 +9,8 @@ import { TYPE_LABELS } from '../ledger/wording';
 import type { RegisterState } from '../state';
 import type { Notation } from '../wording';
 import { changedFields } from './difference';
-import { subjectOf } from './queries';
+import { entriesIn, subjectOf } from './queries';
 import { describeCorrection, TITLES } from './words';
-
-function versionsOfEntry(item: Correction): ShareTransaction[] {
-  if (item.kind === 'entry-edited') return [item.before, item.after];
-  if (item.kind === 'entry-deleted') return [item.before];
-  return item.kind === 'entry-moved' || item.kind === 'entry-restored' ? [item.after] : [];
-}
 
 /** An item is found by what it says, its time and reason, and the present names of those whom it names. */
 export function correctionTermsIn(
@@ -31,7 +25,7 @@ export function correctionTermsIn(
   }
 
   // Most items are about entries. Their values are taken as they are, since wording them all takes too long.
-  function ofEntries(item: Correction, versions: ShareTransaction[]): SearchTerms[] {
+  function ofEntries(item: Correction, versions: Ledger): SearchTerms[] {
     const texts = [
       TITLES[item.kind],
       ...(item.kind === 'entry-edited'
@@ -61,7 +55,7 @@ export function correctionTermsIn(
   }
 
   return cachedBy((item: Correction) => {
-    const versions = versionsOfEntry(item);
+    const versions = item.kind === 'holders-merged' ? [] : entriesIn(item);
     const pieces = versions.length > 0 ? ofEntries(item, versions) : ofWords(item);
     return ofText(item.reason).concat(...notation.moment(item.at).split(' ').map(ofText), ...pieces);
   });

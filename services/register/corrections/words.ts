@@ -91,7 +91,7 @@ function partsOf(item: Correction, state: RegisterState, { marks, moment }: Nota
       };
     }
     case 'entry-deleted':
-      return onWholeEntry(item.before);
+      return { ...onWholeEntry(item.before), title: item.gapId && 'Transaction set aside' };
     case 'entry-restored':
       return onWholeEntry(item.after);
     case 'holder-edited': {

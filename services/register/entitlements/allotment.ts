@@ -13,7 +13,7 @@ import {
 
 import { asBatch } from '../batches/commands';
 import type { Holding } from '../capTable/holdings';
-import type { Command } from '../command';
+import { refuse, type Command } from '../command';
 import { addEntries } from '../ledger/commands';
 
 /** `lowerings` has what was typed on each line that the user changed, by the holder's id. */
@@ -104,10 +104,18 @@ export function issueToAll(
     priceCurrency: price?.currency,
     reference,
   }));
-  return asBatch({ kind: 'issue-to-all', ...offer.ratio, recordDate, issueDate }, (batchId) =>
-    addEntries(
-      entries.filter(({ quantity }) => quantity > 0),
-      batchId,
-    ),
+  const loweredFrom: Record<string, number> = {};
+  holdings.forEach(({ holder, shares }) => {
+    if (offer.lowerings.has(holder.id)) loweredFrom[holder.id] = entitlementsOf([shares], offer.ratio)!.total;
+  });
+  const addAll = asBatch(
+    { kind: 'issue-to-all', ...offer.ratio, recordDate, issueDate, loweredFrom },
+    (batchId) =>
+      addEntries(
+        entries.filter(({ quantity }) => quantity > 0),
+        batchId,
+      ),
   );
+  return (state, phone) =>
+    state.gaps.length > 0 ? refuse({ rule: 'ledger-incomplete' }) : addAll(state, phone);
 }

@@ -113,7 +113,7 @@ test('merged holders are as one record had always been, and no one else and no s
           .flatMap((each) => each.lines)
           .filter((line) => group.includes(line.shareholderId));
         const payments = paymentsTo(after, holderById(after.shareholders, survivor));
-        expect(sum(payments.map(({ line }) => line.amountMinor))).toBe(
+        expect(sum(payments.map(({ record }) => record.amountMinor))).toBe(
           sum(lines.map((line) => line.amountMinor)),
         );
         expect(JSON.stringify(await repository.load('distributions'))).toBe(snapshots);

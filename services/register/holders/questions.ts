@@ -7,14 +7,22 @@ import { countOf, type Consequence } from '../wording';
 import type { MergePlan } from './merge';
 import { nameAndNumber } from './wording';
 
-export function describeHolderDeletion(state: RegisterState, holder: Shareholder, marks: Marks): Consequence {
+export function describeHolderDeletion(
+  state: RegisterState,
+  holder: Shareholder,
+  marks: Marks,
+  hasSetAside = false,
+): Consequence {
   const dividends = countDividendsOf(state, holder);
+  const notices = [
+    dividends > 0 &&
+      `They are named in ${countOf(dividends, 'saved dividend', marks)}. Those stay as saved, under their name.`,
+    hasSetAside &&
+      'Damaged data that was set aside may still hold their details. Once the register is mended, you can erase it in Capital Settings.',
+  ];
   return {
     text: `${nameAndNumber(holder)} will be removed from the register. Corrections keeps their name and number, and none of their other details. This cannot be undone.`,
-    notice:
-      dividends > 0
-        ? `They are named in ${countOf(dividends, 'saved dividend', marks)}. Those stay as saved, under their name.`
-        : undefined,
+    notice: notices.filter(Boolean).join('\n') || undefined,
   };
 }
 

@@ -1,10 +1,13 @@
 // What every change to the ledger must pass.
 import {
   balanceOf,
+  LIMITS,
   PARTIES,
   partiesOf,
+  placedNearestValid,
   remedyFor,
   replay,
+  splicedLedger,
   type Ledger,
   type Replay,
   type ShareTransaction,
@@ -69,3 +72,24 @@ export function withLedger(
   const recordId = changed[changed.length - 1]?.id ?? '';
   return { ok: true, state: { ...state, transactions, position }, recordId };
 }
+
+/** An entry keeps its place unless its date changes. */
+export function replaceEntry(
+  state: RegisterState,
+  index: number,
+  entry: Unplaced & { seq?: number },
+): Change | Refused {
+  const { transactions, authorized } = state;
+  const existing = transactions[index];
+  if (entry.date === existing.date) {
+    return withLedger(state, splicedLedger(transactions, index, 1, [{ ...entry, seq: existing.seq }]), [
+      entry,
+      existing,
+    ]);
+  }
+  const { ledger, result } = placedNearestValid(splicedLedger(transactions, index, 1), entry, authorized);
+  return withLedger(state, ledger, [entry, existing], result);
+}
+
+export const pastEntryLimit = ({ transactions }: RegisterState, added: number): Refused | false =>
+  transactions.length + added > LIMITS.transactions && refuse({ rule: 'too-many', records: 'transactions' });

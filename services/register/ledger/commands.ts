@@ -1,17 +1,17 @@
 import {
   canMove,
-  LIMITS,
   moved,
   placedLast,
-  placedLatestValid,
   replay,
   splicedLedger,
+  without,
   type Direction,
   type Unplaced,
 } from '@/services/rules';
 
 import { refuse, type Command } from '../command';
-import { checkedEntry, withLedger } from './checks';
+import { displacedIn, settingAside } from '../salvage/setAside';
+import { checkedEntry, pastEntryLimit, replaceEntry, withLedger } from './checks';
 import type { EntryDetails } from './fields';
 import { indexOfEntry } from './queries';
 
@@ -25,9 +25,8 @@ function onEntry(id: string, command: (index: number) => Command): Command {
 /** Adds entries, each last on its date, with one replay for them all. */
 export function addEntries(list: readonly EntryDetails[], batchId?: string): Command {
   return (state, phone) => {
-    if (state.transactions.length + list.length > LIMITS.transactions) {
-      return refuse({ rule: 'too-many', records: 'transactions' });
-    }
+    const tooMany = pastEntryLimit(state, list.length);
+    if (tooMany) return tooMany;
     const today = phone.today();
     const createdAt = phone.now().toISOString();
     const entries: Unplaced[] = [];
@@ -36,7 +35,12 @@ export function addEntries(list: readonly EntryDetails[], batchId?: string): Com
       if (!checked.ok) return { ...checked, index };
       entries.push(checked.entry);
     }
-    return withLedger(state, placedLast(state.transactions, entries), entries);
+    const placed = placedLast(state.transactions, entries);
+    const displaced = displacedIn(state, placed, entries);
+    const outcome = withLedger(state, without(placed, displaced), entries);
+    return outcome.ok && displaced.length > 0
+      ? { ...outcome, logged: settingAside(displaced, state.gaps[0]) }
+      : outcome;
   };
 }
 
@@ -46,15 +50,7 @@ export function editEntry(id: string, details: EntryDetails): Command {
   return onEntry(id, (index) => (state, phone) => {
     const existing = state.transactions[index];
     const checked = checkedEntry(details, existing, { state, today: phone.today(), existing });
-    if (!checked.ok) return checked;
-    const { entry } = checked;
-    if (entry.date === existing.date) {
-      const inPlace = splicedLedger(state.transactions, index, 1, [{ ...entry, seq: existing.seq }]);
-      return withLedger(state, inPlace, [entry, existing]);
-    }
-    const others = splicedLedger(state.transactions, index, 1);
-    const { ledger, result } = placedLatestValid(others, entry, state.authorized);
-    return withLedger(state, ledger, [entry, existing], result);
+    return checked.ok ? replaceEntry(state, index, checked.entry) : checked;
   });
 }
 

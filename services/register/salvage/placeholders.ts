@@ -3,29 +3,33 @@ import { partiesOf, registrationKey, type HolderIdentity, type Shareholder } fro
 import { payeeOf } from '../dividends/payouts';
 import { holderById } from '../holders/directory';
 import type { Phone } from '../phone';
-import type { RegisterState } from '../state';
+import type { History, RegisterState } from '../state';
 
-type Records = Pick<RegisterState, 'shareholders' | 'transactions' | 'distributions' | 'corrections'>;
+type Records = History & Pick<RegisterState, 'shareholders' | 'transactions'>;
 
 const NOTES =
   'This shareholder’s record was lost. Check the name and number, and enter the other details again.';
 
-type Known = HolderIdentity & Pick<Shareholder, 'formerNames' | 'mergedIds'>;
+type Known = HolderIdentity & Pick<Shareholder, 'formerNames' | 'formerNumbers' | 'mergedIds'>;
 
 /** The latest name and number that a snapshot or the log has for each of these holders, and who else they were. */
-function lastKnown(ids: ReadonlySet<string>, { distributions, corrections }: Records): Map<string, Known> {
+function lastKnown(
+  ids: ReadonlySet<string>,
+  { distributions, settlements, corrections }: Records,
+): Map<string, Known> {
   const latest = new Map<string, Known & { at: string }>();
   function note(at: string, { id, name, registrationNumber }: HolderIdentity): void {
     if (ids.has(id) && at >= (latest.get(id)?.at ?? '')) latest.set(id, { at, id, name, registrationNumber });
   }
   for (const { createdAt, lines } of distributions) lines.forEach((line) => note(createdAt, payeeOf(line)));
+  for (const settlement of settlements) note(settlement.createdAt, payeeOf(settlement));
   for (const item of corrections) {
     if ((item.kind !== 'holder-edited' && item.kind !== 'holders-merged') || !ids.has(item.after.id))
       continue;
     note(item.at, item.after);
     // Without these, a merged duplicate's dividends would no longer count as theirs.
-    const { id, formerNames, mergedIds } = item.after;
-    Object.assign(latest.get(id)!, { formerNames, mergedIds });
+    const { id, formerNames, formerNumbers, mergedIds } = item.after;
+    Object.assign(latest.get(id)!, { formerNames, formerNumbers, mergedIds });
   }
   return latest;
 }
@@ -51,6 +55,7 @@ export function placeholdersFor(records: Records, phone: Phone): Shareholder[] {
       name,
       registrationNumber: number,
       formerNames: known.get(id)?.formerNames,
+      formerNumbers: known.get(id)?.formerNumbers,
       mergedIds: known.get(id)?.mergedIds,
       notes: NOTES,
       archived: false,

@@ -1,5 +1,13 @@
-import type { Correction, Distribution, PayoutLine, Shareholder, ShareTransaction } from '@/services/rules';
+import type {
+  Correction,
+  Distribution,
+  PayoutLine,
+  Settlement,
+  Shareholder,
+  ShareTransaction,
+} from '@/services/rules';
 
+import { settlementsOf } from '../dividends/review';
 import type { Remnant } from './remnant';
 
 export type RecoveredList = 'shareholders' | 'transactions' | 'distributions' | 'corrections';
@@ -9,6 +17,7 @@ export type RecoveredRecord = { key: string } & (
   | { kind: 'entry'; entry: ShareTransaction; fails: boolean }
   | { kind: 'distribution'; distribution: Distribution; isOpen: boolean }
   | { kind: 'payout'; distribution: Distribution; line: PayoutLine }
+  | { kind: 'settlement'; settlement: Settlement }
   | { kind: 'correction'; item: Correction }
 );
 
@@ -37,7 +46,10 @@ export function listRecovered(
           distribution,
           line,
         }));
-        return [{ key: id, kind: 'distribution', distribution, isOpen }, ...payouts];
+        const settled = (isOpen ? settlementsOf(found, distribution) : []).map(
+          (settlement): RecoveredRecord => ({ key: settlement.id, kind: 'settlement', settlement }),
+        );
+        return [{ key: id, kind: 'distribution', distribution, isOpen }, ...payouts, ...settled];
       });
     case 'corrections':
       return found.corrections

@@ -9,8 +9,11 @@ import {
   insertInOrder,
   LIMITS,
   replay,
+  without,
   type Ledger,
+  type LedgerGap,
   type Shareholder,
+  type ShareTransaction,
 } from '@/services/rules';
 import { COLLECTIONS, type Salvage } from '@/services/storage/repository';
 
@@ -26,10 +29,15 @@ export type Remnant = Readonly<{
   isLastChangeInDoubt: boolean;
   /** Every record that survived, and the placeholders. Its position is that of the entries that still replay. */
   found: RegisterState;
-  /** The same without the entries that no longer replay. */
+  /** The same without the failing entries, and the settlements of lost distributions. */
   sound: RegisterState;
   placeholders: readonly Shareholder[];
+  /** Those that no longer replay, or that lost entries may have to precede on their date. */
   failingEntries: Ledger;
+  /** Where transactions are lost, or may be. */
+  gap?: LedgerGap;
+  /** What cannot be read, and would be written over. */
+  overwritten: Salvage['overwritten'];
   /** Archived holders who are left with shares, which an archived holder cannot have. */
   unarchived: readonly Shareholder[];
   /** Nothing that the balances rest on is lost. */
@@ -43,7 +51,7 @@ function inTimeOrder<Item>(
   return isShuffled ? inOrder(records, (a, b) => compareText(timeOf(a), timeOf(b))) : records;
 }
 
-export function remnantOf({ recovered, isLastChangeInDoubt }: Salvage, phone: Phone): Remnant {
+export function remnantOf({ recovered, isLastChangeInDoubt, overwritten }: Salvage, phone: Phone): Remnant {
   const capital = recovered.capital.records.find(authorizedBy);
   const authorized = (capital && authorizedBy(capital)) ?? LIMITS.count;
   const losses: Loss[] = COLLECTIONS.flatMap((collection) => {
@@ -63,9 +71,20 @@ export function remnantOf({ recovered, isLastChangeInDoubt }: Salvage, phone: Ph
   const placeholders = placeholdersFor(records, phone);
   const shareholders = insertInOrder(records.shareholders, placeholders, inNameOrder(phone));
 
-  const failingEntries = entriesThatFail(records.transactions, authorized);
-  const failing = new Set(failingEntries);
-  const transactions = records.transactions.filter((entry) => !failing.has(entry));
+  const resumptions = losses.flatMap((loss) => (loss.collection === 'transactions' && loss.before) || []);
+  const followsLost = (entry: ShareTransaction): boolean =>
+    entry.type !== 'issue' && resumptions.some(({ date, seq }) => entry.date === date && entry.seq >= seq);
+  const kept = records.transactions.filter((entry) => !followsLost(entry));
+  const transactions = without(kept, entriesThatFail(kept, authorized));
+  const failingEntries = without(records.transactions, transactions);
+  const hasGap =
+    failingEntries.length > 0 ||
+    losses.some(({ collection }) => collection === 'transactions' || collection === 'gaps');
+  const gap = hasGap
+    ? { id: phone.newId(), losses: [], lastDates: resumptions.map(({ date }) => date) }
+    : undefined;
+  const distributionIds = new Set(records.distributions.map(({ id }) => id));
+  const settlements = records.settlements.filter(({ distributionId }) => distributionIds.has(distributionId));
   const position = validPosition(replay(transactions, authorized));
   const found = { ...records, capital, shareholders, authorized, position };
 
@@ -79,14 +98,17 @@ export function remnantOf({ recovered, isLastChangeInDoubt }: Salvage, phone: Ph
   return {
     losses,
     isLastChangeInDoubt,
+    gap,
+    overwritten,
     found,
-    sound: { ...found, shareholders: active, transactions },
+    sound: { ...found, shareholders: active, transactions, settlements },
     placeholders,
     failingEntries,
     unarchived: shareholders.filter(mustUnarchive),
     isCapTableRight:
       !isLastChangeInDoubt &&
-      placeholders.length + failingEntries.length === 0 &&
+      !gap &&
+      placeholders.length === 0 &&
       losses.every(({ collection }) => !FIRST_COLLECTIONS.includes(collection)),
   };
 }

@@ -7,7 +7,8 @@ import { createRegister, type Register } from '../register';
 import { recordsOf, type RegisterState } from '../state';
 import type { Notation } from '../wording';
 import { remnantOf, type Remnant } from './remnant';
-import { describeLosses, SET_ASIDE_REASON } from './wording';
+import { SET_ASIDE_REASON, settingAside } from './setAside';
+import { describeLedgerLosses, describeLosses } from './wording';
 
 export type Salvaged = Remnant & {
   ok: true;
@@ -15,17 +16,28 @@ export type Salvaged = Remnant & {
   missing: readonly string[];
   /** The register as it was found. It refuses every change, and is for showing only if `isCapTableRight`. */
   readOnly: Register;
-  /** Sets the damage aside and stores the sound register, which can then be opened. It needs a capital profile. */
+  /**
+   * Sets the damage aside and stores the sound register, which can then be opened. It needs a capital profile.
+   * It first reads the store again, and writes nothing if that now reads differently.
+   */
   goOn(): Promise<void>;
   /** Where the capital profile is lost: a register that goes on as soon as it is given one. */
   awaitingCapital(): Register;
 };
 
 /** The sound register, with the loss and each entry that is set aside in its log. */
-function logged(remnant: Remnant, losses: readonly string[], phone: Phone): RegisterState {
+function logged(remnant: Remnant, notation: Notation, phone: Phone): RegisterState {
+  const { found, sound, failingEntries } = remnant;
+  const losses = describeLosses(remnant, notation);
+  const gap = remnant.gap && { ...remnant.gap, losses: describeLedgerLosses(remnant, notation) };
   const state = withLog(
-    remnant.found,
-    { ok: true, state: remnant.sound, recordId: '' },
+    found,
+    {
+      ok: true,
+      state: { ...sound, gaps: sound.gaps.concat(gap ?? []) },
+      recordId: '',
+      logged: gap && settingAside(failingEntries, gap),
+    },
     phone,
     SET_ASIDE_REASON,
   );
@@ -54,10 +66,13 @@ export async function salvageRegister(
       ok: true,
       ...remnant,
       missing,
-      readOnly: createRegister(remnant.found, repository, phone, Promise.resolve(undefined)),
-      goOn: () => store(logged(remnant, missing, phone)),
+      readOnly: {
+        ...createRegister(remnant.sound, repository, phone, Promise.resolve(undefined)),
+        lost: remnant.losses.map(({ collection }) => collection),
+      },
+      goOn: () => store(logged(remnant, notation, phone)),
       awaitingCapital() {
-        const state = logged(remnant, missing, phone);
+        const state = logged(remnant, notation, phone);
         const saver = { ...repository, saveTogether: (changes: Changes) => store(state, changes) };
         return createRegister(state, saver, phone, Promise.resolve(state));
       },

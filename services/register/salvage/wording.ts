@@ -1,6 +1,7 @@
-import { formatCount, type Marks } from '@/services/rules';
+import { formatCount, without, type Marks } from '@/services/rules';
 
 import { countOf, isolated, type Notation } from '../wording';
+import { COLLECTION_NAMES } from './failure';
 import type { Loss } from './losses';
 import type { Remnant } from './remnant';
 
@@ -13,8 +14,6 @@ const NOUNS = {
   settlements: 'settlement',
   gaps: 'earlier loss notice',
 };
-
-export const SET_ASIDE_REASON = 'Set aside after records were lost';
 
 const ENTERED = [
   'entered between those of',
@@ -64,25 +63,37 @@ function describeLoss(loss: Loss, notation: Notation): string {
   return what + whereabouts(loss, notation);
 }
 
+/** What was lost. Collections can also be intact and still disagree, which implies a loss. */
+function allLosses({ losses, placeholders, failingEntries }: Remnant): Loss[] {
+  const lacks = (name: Loss['collection']): boolean => losses.every(({ collection }) => collection !== name);
+  const all = [...losses];
+  if (placeholders.length > 0 && lacks('shareholders'))
+    all.push({ collection: 'shareholders', count: placeholders.length });
+  if (failingEntries.length > 0 && lacks('transactions')) all.push({ collection: 'transactions' });
+  return all;
+}
+
+export const describeLedgerLosses = (remnant: Remnant, notation: Notation): string[] =>
+  allLosses(remnant)
+    .filter(({ collection }) => collection === 'transactions' || collection === 'gaps')
+    .map((loss) => describeLoss(loss, notation));
+
 /** One line for each thing that is missing. */
 export function describeLosses(remnant: Remnant, notation: Notation): string[] {
-  const { losses, isLastChangeInDoubt, placeholders, failingEntries } = remnant;
-  // Collections can be intact and still disagree.
-  const implied: Loss[] = [];
-  if (losses.length === 0 && placeholders.length > 0)
-    implied.push({ collection: 'shareholders', count: placeholders.length });
-  if (losses.length === 0 && failingEntries.length > 0) implied.push({ collection: 'transactions' });
-  const lines = [...losses, ...implied].map((loss) => describeLoss(loss, notation));
-  return isLastChangeInDoubt ? [...lines, 'Whether the last change was saved: check it'] : lines;
+  const lines = allLosses(remnant).map((loss) => describeLoss(loss, notation));
+  return remnant.isLastChangeInDoubt ? [...lines, 'Whether the last change was saved: check it'] : lines;
 }
 
 /** One line for each thing that going on does. */
 export function describeGoingOn(
-  { sound, placeholders, failingEntries, unarchived }: Remnant,
+  { found, sound, losses, gap, placeholders, failingEntries, unarchived, overwritten }: Remnant,
   marks: Marks,
 ): string[] {
   const some = ({ length }: readonly unknown[], one: string, many: string): string | false =>
     length > 0 && `${formatCount(length, marks)} ${length === 1 ? one : many}`;
+  const unreadable = overwritten.map((name) =>
+    name === 'commit' ? 'record of the last save' : COLLECTION_NAMES[name],
+  );
   return [
     some(
       failingEntries,
@@ -99,8 +110,19 @@ export function describeGoingOn(
       'archived shareholder is left with shares, and is unarchived.',
       'archived shareholders are left with shares, and are unarchived.',
     ),
+    some(
+      without(found.settlements, sound.settlements),
+      'settlement of a lost distribution moves to Corrections.',
+      'settlements of lost distributions move to Corrections.',
+    ),
+    losses.some(({ collection }) => collection === 'settlements') &&
+      'What the lost settlements settled will show as owed again. Record them again, and do not pay twice.',
+    !!gap &&
+      'Until you call the ledger mended, every screen says that it is not, and no dividend or issue to all can be saved.',
     !sound.capital && 'You enter the capital profile again.',
-    'The damaged data stays on this phone, set aside.',
+    unreadable.length > 0
+      ? `The stored ${unreadable.join(' and ')} cannot be read, and so cannot be copied aside. Going on writes over that data for good, though it may be intact. Restart the phone and tap Retry first.`
+      : 'The damaged data stays on this phone, set aside.',
   ].filter((line) => line !== false);
 }
 
@@ -118,13 +140,10 @@ export function describeQuestion(
   marks: Marks,
 ): { title: string; text: string; notice?: string } {
   const lost = missing.length > 0 ? ['Missing:', ...missing].join('\n• ') : `${NOTHING_MISSING}.`;
-  const lacksEntries =
-    remnant.failingEntries.length > 0 ||
-    remnant.losses.some(({ collection }) => collection === 'transactions');
   return {
     title: 'Go on with what is left?',
     text: [lost, ...describeGoingOn(remnant, marks)].join('\n\n'),
-    notice: lacksEntries
+    notice: remnant.gap
       ? 'Balances will be wrong until the missing transactions are entered again.'
       : undefined,
   };

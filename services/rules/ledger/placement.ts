@@ -1,9 +1,9 @@
 // Where an entry goes among the others of its date.
-import { compareText, inOrder } from '../ordering';
+import { compareText, countWhile, inOrder, insertInOrder } from '../ordering';
 import type { Ledger, ShareTransaction } from '../records';
 import { splicedLedger } from './columns';
 import { changeFor } from './entry';
-import { countBefore, countThrough } from './order';
+import { byLedgerOrder, countBefore, countThrough, countUntil } from './order';
 import { replay, type Replay } from './replay';
 
 export type Unplaced = Omit<ShareTransaction, 'seq'>;
@@ -36,33 +36,54 @@ export function placedLast(ledger: Ledger, entries: readonly Unplaced[]): Ledger
   return splicedLedger(ledger, start, end - start, stretch);
 }
 
-/** Puts an entry back at its own seq: before one that has taken that seq since, or with `'after'` behind it. */
-export function placedBySeq(ledger: Ledger, entry: ShareTransaction, side: 'before' | 'after'): Ledger {
-  const { date, seq } = entry;
-  return placedAt(ledger, countBefore(ledger, { date, seq: side === 'after' ? seq + 1 : seq }), entry, seq);
-}
+type Placement = { ledger: Ledger; result: Replay };
 
 /**
- * Puts an entry at the latest place on its date at which the ledger is valid. Two tries are enough. An earlier
- * place helps only if the entry funds one that fails on that date, and no place does better than just before it.
+ * Puts an entry at its own seq, or without one last on its date. If the ledger is not valid that way, it takes
+ * the nearest place on its date at which it is: later if the entry lacks shares, or earlier if another needs its.
  */
-export function placedLatestValid(
+export function placedNearestValid(
   ledger: Ledger,
-  entry: Unplaced,
+  entry: Unplaced & { seq?: number },
   authorized: number,
-): { ledger: Ledger; result: Replay } {
-  const tryOut = (placed: Ledger): { ledger: Ledger; result: Replay } => ({
-    ledger: placed,
-    result: replay(placed, authorized),
-  });
-  const last = tryOut(placedLast(ledger, [entry]));
-  if (last.result.ok) return last;
-  const { fault } = last.result;
-  const fundsIt = fault.rule === 'overdrawn' && changeFor(fault.shareholderId, entry) > 0;
-  if (!fundsIt || fault.transaction.date !== entry.date) return last;
+): Placement {
+  const { date, seq } = entry;
+  function tryAt(index: number, leastSeq?: number): Placement {
+    const placed = placedAt(ledger, index, entry, leastSeq);
+    return { ledger: placed, result: replay(placed, authorized) };
+  }
+  // 1 where a later place would help, and −1 where an earlier one would.
+  const pullOn = ({ result }: Placement): number =>
+    !result.ok && result.fault.rule === 'overdrawn' && result.fault.transaction.date === date
+      ? -Math.sign(changeFor(result.fault.shareholderId, entry))
+      : 0;
 
-  const earlier = tryOut(placedAt(ledger, countBefore(ledger, fault.transaction), entry));
-  return !earlier.result.ok && earlier.result.fault.transactionId === entry.id ? last : earlier;
+  const wanted = countBefore(ledger, { date, seq: seq ?? Infinity });
+  const first = tryAt(wanted, seq);
+  const pull = pullOn(first);
+  const room = pull > 0 ? countThrough(ledger, date) - wanted : wanted - countUntil(ledger, date);
+  if (pull === 0 || room === 0) return first;
+
+  const places = Array.from({ length: room }, (_, step) => wanted + pull * (step + 1));
+  const nearest = tryAt(
+    places[
+      Math.min(
+        room - 1,
+        countWhile(places, (index) => pullOn(tryAt(index)) === pull),
+      )
+    ],
+  );
+  return pullOn(nearest) > 0 && pull < 0 ? first : nearest;
+}
+
+/** Puts entries back at their own seqs, each before one that has taken its seq since. */
+export function placedBySeq(ledger: Ledger, entries: Ledger): Ledger {
+  const placed = insertInOrder(inOrder(entries, byLedgerOrder), ledger, byLedgerOrder);
+  placed.forEach((entry, index) => {
+    const least = seqAfter(placed[index - 1], entry.date);
+    if (entry.seq < least) placed[index] = { ...entry, seq: least };
+  });
+  return placed;
 }
 
 export function canMove(ledger: Ledger, index: number, direction: Direction): boolean {

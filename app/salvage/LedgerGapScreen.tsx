@@ -1,0 +1,65 @@
+import { useMemo, type ReactElement } from 'react';
+
+import { AppText } from '@/components/base/AppText';
+import { Button } from '@/components/base/Button';
+import { Fact } from '@/components/base/Fact';
+import { Page } from '@/components/base/Page';
+import { Surface } from '@/components/base/Surface';
+import { useRegisterState } from '@/contexts/RegisterContext';
+import { showSuccess } from '@/contexts/Toast';
+import { useCommands } from '@/hooks/base/useCommands';
+import { useFigures } from '@/hooks/base/useFigures';
+import type { ScreenProps } from '@/navigation/routes';
+import { callLedgerMended, putAllBack, setAsideIn } from '@/services/register';
+
+const MENDED =
+  'Say so only when every missing transaction is in the ledger again. The warning goes, and dividends are checked against the ledger as it is.';
+
+export function LedgerGapScreen({ navigation }: ScreenProps<'LedgerGap'>): ReactElement {
+  const state = useRegisterState();
+  const { count, countOf } = useFigures();
+  const { run, refusal } = useCommands();
+  const { waiting, enteredAnew } = useMemo(() => setAsideIn(state), [state]);
+
+  const restore = (): Promise<void> =>
+    run(() => putAllBack, {
+      onDone: (change) =>
+        showSuccess(
+          `Put back: ${countOf(change.state.transactions.length - state.transactions.length, 'transaction')}`,
+        ),
+    });
+  const notice =
+    waiting.length > 0
+      ? `Still set aside, and so not counted: ${countOf(waiting.length, 'transaction')}.`
+      : undefined;
+  const finish = (): Promise<void> =>
+    run(() => callLedgerMended, {
+      ask: { title: 'Is the ledger mended?', text: MENDED, notice, takesReason: true, yes: 'It is mended' },
+      onDone: () => showSuccess('The ledger is marked as mended'),
+    });
+
+  return (
+    <Page scrolls title="Mend the Ledger" onBack={navigation.goBack} refusal={refusal}>
+      <Surface>
+        <AppText kind="strong">1. Enter or paste what is missing, on Ledger</AppText>
+        {state.gaps
+          .flatMap(({ losses }) => losses)
+          .map((line, index) => (
+            <AppText key={index} selectable>
+              {line}
+            </AppText>
+          ))}
+      </Surface>
+      <Surface>
+        <AppText kind="strong">2. Put back what was set aside</AppText>
+        <Fact label="Still set aside" value={count(waiting.length)} />
+        {enteredAnew > 0 && <Fact label="Entered anew, and so left out" value={count(enteredAnew)} />}
+        <Button label="Put all back" disabled={waiting.length === 0} onPress={restore} />
+      </Surface>
+      <Surface>
+        <AppText kind="strong">3. Check the holdings against your papers</AppText>
+        <Button look="quiet" label="The ledger is mended" onPress={finish} />
+      </Surface>
+    </Page>
+  );
+}

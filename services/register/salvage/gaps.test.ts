@@ -1,0 +1,176 @@
+import * as fc from 'fast-check';
+
+import { finished, replayLedger } from '@/services/rules';
+import { PAID } from '@/tests/damagedRegister';
+import {
+  diskWith,
+  FakeStorage,
+  keysWithSpare,
+  repositoryOn,
+  VALUE_DAMAGE,
+  withPairDamaged,
+} from '@/tests/fakeStorage';
+import { samplePhone } from '@/tests/openSample';
+import { open, salvage } from '@/tests/salvaging';
+import { buyback, company, ENGLISH, issue, times, transactionsOf, transfer } from '@/tests/samples';
+
+import * as service from '..';
+
+const NAMES = times(8, (index) => `Member ${index}`);
+
+/** A valid ledger in several parts, in which holders often sell all that they have. */
+function busyLedger(seed, perDay) {
+  const held = new Map();
+  return fc
+    .sample(fc.noBias(fc.tuple(fc.nat(7), fc.nat(7), fc.nat(9999))), { seed, numRuns: 240 })
+    .map(([a, b, roll], index) => {
+      const date = new Date(Date.UTC(2020, 0, 1 + Math.floor(index / perDay))).toISOString().slice(0, 10);
+      const [from, to, more] = [NAMES[a], NAMES[b], { reference: 'x'.repeat(500) }];
+      const isIssue = !held.get(from) || roll % 10 === 0;
+      const quantity = isIssue ? 1000 + roll : roll % 3 ? 1 + (roll % held.get(from)) : held.get(from);
+      if (!isIssue) held.set(from, held.get(from) - quantity);
+      if (isIssue || a !== b) held.set(to, (held.get(to) ?? 0) + quantity);
+      if (isIssue) return issue(date, to, quantity, more);
+      return a === b ? buyback(date, from, quantity, more) : transfer(date, from, to, quantity, more);
+    });
+}
+
+async function goneOnFrom(storage) {
+  const phone = samplePhone();
+  const salvaged = await salvage(repositoryOn(storage), phone);
+  await salvaged.goOn();
+  const after = Object.assign(storage.restarted(), { unreadable: storage.unreadable });
+  return { salvaged, after, ...(await open(after, phone)) };
+}
+
+test('after any part of the ledger is lost, entering it again and putting all back restores every balance', async () => {
+  const seen = { parts: 0, displaced: 0 };
+  for (const [seed, perDay] of [1, 7, 50, 240, 3, 20].entries()) {
+    const original = company({
+      capital: { authorizedCapital: '9999999' },
+      holders: NAMES,
+      entries: busyLedger(seed, perDay),
+    });
+    const whole = new FakeStorage(await diskWith(original));
+    for (const key of keysWithSpare(whole).filter((each) => each.includes('/part/'))) {
+      const { salvaged, register } = await goneOnFrom(withPairDamaged(whole, key));
+      const lost = original.transactions.filter(
+        ({ id }) => !service.entryById(salvaged.found.transactions, id),
+      );
+      for (const entry of lost) expect((await register.run(service.addEntry(entry))).refusal).toBeUndefined();
+      seen.parts++;
+      seen.displaced +=
+        service.setAsideIn(register.current()).waiting.length - salvaged.failingEntries.length;
+      await register.run(service.putAllBack);
+
+      const state = register.current();
+      expect(service.setAsideIn(state)).toEqual({ waiting: [], enteredAnew: 0 });
+      for (const date of new Set(original.transactions.map((entry) => entry.date))) {
+        expect(service.positionOn(state, date).balances).toEqual(
+          replayLedger(original.transactions, state.authorized, date).balances,
+        );
+      }
+    }
+  }
+  expect(Math.min(...Object.values(seen))).toBeGreaterThan(10);
+});
+
+const UNFUNDED = {
+  ...PAID,
+  transactions: transactionsOf([4, 3, 3].map((quantity) => transfer('2024-02-01', 'A', 'B', quantity))),
+};
+
+test('until the ledger is called mended, no difference is claimed and no dividend or issue to all is saved', async () => {
+  const { register } = await goneOnFrom(new FakeStorage(await diskWith(UNFUNDED)));
+  const { state } = await register.run(service.addEntry({ ...PAID.transactions[0], quantity: 11 }));
+  expect(state.gaps).toMatchObject([{ losses: ['An unknown number of transactions'] }]);
+  expect(finished(service.reviewing(state)).size).toBe(0);
+  const offer = { ratio: { newShares: 1, perHeld: 1 }, lowerings: new Map(), marks: ENGLISH };
+  for (const command of [
+    service.confirmDistribution(
+      service.previewDistribution(state, { recordDate: '2025-01-01', poolMinor: 5 }),
+    ),
+    service.issueToAll(service.allot(service.capTable(state, state.position), offer), {
+      recordDate: '2025-01-01',
+      issueDate: '2025-01-01',
+    }),
+    service.settle('d', 'paid', { date: '2025-01-01' }),
+  ]) {
+    expect((await register.run(command)).refusal).toEqual({ rule: 'ledger-incomplete' });
+  }
+  const mended = (await register.run(service.callLedgerMended)).state;
+  expect([finished(service.reviewing(mended)).size, mended.corrections.at(-1).kind]).toEqual([
+    1,
+    'ledger-mended',
+  ]);
+});
+
+test('putting all back leaves out those that were entered anew, and those that do not add up yet', async () => {
+  const { register } = await goneOnFrom(new FakeStorage(await diskWith(UNFUNDED)));
+  const quantities = () =>
+    register
+      .current()
+      .transactions.map(({ quantity }) => quantity)
+      .sort();
+  expect((await register.run(service.putAllBack)).refusal).toEqual({ rule: 'none-replays' });
+  await register.run(
+    service.addEntries([{ ...PAID.transactions[0], quantity: 7 }, UNFUNDED.transactions[1]]),
+  );
+  await register.run(service.putAllBack);
+  expect(quantities()).toEqual([3, 4, 7]);
+  await register.run(service.addEntry({ ...PAID.transactions[0], quantity: 9 }));
+  await register.run(service.putAllBack);
+  expect(quantities()).toEqual([3, 3, 4, 7, 9]);
+  expect(service.setAsideIn(register.current())).toEqual({ waiting: [], enteredAnew: 1 });
+});
+
+describe('when both copies of a small ledger give read errors', () => {
+  async function salvagedLedger() {
+    const storage = withPairDamaged(
+      new FakeStorage(await diskWith(PAID)),
+      'register/transactions',
+      VALUE_DAMAGE.unreadable,
+    );
+    return { storage, salvaged: await salvage(repositoryOn(storage)) };
+  }
+
+  test('going on reads again, and writes nothing if they can now be read', async () => {
+    const { storage, salvaged } = await salvagedLedger();
+    storage.unreadable.clear();
+    await salvaged.goOn();
+    expect(storage.writes).toBe(0);
+    expect((await open(storage)).register.current()).toMatchObject({
+      transactions: PAID.transactions,
+      gaps: [],
+    });
+  });
+
+  test('the question says that going on writes over them', async () => {
+    const { salvaged } = await salvagedLedger();
+    const { text } = service.describeQuestion(salvaged, salvaged.missing, ENGLISH);
+    expect(text).toContain(
+      'The stored transactions cannot be read, and so cannot be copied aside. Going on writes over',
+    );
+    expect(text).not.toContain('stays on this phone');
+  });
+});
+
+test.each(['garbled', 'unreadable'])('a part that was set aside as %s can be erased', async (how) => {
+  const whole = new FakeStorage(
+    await diskWith(company({ holders: times(400, (index) => `Member ${index}.`) })),
+  );
+  const key = keysWithSpare(whole).find(
+    (each) => each.includes('/part/') && whole.disk.get(each).includes('Member 0.'),
+  );
+  const { register, after } = await goneOnFrom(withPairDamaged(whole, key, VALUE_DAMAGE[how]));
+  const traces = async () => [
+    await register.hasSetAside(),
+    [...after.disk.values()].join().includes('Member 0.'),
+  ];
+  expect(await traces()).toEqual([true, true]);
+  await register.eraseSetAside();
+  expect(await traces()).toEqual([false, false]);
+  expect((await open(after.restarted())).register.current().shareholders).toEqual(
+    register.current().shareholders,
+  );
+});
