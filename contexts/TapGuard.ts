@@ -1,15 +1,14 @@
 import { createContext, useContext, useSyncExternalStore } from 'react';
 import type { GestureResponderEvent } from 'react-native';
 
+import { observable, type Observable } from '@/services/observable';
 import { size } from '@/theme';
 
 type Spot = { x: number; y: number };
 type Guarded = { spot?: Spot; isSaving: boolean };
 
 /** Knows where the last tap fell and whether a change is being saved: the two reasons to ignore a tap. */
-export type TapGuard = {
-  current(): Guarded;
-  subscribe(listener: () => void): () => void;
+export type TapGuard = Observable<Guarded> & {
   /** Whether a tap counts. One that does guards its spot until `release`. */
   admits(tap: GestureResponderEvent): boolean;
   release(): void;
@@ -21,22 +20,13 @@ export type TapGuard = {
 };
 
 export function createTapGuard(): TapGuard {
-  const listeners = new Set<() => void>();
-  let guarded: Guarded = { isSaving: false };
-
-  function update(change: Partial<Guarded>): void {
-    guarded = { ...guarded, ...change };
-    listeners.forEach((listener) => listener());
-  }
+  const [guarded, replace] = observable<Guarded>({ isSaving: false });
+  const update = (change: Partial<Guarded>): void => replace({ ...guarded.current(), ...change });
 
   return {
-    current: () => guarded,
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    ...guarded,
     admits({ nativeEvent: { pageX: x, pageY: y } }) {
-      const { spot, isSaving } = guarded;
+      const { spot, isSaving } = guarded.current();
       const isRepeat = spot && Math.max(Math.abs(x - spot.x), Math.abs(y - spot.y)) <= size.finger;
       if (isSaving || isRepeat) return false;
       // A key or a screen reader presses at no spot.

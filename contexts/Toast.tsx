@@ -1,26 +1,45 @@
-import type { ReactElement } from 'react';
+import { useSyncExternalStore, type ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 import FlashMessage, { hideMessage, showMessage } from 'react-native-flash-message';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { corner, lift, palette, size, space, tones, typography, type Tone } from '@/theme';
+import { observable } from '@/services/observable';
+import { corner, lift, palette, size, space, tones, typography } from '@/theme';
 
 export const NOTHING_CHANGED = 'Nothing was changed';
 
 const SHOWN_MS = 5000;
 const UNDER_TITLE_CARD = space.medium + size.bar + space.tight;
 
-function show(message: string, tone: Tone): void {
-  showMessage({ message, backgroundColor: tones[tone].ink, color: palette.onAccent });
+const [success, replaceSuccess] = observable<string | undefined>(undefined);
+let expiry: ReturnType<typeof setTimeout> | undefined;
+
+function setSuccess(message?: string): void {
+  clearTimeout(expiry);
+  if (message) expiry = setTimeout(() => setSuccess(), SHOWN_MS);
+  replaceSuccess(message);
+}
+
+/** What was saved last. Each page makes room for it, so that it covers no control. */
+export const useSuccess = (): string | undefined => useSyncExternalStore(success.subscribe, success.current);
+
+/** Says what was saved, since the record may be out of view. */
+export function showSuccess(message: string): void {
+  setSuccess(message);
   AccessibilityInfo.announceForAccessibility(message);
 }
 
-/** Says what was saved, since the record may be out of view. */
-export const showSuccess = (message: string): void => show(message, 'green');
-export const showFailure = (message: string): void => show(message, 'red');
-export const hideToast = (): void => hideMessage();
+export function showFailure(message: string): void {
+  showMessage({ message, backgroundColor: tones.red.ink, color: palette.onAccent });
+  AccessibilityInfo.announceForAccessibility(message);
+}
 
-/** A toast leaves Back and the title's actions clear, and taps pass through it. */
+export function hideToast(): void {
+  setSuccess();
+  hideMessage();
+}
+
+/** The toast of a failure leaves Back and the title's actions clear, and taps pass through it. */
 export function ToastHost(): ReactElement {
   const { top } = useSafeAreaInsets();
   return (

@@ -9,10 +9,10 @@ import { scaleFonts } from './fontScale';
 /** The texts of each element, top to bottom. FlashList recycles cells, so the DOM's order says nothing. */
 function readLines(elements) {
   const textsIn = (node) =>
-    node.nodeType === Node.TEXT_NODE
-      ? [node.data]
-      : node.ariaHidden === 'true'
-        ? []
+    node.ariaHidden === 'true'
+      ? []
+      : node.nodeType === Node.TEXT_NODE || node.dir === 'auto'
+        ? [node.textContent]
         : [...node.childNodes].flatMap(textsIn);
   const topOf = (element) => element.getBoundingClientRect().top;
   return elements.sort((a, b) => topOf(a) - topOf(b)).map((element) => textsIn(element).join(' | '));

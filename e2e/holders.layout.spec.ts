@@ -51,6 +51,7 @@ async function tour(user, look) {
   await user.taps('Corrections, 1');
   await look('corrections');
   await user.taps('Overview');
+  await user.taps('Edit');
   await user.taps('Merge into another');
   await look('merge-choice');
   await user.list().getByTestId('row').first().click();

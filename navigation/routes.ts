@@ -12,8 +12,8 @@ export type Routes = {
   CurrencyPicker: { current: string; returnTo: 'CapitalSettings' | 'EarlierCapital' };
   /** `date`: the past date that Register was showing. */
   ShareholderDetail: { id: string; date?: string };
-  /** `forParty`: the new holder goes back into the transaction being entered. `name` starts the form. */
-  ShareholderForm: { id?: string; forParty?: Party; name?: string } | undefined;
+  /** `forParty`: the new holder goes back into the transaction being entered. `sought` is a search that found no one. */
+  ShareholderForm: { id?: string; forParty?: Party; sought?: string } | undefined;
   HolderPicker: { party: Party; date: string; editedId?: string };
   TransactionDetail: { id: string };
   TransactionForm:

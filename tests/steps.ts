@@ -69,9 +69,13 @@ export async function editsEntry(user, text) {
   await user.taps('Edit');
 }
 
-export async function deletesEntry(user, text) {
+export async function asksToDeleteEntry(user, text) {
   await opensEntry(user, text);
   await user.taps('Delete transaction');
+}
+
+export async function deletesEntry(user, text) {
+  await asksToDeleteEntry(user, text);
   await user.taps('Delete');
 }
 
@@ -96,5 +100,6 @@ export async function seesRegister(user, facts, rows) {
 
 export async function beginsMerge(user, name) {
   await opensHolder(user, name);
+  await user.taps('Edit');
   await user.taps('Merge into another');
 }

@@ -11,9 +11,9 @@ import { NoMatch } from '@/components/search/NoMatch';
 import { useRegisterState } from '@/contexts/RegisterContext';
 import { useNotation } from '@/hooks/base/useNotation';
 import { useCorrections } from '@/hooks/corrections/useCorrections';
-import { useSearch } from '@/hooks/search/useSearch';
+import { useFilter } from '@/hooks/search/useSearch';
 import type { ScreenProps } from '@/navigation/routes';
-import { correctionTermsIn } from '@/services/register';
+import { correctionHoldsIn } from '@/services/register';
 import type { Correction } from '@/services/rules';
 
 const ADVICE = 'a name, a figure, a reason, a word such as deleted, or a date such as 2024-03';
@@ -24,8 +24,8 @@ export function CorrectionsScreen({ navigation, route }: ScreenProps<'Correction
   const notation = useNotation();
   const [typed, setTyped] = useState('');
   const corrections = useCorrections(route.params?.recordId);
-  const termsOf = useMemo(() => correctionTermsIn(state, notation), [state, notation]);
-  const search = useSearch(corrections ?? NONE_FOUND_YET, typed, termsOf);
+  const holds = useMemo(() => correctionHoldsIn(state, notation), [state, notation]);
+  const search = useFilter(corrections ?? NONE_FOUND_YET, typed, holds);
 
   if (!corrections?.length) {
     return (

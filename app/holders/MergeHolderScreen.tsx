@@ -9,7 +9,7 @@ import { SurvivorPicker } from '@/components/holders/SurvivorPicker';
 import { useRegisterState } from '@/contexts/RegisterContext';
 import { useMerge } from '@/hooks/holders/useMerge';
 import type { ScreenProps } from '@/navigation/routes';
-import { holderById, nameAndNumber } from '@/services/register';
+import { describeMerge, holderById, nameAndNumber } from '@/services/register';
 
 export function MergeHolderScreen({ navigation, route }: ScreenProps<'MergeHolder'>): ReactElement {
   const { id } = route.params;
@@ -29,6 +29,7 @@ export function MergeHolderScreen({ navigation, route }: ScreenProps<'MergeHolde
     <Page
       title="Merge"
       onBack={startOver}
+      notice={describeMerge(plan).notice}
       refusal={refusal}
       footer={<Button label="Merge" onPress={() => confirm(plan)} />}
     >

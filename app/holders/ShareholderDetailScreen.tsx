@@ -94,7 +94,7 @@ export function ShareholderDetailScreen({
       <HolderActions
         holder={holder}
         run={run}
-        onMerge={() => navigation.navigate('MergeHolder', { id })}
+
         onDeleted={navigation.goBack}
       />
     </>

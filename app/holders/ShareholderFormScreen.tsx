@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { AppText } from '@/components/base/AppText';
 import { Button } from '@/components/base/Button';
 import { Segments } from '@/components/base/Segments';
 import { Surface } from '@/components/base/Surface';
@@ -16,7 +17,7 @@ const OLD_NAME_CHOICES = [
 ];
 
 export function ShareholderFormScreen(props: ScreenProps<'ShareholderForm'>): ReactElement {
-  const { form, isNew, replacedName, namesakeNotice, offeredNumber, save, saveAndAdd } =
+  const { form, isNew, replacedName, namesakeNotice, removalNote, merge, save, saveAndAdd } =
     useShareholderForm(props);
   const { field } = form;
 
@@ -50,16 +51,11 @@ export function ShareholderFormScreen(props: ScreenProps<'ShareholderForm'>): Re
         <TextField
           label="Registration number"
           kind="code"
+          selectTextOnFocus={isNew}
           field={field('registrationNumber')}
           next={field('email')}
         />
-        {offeredNumber && (
-          <Button
-            look="quiet"
-            label={`Use ${offeredNumber}`}
-            onPress={() => form.set('registrationNumber', offeredNumber)}
-          />
-        )}
+
         <TextField label="Email" optional kind="email" field={field('email')} next={field('address')} />
         <TextField label="Address" optional kind="lines" field={field('address')} />
         {!isNew && (
@@ -73,6 +69,12 @@ export function ShareholderFormScreen(props: ScreenProps<'ShareholderForm'>): Re
         )}
         <TextField label="Notes" optional kind="prose" field={field('notes')} />
       </Surface>
+      {merge && <Button look="quiet" label="Merge into another" onPress={merge} />}
+      {removalNote && (
+        <AppText kind="small" muted>
+          {removalNote}
+        </AppText>
+      )}
     </FormPage>
   );
 }

@@ -1,6 +1,6 @@
 import { useMemo, useState, type ReactElement } from 'react';
 
-import { Button, FloatingButton, IconButton } from '@/components/base/Button';
+import { Button, FloatingButton, TextButton } from '@/components/base/Button';
 import { EmptyState } from '@/components/base/EmptyState';
 import { Page } from '@/components/base/Page';
 import { RecordList } from '@/components/base/RecordList';
@@ -18,6 +18,7 @@ import {
   sortedHoldings,
   type HolderFilter,
   type HolderSort,
+  type Holding,
 } from '@/services/register';
 
 const FILTERS = [
@@ -29,18 +30,25 @@ const FILTERS = [
 
 const SORTS = [
   { value: 'name', label: 'Name' },
+  { value: 'number', label: 'Number' },
   { value: 'balance', label: 'Balance' },
-  { value: 'created', label: 'Date created' },
+  { value: 'created', label: 'Created' },
 ] as const;
 
 export function ShareholdersScreen({ navigation }: TabProps): ReactElement {
   const state = useFirstFigures();
   const { count } = useFigures();
   const [typed, setTyped] = useState('');
-  const [filter, setFilter] = useState<HolderFilter>('all');
+  const [chosen, setFilter] = useState<HolderFilter>('all');
   const [sort, setSort] = useState<HolderSort>('name');
   const holdings = useMemo(() => sortedHoldings(state, sort), [state, sort]);
   const { found, query, pending } = useSearch(holdings, typed, holdingTermsOf);
+  const offered = useMemo(() => {
+    const everyone = groupByStanding(holdings);
+    const tellsApart = ({ length }: readonly Holding[]): boolean => length > 0 && length < holdings.length;
+    return FILTERS.filter(({ value }) => value === 'all' || tellsApart(everyone[value]));
+  }, [holdings]);
+  const filter = offered.some(({ value }) => value === chosen) ? chosen : 'all';
   const groups = useMemo(() => groupByStanding(found), [found]);
   const add = (): void => navigation.navigate('ShareholderForm');
   const paste = { label: 'Paste holders', onPress: () => navigation.navigate('Paste', { kind: 'holders' }) };
@@ -65,7 +73,7 @@ export function ShareholdersScreen({ navigation }: TabProps): ReactElement {
       return (
         <EmptyState icon="filter" title="No one under this filter" text="Choose All to see the others." />
       );
-    const addSought = (): void => navigation.navigate('ShareholderForm', { name: query.trim() });
+    const addSought = (): void => navigation.navigate('ShareholderForm', { sought: query });
     return (
       <NoMatch
         pending={pending}
@@ -76,12 +84,12 @@ export function ShareholdersScreen({ navigation }: TabProps): ReactElement {
     );
   }
 
-  const filters = FILTERS.map((option) => ({ ...option, count: count(groups[option.value].length) }));
+  const filters = offered.map((option) => ({ ...option, count: count(groups[option.value].length) }));
   return (
     <Page
       inTab
       title="Shareholders"
-      action={<IconButton icon="clipboard-outline" {...paste} />}
+      action={<TextButton label="Paste" name={paste.label} onPress={paste.onPress} />}
       floating={addButton}
     >
       <SearchBox label="Search name or number" value={typed} onChange={setTyped} />
@@ -90,7 +98,9 @@ export function ShareholdersScreen({ navigation }: TabProps): ReactElement {
         view={`${filter} ${sort} ${query}`}
         header={
           <>
-            <Segments label="Show" options={filters} value={filter} onChange={setFilter} />
+            {filters.length > 1 && (
+              <Segments label="Show" options={filters} value={filter} onChange={setFilter} />
+            )}
             <Segments label="Sort by" showsLabel options={SORTS} value={sort} onChange={setSort} />
           </>
         }

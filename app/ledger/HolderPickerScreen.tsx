@@ -10,8 +10,6 @@ import { SearchBox } from '@/components/base/SearchBox';
 import { Spinner } from '@/components/base/Spinner';
 import { HolderRow } from '@/components/holders/HolderRow';
 import { useRegisterState } from '@/contexts/RegisterContext';
-import { showSuccess } from '@/contexts/Toast';
-import { useCommands } from '@/hooks/base/useCommands';
 import { useSearch } from '@/hooks/search/useSearch';
 import type { ScreenProps } from '@/navigation/routes';
 import {
@@ -20,7 +18,6 @@ import {
   isSelectable,
   nameAndNumber,
   positionOn,
-  setArchived,
   type Holders,
 } from '@/services/register';
 import {
@@ -42,7 +39,6 @@ export function HolderPickerScreen({ navigation, route }: ScreenProps<'HolderPic
   const { party, date, editedId } = route.params;
   const state = useRegisterState();
   const { shareholders, transactions } = state;
-  const { run, refusal } = useCommands();
   const [typed, setTyped] = useState('');
   const edited = useMemo(() => entryById(transactions, editedId), [transactions, editedId]);
   const { found, query, pending } = useSearch(shareholders, typed, holderTermsOf);
@@ -52,17 +48,9 @@ export function HolderPickerScreen({ navigation, route }: ScreenProps<'HolderPic
   const choose = ({ id }: Shareholder): void =>
     navigation.popTo('TransactionForm', { picked: { party, holderId: id } }, { merge: true });
 
-  function unarchive(holder: Shareholder): void {
-    function onDone(): void {
-      showSuccess(`Unarchived ${nameAndNumber(holder)}`);
-      choose(holder);
-    }
-    void run(() => setArchived(holder.id, false), { onDone });
-  }
-
   function rowFor(holder: Shareholder): ReactElement {
     if (!isSelectable(holder, edited)) {
-      const action = { label: 'Unarchive and choose', onPress: () => unarchive(holder) };
+      const action = { label: 'Choose, and unarchive on saving', onPress: () => choose(holder) };
       return <Notice tone="amber" text={`${nameAndNumber(holder)} is archived.`} action={action} />;
     }
     const shares = balanceWithout(edited, holder.id, balanceOf(position, holder.id), closeOf(date));
@@ -70,7 +58,7 @@ export function HolderPickerScreen({ navigation, route }: ScreenProps<'HolderPic
   }
 
   return (
-    <Page title={party === 'from' ? 'From whom?' : 'To whom?'} onBack={navigation.goBack} refusal={refusal}>
+    <Page title={party === 'from' ? 'From whom?' : 'To whom?'} onBack={navigation.goBack}>
       <SearchBox label="Search name or number" value={typed} onChange={setTyped} />
       <RecordList
         view={query}
@@ -79,7 +67,7 @@ export function HolderPickerScreen({ navigation, route }: ScreenProps<'HolderPic
             <Button
               look="quiet"
               label="New shareholder"
-              onPress={() => navigation.navigate('ShareholderForm', { forParty: party, name: typed.trim() })}
+              onPress={() => navigation.navigate('ShareholderForm', { forParty: party, sought: typed })}
             />
             <AppText
               kind="small"

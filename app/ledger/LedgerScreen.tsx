@@ -1,10 +1,9 @@
 import { useState, type ReactElement } from 'react';
 
-import { Button, FloatingButton } from '@/components/base/Button';
+import { Button, FloatingButton, TextButton } from '@/components/base/Button';
 import { EmptyState } from '@/components/base/EmptyState';
 import { Page } from '@/components/base/Page';
 import { SearchBox } from '@/components/base/SearchBox';
-import { LedgerActions } from '@/components/ledger/LedgerActions';
 import { LedgerEntries, type TypeFilter } from '@/components/ledger/LedgerEntries';
 import { useFirstFigures } from '@/contexts/RegisterContext';
 import { useLedgerList } from '@/hooks/ledger/useLedgerList';
@@ -27,10 +26,10 @@ export function LedgerScreen({ navigation }: TabProps): ReactElement {
       scrolls={isEmpty}
       title="Ledger"
       action={
-        <LedgerActions
-          paste={isEmpty ? undefined : paste}
-          onCorrections={() => navigation.navigate('Corrections')}
-        />
+        <>
+          <TextButton label="Corrections" onPress={() => navigation.navigate('Corrections')} />
+          {!isEmpty && <TextButton label="Paste" name={paste.label} onPress={paste.onPress} />}
+        </>
       }
       floating={
         <FloatingButton

@@ -60,6 +60,10 @@ export function TransactionDetailScreen({
   return (
     <Page scrolls title="Transaction" onBack={navigation.goBack} refusal={refusal}>
       <EntryFacts entry={entry} order={order} />
+      <Button label="Edit" onPress={() => navigation.navigate('TransactionForm', { id })} />
+      {/* The question needs the saved dividends. */}
+      {isWhole(state) && <Button look="danger" label="Delete transaction" onPress={() => remove(state)} />}
+      <RecordHistory record={entry} />
       {order.of > 1 && (
         <ButtonRow>
           {(['earlier', 'later'] as const).map((direction) => (
@@ -73,10 +77,6 @@ export function TransactionDetailScreen({
           ))}
         </ButtonRow>
       )}
-      <Button label="Edit" onPress={() => navigation.navigate('TransactionForm', { id })} />
-      {/* The question needs the saved dividends. */}
-      {isWhole(state) && <Button look="danger" label="Delete transaction" onPress={() => remove(state)} />}
-      <RecordHistory record={entry} />
       <BatchRemoval batchId={entry.batchId} run={run} onRemoved={navigation.goBack} />
     </Page>
   );

@@ -7,14 +7,17 @@ import { ChoiceField } from '@/components/form/ChoiceField';
 import { DateField } from '@/components/form/DateField';
 import { FormPage } from '@/components/form/FormPage';
 import { TextField } from '@/components/form/TextField';
+import { WithOption } from '@/components/form/WithOption';
 import { TYPE_OPTIONS } from '@/components/ledger/EntryRow';
+import { useFigures } from '@/hooks/base/useFigures';
 import { useEntryForm } from '@/hooks/ledger/useEntryForm';
 import type { ScreenProps } from '@/navigation/routes';
 import { PARTIES, type Party } from '@/services/rules';
 
 export function TransactionFormScreen(props: ScreenProps<'TransactionForm'>): ReactElement {
   const entry = useEntryForm(props);
-  const { field, status } = entry.form;
+  const { field, set, status } = entry.form;
+  const { count } = useFigures();
 
   const partyField = (party: Party, label: string, hint?: string): ReactElement | false =>
     PARTIES[entry.type][party] && (
@@ -42,14 +45,20 @@ export function TransactionFormScreen(props: ScreenProps<'TransactionForm'>): Re
         <DateField label="Date" field={field('date')} />
         {partyField('from', 'From', entry.supply)}
         {partyField('to', 'To', entry.type === 'issue' ? entry.supply : undefined)}
-        {entry.issueToAll && <Button look="quiet" label="Issue to all holders" onPress={entry.issueToAll} />}
-        <TextField
-          label="Quantity"
-          kind="count"
-          hint={entry.quantityHint}
-          field={field('quantity')}
-          next={field('pricePerShare')}
-        />
+
+        <WithOption
+          label="All"
+          isNarrow
+          onPress={entry.available ? () => set('quantity', count(entry.available!)) : undefined}
+        >
+          <TextField
+            label="Quantity"
+            kind="count"
+            hint={entry.quantityHint}
+            field={field('quantity')}
+            next={field('pricePerShare')}
+          />
+        </WithOption>
         <TextField
           label="Price per share"
           optional
@@ -69,6 +78,7 @@ export function TransactionFormScreen(props: ScreenProps<'TransactionForm'>): Re
         )}
         <TextField label="Reference / notes" optional kind="prose" field={field('reference')} />
       </Surface>
+      {entry.issueToAll && <Button look="quiet" label="Issue to all holders" onPress={entry.issueToAll} />}
     </FormPage>
   );
 }

@@ -35,7 +35,10 @@ export function LedgerGapScreen({ navigation }: ScreenProps<'LedgerGap'>): React
   const finish = (): Promise<void> =>
     run(() => callLedgerMended, {
       ask: { title: 'Is the ledger mended?', text: MENDED, notice, takesReason: true, yes: 'It is mended' },
-      onDone: () => showSuccess('The ledger is marked as mended'),
+      onDone() {
+        showSuccess('The ledger is marked as mended');
+        navigation.goBack();
+      },
     });
 
   return (

@@ -83,9 +83,7 @@ const styles = StyleSheet.create({
   text: { paddingHorizontal: space.small },
   floating: {
     position: 'absolute',
-    // In the middle, since figures stand on the right.
-    left: '50%',
-    marginLeft: -size.floating / 2,
+    right: space.gutter,
     bottom: space.gutter,
     width: size.floating,
     height: size.floating,

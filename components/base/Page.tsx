@@ -4,8 +4,9 @@ import { SafeAreaView, type Edge } from 'react-native-safe-area-context';
 
 import { FooterContext } from '@/contexts/FooterContext';
 import { useGuarded } from '@/contexts/TapGuard';
+import { useSuccess } from '@/contexts/Toast';
 import type { RefusalWords } from '@/hooks/base/useCommands';
-import { palette, size, space } from '@/theme';
+import { corner, palette, size, space, tones } from '@/theme';
 
 import { AppText } from './AppText';
 import { IconButton } from './Button';
@@ -38,6 +39,25 @@ function SavingSign(): ReactElement | false {
     useGuarded('isSaving') && (
       <View style={styles.saving}>
         <Spinner label="Saving…" />
+      </View>
+    )
+  );
+}
+
+function SuccessNote({ isBesideButton }: { isBesideButton: boolean }): ReactNode {
+  const message = useSuccess();
+  return (
+    message && (
+      <View testID="saved" style={[styles.success, isBesideButton && styles.besideButton]}>
+        <AppText
+          testID="folded"
+          kind="label"
+          color={palette.onAccent}
+          numberOfLines={4}
+          maxFontSizeMultiplier={1.3}
+        >
+          {message}
+        </AppText>
       </View>
     )
   );
@@ -84,6 +104,7 @@ export function Page({
               children
             )}
           </FooterContext>
+          <SuccessNote isBesideButton={!!floating} />
           {floating}
         </View>
         {(footer || notice || refusal) && (
@@ -118,6 +139,14 @@ const styles = StyleSheet.create({
   title: { flex: 1 },
   saving: { position: 'absolute', right: space.tight, backgroundColor: palette.card },
   body: { flex: 1 },
+  success: {
+    marginHorizontal: space.gutter,
+    marginVertical: space.small,
+    padding: space.medium,
+    borderRadius: corner.control,
+    backgroundColor: tones.green.ink,
+  },
+  besideButton: { marginRight: space.gutter + size.floating + space.small },
   inset: { marginLeft: space.medium },
   toolbar: { paddingHorizontal: space.gutter, paddingTop: space.tight, paddingBottom: space.small },
 });

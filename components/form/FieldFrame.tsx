@@ -7,6 +7,8 @@ import { corner, palette, size, space, tones } from '@/theme';
 export type FieldWords = {
   label: string;
   optional?: boolean;
+  /** The label stands beside the input, where height is scarce. */
+  isInline?: boolean;
   /** Shown beneath the field, unless it has an error. */
   hint?: string;
 };
@@ -15,6 +17,7 @@ export type FrameProps = FieldWords & { error?: string; frameRef?: Ref<HostInsta
 export function FieldFrame({
   label,
   optional,
+  isInline,
   hint,
   error,
   frameRef,
@@ -22,10 +25,12 @@ export function FieldFrame({
 }: FrameProps & { children: ReactNode }): ReactElement {
   return (
     <View ref={frameRef} style={styles.field}>
-      <AppText kind="label" muted>
-        {optional ? `${label} (optional)` : label}
-      </AppText>
-      {children}
+      <View style={isInline ? styles.inline : styles.field}>
+        <AppText kind="label" muted maxFontSizeMultiplier={isInline ? 1.3 : undefined}>
+          {optional ? `${label} (optional)` : label}
+        </AppText>
+        {children}
+      </View>
       {error ? (
         <AppText kind="small" role="alert" color={tones.red.ink}>
           {error}
@@ -53,4 +58,5 @@ export const fieldBox = (error?: string): FieldBox => ({
 
 const styles = StyleSheet.create({
   field: { gap: space.tight },
+  inline: { flexDirection: 'row', alignItems: 'center', gap: space.small },
 });

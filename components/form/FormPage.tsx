@@ -5,7 +5,6 @@ import { AppText } from '@/components/base/AppText';
 import { Button, ButtonRow } from '@/components/base/Button';
 import { Notice } from '@/components/base/Notice';
 import { Page, pageContent } from '@/components/base/Page';
-import { Surface } from '@/components/base/Surface';
 import type { FormStatus } from '@/hooks/form/useRecordForm';
 
 import { FormScroller } from './FormScroller';
@@ -23,7 +22,19 @@ type Props = FormStatus & {
 };
 
 export function FormPage(props: Props): ReactElement {
-  const { title, onBack, notice, refusal, added, reason, onSave, onSaveAndAdd, summary, children } = props;
+  const {
+    title,
+    onBack,
+    notice,
+    refusal,
+    added,
+    isAwaitingNext,
+    reason,
+    onSave,
+    onSaveAndAdd,
+    summary,
+    children,
+  } = props;
   const scroller = useRef<KeyboardAwareScrollViewRef>(null);
   useEffect(() => {
     if (added) scroller.current?.scrollTo({ y: 0, animated: false });
@@ -36,9 +47,16 @@ export function FormPage(props: Props): ReactElement {
           {summary}
         </AppText>
       )}
+      {reason && <TextField label="Reason" optional isInline kind="phrase" field={reason} />}
       <ButtonRow>
-        {onSaveAndAdd && <Button look="quiet" label="Save and add another" onPress={onSaveAndAdd} />}
-        <Button label="Save" onPress={onSave} />
+        {onSaveAndAdd && (
+          <Button
+            look="quiet"
+            label="Save and add another"
+            onPress={() => isAwaitingNext || onSaveAndAdd()}
+          />
+        )}
+        <Button label="Save" onPress={isAwaitingNext && onBack ? onBack : onSave} />
       </ButtonRow>
     </>
   );
@@ -48,17 +66,6 @@ export function FormPage(props: Props): ReactElement {
       <FormScroller ref={scroller} testID="form" contentContainerStyle={pageContent}>
         {added && <Notice tone="green" text={added.text} />}
         {children}
-        {reason && (
-          <Surface>
-            <TextField
-              label="Reason"
-              optional
-              kind="phrase"
-              hint="Kept with this change in Corrections"
-              field={reason}
-            />
-          </Surface>
-        )}
       </FormScroller>
     </Page>
   );

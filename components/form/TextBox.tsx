@@ -32,6 +32,7 @@ type Props = FrameProps & TextInputProps & { kind: TextKind; inputRef?(input: Ho
 export function TextBox({
   label,
   optional,
+  isInline,
   hint,
   error,
   frameRef,
@@ -44,7 +45,14 @@ export function TextBox({
   // Samsung's decimal pad has only a dot, whatever the language.
   const lacksMark = kind === 'amount' && marks.decimal !== '.' && Platform.OS !== 'ios';
   return (
-    <FieldFrame frameRef={frameRef} label={label} optional={optional} hint={hint} error={error}>
+    <FieldFrame
+      frameRef={frameRef}
+      label={label}
+      optional={optional}
+      isInline={isInline}
+      hint={hint}
+      error={error}
+    >
       <TextInput
         ref={inputRef}
         aria-label={label}
@@ -53,7 +61,7 @@ export function TextBox({
         {...KINDS[kind]}
         {...(lacksMark && { keyboardType: 'default' })}
         {...input}
-        style={[fieldBox(error), styles.input, isMultiline && styles.multiline]}
+        style={[fieldBox(error), styles.input, isMultiline && styles.multiline, isInline && styles.inline]}
       />
     </FieldFrame>
   );
@@ -61,6 +69,7 @@ export function TextBox({
 
 const styles = StyleSheet.create({
   input: { ...typography.body, color: palette.ink },
+  inline: { flex: 1, minWidth: 0, minHeight: size.touch },
   multiline: {
     minHeight: size.control + space.large,
     paddingVertical: space.medium,

@@ -12,6 +12,7 @@ type Props = FieldWords & {
   /** The field that the keyboard's Next key moves to. */
   next?: FieldHandle;
   autoFocus?: boolean;
+  selectTextOnFocus?: boolean;
 };
 
 export function TextField({ field, next, ...box }: Props): ReactElement {

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 
-import { AppText } from '@/components/base/AppText';
 import { Button, ButtonRow } from '@/components/base/Button';
 import { askTo } from '@/contexts/ConfirmContext';
 import { useFirstFigures, useRegister } from '@/contexts/RegisterContext';
@@ -19,10 +18,10 @@ import {
 } from '@/services/register';
 import type { Shareholder } from '@/services/rules';
 
-type Props = { holder: Shareholder; run: Commands['run']; onMerge(): void; onDeleted(): void };
+type Props = { holder: Shareholder; run: Commands['run']; onDeleted(): void };
 
-/** Merge, and Delete, Archive or Unarchive as the holder's history allows, or the reason why it does not. */
-export function HolderActions({ holder, run, onMerge, onDeleted }: Props): ReactElement {
+/** Delete, Archive or Unarchive, as the holder's history allows. */
+export function HolderActions({ holder, run, onDeleted }: Props): ReactElement | null {
   const register = useRegister();
   const state = useFirstFigures();
   const { marks } = useFigures();
@@ -45,28 +44,18 @@ export function HolderActions({ holder, run, onMerge, onDeleted }: Props): React
       },
     });
 
+  if (!canArchive) return null;
   return (
-    <>
-      <ButtonRow>
-        {holder.archived && <Button look="quiet" label="Unarchive" onPress={archive(false)} />}
-        {!holder.archived && !canDelete && canArchive && (
-          <Button look="quiet" label="Archive" onPress={archive(true)} />
-        )}
-        {state.shareholders.length > 1 && (
-          <Button look="quiet" label="Merge into another" onPress={onMerge} />
-        )}
-        {/* The question says whether they were paid, which only the history tells. */}
-        {canDelete && isWhole(state) && (
-          <Button look="danger" label="Delete shareholder" onPress={() => remove(state)} />
-        )}
-      </ButtonRow>
-      {!canDelete && (
-        <AppText kind="small" muted>
-          {canArchive
-            ? 'A shareholder with transactions cannot be deleted. Once archived, they are hidden from new transactions and keep their history.'
-            : 'A shareholder with transactions cannot be deleted, and one who holds shares cannot be archived.'}
-        </AppText>
+    <ButtonRow>
+      {holder.archived && <Button look="quiet" label="Unarchive" onPress={archive(false)} />}
+      {!holder.archived && !canDelete && canArchive && (
+        <Button look="quiet" label="Archive" onPress={archive(true)} />
       )}
-    </>
+
+      {/* The question says whether they were paid, which only the history tells. */}
+      {canDelete && isWhole(state) && (
+        <Button look="danger" label="Delete shareholder" onPress={() => remove(state)} />
+      )}
+    </ButtonRow>
   );
 }

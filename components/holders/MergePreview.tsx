@@ -55,7 +55,7 @@ export function MergePreview({ plan, header }: { plan: MergePlan; header: ReactN
         <FoldedText label="Duplicate’s address" text={droppedDetails.address} />
         <FoldedText label="Duplicate’s notes" text={droppedDetails.notes} />
         <AppText kind="small" muted>
-          Corrections keeps a record of what is dropped.
+          The number becomes a former number. Corrections keeps a record of the rest.
         </AppText>
       </Surface>
       <Heading text="What is kept" />

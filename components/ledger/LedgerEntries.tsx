@@ -22,7 +22,7 @@ type Props = LedgerList & TabProps & { filter: TypeFilter; onFilter(filter: Type
 
 const FILTERS = [{ value: 'all', label: 'All' } as const, ...TYPE_OPTIONS];
 
-const ADVICE = 'a name, a registration number, a reference, or a date such as 2024-03';
+const ADVICE = 'a name, a registration number, a reference, a quantity, or a date such as 2024-03';
 const yearOf = (entry?: ShareTransaction): string | undefined => entry?.date.slice(0, 4);
 
 /** The ledger under a heading for each year. */

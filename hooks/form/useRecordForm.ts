@@ -14,6 +14,8 @@ export type FormStatus = {
   refusal?: RefusalWords;
   /** What "Save and add another" saved last. */
   added?: { text: string };
+  /** Nothing has been entered since then. */
+  isAwaitingNext: boolean;
   /** The field for why a record is being changed. */
   reason?: FieldHandle;
 };
@@ -83,6 +85,7 @@ export function useRecordForm<Values>(
   const { refusal, clearRefusal, run } = useCommands();
   const leave = useLeaveGuard(formState.isDirty);
   const [added, setAdded] = useState<{ text: string }>();
+  const [hasAdded, setHasAdded] = useState(false);
   const [firstError] = useState(createClaim);
 
   // Fields depend on each other, so a change to one validates them all.
@@ -134,7 +137,13 @@ export function useRecordForm<Values>(
     startOver(next, text) {
       reset({ ...next, [REASON]: '' });
       setAdded({ text });
+      setHasAdded(true);
     },
-    status: { refusal, added, reason: takesReason ? field(REASON) : undefined },
+    status: {
+      refusal,
+      added,
+      isAwaitingNext: hasAdded && !formState.isDirty,
+      reason: takesReason ? field(REASON) : undefined,
+    },
   };
 }

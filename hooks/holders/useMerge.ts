@@ -49,7 +49,7 @@ export function useMerge(onMerged: () => void): Merge {
   function confirm(plan: MergePlan): void {
     const { duplicate, survivor } = plan;
     void run(() => mergeHolders(duplicate.id, survivor.id), {
-      ask: askTo('Merge', 'these shareholders', { text: describeMerge(plan) }),
+      ask: askTo('Merge', 'these shareholders', describeMerge(plan)),
       onDone() {
         showSuccess(`Merged: ${nameAndNumber(duplicate)} into ${nameAndNumber(survivor)}`);
         isMerged.current = true;

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 
 import { useRegisterState } from '@/contexts/RegisterContext';
 import { NOTHING_CHANGED, showSuccess } from '@/contexts/Toast';
@@ -7,16 +7,18 @@ import { useRecordForm, type RecordForm } from '@/hooks/form/useRecordForm';
 import type { ScreenProps } from '@/navigation/routes';
 import {
   describeRefusal,
+  hasTransactions,
   holderById,
   holderWithNumber,
   isolated,
   nameAndNumber,
   namesakesOf,
   numberLabel,
+  numbersToOffer,
   saveShareholder,
   type Change,
+  type RegisterState,
 } from '@/services/register';
-import { numbersToOffer } from '@/services/register/holders/numbers';
 import {
   accept,
   isRename,
@@ -36,7 +38,9 @@ type ShareholderForm = {
   /** The name that is being replaced. The field `oldName` says whether to "keep" or "drop" it. */
   replacedName?: string;
   namesakeNotice?: string;
-  offeredNumber?: string;
+  /** Why the holder's page has no Delete. */
+  removalNote?: string;
+  merge?: () => void;
   save(): void;
   saveAndAdd?: () => void;
 };
@@ -51,6 +55,16 @@ const textsOf = (holder: Partial<Shareholder> = {}): Texts<Fields> => ({
   notes: holder.notes ?? '',
 });
 
+/** A new holder starts with the next number, and with what was searched for as their name or number. */
+function newHolder(state: RegisterState, sought = ''): Partial<Shareholder> {
+  const text = sought.trim().replace(/^(no\.?|#)\s*(?=\d)/i, '');
+  // Letters may lead, as in RN-7 or M 7, but "Fund 2" and "3M" are names.
+  const isNumber = /^(\p{L}{1,2} |[^\s\p{N}]*)\p{N}([^\s\p{L}]*)$/u.test(text);
+  return isNumber
+    ? { registrationNumber: text }
+    : { name: text, registrationNumber: numbersToOffer(state)(0) };
+}
+
 function formerNamesIn(texts: Texts<Fields>, original?: Shareholder): readonly string[] {
   // A pasted name can hold a line break, so a list that was not touched is not split anew.
   const isUntouched = texts.formerNames === textsOf(original).formerNames;
@@ -59,15 +73,15 @@ function formerNamesIn(texts: Texts<Fields>, original?: Shareholder): readonly s
 }
 
 export function useShareholderForm({ navigation, route }: ScreenProps<'ShareholderForm'>): ShareholderForm {
-  const { id, forParty, name: soughtName } = route.params ?? {};
+  const { id, forParty, sought = '' } = route.params ?? {};
   const state = useRegisterState();
   const { shareholders } = state;
   const { marks } = useFigures();
   const [original] = useState(() => holderById(shareholders, id));
-  const suggested = useMemo(() => numbersToOffer(state)(0), [state]);
+  const [initial] = useState(() => textsOf(original ?? newHolder(state, sought)));
 
   const form = useRecordForm<Fields>(
-    textsOf(original ?? { name: soughtName }),
+    initial,
     {
       ...shareholderReaders,
       registrationNumber(text, texts) {
@@ -82,10 +96,10 @@ export function useShareholderForm({ navigation, route }: ScreenProps<'Sharehold
     { takesReason: !!id },
   );
 
-  function submit(onDone: (saved: Shareholder) => void): void {
+  function submit(onDone: (saved: Shareholder, next: RegisterState) => void): void {
     const savedBy = (change: Change): Shareholder => holderById(change.state.shareholders, change.recordId)!;
     form.submit(({ formerNames = [], ...details }) => saveShareholder({ ...details, formerNames }, id), {
-      onDone: (change) => onDone(savedBy(change)),
+      onDone: (change) => onDone(savedBy(change), change.state),
     });
   }
 
@@ -95,9 +109,9 @@ export function useShareholderForm({ navigation, route }: ScreenProps<'Sharehold
     navigation.popTo('TransactionForm', { picked: { party: forParty, holderId: saved.id } }, { merge: true });
   }
 
-  function startNext(saved: Shareholder): void {
+  function startNext(saved: Shareholder, next: RegisterState): void {
     form.field('name').focus();
-    form.startOver(textsOf(), `Added ${nameAndNumber(saved)}`);
+    form.startOver(textsOf(newHolder(next)), `Added ${nameAndNumber(saved)}`);
   }
 
   const name = form.understood('name');
@@ -110,7 +124,11 @@ export function useShareholderForm({ navigation, route }: ScreenProps<'Sharehold
     namesakeNotice: namesake
       ? `Another shareholder has this name (${isolated(numberLabel(namesake.registrationNumber))}). You can still save.`
       : undefined,
-    offeredNumber: (!id && form.texts.registrationNumber === '' && suggested) || undefined,
+    removalNote:
+      id && hasTransactions(state, id)
+        ? 'A shareholder with transactions cannot be deleted. Once they hold no shares, their page offers Archive.'
+        : undefined,
+    merge: id && shareholders.length > 1 ? () => navigation.replace('MergeHolder', { id }) : undefined,
     save: () => submit((saved) => form.leave(() => goBackWith(saved))),
     saveAndAdd: id || forParty ? undefined : () => submit(startNext),
   };

@@ -12,18 +12,21 @@ import {
 export type EntryTexts = Texts<EntryDetails>;
 type PartyTexts = Pick<EntryTexts, 'fromShareholderId' | 'toShareholderId'>;
 
+const partiesWith = (type: TransactionType, holderId = ''): PartyTexts =>
+  PARTIES[type].from
+    ? { fromShareholderId: holderId, toShareholderId: '' }
+    : { fromShareholderId: '', toShareholderId: holderId };
+
 export function blankTexts(
   type: TransactionType,
   date: string,
   priceCurrency: string,
-  holderId = '',
+  holderId?: string,
 ): EntryTexts {
-  const [fromShareholderId, toShareholderId] = PARTIES[type].from ? [holderId, ''] : ['', holderId];
   return {
     type,
     date,
-    fromShareholderId,
-    toShareholderId,
+    ...partiesWith(type, holderId),
     quantity: '',
     pricePerShare: '',
     priceCurrency,
@@ -46,10 +49,8 @@ export function textsOf(entry: ShareTransaction, companyCurrency: string, marks:
   };
 }
 
-/** A holder whose party the new type lacks moves to the one that it has, if that is free. */
-export function partiesFor(type: TransactionType, texts: PartyTexts): PartyTexts {
-  const { fromShareholderId: from, toShareholderId: to } = texts;
-  if (!PARTIES[type].from) return { fromShareholderId: '', toShareholderId: to || from };
-  if (!PARTIES[type].to) return { fromShareholderId: from || to, toShareholderId: '' };
-  return { fromShareholderId: from, toShareholderId: to };
+/** Each party keeps their own role. Only the holder whose page opened the form follows a change of type. */
+export function partiesFor(type: TransactionType, texts: PartyTexts, holderId?: string): PartyTexts {
+  const chosen = [texts.fromShareholderId, texts.toShareholderId].filter(Boolean);
+  return chosen.length === 1 && chosen[0] === holderId ? partiesWith(type, holderId) : texts;
 }

@@ -8,13 +8,19 @@ import { useRecordForm, type RecordForm } from '@/hooks/form/useRecordForm';
 import type { ScreenProps } from '@/navigation/routes';
 import {
   addEntry,
+  andThen,
   currenciesUsed,
   describeEntry,
   describeParty,
   describeRefusal,
+  describeUnarchiving,
   editEntry,
   entryById,
+  holderById,
+  isSelectable,
+  setArchived,
   type Change,
+  type Command,
   type EntryDetails,
 } from '@/services/register';
 import {
@@ -123,13 +129,22 @@ export function useEntryForm({ navigation, route }: ScreenProps<'TransactionForm
     edited,
   );
 
+  const archived = [understood('fromShareholderId'), understood('toShareholderId')]
+    .flatMap((party) => holderById(state.shareholders, party) ?? [])
+    .filter((holder) => !isSelectable(holder, edited));
+  const commandFor = (details: EntryDetails): Command =>
+    archived.reduce(
+      (save, holder) => andThen(setArchived(holder.id, false), () => save),
+      id ? editEntry(id, details) : addEntry(details),
+    );
+
   function submit(onSaved: (words: string, entry: ShareTransaction) => void): void {
     function onDone({ state: next, recordId }: Change): void {
       const entry = entryById(next.transactions, recordId)!;
       const isUnchanged = id && next.corrections === state.corrections;
       onSaved(isUnchanged ? NOTHING_CHANGED : `Saved: ${describeEntry(next, entry, marks)}`, entry);
     }
-    form.submit((details) => (id ? editEntry(id, details) : addEntry(details)), { onDone });
+    form.submit(commandFor, { onDone });
   }
 
   // It takes this form's place, and its date. Only other typing is worth the question before leaving.
@@ -144,7 +159,7 @@ export function useEntryForm({ navigation, route }: ScreenProps<'TransactionForm
     isNew: !id,
     type,
     setType(next) {
-      const parties = partiesFor(next, texts);
+      const parties = partiesFor(next, texts, holderId);
       set('type', next);
       set('fromShareholderId', parties.fromShareholderId);
       set('toShareholderId', parties.toShareholderId);
@@ -161,7 +176,7 @@ export function useEntryForm({ navigation, route }: ScreenProps<'TransactionForm
       // A code or sign in the text would overrule the choice.
       if (price) set('pricePerShare', typeableAmount(price, next, marks));
     },
-    notice: notices.join('\n') || undefined,
+    notice: [...archived.map(describeUnarchiving), ...notices].join('\n') || undefined,
     save: () =>
       submit((words) => {
         showSuccess(words);
@@ -169,7 +184,17 @@ export function useEntryForm({ navigation, route }: ScreenProps<'TransactionForm
       }),
     saveAndAdd: id
       ? undefined
-      : () => submit((words, entry) => form.startOver(blankTexts(entry.type, entry.date, currency), words)),
-    issueToAll: !id && type === 'issue' && !texts.toShareholderId ? issueToAll : undefined,
+      : () =>
+          submit((words, entry) =>
+            form.startOver(
+              {
+                ...blankTexts(entry.type, entry.date, currency, entry.fromShareholderId),
+                reference: entry.reference ?? '',
+              },
+              words,
+            ),
+          ),
+    issueToAll:
+      !id && type === 'issue' && !texts.toShareholderId && state.position.issued > 0 ? issueToAll : undefined,
   };
 }

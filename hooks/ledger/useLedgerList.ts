@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
 
 import { useFirstFigures } from '@/contexts/RegisterContext';
-import { useSearch, type Search } from '@/hooks/search/useSearch';
-import { entryTermsFor, findCorrected } from '@/services/register';
+import { useFilter, type Search } from '@/hooks/search/useSearch';
+import { entryHolds, findCorrected } from '@/services/register';
 import type { ShareTransaction, TransactionType } from '@/services/rules';
 
 export type LedgerList = Search<ShareTransaction> & {
@@ -12,9 +12,9 @@ export type LedgerList = Search<ShareTransaction> & {
 
 /** The entries that match a search and a type, newest first. */
 export function useLedgerList(typed: string, type?: TransactionType): LedgerList {
-  const { transactions, shareholders, corrections } = useFirstFigures();
+  const { transactions, corrections } = useFirstFigures();
   const newestFirst = useMemo(() => transactions.slice().reverse(), [transactions]);
-  const search = useSearch(newestFirst, typed, entryTermsFor(typed, shareholders));
+  const search = useFilter(newestFirst, typed, entryHolds);
   const { found: all } = search;
   const found = useMemo(() => (type ? all.filter((entry) => entry.type === type) : all), [all, type]);
   const corrected = useMemo(() => corrections && findCorrected(corrections), [corrections]);

@@ -1,7 +1,10 @@
 import { useCallback, useDeferredValue, useState } from 'react';
 
+import { useFirstFigures } from '@/contexts/RegisterContext';
+import { useFigures } from '@/hooks/base/useFigures';
 import { useWork } from '@/hooks/base/useWork';
-import { searching, type SearchTerms } from '@/services/rules';
+import { filtering, type SoughtWord } from '@/services/register';
+import { searching, type SearchTerms, type Work } from '@/services/rules';
 
 export type Search<Item> = {
   found: readonly Item[];
@@ -15,18 +18,49 @@ const NOTHING: readonly never[] = [];
 
 /**
  * Searches without holding up typing. Meanwhile it keeps the last result, unless the items have changed, since
- * that would show old figures. Memoize `items` and `termsOf`.
+ * that would show old figures. Memoize `items` and `find`.
  */
-export function useSearch<Item>(
+function useFound<Item>(
   items: readonly Item[],
   typed: string,
-  termsOf: (item: Item) => SearchTerms,
+  find: (items: readonly Item[], query: string) => Work<readonly Item[]>,
 ): Search<Item> {
   const query = useDeferredValue(typed);
-  const { result } = useWork(useCallback(() => searching(items, query, termsOf), [items, query, termsOf]));
+  const { result } = useWork(useCallback(() => find(items, query), [items, query, find]));
   const [last, setLast] = useState({ items, found: result ?? NOTHING, query });
   if (!result)
     return { found: last.items === items ? last.found : NOTHING, query: last.query, pending: true };
   if (result !== last.found || query !== last.query) setLast({ items, found: result, query });
   return { found: result, query, pending: query !== typed };
+}
+
+/** The best matches first. Memoize `items` and `termsOf`. */
+export function useSearch<Item>(
+  items: readonly Item[],
+  typed: string,
+  termsOf: (item: Item) => SearchTerms,
+): Search<Item> {
+  return useFound(
+    items,
+    typed,
+    useCallback((all: readonly Item[], query: string) => searching(all, query, termsOf), [termsOf]),
+  );
+}
+
+/** The matches in the order given. Memoize `items` and `holds`. */
+export function useFilter<Item>(
+  items: readonly Item[],
+  typed: string,
+  holds: (item: Item, word: SoughtWord) => boolean,
+): Search<Item> {
+  const state = useFirstFigures();
+  const { marks } = useFigures();
+  return useFound(
+    items,
+    typed,
+    useCallback(
+      (all: readonly Item[], query: string) => filtering(all, query, { state, marks }, holds),
+      [state, marks, holds],
+    ),
+  );
 }

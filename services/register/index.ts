@@ -33,6 +33,7 @@ export * from './holders/commands';
 export * from './holders/directory';
 export * from './holders/listing';
 export * from './holders/merge';
+export * from './holders/numbers';
 export * from './holders/questions';
 export * from './holders/removal';
 export * from './holders/search';

@@ -1,3 +1,4 @@
+import { observable, type Observable } from '@/services/observable';
 import { createQueue } from '@/services/queue';
 import { readNotes } from '@/services/rules';
 import { COLLECTIONS, StorageError, type Collection, type Repository } from '@/services/storage/repository';
@@ -12,23 +13,23 @@ import { isWhole, recordsOf, type FirstFigures, type History, type RegisterState
 export type Outcome = Change | Refused;
 
 /** The one door for the screens. */
-export type Register = Pick<Repository, 'hasSetAside' | 'eraseSetAside'> & {
-  /** Set on a damaged register, which can only be read: the collections that have lost records. */
-  lost?: readonly Collection[];
-  current(): FirstFigures;
-  subscribe(listener: () => void): () => void;
-  /**
-   * Commands run one at a time. All that one changes is saved together with its items in the log, which
-   * keep the `reason`. The state changes only once that save has resolved.
-   */
-  run(command: Command, reason?: string): Promise<Outcome>;
-  /** Whether `run` would refuse a command now. Nothing is saved. */
-  refusalOf(command: Command): Promise<Refusal | undefined>;
-  /** In bytes, as `LIMITS.totalBytes` counts them. */
-  spaceUsed(): Promise<number>;
-  /** The phone's order of names. */
-  compareNames: Phone['compareNames'];
-};
+export type Register = Observable<FirstFigures> &
+  Pick<Repository, 'hasSetAside' | 'eraseSetAside'> & {
+    /** Set on a damaged register, which can only be read: the collections that have lost records. */
+    lost?: readonly Collection[];
+
+    /**
+     * Commands run one at a time. All that one changes is saved together with its items in the log, which
+     * keep the `reason`. The state changes only once that save has resolved.
+     */
+    run(command: Command, reason?: string): Promise<Outcome>;
+    /** Whether `run` would refuse a command now. Nothing is saved. */
+    refusalOf(command: Command): Promise<Refusal | undefined>;
+    /** In bytes, as `LIMITS.totalBytes` counts them. */
+    spaceUsed(): Promise<number>;
+    /** The phone's order of names. */
+    compareNames: Phone['compareNames'];
+  };
 
 type Saver = Pick<Repository, 'saveTogether' | 'spaceUsed' | 'hasSetAside' | 'eraseSetAside'>;
 
@@ -51,33 +52,26 @@ export function createRegister(
   history: Promise<History | undefined>,
 ): Register {
   const inTurn = createQueue();
-  const listeners = new Set<() => void>();
-  let state = opened;
-
-  function show(next: RegisterState): void {
-    state = next;
-    listeners.forEach((listener) => listener());
-  }
+  const [state, show] = observable(opened);
 
   void history.then(
     (read) =>
       read &&
-      show({ ...state, ...read, shareholders: withLoggedNumbers(state.shareholders, read.corrections) }),
+      show({ ...opened, ...read, shareholders: withLoggedNumbers(opened.shareholders, read.corrections) }),
   );
 
-  const writable = async (): Promise<RegisterState | undefined> =>
-    (await history) && isWhole(state) ? state : undefined;
+  async function writable(): Promise<RegisterState | undefined> {
+    const now = (await history) && state.current();
+    return now && isWhole(now) ? now : undefined;
+  }
 
   return {
     hasSetAside: () => repository.hasSetAside(),
     eraseSetAside: () => repository.eraseSetAside(),
-    current: () => state,
+    ...state,
     compareNames: phone.compareNames,
     spaceUsed: () => history.then(() => repository.spaceUsed()),
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+
     async refusalOf(command) {
       const before = await writable();
       const outcome = before ? command(before, phone) : refuse({ rule: 'read-only' });

@@ -74,7 +74,7 @@ journeys({
 
   async 'check 8: retroactive delete blocked'(user) {
     await user.starts(company({ entries: [...EVEN, buyback('2024-03-01', 'B', 500)] }));
-    await steps.deletesEntry(user, 'from A to B');
+    await steps.asksToDeleteEntry(user, 'from A to B');
     await user.sees('This change leaves Shareholder B with −100 shares on 2024-03-01.');
     await user.sees('First entry that fails: Buyback of 500 shares from B on 2024-03-01.');
     user.expect(await user.stored('transactions')).toHaveLength(4);

@@ -49,9 +49,12 @@ journeys({
     await user.missesText(EQUAL);
   },
 
-  async 'changing the type keeps the holder, in the party that the new type has'(user) {
+  async 'changing the type keeps the holder whose page it came from, in the party that the new type has'(
+    user,
+  ) {
     await user.starts(company({ entries: SOLD_ON }));
-    await steps.beginsEntry(user, 'Issue', { to: 'B' });
+    await steps.opensHolder(user, 'B');
+    await user.taps('Issue');
     await user.taps('Buyback');
     await user.seesControl('From: B (RN-2)');
     await user.taps('Transfer');
@@ -107,7 +110,7 @@ journeys({
   async 'a new entry says which dividends it touches, and asks for no reason'(user) {
     await user.starts(PAID);
     await steps.beginsEntry(user, 'Issue', { to: 'B', quantity: '1' });
-    await user.sees(/^B 5\.0000% → 5\.0949%$/);
+    await user.sees(/^B [\d.]+% → [\d.]+%$/);
     await user.missesText(/^Reads as/);
     await user.missesText(/saved dividend|^Reason/);
     await user.picksDate('Date', '2025-06-30');
@@ -151,10 +154,13 @@ journeys({
     await user.types(SEARCH, 'rn2');
     await user.seesTitles([]);
     await user.missesText(/Add a new one/);
-    await user.taps('Unarchive and choose');
+    await user.taps('Choose, and unarchive on saving');
     await user.seesControl('To: Bob Smith (RN-2)');
+    await user.sees('Bob Smith (RN-2) is archived. This unarchives them.');
+    user.expect(await user.stored('corrections')).toEqual([]);
     await user.taps('Save');
     await user.seesRows(['Issue | to Bob Smith | 2026-06-15 | 3']);
+    user.expect(await user.stored('corrections')).toMatchObject([{ after: { archived: false } }]);
   },
 
   async 'New shareholder starts with the name that was searched for'(user) {

@@ -35,8 +35,7 @@ const ENTERED_TWICE = company({
 });
 
 async function previewsMerge(user, duplicate, survivor) {
-  await steps.opensHolder(user, duplicate);
-  await user.taps('Merge into another');
+  await steps.beginsMerge(user, duplicate);
   await user.tapsRow(survivor);
 }
 
@@ -167,9 +166,23 @@ journeys({
     await user.types(SEARCH, ' Mia Wong ');
     await user.taps('New shareholder');
     await user.seesValue('Name', 'Mia Wong');
-    await user.taps('Use RN-3');
+
     await user.taps('Save');
     await user.seesTitles(['Mia Wong']);
+  },
+
+  async 'an archived holder stays so after a merge, unless they get shares, which is said first'(user) {
+    await user.starts(
+      company({ holders: [{ name: 'A', archived: true }, 'B', 'C'], entries: [issue('2024-01-01', 'C', 1)] }),
+    );
+    await previewsMerge(user, 'B', 'A');
+    await user.taps('Merge');
+    await user.sees('Merge these shareholders?');
+    await user.taps('Merge');
+    await user.seesControl('Unarchive');
+    await user.taps('Back');
+    await previewsMerge(user, 'C', 'A');
+    await user.sees('A (RN-1) is archived. This unarchives them.');
   },
 
   async 'a holder opened from a past date shows that date’s holding beside today’s'(user) {

@@ -49,7 +49,8 @@ journeys({
 
   async 'an issue that funds a transfer cannot be deleted'(user) {
     await user.starts(company({ entries: SAME_DAY }));
-    await steps.deletesEntry(user, 'to A');
+    await steps.asksToDeleteEntry(user, 'to A');
+    await user.missesText('Delete this transaction?');
     await user.sees('This change leaves Shareholder A with −10 shares on 2024-01-01.');
   },
 
@@ -162,7 +163,7 @@ journeys({
     await user.taps('Buyback');
     await user.missesControl(/^To: /);
     await user.taps('Transfer');
-    await user.seesControl('To: Choose…');
+    await user.seesControl('To: B (RN-2)');
     await user.taps('Buyback');
     await user.taps('Save');
     await user.seesFacts({ Type: 'Buyback', From: 'A (RN-1)' });

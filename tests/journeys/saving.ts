@@ -123,7 +123,7 @@ const onFullDisk = Object.entries(COMMANDS).map(([name, { collection, prepare, t
 
 const tappedTwice = [
   ['adding a shareholder', 'Save', 'All, 5'],
-  ['adding a shareholder', 'Save and add another', 'Use RN-10'],
+  ['adding a shareholder', 'Save and add another', 'Save and add another'],
   ['adding a transaction', 'Save', 'Add transaction'],
   ['adding a transaction', 'Save and add another', 'To: Choose…'],
   ['confirming a distribution', 'Confirm', 'New distribution'],

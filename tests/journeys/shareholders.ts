@@ -42,7 +42,7 @@ journeys({
     await user.starts(MEMBERS);
     await user.opensTab('Shareholders');
     await user.seesTitles(['Ärla O’Brien', 'bob Stone', 'Jörg Müller', 'Zoë Adams']);
-    await user.taps('Date created');
+    await user.taps('Created');
     await user.seesTitles(['bob Stone', 'Ärla O’Brien', 'Jörg Müller', 'Zoë Adams']);
     await user.taps('No shares, 1');
     await user.seesTitles(['bob Stone']);
@@ -88,6 +88,7 @@ journeys({
     await user.sees('Name can have at most 200 characters');
     await user.seesValue('Name', 'x'.repeat(201));
     await user.types('Name', ' \u200b\u3164 ');
+    await user.types('Registration number', '');
     await user.taps('Save');
     await user.sees('Name is required');
     await user.sees('Registration number is required');
@@ -121,12 +122,12 @@ journeys({
     await user.starts(company({ holders: [{ name: 'A', registrationNumber: 'RN-008' }] }));
     await steps.opensHolderForm(user);
     await user.types('Name', 'B');
-    await user.taps('Use RN-009');
+
     await user.taps('Save and add another');
     await user.sees('Added B (RN-009)');
     await user.seesValue('Name', '');
     await user.missesText('Name is required');
-    await user.taps('Use RN-010');
+
     await user.seesValue('Registration number', 'RN-010');
   },
 
@@ -198,7 +199,10 @@ journeys({
     const entries = [issue('2024-01-01', 'A', 10), transfer('2024-02-01', 'A', 'B', 10)];
     await user.starts(company({ holders: ['A', 'B', 'C'], entries }));
     await steps.opensHolder(user, 'B');
-    await user.sees(/cannot be deleted, and one who holds shares cannot be archived/);
+    await user.taps('Edit');
+    await user.sees(/cannot be deleted. Once they hold no shares/);
+    await user.taps('Back');
+    await user.seesControl('Transfer');
     await user.missesControl(/Archive|Delete/);
     await user.taps('Back');
     await user.tapsRow('C');

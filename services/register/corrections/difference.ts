@@ -7,10 +7,11 @@ export type Difference<Item> = Readonly<{ removed: Item[]; replaced: Edit<Item>[
 
 /** The fields in which two versions of a record differ. When it was last saved is no difference. */
 export function changedFields<Item extends object>(before: Item, after: Item): (keyof Item)[] {
-  const fields = Object.keys({ ...before, ...after }) as (keyof Item)[];
-  return fields.filter(
-    (field) => field !== 'updatedAt' && JSON.stringify(before[field]) !== JSON.stringify(after[field]),
-  );
+  const isChanged = (field: keyof Item): boolean =>
+    before[field] !== after[field] &&
+    field !== 'updatedAt' &&
+    (typeof after[field] !== 'object' || JSON.stringify(before[field]) !== JSON.stringify(after[field]));
+  return (Object.keys({ ...before, ...after }) as (keyof Item)[]).filter(isChanged);
 }
 
 /**

@@ -1,62 +1,47 @@
-// What the items of the log are found by.
-import { partiesOf, type Correction, type Ledger, type SearchTerms } from '@/services/rules';
+import { partiesOf, type Correction } from '@/services/rules';
 
-import { cachedBy } from '../cached';
+import { cachedBy, cachedByText } from '../cached';
+import { holderById } from '../holders/directory';
 import { holderLabel } from '../holders/wording';
-import { ENTRY_FIELDS } from '../ledger/fields';
-import { piecesAmong } from '../ledger/search';
-import { TYPE_LABELS } from '../ledger/wording';
+import { ENTRY_FIELD_NAMES, ENTRY_FIELDS } from '../ledger/fields';
+import { entryHolds, type SoughtWord } from '../ledger/search';
 import type { RegisterState } from '../state';
 import type { Notation } from '../wording';
-import { changedFields } from './difference';
 import { entriesIn, subjectOf } from './queries';
-import { describeCorrection, TITLES } from './words';
+import { describeCorrection, titleOf } from './words';
 
 /** An item is found by what it says, its time and reason, and the present names of those whom it names. */
-export function correctionTermsIn(
+export function correctionHoldsIn(
   state: RegisterState,
   notation: Notation,
-): (item: Correction) => SearchTerms {
-  const { ofText, ofHolder } = piecesAmong(state.shareholders);
-
-  function ofParty(id: string): SearchTerms {
-    const terms = ofHolder(id);
-    return terms.length > 0 ? terms : ofText(holderLabel(state, id));
-  }
+): (item: Correction, word: SoughtWord) => boolean {
+  const context = { state, marks: notation.marks };
+  const departedLabel = cachedByText((id) =>
+    holderById(state.shareholders, id) ? '' : holderLabel(state, id),
+  );
 
   // Most items are about entries. Their values are taken as they are, since wording them all takes too long.
-  function ofEntries(item: Correction, versions: Ledger): SearchTerms[] {
-    const texts = [
-      TITLES[item.kind],
-      ...(item.kind === 'entry-edited'
-        ? changedFields(item.before, item.after).map((name) => ENTRY_FIELDS[name].label ?? '')
-        : []),
-    ];
-    const pieces = texts.map(ofText);
-    versions.forEach((entry) => {
-      const { type, date, quantity, reference } = entry;
-      const values = [
-        TYPE_LABELS[type],
-        date,
-        String(quantity),
-        ENTRY_FIELDS.pricePerShare.show!(entry, { state, marks: notation.marks }),
-        reference,
-      ];
-      pieces.push(...values.map(ofText), ...partiesOf(entry).map(ofParty));
-    });
-    return pieces;
-  }
-
-  function ofWords(item: Correction): SearchTerms[] {
-    const { title, subject, lines, details } = describeCorrection(item, state, notation);
-    const dropped = item.kind === 'holders-merged' ? item.droppedEntries.map((each) => each.reference) : [];
-    const texts = [title, subject, ...lines, ...details.map(({ value }) => value), ...dropped];
-    return [...texts.map(ofText), ofHolder(subjectOf(item))];
-  }
-
-  return cachedBy((item: Correction) => {
-    const versions = item.kind === 'holders-merged' ? [] : entriesIn(item);
-    const pieces = versions.length > 0 ? ofEntries(item, versions) : ofWords(item);
-    return ofText(item.reason).concat(...notation.moment(item.at).split(' ').map(ofText), ...pieces);
+  const textsOf = cachedBy((item: Correction): string[] => {
+    const texts = [item.reason];
+    entriesIn(item).forEach((entry) =>
+      texts.push(ENTRY_FIELDS.pricePerShare.show!(entry, context), ...partiesOf(entry).map(departedLabel)),
+    );
+    if (item.kind === 'entry-edited') {
+      ENTRY_FIELD_NAMES.forEach(
+        (name) => item.before[name] !== item.after[name] && texts.push(ENTRY_FIELDS[name].label ?? ''),
+      );
+    }
+    if (item.kind.startsWith('entry-')) texts.push(titleOf(item));
+    else {
+      const { title, subject, lines, details } = describeCorrection(item, state, notation);
+      texts.push(title, subject, ...lines, ...details.map(({ value }) => value));
+    }
+    return texts.filter((text): text is string => !!text);
   });
+
+  return (item, word) =>
+    entriesIn(item).some((entry) => entryHolds(entry, word)) ||
+    word.holder(subjectOf(item) ?? '') ||
+    textsOf(item).some(word.text) ||
+    (word.isPeriod && word.date(notation.moment(item.at)));
 }

@@ -1,4 +1,4 @@
-import { finished, searching } from '@/services/rules';
+import { finished } from '@/services/rules';
 import { openSample } from '@/tests/openSample';
 import { company, distributionOf, ENGLISH, GERMAN, issue, times, transfer } from '@/tests/samples';
 
@@ -17,8 +17,9 @@ import {
   setArchived,
 } from '..';
 import { describeBatchRemoval } from '../batches/wording';
+import { filtering } from '../ledger/search';
 import { entriesOfMerge, findCorrected, findCorrections } from './queries';
-import { correctionTermsIn } from './search';
+import { correctionHoldsIn } from './search';
 import { describeCorrection } from './words';
 
 const notation = { marks: ENGLISH, moment: (at) => at.slice(0, 10) };
@@ -203,7 +204,9 @@ test('an entry’s items are found by any of its values, and by a party who was 
     saveShareholder({ name: 'Benedict', registrationNumber: 'RN-2' }, 'Ben'),
   ]);
   const found = (query) =>
-    finished(searching(state.corrections, query, correctionTermsIn(state, notation))).map(({ kind }) => kind);
+    finished(
+      filtering(state.corrections, query, { state, marks: ENGLISH }, correctionHoldsIn(state, notation)),
+    ).map(({ kind }) => kind);
   for (const query of ['1,000', '1.50', 'deed', '2024-02', 'transfer'])
     expect(found(query)).toEqual(['entry-edited', 'entry-deleted']);
   expect(found('cy')).toEqual(['entry-edited', 'entry-deleted', 'holder-deleted']);
@@ -213,7 +216,11 @@ test('an entry’s items are found by any of its values, and by a party who was 
 test('a merge is found by the duplicate’s number, and by the reference of a transfer that it dropped', async () => {
   const state = await stateAfter([mergeHolders('Ada', 'Ben')]);
   for (const query of ['RN-1', 'deed 4'])
-    expect(finished(searching(state.corrections, query, correctionTermsIn(state, notation)))).toHaveLength(1);
+    expect(
+      finished(
+        filtering(state.corrections, query, { state, marks: ENGLISH }, correctionHoldsIn(state, notation)),
+      ),
+    ).toHaveLength(1);
 });
 
 test('records that were lost are listed', async () => {

@@ -47,7 +47,7 @@ type Parts = {
   details?: readonly Field[];
 };
 
-export const TITLES: Readonly<Record<Correction['kind'], string>> = {
+const TITLES: Readonly<Record<Correction['kind'], string>> = {
   'entry-edited': 'Transaction edited',
   'entry-moved': 'Transaction moved',
   'entry-deleted': 'Transaction deleted',
@@ -64,6 +64,9 @@ export const TITLES: Readonly<Record<Correction['kind'], string>> = {
   'records-lost': 'Records lost',
   'ledger-mended': 'Ledger called mended',
 };
+
+export const titleOf = (item: Correction): string =>
+  'gapId' in item ? 'Transaction set aside' : TITLES[item.kind];
 
 const DETAILS_ERASED = 'Their details were erased when the shareholder was deleted';
 const isErased = (holder: LoggedHolder): boolean => holder.createdAt === undefined;
@@ -91,7 +94,7 @@ function partsOf(item: Correction, state: RegisterState, { marks, moment }: Nota
       };
     }
     case 'entry-deleted':
-      return { ...onWholeEntry(item.before), title: item.gapId && 'Transaction set aside' };
+      return onWholeEntry(item.before);
     case 'entry-restored':
       return onWholeEntry(item.after);
     case 'holder-edited': {
@@ -175,7 +178,7 @@ export function describeCorrection(
   notation: Notation,
 ): CorrectionWords {
   const {
-    title = TITLES[item.kind],
+    title = titleOf(item),
     subject,
     remarks = [],
     changes = [],

@@ -1,5 +1,5 @@
 // The orders and filters of the list of shareholders.
-import { compareText, inOrder, type Compare, type SearchTerms } from '@/services/rules';
+import { compareText, inOrder, registrationSortKey, type Compare, type SearchTerms } from '@/services/rules';
 
 import { byBalance, holdingsByName, type Holding } from '../capTable/holdings';
 import type { FirstFigures } from '../state';
@@ -7,11 +7,13 @@ import { holderTermsOf } from './search';
 
 type Standing = 'current' | 'withoutShares' | 'archived';
 
-export type HolderSort = 'name' | 'balance' | 'created';
+export type HolderSort = 'name' | 'number' | 'balance' | 'created';
 export type HolderFilter = 'all' | Standing;
 
 const ORDERS: Record<HolderSort, Compare<Holding>> = {
   name: () => 0,
+  number: (a, b) =>
+    compareText(registrationSortKey(a.registrationNumber), registrationSortKey(b.registrationNumber)),
   balance: byBalance,
   created: (a, b) => compareText(b.holder.createdAt, a.holder.createdAt) || a.nameRank - b.nameRank,
 };

@@ -18,7 +18,7 @@ import { withHolderIds } from '../ledger/fields';
 import type { RegisterState } from '../state';
 import { withHolders } from './commands';
 import { holderById } from './directory';
-import { hasTransactions } from './removal';
+import { hasTransactions, obstacleToArchiving } from './removal';
 
 export type MergePlan = Readonly<{
   ok: true;
@@ -61,7 +61,11 @@ export function planMerge(
       message: `${details.message}. Remove some from either record, then merge.`,
     });
   }
-  const merged = { ...combined, ...details.value };
+  const merged = {
+    ...combined,
+    ...details.value,
+    archived: survivor.archived && !obstacleToArchiving(state, duplicate),
+  };
   const { email, address, notes } = duplicate;
   const droppedDetails = {
     email: email === merged.email ? undefined : email,
@@ -87,7 +91,7 @@ export function mergeHolders(duplicateId: string, survivorId: string): Command {
     const ledger = hasTransactions(state, duplicateId)
       ? passedOn(state.transactions, duplicateId, survivorId)
       : state.transactions;
-    // No other balance changes, and the survivor stays archived only if neither of the two held shares.
+    // No other balance changes, and the survivor stays archived only if they get no shares.
     const outcome = withLedger(change.state, ledger, []);
     if (!outcome.ok) return outcome;
 

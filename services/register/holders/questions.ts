@@ -26,5 +26,10 @@ export function describeHolderDeletion(
   };
 }
 
-export const describeMerge = ({ duplicate, survivor }: MergePlan): string =>
-  `${nameAndNumber(duplicate)} becomes part of ${nameAndNumber(survivor)}. Corrections records the merge, but it cannot be undone.`;
+export const describeMerge = ({ duplicate, survivor, merged }: MergePlan): Consequence => ({
+  text: `${nameAndNumber(duplicate)} becomes part of ${nameAndNumber(survivor)}. Corrections records the merge, but it cannot be undone.`,
+  notice: survivor.archived && !merged.archived ? describeUnarchiving(survivor) : undefined,
+});
+
+export const describeUnarchiving = (holder: Shareholder): string =>
+  `${nameAndNumber(holder)} is archived. This unarchives them.`;

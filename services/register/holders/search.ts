@@ -1,6 +1,7 @@
 import {
   finished,
   HOLDER_FIELDS,
+  matcherFor,
   searchedTextsOf,
   searching,
   searchTerms,
@@ -28,6 +29,20 @@ export const identityTermsOf = cachedBy((holder: Shareholder) =>
 /** What a holder is found by in a list of holders. */
 export const holderTermsOf = cachedBy((holder: Shareholder) => termsFrom(searchedTextsOf(holder)));
 
+const EXCERPT_WORDS = 12;
+
+/** A long text from just before its first word that the query finds. */
+function excerptAround(text: string, query: string): string {
+  const words = text.split(' ');
+  if (words.length <= EXCERPT_WORDS) return text;
+  const matchers = query.trim().split(/\s+/).map(matcherFor);
+  const first = words.findIndex((word) =>
+    matchers.some((matches) => matches(searchTerms({ others: [word] }))),
+  );
+  const [start, end] = [Math.max(0, first - 2), Math.max(0, first - 2) + EXCERPT_WORDS];
+  return `${start > 0 ? '…' : ''}${words.slice(start, end).join(' ')}${end < words.length ? '…' : ''}`;
+}
+
 /** Why a search found a holder, where their name and number do not show it: the fewest details that it takes. */
 export function describeMatch(holder: Shareholder, query: string): string[] {
   const texts = searchedTextsOf(holder);
@@ -41,6 +56,6 @@ export function describeMatch(holder: Shareholder, query: string): string[] {
     .filter((each) => !isShown(each))
     .map(({ field, kind, text }) => {
       const label = kind === 'others' ? `${HOLDER_FIELDS[field].label}:` : 'Formerly';
-      return `${label} ${isolated(text.replace(/,?\s*\n\s*/g, ', '))}`;
+      return `${label} ${isolated(excerptAround(text.replace(/,?\s*\n\s*/g, ', '), query))}`;
     });
 }

@@ -26,7 +26,7 @@ type EntryField<Name extends keyof ShareTransaction> = LoggedField<ShareTransact
   /** Checks what a replay cannot see. It is null where the value is taken as given. */
   read: ((entry: EntryDetails, context: EntryContext) => Reading<ShareTransaction[Name]>) | null;
   /** A holder's id is searched as that holder, and a merge puts the survivor's in place of the duplicate's. */
-  search: 'text' | 'date' | 'holder' | null;
+  search: 'text' | 'date' | 'holder' | 'quantity' | null;
 };
 
 /** Without a `priceCurrency`, a price keeps the one that it had, or takes the company's. */
@@ -43,7 +43,7 @@ const partyField = (party: Party, label: string): EntryField<`${Party}Shareholde
 
 export const ENTRY_FIELDS: { [Name in keyof Required<ShareTransaction>]: EntryField<Name> } = {
   id: INTERNAL,
-  type: { read: null, label: 'Type', show: ({ type }) => TYPE_LABELS[type], search: null },
+  type: { read: null, label: 'Type', show: ({ type }) => TYPE_LABELS[type], search: 'text' },
   date: {
     read: ({ date }, { today, existing }) => readDate(date, today, existing?.date),
     label: 'Date',
@@ -57,7 +57,7 @@ export const ENTRY_FIELDS: { [Name in keyof Required<ShareTransaction>]: EntryFi
     read: null,
     label: 'Quantity',
     show: ({ quantity }, { marks }) => formatCount(quantity, marks),
-    search: null,
+    search: 'quantity',
   },
   pricePerShare: {
     read: ({ pricePerShare: price }) =>

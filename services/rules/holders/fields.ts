@@ -66,12 +66,11 @@ const FIELDS = {
     merge: fillIfEmpty,
     search: 'others',
   },
-  notes: { read: readNotes, label: 'Notes', merge: joinedNotes, search: null },
+  notes: { read: readNotes, label: 'Notes', merge: joinedNotes, search: 'others' },
   archived: {
     ...INTERNAL,
     label: 'Status',
     show: ({ archived }) => (archived ? 'archived' : 'not archived'),
-    merge: (ofSurvivor, ofDuplicate) => ofSurvivor && ofDuplicate,
   },
   mergedIds: { ...INTERNAL, merge: (kept = [], added = [], { id }) => [...kept, id, ...added] },
   batchId: INTERNAL,

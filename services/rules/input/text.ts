@@ -12,7 +12,8 @@ export const isPlainAscii = (text: string): boolean => PLAIN_ASCII.test(text);
 export const withoutInvisible = (text: string): string =>
   isPlainAscii(text) ? text : text.replace(INVISIBLE, '');
 
-export const hasVisibleCharacter = (text: string): boolean => /[^\s\p{M}]/u.test(withoutInvisible(text));
+export const hasVisibleCharacter = (text: string): boolean =>
+  /[!-~]/.test(text) || /[^\s\p{M}]/u.test(withoutInvisible(text));
 
 export function withAsciiDigits(text: string): string {
   return text.replace(OTHER_DIGITS, (digit) => {

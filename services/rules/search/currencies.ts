@@ -5,9 +5,8 @@ import { searching, searchTerms, type SearchTerms } from './matcher';
 
 function currencyTermsOf({ code, name, signs }: Currency): SearchTerms {
   return searchTerms({
-    codes: [code],
-    names: [name, `${name}s`, ...(COMMON_NAMES[code] ?? [])],
-    others: signs,
+    codes: [code, ...(COMMON_NAMES[code] ?? [])],
+    names: [name, `${name}s`, ...signs],
   });
 }
 

@@ -1,2 +1,5 @@
 export * from './currencies';
 export * from './matcher';
+
+export * from './periods';
+export { wordsOf } from './folding';

@@ -130,6 +130,8 @@ test.each([
   ['swiss francs', 'CHF'],
   ['canadian dollars', 'CAD'],
   ['all', 'ALL'],
+  ['US', 'USD'],
+  ['Rs', 'INR'],
   ['', 'SEK'],
 ])('the currency search %j lists %s first', (query, code) => {
   expect(searchCurrencies(query, 'SEK')[0].code).toBe(code);

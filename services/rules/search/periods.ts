@@ -1,0 +1,49 @@
+// The day, month or year that a query names.
+import type { Month } from 'date-fns';
+import { enUS } from 'date-fns/locale/en-US';
+
+/** A date is in the period if it starts with one of the `prefixes`. There are several where day and month can swap. */
+export type SoughtPeriod = Readonly<{ text: string; prefixes: readonly string[] }>;
+
+const MONTHS = Array.from({ length: 12 }, (_, index) =>
+  enUS.localize.month(index as Month, { width: 'wide' }).toLowerCase(),
+);
+
+const YEAR = '((?:18|19|20)\\d\\d)';
+const NUMBER = '(\\d\\d?)';
+const DAY = `${NUMBER}(?:st|nd|rd|th|\\.)?`;
+const MONTH = `((?:${MONTHS.map((name) => name.slice(0, 3)).join('|')})[a-z]*)\\.?`;
+const MARK = '[./-]';
+const GAP = '[ ,/-]+';
+
+/** Each pattern, with the orders in which its parts can be the year, the month and the day. */
+const PATTERNS = [
+  [YEAR + MARK + NUMBER + MARK + NUMBER, 'ymd'],
+  [`${NUMBER + MARK + NUMBER + MARK}(\\d{4}|\\d\\d)`, 'dmy', 'mdy'],
+  [DAY + GAP + MONTH + GAP + YEAR, 'dmy'],
+  [MONTH + GAP + DAY + GAP + YEAR, 'mdy'],
+  [YEAR + MARK + NUMBER, 'ym'],
+  [NUMBER + MARK + YEAR, 'my'],
+  [MONTH + GAP + YEAR, 'my'],
+  [YEAR + GAP + MONTH, 'ym'],
+  [YEAR, 'y'],
+].map(([source, ...orders]) => ({ pattern: new RegExp(`(?:^|\\s)${source}(?=[,;]?(?:\\s|$))`), orders }));
+
+function prefixesOf(parts: readonly string[], order: string): string[] {
+  const [year, monthText, day] = [...'ymd'].map((part): string | undefined => parts[order.indexOf(part)]);
+  const month =
+    monthText && (Number(monthText) || MONTHS.findIndex((name) => name.startsWith(monthText)) + 1);
+  if (month === 0 || Number(month) > 12) return [];
+  const rest = [month, day].flatMap((part) => (part ? String(part).padStart(2, '0') : []));
+  return (year!.length === 2 ? [`20${year}`, `19${year}`] : [year]).map((full) => [full, ...rest].join('-'));
+}
+
+/** The query must be as `comparable` gives it. */
+export function periodIn(query: string): SoughtPeriod | undefined {
+  for (const { pattern, orders } of PATTERNS) {
+    const [text, ...parts] = pattern.exec(query) ?? [];
+    const prefixes = text ? orders.flatMap((order) => prefixesOf(parts, order)) : [];
+    if (prefixes.length > 0) return { text: text!, prefixes };
+  }
+  return undefined;
+}
