@@ -8,7 +8,7 @@ const NAMES = times(1000, (index) => `Member ${index}`);
 
 async function scrollsToEnd(user, text) {
   await expect(async () => {
-    await user.list().evaluate((element) => (element.scrollTop = element.scrollHeight));
+    await user.scrollsToEnd();
     await expect(user.page.getByText(text, { exact: true }).filter({ visible: true })).toBeInViewport({
       timeout: 300,
     });
@@ -22,7 +22,7 @@ test('a second tab cannot overwrite the first, and opens once the first is close
   await second.goto('/');
   await expect(second.getByText('The register is open in another tab')).toBeVisible();
   await steps.addsHolder(user, 'From the first tab', 'RN-3');
-  await user.seesControl('All, 3');
+  await user.sees('Saved: From the first tab (RN-3)');
 
   await user.page.close();
   await second.getByRole('button', { name: 'Retry' }).click();
@@ -121,13 +121,14 @@ test('a date typed key by key is taken, and one in the future is refused', async
   await user.seesRows(['Issue | to A | 1965-03-01 | 1']);
 });
 
-test('the floating button hides no figure, however far the list is scrolled', async ({ user }) => {
-  const entries = times(20, () => issue('2024-01-01', 'A', 1234));
+test('the floating button stands at the right, and the last row scrolls clear of it', async ({ user }) => {
+  const entries = times(20, (index) => issue('2024-01-01', 'A', 1000 + index));
   await user.starts(company({ entries }), { width: 320, height: 640 });
   await user.opensTab('Ledger');
   const button = await user.control('Add transaction').boundingBox();
-  const figure = await onScreen(user.page.getByText('1,234', { exact: true }))
-    .first()
-    .boundingBox();
-  expect(button.x + button.width).toBeLessThan(figure.x);
+  expect(button.x + button.width).toBe(304);
+  await user.scrollsToRow('1,000');
+  await user.scrollsToEnd();
+  const last = await onScreen(user.page.getByTestId('row').filter({ hasText: '1,000' })).boundingBox();
+  expect(last.y + last.height).toBeLessThanOrEqual(button.y);
 });

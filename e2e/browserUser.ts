@@ -130,6 +130,7 @@ function createUser(browser, contextOptions, problems) {
         await list().evaluate((element) => element.scrollBy(0, 200));
         await expect(rowWith(shown)).toBeVisible({ timeout: 200 });
       }).toPass({ intervals: [0] }),
+    scrollsToEnd: () => list().evaluate((element) => (element.scrollTop = element.scrollHeight)),
     types: (label, value) => input(label).fill(value),
     picksDate: (label, date) => input(label).fill(date),
 

@@ -5,6 +5,9 @@ import { checksLayout } from './layout';
 checksLayout('damage', PAID, async (user, look) => {
   await user.taps('Capital Settings');
   await look('settings');
+  await user.taps('Add an earlier capital');
+  await look('earlier-capital');
+  await user.taps('Back');
   await user.taps('Back');
   await opensWithout(user, 'distributions');
   await user.sees('Missing: 1 distribution');
@@ -26,4 +29,12 @@ checksLayout('damage', PAID, async (user, look) => {
   await user.taps('Back');
   await user.taps('Go on with what is left');
   await look('question');
+});
+
+checksLayout('gap', { ...PAID, transactions: PAID.transactions.slice(1) }, async (user, look) => {
+  for (const name of ['Open what can be read', 'Go on with what is left', 'Go on']) await user.taps(name);
+  await user.sees('No shares issued yet');
+  await look('register');
+  await user.taps('Review what is missing');
+  await look('mend');
 });

@@ -36,7 +36,7 @@ for (const count of [5, 6, 500]) {
     const button = await user.control('Add shareholder').boundingBox();
     const last = onScreen(user.page.getByTestId('row')).filter({ hasText: 'Zed' });
     await expect(async () => {
-      await user.list().evaluate((list) => (list.scrollTop = list.scrollHeight));
+      await user.scrollsToEnd();
       const { y, height } = await last.boundingBox({ timeout: 200 });
       expect(y + height).toBeLessThanOrEqual(button.y);
     }).toPass({ intervals: [100], timeout: 20_000 });
@@ -65,7 +65,7 @@ test('among 500 holders, RN-4 stands above RN-40 and RN-400', async ({ user }) =
   );
   await user.opensTab('Shareholders');
   await user.types('Search name or number', 'RN-4');
-  await user.seesControl('All, 111');
+  await user.sees('Zora');
   const topOf = async (number) => (await user.list().getByText(number, { exact: true }).boundingBox()).y;
   await expect(user.list().getByText('Zora')).toBeInViewport();
   expect(await topOf('RN-4')).toBeLessThan(await topOf('RN-40'));

@@ -27,6 +27,8 @@ function layoutFaults() {
       (getComputedStyle(text).overflowY === 'hidden' && text.scrollHeight > text.clientHeight + 1);
     if ((isClipped && text.dataset.testid !== 'folded') || box.left < 0 || box.right > innerWidth)
       faults.push(`Cut off: ${text.textContent}`);
+    if ([...text.querySelectorAll('span')].some((date) => date.getClientRects().length > 1))
+      faults.push(`Broken date: ${text.textContent}`);
     for (const other of texts.slice(0, index).filter((each) => layerOf(each) === layerOf(text))) {
       const { left, right, top, bottom } = other.getBoundingClientRect();
       const overlap = Math.min(right - box.left, box.right - left, bottom - box.top, box.bottom - top);

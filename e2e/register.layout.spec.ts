@@ -17,8 +17,6 @@ const MANY = company({
   entries: HOLDERS.map((name) => issue('2024-01-01', name, 250_000)),
 });
 
-const scrollsToEnd = (user) => user.list().evaluate((list) => (list.scrollTop = list.scrollHeight));
-
 test('five holders show on a small phone without scrolling, below the six cards', async ({ user }) => {
   await user.starts(MANY, { ...SMALL_PHONE, height: SMALL_PHONE.height - STATUS_BAR });
   await user.sees('40 holders');
@@ -31,8 +29,8 @@ test('a past date and the way back stay in view as Register scrolls', async ({ u
   await user.starts(MANY, SMALL_PHONE);
   await user.taps('View another date');
   await user.picksDate('Register date', '2025-01-01');
-  await scrollsToEnd(user);
-  await expect(user.page.getByText('Issued shares')).not.toBeInViewport();
+  await user.scrollsToEnd();
+  await expect(user.page.getByText('Issued shares', { exact: true })).not.toBeInViewport();
   await expect(user.page.getByText('As at the close of 2025-01-01')).toBeInViewport({ ratio: 1 });
   await expect(user.control('Back to today')).toBeInViewport({ ratio: 1 });
 });
@@ -41,7 +39,7 @@ async function tourStatement(user, look) {
   await user.taps('Statement');
   await user.picksDate('First day', '2015-01-01');
   await look('top');
-  await scrollsToEnd(user);
+  await user.scrollsToEnd();
   await look('holders');
   await user.types('Search the statement', 'nobody');
   await look('no-match');
@@ -60,7 +58,7 @@ async function tourIssueToAll(user, look) {
   await user.types('For every', '7');
   await user.types('Price', '1.5');
   await look('terms');
-  await scrollsToEnd(user);
+  await user.scrollsToEnd();
   await look('lines');
   await user.tapsRow('Ada Okafor');
   await user.types('Shares taken up', '9007199254740991');

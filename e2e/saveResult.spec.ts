@@ -36,7 +36,7 @@ test('Confirm scrolls to an error in a list’s header, and stays in view with t
   await isWhollyInView(textOf(user, 'Total'));
   await isWhollyInView(user.control('Confirm'));
   await user.picksDate('Record date', '2027-01-01');
-  await user.list().evaluate((list) => (list.scrollTop = list.scrollHeight));
+  await user.scrollsToEnd();
   await user.taps('Confirm');
   await isWhollyInView(textOf(user, 'The date cannot be in the future'));
 });
@@ -79,3 +79,35 @@ for (const holder of ['A', 'C']) {
     await isWhollyInView(user.control('Leave out'));
   });
 }
+
+test('what was saved is said where it covers no control, and an edit’s reason is in view with Save', async ({
+  user,
+}) => {
+  await user.starts(SOLD_ON, SMALL_PHONE);
+  await steps.records(user, 'Issue', { to: 'B', quantity: '1' });
+  const note = await onScreen(user.page.getByTestId('saved')).boundingBox();
+  const [list, button] = [
+    await user.list().boundingBox(),
+    await user.control('Add transaction').boundingBox(),
+  ];
+  const tab = await user.page.getByTestId('tab-Ledger').boundingBox();
+  expect([
+    list.y + list.height <= note.y,
+    note.x + note.width <= button.x,
+    note.y + note.height <= tab.y,
+  ]).toEqual([true, true, true]);
+
+  await steps.editsEntry(user, 'from A to B');
+  await isWhollyInView(user.input('Reason'));
+  await isWhollyInView(user.control('Save'));
+});
+
+test('typing replaces the offered number', async ({ user }) => {
+  await user.starts(company(), SMALL_PHONE);
+  await steps.opensHolderForm(user);
+  const field = user.input('Registration number');
+  await field.click();
+  await expect.poll(() => field.evaluate((input) => input.selectionEnd - input.selectionStart)).toBe(4);
+  await user.page.keyboard.type('M7');
+  await user.seesValue('Registration number', 'M7');
+});

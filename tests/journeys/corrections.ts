@@ -287,7 +287,7 @@ journeys({
     await user.taps('Back');
     await opensLog(user);
     await user.tapsRow('Transaction deleted');
-    await user.sees('Its two shareholders have been merged into one since, so it cannot be put back.');
+    await user.sees('Both of its sides would now be the same shareholder, so it cannot be put back.');
     await user.missesControl('Put back');
   },
 });

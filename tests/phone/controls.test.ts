@@ -5,13 +5,12 @@ import { Keyboard, Platform, TextInput } from 'react-native';
 import * as rules from '@/services/rules/dividends/proportion';
 import * as replay from '@/services/rules/ledger/replay';
 import { createMemoryRepository } from '@/services/storage';
-import { PAID } from '@/tests/damagedRegister';
+
 import { saveAll } from '@/tests/fakeStorage';
+import { opensWithout, PAID } from '@/tests/damagedRegister';
 import { user } from '@/tests/phoneUser';
 import { company, distributionOf, issue, times } from '@/tests/samples';
 import * as steps from '@/tests/steps';
-
-import { opensWithout } from '../damagedRegister';
 
 const propsOf = (label) => screen.getByLabelText(label).props;
 const lastFocused = () => TextInput.prototype.focus.mock.contexts.at(-1)?.props['aria-label'];
