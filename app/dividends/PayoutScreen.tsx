@@ -48,7 +48,9 @@ export function PayoutScreen({ navigation, route }: ScreenProps<'Payout'>): Reac
     (each) => currentIdOf(state.shareholders, each.shareholderId) === shareholderId,
   );
   const status =
-    review && !payable ? statusIn(review, distribution, state.shareholders, shareholderId) : undefined;
+    review && !review.obstacle && !payable
+      ? statusIn(review, distribution, state.shareholders, shareholderId)
+      : undefined;
   const returned = Math.min(status?.paid ?? 0, line?.amountMinor || Infinity);
   const toSettle = { distributionId, shareholderId };
 
@@ -93,6 +95,11 @@ export function PayoutScreen({ navigation, route }: ScreenProps<'Payout'>): Reac
           </View>
         );
       })}
+      {line && (
+        <AppText kind="strong" muted role="heading" aria-level={2}>
+          How the saved line came about
+        </AppText>
+      )}
       {line && (
         <DerivationFacts
           line={line}

@@ -15,7 +15,7 @@ type Props = { form: Pick<RecordForm<CapitalTerms>, 'field' | 'texts' | 'set'>; 
 type Host = ScreenProps<'CapitalSettings' | 'EarlierCapital'>;
 
 const EXPLANATIONS = {
-  authorizedCapital: 'The most share capital you may issue, such as 100000',
+  authorizedCapital: 'The most that may be issued, such as 100000',
   parValue: 'The face value of one share, such as 1',
 };
 

@@ -8,6 +8,7 @@ import type { Commands } from '@/hooks/base/useCommands';
 import { useFigures } from '@/hooks/base/useFigures';
 import type { TabProps } from '@/navigation/routes';
 import {
+  confirmAsPool,
   declareAgain,
   deleteDistribution,
   describeDistributionDeletion,
@@ -29,6 +30,8 @@ export function DistributionActions({ distribution, review, today, run, navigati
   const payable = isPayable(distribution, today);
   const poolOf = (summary: PayoutSummary): string => minor(summary.poolMinor, summary);
 
+  const edit = (): void => navigation.navigate('DistributionForm', { id });
+
   function redeclare(): void {
     const preview = previewAgain(state, distribution);
     const before = `${poolOf(payoutSummaryOf(distribution))} to ${countOf(lines.length, 'recipient')}`;
@@ -49,13 +52,19 @@ export function DistributionActions({ distribution, review, today, run, navigati
 
   return (
     <ButtonRow>
-      {payable && review?.isContradicted && !review.isPastLimit && (
+      {review?.obstacle === 'unknown-basis' && (
+        <>
+          <Button label="It was a pool" onPress={() => run(() => confirmAsPool(id))} />
+          <Button label="It was a rate" onPress={edit} />
+        </>
+      )}
+      {payable && review?.isContradicted && !review.obstacle && (
         <Button label="Declare again" onPress={redeclare} />
       )}
       {!payable && !!review?.unsettled.length && (
         <Button label="Settle" onPress={() => navigation.navigate('Settle', { distributionId: id })} />
       )}
-      <Button look="quiet" label="Edit" onPress={() => navigation.navigate('DistributionForm', { id })} />
+      <Button look="quiet" label="Edit" onPress={edit} />
       <IconButton label="Delete distribution" icon="trash-outline" color={tones.red.ink} onPress={remove} />
     </ButtonRow>
   );

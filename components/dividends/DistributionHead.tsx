@@ -42,7 +42,7 @@ export function DistributionHead({
   const payable = isPayable(distribution, today);
   const warning = useMemo(() => {
     if (!review) return '';
-    if (payable || review.isPastLimit)
+    if (payable || review.obstacle)
       return review.isContradicted ? 'The holdings have changed since it was declared' : '';
     return describeDebts([{ distribution, unsettled: review.unsettled }], marks).join('\n');
   }, [distribution, review, payable, marks]);

@@ -1,5 +1,5 @@
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
-import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+import { useKeyboardState, type KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { AppText } from '@/components/base/AppText';
 import { Button, ButtonRow } from '@/components/base/Button';
@@ -35,6 +35,8 @@ export function FormPage(props: Props): ReactElement {
     summary,
     children,
   } = props;
+  // Above a small phone's keyboard there is room for a notice or the summary, but not both.
+  const isTyping = useKeyboardState(({ isVisible }) => isVisible);
   const scroller = useRef<KeyboardAwareScrollViewRef>(null);
   useEffect(() => {
     if (added) scroller.current?.scrollTo({ y: 0, animated: false });
@@ -42,7 +44,7 @@ export function FormPage(props: Props): ReactElement {
 
   const footer = (
     <>
-      {summary && (
+      {summary && !(isTyping && notice) && (
         <AppText testID="summary" kind="small" muted maxFontSizeMultiplier={1.3}>
           {summary}
         </AppText>

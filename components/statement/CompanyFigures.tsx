@@ -7,7 +7,7 @@ import { Surface } from '@/components/base/Surface';
 import { useRegisterState } from '@/contexts/RegisterContext';
 import { useFigures } from '@/hooks/base/useFigures';
 import { describeCapital, describePriceTotals, type Statement } from '@/services/register';
-import { isEarliest } from '@/services/rules';
+import { isEarliest, type CapitalTerms } from '@/services/rules';
 import { space } from '@/theme';
 
 export function CompanyFigures({ statement }: { statement: Statement }): ReactElement {
@@ -15,6 +15,9 @@ export function CompanyFigures({ statement }: { statement: Statement }): ReactEl
   const profile = useRegisterState().capital!;
   const { start, end, issued, boughtBack, paidIn, paidOut, capital, dividendsPaid, dividendsPayable } =
     statement;
+  const capitalFact = (label: string, terms: CapitalTerms): ReactElement => (
+    <Fact key={label} label={label} value={describeCapital(terms, marks, '\n')} />
+  );
   return (
     <>
       <Surface style={styles.card}>
@@ -30,20 +33,12 @@ export function CompanyFigures({ statement }: { statement: Statement }): ReactEl
         <Fact label="Dividends payable" value={totals(dividendsPayable)} />
       </Surface>
       <Surface style={styles.card}>
-        <Fact
-          label={capital.changes.length > 0 ? 'Capital at the start' : 'Capital at the start and the end'}
-          value={describeCapital(capital.start, marks)}
-        />
-        {capital.changes.map(({ date, terms }) => (
-          <Fact
-            key={date}
-            label={terms === capital.end ? `From ${date} to the end` : `From ${date}`}
-            value={describeCapital(terms, marks)}
-          />
-        ))}
+        {capitalFact('Capital at the start', capital.start)}
+        {capital.changes.map(({ date, terms }) => capitalFact(`From ${date}`, terms))}
+        {capitalFact('Capital at the end', capital.end)}
         {isEarliest(profile, capital.start) && (
           <AppText kind="small" muted>
-            No earlier capital is recorded.
+            The first is the earliest capital on record.
           </AppText>
         )}
       </Surface>

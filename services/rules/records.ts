@@ -88,6 +88,8 @@ export type Distribution = Readonly<{
   currencyDecimals: number;
   /** How the lines were worked out. Before format 3 this was not stored, and nor was the rate. */
   declaredAs?: 'pool' | 'rate';
+  /** Where `declaredAs` is missing, the user has since said that it was declared as a pool. */
+  isPoolConfirmed?: true;
   /** Per share. Where `declaredAs` is missing, the user has supplied it since. */
   rate?: string;
   note?: string;

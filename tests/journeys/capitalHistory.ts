@@ -115,8 +115,9 @@ journeys({
     await user.seesFacts({
       'Paid in': 'USD 4,200.00\n1 issue with no price',
       'Paid out': 'USD 10,000.00',
-      'Capital at the start': 'USD 20,000.00 in 20,000 shares of USD 1.00',
-      'From 2020-01-01 to the end': 'USD 50,000.00 in 50,000 shares of USD 1.00',
+      'Capital at the start': 'USD 20,000.00\n20,000 shares of USD 1.00',
+      'From 2020-01-01': 'USD 50,000.00\n50,000 shares of USD 1.00',
+      'Capital at the end': 'USD 50,000.00\n50,000 shares of USD 1.00',
     });
     user.expect(await user.stored('corrections')).toEqual([]);
   },

@@ -103,6 +103,23 @@ journeys({
     await user.seesRows(['2024-12-31 | 3 recipients | Payable on 2026-07-01 | USD 2,500.00']);
   },
 
+  async 'a dividend that was saved without its basis claims no amount until the user says which it was'(
+    user,
+  ) {
+    await user.starts(withForgottenIssue({ declaredAs: undefined, rate: undefined }));
+    await user.opensTab('Dividends');
+    await user.tapsRow('2 recipients');
+    await user.sees(/whether it was declared as a pool or as a rate/);
+    await user.missesText(/owed/);
+    await user.taps('It was a pool');
+    await user.sees('USD 240.00 owed by them');
+    await user.taps('Edit');
+    await user.types('Rate per share', '2');
+    await user.taps('Save');
+    await user.sees('USD 500.00 owed to 1 holder');
+    await user.missesText(/owed by/);
+  },
+
   async 'the note and the payment date are corrected, and logged'(user) {
     await user.starts(withForgottenIssue());
     await user.opensTab('Dividends');

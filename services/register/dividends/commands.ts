@@ -11,10 +11,11 @@ import {
   without,
   type Alteration,
   type Distribution,
+  type LoggedDistribution,
 } from '@/services/rules';
 
 import { positionOn } from '../capTable/holdings';
-import { refuse, refuseField, type Command } from '../command';
+import { refuse, refuseField, type Change, type Command } from '../command';
 import { changedFields } from '../corrections/difference';
 import type { RegisterState } from '../state';
 import { distributionReaders, type DistributionEdit } from './fields';
@@ -128,10 +129,21 @@ export function editDistribution(
   return onDistribution(id, (before) => (state) => {
     const edit = readFields(distributionReaders(state, before, ENGLISH_MARKS), { paymentDate, note, rate });
     if (!edit.ok) return refuseField(edit.field, edit);
-    const after = { ...before, ...edit.value };
-    if (changedFields(withoutLines(before), withoutLines(after)).length === 0)
-      return { ok: true, state, recordId: id };
-    const distributions = state.distributions.map((each) => (each === before ? after : each));
-    return { ok: true, state: { ...state, distributions }, recordId: id };
+    return withChanges(state, before, edit.value);
   });
+}
+
+/** For a dividend that was saved without its basis. */
+export const confirmAsPool = (id: string): Command =>
+  onDistribution(id, (before) => (state) => withChanges(state, before, { isPoolConfirmed: true }));
+
+function withChanges(
+  state: RegisterState,
+  before: Distribution,
+  changes: Partial<LoggedDistribution>,
+): Change {
+  const after = { ...before, ...changes };
+  if (changedFields(before, after).length === 0) return { ok: true, state, recordId: before.id };
+  const distributions = state.distributions.map((each) => (each === before ? after : each));
+  return { ok: true, state: { ...state, distributions }, recordId: before.id };
 }

@@ -33,6 +33,7 @@ export const DISTRIBUTION_FIELDS: FieldTable<LoggedDistribution> = {
   currency: NOT_LOGGED,
   currencyDecimals: NOT_LOGGED,
   declaredAs: NOT_LOGGED,
+  isPoolConfirmed: { label: 'Declared as', show: ({ isPoolConfirmed }) => isPoolConfirmed && 'a pool' },
   rate: {
     label: 'Rate per share',
     show: ({ rate, currency }, { marks }) => rate && formatMoney(rate, currency, marks),

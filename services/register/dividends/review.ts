@@ -17,7 +17,7 @@ import { validPosition } from '../capTable/holdings';
 import { currentIdOf } from '../holders/directory';
 import type { Holders, RegisterState } from '../state';
 import { amountIn, isPayable } from './payments';
-import { earliestDistributionsFirst, rateOf } from './payouts';
+import { earliestDistributionsFirst, payoutSummaryOf, rateOf } from './payouts';
 import { linesByHolder, reassess, statusOfLines, type PayoutStatus } from './reassess';
 
 export type Review = Readonly<{
@@ -25,8 +25,8 @@ export type Review = Readonly<{
   isContradicted: boolean;
   /** On the record date, by the ledger. */
   outstanding: number;
-  /** The rate on those shares passes the limit on a pool, so nothing can be said about what is due. */
-  isPastLimit: boolean;
+  /** Why nothing can be said about what is due. */
+  obstacle?: 'unknown-basis' | 'past-limit';
   /** By holder, for those who have a difference or a settlement. */
   statuses: ReadonlyMap<string, PayoutStatus>;
   /** Those of them whose `owed` is not 0. */
@@ -41,18 +41,30 @@ function unsettledIn(statuses: Review['statuses']): PayoutStatus[] {
   return unsettled;
 }
 
+function obstacleToReassessing(distribution: Distribution, outstanding: number): Review['obstacle'] {
+  const rate = rateOf(distribution);
+  if (rate) return roundedDown(outstanding, rate) > LIMITS.count ? 'past-limit' : undefined;
+  if (distribution.declaredAs || distribution.isPoolConfirmed) return undefined;
+  // Over the same shares outstanding, or none, a rate and its pool come to the same sum.
+  return [0, payoutSummaryOf(distribution).outstanding].includes(outstanding) ? undefined : 'unknown-basis';
+}
+
 function reviewAgainst(position: Position, distribution: Distribution, holders: Holders): Review {
   const { outstanding } = position;
-  const rate = rateOf(distribution);
-  const isPastLimit = rate !== undefined && roundedDown(outstanding, rate) > LIMITS.count;
-  const statuses = isPastLimit ? new Map<string, PayoutStatus>() : reassess(distribution, position, holders);
-  const isContradicted = isPastLimit || statuses.size > 0;
-  return { isContradicted, outstanding, isPastLimit, statuses, unsettled: unsettledIn(statuses) };
+  const obstacle = obstacleToReassessing(distribution, outstanding);
+  const statuses = obstacle ? new Map<string, PayoutStatus>() : reassess(distribution, position, holders);
+  return {
+    isContradicted: !!obstacle || statuses.size > 0,
+    outstanding,
+    obstacle,
+    statuses,
+    unsettled: unsettledIn(statuses),
+  };
 }
 
 function withSettlements(review: Review, distribution: Distribution, state: RegisterState): Review {
   const settlements = settlementsOf(state, distribution);
-  if (settlements.length === 0 || review.isPastLimit) return review;
+  if (settlements.length === 0 || review.obstacle) return review;
   const lines = linesByHolder(distribution, state.shareholders);
   const statuses = new Map(review.statuses);
   settlements.forEach(({ shareholderId, kind, amountMinor }) => {

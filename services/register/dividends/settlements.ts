@@ -59,6 +59,7 @@ function record(
   return onDistribution(distributionId, (distribution) => (state, phone) => {
     const review = finished(reviewing(state, [distribution])).get(distribution);
     if (!review) return refuse({ rule: 'ledger-incomplete' });
+    if (review.obstacle) return refuse({ rule: 'nothing-to-settle' });
     const details = readFields(settlementReaders(distribution, phone.today()), { date, note });
     if (!details.ok) return refuseField(details.field, details);
 

@@ -9,7 +9,6 @@ import {
 
 import type { RegisterState } from '../state';
 import { countOf, type Consequence } from '../wording';
-import { payoutSummaryOf } from './payouts';
 import type { PayoutStatus } from './reassess';
 import { settlementsOf, totalOwed, type Debts, type Review } from './review';
 
@@ -65,18 +64,17 @@ export function describePaid(
 
 /** How the amounts that are due on a contradicted distribution were worked out. */
 export function describeBasis(distribution: Distribution, review: Review, marks: Marks): string | undefined {
-  const { recordDate, currency, rate, declaredAs } = distribution;
+  const { recordDate, currency, rate } = distribution;
   if (!review.isContradicted) return undefined;
   if (review.outstanding === 0)
     return `No shares were outstanding on ${recordDate} after all, so nothing was due.`;
   const changed = `The holdings on ${recordDate} were corrected after this was saved.`;
-  if (review.isPastLimit)
+  if (review.obstacle === 'past-limit')
     return `${changed} At its rate they pass the limit on a pool, so no amounts can be given.`;
   if (rate) return `${changed} Each share earns the declared ${formatMoney(rate, currency, marks)}.`;
-  const mayHaveBeenRate = !declaredAs && review.outstanding !== payoutSummaryOf(distribution).outstanding;
-  const doubt =
-    ' An earlier version saved it without its basis: if it was declared as a rate per share, first enter that under Edit.';
-  return `${changed} The same pool is split over them.${mayHaveBeenRate ? doubt : ''}`;
+  return review.obstacle
+    ? `${changed} What is due depends on whether it was declared as a pool or as a rate per share, which was not stored then.`
+    : `${changed} The same pool is split over them.`;
 }
 
 export function describeDistributionDeletion(
