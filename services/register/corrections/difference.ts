@@ -31,8 +31,10 @@ export function differenceBetween<Item extends Identified>(
 
   for (let i = 0, j = 0; i < beforeCount || j < afterCount;) {
     if (before[i] === after[j]) {
-      i++;
-      j++;
+      do {
+        i++;
+        j++;
+      } while (i < beforeCount && before[i] === after[j]);
     } else if (j === afterCount || (i < beforeCount && compare(before[i], after[j]) <= 0)) {
       gone.set(before[i].id, before[i++]);
     } else {
