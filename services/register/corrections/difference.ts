@@ -7,11 +7,14 @@ export type Difference<Item> = Readonly<{ removed: Item[]; replaced: Edit<Item>[
 
 /** The fields in which two versions of a record differ. When it was last saved is no difference. */
 export function changedFields<Item extends object>(before: Item, after: Item): (keyof Item)[] {
-  const isChanged = (field: keyof Item): boolean =>
-    before[field] !== after[field] &&
-    field !== 'updatedAt' &&
-    (typeof after[field] !== 'object' || JSON.stringify(before[field]) !== JSON.stringify(after[field]));
-  return (Object.keys({ ...before, ...after }) as (keyof Item)[]).filter(isChanged);
+  const fields: (keyof Item)[] = [];
+  for (const field in before) if (before[field] !== after[field]) fields.push(field);
+  for (const field in after) if (after[field] !== undefined && !(field in before)) fields.push(field);
+  return fields.filter(
+    (field) =>
+      field !== 'updatedAt' &&
+      (typeof after[field] !== 'object' || JSON.stringify(before[field]) !== JSON.stringify(after[field])),
+  );
 }
 
 /**

@@ -8,6 +8,7 @@ import { currentIdOf, holderById, identitiesIn } from './directory';
 /** The holder with one more former number, unless they have it or had it already. */
 export function withFormerNumber(holder: Shareholder, number: string): Shareholder {
   const { registrationNumber, formerNumbers = [] } = holder;
+  if (number === registrationNumber) return holder;
   const isKnown = [registrationNumber, ...formerNumbers]
     .map(registrationKey)
     .includes(registrationKey(number));
