@@ -26,8 +26,8 @@ const isSameJson = (a: unknown, b: unknown): boolean => JSON.stringify(a) === JS
 
 // Every save runs this loop over every record of the collections that it changes.
 function standsAt({ records: stored }: StoredRun, records: readonly StoredRecord[], start: number): boolean {
-  for (let i = 0, count = stored.length; i < count; i++) {
-    if (stored[i] !== records[start + i] && !isSameJson(stored[i], records[start + i])) return false;
+  for (let i = 0, at = start, count = stored.length; i < count; i++, at++) {
+    if (stored[i] !== records[at] && !isSameJson(stored[i], records[at])) return false;
   }
   return true;
 }

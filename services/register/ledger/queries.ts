@@ -9,8 +9,11 @@ import {
 } from '@/services/rules';
 
 // From the end, where the entries that people open mostly are.
-export const indexOfEntry = (ledger: Ledger, id?: string): number =>
-  id === undefined ? -1 : ledger.findLastIndex((entry) => entry.id === id);
+export function indexOfEntry(ledger: Ledger, id?: string): number {
+  let index = id === undefined ? -1 : ledger.length - 1;
+  while (index >= 0 && ledger[index].id !== id) index--;
+  return index;
+}
 
 export const entryById = (ledger: Ledger, id?: string): ShareTransaction | undefined =>
   ledger[indexOfEntry(ledger, id)];

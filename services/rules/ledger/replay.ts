@@ -59,19 +59,19 @@ function advance(tally: Tally, ledger: Ledger, end: number, authorized: number):
       case ISSUE: {
         const excess = excessOver(authorized, tally.issued, quantity);
         if (excess > 0) return faultAt(ledger[i], { rule: 'over-authorized', authorized, excess });
-        shares[to] = (shares[to] ?? 0) + quantity;
+        shares[to] = (shares[to] || 0) + quantity;
         tally.issued += quantity;
         break;
       }
       case TRANSFER: {
-        const held = shares[from] ?? 0;
+        const held = shares[from] || 0;
         if (held < quantity) return overdrawn(ledger[i], quantity - held);
         shares[from] = held - quantity;
-        shares[to] = (shares[to] ?? 0) + quantity;
+        shares[to] = (shares[to] || 0) + quantity;
         break;
       }
       case BUYBACK: {
-        const held = shares[from] ?? 0;
+        const held = shares[from] || 0;
         if (held < quantity) return overdrawn(ledger[i], quantity - held);
         shares[from] = held - quantity;
         tally.treasury += quantity;
