@@ -1,4 +1,4 @@
-import { editEntry, openRegister } from '@/services/register';
+import { editEntry, openRegister, saveCapital, undoneIn } from '@/services/register';
 import {
   atEveryWrite,
   diskWith,
@@ -130,4 +130,33 @@ test('a collection that the commit record does not list opens empty', async () =
     transactions: [],
     corrections: [],
   });
+});
+
+test('a register of format 2 with batches, a merge and a change of capital opens with no fact invented', async () => {
+  const storage = new FakeStorage(storedFixture('format-2-history'));
+  const { register } = await openRegister(repositoryOn(storage), samplePhone());
+  const state = register.current();
+  expect(storage.writes).toBe(0);
+  expect(
+    state.shareholders.map(({ id, name, formerNumbers }) => [
+      name,
+      formerNumbers,
+      state.position.balances.get(id),
+    ]),
+  ).toEqual([
+    ['Ann', undefined, 660],
+    ['Bob', ['RN-3'], 440],
+  ]);
+  expect([state.capital.earlier, state.distributions[0].declaredAs, state.batches, state.gaps]).toEqual([
+    undefined,
+    undefined,
+    [],
+    [],
+  ]);
+  expect([...undoneIn(state.corrections)]).toEqual([state.corrections.at(-2).id]);
+
+  const saved = await register.run(saveCapital({ ...state.capital, companyName: 'Alder Mill' }));
+  expect((await openRegister(repositoryOn(storage.restarted()), samplePhone())).register.current()).toEqual(
+    saved.state,
+  );
 });
