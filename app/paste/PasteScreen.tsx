@@ -8,15 +8,15 @@ import type { PastedList } from '@/services/rules';
 export function PasteScreen({ navigation, route }: ScreenProps<'Paste'>): ReactElement {
   const { kind } = route.params;
   const [pasted, setPasted] = useState<PastedList>();
-  const page = { kind, onBack: navigation.goBack };
   return pasted ? (
     <Preview
-      {...page}
+      onBack={navigation.goBack}
+      onOpenHolder={(id) => navigation.push('ShareholderDetail', { id })}
       pasted={pasted}
       onStartAgain={() => setPasted(undefined)}
       onOpenCapital={() => navigation.navigate('CapitalSettings', { asCorrection: true })}
     />
   ) : (
-    <PasteBox {...page} onRead={setPasted} />
+    <PasteBox kind={kind} onBack={navigation.goBack} onRead={setPasted} />
   );
 }

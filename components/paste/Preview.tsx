@@ -1,89 +1,96 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { IconButton } from '@/components/base/Button';
+import { TextButton } from '@/components/base/Button';
 import { Page } from '@/components/base/Page';
-import { RecordList } from '@/components/base/RecordList';
 import { useConfirm, type Question } from '@/contexts/ConfirmContext';
-import { usePaste } from '@/hooks/paste/usePaste';
-import { mended, previewItems, type PastePlan, type PreviewItem } from '@/services/register';
-import { withHeading, withMeaning, type ListKind, type PastedList } from '@/services/rules';
+import { usePaste, type ChangeList } from '@/hooks/paste/usePaste';
+import { caseOfParty, type PreviewItem } from '@/services/register';
+import { Line, withAnswer, type PastedList, type QuestionCase } from '@/services/rules';
 
-import { HeadingChooser, MeaningChooser, PartyChooser } from './Choosers';
-import { Columns } from './Columns';
-import { NextStep } from './NextStep';
-import { PreviewRow } from './PreviewRow';
+import { ColumnChooser, type ColumnChoice } from './ColumnRows';
+import { HolderChooser } from './HolderChooser';
+import { PreviewFooter } from './PreviewFooter';
+import { PreviewList } from './PreviewList';
+import { CaseList, type Answering } from './QuestionCard';
+import { RestBox } from './RestBox';
 import { RowEditor } from './RowEditor';
-import { Summary } from './Summary';
 
 const START_AGAIN: Question = {
   title: 'Paste another list?',
-  text: 'This one has not been saved, and what you mended in it goes too.',
+  text: 'This one has not been saved, and your answers and mends go too.',
   yes: 'Start again',
   dangerous: true,
 };
 
+/** A page that is open over the preview. */
+type Opened = { line: Line } | { who: QuestionCase } | { choice: ColumnChoice } | 'rest';
+
 type Props = {
-  kind: ListKind;
   pasted: PastedList;
   onBack(): void;
   onStartAgain(): void;
   onOpenCapital(): void;
+  onOpenHolder(id: string): void;
 };
 
-export function Preview({ kind, pasted, onBack, onStartAgain, onOpenCapital }: Props): ReactElement {
-  const form = usePaste(kind, pasted, onBack);
-  const { plan, changeList, chooseParty } = form;
+export function Preview({ pasted, onBack, onStartAgain, onOpenCapital, onOpenHolder }: Props): ReactElement {
+  const form = usePaste(pasted, onBack);
+  const { list, plan, changeList } = form;
   const ask = useConfirm();
-  const [overlay, setOverlay] = useState<ReactElement>();
-  const items = useMemo(() => (plan ? previewItems(plan) : []), [plan]);
-  const close = (): void => setOverlay(undefined);
-
-  function closeWith(change: (list: PastedList) => PastedList): void {
+  const [opened, setOpened] = useState<Opened>();
+  const [listedQuestion, setListedQuestion] = useState<string>();
+  const close = (): void => setOpened(undefined);
+  const closeWith: ChangeList = (change) => {
     changeList(change);
     close();
+  };
+
+  const answering: Answering | undefined = plan && {
+    plan,
+    answers: list.answers,
+    onAnswer: (cases, answer) =>
+      changeList((latest) =>
+        withAnswer(
+          latest,
+          cases.map(({ key }) => key),
+          answer,
+        ),
+      ),
+    onOneByOne: ({ text }) => setListedQuestion(text),
+    onTool({ tool }, about) {
+      const line = plan.lines.find(({ row }) => row.number === about.subject.row);
+      setOpened(tool === 'rest' ? tool : tool === 'holder' ? { who: about } : line && { line });
+    },
+  };
+
+  function openItem({ holderId, party, line }: PreviewItem): void {
+    if (holderId) onOpenHolder(holderId);
+    else setOpened(party ? { who: caseOfParty(party) } : line && { line });
   }
 
-  function openItem(shown: PastePlan, item: PreviewItem): void {
-    if (typeof item === 'number') {
-      setOverlay(
-        <RowEditor
-          plan={shown}
-          line={shown.lines[item]}
-          onClose={(mend) => closeWith((list) => mended(list, mend))}
-        />,
+  function overlayOf(shown: Answering): ReactElement | undefined {
+    if (opened === 'rest')
+      return <RestBox list={list} onRead={(whole) => closeWith(() => whole)} onBack={close} />;
+    if (opened && 'line' in opened)
+      return <RowEditor plan={shown.plan} line={opened.line} onClose={closeWith} />;
+    if (opened && 'choice' in opened)
+      return <ColumnChooser choice={opened.choice} onChoose={closeWith} onBack={close} />;
+    if (opened)
+      return (
+        <HolderChooser
+          about={opened.who}
+          onChoose={(answer) => closeWith((latest) => withAnswer(latest, [opened.who.key], answer))}
+          onBack={close}
+        />
       );
-    } else if (typeof item === 'object') {
-      const choose = (choice: string): void => {
-        chooseParty(item.key, choice);
-        close();
-      };
-      setOverlay(<PartyChooser party={item} onChoose={choose} onBack={close} />);
-    }
+    const question = shown.plan.questions.find(({ text }) => text === listedQuestion);
+    return listedQuestion === undefined ? undefined : (
+      <CaseList question={question} answering={shown} onBack={() => setListedQuestion(undefined)} />
+    );
   }
 
-  const openColumn = ({ paste }: PastePlan, column: number): void =>
-    setOverlay(
-      <MeaningChooser
-        kind={kind}
-        list={paste.list}
-        column={column}
-        onChoose={(meaning) =>
-          closeWith((list) => ({ ...list, layout: withMeaning(list.layout, column, meaning) }))
-        }
-        onBack={close}
-      />,
-    );
-
-  const openHeading = ({ paste }: PastePlan): void =>
-    setOverlay(
-      <HeadingChooser
-        list={paste.list}
-        onChoose={(row) => closeWith((list) => withHeading(kind, list, row, paste.options.currency))}
-        onBack={close}
-      />,
-    );
-
+  const overlay = answering && overlayOf(answering);
   return (
     <>
       <View aria-hidden={overlay !== undefined} style={styles.page}>
@@ -91,31 +98,21 @@ export function Preview({ kind, pasted, onBack, onStartAgain, onOpenCapital }: P
           title="Preview"
           onBack={onBack}
           action={
-            <IconButton
-              label="Paste another list"
-              icon="refresh"
+            <TextButton
+              label="Paste another"
+              name="Paste another list"
               onPress={async () => (await ask(START_AGAIN)) && onStartAgain()}
             />
           }
           refusal={form.refusal}
-          footer={<NextStep form={form} onOpen={(item) => plan && openItem(plan, item)} />}
+          footer={<PreviewFooter form={form} onDone={onBack} />}
         >
-          {plan && (
-            <RecordList
-              header={
-                <>
-                  <Summary plan={plan} form={form} onOpenCapital={onOpenCapital} />
-                  <Columns
-                    layout={plan.paste.list.layout}
-                    onColumn={(column) => openColumn(plan, column)}
-                    onHeading={() => openHeading(plan)}
-                  />
-                </>
-              }
-              items={items}
-              keyOf={(item) => (typeof item === 'object' ? `party ${item.key}` : String(item))}
-              typeOf={(item) => typeof item}
-              rowFor={(item) => <PreviewRow plan={plan} item={item} onPress={() => openItem(plan, item)} />}
+          {answering && (
+            <PreviewList
+              answering={answering}
+              onOpenItem={openItem}
+              onOpenColumn={(choice) => setOpened({ choice })}
+              onOpenCapital={onOpenCapital}
             />
           )}
         </Page>

@@ -1,87 +1,93 @@
 import { useState, type ReactElement } from 'react';
 
-import { Button } from '@/components/base/Button';
-import { Notice } from '@/components/base/Notice';
+import { Button, ButtonRow } from '@/components/base/Button';
 import { pageContent } from '@/components/base/Page';
 import { Surface } from '@/components/base/Surface';
 import { FormScroller } from '@/components/form/FormScroller';
 import { TextBox } from '@/components/form/TextBox';
-import { useFigures } from '@/hooks/base/useFigures';
+import type { ChangeList } from '@/hooks/paste/usePaste';
 import {
-  decisionsFor,
-  reachOf,
-  type Edits,
-  type Mend,
-  type PasteLine,
+  causeIn,
+  decisionFor,
+  describeCellEdit,
+  editsForLikeCells,
   type PastePlan,
+  type RowEdits,
 } from '@/services/register';
-import { columnName, LIMITS } from '@/services/rules';
+import { columnName, LIMITS, Line, withAnswer, withCells, type PastedList } from '@/services/rules';
 
 import { Overlay } from './Overlay';
 
-type Props = { plan: PastePlan; line: PasteLine; onClose(mend: Mend): void };
+type Props = { plan: PastePlan; line: Line; onClose: ChangeList };
 
 // Enough to show any cell that can be saved.
 const LONGEST_SHOWN = 2 * LIMITS.notesLength;
 
 /** The cells of one row, those with a problem first. Every way out keeps what was typed. */
 export function RowEditor({ plan, line, onClose }: Props): ReactElement {
-  const { count } = useFigures();
-  const [edits, setEdits] = useState<Edits>(new Map());
-  const { list } = plan.paste;
-  const { row, problems } = line;
-  const errorIn = (column: number): string | undefined =>
-    problems.find((problem) => problem.column === column && !problem.isDoubt)?.cause;
-  const shown = list.layout.meanings.flatMap((meaning, column) =>
-    meaning || row.cells[column] ? column : [],
-  );
-  const reach = reachOf(list, row, edits);
-  const close = (more?: Partial<Mend>): void => onClose({ row, edits, ...more });
+  const [edits, setEdits] = useState<RowEdits>(new Map());
+  const { list, meanings } = plan.context;
+  const { row, cells } = line;
+  const shown = meanings.flatMap((meaning, column) => (meaning || cells[column] ? column : []));
+  const errorIn = (column: number): string | undefined => causeIn(line, column);
+  const forAll = editsForLikeCells(plan, line, edits);
+  const spreading = forAll.filter(({ lines }) => lines.length > 1);
+  const forThisRow = (latest: PastedList): PastedList =>
+    withCells(
+      latest,
+      forAll.map((edit) => ({ ...edit, lines: [line] })),
+    );
+  const decision = decisionFor(plan, line);
 
   function edit(column: number, text: string): void {
     const next = new Map(edits).set(column, text);
-    if (text === (row.cells[column] ?? '')) next.delete(column);
+    if (text === (cells[column] ?? '')) next.delete(column);
     setEdits(next);
   }
 
   return (
     <Overlay
       title={`Row ${row.number}`}
-      onBack={() => close()}
+      onBack={() => onClose(forThisRow)}
+      notice={spreading.map(describeCellEdit).join('\n') || undefined}
       footer={
-        <>
-          {reach > 1 && (
+        <ButtonRow>
+          {spreading.length > 0 && (
             <Button
               look="quiet"
-              label={`Change all ${count(reach)} rows like it`}
-              onPress={() => close({ everywhere: true })}
+              label="Mend them all"
+              onPress={() => onClose((latest) => withCells(latest, forAll))}
             />
           )}
-          <Button label="Done" onPress={() => close()} />
-        </>
+          <Button
+            label={spreading.length > 0 ? 'Only this row' : 'Done'}
+            onPress={() => onClose(forThisRow)}
+          />
+        </ButtonRow>
       }
     >
       <FormScroller contentContainerStyle={pageContent}>
-        {problems
-          .filter(({ column, isDoubt }) => isDoubt || column === undefined)
-          .map(({ cause }) => (
-            <Notice key={cause} tone="amber" text={`${cause}.`} />
-          ))}
-        {decisionsFor(plan, line).map(({ label, ...decide }) => (
-          <Button key={label} look="quiet" label={label} onPress={() => close({ decide })} />
-        ))}
+        {decision && (
+          <Button
+            look="quiet"
+            label={decision.label}
+            onPress={() =>
+              onClose((latest) => withAnswer(forThisRow(latest), [decision.key], decision.answer))
+            }
+          />
+        )}
         <Surface>
           {[...shown.filter(errorIn), ...shown.filter((column) => !errorIn(column))].map((column) => {
-            const cell = row.cells[column] ?? '';
+            const cell = cells[column] ?? '';
             return (
               <TextBox
                 key={column}
-                label={columnName(list.layout, column)}
+                label={columnName(list, column)}
                 kind={cell.includes('\n') ? 'prose' : 'name'}
                 autoCapitalize="none"
                 value={edits.get(column) ?? cell.slice(0, LONGEST_SHOWN)}
                 error={edits.has(column) ? undefined : errorIn(column)}
-                hint={list.layout.meanings[column] ? undefined : 'Not used'}
+                hint={meanings[column] ? undefined : 'Not used'}
                 onChangeText={(text) => edit(column, text)}
               />
             );

@@ -1,50 +1,37 @@
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/base/AppText';
 import { Fact } from '@/components/base/Fact';
 import { Notice } from '@/components/base/Notice';
-import { Segments } from '@/components/base/Segments';
 import { Surface } from '@/components/base/Surface';
-import { DateInput } from '@/components/form/DateInput';
-import { FieldFrame } from '@/components/form/FieldFrame';
 import { useFigures } from '@/hooks/base/useFigures';
-import type { PasteForm } from '@/hooks/paste/usePaste';
 import {
+  beforeAndAfter,
   describeAuthorizedNeeded,
-  describeOfferedNumbers,
-  describePassedOver,
+  describeCheck,
+  describeDividendsTouched,
+  describeReading,
   type PastePlan,
 } from '@/services/register';
+import { space } from '@/theme';
 
-const ORDERS = [
-  { value: 'day', label: 'Day first' },
-  { value: 'month', label: 'Month first' },
-];
-const OPENING_DATE = 'Date of the opening shares';
+type Props = { plan: PastePlan; onOpenCapital(): void };
 
-type Props = { plan: PastePlan; form: PasteForm; onOpenCapital(): void };
-
-/** What stands in the way of a paste as a whole, and what it would add. */
-export function Summary({ plan, form, onOpenCapital }: Props): ReactElement {
-  const { count } = useFigures();
-  const { dateOrder, paste } = plan;
-  const order = dateOrder?.dayFirst === undefined ? '' : dateOrder.dayFirst ? 'day' : 'month';
+/** The totals that would follow from a paste, and what there is to know about it as a whole. */
+export function Summary({ plan, onOpenCapital }: Props): ReactElement {
+  const { marks } = useFigures();
+  const { state, position } = plan;
   const needed = describeAuthorizedNeeded(plan);
-
+  const [check, touched, sentences] = useMemo(
+    () => [describeCheck(plan), describeDividendsTouched(plan), describeReading(plan)] as const,
+    [plan],
+  );
   return (
-    <>
-      {plan.problems.map((problem) => (
-        <Notice key={problem} tone="red" text={problem} />
+    <View style={styles.summary}>
+      {plan.faults.map((fault) => (
+        <Notice key={fault} tone="red" text={fault} />
       ))}
-      {order !== '' && dateOrder?.state !== 'settled' && (
-        <Segments
-          label="Dates"
-          showsLabel
-          options={ORDERS}
-          value={order}
-          onChange={(value) => form.setDayFirst(value === 'day')}
-        />
-      )}
       {needed && (
         <Notice
           tone="red"
@@ -52,40 +39,30 @@ export function Summary({ plan, form, onOpenCapital }: Props): ReactElement {
           action={{ label: 'Open Capital Settings', onPress: onOpenCapital }}
         />
       )}
-      {plan.cautions.map((caution) => (
-        <Notice key={caution} tone="amber" text={caution} />
-      ))}
-      {plan.lines.length > 0 && (
-        <Surface>
-          <Fact label="New shareholders" value={count(plan.holders.length)} />
-          <Fact label="New transactions" value={count(plan.entries.length)} />
-          <Fact label="Shares issued" value={count(plan.issued)} />
-          <Fact label="Outstanding afterwards" value={count(plan.outstandingAfter)} />
-          <Fact label="Numbers offered" value={describeOfferedNumbers(plan)} />
-          {plan.usesOpeningDate && (
-            <FieldFrame label={OPENING_DATE} hint="For the rows that have no date">
-              <DateInput
-                label={OPENING_DATE}
-                value={form.openingDate}
-                today={paste.options.today}
-                onChange={form.setOpeningDate}
-              />
-            </FieldFrame>
-          )}
-          {[
-            ...(dateOrder?.state === 'settled'
-              ? [
-                  `Dates have the ${order} first, as ${dateOrder.example.cell} in row ${dateOrder.example.row} shows`,
-                ]
-              : []),
-            ...describePassedOver(plan),
-          ].map((sentence) => (
-            <AppText key={sentence} kind="small" muted>
-              {sentence}
-            </AppText>
-          ))}
-        </Surface>
-      )}
-    </>
+      {check && <Notice tone={check.agrees ? 'green' : 'amber'} text={check.text} />}
+      {touched && <Notice tone="amber" text={touched} />}
+      <Surface style={styles.totals}>
+        <Fact
+          label="Outstanding shares"
+          value={beforeAndAfter(state.position.outstanding, position.outstanding, marks)}
+        />
+        {position.treasury > 0 && (
+          <Fact
+            label="Treasury shares"
+            value={beforeAndAfter(state.position.treasury, position.treasury, marks)}
+          />
+        )}
+        {sentences.map((sentence) => (
+          <AppText key={sentence} kind="small" muted>
+            {sentence}
+          </AppText>
+        ))}
+      </Surface>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  summary: { gap: space.small },
+  totals: { gap: space.tight },
+});

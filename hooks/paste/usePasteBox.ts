@@ -1,8 +1,7 @@
 import { useEffect, useState } from 'react';
 
-import { openList, type ListKind, type PastedList } from '@/services/rules';
-
-import { usePasteOptions } from './usePaste';
+import { useFigures } from '@/hooks/base/useFigures';
+import type { Marks, PastedList, Reading } from '@/services/rules';
 
 // Longer text is not put back into the field, where laying it out would take long.
 const LONGEST_SHOWN = 5000;
@@ -16,8 +15,11 @@ export type PasteBoxForm = {
 };
 
 /** The field that a list is pasted into. Several lines that arrive at once are read without a further tap. */
-export function usePasteBox(kind: ListKind, onRead: (list: PastedList) => void): PasteBoxForm {
-  const options = usePasteOptions();
+export function usePasteBox(
+  readText: (text: string, marks: Marks) => Reading<PastedList>,
+  onRead: (list: PastedList) => void,
+): PasteBoxForm {
+  const { marks } = useFigures();
   const [text, setText] = useState('');
   const [error, setError] = useState<string>();
   const [unread, setUnread] = useState<string>();
@@ -26,13 +28,13 @@ export function usePasteBox(kind: ListKind, onRead: (list: PastedList) => void):
     if (unread === undefined) return undefined;
     // Lets the sign be drawn before a long list is split.
     const timer = setTimeout(() => {
-      const list = openList(kind, unread, options);
+      const list = readText(unread, marks);
       if (list.ok) return onRead(list.value);
       setError(list.message);
       setUnread(undefined);
     });
     return () => clearTimeout(timer);
-  }, [unread, kind, options, onRead]);
+  }, [unread, readText, marks, onRead]);
 
   function change(next: string): void {
     const linesIn = (lines: string): number => lines.trim().split(/\r\n?|\n/).length;

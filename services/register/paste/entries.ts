@@ -1,149 +1,143 @@
 // A list of transactions against the register.
 import {
-  columnOf,
-  isRecord,
+  comparable,
+  inSteps,
+  Line,
   oldestFirst,
-  withProblem,
-  type Ledger,
+  partiesOf,
+  registrationKey,
+  type EntryRecord,
   type ListReading,
-  type PastedEntry,
-  type ShareTransaction,
+  type Movement,
+  type Party,
   type Work,
 } from '@/services/rules';
 
 import { holderById } from '../holders/directory';
+import { HolderMatcher, holderMatcherOf } from '../holders/identity';
+import type { Refusal } from '../refusal';
 import { describeRefusal } from '../refusalWording';
-import type { RegisterState } from '../state';
-import { isReadable, ROWS_PER_STEP, type Draft, type DraftEntry, type Paste, type PasteLine } from './draft';
-import { formerIdentities } from './former';
-import { COUNTED_ALREADY, countedInOpening } from './opening';
-import { Parties } from './parties';
+import { newEntry, type PasteChanges, type Planning } from './changes';
+import { askAboutOpeningShares } from './opening';
+import { identifyParty, type PastedParty } from './parties';
+import { markStoredRows } from './storedRows';
 
-type Terms = Pick<DraftEntry, 'date' | 'type' | 'quantity'>;
-const entryKey = ({ date, type, quantity }: Terms): string => `${date} ${type} ${quantity}`;
+/** A row with its parties as holders. A field is missing or empty where its cell cannot be read. */
+export type EntryCandidate = EntryRecord & Movement;
 
-/** The stored entries on a list's dates. Each stands for one pasted row at most, so that equal rows all count. */
-class StoredEntries {
-  private readonly byParties = new Map<string, ShareTransaction[]>();
-  private readonly pastedLeft = new Map<string, number>();
+const SIDES = ['from', 'to'] as const;
 
-  constructor(ledger: Ledger, dates: ReadonlySet<string>) {
-    for (let index = 0; index < ledger.length; index++) {
-      const entry = ledger[index];
-      if (!dates.has(entry.date)) continue;
-      const key = `${entryKey(entry)} ${entry.fromShareholderId} ${entry.toShareholderId}`;
-      const equals = this.byParties.get(key);
-      if (equals) equals.push(entry);
-      else this.byParties.set(key, [entry]);
-      this.count(entry, 1);
-    }
+type ListedParty = PastedParty & { receives: boolean; id?: string };
+
+/** The parties of each record. A party is listed once, however its rows space or capitalize it. */
+function* listParties(
+  records: readonly EntryRecord[],
+): Work<{ parties: ListedParty[]; sides: Partial<Record<Party, ListedParty>>[] }> {
+  const byKey = new Map<string, ListedParty>();
+  function partyFor(line: Line, name?: string, registrationNumber?: string): ListedParty | undefined {
+    if (!name) return undefined;
+    const key = registrationNumber
+      ? `${comparable(name)}\n${registrationKey(registrationNumber)}`
+      : comparable(name);
+    if (!byKey.has(key))
+      byKey.set(key, { key, line, details: { name, registrationNumber }, receives: false });
+    return byKey.get(key);
   }
+  const sides: Partial<Record<Party, ListedParty>>[] = [];
+  yield* inSteps(records, ({ line, value }) => {
+    const from = partyFor(line, value.from, value.fromNumber);
+    const to = partyFor(line, value.to, value.toNumber);
+    if (to) to.receives = true;
+    sides.push({ from, to });
+  });
+  return { parties: [...byKey.values()], sides };
+}
 
-  private count(entry: ShareTransaction, change: number): void {
-    if (entry.batchId)
-      this.pastedLeft.set(entryKey(entry), (this.pastedLeft.get(entryKey(entry)) ?? 0) + change);
-  }
+function* identifyParties(planning: Planning, parties: readonly ListedParty[]): Work<void> {
+  const matcher = new HolderMatcher(holderMatcherOf(planning.state));
+  const areSidesKnown = !planning.context.questions.hasOpen();
+  const hasNumber = ({ details }: ListedParty): boolean =>
+    !!details.registrationNumber && details.registrationNumber !== details.name;
+  // Names with numbers come first, so that a name alone can find the holder whom they add.
+  const ordered = [...parties.filter(hasNumber), ...parties.filter((party) => !hasNumber(party))];
+  yield* inSteps(ordered, (party) => {
+    const { registrationNumber: number } = party.details;
+    const name = party.details.name === number ? '' : party.details.name;
+    let identity = matcher.match(name, number);
+    // The list's own numbers tell its new namesakes apart.
+    if (
+      name &&
+      number &&
+      matcher.match('', number).kind === 'new' &&
+      holderMatcherOf(planning.state).match(name, number).kind === 'new'
+    )
+      identity = { kind: 'new' };
+    if (!name && identity.kind === 'new')
+      identity = { kind: 'question', doubt: 'unknown-number', candidates: [] };
+    // A new holder who only ever gives shares is most likely a name that is spelt another way.
+    const isInDoubt = identity.kind === 'new' && !party.receives && !number && areSidesKnown;
+    const holder = identifyParty(planning, matcher, isInDoubt ? { ...party, isInDoubt } : party, identity);
+    party.id = holder?.id;
+    if (!holder || identity.kind === 'certain') return;
+    const isOwnNumber = !!number && matcher.match('', number).kind === 'new';
+    matcher.add(holder, name, isOwnNumber ? number : holder.registrationNumber);
+  });
+}
 
-  claim(entry: DraftEntry): boolean {
-    const stored =
-      this.byParties.size > 0 && this.byParties.get(`${entryKey(entry)} ${entry.from} ${entry.to}`)?.pop();
-    if (stored) this.count(stored, -1);
-    return !!stored;
-  }
-
-  /** Whether an earlier paste has an entry that differs only in its parties, and that no row stands for. */
-  hasLookalike(entry: DraftEntry): boolean {
-    return this.pastedLeft.size > 0 && !!this.pastedLeft.get(entryKey(entry));
+function checkParties({ state, context }: Planning, candidate: EntryCandidate): void {
+  const { line } = candidate;
+  const refuseSide = (side: Party, refusal: Refusal): void =>
+    line.refuse(line.has(side) ? side : 'name', describeRefusal(refusal, state, context.options.marks));
+  if (candidate.fromShareholderId === candidate.toShareholderId) refuseSide('to', { rule: 'same-party' });
+  for (const side of SIDES) {
+    const holder = holderById(state.shareholders, candidate[`${side}ShareholderId`]);
+    if (holder?.archived) refuseSide(side, { rule: 'archived-party', holder });
   }
 }
 
-const LOOKALIKE =
-  'The register has this date, type and quantity under another name. If it is the same transaction, say who the new holder is';
+/** A name whose rows are all left out, or stored already, adds no holder. */
+function dropUnusedHolders({ holders, entries }: PasteChanges): void {
+  const named = new Set<string | undefined>();
+  entries.forEach(({ entry }) => named.add(entry.fromShareholderId).add(entry.toShareholderId));
+  holders.forEach(({ id }) => named.has(id) || holders.delete(id));
+}
 
-export function* draftEntries(
-  state: RegisterState,
-  { list, options, partyChoices }: Paste,
-  reading: ListReading<PastedEntry>,
-): Work<Draft> {
-  const lines: PasteLine<PastedEntry>[] = reading.lines.slice();
-  const named = new Parties(state.shareholders, formerIdentities(state));
-  const records = [];
-  for (let index = 0; index < lines.length; index++) {
-    if (index % ROWS_PER_STEP === 0) yield (0.5 * index) / lines.length;
-    const line = lines[index];
-    if (!isRecord(line)) continue;
-    const { value } = line;
-    const from = value.from ? named.named(value.from, value.fromNumber) : undefined;
-    const to = value.to ? named.named(value.to, value.toNumber) : undefined;
-    if (value.date) records.push({ index, value, from, to });
-  }
-  const { parties, holders } = named.resolve(partyChoices);
-  yield 0.6;
+/** Gives the holders who are named in rows that add no entry yet. */
+export function* planEntries(planning: Planning, reading: ListReading<EntryRecord>): Work<Set<string>> {
+  const records = reading.records.filter(({ line }) => line.isRecord());
+  const { parties, sides } = yield* listParties(records);
+  yield* identifyParties(planning, parties);
 
-  const stored = new StoredEntries(state.transactions, new Set(records.map(({ value }) => value.date)));
-  const refuse = (index: number, side: 'from' | 'to', cause: string): void => {
-    lines[index] = withProblem(lines[index], {
-      column: columnOf(list, side) ?? columnOf(list, 'party'),
-      cause,
-    });
-  };
-  const fresh: DraftEntry[] = [];
-  for (const { index, value, from, to } of oldestFirst(records)) {
-    if (index % ROWS_PER_STEP === 0) yield 0.8;
-    const line = lines[index];
-    if (!isReadable(line) || (from && from.ref === undefined) || (to && to.ref === undefined)) continue;
-    const { type, date, quantity, pricePerShare, priceCurrency, reference } = value;
-    const entry = {
-      line: index,
-      type,
-      date,
-      from: from?.ref,
-      to: to?.ref,
-      quantity,
-      pricePerShare,
-      priceCurrency,
-      reference,
+  const candidates = records.map(({ line, value }, index): EntryCandidate => {
+    const { from, to } = sides[index];
+    if ((from && !from.id) || (to && !to.id)) line.follow(undefined);
+    return {
+      line,
+      value,
+      date: value.date,
+      quantity: value.quantity,
+      fromShareholderId: from?.id,
+      toShareholderId: to?.id,
     };
-    if (stored.claim(entry) && line.row.decision !== 'kept') {
-      lines[index] = { ...line, problems: [], already: { canBeAdded: true } };
-      continue;
-    }
-    if (entry.from === entry.to)
-      refuse(index, 'to', describeRefusal({ rule: 'same-party' }, state, options.marks));
-    for (const side of ['from', 'to'] as const) {
-      const ref = entry[side];
-      const holder = typeof ref === 'string' ? holderById(state.shareholders, ref) : undefined;
-      if (holder?.archived)
-        refuse(index, side, describeRefusal({ rule: 'archived-party', holder }, state, options.marks));
-    }
-    if (lines[index].problems.length === 0) fresh.push(entry);
-  }
-
-  // A name that the user pointed at a holder last time matches no one again, and would add its rows twice.
-  const unasked = new Set(
-    parties.filter(({ key, isMatched }) => !isMatched && !partyChoices.has(key)).map(({ ref }) => ref),
-  );
-  const isUnaskedNew = (ref: DraftEntry['from']): boolean => typeof ref === 'number' && unasked.has(ref);
-  const isCounted = countedInOpening(state);
-  function doubtAbout(entry: DraftEntry): string | undefined {
-    if (stored.hasLookalike(entry) && (isUnaskedNew(entry.from) || isUnaskedNew(entry.to))) return LOOKALIKE;
-    return isCounted(entry) ? COUNTED_ALREADY : undefined;
-  }
-  const entries = fresh.filter((entry) => {
-    const line = lines[entry.line];
-    const cause = line.row.decision === 'kept' ? undefined : doubtAbout(entry);
-    if (cause) lines[entry.line] = withProblem(line, { cause, isDoubt: true });
-    return !cause;
   });
-  const problems = reading.problems.slice();
-  return {
-    ...reading,
-    lines,
-    problems,
-    holders,
-    holderOfLine: new Map(),
-    entries,
-    parties,
-    usesOpeningDate: false,
-  };
+  markStoredRows(
+    planning,
+    candidates.filter(({ line }) => !line.isWaiting),
+  );
+  askAboutOpeningShares(
+    planning,
+    candidates.filter(({ line }) => line.isReady()),
+  );
+
+  yield* inSteps(oldestFirst(candidates.filter(({ date }) => date)), (candidate) => {
+    const { line, value } = candidate;
+    if (line.isStored || !line.isReady()) return;
+    checkParties(planning, candidate);
+    if (line.problems.length === 0)
+      planning.changes.entries.push(newEntry(line, value.type!, candidate, value));
+  });
+  dropUnusedHolders(planning.changes);
+  return new Set(
+    candidates.filter(({ line }) => line.problems.length > 0 && !line.isStored).flatMap(partiesOf),
+  );
 }

@@ -1,5 +1,6 @@
-export { NEW_HOLDER, type Paste, type PastedParty, type PasteLine } from './draft';
-export * from './plan';
-export * from './wording';
-export * from './mending';
 export * from './listing';
+export * from './mending';
+export { answerForHolder, answerForName, caseOfParty, describeChosenHolder } from './parties';
+export * from './plan';
+export * from './save';
+export * from './wording';

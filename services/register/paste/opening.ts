@@ -1,16 +1,37 @@
-// The shares that came with a list of holders stand for all that happened up to their date.
-import type { RegisterState } from '../state';
-import type { DraftEntry, HolderRef } from './draft';
+// The shares that came with a list of holders stand for all that happened before that list was written.
+import { KEEP, LEAVE_OUT, type Topic } from '@/services/rules';
 
-export const COUNTED_ALREADY =
-  'The opening shares that were pasted with the holders may count this already. If so, open one of them on Ledger, remove the whole batch, and paste the holders again without their shares';
+import type { Planning } from './changes';
+import type { EntryCandidate } from './entries';
 
-/** Tells whether an entry comes before a party's opening shares, or gives them shares on that very day. */
-export function countedInOpening(state: RegisterState): (entry: DraftEntry) => boolean {
-  const opening = new Set(state.batches.filter(({ kind }) => kind === 'opening-shares').map(({ id }) => id));
-  const shares = state.transactions.filter(({ batchId }) => batchId && opening.has(batchId));
-  const dates = new Map<HolderRef | undefined, string>(
-    shares.map((each) => [each.toShareholderId, each.date]),
+const CHOICES = { [LEAVE_OUT]: 'Counted already: leave out', [KEEP]: 'Not counted: add' };
+const ADVICE =
+  'To keep the whole history instead, open one of the opening shares on Ledger, remove the whole batch, and paste the history first.';
+const BEFORE_OPENING: Topic = {
+  text: 'Do the opening shares count these transactions already?',
+  advice: ADVICE,
+  choices: CHOICES,
+};
+const BEFORE_PASTE: Topic = {
+  text: 'Do the opening shares count these later transactions too?',
+  advice: 'They happened before the list of holders was pasted.',
+  choices: CHOICES,
+};
+
+export function askAboutOpeningShares({ state }: Planning, rows: readonly EntryCandidate[]): void {
+  // A batch of unknown kind may be opening shares too.
+  const otherKinds = new Set(
+    state.batches.filter(({ kind }) => kind !== 'opening-shares').map(({ id }) => id),
   );
-  return ({ date, from, to }) => date < (dates.get(from) ?? '') || date <= (dates.get(to) ?? '');
+  const opening = state.transactions.filter(
+    ({ type, batchId }) => type === 'issue' && batchId && !otherKinds.has(batchId),
+  );
+  if (opening.length === 0) return;
+  const { date: latest, createdAt } = opening[opening.length - 1];
+  const overlaps = rows.some(({ date }) => date <= latest);
+  for (const { line, date } of rows) {
+    if (line.isStored) continue;
+    if (date <= latest) line.ask(BEFORE_OPENING);
+    else if (overlaps && date <= createdAt.slice(0, date.length)) line.ask(BEFORE_PASTE);
+  }
 }

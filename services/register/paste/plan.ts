@@ -1,138 +1,113 @@
 // All that the preview of a paste shows, and that Confirm saves.
 import {
-  cautionsAbout,
+  askAboutProblems,
   excessOver,
+  faultOfList,
+  isNewestFirst,
   LIMITS,
+  Line,
   readEntryList,
   readHolderList,
+  type PastedList,
+  type PasteOptions,
+  type PasteQuestion,
+  type Position,
   type Work,
 } from '@/services/rules';
 
-import { asBatch } from '../batches/commands';
-import { andThen, refuse, type Command } from '../command';
-import { describeTouched } from '../dividends/touched';
-import { addHolders } from '../holders/commands';
-import { addEntries } from '../ledger/commands';
+import { currenciesUsed } from '../capital/currencies';
+import { holderWithNumber } from '../holders/directory';
+import { numbersToOffer } from '../holders/numbers';
+import type { Refusal } from '../refusal';
 import { describeRefusal } from '../refusalWording';
 import type { RegisterState } from '../state';
-import type { Draft, HolderRef, Paste, PasteLine } from './draft';
-import { draftEntries } from './entries';
-import { draftHolders } from './holders';
-import { offerNumbers } from './numbers';
-import { markShortfalls, trialEntries } from './trial';
+import type { PasteChanges, Planning } from './changes';
+import { planEntries } from './entries';
+import { planHolders } from './holders';
+import { positionSoFar, tryLedger } from './trial';
 
-export type RowStatus = 'problem' | 'added' | 'already' | 'left-out' | 'passed-over';
-
-export type PastePlan = Readonly<
-  Draft & {
-    paste: Paste;
-    state: RegisterState;
-    /** The places of the lines, by what becomes of them. */
-    rows: Readonly<Record<RowStatus, readonly number[]>>;
+export type PastePlan = Planning &
+  Readonly<{
+    lines: readonly Line[];
+    /** Open or answered. */
+    questions: readonly PasteQuestion[];
+    /** What no answer can mend. */
+    faults: readonly string[];
+    /** After the rows that are certain so far. */
+    position: Position;
     offeredNumbers: readonly string[];
-    cautions: readonly string[];
-    issued: number;
-    outstandingAfter: number;
+    isReversed: boolean;
     /** Where more would be issued than is authorized. */
     authorizedNeeded?: number;
+    /** Nothing stands in the way, though there may be nothing to save. */
+    isSettled: boolean;
     canSave: boolean;
-  }
->;
+  }>;
 
-export function statusOf({ row, problems, aside, already }: PasteLine): RowStatus {
-  if (row.decision === 'left-out') return 'left-out';
-  if (problems.length > 0) return 'problem';
-  return aside ? 'passed-over' : already ? 'already' : 'added';
-}
-
-function* within<Result>(from: number, to: number, work: Work<Result>): Work<Result> {
-  let step = work.next();
-  for (; !step.done; step = work.next()) yield from + (to - from) * step.value;
-  return step.value;
-}
-
-function* drafted(state: RegisterState, paste: Paste): Work<Draft> {
-  const { kind, list, options } = paste;
-  if (kind === 'holders') {
-    const reading = yield* within(0, 0.7, readHolderList(list, options));
-    return yield* within(0.7, 1, draftHolders(state, paste, reading));
-  }
-  const reading = yield* within(0, 0.6, readEntryList(list, options));
-  const draft = yield* within(0.6, 0.9, draftEntries(state, paste, reading));
-  const areDatesKnown = !draft.dateOrder || draft.dateOrder.dayFirst !== undefined;
-  if (areDatesKnown) yield* within(0.9, 1, markShortfalls(state, paste, draft));
-  return draft;
-}
-
-export function* planPaste(state: RegisterState, paste: Paste): Work<PastePlan> {
-  const draft = yield* drafted(state, paste);
-  const { lines, holders, entries, parties, problems } = draft;
-  const offeredNumbers = offerNumbers(holders, state);
-  yield 1;
-
-  const rows: Record<RowStatus, number[]> = {
-    problem: [],
-    added: [],
-    already: [],
-    'left-out': [],
-    'passed-over': [],
-  };
-  lines.forEach((line, index) => rows[statusOf(line)].push(index));
-  const sums = { issue: 0, transfer: 0, buyback: 0 };
-  entries.forEach(({ type, quantity }) => (sums[type] += quantity));
-  const issuedAfter = state.position.issued + sums.issue;
-
-  const { marks } = paste.options;
-  if (issuedAfter > LIMITS.count) problems.push(describeRefusal({ rule: 'too-many-shares' }, state, marks));
-  for (const [records, added] of [
-    ['shareholders', holders],
-    ['transactions', entries],
-  ] as const) {
-    if (state[records].length + added.length <= LIMITS[records]) continue;
-    problems.push(describeRefusal({ rule: 'too-many', records }, state, marks));
-  }
-  const authorizedNeeded =
-    excessOver(state.authorized, issuedAfter) > 0 && issuedAfter <= LIMITS.count ? issuedAfter : undefined;
-  const isSettled =
-    problems.length + rows.problem.length === 0 && parties.every(({ ref }) => ref !== undefined);
-  return {
-    ...draft,
-    paste,
-    state,
-    rows,
-    offeredNumbers,
-    cautions: cautionsAbout(
-      paste.list,
-      rows.added.map((index) => lines[index].row),
-      entries.map(({ line }) => lines[line].row),
-    ).concat(describeTouched(state, [], trialEntries(draft), marks) ?? []),
-    issued: sums.issue,
-    outstandingAfter: state.position.outstanding + sums.issue - sums.buyback,
-    authorizedNeeded,
-    canSave: isSettled && authorizedNeeded === undefined && holders.length + entries.length > 0,
-  };
-}
-
-/** Saves what the preview showed as one batch, or nothing. */
-export function savePaste({ state: shown, holders, entries, canSave, paste }: PastePlan): Command {
-  const addAll = asBatch(
-    { kind: paste.kind === 'holders' ? 'opening-shares' : 'pasted-history' },
-    (batchId) =>
-      andThen(addHolders(holders, batchId), ({ recordIds }) => {
-        const idOf = (ref?: HolderRef): string | undefined =>
-          typeof ref === 'number' ? recordIds[ref] : ref;
-        const details = entries.map((each) => ({
-          ...each,
-          fromShareholderId: idOf(each.from),
-          toShareholderId: idOf(each.to),
-        }));
-        return addEntries(details, batchId);
-      }),
+/** Gives each holder without a number the next one. The result is the numbers that were offered. */
+function offerNumbers({ state, changes: { holders, edits } }: Planning, lines: readonly Line[]): string[] {
+  const lacking = [...holders.values()].filter(({ registrationNumber }) => !registrationNumber);
+  if (lacking.length === 0) return [];
+  // A row that is left out now may be pasted later.
+  const listed = lines.flatMap((line) => (line.aside ? [] : line.text('registrationNumber')));
+  const given = [...edits.values(), ...holders.values()].map(
+    ({ registrationNumber = '' }) => registrationNumber,
   );
-  return (state, phone) => {
-    const isCurrent = (['capital', 'shareholders', 'transactions', 'corrections'] as const).every(
-      (name) => state[name] === shown[name],
-    );
-    return canSave && isCurrent ? addAll(state, phone) : refuse({ rule: 'stale-preview' });
+  const numberAt = numbersToOffer(state, listed.concat(given));
+  return lacking.map((holder, step) => (holder.registrationNumber = numberAt(step)));
+}
+
+function refusalsOf({ state, changes }: Planning, issued: number): Refusal[] {
+  const counts = { shareholders: changes.holders.size, transactions: changes.entries.length };
+  const refusals = (['shareholders', 'transactions'] as const)
+    .filter((records) => state[records].length + counts[records] > LIMITS[records])
+    .map((records): Refusal => ({ rule: 'too-many', records }));
+  return issued > LIMITS.count ? [...refusals, { rule: 'too-many-shares' }] : refusals;
+}
+
+export function* planPaste(
+  state: RegisterState,
+  list: PastedList,
+  phone: Pick<PasteOptions, 'marks' | 'today'>,
+): Work<PastePlan> {
+  const options: PasteOptions = {
+    ...phone,
+    currency: state.capital?.currency ?? '',
+    currencies: currenciesUsed(state),
+    companyName: state.capital?.companyName,
+    isHolderNumber: (cell) => !!holderWithNumber(state.shareholders, cell),
+  };
+  const reading =
+    list.kind === 'holders' ? yield* readHolderList(list, options) : yield* readEntryList(list, options);
+  const { context, lines } = reading;
+  const changes: PasteChanges = { holders: new Map(), edits: new Map(), entries: [] };
+  const planning = { state, context, changes };
+  let troubled = new Set<string>();
+  if ('holders' in reading) yield* planHolders(planning, reading);
+  else troubled = yield* planEntries(planning, reading);
+
+  const position = yield* tryLedger(planning, lines.some(({ isWaiting }) => isWaiting) ? 'all' : troubled);
+  askAboutProblems(reading);
+  const issued = changes.entries.reduce(
+    (sum, { entry }) => sum + (entry.type === 'issue' ? entry.quantity : 0),
+    state.position.issued,
+  );
+  const faults = refusalsOf(planning, issued)
+    .map((refusal) => describeRefusal(refusal, state, phone.marks))
+    .concat(faultOfList(reading) ?? []);
+  const authorizedNeeded =
+    excessOver(state.authorized, issued) > 0 && issued <= LIMITS.count ? issued : undefined;
+  const isSettled = !!position && faults.length === 0 && !authorizedNeeded && !context.questions.hasOpen();
+  return {
+    ...planning,
+    lines,
+    questions: context.questions.all(),
+    faults,
+    position: position ?? positionSoFar(planning),
+    offeredNumbers: offerNumbers(planning, lines),
+    isReversed: !('holders' in reading) && isNewestFirst(reading.records.filter(({ value }) => value.date)),
+    authorizedNeeded,
+    isSettled,
+    canSave: isSettled && changes.holders.size + changes.entries.length + changes.edits.size > 0,
   };
 }

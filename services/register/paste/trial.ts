@@ -1,89 +1,111 @@
 // Tries the ledger with a paste's entries, through the one replay.
 import {
-  columnOf,
-  comparable,
-  isRecord,
+  entriesThatFail,
+  groupedBy,
   LIMITS,
   placedLast,
   replay,
-  splicedLedger,
-  withProblem,
+  type LedgerFault,
+  type Position,
+  type Replay,
   type Unplaced,
   type Work,
 } from '@/services/rules';
 
-import { holderById } from '../holders/directory';
+import { validPosition } from '../capTable/holdings';
 import type { RegisterState } from '../state';
 import { countOf, isolated } from '../wording';
-import type { Draft, HolderRef, Paste } from './draft';
+import { storedOrNewHolder, type NewEntry, type Planning } from './changes';
 
 // Each shortfall costs a replay.
 const MOST_SHORTFALLS = 50;
-const TRIAL = 'trial ';
-const STRANGER = 'No shareholder has this name. Mend it, or say who it is under “New names”';
 
-const idOf = (ref?: HolderRef): string | undefined => (typeof ref === 'number' ? TRIAL + ref : ref);
-const placeOf = (id: string): number => (id.startsWith(TRIAL) ? Number(id.slice(TRIAL.length)) : -1);
+type Shortfall = LedgerFault & { rule: 'overdrawn' };
 
-export const trialEntries = ({ entries }: Draft): Unplaced[] =>
-  entries.map(({ type, date, from, to, quantity }, place) => ({
-    id: TRIAL + place,
-    type,
-    date,
-    fromShareholderId: idOf(from),
-    toShareholderId: idOf(to),
-    quantity,
-    createdAt: '',
-  }));
+/** The authorized shares are checked apart, to name the figure needed. */
+const replayWith = (
+  { transactions }: RegisterState,
+  entries: readonly NewEntry[],
+  loans: readonly Unplaced[] = [],
+): Replay => replay(placedLast(transactions, loans.concat(entries.map(({ entry }) => entry))), LIMITS.count);
 
-/** The cells of the rows that add no entry yet. Whoever they name may be short only for that reason. */
-function cellsInWaiting({ lines, entries }: Draft): Set<string> {
-  const drafted = new Set(entries.map(({ line }) => line));
-  const waiting = lines.filter((line, index) => !line.already && isRecord(line) && !drafted.has(index));
-  return new Set(waiting.flatMap(({ row }) => row.cells.map(comparable)));
+const getsFurther = (one: Replay, other: Replay): boolean =>
+  !other.ok && (one.ok || one.fault.transaction.date > other.fault.transaction.date);
+
+/** With the entries of one date, or of each, in the reverse order. */
+const turnedRound = (entries: readonly NewEntry[], date?: string): NewEntry[] =>
+  [...groupedBy(entries, ({ entry }) => entry.date)].flatMap(([each, group]) =>
+    (date ?? each) === each ? group.reverse() : group,
+  );
+
+function refuseRow(planning: Planning, { transaction, shareholderId, shortfall }: Shortfall): void {
+  const { entries } = planning.changes;
+  const own = entries.find(({ entry }) => entry.id === transaction.id);
+  // A stored entry fails because of the last pasted row that took the holder's shares before it.
+  const { line } =
+    own ??
+    entries.findLast(
+      ({ entry }) => entry.fromShareholderId === shareholderId && entry.date < transaction.date,
+    )!;
+  const shares = countOf(-shortfall, 'share', planning.context.options.marks);
+  const left = `This leaves ${isolated(storedOrNewHolder(planning, shareholderId).name)} with ${shares} on ${transaction.date}`;
+  line.refuse('shares', own ? left : `${left}, at a transaction that the register has already`);
 }
 
-/** Marks each row that would overdraw a holder. The authorized shares are checked apart, to name the figure needed. */
-export function* markShortfalls(state: RegisterState, { list, options }: Paste, draft: Draft): Work<void> {
-  const { entries, lines, holders } = draft;
-  if (entries.every(({ type }) => type === 'issue')) return;
-  let ledger = placedLast(state.transactions, trialEntries(draft));
-  let waiting: Set<string> | undefined;
+/**
+ * Puts each date's entries in the order that replays, and refuses the rows that overdraw a holder. Those in
+ * `excused` may be short only because another row of theirs waits. Gives the position, if the ledger is valid.
+ */
+export function* tryLedger(
+  planning: Planning,
+  excused: ReadonlySet<string> | 'all',
+): Work<Position | undefined> {
+  const { state, changes } = planning;
+  const loans: Unplaced[] = [];
+  let result = replayWith(state, changes.entries);
 
-  for (let round = 0; round < MOST_SHORTFALLS; round++) {
-    yield round / MOST_SHORTFALLS;
-    const result = replay(ledger, LIMITS.count);
-    if (result.ok || result.fault.rule !== 'overdrawn') return;
-    const { transaction, shareholderId, shortfall } = result.fault;
-    const { name, registrationNumber } =
-      holderById(state.shareholders, shareholderId) ?? holders[placeOf(shareholderId)];
-    waiting ??= cellsInWaiting(draft);
-
-    if (!waiting.has(comparable(name)) && !waiting.has(comparable(registrationNumber))) {
-      const own = entries[placeOf(transaction.id)];
-      // A stored entry fails because of the last pasted row that took the holder's shares before it.
-      const { line } =
-        own ?? entries.findLast(({ from, date }) => from === shareholderId && date < transaction.date)!;
-      const left = `This leaves ${isolated(name)} with ${countOf(-shortfall, 'share', options.marks)} on ${transaction.date}`;
-      const cause = own ? left : `${left}, at a transaction that the register has already`;
-      // A new holder who only ever gives shares is most likely a name that is spelt another way.
-      const isStranger = typeof own?.from === 'number' && !entries.some(({ to }) => to === own.from);
-      lines[line] = withProblem(
-        lines[line],
-        isStranger
-          ? { column: columnOf(list, 'from') ?? columnOf(list, 'party'), cause: `${cause}. ${STRANGER}` }
-          : { column: columnOf(list, 'shares'), cause },
-      );
+  while (!result.ok && result.fault.rule === 'overdrawn' && loans.length < MOST_SHORTFALLS) {
+    yield loans.length / MOST_SHORTFALLS;
+    const { fault } = result;
+    const { date } = fault.transaction;
+    const isOrderToBlame = changes.entries.some(
+      ({ entry }) => entry.date === date && entry.toShareholderId === fault.shareholderId,
+    );
+    const before = result;
+    for (const turned of isOrderToBlame
+      ? [turnedRound(changes.entries), turnedRound(changes.entries, date)]
+      : []) {
+      const trial = replayWith(state, turned, loans);
+      if (getsFurther(trial, result)) [changes.entries, result] = [turned, trial];
     }
+    if (result !== before) continue;
+    if (excused === 'all') break;
+    if (!excused.has(fault.shareholderId)) refuseRow(planning, fault);
     // Making up the shortfall keeps it from failing the rows that follow.
-    const loan = {
-      ...transaction,
+    loans.push({
+      id: '',
       type: 'issue',
-      fromShareholderId: undefined,
-      toShareholderId: shareholderId,
-      quantity: shortfall,
-    } as const;
-    ledger = splicedLedger(ledger, ledger.indexOf(transaction), 0, [loan]);
+      date: LIMITS.earliestDate,
+      toShareholderId: fault.shareholderId,
+      quantity: fault.shortfall,
+      createdAt: '',
+    });
+    result = replayWith(state, changes.entries, loans);
   }
-  draft.problems.push(`More rows may overdraw a holder. The first ${MOST_SHORTFALLS} were checked.`);
+  return result.ok && loans.length === 0 ? result : undefined;
+}
+
+/** The position without the entries that fail, for the preview of a paste that cannot be saved yet. */
+export function positionSoFar({ state, changes }: Planning): Position {
+  const ledger = placedLast(
+    state.transactions,
+    changes.entries.map(({ entry }) => entry),
+  );
+  const failing = new Set(entriesThatFail(ledger, LIMITS.count));
+  return validPosition(
+    replay(
+      ledger.filter((entry) => !failing.has(entry)),
+      LIMITS.count,
+    ),
+  );
 }

@@ -1,51 +1,44 @@
-// A paste read in one call, with the columns as first guessed.
+// A paste read in one call, with the columns as first guessed. With no one to answer, a question is a refusal.
 import { accept, reject, type Reading } from '../input';
 import { finished, type Work } from '../work';
+import { MAY_BE_CUT } from './ending';
 import type { PastedEntry } from './entryRow';
 import type { PastedHolder } from './holderRow';
-import { columnName } from './layout';
-import { isRecord } from './lines';
 import { openList, type PastedList, type PasteOptions } from './list';
 import type { ListKind } from './meanings';
-import { oldestFirst, readEntryList, readHolderList, type ListReading } from './reading';
-import type { RowProblem } from './row';
-import { excerpt, type SheetRow } from './sheet';
+import { oldestFirst } from './order';
+import { askAboutProblems, faultOfList, readEntryList, readHolderList, type ListReading } from './reading';
 
-/** A problem with its cell: `Shares “12.5”: Shares are whole numbers`. */
-export function describeProblem(
-  { layout }: PastedList,
-  row: SheetRow,
-  { column, cause }: RowProblem,
-): string {
-  if (column === undefined) return cause;
-  const cell = row.cells[column] ?? '';
-  return `${columnName(layout, column)} ${cell ? `“${excerpt(cell)}”` : 'is empty'}: ${cause}`;
-}
-
-function readAsGuessed<Value>(
+function readAsGuessed<Record>(
   kind: ListKind,
-  read: (list: PastedList, options: PasteOptions) => Work<ListReading<Value>>,
+  read: (list: PastedList, options: PasteOptions) => Work<ListReading<Record>>,
   text: string,
   options: PasteOptions,
-): Reading<{ value: Value }[]> {
-  const list = openList(kind, text, options);
+): Reading<readonly Record[]> {
+  const list = openList(kind, text, options.marks);
   if (!list.ok) return list;
-  const { lines, problems } = finished(read(list.value, options));
-  const messages = problems.concat(
-    lines.flatMap(({ row, problems: found }) =>
-      found.map((problem) => `Row ${row.number}: ${describeProblem(list.value, row, problem)}`),
-    ),
-  );
-  return messages.length > 0 ? reject(messages.join('\n')) : accept(lines.filter(isRecord));
+  const reading = finished(read(list.value, options));
+  askAboutProblems(reading);
+  // Length alone casts doubt only on text that came through a clipboard.
+  const asked = reading.context.questions.all().filter((question) => question.text !== MAY_BE_CUT.text);
+  const words = asked.flatMap((question) => [
+    question.text,
+    question.advice,
+    ...question.cases.map(({ subject }) => subject.describe()),
+  ]);
+  const message = faultOfList(reading) ?? words.filter(Boolean).join('\n');
+  return message ? reject(message) : accept(reading.records);
 }
 
 export function readPastedHolders(text: string, options: PasteOptions): Reading<PastedHolder[]> {
-  const lines = readAsGuessed('holders', readHolderList, text, options);
-  return lines.ok ? accept(lines.value.map(({ value }) => value)) : lines;
+  const records = readAsGuessed('holders', readHolderList, text, options);
+  return records.ok ? accept(records.value.map(({ value }) => value)) : records;
 }
 
 /** Oldest first, with the parties as written. */
 export function readPastedEntries(text: string, options: PasteOptions): Reading<PastedEntry[]> {
-  const lines = readAsGuessed('entries', readEntryList, text, options);
-  return lines.ok ? accept(oldestFirst(lines.value).map(({ value }) => value)) : lines;
+  const records = readAsGuessed('entries', readEntryList, text, options);
+  return records.ok
+    ? accept(oldestFirst(records.value).map(({ value }) => ({ ...value, type: value.type! })))
+    : records;
 }

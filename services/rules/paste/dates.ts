@@ -1,9 +1,15 @@
 // Dates as spreadsheets and people spell them.
+import type { Day, Month } from 'date-fns';
 import { isExists } from 'date-fns/isExists';
 import { enUS } from 'date-fns/locale/en-US';
-import type { Day, Month } from 'date-fns';
 
 import { comparable, readDate, reject, type Reading } from '../input';
+import type { Work } from '../work';
+import { Line } from './line';
+import type { PasteOptions } from './list';
+import { Questions, type Topic } from './questions';
+import { isBlank } from './sheet';
+import { inSteps } from './steps';
 
 const WIDTHS = ['wide', 'abbreviated'] as const;
 const MONTHS = new Map<string, number>([['sept', 9]]);
@@ -19,7 +25,7 @@ const YEAR_LAST = /^(\d\d?)[-/. ] ?(\d\d?)[-/. ] ?(\d{4}|\d\d)\.?$/;
 const LONGEST_DATE = 60;
 
 /** With `eitherWay`, nothing in the date itself says that the day and the month are not the other way round. */
-export type DateParts = Readonly<{ year: string; month: number; day: number; eitherWay?: true }>;
+type DateParts = Readonly<{ year: string; month: number; day: number; eitherWay?: true }>;
 
 function withMonthName(text: string): DateParts | undefined {
   const tokens = (text.match(/\d+|[^\d\s,./'’-]+/g) ?? []).filter((token) => !FILLERS.has(token));
@@ -43,7 +49,7 @@ export function dateParts(cell: string): DateParts | undefined {
 }
 
 /** What one date says of its column's order. `open` is a date that differs with the order. */
-export function orderShownBy(parts: DateParts | undefined): 'day' | 'month' | 'open' | undefined {
+function orderShownBy(parts: DateParts | undefined): 'day' | 'month' | 'open' | undefined {
   if (!parts?.eitherWay || parts.day === parts.month) return undefined;
   // A leap year, so that only a day which no year has says nothing.
   const dayFirst = isExists(2000, parts.month - 1, parts.day);
@@ -54,7 +60,7 @@ export function orderShownBy(parts: DateParts | undefined): 'day' | 'month' | 'o
 
 const pad = (value: number): string => (value < 10 ? `0${value}` : String(value));
 
-export function readDateParts(
+function readDateParts(
   cell: string,
   parts: DateParts | undefined,
   dayFirst: boolean,
@@ -76,4 +82,48 @@ export function readDateParts(
   if (reading.ok || reading.atOnce) return reading;
   const order = parts.eitherWay ? ` with the ${dayFirst ? 'day' : 'month'} first` : '';
   return reject(`There is no such date${order}`);
+}
+
+const DATE_ORDER: Topic = {
+  text: 'Does the day or the month come first in these dates?',
+  choices: { day: 'Day first', month: 'Month first' },
+};
+
+/**
+ * Reads a column of dates in one order, which any date that reads only one way settles. A date is undefined
+ * where the cell is blank, or while the order that it depends on is in question.
+ */
+export function* readDateColumn(
+  lines: readonly Line[],
+  column: number,
+  { today, dayFirst }: PasteOptions,
+  questions: Questions,
+): Work<(Reading<string> | undefined)[]> {
+  const parts: (DateParts | undefined)[] = [];
+  const seen: Partial<Record<'day' | 'month' | 'open', Line>> = {};
+  yield* inSteps(lines, (line) => {
+    const date = dateParts(line.cells[column] ?? '');
+    const shown = orderShownBy(date);
+    parts.push(date);
+    if (shown) seen[shown] ??= line;
+  });
+
+  const { day, month, open } = seen;
+  // Hardly anyone writes the month first with dots, so such a date is more likely a slip.
+  const isSettled = day ? !month : month ? !/^\d+\./.test(month.cells[column]) : !open;
+  const describe = (): string =>
+    [day, month, open]
+      .flatMap((line) => (line ? `Row ${line.row.number}: ${line.cells[column]}` : []))
+      .join('\n');
+  let order: string | undefined = (isSettled ? !month : dayFirst) ? 'day' : 'month';
+  if (!isSettled && dayFirst === undefined) order = questions.ask(DATE_ORDER, { key: column, describe });
+
+  return lines.map((line, index) => {
+    const cell = line.cells[column];
+    const isInQuestion = !order && !!orderShownBy(parts[index]);
+    line.isWaiting ||= isInQuestion;
+    return isInQuestion || isBlank(cell)
+      ? undefined
+      : readDateParts(cell, parts[index], order === 'day', today);
+  });
 }

@@ -1,10 +1,17 @@
-import { comparable, readNotes, readOptional, readQuantity } from '../input';
-import { PARTIES, SAME_PARTY, type Party } from '../ledger';
+import { registrationKey } from '../holders/registrationNumber';
+import type { Reading } from '../input';
+import { comparable } from '../input/text';
+import { readNotes } from '../input/textFields';
+import { PARTIES, SAME_PARTY, type Party } from '../ledger/entry';
 import { LIMITS } from '../limits';
 import type { TransactionType } from '../records';
-import type { PastedList } from './list';
-import type { RowProblem, RowReader } from './row';
-import { doubt } from './rowShape';
+import { readType, WITH_ARTICLE, type SideKind } from './entryType';
+import { chooseName, isLikeCompany, MAY_BE_TREASURY } from './holderRow';
+import { isHardlyAName, namesCompany, namesTreasury } from './labels';
+import { Line } from './line';
+import { LONE_PARTY, MEANING_NAMES, NUMBER_OF, type Meaning } from './meanings';
+import { COUNT_OR_NOT, KEEP, LEAVE_OUT, type Topic } from './questions';
+import { describeSheetRow, excerpt, isBlank } from './sheet';
 
 /** `from` and `to` are a name or a number, as written. A list that gives both has the number beside it. */
 export type PastedEntry = {
@@ -20,124 +27,128 @@ export type PastedEntry = {
   reference?: string;
 };
 
-// A cancellation, a conversion and a split are left out on purpose: none of them is one of the three.
-const TYPE_WORDS: readonly (readonly [TransactionType, RegExp])[] = [
-  [
-    'issue',
-    /^(new|original|initial|bonus|rights|scrip|founders?)?(issu(e|ed|ance)|allot(ment|ted)?|subscription)$/,
-  ],
-  ['issue', /^(new|incorporation|openingbalance)$/],
-  [
-    'transfer',
-    /^(transfer(red)?|xfer|(secondary)?sale|sold|purchased?|gift(ed)?|transmission|inheritance|assignment)$/,
-  ],
-  ['buyback', /^(buyback|boughtback|repurchased?|redemption|redeem(ed)?|withdrawal|purchaseown)$/],
-];
+/** A field of `value` is missing or empty where the line has a problem with it, or waits for an answer. */
+export type EntryRecord = Readonly<{
+  line: Line;
+  value: Omit<PastedEntry, 'type'> & { type?: TransactionType };
+}>;
 
-function typeNamed(cell: string): TransactionType | undefined {
-  const plain = cell.toLowerCase();
-  if (plain === 'issue' || plain === 'transfer' || plain === 'buyback') return plain;
-  const word = comparable(cell).replace(/\b(shares?|stock|of)\b|[\s._-]/g, '');
-  return TYPE_WORDS.find(([, pattern]) => pattern.test(word))?.[0];
+type Side = Readonly<{ kind: SideKind; meaning: Meaning; name?: string; number?: string }>;
+
+const NAME_OR_NO_ONE: Topic = {
+  text: 'Is this word a shareholder’s name, or does it mean no one?',
+  choices: { [KEEP]: 'A shareholder', empty: 'No one' },
+};
+const FROM_TREASURY: Topic = {
+  text: 'What should become of shares that come from treasury?',
+  advice:
+    'Treasury shares are never reissued. An issue draws on unissued shares, and leaves treasury as it is.',
+  choices: { [LEAVE_OUT]: 'Leave out', [KEEP]: 'Issue new shares' },
+};
+const THIRD_PARTY: Topic = {
+  text: 'Does this row count? It names a shareholder beside From and To.',
+  advice: 'A transfer that the list has once for each of its parties must count only once.',
+  choices: COUNT_OR_NOT,
+  tool: 'mend',
+};
+
+function kindOf(line: Line, name: string): SideKind {
+  const { options } = line.context;
+  const ask = (topic: Topic): string | undefined =>
+    line.ask(topic, {
+      key: comparable(name),
+      describe: () => `“${excerpt(name)}”\n${describeSheetRow(line.row)}`,
+    });
+  if (!name) return 'empty';
+  if (isBlank(name) || isHardlyAName(name)) return ask(NAME_OR_NO_ONE) === KEEP ? 'holder' : 'empty';
+  if (namesTreasury(name)) return 'treasury';
+  if (namesCompany(name)) return 'company';
+  if (!isLikeCompany(name, options)) return 'holder';
+  return comparable(name) !== comparable(options.companyName!) && ask(MAY_BE_TREASURY) === KEEP
+    ? 'holder'
+    : 'company';
 }
 
-const COMPANY =
-  /^\(?(the )?(company|society|co-?op(erative)?|corporation|issuer|(company )?treasury|unissued|allotment|(new|original) (issue|issuance|shares))( shares| stock)?\)?$/i;
-
-const NUMBER_OF = { from: 'fromNumber', to: 'toNumber' } as const;
-const SIDE_NAMES = { from: 'From', to: 'To' } as const;
-const WITH_ARTICLE = { issue: 'An issue', transfer: 'A transfer', buyback: 'A buyback' } as const;
-
-/** A holder's name or number, or nothing where the cell is empty or names the company. */
-function holderIn(row: RowReader, meaning: Party | 'party'): string {
-  const text = row.text(meaning) || (meaning === 'party' ? '' : row.text(NUMBER_OF[meaning]));
-  const { companyName } = row.context.options;
-  if (!text || COMPANY.test(text) || (companyName && comparable(text) === comparable(companyName))) return '';
-  return text.includes('\n') ? text.replace(/\s+/g, ' ') : text;
+function readSide(line: Line, meaning: Meaning, numberMeaning: Meaning, written = line.name(meaning)): Side {
+  const number = line.registrationNumber(numberMeaning);
+  const text = written || (number ?? '');
+  const kind = kindOf(line, text);
+  if (kind !== 'holder') return { kind, meaning };
+  return { kind, meaning, name: line.identifier(meaning, text, 'A name', LIMITS.nameLength), number };
 }
 
-function readType(row: RowReader, from: string, to: string): TransactionType | undefined {
-  if (row.has('type')) {
-    return typeNamed(row.text('type')) ?? row.refuse('type', 'The type must be Issue, Transfer or Buyback');
+const isSame = (one: Side, other: Side): boolean =>
+  one.number && other.number
+    ? registrationKey(one.number) === registrationKey(other.number)
+    : !!one.name && !!other.name && comparable(one.name) === comparable(other.name);
+
+/** A row's two sides. `lone` is a party whom only the type can place. */
+function readSides(line: Line): Record<Party, Side> & { lone?: Side } {
+  const sides = { from: readSide(line, 'from', 'fromNumber'), to: readSide(line, 'to', 'toNumber') };
+  if (!LONE_PARTY.some((meaning) => line.has(meaning))) return sides;
+  const { name } = chooseName(line);
+  const lone = readSide(line, 'name', 'registrationNumber', name);
+  const columns = (['from', 'to'] as const).filter((side) => line.has(side) || line.has(NUMBER_OF[side]));
+  if (lone.kind === 'empty') return sides;
+  if (columns.length === 0) return { ...sides, lone };
+  // A number that comes without a name belongs to the only holder in its row.
+  const holders = columns.filter((side) => sides[side].kind === 'holder');
+  if (!name && holders.length === 1)
+    return {
+      ...sides,
+      [holders[0]]: { ...sides[holders[0]], number: sides[holders[0]].number ?? lone.number },
+    };
+  if (columns.length === 2) {
+    if (lone.kind !== 'holder' || isSame(lone, sides.from) || isSame(lone, sides.to)) return sides;
+    line.ask(THIRD_PARTY);
+    const open = columns.filter((side) => sides[side].kind === 'empty');
+    return !name || open.length === 0 ? sides : { ...sides, [open.length === 1 ? open[0] : 'lone']: lone };
   }
-  if (from) return to ? 'transfer' : 'buyback';
-  return to ? 'issue' : row.refuse(row.has('to') ? 'to' : 'from', 'Name a shareholder under From or To');
+  const [side] = columns;
+  const isPlaced = sides[side].kind !== 'empty' || (side === 'from' && !line.has('type'));
+  return { ...sides, [!isPlaced ? 'lone' : side === 'from' ? 'to' : 'from']: lone };
 }
 
-function readParty(row: RowReader, type: TransactionType, side: Party, text: string): string | undefined {
-  const meaning = row.has(side) ? side : row.has(NUMBER_OF[side]) ? NUMBER_OF[side] : 'type';
-  if (PARTIES[type][side] === !!text) {
-    return text ? row.take(meaning, readOptional(text, 'A name', LIMITS.nameLength)) : undefined;
+function checkSides(line: Line, type: TransactionType, sides: Record<Party, Side>): void {
+  for (const party of ['from', 'to'] as const) {
+    const { kind, meaning } = sides[party];
+    if (PARTIES[type][party] === (kind === 'holder')) continue;
+    const cause =
+      kind === 'holder'
+        ? `has no shareholder under ${MEANING_NAMES[party]}. Clear the cell, or change the type`
+        : `needs a shareholder under ${MEANING_NAMES[party]}. Name one, or change the type`;
+    line.refuse(line.has(meaning) ? meaning : 'type', `${WITH_ARTICLE[type]} ${cause}`);
   }
-  const cause = text
-    ? `has no shareholder under ${SIDE_NAMES[side]}. Clear the cell, or change the type`
-    : `needs a shareholder under ${SIDE_NAMES[side]}. Name one, or change the type`;
-  return row.refuse(meaning, `${WITH_ARTICLE[type]} ${cause}`);
-}
-
-function numberOf(row: RowReader, side: Party): string | undefined {
-  return row.optional(NUMBER_OF[side], (text) =>
-    readOptional(text, 'A registration number', LIMITS.registrationNumberLength),
-  );
-}
-
-export function readEntryRow(row: RowReader): PastedEntry {
-  const { readDate, options } = row.context;
-  const date = row.take('date', readDate(row.written('date')));
-  const written = { from: holderIn(row, 'from'), to: holderIn(row, 'to') };
-  const type = readType(row, written.from, written.to);
-  if (type && row.has('party')) {
-    const open = (['from', 'to'] as const).filter((side) => PARTIES[type][side] && !written[side]);
-    if (open.length === 1) written[open[0]] = holderIn(row, 'party');
-  }
-  const from = type && readParty(row, type, 'from', written.from);
-  const to = type && readParty(row, type, 'to', written.to);
-  const fromNumber = from && numberOf(row, 'from');
-  const toNumber = to && numberOf(row, 'to');
-  if (from && to && comparable(fromNumber ?? from) === comparable(toNumber ?? to)) {
-    row.refuse(
-      'to',
-      fromNumber && toNumber ? SAME_PARTY : `${SAME_PARTY}. If two have this name, give their numbers`,
+  const { from, to } = sides;
+  if (type === 'issue' && from.kind === 'treasury') line.ask(FROM_TREASURY);
+  if (isSame(from, to))
+    line.refuse(
+      to.meaning,
+      from.number && to.number ? SAME_PARTY : `${SAME_PARTY}. If two have this name, give their numbers`,
     );
-  }
-  const price = row.price();
-  return {
-    date: date ?? '',
-    type: type ?? 'issue',
-    from,
-    fromNumber,
-    to,
-    toNumber,
-    quantity: row.take('shares', readQuantity(row.written('shares'), options.marks)) ?? 0,
+}
+
+export function readEntryRow(line: Line, date: Reading<string> | undefined): EntryRecord {
+  if (!line.text('date')) line.refuse('date', 'A transaction needs a date');
+  const day = date && line.take('date', date);
+  const sides = readSides(line);
+  const type = readType(line, sides.from.kind, sides.to.kind, !!sides.lone);
+  if (sides.lone) sides[type === 'buyback' ? 'from' : 'to'] = sides.lone;
+  if (type && !line.isWaiting) checkSides(line, type, sides);
+  if (line.take('shares', line.shares) === 0) line.refuse('shares', 'The quantity must be at least 1');
+  const price = line.price();
+  const reference = line.text('reference');
+  const value = {
+    date: day ?? '',
+    type,
+    from: sides.from.name,
+    fromNumber: sides.from.number,
+    to: sides.to.name,
+    toNumber: sides.to.number,
+    quantity: Math.abs(line.count()),
     pricePerShare: price?.amount,
     priceCurrency: price?.currency,
-    reference: row.optional('reference', readNotes),
+    reference: reference ? line.take('reference', readNotes(reference)) : undefined,
   };
-}
-
-const OTHER_EVENT =
-  /^((share|stock|option|warrant|reverse) )*(grant(ed)?|split|conversion|cancell?(ation|ed)|consolidation|subdivision)$/i;
-
-/** Where the parties give the type, another cell may say that it is something else. */
-export function doubtAboutType(
-  { layout }: PastedList,
-  reader: RowReader,
-  { type }: PastedEntry,
-): RowProblem | undefined {
-  if (reader.has('type') || reader.problems.length > 0) return undefined;
-  const column = reader.row.cells.findIndex((cell, at) => {
-    const isFree = (layout.meanings[at] ?? 'reference') === 'reference' && /^[a-z][a-z -]{3,30}$/i.test(cell);
-    // The company sells and buys too.
-    return (
-      isFree &&
-      (OTHER_EVENT.test(cell) ||
-        ((typeNamed(cell) ?? type) !== type && !/sale|sold|purchase|new/i.test(cell)))
-    );
-  });
-  return column < 0
-    ? undefined
-    : doubt(
-        `By its parties this is ${WITH_ARTICLE[type].toLowerCase()}, but this cell says otherwise`,
-        column,
-      );
+  return { line, value };
 }

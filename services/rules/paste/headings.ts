@@ -44,7 +44,7 @@ const SHARES = 'share stock unit shareholding stockholding holding';
 const COUNT = 'no qty quantity count';
 const CLASSES = 'ordinary ord common equity preferred preference pref classed serie seed voting non a b c d';
 const ACQUIRED =
-  'issue issued issuance allotted allotment acquired acquisition purchase purchased subscribed';
+  'issue issued issuance allotted allotment acquired acquisition purchase purchased subscribed subscription investment';
 const JOINED =
   'joined join joining since entered entry registered registration admitted admission became becoming';
 const NOTES = 'note comment remark memo';
@@ -54,30 +54,36 @@ const BY_NAME = `${HOLDER} name fullname party whom transfer transferred issued 
 
 const PRICE_RULES = [
   rule('price', 'price cost paid consideration + per + share unit', `${ACQUIRED} amount transfer sale`),
-  rule('price', 'price pps', `${ACQUIRED} share unit original subscription transfer sale paid`),
+  rule('price', 'price pps', `${ACQUIRED} share unit original transfer sale paid`),
   rule('currency', 'currency ccy', 'price code'),
+];
+
+const numberRules = (meaning: Meaning, side: string): Rule[] => [
+  rule(meaning, `${side} + folio`, `${NUMBER} ${HOLDER}`),
+  rule(meaning, `${side} + ${NUMBER} + ${HOLDER} membership registration reg account`),
+  rule(meaning, `${side} + ${NUMBER}`),
+];
+
+const HOLDER_RULES = [
+  rule('name', 'firstname + lastname', `${HOLDER} and name`),
+  rule('firstName', 'firstname first given', `${HOLDER.replace(' holder', '')} legal`),
+  rule('middleName', 'middle middlename', 'name initial'),
+  rule('lastName', 'lastname last', `${HOLDER} legal or company organisation organization entity name`),
+  rule('name', `name fullname + ${HOLDER} allottee`, 'full legal registered in first sole'),
+  rule('name', 'name fullname', 'full legal registered in account display'),
+  rule('name', `${HOLDER} allottee person`, 'registered legal record'),
+  rule('organization', 'company organisation organization entity business', 'name legal'),
+  rule('registrationNumber', `${NUMBER} + ${HOLDER} membership memb mem`, 'account registration reg unique'),
+  rule('registrationNumber', 'folio regno srn hin', `${NUMBER} ${HOLDER} ledger register registered`),
+  rule('registrationNumber', `${NUMBER} + registration reg regn register registry`),
+  rule('registrationNumber', 'registration membership'),
+  rule('registrationNumber', `${NUMBER} + account acct client customer`, 'share'),
 ];
 
 // Where two columns fit one meaning, the earlier rule wins.
 const RULES: Readonly<Record<ListKind, readonly Rule[]>> = {
   holders: [
-    rule('name', 'firstname + lastname', `${HOLDER} and name`),
-    rule('firstName', 'firstname first given', `${HOLDER.replace(' holder', '')} legal`),
-    rule('middleName', 'middle middlename', 'name initial'),
-    rule('lastName', 'lastname last', `${HOLDER} legal or company organisation organization entity name`),
-    rule('name', `name fullname + ${HOLDER} allottee`, 'full legal registered in first sole'),
-    rule('name', 'name fullname', 'full legal registered in account display'),
-    rule('name', `${HOLDER} allottee person`, 'registered legal record'),
-    rule('organization', 'company organisation organization entity business', 'name legal'),
-    rule(
-      'registrationNumber',
-      `${NUMBER} + ${HOLDER} membership memb mem`,
-      'account registration reg unique',
-    ),
-    rule('registrationNumber', 'folio regno srn hin', `${NUMBER} ${HOLDER} ledger register registered`),
-    rule('registrationNumber', `${NUMBER} + registration reg regn register registry`),
-    rule('registrationNumber', 'registration membership'),
-    rule('registrationNumber', `${NUMBER} + account acct client customer`, 'share'),
+    ...HOLDER_RULES,
     rule('registrationNumber', 'id ref reference identifier code', 'no'),
     rule('registrationNumber', 'no'),
     rule('email', 'email mail', `${HOLDER} contact primary id 1`),
@@ -111,18 +117,19 @@ const RULES: Readonly<Record<ListKind, readonly Rule[]>> = {
   entries: [
     rule('date', 'date dated', 'transaction txn trade effective transfer'),
     rule('date', 'date dated', `${ACQUIRED} ${JOINED} event movement settlement posting in register`),
-    rule('type', 'type kind nature + transaction txn entry event movement'),
+    rule('type', 'type kind nature + transaction txn entry event movement transfer'),
     rule('type', 'type kind'),
     rule('type', 'transaction event action movement activity operation'),
     rule('from', SELLER, `${BY_NAME} from`),
     rule('from', 'from', BY_NAME),
     rule('from', `old previous former + ${HOLDER}`, 'name'),
-    rule('fromNumber', `from ${SELLER} + ${NUMBER} folio`, `${HOLDER} registration reg`),
+    ...numberRules('fromNumber', `from ${SELLER}`),
     rule('to', BUYER, `${BY_NAME} to`),
     rule('to', 'to', BY_NAME),
     rule('to', `new + ${HOLDER}`, 'name'),
-    rule('toNumber', `to ${BUYER} + ${NUMBER} folio`, `${HOLDER} registration reg`),
-    rule('party', `${HOLDER} name fullname party`),
+    ...numberRules('toNumber', `to ${BUYER}`),
+    ...HOLDER_RULES,
+    rule('name', 'party', 'name'),
     rule('shares', 'share stock unit qty quantity', `${COUNT} amount`),
     rule(
       'shares',
@@ -134,6 +141,20 @@ const RULES: Readonly<Record<ListKind, readonly Rule[]>> = {
     rule('reference', `${NOTES} description detail particular narrative`),
   ],
 };
+
+/** Headings that say nothing of who holds what. Any other column that is not used may be asked about. */
+export const PERSONAL_HEADING =
+  /\b((tele)?phone|tel|mobile|fax|email|title|salutation|gender|sex|birth|dob|age|occupation|nationality|residence|address|street|town|city|postcode|country|contact|father|spouse|bank|iban|tax|pan|currency|reason|note|comment|remark|memo|description)\b/;
+
+/** Headings of figures that are neither a count of shares nor a holder's number. */
+export const FIGURE_HEADING =
+  /\b(percent|ownership|amount|paid|value|consideration|price|rate|cost|duty|fee|total|balance|share|vote|option|dividend|cert\w*|distinctive|date|year|row|serial|transaction|transfer|entry)\b|^(s|sl|sr) no$/;
+
+export const STATUS_HEADING =
+  /\b(status|class|serie|security|type|kind|category|active|current|valid|approved)\b/;
+
+/** Numbers under such a heading may count rows or certificates, so they do not tell two holders apart. */
+export const VAGUE_NUMBER_HEADING = /^(no|id|ref|reference|code|identifier)( no)?$/;
 
 export type HeadingMatch = { meaning: Meaning; rank: number };
 

@@ -1,7 +1,13 @@
-import { shareholderReaders, type ShareholderDetails } from '../holders';
-import type { Texts } from '../input';
-import type { Meaning } from './meanings';
-import type { RowReader } from './row';
+import { shareholderReaders, type ShareholderDetails } from '../holders/fields';
+import type { Reading, Texts } from '../input';
+import { comparable } from '../input/text';
+import { LIMITS } from '../limits';
+import { isNotHeld, mayBeTotalLabel, namesCompany, namesTreasury } from './labels';
+import { Line } from './line';
+import type { PasteOptions } from './list';
+import { NAME_MEANINGS } from './meanings';
+import { isAlike } from './names';
+import { KEEP, LEAVE_OUT, type Topic } from './questions';
 
 export type PastedHolder = Omit<ShareholderDetails, 'registrationNumber'> & {
   registrationNumber?: string;
@@ -11,39 +17,95 @@ export type PastedHolder = Omit<ShareholderDetails, 'registrationNumber'> & {
   priceCurrency?: string;
 };
 
-export const NAME_MEANINGS: readonly Meaning[] = ['name', 'lastName', 'firstName', 'organization'];
+export type HolderRecord = Readonly<{ line: Line; value: PastedHolder; isTreasury: boolean }>;
+
+const COMPANY_OR_PERSON: Topic = {
+  text: 'Does the company or the person hold the shares?',
+  choices: { organization: 'The company', person: 'The person' },
+};
+export const MAY_BE_TREASURY: Topic = {
+  text: 'Is this the company’s own treasury?',
+  advice: 'Treasury shares carry no ownership and get no dividends.',
+  choices: { treasury: 'Treasury', [KEEP]: 'A shareholder', [LEAVE_OUT]: 'Leave out' },
+};
+const HOLDER_OR_NOT = { [KEEP]: 'A shareholder', [LEAVE_OUT]: 'Leave out' };
+const NOT_HELD: Topic = {
+  text: 'Is this a shareholder? Totals, options and unissued shares own nothing.',
+  choices: HOLDER_OR_NOT,
+};
+const NUMBER_AS_NAME: Topic = {
+  text: 'Is this number a shareholder’s name?',
+  advice: 'If the names are in another column, choose it under Columns.',
+  choices: HOLDER_OR_NOT,
+  tool: 'mend',
+};
 
 // No reader of a holder's field looks at the other fields.
 const NO_TEXTS = {} as Texts<ShareholderDetails>;
 
-export function nameIn(row: RowReader): string {
-  let name = row.written('name');
-  if (!name) {
-    const given = [row.written('firstName'), row.text('middleName')].filter(Boolean).join(' ');
-    const last = row.written('lastName');
-    // A surname column beside full names only serves to sort them.
-    name = (given.endsWith(` ${last}`) ? given : `${given} ${last}`.trim()) || row.written('organization');
-  }
-  return name.includes('\n') ? name.replace(/\s+/g, ' ') : name;
+/** The person and the company that a row names. Every column of names goes into one of them. */
+export function namesIn(line: Line): { person: string; organization: string } {
+  const [name, organization] = [line.name('name'), line.text('organization')];
+  if (!line.has('firstName') && !line.has('lastName') && !line.has('middleName'))
+    return { person: name, organization };
+  const [first, last] = [line.name('firstName'), line.name('lastName')];
+  // Beside full names, a column of first names or surnames only serves to sort them.
+  const unlessIn = (full: string, part: string): string =>
+    full !== part && ` ${comparable(full).replace(/,/g, '')} `.includes(` ${comparable(part)} `) ? '' : part;
+  const [given, middle, family] = [
+    unlessIn(name, first),
+    unlessIn(name, line.text('middleName')),
+    unlessIn(name || first, last),
+  ];
+  const isAnother = !!given && !!family && !organization;
+  const person = [given, middle, isAnother ? '' : name, family].filter(Boolean).join(' ');
+  return { person, organization: isAnother ? name : organization };
 }
 
-export function readHolderRow(row: RowReader): PastedHolder {
-  const field = (meaning: 'registrationNumber' | 'email' | 'address' | 'notes'): string | undefined => {
-    const text = row.text(meaning);
-    return text ? row.take(meaning, shareholderReaders[meaning](text, NO_TEXTS)) : undefined;
-  };
-  const name = shareholderReaders.name(nameIn(row), NO_TEXTS);
-  const nameColumn = NAME_MEANINGS.find((meaning) => row.has(meaning)) ?? 'name';
-  const price = row.price();
-  return {
-    name: row.take(nameColumn, name) ?? '',
-    registrationNumber: field('registrationNumber'),
-    email: field('email'),
-    address: field('address'),
-    notes: field('notes'),
-    shares: row.take('shares', row.shares()) || undefined,
-    date: row.optional('date', row.context.readDate),
+export const isLikeCompany = (name: string, { companyName }: PasteOptions): boolean =>
+  !!companyName && isAlike(name, companyName);
+
+/** The holder's name and, where the row names both a company and a person, a note of the other. */
+export function chooseName(line: Line): { name: string; note?: string } {
+  const { person, organization } = namesIn(line);
+  if (!person || !organization) return { name: person || organization };
+  if (isAlike(person, organization)) return { name: person };
+  return line.ask(COMPANY_OR_PERSON) === 'person'
+    ? { name: person, note: `Company: ${organization}` }
+    : { name: organization, note: `Contact: ${person}` };
+}
+
+/** Asks about a name that may be no holder's. Gives whether it is treasury. */
+function askAboutName(line: Line, name: string): boolean {
+  if (isNotHeld(name) || mayBeTotalLabel(name)) line.ask(NOT_HELD);
+  else if (/^\d[\d\s.,/-]*$/.test(name)) line.ask(NUMBER_AS_NAME);
+  else if (namesTreasury(name) || namesCompany(name) || isLikeCompany(name, line.context.options))
+    return line.ask(MAY_BE_TREASURY) !== KEEP;
+  return false;
+}
+
+function readDetail(
+  line: Line,
+  field: 'email' | 'address' | 'notes',
+  text = line.text(field),
+): string | undefined {
+  return text ? line.take(field, shareholderReaders[field](text, NO_TEXTS)) : undefined;
+}
+
+export function readHolderRow(line: Line, date: Reading<string> | undefined): HolderRecord {
+  const { name, note } = chooseName(line);
+  const nameMeaning = NAME_MEANINGS.find((meaning) => line.has(meaning)) ?? 'name';
+  const price = line.price();
+  const value = {
+    name: line.identifier(nameMeaning, name, 'Name', LIMITS.nameLength) ?? '',
+    registrationNumber: line.registrationNumber('registrationNumber'),
+    email: readDetail(line, 'email'),
+    address: readDetail(line, 'address'),
+    notes: readDetail(line, 'notes', note && `${note}\n${line.text('notes')}`),
+    shares: line.take('shares', line.shares) || undefined,
+    date: date && line.take('date', date),
     pricePerShare: price?.amount,
     priceCurrency: price?.currency,
   };
+  return { line, value, isTreasury: askAboutName(line, name) };
 }

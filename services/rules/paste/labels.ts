@@ -1,4 +1,5 @@
 // The words by which lists mark what is not a record.
+import { isOrganization } from './names';
 
 const anyOf = (words: string): string => `(?:${words.trim().split(/\s+/).join('|')})`;
 const whole = (pattern: string): RegExp => new RegExp(`^${pattern}$`, 'i');
@@ -18,7 +19,6 @@ const TOTAL = whole(
     String.raw`(?: ?\([^)]*\)| as (?:at|of) .*)?[\s:.*=-]*(?:[:=] ?(\d[\d,. ]*))?`,
 );
 const MENTIONS_TOTAL = new RegExp(`^all |(^|[^a-z])${TOTAL_WORD}($|[^a-z])`, 'i');
-const LEGAL_FORM = /\b(ltd|limited|inc|llc|llp|lp|plc|corp|co|gmbh|ag|sa|se|bv|pty|trust)\b/i;
 
 const NOTE_STARTS = [
   /^([*†‡#¹²³]|\/\/|[([]\d\d?[)\]] )/,
@@ -26,18 +26,29 @@ const NOTE_STARTS = [
   /^(last |report )?(prepared|exported|generated|printed|created|certified|updated)(:| (by|on|at|from|as|\d))/i,
   /^(as (at|of) |page \d|end of |\(?\d+ (rows?|records?|members|shareholders)\b)/i,
 ];
-const KIND_OF_GROUP = anyOf('current former past new other individual corporate founding angel seed');
-const SECTION = whole(`(?:(?:${KIND_OF_GROUP}|${CLASS}) )*(?:${GROUP}|${CLASS}|shares|stock):?`);
+const KIND_OF_GROUP = anyOf('current new other individual corporate founding angel seed');
+// Only sections whose rows plainly count. Any other title is asked about.
+const SECTION = whole(
+  `(?:(?:${KIND_OF_GROUP}|ordinary|common) )*(?:${GROUP}|ordinary|common|shares|stock):?`,
+);
 
 const NOT_HELD = anyOf(String.raw`
-  company (?:held\sin\s|company\s)?treasury own\sshares (?:un|not\s)(?:issued|allocated|allotted) authori[sz]ed issued
-  outstanding available reserved remaining fully[\s-]diluted options? esop warrants pool others? average count`);
+  (?:un|not\s)(?:issued|allocated|allotted) authori[sz]ed issued
+  outstanding available reserved remaining fully[\s-]diluted options? esop warrants pool others? average count in\sissue names?`);
 const WITH_NOT_HELD = anyOf(`
   shares? stock capital options pool outstanding issued available reserved and for under the plan issuance grant`);
 const NOT_HOLDERS = [
   whole(String.raw`(?:the )?${NOT_HELD}(?: ${WITH_NOT_HELD})*(?: \(.*\))?:?`),
-  /\((held )?(in )?treasury( shares)?\)|\b(options?|esop|equity|incentive) (pool|plan)\b|\bas a group\b/i,
+  /^(number of )?shares\b|\bshare capital\b|\b(options?|esop|equity|incentive) (pool|plan)\b|\bas a group\b/i,
 ];
+const TREASURY =
+  /^(the |held |in |company )*treasury( shares| stock)?$|^own shares$|[(-] ?(held )?(in )?treasury( shares| stock)?\)?$/i;
+const COMPANY =
+  /^\(?(the )?(company|society|co-?op(erative)?|corporation|issuer|unissued|allotment|(new|original) (issue|issuance|shares))( shares| stock)?\)?$/i;
+const NO_NAME =
+  /^(cancell?(ed|ation)|buy.?back|bought back|rede(emed|mption)|repurchased?|withdraw(n|al)|forfeited|void|issued?|subscription|unknown|various|tb[acd]|\?+)$/i;
+const ENDED =
+  /\b(ceased|ceasing|cessation|left|leaving|resigned|exit(ed)?|withdrawn|terminated|cancell?(ed|ation)|former|past|void(ed)?|inactive|forfeited|lapsed|surrendered|rejected|reversed|pending|draft)\b/i;
 const LONGEST_LABEL = 80;
 
 export const isTotalLabel = (cell: string): boolean => cell.length < LONGEST_LABEL && TOTAL.test(cell);
@@ -47,11 +58,23 @@ export const figureInTotal = (cell: string): string | undefined =>
   cell.length < LONGEST_LABEL ? TOTAL.exec(cell)?.[1] : undefined;
 
 /** "Family total" may be one, but "Total Fitness Ltd" is not. */
-export const mayBeTotalLabel = (name: string): boolean => MENTIONS_TOTAL.test(name) && !LEGAL_FORM.test(name);
+export const mayBeTotalLabel = (name: string): boolean => MENTIONS_TOTAL.test(name) && !isOrganization(name);
 
-/** A footnote, or the title of a section. */
+export const isSectionTitle = (cell: string): boolean => cell.length < LONGEST_LABEL && SECTION.test(cell);
+
 export const isNote = (cell: string): boolean =>
-  NOTE_STARTS.some((start) => start.test(cell)) || (cell.length < LONGEST_LABEL && SECTION.test(cell));
+  NOTE_STARTS.some((start) => start.test(cell)) || isSectionTitle(cell);
+
+export const namesTreasury = (name: string): boolean => TREASURY.test(name);
+
+/** A word that stands for the company, as a party. */
+export const namesCompany = (name: string): boolean => COMPANY.test(name);
+
+/** A word that people write under From or To, but hardly anyone is called. */
+export const isHardlyAName = (name: string): boolean => NO_NAME.test(name);
+
+/** Whether a text says that something is over, or never came about. */
+export const saysEnded = (text: string): boolean => ENDED.test(text);
 
 /** Shares that no one holds, as cap tables list them. */
 export const isNotHeld = (name: string): boolean =>

@@ -6,7 +6,7 @@ export const MEANING_NAMES = {
   firstName: 'First name',
   middleName: 'Middle name',
   lastName: 'Last name',
-  organization: 'Name, where no other is given',
+  organization: 'Company name',
   registrationNumber: 'Registration number',
   email: 'Email',
   address: 'Address',
@@ -20,7 +20,6 @@ export const MEANING_NAMES = {
   fromNumber: 'From: registration number',
   to: 'To',
   toNumber: 'To: registration number',
-  party: 'From or To, by the type',
   reference: 'Reference',
 } as const;
 
@@ -33,10 +32,26 @@ export const MEANINGS: Readonly<Record<ListKind, readonly Meaning[]>> = {
   ],
   entries: [
     ...(['date', 'type', 'from', 'to', 'shares', 'price', 'reference'] as const),
-    ...(['currency', 'fromNumber', 'toNumber', 'party'] as const),
+    ...([
+      'currency',
+      'fromNumber',
+      'toNumber',
+      'name',
+      'registrationNumber',
+      'firstName',
+      'lastName',
+      'organization',
+    ] as const),
   ],
 };
 
 /** Several columns can have one of these meanings. Their cells go one to a line. */
 export const isJoined = (meaning: Meaning): boolean =>
   meaning === 'address' || meaning === 'notes' || meaning === 'reference';
+
+export const NAME_MEANINGS: readonly Meaning[] = ['name', 'lastName', 'firstName', 'organization'];
+
+/** In a list of transactions, these give a party that is not called From or To. */
+export const LONE_PARTY: readonly Meaning[] = [...NAME_MEANINGS, 'registrationNumber'];
+
+export const NUMBER_OF = { from: 'fromNumber', to: 'toNumber' } as const;

@@ -31,3 +31,5 @@ export function likenessKey(name: string): string {
 }
 
 export const isOrganization = (name: string): boolean => ORGANIZATION.test(name);
+
+export const isAlike = (one: string, other: string): boolean => likenessKey(one) === likenessKey(other);

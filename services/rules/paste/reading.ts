@@ -1,139 +1,102 @@
-// A whole list as read, with all of its problems.
-import { registrationKey } from '../holders';
-import { comparable } from '../input';
+// A whole list, read with the answers given so far.
+import type { Reading } from '../input';
 import { LIMITS } from '../limits';
-import { compareText, inOrder } from '../ordering';
 import type { Work } from '../work';
-import { doubtAboutType, readEntryRow, type PastedEntry } from './entryRow';
-import { NAME_MEANINGS, nameIn, readHolderRow, type PastedHolder } from './holderRow';
-import { mayBeTotalLabel } from './labels';
-import { isRecord, readLines, withProblem, type DateOrder, type Line, type RowKind } from './lines';
-import { columnOf, type PastedList, type PasteOptions } from './list';
+import { askAboutTitles, lineOf } from './asides';
+import { readColumns } from './columns';
+import { readDateColumn } from './dates';
+import { askWhereListEnds, askWhetherCut } from './ending';
+import { readEntryRow, type EntryRecord } from './entryRow';
+import { columnName } from './headingRow';
+import { readHolderRow, type HolderRecord } from './holderRow';
+import { Line, type ListContext } from './line';
+import type { PastedList, PasteOptions } from './list';
 import type { Meaning } from './meanings';
-import { doubtAboutHolder, loneCell } from './rowShape';
-import { tooManyRows } from './sheet';
-import { checkFoot, checkTotals } from './totals';
+import { LEAVE_OUT, Questions, ROW_TOPIC } from './questions';
+import { groupHolderRows, type HolderRows } from './repeats';
+import { describeSheetRow, tooManyRows } from './sheet';
+import { askAboutSlips } from './slips';
+import { askWhichRowsCount } from './statuses';
+import { inSteps } from './steps';
+import { checkTotals, findTotals } from './totals';
 
-export type ListReading<Value> = Readonly<{
-  /** One for each row, in the order pasted. There are none while a column that is needed is missing. */
-  lines: readonly Line<Value>[];
-  /** What is wrong with the list as a whole. */
-  problems: readonly string[];
-  dateOrder?: DateOrder;
+export type ListReading<Record> = Readonly<{
+  context: ListContext;
+  /** One for each row, in the order pasted. There are none while a question about the columns is open. */
+  lines: readonly Line[];
+  /** The rows that count, or may once they are mended or answered. */
+  records: readonly Record[];
 }>;
 
-type Need = readonly [anyOf: readonly Meaning[], what: string];
+export type HolderListReading = ListReading<HolderRecord> & Readonly<{ holders: readonly HolderRows[] }>;
 
-function dateQuestion({ example, state }: DateOrder): string {
-  const doubt = state === 'mixed' ? 'is in another order than the dates above it' : 'can be read either way';
-  return `Row ${example.row}: ${example.cell} ${doubt}. Choose whether the day or the month comes first.`;
-}
+const recordsIn = (lines: readonly Line[]): Line[] => lines.filter((line) => line.isRecord());
 
-function* readList<Value>(
-  kind: RowKind<Value>,
-  needs: readonly Need[],
+function* readList<Record extends { line: Line }>(
   list: PastedList,
   options: PasteOptions,
-  checkTogether: (lines: Line<Value>[]) => void,
-): Work<ListReading<Value>> {
-  const { meanings, questions } = list.layout;
-  const problems = questions.map(({ message }) => message);
-  const missing = needs.filter(([anyOf]) => !anyOf.some((meaning) => meanings.includes(meaning)));
-  if (missing.length > 0) {
-    return {
-      lines: [],
-      problems: [...problems, ...missing.map(([, what]) => `Choose the column that holds ${what}.`)],
-    };
+  readRow: (line: Line, date: Reading<string> | undefined) => Record,
+): Work<ListReading<Record>> {
+  const questions = new Questions(list.answers);
+  const meanings = readColumns(list, options, questions);
+  const columnsFor: { [Name in Meaning]?: number[] } = {};
+  meanings.forEach((meaning, column) => meaning && (columnsFor[meaning] ??= []).push(column));
+  const context = { list, meanings, columnsFor, options, questions };
+  const lines: Line[] = [];
+  const records: Record[] = [];
+  if (questions.hasOpen()) return { context, lines, records };
+
+  yield* inSteps(list.rows, (row) => lines.push(lineOf(row, context)));
+  yield* askAboutSlips(recordsIn(lines));
+  askWhereListEnds(findTotals(lines), lines);
+  askAboutTitles(lines);
+  askWhichRowsCount(context, recordsIn(lines));
+
+  const counted = recordsIn(lines);
+  const dates = columnsFor.date ? yield* readDateColumn(counted, columnsFor.date[0], options, questions) : [];
+  yield* inSteps(counted, (line, index) => records.push(readRow(line, dates[index])));
+  return { context, lines, records: records.filter(({ line }) => line.isRecord()) };
+}
+
+/** Comes last, since a total may count only the rows that the answers leave in. */
+function checkWhole({ context, lines }: ListReading<unknown>, otherSums: readonly number[] = []): void {
+  if (lines.length > 0) askWhetherCut(context, lines, checkTotals(findTotals(lines), lines, otherSums));
+}
+
+export function* readHolderList(list: PastedList, options: PasteOptions): Work<HolderListReading> {
+  const reading = yield* readList(list, options, readHolderRow);
+  const holders = groupHolderRows(
+    reading.context,
+    reading.records.filter(({ value, isTreasury }) => value.name && !isTreasury),
+  );
+  checkWhole(reading);
+  return { ...reading, holders };
+}
+
+export function* readEntryList(list: PastedList, options: PasteOptions): Work<ListReading<EntryRecord>> {
+  const reading = yield* readList(list, options, readEntryRow);
+  const sums = { issue: 0, transfer: 0, buyback: 0 };
+  reading.records.forEach(({ value: { type, quantity } }) => type && (sums[type] += quantity));
+  checkWhole(reading, [sums.issue - sums.buyback]);
+  return reading;
+}
+
+/** What is wrong with a list as a whole, which no answer can mend. */
+export function faultOfList({ context, lines, records }: ListReading<unknown>): string | undefined {
+  if (records.length > LIMITS.pasteRows) return tooManyRows(context.options.marks);
+  const isEmpty = !context.questions.hasOpen() && lines.every(({ aside }) => aside);
+  return isEmpty ? 'There are no rows beneath the heading.' : undefined;
+}
+
+/** Asks what to do with each row that cannot be saved as it is, unless the register has it already. */
+export function askAboutProblems({ context, lines }: ListReading<unknown>): void {
+  for (const line of lines) {
+    if (line.problems.length === 0 || line.isLeftOut || line.isStored) continue;
+    const { column } = line.problems[0];
+    const cell = column === undefined ? 'a cell' : `“${columnName(context.list, column)}”`;
+    const text = line.aside ? 'Is the total wrong, or are the rows?' : `What should ${cell} be?`;
+    const choices = { [LEAVE_OUT]: line.aside ? 'Ignore the total' : 'Leave out' };
+    const describe = (): string => [describeSheetRow(line.row), ...line.describeProblems()].join('\n');
+    line.ask({ id: ROW_TOPIC, text, choices, tool: 'mend' }, { describe });
   }
-  const { lines, dateOrder } = yield* readLines(kind, list, options);
-  checkTogether(lines);
-  const count = lines.filter(isRecord).length;
-  if (dateOrder && dateOrder.dayFirst === undefined) problems.push(dateQuestion(dateOrder));
-  if (count > LIMITS.pasteRows) problems.push(tooManyRows(options.marks));
-  if (lines.every(({ aside }) => aside)) problems.push('There are no rows beneath the heading.');
-  return { lines, problems, dateOrder };
-}
-
-function checkNumbers(lines: Line<PastedHolder>[], column?: number): void {
-  const firstWith = new Map<string, Line<PastedHolder>>();
-  for (let index = 0; index < lines.length; index++) {
-    const line = lines[index];
-    if (!isRecord(line) || !line.value.registrationNumber) continue;
-    const key = registrationKey(line.value.registrationNumber);
-    const first = firstWith.get(key);
-    if (!first) firstWith.set(key, line);
-    else if (comparable(first.value!.name) !== comparable(line.value.name)) {
-      const cause = `Row ${first.row.number} gives this number to ${first.value!.name}`;
-      lines[index] = withProblem(line, { column, cause });
-    } else if (line.row.decision !== 'kept') {
-      const cause = 'An earlier row has this holder too. Keeping both adds their shares together';
-      lines[index] = withProblem(line, { column, cause, isDoubt: true });
-    }
-  }
-}
-
-const HOLDER_ROWS: RowKind<PastedHolder> = {
-  read: readHolderRow,
-  sharesOf: ({ shares }) => shares ?? 0,
-  nameIn,
-  doubtAbout: doubtAboutHolder,
-};
-
-export function readHolderList(list: PastedList, options: PasteOptions): Work<ListReading<PastedHolder>> {
-  return readList(HOLDER_ROWS, [[NAME_MEANINGS, 'the names']], list, options, (lines) => {
-    checkFoot(lines);
-    checkTotals(lines, {
-      marks: options.marks,
-      column: columnOf(list, 'shares'),
-      mayBeTotal: ({ name, registrationNumber }) => !registrationNumber && (!name || mayBeTotalLabel(name)),
-    });
-    checkNumbers(lines, columnOf(list, 'registrationNumber'));
-  });
-}
-
-const ENTRY_ROWS: RowKind<PastedEntry> = {
-  read: readEntryRow,
-  sharesOf: ({ quantity }) => quantity,
-  nameIn: (row) => row.written('date'),
-  doubtAbout: doubtAboutType,
-};
-
-const NET_EFFECT = { issue: 1, transfer: 0, buyback: -1 } as const;
-
-export function readEntryList(list: PastedList, options: PasteOptions): Work<ListReading<PastedEntry>> {
-  const needs: Need[] = [
-    [['date'], 'the dates'],
-    [['shares'], 'the numbers of shares'],
-    list.layout.meanings.includes('party')
-      ? [['type'], 'the type, or take the shareholders’ column for From or To']
-      : [['from', 'to', 'fromNumber', 'toNumber'], 'the shareholders, From or To'],
-  ];
-  return readList(ENTRY_ROWS, needs, list, options, (lines) => {
-    let net = 0;
-    for (let index = 0; index < lines.length; index++) {
-      const { row, value, problems } = lines[index];
-      if (value) net += NET_EFFECT[value.type] * value.quantity;
-      // No transaction fits in one cell, unless its row was not split.
-      const lone = problems.length > 0 && row.decision !== 'kept' ? loneCell(row.cells) : undefined;
-      if (lone && !/\d\D+\d+\D+\d/.test(lone)) lines[index] = { row, aside: 'note', problems: [] };
-    }
-    checkTotals(lines, {
-      marks: options.marks,
-      column: columnOf(list, 'shares'),
-      mayBeTotal: () => false,
-      net,
-    });
-  });
-}
-
-/** A list that runs newest first is turned round as a whole. In any other, the order holds within a date. */
-export function oldestFirst<Item extends { value: { date: string } }>(
-  items: readonly Item[],
-): readonly Item[] {
-  const byDate = (a: Item, b: Item): number => compareText(a.value.date, b.value.date);
-  const isNewestFirst =
-    items.length > 1 &&
-    byDate(items[0], items[items.length - 1]) > 0 &&
-    items.every((item, index) => index === 0 || byDate(items[index - 1], item) >= 0);
-  return isNewestFirst ? items.slice().reverse() : inOrder(items, byDate);
 }

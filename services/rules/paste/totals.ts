@@ -1,86 +1,115 @@
-// What only the rows together show: totals that disagree, and notes at the foot of a list.
-import { formatCount, type Marks } from '../money';
-import { withProblem, type Line } from './lines';
-import { loneCell } from './rowShape';
+// What only the rows together show: which are totals, and whether those agree.
+import { formatCount } from '../money/numberFormat';
+import { namesIn } from './holderRow';
+import { mayBeTotalLabel } from './labels';
+import { Line } from './line';
+import { KEEP, type Topic } from './questions';
 
-/** The sums that a total may stand for. It may count the rows that the user left out, or not. */
-class Sums {
+/** What some rows add up to. A total may count the rows that were left out, or not. */
+class Sum {
+  rows = 0;
   pasted = 0;
   taken = 0;
-  isKnown = true;
 
-  add({ shares, row }: Line<unknown>): void {
-    this.pasted += shares ?? 0;
-    if (row.decision === 'left-out') return;
-    this.taken += shares ?? 0;
-    if (shares === undefined) this.isKnown = false;
+  add(line: Line): void {
+    const shares = line.count();
+    if (shares !== 0) this.rows++;
+    this.pasted += shares;
+    if (!line.isLeftOut) this.taken += shares;
   }
 
-  fit(total: number): boolean {
+  is(total: number): boolean {
     return total === this.pasted || total === this.taken;
   }
 }
 
-type TotalRules<Value> = Readonly<{
-  marks: Marks;
-  column?: number;
-  /** Whether a record's name suggests that it is a total, as "Family total" does. */
-  mayBeTotal: (value: Value) => boolean;
-  /** Another figure that a last total may stand for. */
-  net?: number;
+export type ListTotal = Readonly<{
+  line: Line;
+  /** How many rows with shares stand above it, and what they add up to. */
+  rowsAbove: number;
+  sum: number;
+  /** The most rows that it agrees with. */
+  covers?: 'list' | 'above' | 'section';
 }>;
 
-/** Checks each total against the rows since the one before, the rows above it, or the whole list. */
-export function checkTotals<Value>(
-  lines: Line<Value>[],
-  { marks, column, mayBeTotal, net }: TotalRules<Value>,
-): void {
-  const whole = new Sums();
-  for (let index = 0; index < lines.length; index++) if (!lines[index].aside) whole.add(lines[index]);
-  const above = new Sums();
-  let section = new Sums();
+const MAY_BE_TOTAL: Topic = {
+  text: 'Is this row a total? It equals the sum of other rows.',
+  choices: { total: 'A total', [KEEP]: 'Not a total' },
+  isOneByOne: true,
+};
 
-  for (let index = 0; index < lines.length; index++) {
-    const line = lines[index];
-    const { shares = 0, aside, row } = line;
-    const fits = shares > 0 && (section.fit(shares) || above.fit(shares));
-    if (aside === 'total') {
-      if (line.shares !== undefined && whole.isKnown && !fits && !whole.fit(shares) && shares !== net) {
-        const sum = formatCount(above.taken || whole.taken, marks);
-        const cause = `The total is ${formatCount(shares, marks)}, but the rows add up to ${sum}`;
-        lines[index] = withProblem(line, { column, cause });
-      }
-      section = new Sums();
-    } else if (!aside && fits && row.decision !== 'kept' && mayBeTotal(line.value!)) {
-      const cause = 'This may be a total, since it equals the sum of the rows above it';
-      lines[index] = withProblem(line, { column, cause, isDoubt: true });
-      section = new Sums();
-    } else if (!aside) {
-      above.add(line);
-      section.add(line);
-    }
-  }
+function mayBeTotal(line: Line, sum: Sum): boolean {
+  if (sum.rows === 0 || !sum.is(line.count())) return false;
+  if (line.context.list.kind === 'entries') return sum.rows > 1 && !line.text('from') && !line.text('type');
+  const { person, organization } = namesIn(line);
+  return sum.rows > 1 || !(person || organization) || mayBeTotalLabel(person);
 }
 
-/** Under a list's last total, a lone cell is a note and a full row is in doubt. So is a lone cell set apart. */
-export function checkFoot<Value>(lines: Line<Value>[]): void {
-  const isOpen = ({ aside, row }: Line<Value>): boolean => !aside && row.decision !== 'kept';
-  const isLone = ({ row }: Line<Value>): boolean => loneCell(row.cells) !== undefined;
-  const first = lines.findIndex(({ aside }) => !aside);
-  const total = lines.findLastIndex(({ aside }) => aside === 'total');
-  const isClosed = total > first && !lines[total].row.cells.some((cell) => /^sub|forward/i.test(cell));
-  const lastFull = lines.findLastIndex((line) => !line.aside && !isLone(line));
-  if (!isClosed && lastFull < 0) return;
+/** Finds the labelled totals, and asks about each other row that equals a sum. */
+export function findTotals(lines: readonly Line[]): ListTotal[] {
+  const whole = new Sum();
+  lines.forEach((line) => line.aside || whole.add(line));
+  // A total of all the rows shows that none of them is a total itself.
+  const areAllRecords = lines.some(
+    (line) => line.aside === 'total' && !line.isWaiting && line.count() === whole.taken,
+  );
+  const totals: ListTotal[] = [];
+  const above = new Sum();
+  let [sinceTotal, sinceBreak] = [new Sum(), new Sum()];
+  const filledIn = (line?: Line): number => line?.cells.filter(Boolean).length ?? 0;
 
-  let isApart = false;
-  for (let index = isClosed ? total + 1 : lastFull + 1; index < lines.length; index++) {
-    const line = lines[index];
-    isApart ||= line.row.number > lines[index - 1].row.number + 1 || line.aside === 'note';
-    if (!isOpen(line)) continue;
-    if (isClosed && isLone(line)) lines[index] = { row: line.row, aside: 'note', problems: [] };
-    else if (isClosed || isApart) {
-      const cause = isClosed ? 'This row comes after the total' : 'This may be a note beneath the list';
-      lines[index] = withProblem(line, { cause, isDoubt: true });
+  lines.forEach((line, index) => {
+    const shares = line.count();
+    if (shares > 0 && !areAllRecords && line.isRecord() && !line.isKept) {
+      // A first holder often has exactly half, so a total on top must look the part too.
+      const isOnTop =
+        above.rows === 0 &&
+        whole.rows > 2 &&
+        whole.is(2 * shares) &&
+        (filledIn(line) < filledIn(lines[index + 1]) || mayBeTotalLabel(namesIn(line).person));
+      const isSum =
+        isOnTop || mayBeTotal(line, above) || mayBeTotal(line, sinceTotal) || mayBeTotal(line, sinceBreak);
+      if (isSum && line.ask(MAY_BE_TOTAL) !== KEEP) line.aside = 'total';
     }
-  }
+    if (line.aside === 'total') {
+      const isOfSection = sinceTotal.is(shares) || sinceBreak.is(shares);
+      const covers = whole.is(shares)
+        ? 'list'
+        : above.is(shares)
+          ? 'above'
+          : isOfSection
+            ? 'section'
+            : undefined;
+      totals.push({ line, rowsAbove: above.rows, sum: above.taken || whole.taken, covers });
+      sinceTotal = new Sum();
+    }
+    if (line.aside || line.row.number > (lines[index - 1]?.row.number ?? 0) + 1) sinceBreak = new Sum();
+    if (line.aside) return;
+    above.add(line);
+    sinceTotal.add(line);
+    sinceBreak.add(line);
+  });
+  return totals;
+}
+
+/** Refuses each total that agrees with no rows, and gives those that vouch for the whole list. `others` are further sums that one may stand for. */
+export function checkTotals(
+  totals: readonly ListTotal[],
+  lines: readonly Line[],
+  others: readonly number[],
+): ListTotal[] {
+  const isKnown =
+    totals.length > 0 && lines.every((line) => !line.isWaiting && (line.shares.ok || !line.isRecord()));
+  return totals.filter(({ line, sum, covers }) => {
+    const shares = line.isLeftOut ? undefined : line.take('shares', line.shares);
+    if (shares === undefined || (shares === 0 && !line.text('shares'))) return false;
+    if (covers === 'list' || others.includes(shares)) return true;
+    const { marks } = line.context.options;
+    if (!covers && isKnown)
+      line.refuse(
+        'shares',
+        `The total is ${formatCount(shares, marks)}, but the rows add up to ${formatCount(sum, marks)}`,
+      );
+    return false;
+  });
 }

@@ -1,15 +1,7 @@
-// Which row is the heading, and what each column is taken for.
-import { guessColumns, type ColumnQuestion } from './columns';
+// Which row is the heading.
 import { matchHeading } from './headings';
-import { isJoined, type ListKind, type Meaning } from './meanings';
+import type { ListKind } from './meanings';
 import { columnLetters, excerpt, TOP_ROWS, type Sheet, type SheetRow } from './sheet';
-
-export type Layout = Readonly<{
-  /** The rows above it are titles. */
-  heading?: SheetRow;
-  meanings: readonly (Meaning | undefined)[];
-  questions: readonly ColumnQuestion[];
-}>;
 
 const VALUE = /^[\d\s.,'/:-]*\d$|@/;
 const looksLikeValue = (cell: string): boolean => cell.length < 300 && VALUE.test(cell);
@@ -28,7 +20,7 @@ export function headingScore(kind: ListKind, cells: readonly string[]): number {
   );
 }
 
-function findHeading(kind: ListKind, { rows }: Sheet): SheetRow | undefined {
+export function findHeading(kind: ListKind, { rows }: Sheet): SheetRow | undefined {
   const top = rows.slice(0, TOP_ROWS);
   const scores = top.map(({ cells }) => headingScore(kind, cells));
   const best = Math.max(...scores);
@@ -43,31 +35,10 @@ function findHeading(kind: ListKind, { rows }: Sheet): SheetRow | undefined {
   return !hasValue(top[first]) && hasValue(top[first + 1]) ? top[first] : known;
 }
 
-export const columnName = ({ heading }: Layout, column: number): string =>
-  excerpt(heading?.cells[column] ?? '') || `Column ${columnLetters(column)}`;
-
-/** The columns as their headings suggest. Without a heading, the user says what each is. */
-export function layoutUnder(
-  kind: ListKind,
-  sheet: Sheet,
-  heading: SheetRow | undefined,
-  currency: string,
-): Layout {
-  if (heading) return { heading, ...guessColumns(kind, sheet, heading, currency) };
-  return { meanings: Array.from({ length: sheet.width }, () => undefined), questions: [] };
-}
-
-export const guessLayout = (kind: ListKind, sheet: Sheet, currency: string): Layout =>
-  layoutUnder(kind, sheet, findHeading(kind, sheet), currency);
-
-/** Takes a column for something else, or for nothing. The column that had the meaning loses it. */
-export function withMeaning(layout: Layout, column: number, meaning: Meaning | undefined): Layout {
-  const displaces = meaning !== undefined && !isJoined(meaning);
-  return {
-    ...layout,
-    meanings: layout.meanings.map((other, at) =>
-      at === column ? meaning : displaces && other === meaning ? undefined : other,
-    ),
-    questions: layout.questions.filter(({ columns }) => !columns.includes(column)),
-  };
+/** A column's heading. Its letters stand in for a missing one, and tell equal ones apart. */
+export function columnName({ heading }: { heading?: SheetRow }, column: number): string {
+  const cell = heading?.cells[column];
+  if (!cell) return `Column ${columnLetters(column)}`;
+  const isShared = heading.cells.indexOf(cell) !== heading.cells.lastIndexOf(cell);
+  return excerpt(cell) + (isShared ? ` (${columnLetters(column)})` : '');
 }
