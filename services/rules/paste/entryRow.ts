@@ -6,10 +6,10 @@ import { PARTIES, SAME_PARTY, type Party } from '../ledger/entry';
 import { LIMITS } from '../limits';
 import type { TransactionType } from '../records';
 import { readType, WITH_ARTICLE, type SideKind } from './entryType';
-import { chooseName, isLikeCompany, MAY_BE_TREASURY } from './holderRow';
+import { chooseName, MAY_BE_TREASURY } from './holderRow';
 import { isHardlyAName, namesCompany, namesTreasury } from './labels';
 import { Line } from './line';
-import { LONE_PARTY, MEANING_NAMES, NUMBER_OF, type Meaning } from './meanings';
+import { MEANING_NAMES, NUMBER_OF, type Meaning } from './meanings';
 import { COUNT_OR_NOT, KEEP, LEAVE_OUT, type Topic } from './questions';
 import { describeSheetRow, excerpt, isBlank } from './sheet';
 
@@ -53,7 +53,7 @@ const THIRD_PARTY: Topic = {
 };
 
 function kindOf(line: Line, name: string): SideKind {
-  const { options } = line.context;
+  const { options, isLikeCompany } = line.context;
   const ask = (topic: Topic): string | undefined =>
     line.ask(topic, {
       key: comparable(name),
@@ -63,7 +63,7 @@ function kindOf(line: Line, name: string): SideKind {
   if (isBlank(name) || isHardlyAName(name)) return ask(NAME_OR_NO_ONE) === KEEP ? 'holder' : 'empty';
   if (namesTreasury(name)) return 'treasury';
   if (namesCompany(name)) return 'company';
-  if (!isLikeCompany(name, options)) return 'holder';
+  if (!isLikeCompany(name)) return 'holder';
   return comparable(name) !== comparable(options.companyName!) && ask(MAY_BE_TREASURY) === KEEP
     ? 'holder'
     : 'company';
@@ -85,7 +85,7 @@ const isSame = (one: Side, other: Side): boolean =>
 /** A row's two sides. `lone` is a party whom only the type can place. */
 function readSides(line: Line): Record<Party, Side> & { lone?: Side } {
   const sides = { from: readSide(line, 'from', 'fromNumber'), to: readSide(line, 'to', 'toNumber') };
-  if (!LONE_PARTY.some((meaning) => line.has(meaning))) return sides;
+  if (!line.context.hasLoneParty) return sides;
   const { name } = chooseName(line);
   const lone = readSide(line, 'name', 'registrationNumber', name);
   const columns = (['from', 'to'] as const).filter((side) => line.has(side) || line.has(NUMBER_OF[side]));

@@ -4,7 +4,6 @@ import { comparable } from '../input/text';
 import { LIMITS } from '../limits';
 import { isNotHeld, mayBeTotalLabel, namesCompany, namesTreasury } from './labels';
 import { Line } from './line';
-import type { PasteOptions } from './list';
 import { NAME_MEANINGS } from './meanings';
 import { isAlike } from './names';
 import { KEEP, LEAVE_OUT, type Topic } from './questions';
@@ -62,9 +61,6 @@ export function namesIn(line: Line): { person: string; organization: string } {
   return { person, organization: isAnother ? name : organization };
 }
 
-export const isLikeCompany = (name: string, { companyName }: PasteOptions): boolean =>
-  !!companyName && isAlike(name, companyName);
-
 /** The holder's name and, where the row names both a company and a person, a note of the other. */
 export function chooseName(line: Line): { name: string; note?: string } {
   const { person, organization } = namesIn(line);
@@ -79,7 +75,7 @@ export function chooseName(line: Line): { name: string; note?: string } {
 function askAboutName(line: Line, name: string): boolean {
   if (isNotHeld(name) || mayBeTotalLabel(name)) line.ask(NOT_HELD);
   else if (/^\d[\d\s.,/-]*$/.test(name)) line.ask(NUMBER_AS_NAME);
-  else if (namesTreasury(name) || namesCompany(name) || isLikeCompany(name, line.context.options))
+  else if (namesTreasury(name) || namesCompany(name) || line.context.isLikeCompany(name))
     return line.ask(MAY_BE_TREASURY) !== KEEP;
   return false;
 }

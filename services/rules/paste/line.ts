@@ -25,6 +25,10 @@ export type ListContext = Readonly<{
   columnsFor: Readonly<Partial<Record<Meaning, readonly number[]>>>;
   options: PasteOptions;
   questions: Questions;
+  hasLoneParty: boolean;
+  isLikeCompany(name: string): boolean;
+  /** By currency and cell. A list has few prices, each on many rows. */
+  prices: Map<string, Reading<Price>>;
 }>;
 
 const NO_SHARES = /^([-–—−]*|nil|none)$/i;
@@ -118,7 +122,7 @@ export class Line {
 
   text(meaning: Meaning): string {
     const cell = this.written(meaning);
-    return isBlank(cell) ? '' : cell;
+    return cell && isBlank(cell) ? '' : cell;
   }
 
   /** On one line. "Nil" and "None" stay, since people are called so. */
@@ -170,19 +174,21 @@ export class Line {
   price(): Price | undefined {
     const cell = this.text('price');
     if (!cell) return undefined;
-    const { currency, currencies = [currency], marks } = this.context.options;
-    const text = this.take('price', withoutExponent(cell, marks));
-    if (!text) return undefined;
+    const { options, prices } = this.context;
+    const { currency, currencies = [currency], marks } = options;
     const named = this.text('currency').toUpperCase();
-    if (!named) return this.take('price', readPrice(text, currency, currencies, marks));
-    const code = findCurrency(currency)?.signs.includes(named)
-      ? currency
-      : currencies.find((each) => each === named);
-    if (code) return this.take('price', readPrice(text, code, [], marks));
-    return this.refuse(
-      'currency',
-      `Prices are pasted in ${currencies.join(' or ')}. Convert the price, or clear it`,
-    );
+    const code = !named || findCurrency(currency)?.signs.includes(named) ? currency : named;
+    if (!currencies.includes(code))
+      return this.refuse(
+        'currency',
+        `Prices are pasted in ${currencies.join(' or ')}. Convert the price, or clear it`,
+      );
+    const key = named ? `${named}\n${cell}` : cell;
+    if (!prices.has(key)) {
+      const text = withoutExponent(cell, marks);
+      prices.set(key, text.ok ? readPrice(text.value, code, named ? [] : currencies, marks) : text);
+    }
+    return this.take('price', prices.get(key)!);
   }
 
   /** Each problem with its cell: `Shares “12.5”: Shares are whole numbers`. */

@@ -30,6 +30,13 @@ export function likenessKey(name: string): string {
   );
 }
 
+/** Tells whether names are like this one. A plain name without its first word is ruled out at a glance. */
+export function likenessTest(name: string): (other: string) => boolean {
+  const key = likenessKey(name);
+  const mayBeLike = new RegExp(`[^ -~]|${[...key.match(/^[a-z\d]*/)![0]].join("[.']*")}`, 'i');
+  return (other) => mayBeLike.test(other) && likenessKey(other) === key;
+}
+
 export const isOrganization = (name: string): boolean => ORGANIZATION.test(name);
 
 export const isAlike = (one: string, other: string): boolean => likenessKey(one) === likenessKey(other);

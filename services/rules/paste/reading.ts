@@ -11,7 +11,8 @@ import { columnName } from './headingRow';
 import { readHolderRow, type HolderRecord } from './holderRow';
 import { Line, type ListContext } from './line';
 import type { PastedList, PasteOptions } from './list';
-import type { Meaning } from './meanings';
+import { LONE_PARTY, type Meaning } from './meanings';
+import { likenessTest } from './names';
 import { LEAVE_OUT, Questions, ROW_TOPIC } from './questions';
 import { groupHolderRows, type HolderRows } from './repeats';
 import { describeSheetRow, tooManyRows } from './sheet';
@@ -41,7 +42,16 @@ function* readList<Record extends { line: Line }>(
   const meanings = readColumns(list, options, questions);
   const columnsFor: { [Name in Meaning]?: number[] } = {};
   meanings.forEach((meaning, column) => meaning && (columnsFor[meaning] ??= []).push(column));
-  const context = { list, meanings, columnsFor, options, questions };
+  const context: ListContext = {
+    list,
+    meanings,
+    columnsFor,
+    options,
+    questions,
+    hasLoneParty: LONE_PARTY.some((meaning) => columnsFor[meaning]),
+    isLikeCompany: options.companyName ? likenessTest(options.companyName) : () => false,
+    prices: new Map(),
+  };
   const lines: Line[] = [];
   const records: Record[] = [];
   if (questions.hasOpen()) return { context, lines, records };
@@ -60,7 +70,9 @@ function* readList<Record extends { line: Line }>(
 
 /** Comes last, since a total may count only the rows that the answers leave in. */
 function checkWhole({ context, lines }: ListReading<unknown>, otherSums: readonly number[] = []): void {
-  if (lines.length > 0) askWhetherCut(context, lines, checkTotals(findTotals(lines), lines, otherSums));
+  if (lines.length === 0) return;
+  const areAllRecords = lines.every((line) => line.isRecord() || line.aside === 'heading');
+  askWhetherCut(context, lines, areAllRecords ? [] : checkTotals(findTotals(lines), lines, otherSums));
 }
 
 export function* readHolderList(list: PastedList, options: PasteOptions): Work<HolderListReading> {
