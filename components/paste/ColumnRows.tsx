@@ -63,11 +63,6 @@ export function ColumnRows({
   const { list, meanings } = context;
   return (
     <>
-      <Row
-        title="Heading row"
-        lines={[list.heading ? `Row ${list.heading.number}` : 'None']}
-        onPress={() => onOpen(headingChoice(list))}
-      />
       {meanings.map((meaning, column) => (
         <Row
           key={column}
@@ -76,6 +71,11 @@ export function ColumnRows({
           onPress={() => onOpen(meaningChoice(context, column))}
         />
       ))}
+      <Row
+        title="Heading row"
+        lines={[list.heading ? `Row ${list.heading.number}` : 'None']}
+        onPress={() => onOpen(headingChoice(list))}
+      />
     </>
   );
 }

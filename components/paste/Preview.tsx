@@ -1,15 +1,15 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { TextButton } from '@/components/base/Button';
 import { Page } from '@/components/base/Page';
 import { useConfirm, type Question } from '@/contexts/ConfirmContext';
 import { usePaste, type ChangeList } from '@/hooks/paste/usePaste';
-import { caseOfParty, type PreviewItem } from '@/services/register';
+import { caseOfParty, type PastePlan, type PreviewItem } from '@/services/register';
 import { Line, withAnswer, type PastedList, type QuestionCase } from '@/services/rules';
 
 import { ColumnChooser, type ColumnChoice } from './ColumnRows';
 import { HolderChooser } from './HolderChooser';
+import { Covered } from './Overlay';
 import { PreviewFooter } from './PreviewFooter';
 import { PreviewList } from './PreviewList';
 import { CaseList, type Answering } from './QuestionCard';
@@ -69,59 +69,49 @@ export function Preview({ pasted, onBack, onStartAgain, onOpenCapital, onOpenHol
     else setOpened(party ? { who: caseOfParty(party) } : line && { line });
   }
 
-  function overlayOf(shown: Answering): ReactElement | undefined {
-    if (opened === 'rest')
+  function openedPage(shown: PastePlan, page: Opened): ReactElement {
+    if (page === 'rest')
       return <RestBox list={list} onRead={(whole) => closeWith(() => whole)} onBack={close} />;
-    if (opened && 'line' in opened)
-      return <RowEditor plan={shown.plan} line={opened.line} onClose={closeWith} />;
-    if (opened && 'choice' in opened)
-      return <ColumnChooser choice={opened.choice} onChoose={closeWith} onBack={close} />;
-    if (opened)
-      return (
-        <HolderChooser
-          about={opened.who}
-          onChoose={(answer) => closeWith((latest) => withAnswer(latest, [opened.who.key], answer))}
-          onBack={close}
-        />
-      );
-    const question = shown.plan.questions.find(({ text }) => text === listedQuestion);
-    return listedQuestion === undefined ? undefined : (
-      <CaseList question={question} answering={shown} onBack={() => setListedQuestion(undefined)} />
-    );
+    if ('line' in page) return <RowEditor plan={shown} line={page.line} onClose={closeWith} />;
+    if ('choice' in page) return <ColumnChooser choice={page.choice} onChoose={closeWith} onBack={close} />;
+    const choose = (answer: string): void =>
+      closeWith((latest) => withAnswer(latest, [page.who.key], answer));
+    return <HolderChooser about={page.who} onChoose={choose} onBack={close} />;
   }
 
-  const overlay = answering && overlayOf(answering);
+  const top = plan && opened && openedPage(plan, opened);
+  const cases = answering && listedQuestion && (
+    <CaseList
+      text={listedQuestion}
+      answering={answering}
+      over={top}
+      onBack={() => setListedQuestion(undefined)}
+    />
+  );
   return (
-    <>
-      <View aria-hidden={overlay !== undefined} style={styles.page}>
-        <Page
-          title="Preview"
-          onBack={onBack}
-          action={
-            <TextButton
-              label="Paste another"
-              name="Paste another list"
-              onPress={async () => (await ask(START_AGAIN)) && onStartAgain()}
-            />
-          }
-          refusal={form.refusal}
-          footer={<PreviewFooter form={form} onDone={onBack} />}
-        >
-          {answering && (
-            <PreviewList
-              answering={answering}
-              onOpenItem={openItem}
-              onOpenColumn={(choice) => setOpened({ choice })}
-              onOpenCapital={onOpenCapital}
-            />
-          )}
-        </Page>
-      </View>
-      {overlay}
-    </>
+    <Covered by={cases || top}>
+      <Page
+        title="Preview"
+        onBack={onBack}
+        action={
+          <TextButton
+            label="Paste another"
+            name="Paste another list"
+            onPress={async () => (await ask(START_AGAIN)) && onStartAgain()}
+          />
+        }
+        refusal={form.refusal}
+        footer={<PreviewFooter form={form} onDone={onBack} />}
+      >
+        {answering && (
+          <PreviewList
+            answering={answering}
+            onOpenItem={openItem}
+            onOpenColumn={(choice) => setOpened({ choice })}
+            onOpenCapital={onOpenCapital}
+          />
+        )}
+      </Page>
+    </Covered>
   );
 }
-
-const styles = StyleSheet.create({
-  page: { flex: 1 },
-});

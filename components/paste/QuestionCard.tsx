@@ -32,6 +32,7 @@ export type Answering = Readonly<{
 }>;
 
 type Props = { question: PasteQuestion; answering: Answering };
+type ListProps = { text: string; answering: Answering; over?: ReactElement; onBack(): void };
 
 const MOST_IN_CARD = 6;
 const EXAMPLES = 2;
@@ -163,13 +164,10 @@ export function QuestionCard({ question, answering }: Props): ReactElement {
 }
 
 /** Every case of a question. It is empty once mends have left none. */
-export function CaseList({
-  question,
-  answering,
-  onBack,
-}: Partial<Props> & { answering: Answering; onBack(): void }): ReactElement {
+export function CaseList({ text, answering, over, onBack }: ListProps): ReactElement {
+  const question = answering.plan.questions.find((each) => each.text === text);
   return (
-    <Overlay title="One by one" onBack={onBack} footer={<Button label="Done" onPress={onBack} />}>
+    <Overlay title="One by one" over={over} onBack={onBack} footer={<Button label="Done" onPress={onBack} />}>
       <RecordList
         header={<AppText kind="strong">{question?.text ?? 'None of these is left to answer.'}</AppText>}
         items={question?.cases ?? []}

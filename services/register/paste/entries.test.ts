@@ -55,7 +55,7 @@ describe('parties', () => {
   test('a new name that only gives shares is asked about', async () => {
     const { entries } = await registerToPasteInto({ holders: ['A'], entries: [issue('2020-01-01', 'A', 9)] });
     const paste = entries(list('2021-01-01,Ada,Ben,5'));
-    expect(paste.asks()).toEqual(['Who is this? Row 2: Ada']);
+    expect(paste.asks()).toEqual([expect.stringMatching(/^Who is this\? The name is new.* Row 2: Ada$/)]);
     expect(paste.answer('Who is this', { id: 'A' }).result()).toContain('A | RN-1 | 9 → 4');
   });
 

@@ -55,7 +55,6 @@ function* listParties(
 
 function* identifyParties(planning: Planning, parties: readonly ListedParty[]): Work<void> {
   const matcher = new HolderMatcher(holderMatcherOf(planning.state));
-  const areSidesKnown = !planning.context.questions.hasOpen();
   const hasNumber = ({ details }: ListedParty): boolean =>
     !!details.registrationNumber && details.registrationNumber !== details.name;
   // Names with numbers come first, so that a name alone can find the holder whom they add.
@@ -75,7 +74,7 @@ function* identifyParties(planning: Planning, parties: readonly ListedParty[]): 
     if (!name && identity.kind === 'new')
       identity = { kind: 'question', doubt: 'unknown-number', candidates: [] };
     // A new holder who only ever gives shares is most likely a name that is spelt another way.
-    const isInDoubt = identity.kind === 'new' && !party.receives && !number && areSidesKnown;
+    const isInDoubt = identity.kind === 'new' && !party.receives && !number;
     const holder = identifyParty(planning, matcher, isInDoubt ? { ...party, isInDoubt } : party, identity);
     party.id = holder?.id;
     if (!holder || identity.kind === 'certain') return;

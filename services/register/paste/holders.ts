@@ -33,6 +33,7 @@ const UPDATED_FIELDS = ['email', 'address', 'notes'] as const;
 const FORMER_HOLDERS = 'Former holders';
 
 const UPDATE: Topic = {
+  id: 'update',
   text: 'Update these details from the list?',
   advice: 'An empty cell erases nothing. Corrections keeps the old details.',
   choices: { update: 'Update', [KEEP]: 'Keep the old details' },
@@ -170,7 +171,12 @@ export function* planHolders(planning: Planning, reading: HolderListReading): Wo
       identity.candidates.some(({ id }) => claims.get(id)! > 1);
     const isInDoubt =
       isContested || (rows.isNamesake && identity.kind === 'certain' && !details.registrationNumber);
-    const party = { key: line.row.number, line, details, isInDoubt };
+    const party = {
+      key: `${line.row.number} ${details.name} ${details.registrationNumber}`,
+      line,
+      details,
+      isInDoubt,
+    };
     const holderId = identifyParty(planning, matcher, party, identity)?.id;
     const stored = holderById(state.shareholders, holderId);
     if (stored) {

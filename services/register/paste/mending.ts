@@ -25,7 +25,7 @@ export function editsForLikeCells({ lines }: PastePlan, line: Line, edits: RowEd
     const [cell, cause] = [line.cells[column], causeIn(line, column)];
     // An empty cell has nothing in common with other empty cells.
     const isLike = (other: Line): boolean =>
-      other === line ||
+      other.row.number === line.row.number ||
       (!!cell && !!cause && other.cells[column] === cell && causeIn(other, column) === cause);
     return { lines: lines.filter(isLike), column, text };
   });

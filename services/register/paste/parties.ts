@@ -69,6 +69,12 @@ const TOPICS: Readonly<Record<IdentityDoubt, Topic>> = {
   ),
 };
 
+const ONLY_GIVES = asking(
+  'Who is this? The name is new, and gives shares that it never got.',
+  {},
+  { isOneByOne: true },
+);
+
 export const candidatesOf = (identity: Identity): readonly HolderIdentity[] =>
   identity.kind === 'certain' ? [identity.holder] : identity.kind === 'question' ? identity.candidates : [];
 
@@ -121,9 +127,9 @@ export function identifyParty(
   identity: Identity,
 ): HolderIdentity | undefined {
   const { state, context, changes } = planning;
-  const isPlain = !party.isInDoubt && context.questions.volunteered(WHO, party.key) === undefined;
-  if (isPlain && identity.kind === 'certain') return identity.holder;
-  if (isPlain && identity.kind === 'new') return addNewHolder(changes, party.details, party);
+  if (!party.isInDoubt && identity.kind === 'certain') return identity.holder;
+  if (!party.isInDoubt && identity.kind === 'new' && !context.questions.volunteered(WHO, party.key))
+    return addNewHolder(changes, party.details, party);
 
   const candidates = candidatesOf(identity);
   const doubt =
@@ -141,7 +147,7 @@ export function identifyParty(
       ? subjectFor(party, [], Object.fromEntries(candidates.map((each) => [answerFor(each), labelOf(each)])))
       : subjectFor(party, candidates);
   const answer = context.questions.ask(
-    TOPICS[doubt],
+    party.isInDoubt && identity.kind === 'new' ? ONLY_GIVES : TOPICS[doubt],
     subject,
     (other) => other.startsWith(NAMED) || !!chosenIn(other),
   );

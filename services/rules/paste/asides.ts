@@ -15,6 +15,12 @@ const ABOVE_HEADING: Topic = {
   choices: COUNT_OR_NOT,
 };
 
+const LEFT_OUT: Topic = {
+  id: ROW_TOPIC,
+  text: 'Should this row stay out?',
+  choices: { [LEAVE_OUT]: 'Leave out', include: 'Include' },
+};
+
 /** What a row is, if it is plainly not a record. */
 function asideOf(line: Line): Aside | undefined {
   const { cells } = line;
@@ -44,7 +50,7 @@ export function lineOf(row: SheetRow, context: ListContext): Line {
   const headingRow = context.list.heading?.number ?? 0;
   const decision = context.questions.volunteered(ROW_TOPIC, row.number);
   line.isKept = decision === KEEP;
-  line.isLeftOut = decision === LEAVE_OUT;
+  if (decision === LEAVE_OUT) line.ask(LEFT_OUT);
   line.aside = row.number === headingRow ? 'heading' : line.isKept ? undefined : asideOf(line);
 
   if (row.number < headingRow && !line.isKept) {
@@ -110,9 +116,9 @@ export function askAboutTitles(lines: readonly Line[]): void {
   let section: string | undefined = KEEP;
   lines.forEach((line, index) => {
     if (line.aside === 'note' && isSectionTitle(line.loneCell() ?? '')) section = KEEP;
-    if (!line.isRecord() || line.isKept) return;
+    if (!line.isRecord()) return;
     const { kind } = line.context.list;
-    if (line.count() === 0 && mayBeTitle(line, lines[index - 1], lines[index + 1])) {
+    if (line.count() === 0 && !line.isKept && mayBeTitle(line, lines[index - 1], lines[index + 1])) {
       // A year parts a journal, and changes nothing.
       const isYear = kind === 'entries' && /^\d{4}$/.test(line.loneCell() ?? '');
       const answer = isYear ? section : line.ask(TITLE[kind]);

@@ -127,7 +127,10 @@ class ColumnGuess {
     const describe = (): string =>
       candidates.map((each) => `${nameOf(each)}: ${describeCells(each.samples.slice(0, 3))}`).join('\n') ||
       'The list needs one. Choose it under Columns, or paste the list with it.';
-    const answer = this.questions.ask({ text, advice, choices }, { key: String(isNeeded), describe });
+    const answer = this.questions.ask(
+      { id: `column for ${meaning}`, text, advice, choices },
+      { key: Object.keys(choices).join(), describe },
+    );
     if (answer === undefined) this.inQuestion.add(meaning);
     else if (answer !== 'none') this.columns[Number(answer)].meaning = meaning;
     else candidates.forEach(({ place }) => this.declined.add(`${meaning} ${place}`));

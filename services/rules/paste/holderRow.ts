@@ -2,7 +2,7 @@ import { shareholderReaders, type ShareholderDetails } from '../holders/fields';
 import type { Reading, Texts } from '../input';
 import { comparable } from '../input/text';
 import { LIMITS } from '../limits';
-import { isNotHeld, mayBeTotalLabel, namesCompany, namesTreasury } from './labels';
+import { isNotHeld, mayBeTotalLabel, namesCompany } from './labels';
 import { Line } from './line';
 import { NAME_MEANINGS } from './meanings';
 import { isAlike } from './names';
@@ -44,9 +44,10 @@ const NO_TEXTS = {} as Texts<ShareholderDetails>;
 
 /** The person and the company that a row names. Every column of names goes into one of them. */
 export function namesIn(line: Line): { person: string; organization: string } {
-  const [name, organization] = [line.name('name'), line.text('organization')];
-  if (!line.has('firstName') && !line.has('lastName') && !line.has('middleName'))
-    return { person: name, organization };
+  const { firstName, middleName, lastName, organization: hasOrganization } = line.context.columnsFor;
+  const name = line.name('name');
+  const organization = hasOrganization ? line.text('organization') : '';
+  if (!firstName && !middleName && !lastName) return { person: name, organization };
   const [first, last] = [line.name('firstName'), line.name('lastName')];
   // Beside full names, a column of first names or surnames only serves to sort them.
   const unlessIn = (full: string, part: string): string =>
@@ -73,10 +74,10 @@ export function chooseName(line: Line): { name: string; note?: string } {
 
 /** Asks about a name that may be no holder's. Gives whether it is treasury. */
 function askAboutName(line: Line, name: string): boolean {
+  if (/treasury|^own shares/i.test(name) || namesCompany(name) || line.context.isLikeCompany(name))
+    return line.ask(MAY_BE_TREASURY) !== KEEP;
   if (isNotHeld(name) || mayBeTotalLabel(name)) line.ask(NOT_HELD);
   else if (/^\d[\d\s.,/-]*$/.test(name)) line.ask(NUMBER_AS_NAME);
-  else if (namesTreasury(name) || namesCompany(name) || line.context.isLikeCompany(name))
-    return line.ask(MAY_BE_TREASURY) !== KEEP;
   return false;
 }
 

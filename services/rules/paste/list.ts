@@ -4,7 +4,7 @@ import type { Marks } from '../money/numberFormat';
 import { findHeading, headingScore } from './headingRow';
 import { Line } from './line';
 import { isJoined, type ListKind, type Meaning } from './meanings';
-import type { Answers } from './questions';
+import { answerKey, type Answers } from './questions';
 import { chooseSeparator, MOST_ROWS, splitSheet, tooManyRows, type Sheet, type SheetRow } from './sheet';
 
 export type PasteOptions = Readonly<{
@@ -95,5 +95,8 @@ export function withRest(list: PastedList, text: string, marks: Marks): Reading<
       rest.value.rows.slice(place + 1).map(({ number, cells }) => ({ number: number + offset, cells })),
     );
   if (rows.length > MOST_ROWS) return reject(tooManyRows(marks));
-  return accept({ ...list, ...rest.value, rows, width: Math.max(list.width, rest.value.width) });
+  // What was said of the cut row does not hold for the whole one.
+  const aboutCutRow = answerKey('', list.rows[list.rows.length - 1].number);
+  const answers = new Map([...list.answers].filter(([key]) => !key.endsWith(aboutCutRow)));
+  return accept({ ...list, ...rest.value, rows, answers, width: Math.max(list.width, rest.value.width) });
 }

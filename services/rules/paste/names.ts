@@ -30,11 +30,13 @@ export function likenessKey(name: string): string {
   );
 }
 
-/** Tells whether names are like this one. A plain name without its first word is ruled out at a glance. */
+/** Tells whether names are like this one. Most are ruled out at a glance, since they lack its first word. */
 export function likenessTest(name: string): (other: string) => boolean {
   const key = likenessKey(name);
-  const mayBeLike = new RegExp(`[^ -~]|${[...key.match(/^[a-z\d]*/)![0]].join("[.']*")}`, 'i');
-  return (other) => mayBeLike.test(other) && likenessKey(other) === key;
+  const firstWord = new RegExp([...key.match(/^[a-z\d]*/)![0]].join('\\W*'), 'i');
+  return (other) =>
+    firstWord.test(isPlainAscii(other) ? other : other.normalize('NFKD').toUpperCase()) &&
+    likenessKey(other) === key;
 }
 
 export const isOrganization = (name: string): boolean => ORGANIZATION.test(name);

@@ -67,8 +67,10 @@ export class Questions {
     return this.answers.get(answerKey(topic, subject));
   }
 
+  /** Whether the list was cut comes first, since a cut row raises questions of its own. */
   all(): PasteQuestion[] {
-    return [...this.byText.values()];
+    const all = [...this.byText.values()];
+    return [...all.filter(({ tool }) => tool === 'rest'), ...all.filter(({ tool }) => tool !== 'rest')];
   }
 
   hasOpen(): boolean {

@@ -35,8 +35,8 @@ function askAbout(topic: Topic, records: readonly HolderRecord[]): string | unde
       .map(({ line }) => describeSheetRow(line.row))
       .concat(more)
       .join('\n');
-  const [{ line: first }] = records;
-  const answer = first.context.questions.ask(topic, { key: first.row.number, describe });
+  const key = records.map(({ line }) => line.row.number).join();
+  const answer = records[0].line.context.questions.ask(topic, { key, describe });
   const latest =
     answer === 'latest' &&
     (records.every(({ value }) => value.date) ? oldestFirst(records) : records)[records.length - 1];
@@ -48,13 +48,15 @@ function askAbout(topic: Topic, records: readonly HolderRecord[]): string | unde
 function byNumber(records: readonly HolderRecord[]): HolderRecord[][] {
   const groups = groupedBy(records, (record) => numberKeyOf(record) || `\n${record.line.row.number}`);
   return [...groups.values()].map((group) =>
-    group.filter(({ line, value }, index) => {
-      if (index === 0 || isAlike(value.name, group[0].value.name)) return true;
-      return line.refuse(
-        'registrationNumber',
-        `Row ${group[0].line.row.number} gives this number to ${group[0].value.name}`,
-      );
-    }),
+    group.length === 1
+      ? group
+      : group.filter(({ line, value }, index) => {
+          if (index === 0 || isAlike(value.name, group[0].value.name)) return true;
+          return line.refuse(
+            'registrationNumber',
+            `Row ${group[0].line.row.number} gives this number to ${group[0].value.name}`,
+          );
+        }),
   );
 }
 
