@@ -1,6 +1,7 @@
 // A list of holders against the register: it adds the new ones, and updates and checks the others.
 import {
   balanceOf,
+  groupedBy,
   HOLDER_FIELDS,
   inSteps,
   KEEP,
@@ -69,9 +70,9 @@ function offerUpdate(
   holder: Shareholder,
   { details, line }: PastedParty,
 ): void {
-  const edit: HolderEdit = { id: holder.id };
   const fields = UPDATED_FIELDS.filter((field) => details[field] && details[field] !== holder[field]);
   if (fields.length === 0) return;
+  const edit: HolderEdit = { id: holder.id };
   fields.forEach((field) => (edit[field] = details[field]));
   const describe = (): string => [nameAndNumber(holder), ...describeHolderEdit(holder, edit)].join('\n');
   if (context.questions.ask(UPDATE, { key: line.row.number, describe }) === 'update')
@@ -154,8 +155,7 @@ export function* planHolders(planning: Planning, reading: HolderListReading): Wo
     if (!rows.records.some(({ line }) => line.isRecord())) return;
     const details = detailsOf(rows.records);
     const identity = matcher.match(details.name, details.registrationNumber);
-    if (identity.kind !== 'new')
-      candidatesOf(identity).forEach(({ id }) => claims.set(id, (claims.get(id) ?? 0) + 1));
+    candidatesOf(identity).forEach(({ id }) => claims.set(id, (claims.get(id) ?? 0) + 1));
     listed.push({ rows, details, identity });
   });
 
@@ -209,4 +209,7 @@ export function* planHolders(planning: Planning, reading: HolderListReading): Wo
   else treasury.forEach((record) => openings.push({ record }));
   changes.check = check;
   issueOpeningShares(planning, openings);
+  // Sorted here, they need no sorting in the trial or the save.
+  const byDate = groupedBy(changes.entries, ({ entry }) => entry.date);
+  changes.entries = [...byDate.keys()].sort().flatMap((date) => byDate.get(date)!);
 }

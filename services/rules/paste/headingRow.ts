@@ -10,6 +10,7 @@ const looksLikeValue = (cell: string): boolean => cell.length < 300 && VALUE.tes
 export function headingScore(kind: ListKind, cells: readonly string[]): number {
   const filled = cells.slice(0, 100).filter((cell) => cell.trim());
   const values = filled.filter(looksLikeValue).length;
+  if (2 * values >= filled.length) return 0;
   const matches = filled.flatMap((cell) => (looksLikeValue(cell) ? [] : (matchHeading(kind, cell) ?? [])));
   const meanings = new Set(matches.map(({ meaning }) => meaning)).size;
   // In "Ada, Member, 100" the known word is a value too.

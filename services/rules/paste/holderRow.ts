@@ -76,7 +76,7 @@ export function chooseName(line: Line): { name: string; note?: string } {
 function askAboutName(line: Line, name: string): boolean {
   if (/treasury|^own shares/i.test(name) || namesCompany(name) || line.context.isLikeCompany(name))
     return line.ask(MAY_BE_TREASURY) !== KEEP;
-  if (isNotHeld(name) || mayBeTotalLabel(name)) line.ask(NOT_HELD);
+  if (isNotHeld(name) || (/total/i.test(name) && mayBeTotalLabel(name))) line.ask(NOT_HELD);
   else if (/^\d[\d\s.,/-]*$/.test(name)) line.ask(NUMBER_AS_NAME);
   return false;
 }

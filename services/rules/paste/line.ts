@@ -27,6 +27,8 @@ export type ListContext = Readonly<{
   questions: Questions;
   hasLoneParty: boolean;
   isLikeCompany(name: string): boolean;
+  /** The parties that earlier rows have shown to be holders. */
+  holderNames: Set<string>;
   /** By currency and cell. A list has few prices, each on many rows. */
   prices: Map<string, Reading<Price>>;
 }>;
