@@ -65,13 +65,15 @@ export class HolderMatcher {
 
   /** Either may be ''. A name that comes alone may be a number. */
   match(name: string, number = ''): Identity {
-    const nameKey = comparable(name);
     const numberKey = number && registrationKey(number);
+    const numbered = this.find('numbers', numberKey || registrationKey(name));
+    if (numberKey && numbered.length === 1 && numbered[0].name === name)
+      return { kind: 'certain', holder: numbered[0] };
+    const nameKey = comparable(name);
     const named = this.find('names', nameKey);
-    const numbered = this.find('numbers', numberKey || nameKey);
     const fitting =
       nameKey && numberKey
-        ? numbered.filter((holder) => holder.name === name || this.isKnownAs(holder, nameKey))
+        ? numbered.filter((holder) => this.isKnownAs(holder, nameKey))
         : together(numbered, named);
     if (fitting.length === 1) return { kind: 'certain', holder: fitting[0] };
     if (fitting.length > 1) return question('several', fitting);
