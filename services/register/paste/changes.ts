@@ -22,7 +22,7 @@ export type NewEntry = Readonly<{ line: Line; entry: Unplaced }>;
 export type HolderEdit = Partial<ShareholderDetails> & Pick<Shareholder, 'id' | 'formerNames'>;
 
 /** Shares that the list and the register disagree on. Without a holder, they are treasury's. */
-export type HoldingDifference = Readonly<{ holder?: Shareholder; line: Line; listed: number; held: number }>;
+type HoldingDifference = Readonly<{ holder?: Shareholder; line: Line; listed: number; held: number }>;
 
 /** A list of holders beside the register. */
 export type SheetCheck = {

@@ -18,7 +18,7 @@ import { HolderMatcher, holderMatcherOf } from '../holders/identity';
 import type { Refusal } from '../refusal';
 import { describeRefusal } from '../refusalWording';
 import { newEntry, type PasteChanges, type Planning } from './changes';
-import { askAboutOpeningShares } from './opening';
+import { askAboutOpeningShares } from './countedRows';
 import { identifyParty, type PastedParty } from './parties';
 import { markStoredRows } from './storedRows';
 

@@ -209,6 +209,19 @@ describe('a newer sheet', () => {
     expect(describeCheck(holders(`Name,Shares\n${rows}`).plan()).text).toBe(text);
   });
 
+  test.each([
+    ['who may have bought from another', 'Ada,60,\nBen,10,\nCy,5,\nEve,30,2021-01-01'],
+    ['who may be a missing holder', 'Ada,60,\nCy,5,\nEve,40,2021-01-01'],
+    ['with just the shares that are outstanding', 'Eve,105,2021-01-01'],
+  ])('issues nothing unasked to a new name %s', async (_who, rows) => {
+    const { holders, holdings } = await registerToPasteInto(STORED);
+    const paste = holders(`Name,Shares,Date\n${rows}`);
+    expect(paste.plan().canSave).toBe(false);
+    expect(paste.answer('on top of', 'Issue the shares').plan().changes.entries).toHaveLength(1);
+    await paste.answer('on top of', 'Add the holders alone').save();
+    expect(holdings()['Eve RN-5']).toBe(0);
+  });
+
   test('can give opening shares to a holder who has no entries', async () => {
     const { holders, holdings } = await registerToPasteInto(STORED);
     const paste = holders('Name,Shares\nDi,8');

@@ -5,7 +5,6 @@ import {
   HOLDER_FIELDS,
   inSteps,
   KEEP,
-  readDate,
   type HolderListReading,
   type HolderRecord,
   type HolderRows,
@@ -18,20 +17,17 @@ import {
 import { holderById } from '../holders/directory';
 import { holderMatcherOf, type Identity } from '../holders/identity';
 import { nameAndNumber } from '../holders/wording';
-import { describeRefusal } from '../refusalWording';
-import { countOf, isolated } from '../wording';
+import { isolated } from '../wording';
+import { editPastedHolder, type HolderEdit, type Planning, type SheetCheck } from './changes';
 import {
-  addNewHolder,
-  editPastedHolder,
-  newEntry,
-  type HolderEdit,
-  type Planning,
-  type SheetCheck,
-} from './changes';
+  askWhetherIssued,
+  issueOpeningShares,
+  takesOpeningShares,
+  type OpeningShares,
+} from './openingShares';
 import { candidatesOf, identifyParty, type PastedParty } from './parties';
 
 const UPDATED_FIELDS = ['email', 'address', 'notes'] as const;
-const FORMER_HOLDERS = 'Former holders';
 
 const UPDATE: Topic = {
   id: 'update',
@@ -39,20 +35,6 @@ const UPDATE: Topic = {
   advice: 'An empty cell erases nothing. Corrections keeps the old details.',
   choices: { update: 'Update', [KEEP]: 'Keep the old details' },
 };
-const GIVE_SHARES: Topic = {
-  text: 'Give opening shares to a holder who is in the register without any?',
-  choices: { give: 'Give the listed shares', check: 'Give none' },
-};
-const OPENING_DATE: Topic = {
-  text: 'On what date were the opening shares held?',
-  advice: 'It is for rows without a date. The register shows none of these shares before it.',
-  choices: {},
-  tool: 'date',
-};
-
-/** Shares to issue, once their date is known. Without a holder, they are treasury's. */
-type Opening = Readonly<{ record: HolderRecord; holderId?: string }>;
-
 const sharesIn = (records: readonly HolderRecord[]): number =>
   records.reduce((sum, { value }) => sum + (value.shares ?? 0), 0);
 
@@ -87,24 +69,6 @@ export function describeHolderEdit(holder: Shareholder, edit: HolderEdit): strin
     .map((field) => `${HOLDER_FIELDS[field].label}: ${shown(holder[field])} → ${shown(edit[field])}`);
 }
 
-/** Whether the user wants a stored holder who has no entries to get the listed shares. */
-function takesOpeningShares(
-  { state, context }: Planning,
-  holder: Shareholder,
-  records: readonly HolderRecord[],
-): boolean {
-  if (state.position.balances.has(holder.id)) return false;
-  const withShares = records.find(({ line }) => line.count() > 0 || !line.shares.ok);
-  if (!withShares) return false;
-  const answer = withShares.line.ask(GIVE_SHARES);
-  if (answer === 'give' && holder.archived)
-    withShares.line.refuse(
-      'name',
-      describeRefusal({ rule: 'archived-party', holder }, state, context.options.marks),
-    );
-  return answer !== 'check';
-}
-
 /** Such rows add nothing, so a cell of theirs that cannot be read holds nothing up. */
 function compareHolding(
   check: SheetCheck,
@@ -119,35 +83,11 @@ function compareHolding(
     check.differences.push({ holder, line, listed, held });
 }
 
-function issueOpeningShares(
-  { context: { questions, options }, changes }: Planning,
-  openings: readonly Opening[],
-): void {
-  const withShares = openings.filter(({ record }) => record.value.shares);
-  const undated = withShares.filter(({ record }) => !record.value.date && !record.line.text('date')).length;
-  const subject = {
-    key: '',
-    describe: () => `${countOf(undated, 'row', options.marks)} without a date`,
-    choices: { [options.today]: 'Today' },
-  };
-  const openingDate =
-    undated > 0
-      ? questions.ask(OPENING_DATE, subject, (date) => readDate(date, options.today).ok)
-      : undefined;
+type IdentifiedRows = { ofNewHolders: OpeningShares[]; recordsOfStored: Map<Shareholder, HolderRecord[]> };
 
-  withShares.forEach(({ record: { line, value }, holderId }) => {
-    if (!line.isReady()) return;
-    // Until the date is given, today stands in for it, so that the preview can show the holdings.
-    const date = value.date ?? openingDate ?? options.today;
-    const quantity = value.shares!;
-    const id = holderId ?? (changes.archivedId ??= addNewHolder(changes, { name: FORMER_HOLDERS }).id);
-    changes.entries.push(newEntry(line, 'issue', { date, toShareholderId: id, quantity }, value));
-    if (!holderId) changes.entries.push(newEntry(line, 'buyback', { date, fromShareholderId: id, quantity }));
-  });
-}
-
-export function* planHolders(planning: Planning, reading: HolderListReading): Work<void> {
-  const { state, changes } = planning;
+/** Adds the holders who are new, and offers to update the others. */
+function* identifyRows(planning: Planning, reading: HolderListReading): Work<IdentifiedRows> {
+  const { state } = planning;
   const matcher = holderMatcherOf(state);
   const listed: { rows: HolderRows; details: PastedHolder; identity: Identity }[] = [];
   const claims = new Map<string, number>();
@@ -159,7 +99,7 @@ export function* planHolders(planning: Planning, reading: HolderListReading): Wo
     listed.push({ rows, details, identity });
   });
 
-  const openings: Opening[] = [];
+  const ofNewHolders: OpeningShares[] = [];
   const recordsOfStored = new Map<Shareholder, HolderRecord[]>();
   yield* inSteps(listed, ({ rows, details, identity }) => {
     const records = rows.records.filter(({ line }) => line.isRecord());
@@ -184,10 +124,15 @@ export function* planHolders(planning: Planning, reading: HolderListReading): Wo
       offerUpdate(planning, stored, party);
     } else
       records.forEach((record) =>
-        holderId ? openings.push({ record, holderId }) : record.line.follow(undefined),
+        holderId ? ofNewHolders.push({ record, holderId }) : record.line.follow(undefined),
       );
   });
+  return { ofNewHolders, recordsOfStored };
+}
 
+export function* planHolders(planning: Planning, reading: HolderListReading): Work<void> {
+  const { state, changes } = planning;
+  const { ofNewHolders, recordsOfStored } = yield* identifyRows(planning, reading);
   const isMissing = (holder: Shareholder): boolean =>
     !recordsOfStored.has(holder) && balanceOf(state.position, holder.id) > 0;
   const check: SheetCheck = {
@@ -195,6 +140,7 @@ export function* planHolders(planning: Planning, reading: HolderListReading): Wo
     differences: [],
     missing: state.shareholders.filter(isMissing),
   };
+  const openings: OpeningShares[] = [];
   let checksLedger = state.position.treasury > 0;
   recordsOfStored.forEach((records, holder) => {
     checksLedger ||= state.position.balances.has(holder.id);
@@ -208,7 +154,12 @@ export function* planHolders(planning: Planning, reading: HolderListReading): Wo
   if (checksLedger && treasury.length > 0) compareHolding(check, treasury, state.position.treasury);
   else treasury.forEach((record) => openings.push({ record }));
   changes.check = check;
-  issueOpeningShares(planning, openings);
+  // A holder is not known to be missing while a row waits to be identified.
+  const isUnsettled = reading.lines.some(({ isWaiting }) => isWaiting);
+  issueOpeningShares(planning, [
+    ...(isUnsettled ? ofNewHolders : askWhetherIssued(planning, check, ofNewHolders)),
+    ...openings,
+  ]);
   // Sorted here, they need no sorting in the trial or the save.
   const byDate = groupedBy(changes.entries, ({ entry }) => entry.date);
   changes.entries = [...byDate.keys()].sort().flatMap((date) => byDate.get(date)!);

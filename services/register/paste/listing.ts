@@ -21,7 +21,7 @@ import type { PastedParty } from './parties';
 import type { PastePlan } from './plan';
 import { ASIDE_NAMES, beforeAndAfter } from './wording';
 
-export type PreviewWords = Readonly<{
+type PreviewWords = Readonly<{
   title: string;
   lines?: readonly string[];
   note?: string;

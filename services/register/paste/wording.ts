@@ -73,7 +73,7 @@ export function describeCheck({
   const count = (number: number, noun: string): string => countOf(number, noun, context.options.marks);
   if (matched + differences.length === 0) {
     const text = `The list has none of the register’s current holders, so its shares come on top of theirs.`;
-    return missing.length > 0 ? { agrees: false, text } : undefined;
+    return missing.length > 0 && entries.length > 0 ? { agrees: false, text } : undefined;
   }
   const unread = lines.filter(
     (line) => line.isRecord() && (line.isStored ? !line.shares.ok : !line.isReady()),

@@ -72,12 +72,9 @@ function kindOf(line: Line, name: string): SideKind {
 function readSide(line: Line, meaning: Meaning, numberMeaning: Meaning, written = line.name(meaning)): Side {
   const number = line.registrationNumber(numberMeaning);
   const text = written || (number ?? '');
-  const { holderNames } = line.context;
-  if (holderNames.has(text)) return { kind: 'holder', meaning, name: text, number };
   const kind = kindOf(line, text);
   if (kind !== 'holder') return { kind, meaning };
   const name = line.identifier(meaning, text, 'A name', LIMITS.nameLength);
-  if (name) holderNames.add(name);
   return { kind, meaning, name, number };
 }
 

@@ -14,7 +14,7 @@ import type { Meaning } from './meanings';
 import { LEAVE_OUT, Questions, type Subject, type Topic } from './questions';
 import { describeSheetRow, excerpt, isBlank, type SheetRow } from './sheet';
 
-export type RowProblem = Readonly<{ column?: number; cause: string }>;
+type RowProblem = Readonly<{ column?: number; cause: string }>;
 
 /** Why a row is no record. */
 export type Aside = 'title' | 'heading' | 'note' | 'total' | 'past the end';
@@ -27,10 +27,6 @@ export type ListContext = Readonly<{
   questions: Questions;
   hasLoneParty: boolean;
   isLikeCompany(name: string): boolean;
-  /** The parties that earlier rows have shown to be holders. */
-  holderNames: Set<string>;
-  /** By currency and cell. A list has few prices, each on many rows. */
-  prices: Map<string, Reading<Price>>;
 }>;
 
 const NO_SHARES = /^([-–—−]*|nil|none)$/i;
@@ -176,8 +172,7 @@ export class Line {
   price(): Price | undefined {
     const cell = this.text('price');
     if (!cell) return undefined;
-    const { options, prices } = this.context;
-    const { currency, currencies = [currency], marks } = options;
+    const { currency, currencies = [currency], marks } = this.context.options;
     const named = this.text('currency').toUpperCase();
     const code = !named || findCurrency(currency)?.signs.includes(named) ? currency : named;
     if (!currencies.includes(code))
@@ -185,12 +180,8 @@ export class Line {
         'currency',
         `Prices are pasted in ${currencies.join(' or ')}. Convert the price, or clear it`,
       );
-    const key = named ? `${named}\n${cell}` : cell;
-    if (!prices.has(key)) {
-      const text = withoutExponent(cell, marks);
-      prices.set(key, text.ok ? readPrice(text.value, code, named ? [] : currencies, marks) : text);
-    }
-    return this.take('price', prices.get(key)!);
+    const text = withoutExponent(cell, marks);
+    return this.take('price', text.ok ? readPrice(text.value, code, named ? [] : currencies, marks) : text);
   }
 
   /** Each problem with its cell: `Shares “12.5”: Shares are whole numbers`. */

@@ -50,8 +50,6 @@ function* readList<Record extends { line: Line }>(
     questions,
     hasLoneParty: LONE_PARTY.some((meaning) => columnsFor[meaning]),
     isLikeCompany: options.companyName ? likenessTest(options.companyName) : () => false,
-    holderNames: new Set(),
-    prices: new Map(),
   };
   const lines: Line[] = [];
   const records: Record[] = [];
