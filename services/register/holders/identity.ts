@@ -25,6 +25,7 @@ export type Identity = Readonly<
   | { kind: 'question'; doubt: IdentityDoubt; candidates: readonly HolderIdentity[] }
 >;
 
+type Alias = Readonly<{ holder: HolderIdentity; name: string; numberKey: string }>;
 type Lookup = 'names' | 'numbers' | 'likenesses';
 
 // Enough to choose from, and it keeps a list of namesakes from taking quadratic time.
@@ -49,18 +50,17 @@ export class HolderMatcher {
   private readonly likenesses = new Map<string, HolderIdentity[]>();
   private readonly shapes = new Set<string>();
   private readonly otherNames = new Set<string>();
-  /** Likenesses and shapes are worked out only once a name matches no one. */
-  private readonly unshaped: [HolderIdentity, string, string][] = [];
+  // Most rows are found by their number, so the other lookups are filled only once they are needed.
+  private readonly waitingForNames: Alias[] = [];
+  private readonly waitingForShapes: Alias[] = [];
 
   constructor(private readonly base?: HolderMatcher) {}
 
   /** Makes a holder known by a name, a number or both. */
   add(holder: HolderIdentity, name: string, number = ''): void {
     const numberKey = number && registrationKey(number);
-    if (name) this.put('names', comparable(name), holder);
-    if (name && name !== holder.name) this.otherNames.add(`${holder.id} ${comparable(name)}`);
     if (numberKey) this.put('numbers', numberKey, holder);
-    this.unshaped.push([holder, name, numberKey]);
+    this.waitingForNames.push({ holder, name, numberKey });
   }
 
   /** Either may be ''. A name that comes alone may be a number. */
@@ -69,6 +69,7 @@ export class HolderMatcher {
     const numbered = this.find('numbers', numberKey || registrationKey(name));
     if (numberKey && numbered.length === 1 && numbered[0].name === name)
       return { kind: 'certain', holder: numbered[0] };
+    this.fillNames();
     const nameKey = comparable(name);
     const named = this.find('names', nameKey);
     const fitting =
@@ -82,7 +83,7 @@ export class HolderMatcher {
     if (named.length > 0) return question('other-number', named);
     if (!nameKey || this.names.size + (this.base?.names.size ?? 0) === 0) return { kind: 'new' };
 
-    this.workOutShapes();
+    this.fillShapes();
     const alike = this.find('likenesses', likenessKey(name));
     if (alike.length > 0) return question('similar-name', alike);
     return /\d/.test(nameKey) && this.hasShape(shapeOf(nameKey))
@@ -110,9 +111,20 @@ export class HolderMatcher {
     return this.shapes.has(shape) || !!this.base?.hasShape(shape);
   }
 
-  private workOutShapes(): void {
-    this.base?.workOutShapes();
-    for (const [holder, name, numberKey] of this.unshaped.splice(0)) {
+  private fillNames(): void {
+    this.base?.fillNames();
+    if (this.waitingForNames.length === 0) return;
+    for (const alias of this.waitingForNames.splice(0)) {
+      const { holder, name } = alias;
+      if (name) this.put('names', comparable(name), holder);
+      if (name && name !== holder.name) this.otherNames.add(`${holder.id} ${comparable(name)}`);
+      this.waitingForShapes.push(alias);
+    }
+  }
+
+  private fillShapes(): void {
+    this.base?.fillShapes();
+    for (const { holder, name, numberKey } of this.waitingForShapes.splice(0)) {
       if (name) this.put('likenesses', likenessKey(name), holder);
       this.shapes.add(shapeOf(numberKey));
     }

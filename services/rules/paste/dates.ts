@@ -38,7 +38,7 @@ function withMonthName(text: string): DateParts | undefined {
 
 export function dateParts(cell: string): DateParts | undefined {
   if (cell.length > LONGEST_DATE) return undefined;
-  const even = comparable(cell);
+  const even = /[^\d./-]/.test(cell) ? comparable(cell) : cell;
   const text = even.includes(':') ? even.replace(TIME, '') : even;
   const first = YEAR_FIRST.exec(text);
   if (first)
@@ -51,6 +51,8 @@ export function dateParts(cell: string): DateParts | undefined {
 /** What one date says of its column's order. `open` is a date that differs with the order. */
 function orderShownBy(parts: DateParts | undefined): 'day' | 'month' | 'open' | undefined {
   if (!parts?.eitherWay || parts.day === parts.month) return undefined;
+  if (parts.day >= 1 && parts.day <= 28 && parts.month >= 1 && parts.month <= 12)
+    return parts.day > 12 ? 'day' : 'open';
   // A leap year, so that only a day which no year has says nothing.
   const dayFirst = isExists(2000, parts.month - 1, parts.day);
   const monthFirst = isExists(2000, parts.day - 1, parts.month);

@@ -27,6 +27,8 @@ export type ListContext = Readonly<{
   questions: Questions;
   hasLoneParty: boolean;
   isLikeCompany(name: string): boolean;
+  /** By currency and cell. A list has few prices, each on many rows. */
+  prices: Map<string, Reading<Price>>;
 }>;
 
 const NO_SHARES = /^([-–—−]*|nil|none)$/i;
@@ -180,8 +182,13 @@ export class Line {
         'currency',
         `Prices are pasted in ${currencies.join(' or ')}. Convert the price, or clear it`,
       );
-    const text = withoutExponent(cell, marks);
-    return this.take('price', text.ok ? readPrice(text.value, code, named ? [] : currencies, marks) : text);
+    const { prices } = this.context;
+    const key = named ? `${named}\n${cell}` : cell;
+    if (!prices.has(key)) {
+      const text = withoutExponent(cell, marks);
+      prices.set(key, text.ok ? readPrice(text.value, code, named ? [] : currencies, marks) : text);
+    }
+    return this.take('price', prices.get(key)!);
   }
 
   /** Each problem with its cell: `Shares “12.5”: Shares are whole numbers`. */

@@ -50,6 +50,7 @@ function* readList<Record extends { line: Line }>(
     questions,
     hasLoneParty: LONE_PARTY.some((meaning) => columnsFor[meaning]),
     isLikeCompany: options.companyName ? likenessTest(options.companyName) : () => false,
+    prices: new Map(),
   };
   const lines: Line[] = [];
   const records: Record[] = [];
