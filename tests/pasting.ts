@@ -12,7 +12,7 @@ import { finished, isOpen, openList, withAnswer, withCells } from '@/services/ru
 import { openSample } from './openSample';
 import { company, ENGLISH } from './samples';
 
-function pasteInto(register, kind, text, marks) {
+export function pasteInto(register, kind, text, marks) {
   let list = openList(kind, text, marks).value;
   const paste = {
     plan: () => finished(planPaste(register.current(), list, { marks, today: '2026-06-15' })),

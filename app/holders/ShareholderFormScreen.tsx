@@ -17,7 +17,7 @@ const OLD_NAME_CHOICES = [
 ];
 
 export function ShareholderFormScreen(props: ScreenProps<'ShareholderForm'>): ReactElement {
-  const { form, isNew, replacedName, namesakeNotice, removalNote, merge, save, saveAndAdd } =
+  const { form, isNew, replacedName, nameNotice, numberNotice, removalNote, merge, save, saveAndAdd } =
     useShareholderForm(props);
   const { field } = form;
 
@@ -34,7 +34,7 @@ export function ShareholderFormScreen(props: ScreenProps<'ShareholderForm'>): Re
           label="Name"
           kind="name"
           autoFocus={isNew}
-          hint={namesakeNotice}
+          hint={nameNotice}
           field={field('name')}
           next={field('registrationNumber')}
         />
@@ -51,6 +51,7 @@ export function ShareholderFormScreen(props: ScreenProps<'ShareholderForm'>): Re
         <TextField
           label="Registration number"
           kind="code"
+          hint={numberNotice}
           selectTextOnFocus={isNew}
           field={field('registrationNumber')}
           next={field('email')}

@@ -6,14 +6,12 @@ import { useFigures } from '@/hooks/base/useFigures';
 import { useRecordForm, type RecordForm } from '@/hooks/form/useRecordForm';
 import type { ScreenProps } from '@/navigation/routes';
 import {
+  describeLookalike,
   describeRefusal,
   hasTransactions,
   holderById,
   holderWithNumber,
-  isolated,
   nameAndNumber,
-  namesakesOf,
-  numberLabel,
   numbersToOffer,
   saveShareholder,
   type Change,
@@ -37,7 +35,8 @@ type ShareholderForm = {
   isNew: boolean;
   /** The name that is being replaced. The field `oldName` says whether to "keep" or "drop" it. */
   replacedName?: string;
-  namesakeNotice?: string;
+  nameNotice?: string;
+  numberNotice?: string;
   /** Why the holder's page has no Delete. */
   removalNote?: string;
   merge?: () => void;
@@ -115,15 +114,15 @@ export function useShareholderForm({ navigation, route }: ScreenProps<'Sharehold
   }
 
   const name = form.understood('name');
-  const namesake = name && namesakesOf(shareholders, name).find((holder) => holder.id !== id);
+  const number = form.understood('registrationNumber');
 
   return {
     form,
     isNew: !id,
     replacedName: original && isRename(original.name, form.texts.name) ? original.name : undefined,
-    namesakeNotice: namesake
-      ? `Another shareholder has this name (${isolated(numberLabel(namesake.registrationNumber))}). You can still save.`
-      : undefined,
+    nameNotice: name && describeLookalike(state, name, '', id),
+    numberNotice:
+      number && number !== initial.registrationNumber ? describeLookalike(state, '', number, id) : undefined,
     removalNote:
       id && hasTransactions(state, id)
         ? 'A shareholder with transactions cannot be deleted. Once they hold no shares, their page offers Archive.'

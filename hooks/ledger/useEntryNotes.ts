@@ -59,7 +59,7 @@ export function useEntryNotes(typed: PartialEntry, edited?: ShareTransaction): E
       ? `${EQUAL_ENTRY} You can still save.`
       : undefined,
     describeIssuePastCapital(earlierCapitals, entry, edited, marks),
-    edited ? undefined : describeDisplaced(state, entry, marks),
+    edited ? undefined : describeDisplaced(state, [{ ...entry, id: '', createdAt: '' }], marks),
     describeTouched(state, edited ? [edited] : [], [entry], marks),
   ];
   return {

@@ -23,7 +23,6 @@ export * from './dividends/reassess';
 export * from './dividends/review';
 export * from './dividends/settlements';
 
-export * from './dividends/touched';
 export * from './dividends/wording';
 export * from './entitlements/allotment';
 export * from './entitlements/saved';
@@ -31,6 +30,7 @@ export * from './entitlements/wording';
 export * from './holders/candidates';
 export * from './holders/commands';
 export * from './holders/directory';
+export * from './holders/identity';
 export * from './holders/listing';
 export * from './holders/merge';
 export * from './holders/numbers';
@@ -44,6 +44,7 @@ export * from './ledger/fields';
 export * from './ledger/queries';
 export * from './ledger/search';
 
+export * from './ledger/touched';
 export * from './ledger/wording';
 export * from './paste';
 export * from './salvage/failure';

@@ -93,6 +93,18 @@ journeys({
     await user.seesTitles(['Ann', 'Bob', 'Cara', 'Dev', 'Eve']);
   },
 
+  async 'the form knows a former name, a former number and a name in another order'(user) {
+    await user.starts(
+      company({ holders: [{ name: 'Ann Lee', formerNames: ['Ann Roe'], formerNumbers: ['M-9'] }] }),
+    );
+    await steps.opensHolderForm(user);
+    await steps.fillsHolder(user, 'ann roe', 'm-9');
+    await user.sees('Ann Lee (RN-1) once had this name. You can still save.');
+    await user.sees('Ann Lee (RN-1) once had this number. You can still save.');
+    await user.types('Name', 'Lee, Ann');
+    await user.sees('Ann Lee (RN-1) has a similar name. You can still save.');
+  },
+
   async 'a search for a number starts a holder with that number, and the list sorts by number'(user) {
     await user.starts(ESTATE);
     await user.opensTab('Shareholders');

@@ -1,7 +1,7 @@
 import { formatCount, formatDecimal, type Marks } from '@/services/rules';
 
-import { describeTouched } from '../dividends/touched';
 import { nameAndNumber } from '../holders/wording';
+import { describeTouched } from '../ledger/touched';
 import type { Holders, RegisterState } from '../state';
 import { countOf, type Consequence, type Notation } from '../wording';
 import { batchById, totalsOfBatch, type BatchTotals } from './queries';

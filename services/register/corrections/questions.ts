@@ -1,8 +1,8 @@
 import type { Marks } from '@/services/rules';
 
-import { describeTouched } from '../dividends/touched';
 import { ENTRY_FIELDS } from '../ledger/fields';
 import { entriesLike } from '../ledger/queries';
+import { describeTouched } from '../ledger/touched';
 import { describeEntry, EQUAL_ENTRY } from '../ledger/wording';
 import type { RegisterState } from '../state';
 import type { Consequence } from '../wording';

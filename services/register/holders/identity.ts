@@ -154,3 +154,6 @@ export const holderMatcherOf = ({
   corrections = NO_LOG,
 }: Pick<FirstFigures, 'shareholders' | 'corrections'>): HolderMatcher =>
   matcherFor(shareholders, corrections);
+
+export const candidatesOf = (identity: Identity): readonly HolderIdentity[] =>
+  identity.kind === 'certain' ? [identity.holder] : identity.kind === 'question' ? identity.candidates : [];

@@ -1,11 +1,12 @@
 // What the user is told before deleting or merging a holder.
-import type { Marks, Shareholder } from '@/services/rules';
+import { isRename, type Marks, type Shareholder } from '@/services/rules';
 
 import { countDividendsOf } from '../dividends/payments';
 import type { RegisterState } from '../state';
-import { countOf, type Consequence } from '../wording';
+import { countOf, isolated, type Consequence } from '../wording';
+import { candidatesOf, holderMatcherOf } from './identity';
 import type { MergePlan } from './merge';
-import { nameAndNumber } from './wording';
+import { nameAndNumber, numberLabel } from './wording';
 
 export function describeHolderDeletion(
   state: RegisterState,
@@ -33,3 +34,20 @@ export const describeMerge = ({ duplicate, survivor, merged }: MergePlan): Conse
 
 export const describeUnarchiving = (holder: Shareholder): string =>
   `${nameAndNumber(holder)} is archived. This unarchives them.`;
+
+/** The notice in the form of holder `id`, where a name or a number may be someone else's. Give one of the two. */
+export function describeLookalike(
+  state: RegisterState,
+  name: string,
+  number: string,
+  id?: string,
+): string | undefined {
+  const identity = holderMatcherOf(state).match(name, number);
+  const other = candidatesOf(identity).find((holder) => holder.id !== id);
+  if (!other) return undefined;
+  if (name && !isRename(other.name, name)) {
+    return `Another shareholder has this name (${isolated(numberLabel(other.registrationNumber))}). You can still save.`;
+  }
+  const isSimilar = name && identity.kind === 'question';
+  return `${nameAndNumber(other)} ${isSimilar ? 'has a similar name' : `once had this ${name ? 'name' : 'number'}`}. You can still save.`;
+}

@@ -17,11 +17,11 @@ import {
   type Unplaced,
 } from '@/services/rules';
 
-import { describeTouched } from '../dividends/touched';
 import { holderLabel } from '../holders/wording';
 import type { FirstFigures, RegisterState } from '../state';
 import { countOf, type Consequence } from '../wording';
 import type { EntryDetails } from './fields';
+import { describeTouched } from './touched';
 
 export const TYPE_LABELS: Readonly<Record<TransactionType, string>> = {
   issue: 'Issue',

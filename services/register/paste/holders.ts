@@ -15,7 +15,7 @@ import {
 } from '@/services/rules';
 
 import { holderById } from '../holders/directory';
-import { holderMatcherOf, type Identity } from '../holders/identity';
+import { candidatesOf, holderMatcherOf, type Identity } from '../holders/identity';
 import { nameAndNumber } from '../holders/wording';
 import { isolated } from '../wording';
 import { editPastedHolder, type HolderEdit, type Planning, type SheetCheck } from './changes';
@@ -25,7 +25,7 @@ import {
   takesOpeningShares,
   type OpeningShares,
 } from './openingShares';
-import { candidatesOf, identifyParty, type PastedParty } from './parties';
+import { identifyParty, type PastedParty } from './parties';
 
 const UPDATED_FIELDS = ['email', 'address', 'notes'] as const;
 

@@ -13,7 +13,7 @@ import {
 } from '@/services/rules';
 
 import { holderById } from '../holders/directory';
-import { HolderMatcher, type Identity, type IdentityDoubt } from '../holders/identity';
+import { candidatesOf, HolderMatcher, type Identity, type IdentityDoubt } from '../holders/identity';
 import { nameAndNumber } from '../holders/wording';
 import type { RegisterState } from '../state';
 import { isolated } from '../wording';
@@ -74,9 +74,6 @@ const ONLY_GIVES = asking(
   {},
   { isOneByOne: true },
 );
-
-export const candidatesOf = (identity: Identity): readonly HolderIdentity[] =>
-  identity.kind === 'certain' ? [identity.holder] : identity.kind === 'question' ? identity.candidates : [];
 
 const labelOf = ({ name, registrationNumber }: PastedParty['details']): string =>
   registrationNumber && registrationNumber !== name

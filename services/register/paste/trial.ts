@@ -5,6 +5,7 @@ import {
   LIMITS,
   placedLast,
   replay,
+  without,
   type LedgerFault,
   type Position,
   type Replay,
@@ -13,6 +14,7 @@ import {
 } from '@/services/rules';
 
 import { validPosition } from '../capTable/holdings';
+import { displacedIn } from '../salvage/setAside';
 import type { RegisterState } from '../state';
 import { countOf, isolated } from '../wording';
 import { storedOrNewHolder, type NewEntry, type Planning } from './changes';
@@ -23,11 +25,15 @@ const MOST_SHORTFALLS = 50;
 type Shortfall = LedgerFault & { rule: 'overdrawn' };
 
 /** The authorized shares are checked apart, to name the figure needed. */
-const replayWith = (
-  { transactions }: RegisterState,
+function replayWith(
+  state: RegisterState,
   entries: readonly NewEntry[],
   loans: readonly Unplaced[] = [],
-): Replay => replay(placedLast(transactions, loans.concat(entries.map(({ entry }) => entry))), LIMITS.count);
+): Replay {
+  const added = loans.concat(entries.map(({ entry }) => entry));
+  const placed = placedLast(state.transactions, added);
+  return replay(without(placed, displacedIn(state, placed, added)), LIMITS.count);
+}
 
 const getsFurther = (one: Replay, other: Replay): boolean =>
   !other.ok && (one.ok || one.fault.transaction.date > other.fault.transaction.date);
@@ -101,11 +107,5 @@ export function positionSoFar({ state, changes }: Planning): Position {
     state.transactions,
     changes.entries.map(({ entry }) => entry),
   );
-  const failing = new Set(entriesThatFail(ledger, LIMITS.count));
-  return validPosition(
-    replay(
-      ledger.filter((entry) => !failing.has(entry)),
-      LIMITS.count,
-    ),
-  );
+  return validPosition(replay(without(ledger, entriesThatFail(ledger, LIMITS.count)), LIMITS.count));
 }

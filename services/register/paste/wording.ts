@@ -8,7 +8,8 @@ import {
   type Marks,
 } from '@/services/rules';
 
-import { describeTouched } from '../dividends/touched';
+import { describeTouched } from '../ledger/touched';
+import { describeDisplaced } from '../salvage/gaps';
 import { countOf } from '../wording';
 import type { PastePlan } from './plan';
 
@@ -113,14 +114,14 @@ export function describeDividendsTouched({
   context,
   isSettled,
 }: PastePlan): string | undefined {
-  return isSettled
-    ? describeTouched(
-        state,
-        [],
-        changes.entries.map(({ entry }) => entry),
-        context.options.marks,
-      )
-    : undefined;
+  if (!isSettled) return undefined;
+  const added = changes.entries.map(({ entry }) => entry);
+  const { marks } = context.options;
+  return (
+    [describeDisplaced(state, added, marks), describeTouched(state, [], added, marks)]
+      .filter(Boolean)
+      .join('\n') || undefined
+  );
 }
 
 /** "2 shareholders, 2 transactions and 1 update". */

@@ -11,6 +11,7 @@ import {
   withPairDamaged,
 } from '@/tests/fakeStorage';
 import { samplePhone } from '@/tests/openSample';
+import { pasteInto } from '@/tests/pasting';
 import { open, salvage } from '@/tests/salvaging';
 import { buyback, company, ENGLISH, issue, times, transactionsOf, transfer } from '@/tests/samples';
 
@@ -122,6 +123,18 @@ test('putting all back leaves out those that were entered anew, and those that d
   await register.run(service.putAllBack);
   expect(quantities()).toEqual([3, 3, 4, 7, 9]);
   expect(service.setAsideIn(register.current())).toEqual({ waiting: [], enteredAnew: 1 });
+});
+
+test('a pasted entry that was lost sets aside a later one that had replayed without it', async () => {
+  const entries = [
+    issue('2024-01-01', 'A', 10),
+    transfer('2024-03-01', 'B', 'A', 10),
+    buyback('2024-04-01', 'A', 10),
+  ];
+  const { register } = await goneOnFrom(new FakeStorage(await diskWith(company({ entries }))));
+  await pasteInto(register, 'entries', 'Date,From,To,Shares\n2024-02-01,A,B,10', ENGLISH).save();
+  const { state } = await register.run(service.putAllBack);
+  expect([state.transactions.length, state.position.treasury]).toEqual([4, 10]);
 });
 
 describe('when both copies of a small ledger give read errors', () => {

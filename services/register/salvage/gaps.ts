@@ -11,12 +11,12 @@ import {
   type Ledger,
   type Marks,
   type ShareTransaction,
+  type Unplaced,
 } from '@/services/rules';
 
 import { refuse, type Command } from '../command';
 import { obstacleToRestoring, undoneIn, withPresentParties } from '../corrections/putBack';
 import { pastEntryLimit, withLedger } from '../ledger/checks';
-import type { EntryDetails } from '../ledger/fields';
 import { entriesLike } from '../ledger/queries';
 import type { RegisterState } from '../state';
 import { countOf } from '../wording';
@@ -97,14 +97,14 @@ export const callLedgerMended: Command = (state) => ({
   recordId: '',
 });
 
-/** The notice before adding an entry for which others would be set aside. */
+/** The notice before adding entries for which others would be set aside. */
 export function describeDisplaced(
   state: RegisterState,
-  entry: EntryDetails,
+  added: readonly Unplaced[],
   marks: Marks,
 ): string | undefined {
   if (state.gaps.length === 0) return undefined;
-  const added = [{ ...entry, id: '', createdAt: '' }];
+
   const { length } = displacedIn(state, placedLast(state.transactions, added), added);
   return length > 0
     ? `Saving this sets aside ${countOf(length, 'later transaction', marks)} that would no longer add up, until you put all back.`
