@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { palette, size, space } from '@/theme';
 
@@ -7,6 +7,9 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { surface } from './Surface';
 import { Tappable } from './Tappable';
+
+// Enough for a date on one line.
+const LEAST_TITLE_WIDTH = 110;
 
 type Props = {
   badge?: ReactNode;
@@ -36,11 +39,12 @@ export function Row({
   onPress,
 }: Props): ReactElement {
   const opens = onPress && !chooses && expanded === undefined;
+  const flexBasis = LEAST_TITLE_WIDTH * useWindowDimensions().fontScale;
   const content = (
     <>
       {badge}
       <View style={styles.body}>
-        <View style={styles.words}>
+        <View style={[styles.words, { flexBasis }]}>
           <AppText kind="strong" color={titleColor}>
             {title}
           </AppText>
@@ -98,6 +102,6 @@ const styles = StyleSheet.create({
   chevron: { marginHorizontal: -space.tight },
   // A figure too long to stand beside the words wraps to a line of its own.
   body: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.small },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 110, gap: space.hair },
+  words: { flexGrow: 1, flexShrink: 1, gap: space.hair },
   figures: { marginLeft: 'auto', maxWidth: '100%', gap: space.hair },
 });

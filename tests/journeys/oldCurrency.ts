@@ -20,7 +20,8 @@ journeys({
     await user.taps('Paste transactions');
     const rows = ['2020-01-01,A,1,USD 1.50,', '2020-01-02,A,1,2.50,usd', '2020-01-03,A,1,300,'];
     await user.types('Your list', ['Date,To,Shares,Price,Currency', ...rows].join('\n'));
-    await user.sees('2020-01-01 · at USD 1.50');
+    await user.taps('Rows');
+    await user.sees(/on 2020-01-01 at USD 1.50$/);
     await user.taps('Confirm');
     await user.sees('Saved: 3 transactions');
     user.expect(await pricesStored(user)).toEqual(['USD 1.5', 'USD 2.5', 'JPY 300']);
