@@ -49,7 +49,7 @@ export function CorrectionsScreen({ navigation, route }: ScreenProps<'Correction
       <SearchBox label="Search corrections" value={typed} onChange={setTyped} />
       <RecordList
         view={search.query}
-        header={search.query.trim() !== '' && <MatchCount {...search} noun="correction" />}
+        header={typed.trim() !== '' && <MatchCount {...search} noun="correction" />}
         items={search.found}
         keyOf={({ id }) => id}
         rowFor={(item) => <CorrectionRow item={item} notation={notation} />}

@@ -4,7 +4,7 @@ import { AppText } from '@/components/base/AppText';
 import { useFigures } from '@/hooks/base/useFigures';
 import type { Search } from '@/hooks/search/useSearch';
 
-/** Says how many records a search found, or that the ones shown are not yet all. */
+/** Says how many records a search found, or that the ones shown are not yet its result. */
 export function MatchCount({
   found,
   query,
@@ -12,7 +12,7 @@ export function MatchCount({
   noun,
 }: Search<unknown> & { noun: string }): ReactElement | null {
   const { countOf } = useFigures();
-  if (query.trim() === '' || (found.length === 0 && !pending)) return null;
+  if (!pending && (query.trim() === '' || found.length === 0)) return null;
   return (
     <AppText role="status" kind="small" muted>
       {pending ? 'Searching…' : `${countOf(found.length, noun)} found`}
