@@ -85,7 +85,7 @@ export function payoutSummaryOf(distribution: Distribution): PayoutSummary {
   };
 }
 
-export const claimOf = ({ shares, registrationNumberAtTime }: PayoutLine): Claim => ({
+const claimOf = ({ shares, registrationNumberAtTime }: PayoutLine): Claim => ({
   shares,
   registrationNumber: registrationNumberAtTime,
 });

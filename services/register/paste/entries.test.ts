@@ -70,7 +70,9 @@ describe('parties', () => {
 
   test('a name whose rows are all left out adds no holder', async () => {
     const { entries, holdings } = await registerToPasteInto();
-    await entries(list('2020-01-01,,Ben,x', '2020-01-01,,Ada,9')).answer('“Shares”', 'Leave out').save();
+    await entries(list('2020-01-01,,Ben,x', '2020-01-01,,Ada,9'))
+      .answer('“Shares”', 'Leave out the whole row')
+      .save();
     expect(holdings()).toEqual({ 'Ada 1': 9 });
   });
 });

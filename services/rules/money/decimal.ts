@@ -27,7 +27,7 @@ export function onCommonScale(a: string, b: string): [a: bigint, b: bigint, plac
   return [toUnits(a, places), toUnits(b, places), places];
 }
 
-export function addDecimals(a: string, b: string): string {
+function addDecimals(a: string, b: string): string {
   const [first, second, places] = onCommonScale(a, b);
   return fromUnits(first + second, places);
 }

@@ -107,7 +107,7 @@ export function askAboutProblems({ context, lines }: ListReading<unknown>): void
     const { column } = line.problems[0];
     const cell = column === undefined ? 'a cell' : `“${columnName(context.list, column)}”`;
     const text = line.aside ? 'Is the total wrong, or are the rows?' : `What should ${cell} be?`;
-    const choices = { [LEAVE_OUT]: line.aside ? 'Ignore the total' : 'Leave out' };
+    const choices = { [LEAVE_OUT]: line.aside ? 'Ignore the total' : 'Leave out the whole row' };
     const describe = (): string => [describeSheetRow(line.row), ...line.describeProblems()].join('\n');
     line.ask({ id: ROW_TOPIC, text, choices, tool: 'mend' }, { describe });
   }
