@@ -24,7 +24,7 @@ checksLayout('damage', PAID, async (user, look) => {
   await look('holders');
   await user.taps('Ledger, 2');
   await look('ledger');
-  await user.taps('Dividends, 0');
+  await user.taps('Dividends');
   await look('empty');
   await user.taps('Back');
   await user.taps('Go on with what is left');

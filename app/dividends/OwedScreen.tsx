@@ -48,7 +48,11 @@ export function OwedScreen({ navigation }: ScreenProps<'Owed'>): ReactElement {
         keyOf={({ distribution, status }) => `${distribution.id} ${status.shareholderId}`}
         rowFor={rowFor}
         empty={
-          reviews ? <EmptyState icon="checkmark" title="Nothing is owed" /> : <Spinner label="Checking…" />
+          reviews ? (
+            <EmptyState icon="checkmark" title={summary ? 'Nothing else is owed' : 'Nothing is owed'} />
+          ) : (
+            <Spinner label="Checking…" />
+          )
         }
       />
     </Page>

@@ -75,7 +75,9 @@ export function PayoutScreen({ navigation, route }: ScreenProps<'Payout'>): Reac
         <Surface>
           <Fact label={`Due on ${countOf(status.shares, 'share')}`} value={minor(status.due, distribution)} />
           <Fact label="Paid" value={minor(status.paid, distribution)} />
-          {status.waived !== 0 && <Fact label="Waived" value={minor(status.waived, distribution)} />}
+          {status.waived !== 0 && (
+            <Fact label="Waived" value={minor(Math.abs(status.waived), distribution)} />
+          )}
           <AppText kind="strong">{describeOwed(status.owed, distribution, marks)}</AppText>
           {status.owed !== 0 && (
             <Button label="Settle" onPress={() => navigation.navigate('Settle', toSettle)} />

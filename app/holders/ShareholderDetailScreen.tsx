@@ -38,8 +38,8 @@ export function ShareholderDetailScreen({
   const history = useMemo(() => holderHistory(state.transactions, id), [state.transactions, id]);
   const corrections = useCorrections(id);
   const dividends = useMemo(
-    () => (holder && isWhole(state) ? count(countDividendsOf(state, holder)) : undefined),
-    [state, holder, count],
+    () => holder && isWhole(state) && countDividendsOf(state, holder),
+    [state, holder],
   );
 
   if (!holder) {
@@ -59,7 +59,8 @@ export function ShareholderDetailScreen({
       label="Section"
       options={[
         { value: 'overview', label: 'Overview' },
-        { value: 'dividends', label: 'Dividends', count: dividends },
+        // No 0 is shown, since a holder whom a dividend left out may be owed a part of it.
+        { value: 'dividends', label: 'Dividends', count: dividends ? count(dividends) : undefined },
         { value: 'corrections', label: 'Corrections', count: corrections && count(corrections.length) },
       ]}
       value={section}
@@ -91,12 +92,7 @@ export function ShareholderDetailScreen({
         </ButtonRow>
       )}
       <HolderParticulars holder={holder} />
-      <HolderActions
-        holder={holder}
-        run={run}
-
-        onDeleted={navigation.goBack}
-      />
+      <HolderActions holder={holder} run={run} onDeleted={navigation.goBack} />
     </>
   );
 

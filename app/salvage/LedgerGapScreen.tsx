@@ -3,6 +3,7 @@ import { useMemo, type ReactElement } from 'react';
 import { AppText } from '@/components/base/AppText';
 import { Button } from '@/components/base/Button';
 import { Fact } from '@/components/base/Fact';
+import { Notice } from '@/components/base/Notice';
 import { Page } from '@/components/base/Page';
 import { Surface } from '@/components/base/Surface';
 import { useRegisterState } from '@/contexts/RegisterContext';
@@ -19,19 +20,18 @@ export function LedgerGapScreen({ navigation }: ScreenProps<'LedgerGap'>): React
   const state = useRegisterState();
   const { count, countOf } = useFigures();
   const { run, refusal } = useCommands();
-  const { waiting, enteredAnew } = useMemo(() => setAsideIn(state), [state]);
+  const { waiting, withEqual } = useMemo(() => setAsideIn(state), [state]);
 
-  const restore = (): Promise<void> =>
-    run(() => putAllBack, {
+  const restore = (includesEqual: boolean) => (): Promise<void> =>
+    run(() => putAllBack(includesEqual), {
       onDone: (change) =>
         showSuccess(
           `Put back: ${countOf(change.state.transactions.length - state.transactions.length, 'transaction')}`,
         ),
     });
+  const aside = waiting.length + withEqual.length;
   const notice =
-    waiting.length > 0
-      ? `Still set aside, and so not counted: ${countOf(waiting.length, 'transaction')}.`
-      : undefined;
+    aside > 0 ? `Still set aside, and so not counted: ${countOf(aside, 'transaction')}.` : undefined;
   const finish = (): Promise<void> =>
     run(() => callLedgerMended, {
       ask: { title: 'Is the ledger mended?', text: MENDED, notice, takesReason: true, yes: 'It is mended' },
@@ -55,9 +55,24 @@ export function LedgerGapScreen({ navigation }: ScreenProps<'LedgerGap'>): React
       </Surface>
       <Surface>
         <AppText kind="strong">2. Put back what was set aside</AppText>
-        <Fact label="Still set aside" value={count(waiting.length)} />
-        {enteredAnew > 0 && <Fact label="Entered anew, and so left out" value={count(enteredAnew)} />}
-        <Button label="Put all back" disabled={waiting.length === 0} onPress={restore} />
+        <Fact label="Still set aside" value={count(aside)} />
+        {withEqual.length === 0 ? (
+          <Button label="Put all back" disabled={aside === 0} onPress={restore(false)} />
+        ) : (
+          <>
+            <Notice
+              tone="amber"
+              text={`You have since entered the equal of ${count(withEqual.length)} of them`}
+              detail="Did you enter the same transactions again, or missing ones that are like them?"
+            />
+            {waiting.length > 0 ? (
+              <Button look="quiet" label="The same: put back only the others" onPress={restore(false)} />
+            ) : (
+              <AppText muted>If they are the same, there is nothing more to put back.</AppText>
+            )}
+            <Button look="quiet" label="Missing ones: put all back" onPress={restore(true)} />
+          </>
+        )}
       </Surface>
       <Surface>
         <AppText kind="strong">3. Check the holdings against your papers</AppText>

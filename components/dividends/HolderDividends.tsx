@@ -1,6 +1,7 @@
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 
 import { Fact } from '@/components/base/Fact';
+import { Notice } from '@/components/base/Notice';
 import { RecordList } from '@/components/base/RecordList';
 import { Row } from '@/components/base/Row';
 import { Spinner } from '@/components/base/Spinner';
@@ -12,6 +13,8 @@ import { useToday } from '@/hooks/base/useToday';
 import { useReviews } from '@/hooks/dividends/useReviews';
 import type { Routes } from '@/navigation/routes';
 import {
+  debtsIn,
+  describeDebts,
   hasMovedMoney,
   holderDividendItems,
   isPayable,
@@ -50,10 +53,10 @@ export function HolderDividends({ holder, header, onOpen }: Props): ReactElement
     () => holderDividendItems(holder.id, payments, reviews ?? new Map(), today),
     [holder.id, payments, reviews, today],
   );
-  const debts = items.flatMap((item) =>
-    'status' in item && item.status && !isPayable(item.distribution, today)
-      ? { distribution: item.distribution, unsettled: [item.status] }
-      : [],
+  const debts = reviews ? debtsIn(reviews, today, holder.id) : [];
+  const [unknown] = describeDebts(
+    debts.filter(({ obstacle }) => obstacle),
+    figures.marks,
   );
 
   function rowFor(item: HolderDividendItem): ReactElement {
@@ -107,6 +110,7 @@ export function HolderDividends({ holder, header, onOpen }: Props): ReactElement
               <Fact label="Owed by them" value={totals(totalOwed(debts, -1).totals)} />
             </Surface>
           )}
+          {unknown && <Notice tone="amber" text="Something may be owed" detail={unknown} />}
           {!reviews && <Spinner label="Checking the dividends against the ledger…" />}
         </>
       }

@@ -12,6 +12,8 @@ export function OwedNotice({ title, debts, navigation }: Props): ReactElement | 
   const { marks } = useFigures();
   const detail = useMemo(() => describeDebts(debts, marks).join('\n'), [debts, marks]);
   if (debts.length === 0) return null;
+  if (debts.every(({ obstacle }) => obstacle))
+    return <Notice tone="amber" text="Something may be owed" detail={detail} />;
   return (
     <Notice
       tone="amber"

@@ -30,7 +30,7 @@ export function CompanyFigures({ statement }: { statement: Statement }): ReactEl
         <Fact label="Holders at the start" value={count(start.holders)} />
         <Fact label="Holders at the end" value={count(end.holders)} />
         <Fact label="Dividends paid" value={totals(dividendsPaid) || 'None'} />
-        <Fact label="Dividends payable" value={totals(dividendsPayable)} />
+        <Fact label="Dividends payable at the end" value={totals(dividendsPayable)} />
       </Surface>
       <Surface style={styles.card}>
         {capitalFact('Capital at the start', capital.start)}

@@ -12,12 +12,15 @@ import {
   currenciesUsed,
   describeArchived,
   describeEarlierBatch,
+  describeIssuePastCapital,
   describeRefusal,
   describeTouched,
+  issuedUnderEarlierCapitals,
   issueToAll,
   obstacleTo,
   positionOn,
   type Allotment,
+  type EntryDetails,
   type Holding,
   type IssueTerms,
   type Obstacle,
@@ -25,6 +28,7 @@ import {
 } from '@/services/register';
 import {
   accept,
+  capitalOn,
   readDate,
   readIssueDate,
   readNotes,
@@ -53,7 +57,7 @@ const NO_ONE: readonly Holding[] = [];
 
 export function useIssueToAllForm({ navigation, route }: ScreenProps<'IssueToAll'>): IssueToAllForm {
   const state = useRegisterState();
-  const { currency } = state.capital!;
+  const currencyOn = (date: string): string => capitalOn(state.capital!, date || today()).currency;
   const { marks, countOf } = useFigures();
   const currencies = useMemo(() => currenciesUsed(state), [state]);
   const firstDate = route.params?.date || today();
@@ -71,7 +75,8 @@ export function useIssueToAllForm({ navigation, route }: ScreenProps<'IssueToAll
       perHeld: (text) => readQuantity(text, marks),
       recordDate: (text) => readDate(text, today()),
       issueDate: (text, { recordDate }) => readIssueDate(text, recordDate, today()),
-      price: (text) => (text.trim() ? readPrice(text, currency, currencies, marks) : accept(undefined)),
+      price: (text, { issueDate }) =>
+        text.trim() ? readPrice(text, currencyOn(issueDate), currencies, marks) : accept(undefined),
       reference: readNotes,
     },
   );
@@ -105,12 +110,20 @@ export function useIssueToAllForm({ navigation, route }: ScreenProps<'IssueToAll
   const notices = useMemo(() => {
     if (!allotment) return [];
     // One entry stands for them all, since they share their date.
-    const added = issueDate
-      ? [{ date: issueDate, toShareholderId: allotment.holdings[0].holder.id, quantity: 1 }]
+    const added: EntryDetails[] = issueDate
+      ? [
+          {
+            type: 'issue',
+            date: issueDate,
+            toShareholderId: allotment.holdings[0].holder.id,
+            quantity: allotment.total,
+          },
+        ]
       : [];
     return [
       describeArchived(allotment, state, marks),
       issueDate && describeEarlierBatch(state, issueDate, marks),
+      added[0] && describeIssuePastCapital(issuedUnderEarlierCapitals(state), added[0], undefined, marks),
       describeTouched(state, [], added, marks),
     ];
   }, [state, allotment, issueDate, marks]);
@@ -144,7 +157,7 @@ export function useIssueToAllForm({ navigation, route }: ScreenProps<'IssueToAll
 
   return {
     form,
-    currency,
+    currency: currencyOn(texts.issueDate),
     holdings,
     allotment,
     obstacle,

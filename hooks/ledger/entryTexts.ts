@@ -17,26 +17,21 @@ const partiesWith = (type: TransactionType, holderId = ''): PartyTexts =>
     ? { fromShareholderId: holderId, toShareholderId: '' }
     : { fromShareholderId: '', toShareholderId: holderId };
 
-export function blankTexts(
-  type: TransactionType,
-  date: string,
-  priceCurrency: string,
-  holderId?: string,
-): EntryTexts {
+export function blankTexts(type: TransactionType, date: string, holderId?: string): EntryTexts {
   return {
     type,
     date,
     ...partiesWith(type, holderId),
     quantity: '',
     pricePerShare: '',
-    priceCurrency,
+    priceCurrency: '',
     reference: '',
   };
 }
 
-export function textsOf(entry: ShareTransaction, companyCurrency: string, marks: Marks): EntryTexts {
+export function textsOf(entry: ShareTransaction, marks: Marks): EntryTexts {
   const { type, date, fromShareholderId = '', toShareholderId = '', reference = '' } = entry;
-  const { pricePerShare: price, priceCurrency = companyCurrency } = entry;
+  const { pricePerShare: price, priceCurrency = '' } = entry;
   return {
     type,
     date,

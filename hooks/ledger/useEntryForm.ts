@@ -25,6 +25,7 @@ import {
 } from '@/services/register';
 import {
   accept,
+  capitalOn,
   flawOf,
   PARTIES,
   readDate,
@@ -82,19 +83,21 @@ export function useEntryForm({ navigation, route }: ScreenProps<'TransactionForm
     return isSame ? reject(describeRefusal({ rule: 'same-party' }, state, marks)) : accept(chosen);
   }
 
-  const priceIn = ({ pricePerShare: text, priceCurrency }: EntryTexts): Reading<Price | undefined> =>
-    text.trim() === '' ? accept(undefined) : readPrice(text, priceCurrency, currencies, marks);
+  // Until the user chooses one, a price is in the company's currency of its day.
+  const currencyIn = ({ priceCurrency, date }: EntryTexts): string =>
+    priceCurrency || capitalOn(state.capital!, date || today()).currency;
+  const priceIn = (texts: EntryTexts): Reading<Price | undefined> =>
+    texts.pricePerShare.trim() === ''
+      ? accept(undefined)
+      : readPrice(texts.pricePerShare, currencyIn(texts), currencies, marks);
 
   function readOfPrice(part: keyof Price, texts: EntryTexts): Reading<string | undefined> {
     const price = priceIn(texts);
     return price.ok ? accept(price.value?.[part]) : price;
   }
 
-  const companyCurrency = state.capital!.currency;
   const form = useRecordForm<EntryDetails>(
-    edited
-      ? textsOf(edited, companyCurrency, marks)
-      : blankTexts(firstType, today(), companyCurrency, holderId),
+    edited ? textsOf(edited, marks) : blankTexts(firstType, today(), holderId),
     {
       type: (text) => accept(text as TransactionType),
       date: (text) => readDate(text, today(), edited?.date),
@@ -115,7 +118,7 @@ export function useEntryForm({ navigation, route }: ScreenProps<'TransactionForm
   const date = understood('date');
   const quantity = understood('quantity');
   const price = understood('pricePerShare');
-  const currency = understood('priceCurrency') ?? texts.priceCurrency;
+  const currency = understood('priceCurrency') ?? currencyIn(texts);
   const { notices, ...notes } = useEntryNotes(
     {
       type,
@@ -188,7 +191,8 @@ export function useEntryForm({ navigation, route }: ScreenProps<'TransactionForm
           submit((words, entry) =>
             form.startOver(
               {
-                ...blankTexts(entry.type, entry.date, currency, entry.fromShareholderId),
+                ...blankTexts(entry.type, entry.date, entry.fromShareholderId),
+                priceCurrency: texts.priceCurrency,
                 reference: entry.reference ?? '',
               },
               words,

@@ -12,7 +12,7 @@ export type Refusal =
   | { rule: 'number-taken' | 'has-transactions' | 'archived-party'; holder: Shareholder }
   | { rule: 'holds-shares' | 'archived-with-shares'; holder: Shareholder; shares: number }
   | { rule: 'unknown-party'; party: Party }
-  | { rule: 'nothing-outstanding'; date: string }
+  | { rule: 'nothing-outstanding' | 'returned-unpaid'; date: string }
   | { rule: 'no-capital' | 'not-found' | 'no-neighbour' | 'stale-preview' | 'same-holder' }
   | { rule: 'cannot-put-back'; obstacle: PutBackObstacle }
   | { rule: 'none-replays' }

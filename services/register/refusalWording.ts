@@ -1,4 +1,12 @@
-import { formatCount, LIMITS, SAME_PARTY, type Marks, type Remedy, type Shareholder } from '@/services/rules';
+import {
+  capitalOn,
+  formatCount,
+  LIMITS,
+  SAME_PARTY,
+  type Marks,
+  type Remedy,
+  type Shareholder,
+} from '@/services/rules';
 
 import type { PutBackObstacle } from './corrections/putBack';
 import { holderLabel, nameAndNumber } from './holders/wording';
@@ -51,8 +59,11 @@ export function describeRefusal(refusal: Refusal, state: FirstFigures, marks: Ma
       return SAME_PARTY;
     case 'overdrawn':
       return `This change leaves Shareholder ${holderLabel(state, refusal.shareholderId)} with ${shares(-refusal.shortfall)} on ${refusal.transaction.date}.`;
-    case 'over-authorized':
-      return `This change issues ${shares(refusal.excess)} more than the ${count(refusal.authorized)} authorized on ${refusal.transaction.date}. Treasury shares count as issued.`;
+    case 'over-authorized': {
+      const { date } = refusal.transaction;
+      const wasOtherThen = state.capital && capitalOn(state.capital, date) !== state.capital;
+      return `This change issues ${shares(refusal.excess)} more than the ${count(refusal.authorized)} authorized${wasOtherThen ? ' today,' : ''} on ${date}. Treasury shares count as issued.`;
+    }
     case 'number-taken':
       return `This registration number already belongs to ${nameAndNumber(refusal.holder)}${refusal.holder.archived ? ', who is archived' : ''}`;
     case 'has-transactions':
@@ -85,6 +96,8 @@ export function describeRefusal(refusal: Refusal, state: FirstFigures, marks: Ma
       return 'The payment date has come, so this dividend cannot be declared again. Settle its differences instead.';
     case 'nothing-to-settle':
       return 'There is nothing to record: the amounts have changed.';
+    case 'returned-unpaid':
+      return `More would have come back on ${refusal.date} than had been paid by then. Check the date, or remove that return first.`;
     case 'ledger-incomplete':
       return 'Transactions are missing, so the holdings may be wrong. Mend the ledger first.';
     case 'read-only':

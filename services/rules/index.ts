@@ -1,6 +1,7 @@
 export * from './capital';
 export * from './dividends';
 export * from './entitlements';
+export * from './groups';
 export * from './holders';
 export * from './input';
 export * from './ledger';

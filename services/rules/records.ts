@@ -31,7 +31,7 @@ export type Shareholder = Readonly<{
   formerNumbers?: readonly string[];
   notes?: string;
   archived: boolean;
-  /** The duplicates that were merged into this holder. Their payout lines count as this holder's. */
+  /** The duplicates merged into this holder, or their own deleted record. Those payout lines count as theirs. */
   mergedIds?: readonly string[];
   batchId?: string;
   createdAt: string;
@@ -103,6 +103,8 @@ export type Settlement = Payee &
     id: string;
     distributionId: string;
     kind: 'paid' | 'returned' | 'waived';
+    /** What the ledger then gave the holder on the record date. */
+    shares: number;
     /** What it takes off the sum owed to the holder. Money that came back, or an overpayment waived, is below 0. */
     amountMinor: number;
     currency: string;
@@ -176,6 +178,7 @@ export type Alteration = Readonly<{
     /** `named` has the removed holders whom other items name. */
     | {
         kind: 'batch-removed';
+        batchId?: string;
         enteredAt: string;
         holders: number;
         entries: number;

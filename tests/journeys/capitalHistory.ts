@@ -50,7 +50,7 @@ journeys({
   async 'an issue past the capital of its day is saved, and the form and that day’s Register say so'(user) {
     await user.starts(GROWN);
     await steps.beginsEntry(user, 'Issue', { date: '2012-01-01', to: 'Bob', quantity: '3000', price: '2' });
-    await user.sees('Total USD 6,000.00 · Bob 0.0000% → 33.3333% on 2012-01-01');
+    await user.sees('Total EUR 6,000.00 · Bob 0.0000% → 33.3333% on 2012-01-01');
     await user.sees(/^11,000 shares issued before 2015-01-01: 1,000 more than the 10,000 authorized then\./);
     await user.taps('Save');
     await user.opensTab('Register');

@@ -57,7 +57,7 @@ journeys({
     await user.sees('Paid USD 0.00. Should have been USD 10.00, on 100 shares.');
     await user.sees('USD 10.00 owed by them');
     await steps.opensHolder(user, 'C');
-    await user.taps('Dividends, 0');
+    await user.taps('Dividends');
     await user.seesRows(['2024-12-31 | No line was saved']);
   },
 

@@ -27,6 +27,28 @@ journeys({
     user.expect(await pricesStored(user)).toEqual(['USD 1.5', 'USD 2.5', 'JPY 300']);
   },
 
+  async 'a back-dated price is in the currency of its day, and a paste asks'(user) {
+    const earlier = [{ currency: 'EUR', authorizedCapital: '15', parValue: '1', replacedOn: '2021-01-01' }];
+    await user.starts(company({ capital: { earlier }, entries: [issue('2019-01-01', 'A', 10)] }));
+    await steps.records(user, 'Issue', { date: '2020-01-01', to: 'A', quantity: '1', price: '2' });
+    await user.taps('Paste transactions');
+    await user.types('Your list', 'Date,To,Shares,Price\n2020-01-02,A,1,3\n2021-01-01,A,1,3');
+    await user.seesDisabled('Confirm');
+    await user.taps('In EUR');
+    await user.taps('Confirm');
+    await steps.beginsEntry(user, 'Issue', { date: '2020-06-01' });
+    await user.taps('Issue to all holders');
+    await user.types('New shares', '1');
+    await user.types('For every', '1');
+    await user.types('Price', '4');
+    await user.sees(/^24 shares issued before 2021-01-01: 9 more than the 15 authorized then/);
+    await user.taps('Confirm');
+    await user.sees(/^Saved: 12 shares/);
+    user.expect(await pricesStored(user)).toEqual(['EUR 2', 'EUR 3', 'EUR 4', 'USD 3']);
+    await steps.records(user, 'Issue', { date: '2020-01-01', to: 'A', quantity: '999999' });
+    await user.sees(/more than the 100,000 authorized today, on 2020-01-01/);
+  },
+
   async 'so can the price of an issue to all holders'(user) {
     await user.starts(NOW_IN_YEN);
     await steps.beginsEntry(user, 'Issue');

@@ -110,7 +110,8 @@ journeys({
     await user.opensTab('Dividends');
     await user.tapsRow('2 recipients');
     await user.sees(/whether it was declared as a pool or as a rate/);
-    await user.missesText(/owed/);
+    await user.sees('Something may be owed');
+    await user.missesText(/owed (to|by)/);
     await user.taps('It was a pool');
     await user.sees('USD 240.00 owed by them');
     await user.taps('Edit');

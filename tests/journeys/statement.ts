@@ -87,7 +87,7 @@ journeys({
     await user.starts(YEARS);
     await user.taps('Statement');
     await user.picksDate('Last day', '2026-12-31');
-    await user.seesFacts({ 'Dividends paid': 'None', 'Dividends payable': 'USD 0.11' });
+    await user.seesFacts({ 'Dividends paid': 'None', 'Dividends payable at the end': 'USD 0.11' });
     await user.picksDate('Last day', '2019-12-31');
     await user.sees('The period cannot end before it starts');
     await user.seesRows([]);

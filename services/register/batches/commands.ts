@@ -32,7 +32,7 @@ export function removeBatch(batchId: string): Command {
       state: { ...outcome.state, shareholders: without(state.shareholders, holders), batches },
       recordId: batchId,
       logged: {
-        items: [{ kind: 'batch-removed', ...totalsOfBatch(holders, entries), named }],
+        items: [{ kind: 'batch-removed', batchId, ...totalsOfBatch(holders, entries), named }],
         covers: [...holders, ...entries],
       },
     };

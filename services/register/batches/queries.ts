@@ -1,5 +1,6 @@
 import type { Ledger } from '@/services/rules';
 
+import { allSetAside } from '../salvage/gaps';
 import type { Holders, RegisterState } from '../state';
 
 /** `shares` is the sum of the entries' quantities, as text since it can pass 2^53. */
@@ -7,15 +8,18 @@ export type BatchTotals = Readonly<{ enteredAt: string; holders: number; entries
 
 /** What removing a batch would take away, and the holders who would stay since other records depend on them. */
 export function batchById(
-  { shareholders, transactions, distributions, settlements }: RegisterState,
+  state: RegisterState,
   batchId: string,
 ): { holders: Holders; entries: Ledger; staying: Holders } {
+  const { shareholders, transactions, distributions, settlements } = state;
   const members = shareholders.filter((holder) => holder.batchId === batchId);
   const named = new Set<string | undefined>();
   if (members.length > 0) {
-    transactions.forEach(
-      (entry) => entry.batchId !== batchId && named.add(entry.fromShareholderId).add(entry.toShareholderId),
-    );
+    transactions
+      .concat(allSetAside(state).map(({ entry }) => entry))
+      .forEach(
+        (entry) => entry.batchId !== batchId && named.add(entry.fromShareholderId).add(entry.toShareholderId),
+      );
     [settlements, ...distributions.map(({ lines }) => lines)].forEach((payees) =>
       payees.forEach((payee) => named.add(payee.shareholderId)),
     );

@@ -69,13 +69,12 @@ export function saveCapital(details: CapitalDetails, effectiveFrom?: string): Co
 
     const date = readEffectiveDate(effectiveFrom, old, phone.today());
     if (!date.ok) return refuseField('effectiveFrom', date);
-    const { earlier = [] } = old;
     // A capital that is replaced on its first day was never in force at a day's close.
-    const kept =
-      earlier.at(-1)?.replacedOn === effectiveFrom
-        ? []
-        : [{ ...capitalTermsOf(old), replacedOn: effectiveFrom }];
-    return withCapital(state, { ...changes, earlier: [...earlier, ...kept] }, phone);
+    const replaced = old.earlier?.find(({ replacedOn }) => replacedOn === effectiveFrom) ?? old;
+    const earlier = old.earlier?.filter((each) => each !== replaced) ?? [];
+    if (!isSameCapital(replaced, details))
+      earlier.push({ ...capitalTermsOf(replaced), replacedOn: effectiveFrom });
+    return withCapital(state, { ...changes, earlier: earlier.length > 0 ? earlier : undefined }, phone);
   };
 }
 

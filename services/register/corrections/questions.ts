@@ -1,5 +1,6 @@
 import type { Marks } from '@/services/rules';
 
+import { describeIssuePastCapital, issuedUnderEarlierCapitals } from '../capital/overissue';
 import { ENTRY_FIELDS } from '../ledger/fields';
 import { entriesLike } from '../ledger/queries';
 import { describeTouched } from '../ledger/touched';
@@ -23,6 +24,7 @@ export function describePutBack(state: RegisterState, plan: PutBackPlan, marks: 
     labels.length > 0 &&
       `A later correction changed this too, and would be overwritten: ${labels.join(', ')}.`,
     !move && entriesLike(state.transactions, restored).some(({ id }) => id !== restored.id) && EQUAL_ENTRY,
+    !move && describeIssuePastCapital(issuedUnderEarlierCapitals(state), restored, current, marks),
     describeTouched(state, current ? [current] : [], [restored], marks),
   ];
   return {

@@ -22,6 +22,7 @@ import { distributionReaders, type DistributionEdit } from './fields';
 import { isPayable } from './payments';
 import {
   distributionById,
+  isBasisKnown,
   payoutSummaryOf,
   previewDistribution,
   previewLine,
@@ -106,14 +107,16 @@ export function declareAgain(id: string, preview: Preview): Command {
       return refuse({ rule: 'paid-already' });
     const added = confirmDistribution(preview, before.note, before.paymentDate)(state, phone);
     if (!added.ok) return added;
-    const after = distributionById(added.state, added.recordId)!;
+    const saved = distributionById(added.state, added.recordId)!;
+    // The same terms include not knowing whether they were a pool or a rate.
+    const after = isBasisKnown(before) ? saved : { ...saved, declaredAs: undefined };
     const item: Alteration = {
       kind: 'distribution-redeclared',
       before: withoutLines(before),
       after: withoutLines(after),
       recipients: [before.lines.length, after.lines.length],
     };
-    const distributions = without(added.state.distributions, [before]);
+    const distributions = without(state.distributions, [before]).concat(after);
     return {
       ...added,
       state: { ...added.state, distributions },

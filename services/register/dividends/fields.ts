@@ -79,6 +79,7 @@ export const SETTLEMENT_FIELDS: FieldTable<Settlement> = {
   nameAtTime: { label: 'Shareholder', show: (settlement) => nameAndNumber(payeeOf(settlement)) },
   registrationNumberAtTime: NOT_LOGGED,
   kind: { label: 'Recorded as', show: ({ kind }) => SETTLEMENT_LABELS[kind] },
+  shares: NOT_LOGGED,
   amountMinor: {
     label: 'Amount',
     show: (settlement, { marks }) => formatMinor(settlement.amountMinor, settlement, marks),

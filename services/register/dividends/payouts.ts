@@ -44,6 +44,9 @@ export type Preview = PayoutSummary &
 export const rateOf = ({ rate, currencyDecimals }: Declaration | Distribution): Rate | undefined =>
   rate ? rateInMinorUnits(rate, currencyDecimals) : undefined;
 
+export const isBasisKnown = ({ declaredAs, isPoolConfirmed, rate }: Distribution): boolean =>
+  !!(declaredAs ?? isPoolConfirmed ?? rate);
+
 /** The currency is the company's, unless the terms have their own. */
 export function previewDistribution(
   basis: RegisterState,
@@ -79,6 +82,7 @@ export function payoutSummaryOf(distribution: Distribution): PayoutSummary {
     currency,
     currencyDecimals: decimals,
     poolMinor: Number(toUnits(pool, decimals)),
+    // A rate that was supplied afterwards did not produce the lines.
     rate: declaredAs && rate,
     outstanding: lines.reduce((sum, line) => sum + line.shares, 0),
     totalMinor: lines.reduce((sum, line) => sum + line.amountMinor, 0),

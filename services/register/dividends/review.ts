@@ -14,11 +14,10 @@ import {
 
 import { cachedBy, cachedByPair } from '../cached';
 import { validPosition } from '../capTable/holdings';
-import { currentIdOf } from '../holders/directory';
 import type { Holders, RegisterState } from '../state';
 import { amountIn, isPayable } from './payments';
-import { earliestDistributionsFirst, payoutSummaryOf, rateOf } from './payouts';
-import { linesByHolder, reassess, statusOfLines, type PayoutStatus } from './reassess';
+import { earliestDistributionsFirst, isBasisKnown, payoutSummaryOf, rateOf } from './payouts';
+import { byHolder, reassess, statusOfLines, type PayoutStatus } from './reassess';
 
 export type Review = Readonly<{
   /** Whether the ledger now gives other balances on the record date. */
@@ -35,46 +34,44 @@ export type Review = Readonly<{
 
 export type Reviews = ReadonlyMap<Distribution, Review>;
 
-function unsettledIn(statuses: Review['statuses']): PayoutStatus[] {
-  const unsettled: PayoutStatus[] = [];
-  statuses.forEach((status) => status.owed !== 0 && unsettled.push(status));
-  return unsettled;
-}
-
 function obstacleToReassessing(distribution: Distribution, outstanding: number): Review['obstacle'] {
   const rate = rateOf(distribution);
   if (rate) return roundedDown(outstanding, rate) > LIMITS.count ? 'past-limit' : undefined;
-  if (distribution.declaredAs || distribution.isPoolConfirmed) return undefined;
+  if (isBasisKnown(distribution)) return undefined;
   // Over the same shares outstanding, or none, a rate and its pool come to the same sum.
   return [0, payoutSummaryOf(distribution).outstanding].includes(outstanding) ? undefined : 'unknown-basis';
 }
 
-function reviewAgainst(position: Position, distribution: Distribution, holders: Holders): Review {
-  const { outstanding } = position;
-  const obstacle = obstacleToReassessing(distribution, outstanding);
-  const statuses = obstacle ? new Map<string, PayoutStatus>() : reassess(distribution, position, holders);
-  return {
-    isContradicted: !!obstacle || statuses.size > 0,
-    outstanding,
-    obstacle,
-    statuses,
-    unsettled: unsettledIn(statuses),
-  };
+/** A waiver covers a difference in its own direction. It lapses with that difference, and never makes a debt. */
+function afterSettlements(status: PayoutStatus, settlements: readonly Settlement[]): PayoutStatus {
+  const sumOf = (counts: (each: Settlement) => boolean): number =>
+    settlements.reduce((sum, each) => (counts(each) ? sum + each.amountMinor : sum), 0);
+  const paid = status.paid + sumOf(({ kind }) => kind !== 'waived');
+  const difference = status.due - paid;
+  const waivers = sumOf(({ kind, amountMinor }) => kind === 'waived' && amountMinor * difference > 0);
+  const waived = Math.abs(waivers) < Math.abs(difference) ? waivers : difference;
+  return { ...status, paid, waived, owed: difference - waived };
 }
 
-function withSettlements(review: Review, distribution: Distribution, state: RegisterState): Review {
-  const settlements = settlementsOf(state, distribution);
-  if (settlements.length === 0 || review.obstacle) return review;
-  const lines = linesByHolder(distribution, state.shareholders);
-  const statuses = new Map(review.statuses);
-  settlements.forEach(({ shareholderId, kind, amountMinor }) => {
-    const id = currentIdOf(state.shareholders, shareholderId);
-    const status = { ...(statuses.get(id) ?? statusOfLines(id, lines.get(id))) };
-    status[kind === 'waived' ? 'waived' : 'paid'] += amountMinor;
-    status.owed -= amountMinor;
-    statuses.set(id, status);
-  });
-  return { ...review, statuses, unsettled: unsettledIn(statuses) };
+function reviewAgainst(
+  position: Position,
+  distribution: Distribution,
+  holders: Holders,
+  settlements: readonly Settlement[],
+): Review {
+  const { outstanding } = position;
+  const obstacle = obstacleToReassessing(distribution, outstanding);
+  if (obstacle) return { isContradicted: true, outstanding, obstacle, statuses: new Map(), unsettled: [] };
+
+  const statuses = reassess(distribution, position, holders, settlements);
+  const isContradicted = statuses.size > 0;
+  const lines = byHolder(settlements.length > 0 ? distribution.lines : [], holders);
+  byHolder(settlements, holders).forEach((own, id) =>
+    statuses.set(id, afterSettlements(statuses.get(id) ?? statusOfLines(id, lines.get(id)), own)),
+  );
+  const unsettled: PayoutStatus[] = [];
+  statuses.forEach((status) => status.owed !== 0 && unsettled.push(status));
+  return { isContradicted, outstanding, statuses, unsettled };
 }
 
 export const settlementsOf = (
@@ -82,9 +79,10 @@ export const settlementsOf = (
   { id }: Pick<Distribution, 'id'>,
 ): Settlement[] => settlements.filter(({ distributionId }) => distributionId === id);
 
-// Dividends, each holder's page and the statement all ask, and a settlement changes nothing that is due.
-const beforeSettlements = cachedByPair(
-  (_ledger: Ledger, _holders: Holders) => new WeakMap<Distribution, Review>(),
+// Dividends, each holder's page and the statement all ask, and a settlement changes one distribution alone.
+const lastReviews = cachedByPair(
+  (_ledger: Ledger, _holders: Holders) =>
+    new WeakMap<Distribution, { review: Review; settlementIds: string }>(),
 );
 const reviewed = cachedBy((_state: RegisterState) => new Map<Distribution, Review>());
 
@@ -92,30 +90,37 @@ const reviewed = cachedBy((_state: RegisterState) => new Map<Distribution, Revie
 export function* reviewing(state: RegisterState, distributions = state.distributions): Work<Reviews> {
   const { transactions, authorized, shareholders, gaps } = state;
   if (gaps.length > 0) return new Map();
-  const [known, reviews] = [beforeSettlements(transactions, shareholders), reviewed(state)];
+  const [known, reviews] = [lastReviews(transactions, shareholders), reviewed(state)];
   const replayTo = startReplay(transactions, authorized);
   for (const distribution of earliestDistributionsFirst(distributions)) {
     if (reviews.has(distribution)) continue;
     yield reviews.size / distributions.length;
-    if (!known.has(distribution)) {
-      known.set(
-        distribution,
-        reviewAgainst(validPosition(replayTo(distribution.recordDate)), distribution, shareholders),
-      );
+    const settlements = settlementsOf(state, distribution);
+    const settlementIds = settlements.map(({ id }) => id).join();
+    if (known.get(distribution)?.settlementIds !== settlementIds) {
+      const position = validPosition(replayTo(distribution.recordDate));
+      known.set(distribution, {
+        settlementIds,
+        review: reviewAgainst(position, distribution, shareholders, settlements),
+      });
     }
-    reviews.set(distribution, withSettlements(known.get(distribution)!, distribution, state));
+    reviews.set(distribution, known.get(distribution)!.review);
   }
   return new Map(distributions.map((each) => [each, reviews.get(each)!]));
 }
 
-/** What one distribution has left unsettled. */
-export type Debts = Readonly<{ distribution: Distribution; unsettled: readonly PayoutStatus[] }>;
+/** What one distribution has left unsettled. With an `obstacle`, that is not known. */
+export type Debts = Readonly<{ distribution: Distribution }> & Pick<Review, 'unsettled' | 'obstacle'>;
 
-/** Nothing is owed on a dividend before its payment date. */
-export const debtsIn = (reviews: Reviews, today: string): Debts[] =>
-  [...reviews]
-    .map(([distribution, { unsettled }]) => ({ distribution, unsettled }))
-    .filter(({ distribution, unsettled }) => unsettled.length > 0 && !isPayable(distribution, today));
+/** Everyone's, or one holder's. Nothing is owed on a dividend before its payment date. */
+export const debtsIn = (reviews: Reviews, today: string, holderId?: string): Debts[] =>
+  [...reviews].flatMap(([distribution, { obstacle, statuses, ...review }]) => {
+    const own = holderId ? statuses.get(holderId) : undefined;
+    const unsettled = holderId ? (own?.owed ? [own] : []) : review.unsettled;
+    return (obstacle || unsettled.length > 0) && !isPayable(distribution, today)
+      ? { distribution, unsettled, obstacle }
+      : [];
+  });
 
 /** What is owed to holders (`sign` 1) or by them (−1), and how many they are. The two are never netted. */
 export function totalOwed(

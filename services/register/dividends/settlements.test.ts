@@ -4,7 +4,7 @@ import { finished, rateInMinorUnits, roundedDown, toUnits } from '@/services/rul
 import { openSample } from '@/tests/openSample';
 import { slowReplay } from '@/tests/oracle';
 import { commandFor, STARTING_COMPANY, steps } from '@/tests/randomCommands';
-import { company, distributionOf, issue } from '@/tests/samples';
+import { company, distributionOf, ENGLISH, issue } from '@/tests/samples';
 
 import * as service from '..';
 
@@ -132,6 +132,89 @@ test('a dividend that was saved without its basis takes the rate that fits its p
   expect(state.corrections).toMatchObject([{ kind: 'distribution-edited', after: { rate: '2' } }]);
 });
 
+test('a waiver lapses with its difference, and covers none in the other direction', async () => {
+  const { id, run, owed, register } = await declared({ poolMinor: 200_000 });
+  const { recordId } = await register.run(issueTo('Cy', 250));
+  await run(service.settle(id, 'waived', { date: TODAY }));
+  await run(service.deleteEntry(recordId));
+  expect(owed()).toEqual({});
+  await run(issueTo('Ann', 1000));
+  expect(owed()).toEqual({ Ann: 40_000, Bob: -24_000 });
+  await run(service.settle(id, 'waived', { date: TODAY }));
+  expect(owed()).toEqual({});
+});
+
+test('neither a merge nor a new number reopens a settled dividend', async () => {
+  const shares = fc.integer({ min: 1, max: 4 });
+  const terms = fc.constantFrom({ poolMinor: 10_000 }, { rate: '0.125' });
+  const property = fc.asyncProperty(terms, shares, shares, shares, async (basis, A, B, forgotten) => {
+    const { id, run, owed } = await declared(basis, { A, B });
+    await run(issueTo('Cy', forgotten));
+    for (const command of [
+      service.settle(id, 'paid', { date: TODAY }),
+      service.saveShareholder({ name: 'Cy', registrationNumber: 'RN-0' }, 'Cy'),
+      service.mergeHolders('Cy', 'B'),
+    ]) {
+      await run(command);
+      expect(owed()).toEqual({});
+    }
+    await run(service.markReturned(id, 'B', 5, { date: TODAY }));
+    expect(owed()).toEqual({ B: 5 });
+  });
+  await fc.assert(property, { seed: 6, numRuns: 60 });
+});
+
+test('no more comes back by any day than had been paid', async () => {
+  const { id, run, register } = await declared({ rate: '2' });
+  await run(issueTo('Cy', 250));
+  await run(service.settle(id, 'paid', { date: '2026-01-01' }));
+  const early = await register.run(service.markReturned(id, 'Cy', 50_000, { date: '2025-03-01' }));
+  expect(early.refusal).toEqual({ rule: 'returned-unpaid', date: '2025-03-01' });
+  await run(service.markReturned(id, 'Cy', 50_000, { date: TODAY }));
+  const removal = await register.run(service.removeSettlements(register.current().settlements.slice(0, 1)));
+  expect(removal.refusal).toEqual({ rule: 'returned-unpaid', date: TODAY });
+});
+
+test.each([
+  ['bob', 0],
+  ['Someone else', 2],
+])(
+  'a paid holder’s number is given to %s after their deletion, which leaves %i differences',
+  async (name, count) => {
+    const { run, owed, register } = await declared({ rate: '2' });
+    await run(service.deleteEntry('t1'));
+    await run(service.deleteShareholder('Bob'));
+    const { recordId } = await register.run(service.saveShareholder({ name, registrationNumber: 'RN-2' }));
+    await run(issueTo(recordId, 400));
+    expect(Object.keys(owed())).toHaveLength(count);
+  },
+);
+
+test('an unknown basis outlasts declaring again, and what is owed is then called unknown', async () => {
+  const distributions = [
+    distributionOf('d', '2024-12-31', [['B', 600, 120_000]], { paymentDate: '2026-07-01' }),
+  ];
+  const { register } = await openSample(company({ entries: [issue('2024-01-01', 'A', 600)], distributions }));
+  await register.run(service.declareAgain('d', service.previewAgain(register.current(), distributions[0])));
+  const { state } = await register.run(issueTo('B', 250));
+  expect(state.distributions).toMatchObject([{ lines: [{ shareholderId: 'A' }] }]);
+  expect(
+    service.describeDebts(service.debtsIn(finished(service.reviewing(state)), '2026-07-01'), ENGLISH),
+  ).toEqual(['Not known for 2024-12-31: open that on Dividends']);
+});
+
+test('a statement has what was declared by its last day, and not yet paid, as payable', async () => {
+  const { register } = await declared({ rate: '2', paymentDate: '2026-01-15' });
+  const payableOn = (to) =>
+    finished(service.statementFor(register.current(), { from: '2024-01-01', to }, TODAY)).dividendsPayable;
+  expect(['2024-12-30', '2024-12-31', '2026-01-14', '2026-01-15'].map(payableOn)).toEqual([
+    [],
+    [['USD', '2000']],
+    [['USD', '2000']],
+    [],
+  ]);
+});
+
 test('due = paid + waived + owed, and consecutive statements add up to the money that moved', async () => {
   const days = ['2024-06-30', '2025-01-01', TODAY];
   const periods = [
@@ -193,9 +276,14 @@ test('due = paid + waived + owed, and consecutive statements add up to the money
             holder.id,
           );
           expect(Math.abs(due * per - amount * balance(holder.id))).toBeLessThan(per);
-          expect([paid, paid + waived, paid + waived + owed]).toEqual([
+          const waivers = (sign) =>
+            amountOf(
+              settlements.filter((each) => each.kind === 'waived' && sign * each.amountMinor > 0),
+              holder.id,
+            );
+          expect([paid, waived, paid + waived + owed]).toEqual([
             amountOf(money, holder.id),
-            amountOf([...lines, ...settlements], holder.id),
+            Math.max(waivers(-1), Math.min(waivers(1), due - paid)),
             due,
           ]);
         }

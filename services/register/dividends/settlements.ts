@@ -1,6 +1,8 @@
 // Recording and removing settlements.
 import {
+  compareText,
   finished,
+  inOrder,
   readDate,
   readFields,
   readNotes,
@@ -12,14 +14,14 @@ import {
   type Settlement,
 } from '@/services/rules';
 
-import { refuse, refuseField, type Command } from '../command';
-import { holderById } from '../holders/directory';
+import { refuse, refuseField, type Change, type Command, type Refused } from '../command';
+import { currentIdOf, holderById } from '../holders/directory';
 import type { Holders, RegisterState } from '../state';
 import { onDistribution } from './commands';
 import { paymentDateOf } from './payments';
-import { payeeOf } from './payouts';
-import { linesByHolder, statusOfLines, type PayoutStatus } from './reassess';
-import { reviewing, type Review } from './review';
+import { distributionById, payeeOf } from './payouts';
+import { byHolder, statusOfLines, type PayoutStatus } from './reassess';
+import { reviewing, settlementsOf, type Review } from './review';
 
 export type SettlementDetails = { date: string; note?: string };
 
@@ -39,7 +41,7 @@ export const statusIn = (
   distribution: Distribution,
   holders: Holders,
   id: string,
-): PayoutStatus => statuses.get(id) ?? statusOfLines(id, linesByHolder(distribution, holders).get(id));
+): PayoutStatus => statuses.get(id) ?? statusOfLines(id, byHolder(distribution.lines, holders).get(id));
 
 /** Who a status is about. A deleted holder is known from their line or an earlier settlement. */
 export const holderOfStatus = (
@@ -48,6 +50,28 @@ export const holderOfStatus = (
 ): HolderIdentity =>
   holderById(state.shareholders, id) ??
   payeeOf(lines[0] ?? state.settlements.find((each) => each.shareholderId === id));
+
+/** Accepts a state unless, for a holder whose settlements `changed`, more came back by some day than was paid. */
+function withSettlements(
+  state: RegisterState,
+  distribution: Distribution,
+  changed: readonly Settlement[],
+): Change | Refused {
+  const { shareholders } = state;
+  const [lines, affected] = [byHolder(distribution.lines, shareholders), byHolder(changed, shareholders)];
+  const paid = new Map<string, number>();
+  for (const { shareholderId, kind, amountMinor, date } of inOrder(
+    settlementsOf(state, distribution),
+    (a, b) => compareText(a.date, b.date),
+  )) {
+    const id = currentIdOf(shareholders, shareholderId);
+    if (kind === 'waived' || !affected.has(id)) continue;
+    const total = (paid.get(id) ?? statusOfLines(id, lines.get(id)).paid) + amountMinor;
+    if (total < 0) return refuse({ rule: 'returned-unpaid', date });
+    paid.set(id, total);
+  }
+  return { ok: true, state, recordId: distribution.id };
+}
 
 type Amount = Pick<Settlement, 'kind' | 'amountMinor'> & { status: PayoutStatus };
 
@@ -81,12 +105,13 @@ function record(
         nameAtTime,
         registrationNumberAtTime: registrationNumber,
         kind,
+        shares: status.shares,
         amountMinor,
         ...shared,
       };
     });
     if (added.length === 0) return refuse({ rule: 'nothing-to-settle' });
-    return { ok: true, state: { ...state, settlements: state.settlements.concat(added) }, recordId: groupId };
+    return withSettlements({ ...state, settlements: state.settlements.concat(added) }, distribution, added);
   });
 }
 
@@ -127,6 +152,10 @@ export function removeSettlements(wrong: readonly Settlement[]): Command {
   return (state) => {
     const settlements = without(state.settlements, wrong);
     if (settlements.length === state.settlements.length) return refuse({ rule: 'not-found' });
-    return { ok: true, state: { ...state, settlements }, recordId: wrong[0].id };
+    return withSettlements(
+      { ...state, settlements },
+      distributionById(state, wrong[0].distributionId)!,
+      wrong,
+    );
   };
 }

@@ -34,15 +34,17 @@ export const SETTLEMENT_LABELS: Readonly<Record<Settlement['kind'], string>> = {
   waived: 'Waived',
 };
 
-/** A line for what is owed to holders, and one for what they owe, where there is any. */
+/** A line for what is owed to holders, one for what they owe, and one for what is not known. */
 export function describeDebts(debts: readonly Debts[], marks: Marks): string[] {
-  return ([1, -1] as const).flatMap((sign) => {
+  const unknown = debts.filter(({ obstacle }) => obstacle).map(({ distribution }) => distribution.recordDate);
+  const owed = ([1, -1] as const).flatMap((sign) => {
     const { totals, holders } = totalOwed(debts, sign);
     const amounts = totals.map(([currency, total]) => formatMoney(total, currency, marks)).join(' and ');
     return holders > 0
       ? `${amounts} owed ${sign > 0 ? 'to' : 'by'} ${countOf(holders, 'holder', marks)}`
       : [];
   });
+  return unknown.length > 0 ? [...owed, `Not known for ${unknown.join(', ')}: open that on Dividends`] : owed;
 }
 
 export const describeOwed = (owed: number, distribution: Distribution, marks: Marks): string =>

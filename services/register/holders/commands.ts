@@ -12,7 +12,7 @@ import { changedFields } from '../corrections/difference';
 import { inNameOrder, type Phone } from '../phone';
 import type { RegisterState } from '../state';
 import { holderById, holderWithNumberKey } from './directory';
-import { withFormerNumber } from './numbers';
+import { idOfDeletedPayee, withFormerNumber } from './numbers';
 import { obstacleToArchiving, obstacleToDeleting } from './removal';
 
 /** Replaces holders by new versions, except those that are no different. */
@@ -57,10 +57,13 @@ export function addHolders(
       const key = registrationKey(checked.value.registrationNumber);
       const owner = added.get(key) ?? holderWithNumberKey(state.shareholders, key);
       if (owner) return { ...refuse({ rule: 'number-taken', holder: owner }), index };
+      // Otherwise their old line would count as overpaid, and they as unpaid.
+      const earlierId = idOfDeletedPayee(state, checked.value.name, checked.value.registrationNumber);
       added.set(key, {
         id: phone.newId(),
         ...checked.value,
         archived: false,
+        mergedIds: earlierId ? [earlierId] : undefined,
         batchId,
         createdAt,
         updatedAt: createdAt,

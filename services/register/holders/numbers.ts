@@ -1,5 +1,5 @@
 // The numbers that holders have had, and those that can be offered.
-import { numbersAfter, registrationKey, type Shareholder } from '@/services/rules';
+import { isRename, numbersAfter, registrationKey, type Payee, type Shareholder } from '@/services/rules';
 
 import { cachedBy } from '../cached';
 import type { Holders, RegisterState } from '../state';
@@ -28,11 +28,26 @@ export function withLoggedNumbers(holders: Holders, log: RegisterState['correcti
 }
 
 // A payout line can be the only trace of a number.
-const numbersPaid = cachedBy((distributions: RegisterState['distributions']) => {
-  const numbers = new Set<string>();
-  distributions.forEach(({ lines }) => lines.forEach((line) => numbers.add(line.registrationNumberAtTime)));
-  return numbers;
+const payeesByNumber = cachedBy((distributions: RegisterState['distributions']) => {
+  const payees = new Map<string, Payee>();
+  distributions.forEach(({ lines }) =>
+    lines.forEach((line) => payees.set(line.registrationNumberAtTime, line)),
+  );
+  return payees;
 });
+
+/** The id that a new holder had when they were paid under this name and number, if they were deleted since. */
+export function idOfDeletedPayee(
+  { shareholders, distributions }: RegisterState,
+  name: string,
+  number: string,
+): string | undefined {
+  const payee = payeesByNumber(distributions).get(number);
+  if (!payee || isRename(payee.nameAtTime, name)) return undefined;
+  return holderById(shareholders, currentIdOf(shareholders, payee.shareholderId))
+    ? undefined
+    : payee.shareholderId;
+}
 
 /**
  * Numbers that no one has had, by their step from 0. They follow the pattern of the last of `alsoTaken` that
@@ -42,7 +57,7 @@ export function numbersToOffer(
   state: RegisterState,
   alsoTaken: readonly string[] = [],
 ): (step: number) => string {
-  const used = new Set([...numbersPaid(state.distributions), ...alsoTaken]);
+  const used = new Set([...payeesByNumber(state.distributions).keys(), ...alsoTaken]);
   identitiesIn(state.corrections).forEach(({ registrationNumber }) => used.add(registrationNumber));
   const hasDigits = (number: string): boolean => /\d/.test(registrationKey(number));
   let latest: Shareholder | undefined;

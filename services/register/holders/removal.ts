@@ -1,8 +1,9 @@
 // Who can be archived or deleted. The commands and the screens both ask here.
-import { balanceOf, type Shareholder } from '@/services/rules';
+import { balanceOf, partiesOf, type Shareholder } from '@/services/rules';
 
 import type { Refusal } from '../refusal';
-import type { FirstFigures } from '../state';
+import { allSetAside } from '../salvage/gaps';
+import { isWhole, type FirstFigures } from '../state';
 
 export function obstacleToArchiving({ position }: FirstFigures, holder: Shareholder): Refusal | undefined {
   const shares = balanceOf(position, holder.id);
@@ -11,5 +12,8 @@ export function obstacleToArchiving({ position }: FirstFigures, holder: Sharehol
 
 export const hasTransactions = ({ position }: FirstFigures, id: string): boolean => position.balances.has(id);
 
-export const obstacleToDeleting = (state: FirstFigures, holder: Shareholder): Refusal | undefined =>
-  hasTransactions(state, holder.id) ? { rule: 'has-transactions', holder } : undefined;
+export function obstacleToDeleting(state: FirstFigures, holder: Shareholder): Refusal | undefined {
+  const isNamedAside =
+    isWhole(state) && allSetAside(state).some(({ entry }) => partiesOf(entry).includes(holder.id));
+  return hasTransactions(state, holder.id) || isNamedAside ? { rule: 'has-transactions', holder } : undefined;
+}

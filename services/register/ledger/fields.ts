@@ -1,6 +1,7 @@
 // Every field of a transaction, and how the commands, the log, a merge and the search treat it.
 import {
   accept,
+  capitalOn,
   formatCount,
   formatMoney,
   isDecimal,
@@ -29,7 +30,7 @@ type EntryField<Name extends keyof ShareTransaction> = LoggedField<ShareTransact
   search: 'text' | 'date' | 'holder' | 'quantity' | null;
 };
 
-/** Without a `priceCurrency`, a price keeps the one that it had, or takes the company's. */
+/** Without a `priceCurrency`, a price keeps the one that it had, or takes the company's of its day. */
 export type EntryDetails = Omit<Unplaced, 'id' | 'batchId' | 'createdAt'>;
 
 const INTERNAL = { read: null, label: null, search: null };
@@ -69,9 +70,9 @@ export const ENTRY_FIELDS: { [Name in keyof Required<ShareTransaction>]: EntryFi
   },
   priceCurrency: {
     ...INTERNAL,
-    read: ({ pricePerShare, priceCurrency }, { state, existing }) =>
+    read: ({ pricePerShare, priceCurrency, date }, { state, existing }) =>
       pricePerShare
-        ? readCurrency(priceCurrency ?? existing?.priceCurrency ?? state.capital!.currency)
+        ? readCurrency(priceCurrency ?? existing?.priceCurrency ?? capitalOn(state.capital!, date).currency)
         : accept(undefined),
   },
   reference: { read: ({ reference }) => readNotes(reference), label: 'Reference', search: 'text' },

@@ -1,6 +1,7 @@
 // All that the preview of a paste shows, and that Confirm saves.
 import {
   askAboutProblems,
+  capitalOn,
   excessOver,
   faultOfList,
   isNewestFirst,
@@ -74,6 +75,7 @@ export function* planPaste(
     ...phone,
     currency: state.capital?.currency ?? '',
     currencies: currenciesUsed(state),
+    currencyOn: (date) => capitalOn(state.capital!, date).currency,
     companyName: state.capital?.companyName,
     isHolderNumber: (cell) => !!holderWithNumber(state.shareholders, cell),
   };

@@ -58,14 +58,16 @@ test('after any part of the ledger is lost, entering it again and putting all ba
       const lost = original.transactions.filter(
         ({ id }) => !service.entryById(salvaged.found.transactions, id),
       );
+      // An impatient user tries it first.
+      if (seen.parts % 2 && perDay < 10) await register.run(service.putAllBack());
       for (const entry of lost) expect((await register.run(service.addEntry(entry))).refusal).toBeUndefined();
       seen.parts++;
       seen.displaced +=
         service.setAsideIn(register.current()).waiting.length - salvaged.failingEntries.length;
-      await register.run(service.putAllBack);
+      await register.run(service.putAllBack());
 
       const state = register.current();
-      expect(service.setAsideIn(state)).toEqual({ waiting: [], enteredAnew: 0 });
+      expect(service.setAsideIn(state)).toEqual({ waiting: [], withEqual: [] });
       for (const date of new Set(original.transactions.map((entry) => entry.date))) {
         expect(service.positionOn(state, date).balances).toEqual(
           replayLedger(original.transactions, state.authorized, date).balances,
@@ -113,16 +115,76 @@ test('putting all back leaves out those that were entered anew, and those that d
       .current()
       .transactions.map(({ quantity }) => quantity)
       .sort();
-  expect((await register.run(service.putAllBack)).refusal).toEqual({ rule: 'none-replays' });
+  expect((await register.run(service.putAllBack())).refusal).toEqual({ rule: 'none-replays' });
   await register.run(
     service.addEntries([{ ...PAID.transactions[0], quantity: 7 }, UNFUNDED.transactions[1]]),
   );
-  await register.run(service.putAllBack);
+  await register.run(service.putAllBack());
   expect(quantities()).toEqual([3, 4, 7]);
   await register.run(service.addEntry({ ...PAID.transactions[0], quantity: 9 }));
-  await register.run(service.putAllBack);
+  await register.run(service.putAllBack());
   expect(quantities()).toEqual([3, 3, 4, 7, 9]);
-  expect(service.setAsideIn(register.current())).toEqual({ waiting: [], enteredAnew: 1 });
+  expect(service.setAsideIn(register.current())).toMatchObject({ waiting: [], withEqual: { length: 1 } });
+  await register.run(service.putAllBack(true));
+  expect(quantities()).toEqual([3, 3, 3, 4, 7, 9]);
+});
+
+describe('entries that are set aside', () => {
+  async function unfunded(entries, holders = ['A', 'B', 'C']) {
+    const { register, after } = await goneOnFrom(
+      new FakeStorage(await diskWith(company({ holders, entries }))),
+    );
+    return {
+      after,
+      run: register.run,
+      enter: (entry) => register.run(service.addEntries(transactionsOf([entry]))),
+      allBack: async () =>
+        Object.fromEntries((await register.run(service.putAllBack())).state.position.balances),
+    };
+  }
+  const [TO_B, TO_C] = [transfer('2024-02-01', 'A', 'B', 10), transfer('2024-04-01', 'A', 'C', 4)];
+
+  test('follow the entry that funds them on their own date', async () => {
+    const { enter, allBack } = await unfunded([TO_B]);
+    await enter(issue('2024-02-01', 'A', 30));
+    expect(await allBack()).toEqual({ A: 20, B: 10 });
+  });
+
+  test('stay out once entered anew, also if that entry is then corrected', async () => {
+    const { run, enter, allBack } = await unfunded([TO_B, TO_C]);
+    await enter(issue('2024-01-01', 'A', 30));
+    await run(
+      service.editEntry((await enter(TO_B)).recordId, { ...transactionsOf([TO_B])[0], date: '2024-02-02' }),
+    );
+    expect(await allBack()).toEqual({ A: 16, B: 10, C: 4 });
+  });
+
+  test('return once if the entry that was made anew is set aside too', async () => {
+    const { enter, allBack } = await unfunded([transfer('2024-03-01', 'B', 'A', 10), TO_C]);
+    for (const entry of [issue('2024-01-01', 'A', 10), TO_C, TO_B]) await enter(entry);
+    expect(await allBack()).toEqual({ A: 6, B: 0, C: 4 });
+  });
+
+  test('keep their holders in the register, and go with their batch', async () => {
+    const batch = { batchId: 'b' };
+    const entries = [issue('2024-01-05', 'C', 5, batch), TO_B, transfer('2024-04-01', 'A', 'C', 4, batch)];
+    const { run, enter, allBack } = await unfunded(entries, ['A', { name: 'B', ...batch }, 'C']);
+    expect((await run(service.deleteShareholder('B'))).refusal.rule).toBe('has-transactions');
+    await run(service.removeBatch('b'));
+    await enter(issue('2024-01-01', 'A', 30));
+    expect(await allBack()).toEqual({ A: 20, B: 10 });
+  });
+
+  test('outlast the loss of the gap’s record, and are called missing if the log is lost', async () => {
+    const { after, enter } = await unfunded([TO_B]);
+    await enter(issue('2024-01-01', 'A', 30));
+    const without = async (name) =>
+      (await goneOnFrom(withPairDamaged(after, `register/${name}`))).register.current();
+    expect(service.setAsideIn(await without('gaps')).waiting).toHaveLength(1);
+    expect((await without('corrections')).gaps[1].losses).toEqual([
+      'Any transactions set aside in lost corrections',
+    ]);
+  });
 });
 
 test('a pasted entry that was lost sets aside a later one that had replayed without it', async () => {
@@ -133,7 +195,7 @@ test('a pasted entry that was lost sets aside a later one that had replayed with
   ];
   const { register } = await goneOnFrom(new FakeStorage(await diskWith(company({ entries }))));
   await pasteInto(register, 'entries', 'Date,From,To,Shares\n2024-02-01,A,B,10', ENGLISH).save();
-  const { state } = await register.run(service.putAllBack);
+  const { state } = await register.run(service.putAllBack());
   expect([state.transactions.length, state.position.treasury]).toEqual([4, 10]);
 });
 

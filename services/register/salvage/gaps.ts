@@ -24,40 +24,60 @@ import { displacedIn } from './setAside';
 
 type Waiting = Readonly<{ item: Correction; entry: ShareTransaction }>;
 
-/** The entries that are still set aside, and how many more have an equal that was entered since. */
-export function setAsideIn(state: RegisterState): { waiting: Waiting[]; enteredAnew: number } {
-  const { gaps, corrections, transactions } = state;
+/** The entries that were set aside since the ledger was last whole, bar those put back or removed as a batch. */
+export function allSetAside(state: RegisterState): Waiting[] {
+  const { gaps, corrections } = state;
+  if (gaps.length === 0) return [];
+  const log = corrections.slice(corrections.findLastIndex(({ kind }) => kind === 'ledger-mended') + 1);
   const undone = undoneIn(corrections);
-  const all = corrections.flatMap((item) =>
-    item.kind === 'entry-deleted' && !undone.has(item.id) && gaps.some(({ id }) => id === item.gapId)
+  const removed = log.flatMap((item) => (item.kind === 'batch-removed' && item.batchId) || []);
+  return log.flatMap((item) =>
+    item.kind === 'entry-deleted' &&
+    item.gapId &&
+    !undone.has(item.id) &&
+    !removed.includes(item.before.batchId ?? '')
       ? { item, entry: withPresentParties(state, item.before) }
       : [],
   );
-  const newer = all.length > 0 ? transactions.filter(({ createdAt }) => createdAt >= all[0].item.at) : [];
+}
+
+/**
+ * The entries that are set aside, with those apart whose equal has been entered since. Only the user knows
+ * whether that was the same transaction again, or a lost one like it.
+ */
+export function setAsideIn(state: RegisterState): {
+  waiting: readonly Waiting[];
+  withEqual: readonly Waiting[];
+} {
+  const all = allSetAside(state);
+  const isNewer = ({ createdAt }: ShareTransaction): boolean => all.length > 0 && createdAt >= all[0].item.at;
+  const newer = state.transactions.concat(all.map(({ entry }) => entry)).filter(isNewer);
+  const ids = new Set(newer.map(({ id }) => id));
+  // An equal stays one when it is corrected afterwards.
+  const corrected = state.corrections.flatMap((item) =>
+    item.kind === 'entry-edited' && ids.has(item.before.id) ? withPresentParties(state, item.before) : [],
+  );
+  const versions = inOrder([...newer, ...corrected], byLedgerOrder);
   // Each new entry stands for one at most, so that equal entries all count.
-  const claimed = new Set<ShareTransaction>();
-  const waiting = all.filter(({ item, entry }) => {
-    const twin = entriesLike(newer, entry).find((each) => each.createdAt >= item.at && !claimed.has(each));
-    return !(twin && claimed.add(twin));
+  const withEqual = all.filter(({ item, entry }) => {
+    const equal = entriesLike(versions, entry).find(
+      ({ id, createdAt }) => id !== entry.id && createdAt >= item.at && ids.has(id),
+    );
+    return equal && ids.delete(equal.id);
   });
-  return { waiting, enteredAnew: claimed.size };
+  return { waiting: without(all, withEqual), withEqual };
 }
 
 /** The ledger with as many of these entries as replay, and with all of its own. */
-function withThoseThatReplay({ transactions, authorized, gaps }: RegisterState, entries: Ledger): Ledger {
-  const lastDates = new Set(gaps.flatMap((gap) => gap.lastDates));
+function withThoseThatReplay(
+  own: Ledger,
+  entries: Ledger,
+  authorized: number,
+  goesLast: (entry: ShareTransaction) => boolean,
+): Ledger {
   const ids = new Set(entries.map(({ id }) => id));
-  // Lost entries are entered again last on their date, so those that followed them there go after them.
-  let ledger = placedLast(
-    placedBySeq(
-      transactions,
-      entries.filter(({ date }) => !lastDates.has(date)),
-    ),
-    inOrder(
-      entries.filter(({ date }) => lastDates.has(date)),
-      byLedgerOrder,
-    ),
-  );
+  const last = inOrder(entries.filter(goesLast), byLedgerOrder);
+  let ledger = placedLast(placedBySeq(own, without(entries, last)), last);
   for (;;) {
     const failing = entriesThatFail(ledger, authorized);
     const short = new Set(failing.filter(({ id }) => !ids.has(id)));
@@ -72,23 +92,40 @@ function withThoseThatReplay({ transactions, authorized, gaps }: RegisterState, 
   }
 }
 
-/** Restores each entry that was set aside and replays again, unless it was entered anew. */
-export const putAllBack: Command = (state) => {
-  const { waiting } = setAsideIn(state);
-  const itemIds = new Map(waiting.map(({ item, entry }) => [entry.id, item.id]));
-  const candidates = waiting.map(({ entry }) => entry).filter((entry) => !obstacleToRestoring(state, entry));
-  const ledger = withThoseThatReplay(state, candidates);
-  const restored = ledger.filter(({ id }) => itemIds.has(id));
-  if (restored.length === 0) return refuse({ rule: 'none-replays' });
+/** Each entry takes its old place, or else the last on its date, where it follows those that were entered again. */
+function withRestored({ transactions, authorized, gaps }: RegisterState, entries: Ledger): Ledger {
+  const lastDates = new Set(gaps.flatMap((gap) => gap.lastDates));
+  let ledger = withThoseThatReplay(transactions, entries, authorized, ({ date }) => lastDates.has(date));
+  for (;;) {
+    const present = new Set(ledger.map(({ id }) => id));
+    const rest = entries.filter(({ id }) => !present.has(id));
+    const next = rest.length > 0 ? withThoseThatReplay(ledger, rest, authorized, () => true) : ledger;
+    if (next.length === ledger.length) return ledger;
+    ledger = next;
+  }
+}
 
-  const outcome = pastEntryLimit(state, restored.length) || withLedger(state, ledger, restored);
-  const items = restored.map((after): Alteration => ({
-    kind: 'entry-restored',
-    after,
-    undoes: itemIds.get(after.id),
-  }));
-  return outcome.ok ? { ...outcome, logged: { items, covers: [] } } : outcome;
-};
+/** Restores each entry that was set aside and replays again. Those whose equal was entered since are optional. */
+export const putAllBack =
+  (includesEqual = false): Command =>
+  (state) => {
+    const waiting = includesEqual ? allSetAside(state) : setAsideIn(state).waiting;
+    const itemIds = new Map(waiting.map(({ item, entry }) => [entry.id, item.id]));
+    const candidates = waiting
+      .map(({ entry }) => entry)
+      .filter((entry) => !obstacleToRestoring(state, entry));
+    const ledger = withRestored(state, candidates);
+    const restored = ledger.filter(({ id }) => itemIds.has(id));
+    if (restored.length === 0) return refuse({ rule: 'none-replays' });
+
+    const outcome = pastEntryLimit(state, restored.length) || withLedger(state, ledger, restored);
+    const items = restored.map((after): Alteration => ({
+      kind: 'entry-restored',
+      after,
+      undoes: itemIds.get(after.id),
+    }));
+    return outcome.ok ? { ...outcome, logged: { items, covers: [] } } : outcome;
+  };
 
 /** Only the user can know that every lost transaction is there again. */
 export const callLedgerMended: Command = (state) => ({

@@ -12,3 +12,7 @@ export function lossesIn(recovered: Salvage['recovered'], collection: Collection
     return { collection, count, ...neighbours } as Loss;
   });
 }
+
+/** While the ledger has a gap, the entries that are set aside are in the log alone. */
+export const mayHoldEntries = ({ collection }: Loss, gaps: readonly unknown[]): boolean =>
+  collection === 'transactions' || collection === 'gaps' || (collection === 'corrections' && gaps.length > 0);

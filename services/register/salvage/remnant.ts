@@ -21,7 +21,7 @@ import { validPosition } from '../capTable/holdings';
 import { FIRST_COLLECTIONS } from '../open';
 import { inNameOrder, type Phone } from '../phone';
 import type { RegisterState } from '../state';
-import { lossesIn, type Loss } from './losses';
+import { lossesIn, mayHoldEntries, type Loss } from './losses';
 import { placeholdersFor } from './placeholders';
 
 export type Remnant = Readonly<{
@@ -77,9 +77,7 @@ export function remnantOf({ recovered, isLastChangeInDoubt, overwritten }: Salva
   const kept = records.transactions.filter((entry) => !followsLost(entry));
   const transactions = without(kept, entriesThatFail(kept, authorized));
   const failingEntries = without(records.transactions, transactions);
-  const hasGap =
-    failingEntries.length > 0 ||
-    losses.some(({ collection }) => collection === 'transactions' || collection === 'gaps');
+  const hasGap = failingEntries.length > 0 || losses.some((loss) => mayHoldEntries(loss, records.gaps));
   const gap = hasGap
     ? { id: phone.newId(), losses: [], lastDates: resumptions.map(({ date }) => date) }
     : undefined;

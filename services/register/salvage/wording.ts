@@ -2,7 +2,7 @@ import { formatCount, without, type Marks } from '@/services/rules';
 
 import { countOf, isolated, type Notation } from '../wording';
 import { COLLECTION_NAMES } from './failure';
-import type { Loss } from './losses';
+import { mayHoldEntries, type Loss } from './losses';
 import type { Remnant } from './remnant';
 
 const NOUNS = {
@@ -75,8 +75,12 @@ function allLosses({ losses, placeholders, failingEntries }: Remnant): Loss[] {
 
 export const describeLedgerLosses = (remnant: Remnant, notation: Notation): string[] =>
   allLosses(remnant)
-    .filter(({ collection }) => collection === 'transactions' || collection === 'gaps')
-    .map((loss) => describeLoss(loss, notation));
+    .filter((loss) => mayHoldEntries(loss, remnant.found.gaps))
+    .map((loss) =>
+      loss.collection === 'corrections'
+        ? 'Any transactions set aside in lost corrections'
+        : describeLoss(loss, notation),
+    );
 
 /** One line for each thing that is missing. */
 export function describeLosses(remnant: Remnant, notation: Notation): string[] {

@@ -5,7 +5,7 @@ import { openSample } from '@/tests/openSample';
 import { slowReplay } from '@/tests/oracle';
 import { buyback, company, distributionOf, issue, transactionsOf, transfer } from '@/tests/samples';
 
-import { mergeHolders } from '..';
+import { mergeHolders, saveCapital } from '..';
 import { describeMembership, statementFor } from './statement';
 
 const NAMES = ['A', 'B', 'C', 'D'];
@@ -194,4 +194,12 @@ test('a price of 0.0001 on the most shares is exact', async () => {
   const entries = [issue('2024-01-01', 'A', most, { pricePerShare: '0.0001', priceCurrency: 'USD' })];
   const { paidIn } = await statementOf({ capital: { authorizedCapital: String(most) }, entries }, YEAR);
   expect(paidIn).toEqual({ totals: [['USD', '900719925474.0991']], unpriced: 0 });
+});
+
+test('a capital that is changed, and changed back on the same day, shows no change', async () => {
+  const { register } = await openSample(company({}));
+  const { capital } = register.current();
+  await register.run(saveCapital({ ...capital, authorizedCapital: '60000' }, '2024-05-01'));
+  const { state } = await register.run(saveCapital(capital, '2024-05-01'));
+  expect(finished(statementFor(state, YEAR, TODAY)).capital.changes).toEqual([]);
 });

@@ -9,7 +9,6 @@ import {
   searchTerms,
   startReplay,
   totalsByCurrency,
-  without,
   type CapitalInPeriod,
   type CurrencyAmount,
   type Distribution,
@@ -58,6 +57,7 @@ export type Statement = Readonly<{
   paidOut: PriceTotals;
   capital: CapitalInPeriod;
   dividendsPaid: readonly CurrencyAmount[];
+  /** At the end of the period. */
   dividendsPayable: readonly CurrencyAmount[];
   /** Everyone who held shares or was paid in the period, by name. */
   lines: readonly StatementLine[];
@@ -85,8 +85,10 @@ export function* statementFor(state: RegisterState, period: Period, today: strin
   yield 0;
   const flows = flowsIn(transactions, period);
 
-  const declared = distributionsIn(state, period);
-  const paid = declared.filter((each) => !isPayable(each, today));
+  const paid = distributionsIn(state, period).filter((each) => !isPayable(each, today));
+  const payable = state.distributions.filter(
+    (each) => each.recordDate <= period.to && (isPayable(each, period.to) || isPayable(each, today)),
+  );
   const settled = asPayments(
     state,
     state.settlements.filter(({ date }) => isWithin(period, date)),
@@ -133,7 +135,7 @@ export function* statementFor(state: RegisterState, period: Period, today: strin
     paidOut: priceTotalsOf(lines.flatMap(({ buybacks }) => buybacks)),
     capital: capitalIn(state.capital!, period),
     dividendsPaid: totalsByCurrency([...poolsOf(paid), ...totalsOf(settled)]),
-    dividendsPayable: totalsByCurrency(poolsOf(without(declared, paid))),
+    dividendsPayable: totalsByCurrency(poolsOf(payable)),
     lines: lines.concat([...paymentsById.values()].map(lineOfDeleted)),
   };
 }

@@ -137,7 +137,7 @@ export function readEntryRow(line: Line, date: Reading<string> | undefined): Ent
   if (sides.lone) sides[type === 'buyback' ? 'from' : 'to'] = sides.lone;
   if (type && !line.isWaiting) checkSides(line, type, sides);
   if (line.take('shares', line.shares) === 0) line.refuse('shares', 'The quantity must be at least 1');
-  const price = line.price();
+  const price = line.price(day);
   const reference = line.text('reference');
   const value = {
     date: day ?? '',

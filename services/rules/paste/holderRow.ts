@@ -92,7 +92,7 @@ function readDetail(
 export function readHolderRow(line: Line, date: Reading<string> | undefined): HolderRecord {
   const { name, note } = chooseName(line);
   const nameMeaning = NAME_MEANINGS.find((meaning) => line.has(meaning)) ?? 'name';
-  const price = line.price();
+  const price = line.price(date?.ok ? date.value : undefined);
   const value = {
     name: line.identifier(nameMeaning, name, 'Name', LIMITS.nameLength) ?? '',
     registrationNumber: line.registrationNumber('registrationNumber'),

@@ -1,7 +1,6 @@
 export * from './asGuessed';
 export { samplesOf } from './columns';
 export type { EntryRecord, PastedEntry } from './entryRow';
-export * from './groups';
 export { columnName } from './headingRow';
 export type { HolderRecord, PastedHolder } from './holderRow';
 export type { Line, ListContext } from './line';

@@ -171,19 +171,31 @@ export class Line {
       : undefined;
   }
 
-  price(): Price | undefined {
+  private currencyOfPrice(cell: string, date?: string): string {
+    const { currency, currencyOn } = this.context.options;
+    const then = (date && currencyOn?.(date)) || currency;
+    if (then === currency || /\p{L}{2}|\p{Sc}/u.test(cell)) return currency;
+    const text = `Are these prices in ${then}, the currency of their day, or in ${currency}?`;
+    return this.ask({ text, choices: { [then]: `In ${then}`, [currency]: `In ${currency}` } }) ?? currency;
+  }
+
+  price(date?: string): Price | undefined {
     const cell = this.text('price');
     if (!cell) return undefined;
     const { currency, currencies = [currency], marks } = this.context.options;
     const named = this.text('currency').toUpperCase();
-    const code = !named || findCurrency(currency)?.signs.includes(named) ? currency : named;
+    const code = !named
+      ? this.currencyOfPrice(cell, date)
+      : findCurrency(currency)?.signs.includes(named)
+        ? currency
+        : named;
     if (!currencies.includes(code))
       return this.refuse(
         'currency',
         `Prices are pasted in ${currencies.join(' or ')}. Convert the price, or clear it`,
       );
     const { prices } = this.context;
-    const key = named ? `${named}\n${cell}` : cell;
+    const key = named || code !== currency ? `${named}\n${code}\n${cell}` : cell;
     if (!prices.has(key)) {
       const text = withoutExponent(cell, marks);
       prices.set(key, text.ok ? readPrice(text.value, code, named ? [] : currencies, marks) : text);

@@ -13,6 +13,8 @@ export type PasteOptions = Readonly<{
   currency: string;
   /** Those that a price can name. One that names none is in `currency`. */
   currencies?: readonly string[];
+  /** The company's on a past date. Where that is another, a bare price is asked about. */
+  currencyOn?(date: string): string;
   /** For a column of dates that does not settle the order itself. Without it, the order is asked. */
   dayFirst?: boolean;
   companyName?: string;

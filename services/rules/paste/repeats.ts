@@ -1,6 +1,6 @@
 // A holder who has several rows in one list.
 import { registrationKey } from '../holders/registrationNumber';
-import { groupedBy } from './groups';
+import { groupedBy } from '../groups';
 import { headingWords, VAGUE_NUMBER_HEADING } from './headings';
 import type { HolderRecord } from './holderRow';
 import type { ListContext } from './line';

@@ -1,7 +1,7 @@
 // A column that is not used may say that some rows do not count: a status, a class, a date of cancellation.
 import { comparable } from '../input/text';
 import { dateParts } from './dates';
-import { groupedBy } from './groups';
+import { groupedBy } from '../groups';
 import { columnName } from './headingRow';
 import { FIGURE_HEADING, headingWords, matchHeading, PERSONAL_HEADING, STATUS_HEADING } from './headings';
 import { saysEnded } from './labels';
