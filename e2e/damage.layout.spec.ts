@@ -1,4 +1,5 @@
 import { opensWithout, PAID } from '@/tests/damagedRegister';
+import * as steps from '@/tests/steps';
 
 import { checksLayout } from './layout';
 
@@ -24,7 +25,7 @@ checksLayout('damage', PAID, async (user, look) => {
   await look('holders');
   await user.taps('Ledger, 2');
   await look('ledger');
-  await user.taps('Dividends');
+  await user.taps('Dividends, 0');
   await look('empty');
   await user.taps('Back');
   await user.taps('Go on with what is left');
@@ -37,4 +38,13 @@ checksLayout('gap', { ...PAID, transactions: PAID.transactions.slice(1) }, async
   await look('register');
   await user.taps('Review what is missing');
   await look('mend');
+  await user.taps('Back');
+  await steps.records(user, 'Issue', { date: '2024-01-01', to: 'Ann', quantity: '10' });
+  await steps.records(user, 'Transfer', { date: '2024-02-01', from: 'Ann', to: 'Bo', quantity: '4' });
+  await user.sees(/^Saved: Transfer/);
+  await user.taps('Review what is missing');
+  await user.sees('You have since entered the equal of 1 of them');
+  await look('equal');
+  await user.taps('Missing ones: put all back');
+  await user.seesFacts({ 'Still set aside': '0' });
 });

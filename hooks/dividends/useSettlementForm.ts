@@ -10,6 +10,7 @@ import {
   describeBasis,
   describeDebts,
   describeOwed,
+  describeReturned,
   holderOfStatus,
   markReturned,
   nameAndNumber,
@@ -87,7 +88,10 @@ export function useSettlementForm({ navigation, route }: ScreenProps<'Settle'>):
             ? 'What came back is owed until you settle it.'
             : describeOwed(status.owed, distribution, marks),
         ]
-      : describeDebts([{ distribution, unsettled: review!.unsettled }], marks),
+      : [
+          ...describeDebts([{ distribution, unsettled: review!.unsettled }], marks),
+          ...describeReturned(state, distribution, review!, marks),
+        ],
     basis: returned ? undefined : describeBasis(distribution, review!, marks),
     save: () => form.submit(commandFor, { onDone }),
   };

@@ -65,6 +65,10 @@ test('a returned payment is owed until it is settled, and settlements go with th
   });
   await run(service.markReturned(id, 'Bob', 400, { date: '2025-02-01' }));
   expect(owed()).toEqual({ Bob: 400 });
+  const [[distribution, review]] = finished(service.reviewing(register.current()));
+  expect(service.describeReturned(register.current(), distribution, review, ENGLISH)).toEqual([
+    'This includes money that came back from 1 holder.',
+  ]);
   const postponed = await register.run(service.editDistribution(id, { paymentDate: '2025-02-02' }));
   expect(postponed.refusal.message).toBe('The payment date cannot be after the settlement of 2025-02-01');
   await run(service.settle(id, 'waived', { date: TODAY }, 'Bob'));

@@ -9,7 +9,7 @@ import {
 
 import type { RegisterState } from '../state';
 import { countOf, type Consequence } from '../wording';
-import type { PayoutStatus } from './reassess';
+import { byHolder, type PayoutStatus } from './reassess';
 import { settlementsOf, totalOwed, type Debts, type Review } from './review';
 
 const TIE_RULES = {
@@ -45,6 +45,21 @@ export function describeDebts(debts: readonly Debts[], marks: Marks): string[] {
       : [];
   });
   return unknown.length > 0 ? [...owed, `Not known for ${unknown.join(', ')}: open that on Dividends`] : owed;
+}
+
+/** A line, where what is unsettled includes payments that came back. */
+export function describeReturned(
+  state: RegisterState,
+  distribution: Distribution,
+  { unsettled }: Review,
+  marks: Marks,
+): string[] {
+  const returned = byHolder(
+    settlementsOf(state, distribution).filter(({ kind }) => kind === 'returned'),
+    state.shareholders,
+  );
+  const { length } = unsettled.filter(({ shareholderId, owed }) => owed > 0 && returned.has(shareholderId));
+  return length > 0 ? [`This includes money that came back from ${countOf(length, 'holder', marks)}.`] : [];
 }
 
 export const describeOwed = (owed: number, distribution: Distribution, marks: Marks): string =>

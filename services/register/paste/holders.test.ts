@@ -270,3 +270,30 @@ describe('a list that the clipboard cut', () => {
     expect(holders(`${whole}\nSubtotal\t\t\t1379700`).asks()).toHaveLength(1);
   });
 });
+
+test('subtotals that stand above their groups are asked about', async () => {
+  const { holders, capTable } = await registerToPasteInto();
+  const rows = 'Name,Shares\nNorth,70\nAnn Wu,40\nBo Diaz,30\nSouth,15\nCy Kent,9\nDi Lam,6\nTotal,85';
+  await holders(rows).answer('Is this row a total?', 'A total').answer('On what date', 'Today').save();
+  expect(Object.fromEntries(capTable())).toEqual({ 'Ann Wu': 40, 'Bo Diaz': 30, 'Cy Kent': 9, 'Di Lam': 6 });
+});
+
+test('a holder who equals the one other that counts is no total', async () => {
+  const { holders } = await registerToPasteInto();
+  const paste = holders('Name,Shares,Status\nAnn Wu,50,Active\nCy Kent,20,Cancelled\nBo Diaz,50,Active');
+  paste.answer('going by', 'Count', '“Active”').answer('going by', 'Leave out', '“Cancelled”');
+  expect(paste.answer('On what date', 'Today').asks()).toEqual([]);
+});
+
+test.each([
+  ['Name,Shares,Notes\nAnn Wu,9,Replaced by cert 3', 'Does this row count?'],
+  ['Name,Shares,Notes\nAnn Wu,9,not yet converted', 'Does this row count?'],
+  ['Name,Shares\nFounders,9', 'Is this a shareholder?'],
+  ['Name,Shares\nUnissued,9', 'Is this a shareholder?'],
+  ['Name,Shares\nActions autodétenues,9', 'own treasury?'],
+  ['Name;Vorname;Shares\nRoth;Ute;9\nLang;Kai;4', 'Is “Vorname” the column for “First name”?'],
+  ['Name,Shares,Price (cents)\nAnn Wu,9,150', 'Nothing is converted'],
+])('%j is held back with “%s”', async (text, words) => {
+  const asked = (await registerToPasteInto()).holders(text).open();
+  expect(asked.map((question) => `${question.text} ${question.advice}`).join()).toContain(words);
+});

@@ -61,6 +61,7 @@ function capTableItems({ state, changes, position, context }: PastePlan): Previe
         return {
           title: name,
           lines: [numberLabel(registrationNumber) + (party ? ' · new' : '')],
+          note: party && holder.notes,
           figure: beforeAndAfter(balanceOf(state.position, holder.id), shares, marks),
           caption: `${formatDecimal(formatPercentage(shares, position.outstanding), marks)}%`,
         };

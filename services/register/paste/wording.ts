@@ -18,6 +18,7 @@ export const ASIDE_NAMES = {
   heading: 'the heading',
   note: 'a note',
   total: 'a total',
+  subtotal: 'a subtotal',
   'past the end': 'past the end',
 } as const;
 const MOST_NAMED = 8;

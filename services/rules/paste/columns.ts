@@ -31,6 +31,7 @@ type Column = {
 };
 
 const SAMPLES = 20;
+const NOT_CONVERTED = 'Nothing is converted, so do that in your sheet first.';
 const SCALED = /\b0{3}s?\b|thousand|million|\blakh|\bcrore|\((k|m|mn)\)/i;
 const MINOR_UNITS = /\b(pence|cents?)\b|\([pc]\)/i;
 // A sign before a digit belongs to a par value, as in "Shares of £1".
@@ -61,13 +62,13 @@ function doubtAbout(meaning: Meaning, { heading, words }: Column, currency: stri
   const own = [currency, ...(findCurrency(currency)?.signs ?? [])];
   const marks = (heading.match(CURRENCY_MARKS) ?? []).filter((mark) => mark.length < 3 || findCurrency(mark));
   if (meaning === 'shares' && SCALED.test(heading))
-    return 'It may count in thousands or more, not in shares.';
+    return `It may count in thousands or more, not in shares. ${NOT_CONVERTED}`;
   if (meaning === 'shares' && (marks.length > 0 || /\bvalue\b/i.test(heading))) return 'It may hold money.';
   if (/^(from no|to no|no from|no to)$/.test(words))
     return 'It may number the shares, and not their holders.';
   if (meaning !== 'price') return undefined;
   if (marks.some((mark) => !own.includes(mark)) || MINOR_UNITS.test(heading))
-    return `It may not be in ${currency}.`;
+    return `It may not be in ${currency}, and 150 would be saved as ${currency} 150. ${NOT_CONVERTED}`;
   const mayBeSum = /paid|purchase|sale|total/.test(words) && !/per|share|unit/.test(words);
   return mayBeSum ? 'It may be the price of all the shares in its row.' : undefined;
 }
@@ -122,7 +123,8 @@ class ColumnGuess {
     const nameOf = ({ place }: Column): string => columnName(this.list, place);
     const isOne = candidates.length === 1 && !isNeeded;
     const text = `${isOne ? `Is “${nameOf(candidates[0])}” the column for` : 'Which column is'} “${MEANING_NAMES[meaning]}”?`;
-    const choices = Object.fromEntries(candidates.map((each) => [each.place, `Use “${nameOf(each)}”`]));
+    const how = advice?.endsWith(NOT_CONVERTED) ? ' unconverted' : '';
+    const choices = Object.fromEntries(candidates.map((each) => [each.place, `Use “${nameOf(each)}”${how}`]));
     if (!isNeeded) choices.none = isOne ? 'Do not use it' : 'None of them';
     const describe = (): string =>
       candidates.map((each) => `${nameOf(each)}: ${describeCells(each.samples.slice(0, 3))}`).join('\n') ||
@@ -174,6 +176,25 @@ const mayCountShares = ({ words, samples }: Column): boolean =>
 
 function completeHolderColumns(guess: ColumnGuess, { rows, chosenMeanings }: PastedList): void {
   if (!guess.has(...NAME_MEANINGS)) guess.require('name', isName);
+  // Single words may be surnames, with the first names beside them under a heading that is not known.
+  const surnames = guess.columns.find(
+    (each) => each.meaning === 'name' && mostly(each, (cell) => !cell.includes(' ')),
+  );
+  if (surnames && !guess.has('firstName', 'lastName')) {
+    const isBeside = ({ place }: Column): boolean => Math.abs(place - surnames.place) === 1;
+    const varies = ({ samples }: Column): boolean =>
+      2 * new Set(samples).size > Math.max(2, surnames.samples.length);
+    guess.ask(
+      'firstName',
+      guess.spare(
+        (each) =>
+          isBeside(each) &&
+          varies(each) &&
+          !STATUS_HEADING.test(each.words) &&
+          mostly(each, (cell) => /^\p{L}[\p{L}.-]*$/u.test(cell)),
+      ),
+    );
+  }
   if (guess.has('shares')) return;
   // Alone, "Number" counts shares if its figures are grouped or added up.
   const count = guess.columns.find(

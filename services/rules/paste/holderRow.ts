@@ -2,7 +2,7 @@ import { shareholderReaders, type ShareholderDetails } from '../holders/fields';
 import type { Reading, Texts } from '../input';
 import { comparable } from '../input/text';
 import { LIMITS } from '../limits';
-import { isNotHeld, mayBeTotalLabel, namesCompany } from './labels';
+import { isNotHeld, isSectionTitle, mayBeTotalLabel, mentionsTreasury, namesCompany } from './labels';
 import { Line } from './line';
 import { NAME_MEANINGS } from './meanings';
 import { isAlike } from './names';
@@ -74,9 +74,10 @@ export function chooseName(line: Line): { name: string; note?: string } {
 
 /** Asks about a name that may be no holder's. Gives whether it is treasury. */
 function askAboutName(line: Line, name: string): boolean {
-  if (/treasury|^own shares/i.test(name) || namesCompany(name) || line.context.isLikeCompany(name))
+  if (mentionsTreasury(name) || (namesCompany(name) && !isNotHeld(name)) || line.context.isLikeCompany(name))
     return line.ask(MAY_BE_TREASURY) !== KEEP;
-  if (isNotHeld(name) || (/total/i.test(name) && mayBeTotalLabel(name))) line.ask(NOT_HELD);
+  if (isNotHeld(name) || isSectionTitle(name) || (/total/i.test(name) && mayBeTotalLabel(name)))
+    line.ask(NOT_HELD);
   else if (/^\d[\d\s.,/-]*$/.test(name)) line.ask(NUMBER_AS_NAME);
   return false;
 }

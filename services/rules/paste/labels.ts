@@ -43,6 +43,8 @@ const NOT_HOLDERS = [
 ];
 const TREASURY =
   /^(the |held |in |company )*treasury( shares| stock)?$|^own shares$|[(-] ?(held )?(in )?treasury( shares| stock)?\)?$/i;
+const OWN_SHARES =
+  /treasury|^own shares|auto-?d[ée]ten|actions propres|eigene? (aktien|anteile|aandelen)|autocartera|acciones propias|azioni proprie|egn[ae] ak[ts]|自己株/i;
 const COMPANY =
   /^\(?(the )?(company|society|co-?op(erative)?|corporation|issuer|unissued|allotment|(new|original) (issue|issuance|shares))( shares| stock)?\)?$/i;
 const NO_NAME =
@@ -66,6 +68,8 @@ export const isNote = (cell: string): boolean =>
   NOTE_STARTS.some((start) => start.test(cell)) || isSectionTitle(cell);
 
 export const namesTreasury = (name: string): boolean => TREASURY.test(name);
+
+export const mentionsTreasury = (name: string): boolean => OWN_SHARES.test(name);
 
 /** A word that stands for the company, as a party. */
 export const namesCompany = (name: string): boolean => COMPANY.test(name);

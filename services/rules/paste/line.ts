@@ -17,7 +17,7 @@ import { describeSheetRow, excerpt, isBlank, type SheetRow } from './sheet';
 type RowProblem = Readonly<{ column?: number; cause: string }>;
 
 /** Why a row is no record. */
-export type Aside = 'title' | 'heading' | 'note' | 'total' | 'past the end';
+export type Aside = 'title' | 'heading' | 'note' | 'total' | 'subtotal' | 'past the end';
 
 export type ListContext = Readonly<{
   list: PastedList;

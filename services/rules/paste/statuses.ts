@@ -1,7 +1,7 @@
 // A column that is not used may say that some rows do not count: a status, a class, a date of cancellation.
+import { groupedBy } from '../groups';
 import { comparable } from '../input/text';
 import { dateParts } from './dates';
-import { groupedBy } from '../groups';
 import { columnName } from './headingRow';
 import { FIGURE_HEADING, headingWords, matchHeading, PERSONAL_HEADING, STATUS_HEADING } from './headings';
 import { saysEnded } from './labels';
@@ -16,6 +16,9 @@ const FIGURE_OR_CODE = /^\S*[\d@]\S*$|^\P{L}+$|^[A-Z]{3} [\d.,]+$/u;
 // As in "Replaced by certificate".
 const LATER_EVENT = /\b(by|new|replac\w+|date|year)\b/;
 const GONE = /\b(sold|transferred|redeemed|repurchased|bought back|prefer(red|ence)|options?)\b/i;
+
+const NOT_DONE =
+  /\b(not (yet|complete|proceed\w*|paid|taken|valid|\w+ed)|did ?n[o'’]t|no longer|to be \w+ed|refused|declined|error|mistake|duplicate|awaiting|proposed|promised|planned|provisional|conditional|subject to|replaced|superseded|withdrew|repaid|refunded|convertible|unvested|ignore)\b/i;
 
 const SAYS_ENDED: Topic = {
   text: 'Does this row count? One of its cells suggests that it may not.',
@@ -86,7 +89,8 @@ export function askWhichRowsCount(context: ListContext, records: readonly Line[]
       const cell = line.cells[column] ?? '';
       // "Left Bank Ltd" is a name and "Former Mill" an address, but a column "State" can hold a status.
       if (meaning === 'name' ? !cell.includes('(') : meaning === 'address' && cell.includes(' ')) continue;
-      if (line.isLeftOut || !(saysEnded(cell) || (isHolders && GONE.test(cell)))) continue;
+      if (line.isLeftOut || !(saysEnded(cell) || NOT_DONE.test(cell) || (isHolders && GONE.test(cell))))
+        continue;
       line.ask(SAYS_ENDED, { describe: () => `“${excerpt(cell)}”\n${describeSheetRow(line.row)}` });
     }
   });

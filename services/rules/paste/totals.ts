@@ -9,13 +9,17 @@ import { KEEP, type Topic } from './questions';
 class Sum {
   rows = 0;
   pasted = 0;
+  takenRows = 0;
   taken = 0;
 
   add(line: Line): void {
     const shares = line.count();
-    if (shares !== 0) this.rows++;
+    if (shares === 0) return;
+    this.rows++;
     this.pasted += shares;
-    if (!line.isLeftOut) this.taken += shares;
+    if (line.isLeftOut) return;
+    this.takenRows++;
+    this.taken += shares;
   }
 
   is(total: number): boolean {
@@ -40,13 +44,35 @@ const MAY_BE_TOTAL: Topic = {
 
 function mayBeTotal(line: Line, sum: Sum): boolean {
   if (sum.rows === 0 || !sum.is(line.count())) return false;
-  if (line.context.list.kind === 'entries') return sum.rows > 1 && !line.text('from') && !line.text('type');
+  const isOfSeveral = (line.count() === sum.pasted ? sum.rows : sum.takenRows) > 1;
+  if (line.context.list.kind === 'entries') return isOfSeveral && !line.text('from') && !line.text('type');
   const { person, organization } = namesIn(line);
-  return sum.rows > 1 || !(person || organization) || mayBeTotalLabel(person);
+  return isOfSeveral || !(person || organization) || mayBeTotalLabel(person);
+}
+
+/** Where a list falls wholly into groups that each stand beneath their sum, as in a pivot table: those sums. */
+function groupHeads(lines: readonly Line[]): ReadonlySet<Line> {
+  const heads = new Set<Line>();
+  let [left, members, groupsOfSeveral] = [0, 0, 0];
+  for (let index = 0; index < lines.length && left >= 0; index++) {
+    const line = lines[index];
+    if (line.aside || line.count() <= 0 || line.context.list.kind === 'entries') continue;
+    if (left === 0) {
+      heads.add(line);
+      [left, members] = [line.count(), 0];
+    } else {
+      left -= line.count();
+      if (++members === 2) groupsOfSeveral++;
+    }
+  }
+  return left === 0 && groupsOfSeveral > 1 ? heads : new Set();
 }
 
 /** Finds the labelled totals, and asks about each other row that equals a sum. */
 export function findTotals(lines: readonly Line[]): ListTotal[] {
+  groupHeads(lines).forEach((line) => {
+    if (line.isRecord() && !line.isKept && line.ask(MAY_BE_TOTAL) !== KEEP) line.aside = 'subtotal';
+  });
   const whole = new Sum();
   lines.forEach((line) => line.aside || whole.add(line));
   // A total of all the rows shows that none of them is a total itself.
