@@ -38,6 +38,9 @@ export function differenceBetween<Item extends Identified>(
         i++;
         j++;
       } while (i < beforeCount && before[i] === after[j]);
+    } else if (before[i]?.id === after[j]?.id) {
+      gone.set(before[i].id, before[i++]);
+      come.push(after[j++]);
     } else if (j === afterCount || (i < beforeCount && compare(before[i], after[j]) <= 0)) {
       gone.set(before[i].id, before[i++]);
     } else {

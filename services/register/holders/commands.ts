@@ -92,14 +92,14 @@ export function editHolders(edits: readonly (Partial<HolderInput> & { id: string
     for (let index = 0; index < edits.length; index++) {
       const existing = holderById(state.shareholders, edits[index].id);
       if (!existing) return { ...refuse({ rule: 'not-found' }), index };
-      const checked = readHolder(Object.assign({ ...existing }, edits[index]));
+      const checked = readHolder(Object.assign({}, existing, edits[index]));
       if (!checked.ok) return { ...refuseField(checked.field, checked), index };
       const key = registrationKey(checked.value.registrationNumber);
       const owner = byNumber.get(key) ?? holderWithNumberKey(state.shareholders, key);
       if (owner && owner !== existing) return { ...refuse({ rule: 'number-taken', holder: owner }), index };
       byNumber.set(
         key,
-        withFormerNumber(Object.assign({ ...existing }, checked.value), existing.registrationNumber),
+        withFormerNumber(Object.assign({}, existing, checked.value), existing.registrationNumber),
       );
     }
     return withHolders(state, [...byNumber.values()], phone);
