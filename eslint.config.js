@@ -51,6 +51,8 @@ const NOT_IN_HERMES_INTL = [
 module.exports = defineConfig([
   { ignores: ['dist', 'dist-native', 'android', 'ios', '.expo', 'test-results', 'bench/.build'] },
   expo,
+  // Parsing every library for its exports takes half of the run, and tsc checks those.
+  { settings: { 'import/ignore': ['node_modules'] } },
   {
     files: ['services/{rules,register}/**'],
     ignores: TESTS,

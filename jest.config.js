@@ -12,10 +12,26 @@ const PLAIN_TYPESCRIPT = {
   plugins: ['@babel/plugin-transform-modules-commonjs'],
 };
 
+// Jest's sandbox makes each use of a global slow, unless it is handed to the module.
+const sandboxInjectedGlobals = [
+  'Array',
+  'JSON',
+  'Map',
+  'Math',
+  'Number',
+  'Object',
+  'Set',
+  'String',
+  'Symbol',
+  'Error',
+  'Boolean',
+];
+
 const inRoot = (pattern) => `<rootDir>/${pattern}`;
 
 const phone = (platform, tests) => ({
   displayName: platform,
+  sandboxInjectedGlobals,
   preset: `jest-expo/${platform}`,
   testMatch: tests.map(inRoot),
   testEnvironment: './tests/environment.js',
@@ -26,9 +42,11 @@ const phone = (platform, tests) => ({
 module.exports = {
   testTimeout: 60_000,
   maxWorkers: '100%',
+  testSequencer: './tests/sequencer.js',
   projects: [
     {
       displayName: 'node',
+      sandboxInjectedGlobals,
       testMatch: ['services/**/*.test.ts', 'tests/*.test.ts'].map(inRoot),
       transform: { '\\.[jt]s$': ['babel-jest', PLAIN_TYPESCRIPT] },
       transformIgnorePatterns: ['/node_modules/(?!quickselect)'],

@@ -20,7 +20,14 @@ export default defineConfig({
   },
   webServer: { command: `npm run expo -- serve --port ${PORT}`, port: PORT },
   projects: [
-    { name: 'tests', testMatch: ['e2e/*.spec.ts', 'tests/journeys/*.ts'] },
+    {
+      name: 'tests',
+      testMatch: ['e2e/*.spec.ts', 'tests/journeys/*.ts'],
+      // A test's page is gone before optimizing its code pays.
+      use: {
+        launchOptions: { ...launchOptions, args: [...launchOptions.args, '--js-flags=--no-maglev --no-opt'] },
+      },
+    },
     { name: 'pictures', testMatch: 'scripts/*.shot.ts' },
     { name: 'bench', testMatch: 'bench/*.spec.ts', timeout: 1_800_000 },
   ],

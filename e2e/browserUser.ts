@@ -150,7 +150,11 @@ function createUser(browser, contextOptions, problems) {
         .poll(async () => Object.fromEntries((await lines('fact')).map((fact) => fact.split(' | '))))
         .toMatchObject(facts),
     async findsNoViolation() {
-      const { violations } = await new AxeBuilder({ page }).analyze();
+      // The app has no frames, so axe needs no second page to join their results in.
+      const { violations } = await new AxeBuilder({ page })
+        .setLegacyMode()
+        .options({ resultTypes: ['violations'] })
+        .analyze();
       expect
         .soft(violations.map(({ id, nodes }) => [id, nodes.map((node) => node.html.slice(0, 200))]))
         .toEqual([]);
