@@ -12,6 +12,9 @@ import { withScreenState } from './ScreenState';
 
 const Tab = createBottomTabNavigator();
 
+// These tests also work outside `act`, where React leaves transitions waiting while it draws what is urgent.
+beforeEach(() => void jest.replaceProperty(globalThis, 'IS_REACT_ACT_ENVIRONMENT', false));
+
 /** Two tabs that note each time they are drawn, and from how many holders. */
 async function twoTabs() {
   const { register } = await openSample(company({ holders: ['A'] }));
@@ -51,15 +54,14 @@ test('a change is drawn on the screen in sight, and then on the others', async (
 
 test('however quickly saves and tabs follow each other, no screen in sight is behind, and none goes back', async () => {
   const { navigation, drawn, add } = await twoTabs();
-  // Outside `act`, React leaves transitions waiting while it draws what is urgent.
-  jest.replaceProperty(globalThis, 'IS_REACT_ACT_ENVIRONMENT', false);
+
   for (const [index, name] of ['Second', 'First', 'Second', 'First'].entries()) {
     await add(`Holder ${index}`);
     for (let turn = 0; turn < 10; turn++) await Promise.resolve();
     navigation.navigate(name);
     for (let turn = 0; turn < 10; turn++) await Promise.resolve();
   }
-  jest.restoreAllMocks();
+
   await act(() => new Promise((resolve) => setTimeout(resolve, 50)));
 
   expect(drawn.filter(({ isInSight, holders, latest }) => isInSight && holders !== latest)).toEqual([]);

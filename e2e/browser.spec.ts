@@ -97,7 +97,7 @@ test('holders can be typed in one after another, key by key', async ({ user }) =
     await expect(user.input('Name')).toBeFocused();
     await user.page.keyboard.type(`Holder ${number}\n`);
     await expect(user.input('Registration number')).toBeFocused();
-    await user.page.keyboard.type(number);
+    await user.typesOverSelection('Registration number', number);
     await user.taps('Save and add another');
     await user.sees(`Added Holder ${number} (${number})`);
   }

@@ -132,6 +132,13 @@ function createUser(browser, contextOptions, problems) {
       }).toPass({ intervals: [0] }),
     scrollsToEnd: () => list().evaluate((element) => (element.scrollTop = element.scrollHeight)),
     types: (label, value) => input(label).fill(value),
+    /** A field selects its text a tick after it gets the focus. */
+    async typesOverSelection(label, value) {
+      await expect
+        .poll(() => input(label).evaluate((field) => field.selectionEnd - field.selectionStart))
+        .toBeGreaterThan(0);
+      await page.keyboard.type(value);
+    },
     picksDate: (label, date) => input(label).fill(date),
 
     sees: (shown) => expect(text(shown).first()).toBeVisible(),

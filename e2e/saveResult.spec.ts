@@ -105,9 +105,7 @@ test('what was saved is said where it covers no control, and an edit’s reason 
 test('typing replaces the offered number', async ({ user }) => {
   await user.starts(company(), SMALL_PHONE);
   await steps.opensHolderForm(user);
-  const field = user.input('Registration number');
-  await field.click();
-  await expect.poll(() => field.evaluate((input) => input.selectionEnd - input.selectionStart)).toBe(4);
-  await user.page.keyboard.type('M7');
+  await user.input('Registration number').click();
+  await user.typesOverSelection('Registration number', 'M7');
   await user.seesValue('Registration number', 'M7');
 });
