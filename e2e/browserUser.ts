@@ -1,6 +1,6 @@
 // A user of the web build. tests/phoneUser.tsx offers the same steps under Jest.
-import { AxeBuilder } from '@axe-core/playwright';
 import { test as base, expect } from '@playwright/test';
+import { source as axeSource } from 'axe-core';
 
 import { diskWith, FakeStorage, repositoryOn } from '@/tests/fakeStorage';
 
@@ -157,11 +157,10 @@ function createUser(browser, contextOptions, problems) {
         .poll(async () => Object.fromEntries((await lines('fact')).map((fact) => fact.split(' | '))))
         .toMatchObject(facts),
     async findsNoViolation() {
-      // The app has no frames, so axe needs no second page to join their results in.
-      const { violations } = await new AxeBuilder({ page })
-        .setLegacyMode()
-        .options({ resultTypes: ['violations'] })
-        .analyze();
+      if (await page.evaluate(() => !window.axe)) await page.evaluate(axeSource);
+      const violations = await page.evaluate(
+        async () => (await window.axe.run({ resultTypes: ['violations'] })).violations,
+      );
       expect
         .soft(violations.map(({ id, nodes }) => [id, nodes.map((node) => node.html.slice(0, 200))]))
         .toEqual([]);
