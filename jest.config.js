@@ -42,6 +42,8 @@ const phone = (platform, tests) => ({
 module.exports = {
   testTimeout: 60_000,
   maxWorkers: '100%',
+  // A worker ends with up to 2 GB to free, which can take longer than the default half second.
+  workerGracefulExitTimeout: 5000,
   testSequencer: './tests/sequencer.js',
   projects: [
     {
