@@ -1,4 +1,10 @@
-import { comparable, registrationKey, type HolderIdentity, type Shareholder } from '@/services/rules';
+import {
+  comparable,
+  groupedBy,
+  registrationKey,
+  type HolderIdentity,
+  type Shareholder,
+} from '@/services/rules';
 
 import { cachedBy } from '../cached';
 import type { Holders, RegisterState } from '../state';
@@ -13,16 +19,7 @@ function indexBy(keyOf: (holder: Shareholder) => string): (holders: Holders) => 
 
 const holdersById = indexBy((holder) => holder.id);
 const holdersByNumber = indexBy((holder) => registrationKey(holder.registrationNumber));
-const namesakesByName = cachedBy((holders: Holders) => {
-  const groups = new Map<string, Shareholder[]>();
-  holders.forEach((holder) => {
-    const key = comparable(holder.name);
-    const group = groups.get(key);
-    if (group) group.push(holder);
-    else groups.set(key, [holder]);
-  });
-  return groups;
-});
+const namesakesByName = cachedBy((holders: Holders) => groupedBy(holders, ({ name }) => comparable(name)));
 export const survivorsByMergedId = cachedBy((holders: Holders) => {
   const survivors = new Map<string, string>();
   holders.forEach(({ id, mergedIds }) => mergedIds?.forEach((mergedId) => survivors.set(mergedId, id)));
