@@ -15,12 +15,30 @@ const LAYERS = [
   'services/storage',
   'services/rules',
 ];
+// The register's folders, bottom to top. A folder imports only from those before it.
+const SUBJECTS = [
+  'base',
+  'holders',
+  'capital',
+  'ledger',
+  'dividends',
+  'batches',
+  'corrections',
+  'paste',
+  'statement',
+  'open',
+  'recovery',
+];
 const PLATFORM = ['react', 'react-*', 'expo', 'expo-*', '@expo/*', '@react-*/*'];
 
 const zones = [
   ...LAYERS.map((layer, index) => ({
     target: `./${layer}`,
     from: ['tests', ...LAYERS.slice(0, index)].map((above) => `./${above}`),
+  })),
+  ...SUBJECTS.map((subject, index) => ({
+    target: `./services/register/${subject}`,
+    from: ['index.ts', ...SUBJECTS.slice(index + 1)].map((above) => `./services/register/${above}`),
   })),
   { target: './services', from: './theme' },
   { target: './services/rules/money', from: './services/rules/input' },

@@ -11,27 +11,27 @@ import { TapGuardHost } from '@/components/base/TapShield';
 import { MarksHost } from '@/contexts/MarksContext';
 import { RegisterContext } from '@/contexts/RegisterContext';
 import { ToastHost } from '@/contexts/Toast';
-import { useOpening } from '@/hooks/salvage/useOpening';
+import { useOpening } from '@/hooks/recovery/useOpening';
 import { describeOpenFailure } from '@/services/register';
 import type { Repository } from '@/services/storage';
 import { palette } from '@/theme';
 
 import { Navigator } from './Navigator';
-import { FailureScreen } from './salvage/FailureScreen';
-import { OpeningScreen } from './salvage/OpeningScreen';
-import { SalvagedRegister } from './salvage/SalvagedRegister';
+import { FailureScreen } from './recovery/FailureScreen';
+import { OpeningScreen } from './recovery/OpeningScreen';
+import { SalvagedRegister } from './recovery/SalvagedRegister';
 
 type Props = { repository: Repository };
 
 function OpenedRegister({ repository }: Props): ReactElement {
-  const { reading, opening, salvaged, failedRetries, retry, salvage } = useOpening(repository);
+  const { opening, salvaged, failedRetries, retry, salvage } = useOpening(repository);
   if (salvaged)
     return (
       <ConfirmHost>
         <SalvagedRegister salvaged={salvaged} onReopen={retry} />
       </ConfirmHost>
     );
-  if (!opening) return <OpeningScreen reading={reading} />;
+  if (!opening) return <OpeningScreen />;
   if (!opening.ok) {
     const onSalvage = opening.problem === 'unreadable' ? salvage : undefined;
     return (

@@ -1,25 +1,20 @@
 import { DefaultTheme, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useSyncExternalStore, type ReactElement } from 'react';
+import { useSyncExternalStore, type ComponentType, type ReactElement } from 'react';
 
-import { LossBanner } from '@/components/salvage/LossBanner';
+import { LossBanner } from '@/components/recovery/LossBanner';
 import { useRegister } from '@/contexts/RegisterContext';
 import type { Routes } from '@/navigation/routes';
 import { summarizeLosses } from '@/services/register';
 import { palette } from '@/theme';
 
+import { IssueToAllScreen } from './batches/IssueToAllScreen';
 import { CapitalSettingsScreen } from './capital/CapitalSettingsScreen';
 import { CurrencyPickerScreen } from './capital/CurrencyPickerScreen';
 import { EarlierCapitalScreen } from './capital/EarlierCapitalScreen';
 import { CorrectionDetailScreen } from './corrections/CorrectionDetailScreen';
 import { CorrectionsScreen } from './corrections/CorrectionsScreen';
-import { DistributionFormScreen } from './dividends/DistributionFormScreen';
-import { NewDistributionScreen } from './dividends/NewDistributionScreen';
-import { OwedScreen } from './dividends/OwedScreen';
-import { PayoutScreen } from './dividends/PayoutScreen';
-import { PreviewedPayoutScreen } from './dividends/PreviewedPayoutScreen';
-import { SettleScreen } from './dividends/SettleScreen';
-import { IssueToAllScreen } from './entitlements/IssueToAllScreen';
+import { DIVIDEND_SCREENS } from './dividends/screens';
 import { MergeHolderScreen } from './holders/MergeHolderScreen';
 import { ShareholderDetailScreen } from './holders/ShareholderDetailScreen';
 import { ShareholderFormScreen } from './holders/ShareholderFormScreen';
@@ -27,8 +22,7 @@ import { HolderPickerScreen } from './ledger/HolderPickerScreen';
 import { TransactionDetailScreen } from './ledger/TransactionDetailScreen';
 import { TransactionFormScreen } from './ledger/TransactionFormScreen';
 import { PasteScreen } from './paste/PasteScreen';
-import { LedgerGapScreen } from './salvage/LedgerGapScreen';
-import { ReadOnlyScreen } from './salvage/ReadOnlyScreen';
+import { LedgerGapScreen } from './recovery/LedgerGapScreen';
 import { withScreenState } from './ScreenState';
 import { StatementScreen } from './statement/StatementScreen';
 import { Tabs } from './Tabs';
@@ -47,12 +41,11 @@ const THEME = {
 };
 
 export function Navigator(): ReactElement {
-  const { subscribe, current, lost } = useRegister();
+  const { subscribe, current } = useRegister();
   const hasCapital = useSyncExternalStore(subscribe, () => current().capital !== undefined);
 
   const gaps = useSyncExternalStore(subscribe, () => current().gaps);
   const container = useNavigationContainerRef<Routes>();
-  const form = <Screen,>(screen: Screen): Screen | typeof ReadOnlyScreen => (lost ? ReadOnlyScreen : screen);
 
   const missing = summarizeLosses(gaps.flatMap(({ losses }) => losses));
   return (
@@ -66,22 +59,19 @@ export function Navigator(): ReactElement {
             <>
               <Stack.Screen name="Tabs" component={Tabs} />
               <Stack.Screen name="ShareholderDetail" component={ShareholderDetailScreen} />
-              <Stack.Screen name="ShareholderForm" component={form(ShareholderFormScreen)} />
+              <Stack.Screen name="ShareholderForm" component={ShareholderFormScreen} />
               <Stack.Screen name="HolderPicker" component={HolderPickerScreen} />
               <Stack.Screen name="TransactionDetail" component={TransactionDetailScreen} />
-              <Stack.Screen name="TransactionForm" component={form(TransactionFormScreen)} />
-              <Stack.Screen name="NewDistribution" component={form(NewDistributionScreen)} />
-              <Stack.Screen name="PreviewedPayout" component={PreviewedPayoutScreen} />
-              <Stack.Screen name="DistributionForm" component={form(DistributionFormScreen)} />
-              <Stack.Screen name="Payout" component={PayoutScreen} />
-              <Stack.Screen name="Settle" component={form(SettleScreen)} />
-              <Stack.Screen name="Owed" component={OwedScreen} />
-              <Stack.Screen name="EarlierCapital" component={form(EarlierCapitalScreen)} />
+              <Stack.Screen name="TransactionForm" component={TransactionFormScreen} />
+              {DIVIDEND_SCREENS.map(([name, screen]) => (
+                <Stack.Screen key={name} name={name} component={screen as ComponentType} />
+              ))}
+              <Stack.Screen name="EarlierCapital" component={EarlierCapitalScreen} />
               <Stack.Screen name="Corrections" component={CorrectionsScreen} />
               <Stack.Screen name="CorrectionDetail" component={CorrectionDetailScreen} />
-              <Stack.Screen name="IssueToAll" component={form(IssueToAllScreen)} />
-              <Stack.Screen name="MergeHolder" component={form(MergeHolderScreen)} />
-              <Stack.Screen name="Paste" component={form(PasteScreen)} />
+              <Stack.Screen name="IssueToAll" component={IssueToAllScreen} />
+              <Stack.Screen name="MergeHolder" component={MergeHolderScreen} />
+              <Stack.Screen name="Paste" component={PasteScreen} />
               <Stack.Screen name="LedgerGap" component={LedgerGapScreen} />
               <Stack.Screen name="Statement" component={StatementScreen} />
             </>
@@ -90,7 +80,7 @@ export function Navigator(): ReactElement {
           <Stack.Screen
             name="CapitalSettings"
             navigationKey={hasCapital ? 'later' : 'first'}
-            component={form(CapitalSettingsScreen)}
+            component={CapitalSettingsScreen}
           />
           <Stack.Screen name="CurrencyPicker" component={CurrencyPickerScreen} />
         </Stack.Navigator>

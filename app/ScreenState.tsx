@@ -1,22 +1,10 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { Suspense, useDeferredValue, useState, useSyncExternalStore, type ReactElement } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useDeferredValue, useState, useSyncExternalStore, type ReactElement } from 'react';
 
-import { Page } from '@/components/base/Page';
-import { Spinner } from '@/components/base/Spinner';
 import { ScreenStateContext, useRegister } from '@/contexts/RegisterContext';
 import { useGuarded } from '@/contexts/TapGuard';
 
 type Props = { children: ReactElement };
-
-function ReadingHistory(): ReactElement {
-  const navigation = useNavigation();
-  const inTab = navigation.getParent() !== undefined;
-  return (
-    <Page scrolls inTab={inTab} title="One moment" onBack={inTab ? undefined : navigation.goBack}>
-      <Spinner label="Reading dividends and corrections…" />
-    </Page>
-  );
-}
 
 /**
  * The screen in sight has the register's latest state, and the others follow once that has been drawn.
@@ -31,11 +19,7 @@ function ScreenState({ children }: Props): ReactElement {
   const [shown, setShown] = useState(latest);
   if ((isFocused || isItsTurn) && !isSaving && shown !== latest) setShown(latest);
 
-  return (
-    <ScreenStateContext value={shown}>
-      <Suspense fallback={<ReadingHistory />}>{children}</Suspense>
-    </ScreenStateContext>
-  );
+  return <ScreenStateContext value={shown}>{children}</ScreenStateContext>;
 }
 
 /** A navigator's `screenLayout`. */

@@ -5,12 +5,20 @@ import { usableMarks, type Marks } from '@/services/rules';
 
 const MarksContext = createContext<Marks | undefined>(undefined);
 
-/** Asks the phone for its number marks once for the whole app, since every row needs them. */
+function putsMonthFirst(languageTag: string): boolean {
+  const numbers = { day: 'numeric', month: 'numeric', calendar: 'gregory', numberingSystem: 'latn' } as const;
+  return /11\D+22/.test(new Intl.DateTimeFormat(languageTag, numbers).format(new Date(2000, 10, 22, 12)));
+}
+
+/** Asks the phone how it writes figures and dates once for the whole app, since every row needs them. */
 export function MarksHost({ children }: { children: ReactNode }): ReactElement {
-  const [{ decimalSeparator, digitGroupingSeparator, regionCode }] = useLocales();
+  const [{ decimalSeparator, digitGroupingSeparator, regionCode, languageTag }] = useLocales();
   const marks = useMemo(
-    () => usableMarks(decimalSeparator, digitGroupingSeparator, regionCode),
-    [decimalSeparator, digitGroupingSeparator, regionCode],
+    () => ({
+      ...usableMarks(decimalSeparator, digitGroupingSeparator, regionCode),
+      monthFirst: putsMonthFirst(languageTag),
+    }),
+    [decimalSeparator, digitGroupingSeparator, regionCode, languageTag],
   );
   return <MarksContext value={marks}>{children}</MarksContext>;
 }

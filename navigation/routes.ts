@@ -1,10 +1,11 @@
 import type { NavigationProp } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-import type { Declaration } from '@/services/register';
-import type { Derivation, Party, PayoutLine, TransactionType } from '@/services/rules';
+import type { Party, TransactionType } from '@/services/rules';
 
-export type Routes = {
+import type { DividendRoutes } from './dividendRoutes';
+
+export type Routes = DividendRoutes & {
   Tabs: undefined;
   /** `asCorrection`: the figures were too small for the records being entered, so they were probably mistyped. */
   CapitalSettings: { asCorrection?: boolean; picked?: { currency: string } } | undefined;
@@ -19,18 +20,10 @@ export type Routes = {
   TransactionForm:
     | { id?: string; type?: TransactionType; holderId?: string; picked?: { party: Party; holderId: string } }
     | undefined;
-  NewDistribution: undefined;
-  PreviewedPayout: { line: PayoutLine; terms: Declaration; derivation: Derivation };
-  DistributionForm: { id: string };
-  /** `shareholderId` is as the line has it, which may be from before a merge. */
-  Payout: { distributionId: string; shareholderId: string };
-  /** Without a holder, all differences. `returned`: the amount, in minor units, of a payment that came back. */
-  Settle: { distributionId: string; shareholderId?: string; returned?: number };
-  Owed: undefined;
   /** `id` is the duplicate. */
   MergeHolder: { id: string };
-  /** `recordId` narrows the log to one record. */
-  Corrections: { recordId?: string } | undefined;
+  /** `recordId` narrows the log to one record, and `pasteId` to one paste. */
+  Corrections: { recordId?: string; pasteId?: string } | undefined;
   CorrectionDetail: { id: string };
   Paste: { kind: 'holders' | 'entries' };
   IssueToAll: { date?: string } | undefined;

@@ -3,7 +3,7 @@ import { createMemoryRepository } from '@/services/storage/memoryRepository';
 
 import { saveAll } from './fakeStorage';
 
-export function samplePhone() {
+export function sampleEnvironment() {
   let ids = 0;
   return {
     now: () => new Date(2026, 5, 15, 12),
@@ -16,5 +16,5 @@ export function samplePhone() {
 /** Opens a register of these collections, in memory. */
 export async function openSample(collections) {
   const repository = await saveAll(createMemoryRepository(), collections);
-  return { repository, ...(await openRegister(repository, samplePhone())) };
+  return { repository, ...(await openRegister(repository, sampleEnvironment())) };
 }

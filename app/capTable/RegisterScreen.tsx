@@ -10,7 +10,7 @@ import { DateBar } from '@/components/capTable/DateBar';
 import { NoHoldings } from '@/components/capTable/NoHoldings';
 import { Totals } from '@/components/capTable/Totals';
 import { HolderRow } from '@/components/holders/HolderRow';
-import { useFirstFigures } from '@/contexts/RegisterContext';
+import { useRegisterState } from '@/contexts/RegisterContext';
 import { useFigures } from '@/hooks/base/useFigures';
 import { useToday } from '@/hooks/base/useToday';
 import type { TabProps } from '@/navigation/routes';
@@ -26,7 +26,7 @@ import {
 import { capitalOn, formatPercentage, isEarliest, readDate, type Position } from '@/services/rules';
 
 function useCapTable(pastDate?: string): { position: Position; holdings: readonly Holding[] } {
-  const state = useFirstFigures();
+  const state = useRegisterState();
   return useMemo(() => {
     const position = pastDate ? positionOn(state, pastDate) : state.position;
     return { position, holdings: capTable(state, position) };
@@ -34,7 +34,7 @@ function useCapTable(pastDate?: string): { position: Position; holdings: readonl
 }
 
 export function RegisterScreen({ navigation }: TabProps): ReactElement {
-  const state = useFirstFigures();
+  const state = useRegisterState();
   const { marks, percent } = useFigures();
   const today = useToday();
   const [picked, setPicked] = useState<string>();

@@ -10,7 +10,7 @@ import { CapitalFields } from '@/components/capital/CapitalFields';
 import { DateField } from '@/components/form/DateField';
 import { FormPage } from '@/components/form/FormPage';
 import { TextField } from '@/components/form/TextField';
-import { SetAsideData } from '@/components/salvage/SetAsideData';
+import { SetAsideData } from '@/components/recovery/SetAsideData';
 import { useRegisterState } from '@/contexts/RegisterContext';
 import { useFigures } from '@/hooks/base/useFigures';
 import { useCapitalForm } from '@/hooks/capital/useCapitalForm';

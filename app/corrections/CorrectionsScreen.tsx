@@ -1,11 +1,11 @@
 import { useMemo, useState, type ReactElement } from 'react';
 
+import { EmptyState } from '@/components/base/EmptyState';
 import { Page } from '@/components/base/Page';
 import { RecordList } from '@/components/base/RecordList';
 import { SearchBox } from '@/components/base/SearchBox';
 import { Spinner } from '@/components/base/Spinner';
 import { CorrectionRow } from '@/components/corrections/CorrectionRow';
-import { NoneYet } from '@/components/salvage/NoneYet';
 import { MatchCount } from '@/components/search/MatchCount';
 import { NoMatch } from '@/components/search/NoMatch';
 import { useRegisterState } from '@/contexts/RegisterContext';
@@ -31,8 +31,7 @@ export function CorrectionsScreen({ navigation, route }: ScreenProps<'Correction
     return (
       <Page scrolls title="Corrections" onBack={navigation.goBack}>
         {corrections ? (
-          <NoneYet
-            collection="corrections"
+          <EmptyState
             icon="time-outline"
             title="No corrections yet"
             text="Whenever a record is edited, moved or deleted, what changed is kept here, with the time and the reason."

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Button, TextButton } from '@/components/base/Button';
+import { EmptyState } from '@/components/base/EmptyState';
 import { Page, Toolbar } from '@/components/base/Page';
 import { RecordList } from '@/components/base/RecordList';
 import { Row } from '@/components/base/Row';
@@ -12,7 +13,6 @@ import { DistributionHead, Indented } from '@/components/dividends/DistributionH
 import { OwedNotice } from '@/components/dividends/OwedNotice';
 import { PayoutRow, PayoutTotal } from '@/components/dividends/PayoutRow';
 import { StatusNote } from '@/components/dividends/StatusNote';
-import { NoneYet } from '@/components/salvage/NoneYet';
 import { useRegisterState } from '@/contexts/RegisterContext';
 import { useCommands } from '@/hooks/base/useCommands';
 import { useToday } from '@/hooks/base/useToday';
@@ -105,8 +105,7 @@ export function DividendsScreen({ navigation }: TabProps): ReactElement {
         typeOf={({ type }) => type}
         rowFor={rowFor}
         empty={
-          <NoneYet
-            collection="distributions"
+          <EmptyState
             icon="cash-outline"
             title="No distributions yet"
             text="A distribution needs outstanding shares. Once shares are issued, a pool is split among their holders."

@@ -14,12 +14,12 @@ import { HolderIdentity } from '@/components/holders/HolderIdentity';
 import { HolderParticulars } from '@/components/holders/HolderParticulars';
 import { HolderSummary } from '@/components/holders/HolderSummary';
 import { TYPE_OPTIONS } from '@/components/ledger/EntryRow';
-import { useFirstFigures } from '@/contexts/RegisterContext';
+import { useRegisterState } from '@/contexts/RegisterContext';
 import { useCommands } from '@/hooks/base/useCommands';
 import { useFigures } from '@/hooks/base/useFigures';
 import { useCorrections } from '@/hooks/corrections/useCorrections';
 import type { ScreenProps } from '@/navigation/routes';
-import { countDividendsOf, currentIdOf, holderById, isWhole } from '@/services/register';
+import { countDividendsOf, currentIdOf, holderById } from '@/services/register';
 import { holderHistory } from '@/services/rules';
 
 type Section = 'overview' | 'dividends' | 'corrections';
@@ -28,7 +28,7 @@ export function ShareholderDetailScreen({
   navigation,
   route,
 }: ScreenProps<'ShareholderDetail'>): ReactElement {
-  const state = useFirstFigures();
+  const state = useRegisterState();
   const { count } = useFigures();
   const { run, refusal } = useCommands();
   const [section, setSection] = useState<Section>('overview');
@@ -37,10 +37,7 @@ export function ShareholderDetailScreen({
   const holder = holderById(state.shareholders, id);
   const history = useMemo(() => holderHistory(state.transactions, id), [state.transactions, id]);
   const corrections = useCorrections(id);
-  const dividends = useMemo(
-    () => holder && isWhole(state) && countDividendsOf(state, holder),
-    [state, holder],
-  );
+  const dividends = useMemo(() => holder && countDividendsOf(state, holder), [state, holder]);
 
   if (!holder) {
     return (

@@ -8,7 +8,7 @@ import { SearchBox } from '@/components/base/SearchBox';
 import { Segments } from '@/components/base/Segments';
 import { HolderRow } from '@/components/holders/HolderRow';
 import { NoMatch } from '@/components/search/NoMatch';
-import { useFirstFigures } from '@/contexts/RegisterContext';
+import { useRegisterState } from '@/contexts/RegisterContext';
 import { useFigures } from '@/hooks/base/useFigures';
 import { useSearch } from '@/hooks/search/useSearch';
 import type { TabProps } from '@/navigation/routes';
@@ -36,7 +36,7 @@ const SORTS = [
 ] as const;
 
 export function ShareholdersScreen({ navigation }: TabProps): ReactElement {
-  const state = useFirstFigures();
+  const state = useRegisterState();
   const { count } = useFigures();
   const [typed, setTyped] = useState('');
   const [chosen, setFilter] = useState<HolderFilter>('all');

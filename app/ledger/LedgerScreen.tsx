@@ -5,12 +5,12 @@ import { EmptyState } from '@/components/base/EmptyState';
 import { Page } from '@/components/base/Page';
 import { SearchBox } from '@/components/base/SearchBox';
 import { LedgerEntries, type TypeFilter } from '@/components/ledger/LedgerEntries';
-import { useFirstFigures } from '@/contexts/RegisterContext';
+import { useRegisterState } from '@/contexts/RegisterContext';
 import { useLedgerList } from '@/hooks/ledger/useLedgerList';
 import type { TabProps } from '@/navigation/routes';
 
 export function LedgerScreen({ navigation }: TabProps): ReactElement {
-  const isEmpty = useFirstFigures().transactions.length === 0;
+  const isEmpty = useRegisterState().transactions.length === 0;
   const [typed, setTyped] = useState('');
   const [filter, setFilter] = useState<TypeFilter>('all');
   const type = filter === 'all' || isEmpty ? undefined : filter;

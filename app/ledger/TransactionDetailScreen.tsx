@@ -7,7 +7,7 @@ import { BatchRemoval } from '@/components/batches/BatchRemoval';
 import { RecordHistory } from '@/components/corrections/RecordHistory';
 import { EntryFacts } from '@/components/ledger/EntryFacts';
 import { askTo } from '@/contexts/ConfirmContext';
-import { useFirstFigures } from '@/contexts/RegisterContext';
+import { useRegisterState } from '@/contexts/RegisterContext';
 import { showSuccess } from '@/contexts/Toast';
 import { useCommands } from '@/hooks/base/useCommands';
 import { useFigures } from '@/hooks/base/useFigures';
@@ -17,7 +17,6 @@ import {
   describeDeletion,
   describeEntry,
   indexOfEntry,
-  isWhole,
   moveEntry,
   type RegisterState,
 } from '@/services/register';
@@ -28,7 +27,7 @@ export function TransactionDetailScreen({
   route,
 }: ScreenProps<'TransactionDetail'>): ReactElement {
   const { id } = route.params;
-  const state = useFirstFigures();
+  const state = useRegisterState();
   const { marks } = useFigures();
   const { run, refusal } = useCommands();
   const ledger = state.transactions;
@@ -61,8 +60,7 @@ export function TransactionDetailScreen({
     <Page scrolls title="Transaction" onBack={navigation.goBack} refusal={refusal}>
       <EntryFacts entry={entry} order={order} />
       <Button label="Edit" onPress={() => navigation.navigate('TransactionForm', { id })} />
-      {/* The question needs the saved dividends. */}
-      {isWhole(state) && <Button look="danger" label="Delete transaction" onPress={() => remove(state)} />}
+      <Button look="danger" label="Delete transaction" onPress={() => remove(state)} />
       <RecordHistory record={entry} />
       {order.of > 1 && (
         <ButtonRow>

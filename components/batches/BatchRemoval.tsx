@@ -4,7 +4,7 @@ import { AppText } from '@/components/base/AppText';
 import { Button } from '@/components/base/Button';
 import { Surface } from '@/components/base/Surface';
 import { askTo } from '@/contexts/ConfirmContext';
-import { useFirstFigures } from '@/contexts/RegisterContext';
+import { useRegisterState } from '@/contexts/RegisterContext';
 import { showSuccess } from '@/contexts/Toast';
 import type { Commands } from '@/hooks/base/useCommands';
 import { useNotation } from '@/hooks/base/useNotation';
@@ -12,7 +12,6 @@ import {
   describeBatchKind,
   describeBatchRemoval,
   hasAnythingToRemove,
-  isWhole,
   removeBatch,
   type RegisterState,
 } from '@/services/register';
@@ -26,13 +25,10 @@ type Props = {
 
 /** Says that a record came in a batch, and offers to remove the batch. */
 export function BatchRemoval({ batchId, run, onRemoved }: Props): ReactElement | null {
-  const state = useFirstFigures();
+  const state = useRegisterState();
   const notation = useNotation();
-  const isOffered = useMemo(
-    () => !!batchId && isWhole(state) && hasAnythingToRemove(state, batchId),
-    [state, batchId],
-  );
-  if (!batchId || !isOffered || !isWhole(state)) return null;
+  const isOffered = useMemo(() => !!batchId && hasAnythingToRemove(state, batchId), [state, batchId]);
+  if (!batchId || !isOffered) return null;
 
   const remove = (): Promise<void> =>
     run(() => removeBatch(batchId), {

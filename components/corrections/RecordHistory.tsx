@@ -6,7 +6,6 @@ import { Button } from '@/components/base/Button';
 import { Fact } from '@/components/base/Fact';
 import { Spinner } from '@/components/base/Spinner';
 import { Surface } from '@/components/base/Surface';
-import { useRegister } from '@/contexts/RegisterContext';
 import { useFigures } from '@/hooks/base/useFigures';
 import { useNotation } from '@/hooks/base/useNotation';
 import { useCorrections } from '@/hooks/corrections/useCorrections';
@@ -22,7 +21,7 @@ export function RecordHistory({ record }: { record: { id: string; createdAt: str
   const notation = useNotation();
   const { count, countOf } = useFigures();
   const corrections = useCorrections(record.id);
-  const none = useRegister().lost?.includes('corrections') ? 'None could be read' : 'None';
+  const none = 'None';
   const total = corrections?.length;
 
   return (

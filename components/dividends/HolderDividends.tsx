@@ -1,12 +1,12 @@
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 
+import { EmptyState } from '@/components/base/EmptyState';
 import { Fact } from '@/components/base/Fact';
 import { Notice } from '@/components/base/Notice';
 import { RecordList } from '@/components/base/RecordList';
 import { Row } from '@/components/base/Row';
 import { Spinner } from '@/components/base/Spinner';
 import { Surface } from '@/components/base/Surface';
-import { NoneYet } from '@/components/salvage/NoneYet';
 import { useRegisterState } from '@/contexts/RegisterContext';
 import { useFigures } from '@/hooks/base/useFigures';
 import { useToday } from '@/hooks/base/useToday';
@@ -118,7 +118,7 @@ export function HolderDividends({ holder, header, onOpen }: Props): ReactElement
       keyOf={keyOf}
       typeOf={({ type }) => type}
       rowFor={rowFor}
-      empty={reviews && <NoneYet collection="distributions" icon="cash-outline" title="No dividends yet" />}
+      empty={reviews && <EmptyState icon="cash-outline" title="No dividends yet" />}
     />
   );
 }

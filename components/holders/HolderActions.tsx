@@ -2,14 +2,13 @@ import type { ReactElement } from 'react';
 
 import { Button, ButtonRow } from '@/components/base/Button';
 import { askTo } from '@/contexts/ConfirmContext';
-import { useFirstFigures, useRegister } from '@/contexts/RegisterContext';
+import { useRegister, useRegisterState } from '@/contexts/RegisterContext';
 import { showSuccess } from '@/contexts/Toast';
 import type { Commands } from '@/hooks/base/useCommands';
 import { useFigures } from '@/hooks/base/useFigures';
 import {
   deleteShareholder,
   describeHolderDeletion,
-  isWhole,
   nameAndNumber,
   obstacleToArchiving,
   obstacleToDeleting,
@@ -23,7 +22,7 @@ type Props = { holder: Shareholder; run: Commands['run']; onDeleted(): void };
 /** Delete, Archive or Unarchive, as the holder's history allows. */
 export function HolderActions({ holder, run, onDeleted }: Props): ReactElement | null {
   const register = useRegister();
-  const state = useFirstFigures();
+  const state = useRegisterState();
   const { marks } = useFigures();
   const canDelete = !obstacleToDeleting(state, holder);
   const canArchive = !obstacleToArchiving(state, holder);
@@ -53,9 +52,7 @@ export function HolderActions({ holder, run, onDeleted }: Props): ReactElement |
       )}
 
       {/* The question says whether they were paid, which only the history tells. */}
-      {canDelete && isWhole(state) && (
-        <Button look="danger" label="Delete shareholder" onPress={() => remove(state)} />
-      )}
+      {canDelete && <Button look="danger" label="Delete shareholder" onPress={() => remove(state)} />}
     </ButtonRow>
   );
 }

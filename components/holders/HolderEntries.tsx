@@ -4,7 +4,7 @@ import { AppText } from '@/components/base/AppText';
 import { EmptyState } from '@/components/base/EmptyState';
 import { RecordList } from '@/components/base/RecordList';
 import { EntryRow } from '@/components/ledger/EntryRow';
-import { useFirstFigures } from '@/contexts/RegisterContext';
+import { useRegisterState } from '@/contexts/RegisterContext';
 import { useFigures } from '@/hooks/base/useFigures';
 import { describeOtherParty } from '@/services/register';
 import { changeFor, type HolderHistory, type ShareTransaction } from '@/services/rules';
@@ -13,7 +13,7 @@ type Props = { history: HolderHistory; header: ReactNode; onOpen(id: string): vo
 
 /** A holder's transactions, newest first, each with the balance after it. */
 export function HolderEntries({ history, header, onOpen }: Props): ReactElement {
-  const state = useFirstFigures();
+  const state = useRegisterState();
   const { count, countOf } = useFigures();
   const { shareholderId, entries, balances } = history;
   const newestFirst = useMemo(() => entries.slice().reverse(), [entries]);

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Fact } from '@/components/base/Fact';
 import { Surface } from '@/components/base/Surface';
-import { useFirstFigures } from '@/contexts/RegisterContext';
+import { useRegisterState } from '@/contexts/RegisterContext';
 import { useFigures } from '@/hooks/base/useFigures';
 import { describePriceTotals, positionOn, tenureOf } from '@/services/register';
 import {
@@ -29,7 +29,7 @@ type Props = {
 
 /** Who a holder is, what they hold and since when. */
 export function HolderSummary({ holder, history, date }: Props): ReactElement {
-  const state = useFirstFigures();
+  const state = useRegisterState();
   const { count, money, percent, marks } = useFigures();
   const capital = state.capital!;
   const paidIn = useMemo(

@@ -4,18 +4,18 @@ import { Fact } from '@/components/base/Fact';
 import { FoldedText } from '@/components/base/FoldedText';
 import { Notice } from '@/components/base/Notice';
 import { Surface } from '@/components/base/Surface';
-import { useFirstFigures } from '@/contexts/RegisterContext';
+import { useRegisterState } from '@/contexts/RegisterContext';
 import { useFigures } from '@/hooks/base/useFigures';
-import { describeParty, describeRatioNow, isWhole, TYPE_LABELS } from '@/services/register';
+import { describeParty, describeRatioNow, TYPE_LABELS } from '@/services/register';
 import { valueOfShares, type ShareTransaction } from '@/services/rules';
 
 type Props = { entry: ShareTransaction; order: { place: number; of: number } };
 
 export function EntryFacts({ entry, order: { place, of } }: Props): ReactElement {
-  const state = useFirstFigures();
+  const state = useRegisterState();
   const { count, money, marks } = useFigures();
   const { pricePerShare: price, priceCurrency = '' } = entry;
-  const ratioNow = entry.batchId && isWhole(state) && describeRatioNow(state, entry, marks);
+  const ratioNow = entry.batchId && describeRatioNow(state, entry, marks);
   return (
     <Surface>
       <Fact label="Type" value={TYPE_LABELS[entry.type]} />

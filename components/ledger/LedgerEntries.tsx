@@ -7,7 +7,7 @@ import { RecordList } from '@/components/base/RecordList';
 import { Segments } from '@/components/base/Segments';
 import { MatchCount } from '@/components/search/MatchCount';
 import { NoMatch } from '@/components/search/NoMatch';
-import { useFirstFigures } from '@/contexts/RegisterContext';
+import { useRegisterState } from '@/contexts/RegisterContext';
 import { useFigures } from '@/hooks/base/useFigures';
 import type { LedgerList } from '@/hooks/ledger/useLedgerList';
 import type { TabProps } from '@/navigation/routes';
@@ -29,7 +29,7 @@ const yearOf = (entry?: ShareTransaction): string | undefined => entry?.date.sli
 export function LedgerEntries(props: Props): ReactElement {
   const { corrected, filter, onFilter, navigation, ...search } = props;
   const { found, query, pending } = search;
-  const state = useFirstFigures();
+  const state = useRegisterState();
   const { count } = useFigures();
   const noun = filter === 'all' ? 'transaction' : filter;
 

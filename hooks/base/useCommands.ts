@@ -75,7 +75,7 @@ export function useCommands(): Commands {
   async function carryOut(command: Command | undefined, { ask, reason, onDone }: RunOptions): Promise<void> {
     if (!command) return;
     // What would be refused is not worth a question.
-    const refused = ask && (await register.refusalOf(command));
+    const refused = ask && register.refusalOf(command);
     if (refused) return showRefusal(refused);
     const consent = ask
       ? await confirm(ask.text === failed.current?.text ? { ...ask, ...failed.current } : ask)

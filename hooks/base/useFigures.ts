@@ -4,6 +4,7 @@ import { useMarks } from '@/contexts/MarksContext';
 import { countOf } from '@/services/register';
 import {
   formatCount,
+  formatDate,
   formatDecimal,
   formatMinor,
   formatMoney,
@@ -20,6 +21,8 @@ export type Figures = {
   count(count: number | bigint): string;
   countOf(count: number, noun: string): string;
   percent(percentage: string): string;
+  /** For a YYYY-MM-DD date. */
+  date(date: string): string;
   money(decimal: string, currency: string): string;
   minor(amountMinor: number, unit: MinorUnit): string;
   /** How a typed amount, or without a currency a number of shares, was understood, if that tells anything. */
@@ -36,6 +39,7 @@ export function useFigures(): Figures {
       count: (count) => formatCount(count, marks),
       countOf: (count, noun) => countOf(count, noun, marks),
       percent: (percentage) => `${formatDecimal(percentage, marks)}%`,
+      date: (date) => formatDate(date, marks),
       money: (decimal, currency) => formatMoney(decimal, currency, marks),
       minor: (amountMinor, unit) => formatMinor(amountMinor, unit, marks),
       readsAs(typed, value, currency) {

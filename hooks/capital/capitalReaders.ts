@@ -1,4 +1,4 @@
-import { describeRefusal, type FirstFigures } from '@/services/register';
+import { describeRefusal, type RegisterState } from '@/services/register';
 import {
   authorizedShares,
   readCapital,
@@ -29,7 +29,7 @@ export const readCapitalFigures = (
 
 /** For a form that starts with the `saved` figures, and whose capital must cover `issued` shares. */
 export function capitalReaders(
-  state: FirstFigures,
+  state: RegisterState,
   marks: Marks,
   saved?: CapitalTerms,
   issued = 0,

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 
-import { useFirstFigures } from '@/contexts/RegisterContext';
+import { useRegisterState } from '@/contexts/RegisterContext';
 import { useFilter, type Search } from '@/hooks/search/useSearch';
 import { entryHolds, findCorrected } from '@/services/register';
 import type { ShareTransaction, TransactionType } from '@/services/rules';
@@ -12,7 +12,7 @@ export type LedgerList = Search<ShareTransaction> & {
 
 /** The entries that match a search and a type, newest first. */
 export function useLedgerList(typed: string, type?: TransactionType): LedgerList {
-  const { transactions, corrections } = useFirstFigures();
+  const { transactions, corrections } = useRegisterState();
   const newestFirst = useMemo(() => transactions.slice().reverse(), [transactions]);
   const search = useFilter(newestFirst, typed, entryHolds);
   const { found: all } = search;

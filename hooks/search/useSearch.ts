@@ -1,6 +1,6 @@
 import { useCallback, useDeferredValue, useState } from 'react';
 
-import { useFirstFigures } from '@/contexts/RegisterContext';
+import { useRegisterState } from '@/contexts/RegisterContext';
 import { useFigures } from '@/hooks/base/useFigures';
 import { useWork } from '@/hooks/base/useWork';
 import { filtering, type SoughtWord } from '@/services/register';
@@ -53,7 +53,7 @@ export function useFilter<Item>(
   typed: string,
   holds: (item: Item, word: SoughtWord) => boolean,
 ): Search<Item> {
-  const state = useFirstFigures();
+  const state = useRegisterState();
   const { marks } = useFigures();
   return useFound(
     items,

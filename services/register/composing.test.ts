@@ -1,5 +1,5 @@
 import * as replays from '@/services/rules/ledger/replay';
-import { openSample, samplePhone } from '@/tests/openSample';
+import { openSample, sampleEnvironment } from '@/tests/openSample';
 import { buyback, company, ENGLISH, issue, times, transfer } from '@/tests/samples';
 
 import * as service from '.';
@@ -34,7 +34,7 @@ describe('composed commands', () => {
     expect(save.mock.calls.map(([changes]) => Object.keys(changes))).toEqual([
       ['shareholders', 'transactions'],
     ]);
-    const reopened = await service.openRegister(repository, samplePhone());
+    const reopened = await service.openRegister(repository, sampleEnvironment());
     expect(reopened.register.current().position.outstanding).toBe(25);
   });
 

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { diskWith, FakeStorage, repositoryOn } from '@/tests/fakeStorage';
-import { samplePhone } from '@/tests/openSample';
+import { sampleEnvironment } from '@/tests/openSample';
 import { company, times } from '@/tests/samples';
 
 import { addEntries, deleteEntry, openRegister, saveShareholder } from '.';
@@ -14,7 +14,10 @@ test.each([
   'a full store of %i entries can be emptied one by one (writes in place: %s)',
   async (count, replacesInPlace) => {
     const storage = new FakeStorage(await diskWith(company({ holders: [] })));
-    const { register } = await openRegister(repositoryOn(storage), { ...samplePhone(), newId: randomUUID });
+    const { register } = await openRegister(repositoryOn(storage), {
+      ...sampleEnvironment(),
+      newId: randomUUID,
+    });
     const { recordId } = await register.run(saveShareholder({ name: 'A', registrationNumber: '1' }));
     const entry = { type: 'issue', date: '2024-01-01', toShareholderId: recordId, quantity: 1 };
     await register.run(addEntries(times(count, () => entry)));

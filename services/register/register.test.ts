@@ -1,5 +1,5 @@
 import { LIMITS } from '@/services/rules';
-import { openSample, samplePhone } from '@/tests/openSample';
+import { openSample, sampleEnvironment } from '@/tests/openSample';
 import { company, distributionOf, ENGLISH, issue, transfer } from '@/tests/samples';
 
 import * as service from '.';
@@ -169,7 +169,7 @@ describe('refusals', () => {
       distributions: [{ lines: Array(LIMITS.payoutLines) }],
     };
     const state = { ...register.current(), [collection]: full[collection] };
-    const { refusal } = commandFor(state)(state, samplePhone());
+    const { refusal } = commandFor(state)(state, sampleEnvironment());
     expect(service.describeRefusal(refusal, state, ENGLISH)).toBe(`The register can hold at most ${limit}.`);
   });
 

@@ -11,7 +11,7 @@ import {
   WRITE_FAULTS,
 } from '@/tests/fakeStorage';
 import { LONG_LOG, LONG_REGISTER } from '@/tests/longRegister';
-import { samplePhone } from '@/tests/openSample';
+import { sampleEnvironment } from '@/tests/openSample';
 
 import { sealDocument } from './document';
 // A fixture has the keys and values of a phone. Never edit or regenerate one: they stand for users' stored registers.
@@ -19,7 +19,7 @@ import format1 from './fixtures/format-1.json';
 
 test('a stored register of format 1 opens whole', async () => {
   const storage = new FakeStorage(Object.entries(format1));
-  const { register } = await openRegister(repositoryOn(storage), samplePhone());
+  const { register } = await openRegister(repositoryOn(storage), sampleEnvironment());
   const { capital, shareholders, transactions, distributions, position } = register.current();
 
   expect(capital).toMatchObject({
@@ -60,12 +60,14 @@ test('a stored register of format 1 opens whole', async () => {
 
 test('a stored register of format 1 takes a change, and loses nothing else', async () => {
   const storage = new FakeStorage(Object.entries(format1));
-  const { register } = await openRegister(repositoryOn(storage), samplePhone());
+  const { register } = await openRegister(repositoryOn(storage), sampleEnvironment());
   const before = register.current();
   const [first, ...rest] = before.transactions;
   await register.run(editEntry(first.id, { ...first, reference: 'Minute 2' }));
 
-  const after = (await openRegister(repositoryOn(storage.restarted()), samplePhone())).register.current();
+  const after = (
+    await openRegister(repositoryOn(storage.restarted()), sampleEnvironment())
+  ).register.current();
   expect(after.transactions).toEqual([{ ...first, reference: 'Minute 2' }, ...rest]);
   for (const name of ['capital', 'shareholders', 'distributions', 'position'])
     expect(after[name]).toEqual(before[name]);
@@ -105,7 +107,7 @@ test.each(['capital', 'shareholders', 'transactions', 'distributions'])(
   async (name) => {
     const lost = new RegExp(`${name}|started`);
     const storage = new FakeStorage(Object.entries(format1).filter(([key]) => !lost.test(key)));
-    expect(await openRegister(repositoryOn(storage), samplePhone())).toEqual({
+    expect(await openRegister(repositoryOn(storage), sampleEnvironment())).toEqual({
       ok: false,
       problem: 'unreadable',
       collection: name,
@@ -134,7 +136,7 @@ test('a collection that the commit record does not list opens empty', async () =
 
 test('a register of format 2 with batches, a merge and a change of capital opens with no fact invented', async () => {
   const storage = new FakeStorage(storedFixture('format-2-history'));
-  const { register } = await openRegister(repositoryOn(storage), samplePhone());
+  const { register } = await openRegister(repositoryOn(storage), sampleEnvironment());
   const state = register.current();
   expect(storage.writes).toBe(0);
   expect(
@@ -156,7 +158,7 @@ test('a register of format 2 with batches, a merge and a change of capital opens
   expect([...undoneIn(state.corrections)]).toEqual([state.corrections.at(-2).id]);
 
   const saved = await register.run(saveCapital({ ...state.capital, companyName: 'Alder Mill' }));
-  expect((await openRegister(repositoryOn(storage.restarted()), samplePhone())).register.current()).toEqual(
-    saved.state,
-  );
+  expect(
+    (await openRegister(repositoryOn(storage.restarted()), sampleEnvironment())).register.current(),
+  ).toEqual(saved.state);
 });

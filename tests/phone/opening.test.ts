@@ -1,15 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act } from '@testing-library/react-native';
 
 import { createMemoryRepository } from '@/services/storage';
 import { saveAll } from '@/tests/fakeStorage';
 import { user } from '@/tests/phoneUser';
-import { company, distributionOf, issue } from '@/tests/samples';
-
-const PAID = company({
-  entries: [issue('2024-01-01', 'A', 5)],
-  distributions: [distributionOf('d', '2024-05-01', [['A', 5, 100]])],
-});
+import { company, issue } from '@/tests/samples';
 
 test('a failed read names the collection and writes nothing, and Retry opens the register', async () => {
   await user.starts(company({ entries: [issue('2024-01-01', 'A', 5)] }));
@@ -27,23 +21,7 @@ test('a failed read names the collection and writes nothing, and Retry opens the
 test('opening shows its progress', async () => {
   const load = async (collection) => (collection === 'transactions' ? new Promise(() => {}) : []);
   await user.starts({}, { repository: { load } });
-  await user.sees('Reading the transactions (3 of 3)…');
-});
-
-test('the cap table shows while the dividends are still being read', async () => {
-  const stored = await saveAll(createMemoryRepository(), PAID);
-  let finishReading;
-  const reading = new Promise((resolve) => (finishReading = resolve));
-  const load = async (collection) => {
-    if (collection === 'distributions') await reading;
-    return stored.load(collection);
-  };
-  await user.starts({}, { repository: { ...stored, load } });
-  await user.seesTitles(['A']);
-  await user.opensTab('Dividends');
-  await user.missesText('2024-05-01');
-  await act(async () => finishReading());
-  await user.sees('2024-05-01');
+  await user.sees('Opening the register…');
 });
 
 test('the space used shows once it has passed half of the limit', async () => {

@@ -1,7 +1,7 @@
 import type { Ledger } from '@/services/rules';
 
-import { allSetAside } from '../salvage/gaps';
-import type { Holders, RegisterState } from '../state';
+import type { Holders, RegisterState } from '../base/state';
+import { allSetAside } from '../ledger/waiting';
 
 /** `shares` is the sum of the entries' quantities, as text since it can pass 2^53. */
 export type BatchTotals = Readonly<{ enteredAt: string; holders: number; entries: number; shares: string }>;

@@ -14,14 +14,14 @@ import {
   type Reading,
 } from '@/services/rules';
 
-import { refuse, refuseField, type Change, type Command, type Refused } from '../command';
-import { changedFields } from '../corrections/difference';
-import type { Phone } from '../phone';
-import type { RegisterState } from '../state';
+import { refuse, refuseField, type Change, type Command, type Refused } from '../base/command';
+import { changedFields } from '../base/difference';
+import type { Environment } from '../base/environment';
+import type { RegisterState } from '../base/state';
 
 export type CapitalDetails = CapitalTerms & { companyName?: string };
 
-function withCapital(state: RegisterState, changes: Partial<CapitalProfile>, { now }: Phone): Change {
+function withCapital(state: RegisterState, changes: Partial<CapitalProfile>, { now }: Environment): Change {
   const capital = {
     id: 'main',
     ...state.capital,
@@ -55,7 +55,7 @@ export function readEffectiveDate(text: string, { earlier }: CapitalProfile, tod
 
 /** With `effectiveFrom`, the old figures stay in force before that day. Without it, the new ones replace them. */
 export function saveCapital(details: CapitalDetails, effectiveFrom?: string): Command {
-  return (state, phone) => {
+  return (state, environment) => {
     const name = readCompanyName(details.companyName ?? '');
     if (!name.ok) return refuseField('companyName', name);
     // Issued shares only grow along the ledger, so a limit that covers the total covers every step.
@@ -65,16 +65,16 @@ export function saveCapital(details: CapitalDetails, effectiveFrom?: string): Co
     const { capital: old } = state;
     const changes = { companyName: name.value, ...capitalTermsOf(details) };
     if (!old || effectiveFrom === undefined || isSameCapital(old, details))
-      return withCapital(state, changes, phone);
+      return withCapital(state, changes, environment);
 
-    const date = readEffectiveDate(effectiveFrom, old, phone.today());
+    const date = readEffectiveDate(effectiveFrom, old, environment.today());
     if (!date.ok) return refuseField('effectiveFrom', date);
     // A capital that is replaced on its first day was never in force at a day's close.
     const replaced = old.earlier?.find(({ replacedOn }) => replacedOn === effectiveFrom) ?? old;
     const earlier = old.earlier?.filter((each) => each !== replaced) ?? [];
     if (!isSameCapital(replaced, details))
       earlier.push({ ...capitalTermsOf(replaced), replacedOn: effectiveFrom });
-    return withCapital(state, { ...changes, earlier: earlier.length > 0 ? earlier : undefined }, phone);
+    return withCapital(state, { ...changes, earlier: earlier.length > 0 ? earlier : undefined }, environment);
   };
 }
 
@@ -93,16 +93,16 @@ export function readReplacedOn(
 
 /** Adds an earlier capital, or edits the one that was replaced on `edited`. Without `capital`, removes that one. */
 export function saveEarlierCapital(capital: EarlierCapital | undefined, edited?: string): Command {
-  return (state, phone) => {
+  return (state, environment) => {
     if (!state.capital) return refuse({ rule: 'no-capital' });
     const earlier = state.capital.earlier?.filter(({ replacedOn }) => replacedOn !== edited) ?? [];
     if (capital) {
-      const date = readReplacedOn(capital.replacedOn, state.capital, phone.today(), edited);
+      const date = readReplacedOn(capital.replacedOn, state.capital, environment.today(), edited);
       const fault = date.ok ? faultIn(capital) : refuseField('replacedOn', date);
       if (fault) return fault;
       earlier.push({ ...capitalTermsOf(capital), replacedOn: capital.replacedOn });
       earlier.sort((a, b) => compareText(a.replacedOn, b.replacedOn));
     }
-    return withCapital(state, { earlier: earlier.length > 0 ? earlier : undefined }, phone);
+    return withCapital(state, { earlier: earlier.length > 0 ? earlier : undefined }, environment);
   };
 }

@@ -1,4 +1,4 @@
-import type { RegisterState } from '../state';
+import type { RegisterState } from '../base/state';
 
 /** The company's currency, then every other that a price, a dividend or an earlier capital profile was in. */
 export const currenciesUsed = (state: RegisterState): readonly string[] => {

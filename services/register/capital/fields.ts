@@ -1,6 +1,19 @@
-import { authorizedBy, formatCount, formatMoney, type CapitalProfile } from '@/services/rules';
+import {
+  authorizedBy,
+  formatCount,
+  formatMoney,
+  type CapitalAlteration,
+  type CapitalProfile,
+} from '@/services/rules';
 
-import { NOT_LOGGED, type FieldTable, type LoggedField, type WordingContext } from '../corrections/fields';
+import {
+  changesBetween,
+  NOT_LOGGED,
+  type FieldTable,
+  type LogEntryParts,
+  type LoggedField,
+  type WordingContext,
+} from '../base/fields';
 import { describeCapital } from './wording';
 
 const asMoney =
@@ -26,3 +39,8 @@ export const CAPITAL_FIELDS: FieldTable<CapitalProfile> & { shares: LoggedField<
   statementPeriod: NOT_LOGGED,
   updatedAt: NOT_LOGGED,
 };
+
+export const describeCapitalChange = (item: CapitalAlteration, context: WordingContext): LogEntryParts => ({
+  title: 'Capital edited',
+  changes: changesBetween(CAPITAL_FIELDS, item, context),
+});

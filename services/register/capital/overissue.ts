@@ -1,9 +1,9 @@
 // More shares issued than the capital of their day allowed. Only today's capital refuses an entry.
 import {
   authorizedBy,
-  eveOf,
   excessOver,
   formatCount,
+  lastEntryDateBefore,
   startReplay,
   type CapitalTerms,
   type EarlierCapital,
@@ -11,10 +11,9 @@ import {
   type ShareTransaction,
 } from '@/services/rules';
 
-import { validPosition } from '../capTable/holdings';
-import type { EntryDetails } from '../ledger/fields';
-import type { FirstFigures } from '../state';
-import { countOf } from '../wording';
+import type { RegisterState } from '../base/state';
+import { countOf } from '../base/wording';
+import { validPosition } from '../holders/holdings';
 
 /** Says so where more shares were issued than a capital allowed. `when` completes "issued". */
 export function describeOverissue(
@@ -29,26 +28,31 @@ export function describeOverissue(
   return `${countOf(issued, 'share', marks)} issued ${when}: ${formatCount(excess, marks)} more than the ${formatCount(authorized, marks)} authorized then.`;
 }
 
+type IssueDetails = Pick<ShareTransaction, 'type' | 'date' | 'quantity'>;
 type IssuedUnder = readonly { capital: EarlierCapital; issued: number }[];
 
 /** The shares that had been issued when each earlier capital was replaced. */
-export function issuedUnderEarlierCapitals({ capital, transactions, authorized }: FirstFigures): IssuedUnder {
+export function issuedUnderEarlierCapitals({
+  capital,
+  transactions,
+  authorized,
+}: RegisterState): IssuedUnder {
   const replayTo = startReplay(transactions, authorized);
   return (capital?.earlier ?? []).map((each) => ({
     capital: each,
-    issued: validPosition(replayTo(eveOf(transactions, each.replacedOn))).issued,
+    issued: validPosition(replayTo(lastEntryDateBefore(transactions, each.replacedOn))).issued,
   }));
 }
 
 /** The notice for an issue that passes the capital of its own day, or of a later one. */
 export function describeIssuePastCapital(
   earlier: IssuedUnder,
-  entry: EntryDetails,
+  entry: IssueDetails,
   edited: ShareTransaction | undefined,
   marks: Marks,
 ): string | undefined {
   const [notice] = earlier.flatMap(({ capital, issued }) => {
-    const issuedBy = (each?: EntryDetails): number =>
+    const issuedBy = (each?: IssueDetails): number =>
       each?.type === 'issue' && each.date < capital.replacedOn ? each.quantity : 0;
     if (issuedBy(entry) === 0) return [];
     return (

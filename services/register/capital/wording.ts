@@ -1,6 +1,6 @@
 import { authorizedBy, formatMoney, type CapitalTerms, type Marks } from '@/services/rules';
 
-import { countOf } from '../wording';
+import { countOf } from '../base/wording';
 
 /** "USD 10,000.00 in 10,000 shares of USD 1.00". */
 export function describeCapital(terms: CapitalTerms, marks: Marks, joint = ' in '): string {

@@ -10,15 +10,14 @@ import {
   type ShareTransaction,
 } from '@/services/rules';
 
-import { cachedBy } from '../cached';
-import { refuse, type Change, type Command, type Refused } from '../command';
-import { currentIdOf, holderById } from '../holders/directory';
+import { refuse, type Change, type Command, type Refused } from '../base/command';
+import { changedFields } from '../base/difference';
+import type { PutBackObstacle } from '../base/refusal';
+import type { RegisterState } from '../base/state';
+import { holderById } from '../holders/directory';
 import { pastEntryLimit, replaceEntry, withLedger } from '../ledger/checks';
 import { moveEntry } from '../ledger/commands';
-import { withHolderIds } from '../ledger/fields';
-import { entryById, indexOfEntry } from '../ledger/queries';
-import type { RegisterState } from '../state';
-import { changedFields } from './difference';
+import { entryById, indexOfEntry, undoneIn, withPresentParties } from '../ledger/queries';
 
 export type PutBackPlan = Readonly<{
   ok: true;
@@ -30,38 +29,7 @@ export type PutBackPlan = Readonly<{
   move?: Direction;
 }>;
 
-export type PutBackObstacle =
-  | 'done-already'
-  | 'entry-gone'
-  | 'as-it-was'
-  | 'order-changed'
-  | 'type-changed'
-  | 'party-deleted'
-  | 'parties-merged';
-
 const blocked = (obstacle: PutBackObstacle): Refused => refuse({ rule: 'cannot-put-back', obstacle });
-
-/** The ids of the items that have been put back. */
-export const undoneIn = cachedBy((log: RegisterState['corrections']): ReadonlySet<string> => {
-  const undone = new Set<string>();
-  log.forEach((item, index) => {
-    if (item.undoes) undone.add(item.undoes);
-    else if (item.kind === 'entry-restored') {
-      // Before format 3 this was not marked. Only its latest deletion could bring an entry back.
-      const deletion = log.findLast(
-        (each, at) => at < index && each.kind === 'entry-deleted' && each.before.id === item.after.id,
-      );
-      if (deletion) undone.add(deletion.id);
-    }
-  });
-  return undone;
-});
-
-/** An entry from the log, whose parties may have been merged into others since. */
-export const withPresentParties = (
-  { shareholders }: RegisterState,
-  entry: ShareTransaction,
-): ShareTransaction => withHolderIds(entry, (id) => currentIdOf(shareholders, id));
 
 export function obstacleToRestoring(
   { shareholders }: RegisterState,
@@ -118,10 +86,12 @@ export function planPutBack(state: RegisterState, item: Correction): PutBackPlan
 }
 
 export function putBack(item: Correction): Command {
-  return (state, phone) => {
+  return (state, environment) => {
     const plan = planPutBack(state, item) ?? refuse({ rule: 'not-found' });
     if (!plan.ok) return plan;
-    const outcome = plan.move ? moveEntry(plan.restored.id, plan.move)(state, phone) : restore(state, plan);
+    const outcome = plan.move
+      ? moveEntry(plan.restored.id, plan.move)(state, environment)
+      : restore(state, plan);
     return outcome.ok ? { ...outcome, undoes: item.id } : outcome;
   };
 }

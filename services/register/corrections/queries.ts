@@ -1,9 +1,9 @@
 // Finding items in the log.
 import type { Correction, Ledger, Shareholder, ShareTransaction } from '@/services/rules';
 
+import type { RegisterState } from '../base/state';
 import { currentIdOf, holderById, idsOf } from '../holders/directory';
 import { entryById } from '../ledger/queries';
-import type { RegisterState } from '../state';
 
 type Log = RegisterState['corrections'];
 

@@ -1,14 +1,14 @@
-import type { Marks } from '@/services/rules';
+import type { Marks, ShareTransaction } from '@/services/rules';
 
+import { changesBetween, describeChange } from '../base/fields';
+import type { RegisterState } from '../base/state';
+import type { Consequence } from '../base/wording';
 import { describeIssuePastCapital, issuedUnderEarlierCapitals } from '../capital/overissue';
 import { ENTRY_FIELDS } from '../ledger/fields';
 import { entriesLike } from '../ledger/queries';
-import { describeTouched } from '../ledger/touched';
 import { describeEntry, EQUAL_ENTRY } from '../ledger/wording';
-import type { RegisterState } from '../state';
-import type { Consequence } from '../wording';
-import { changesBetween, describeChange } from './fields';
 import type { PutBackPlan } from './putBack';
+import { describeTouched } from './touched';
 
 /** What the user is told before putting something back. */
 export function describePutBack(state: RegisterState, plan: PutBackPlan, marks: Marks): Consequence {
@@ -35,3 +35,12 @@ export function describePutBack(state: RegisterState, plan: PutBackPlan, marks: 
     notice: notices.filter(Boolean).join('\n') || undefined,
   };
 }
+
+export const describeDeletion = (
+  state: RegisterState,
+  entry: ShareTransaction,
+  marks: Marks,
+): Consequence => ({
+  text: `${describeEntry(state, entry, marks)}. It stays in Corrections, and can be put back from there.`,
+  notice: describeTouched(state, [entry], [], marks),
+});

@@ -1,14 +1,14 @@
 import { partiesOf, type Correction } from '@/services/rules';
 
-import { cachedBy, cachedByText } from '../cached';
+import { cachedBy, cachedByText } from '../base/cached';
+import type { RegisterState } from '../base/state';
+import type { Notation } from '../base/wording';
 import { holderById } from '../holders/directory';
 import { holderLabel } from '../holders/wording';
 import { ENTRY_FIELD_NAMES, ENTRY_FIELDS } from '../ledger/fields';
 import { entryHolds, type SoughtWord } from '../ledger/search';
-import type { RegisterState } from '../state';
-import type { Notation } from '../wording';
 import { entriesIn, subjectOf } from './queries';
-import { describeCorrection, titleOf } from './words';
+import { describeCorrection } from './words';
 
 /** An item is found by what it says, its time and reason, and the present names of those whom it names. */
 export function correctionHoldsIn(
@@ -31,7 +31,7 @@ export function correctionHoldsIn(
         (name) => item.before[name] !== item.after[name] && texts.push(ENTRY_FIELDS[name].label ?? ''),
       );
     }
-    if (item.kind.startsWith('entry-')) texts.push(titleOf(item));
+    if (item.kind.startsWith('entry-')) texts.push(describeCorrection(item, state, notation).title);
     else {
       const { title, subject, lines, details } = describeCorrection(item, state, notation);
       texts.push(title, subject, ...lines, ...details.map(({ value }) => value));

@@ -6,6 +6,7 @@ import {
   deleteDistribution,
   deleteEntry,
   deleteShareholder,
+  describeBatchRemoval,
   editEntry,
   hasAnythingToRemove,
   mergeHolders,
@@ -16,7 +17,6 @@ import {
   saveShareholder,
   setArchived,
 } from '..';
-import { describeBatchRemoval } from '../batches/wording';
 import { filtering } from '../ledger/search';
 import { entriesOfMerge, findCorrected, findCorrections } from './queries';
 import { correctionHoldsIn } from './search';

@@ -14,10 +14,10 @@ import {
   type LoggedDistribution,
 } from '@/services/rules';
 
-import { positionOn } from '../capTable/holdings';
-import { refuse, refuseField, type Change, type Command } from '../command';
-import { changedFields } from '../corrections/difference';
-import type { RegisterState } from '../state';
+import { refuse, refuseField, type Change, type Command } from '../base/command';
+import { changedFields } from '../base/difference';
+import type { RegisterState } from '../base/state';
+import { positionOn } from '../holders/holdings';
 import { distributionReaders, type DistributionEdit } from './fields';
 import { isPayable } from './payments';
 import {
@@ -34,11 +34,11 @@ import { settlementsOf } from './review';
 
 /** Freezes exactly the payouts that were previewed. */
 export function confirmDistribution(preview: Preview, noteText = '', paymentDateText = ''): Command {
-  return (state, phone) => {
+  return (state, environment) => {
     const { basis, recordDate, currency, currencyDecimals, poolMinor, rate, holdings } = preview;
     if (state.gaps.length > 0) return refuse({ rule: 'ledger-incomplete' });
     if (basis !== state) return refuse({ rule: 'stale-preview' });
-    const date = readDate(recordDate, phone.today());
+    const date = readDate(recordDate, environment.today());
     if (!date.ok) return refuseField('recordDate', date);
     const paymentDate = readPaymentDate(paymentDateText, recordDate);
     if (!paymentDate.ok) return refuseField('paymentDate', paymentDate);
@@ -52,7 +52,7 @@ export function confirmDistribution(preview: Preview, noteText = '', paymentDate
     if (lineCount > LIMITS.payoutLines) return refuse({ rule: 'too-many', records: 'payoutLines' });
 
     const distribution: Distribution = {
-      id: phone.newId(),
+      id: environment.newId(),
       recordDate,
       paymentDate: paymentDate.value,
       pool,
@@ -61,7 +61,7 @@ export function confirmDistribution(preview: Preview, noteText = '', paymentDate
       declaredAs: rate ? 'rate' : 'pool',
       rate,
       note: note.value,
-      createdAt: phone.now().toISOString(),
+      createdAt: environment.now().toISOString(),
       lines: holdings.map((_, index) => previewLine(preview, index)),
     };
     const next = { ...state, distributions: [...state.distributions, distribution] };
@@ -70,9 +70,9 @@ export function confirmDistribution(preview: Preview, noteText = '', paymentDate
 }
 
 export function onDistribution(id: string, command: (distribution: Distribution) => Command): Command {
-  return (state, phone) => {
+  return (state, environment) => {
     const distribution = distributionById(state, id);
-    return distribution ? command(distribution)(state, phone) : refuse({ rule: 'not-found' });
+    return distribution ? command(distribution)(state, environment) : refuse({ rule: 'not-found' });
   };
 }
 
@@ -102,10 +102,10 @@ export function previewAgain(state: RegisterState, distribution: Distribution): 
 
 /** Replaces a dividend that is still payable by what `previewAgain` gave. */
 export function declareAgain(id: string, preview: Preview): Command {
-  return onDistribution(id, (before) => (state, phone) => {
-    if (!isPayable(before, phone.today()) || settlementsOf(state, before).length > 0)
+  return onDistribution(id, (before) => (state, environment) => {
+    if (!isPayable(before, environment.today()) || settlementsOf(state, before).length > 0)
       return refuse({ rule: 'paid-already' });
-    const added = confirmDistribution(preview, before.note, before.paymentDate)(state, phone);
+    const added = confirmDistribution(preview, before.note, before.paymentDate)(state, environment);
     if (!added.ok) return added;
     const saved = distributionById(added.state, added.recordId)!;
     // The same terms include not knowing whether they were a pool or a rate.

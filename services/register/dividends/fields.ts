@@ -14,9 +14,9 @@ import {
   type Settlement,
 } from '@/services/rules';
 
-import { NOT_LOGGED, type FieldTable } from '../corrections/fields';
+import { NOT_LOGGED, type FieldTable } from '../base/fields';
+import type { RegisterState } from '../base/state';
 import { nameAndNumber } from '../holders/wording';
-import type { RegisterState } from '../state';
 import { payeeOf, payoutSummaryOf } from './payouts';
 import { settlementsOf } from './review';
 import { SETTLEMENT_LABELS } from './wording';

@@ -12,10 +12,10 @@ import {
   type Settlement,
 } from '@/services/rules';
 
-import { cachedBy } from '../cached';
+import { cachedBy } from '../base/cached';
+import type { Holders } from '../base/state';
 import { currentIdOf, holderById } from '../holders/directory';
 import { identityTermsOf } from '../holders/search';
-import type { Holders } from '../state';
 import {
   dateOfPayment,
   hasMovedMoney,

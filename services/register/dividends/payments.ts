@@ -10,8 +10,8 @@ import {
   type Shareholder,
 } from '@/services/rules';
 
+import type { RegisterState } from '../base/state';
 import { idsOf } from '../holders/directory';
-import type { RegisterState } from '../state';
 import { earliestDistributionsFirst } from './payouts';
 
 /** A payout line, or a settlement beside it. */

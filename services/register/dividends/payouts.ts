@@ -18,8 +18,8 @@ import {
   type Rate,
 } from '@/services/rules';
 
-import { capTable, positionOn, type Holding } from '../capTable/holdings';
-import type { RegisterState } from '../state';
+import type { RegisterState } from '../base/state';
+import { capTable, positionOn, type Holding } from '../holders/holdings';
 
 /** What a dividend is declared as. With a `rate` per share, the pool follows from it. */
 export type Declaration = Readonly<{

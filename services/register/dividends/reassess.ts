@@ -12,8 +12,8 @@ import {
   type Settlement,
 } from '@/services/rules';
 
+import type { Holders } from '../base/state';
 import { holderById, survivorsByMergedId } from '../holders/directory';
-import type { Holders } from '../state';
 import { isSettlement } from './payments';
 import { rateOf } from './payouts';
 

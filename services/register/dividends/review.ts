@@ -12,9 +12,9 @@ import {
   type Work,
 } from '@/services/rules';
 
-import { cachedBy, cachedByPair } from '../cached';
-import { validPosition } from '../capTable/holdings';
-import type { Holders, RegisterState } from '../state';
+import { cachedBy, cachedByPair } from '../base/cached';
+import type { Holders, RegisterState } from '../base/state';
+import { validPosition } from '../holders/holdings';
 import { amountIn, isPayable } from './payments';
 import { earliestDistributionsFirst, isBasisKnown, payoutSummaryOf, rateOf } from './payouts';
 import { byHolder, reassess, statusOfLines, type PayoutStatus } from './reassess';

@@ -14,9 +14,9 @@ import {
   type Settlement,
 } from '@/services/rules';
 
-import { refuse, refuseField, type Change, type Command, type Refused } from '../command';
+import { refuse, refuseField, type Change, type Command, type Refused } from '../base/command';
+import type { Holders, RegisterState } from '../base/state';
 import { currentIdOf, holderById } from '../holders/directory';
-import type { Holders, RegisterState } from '../state';
 import { onDistribution } from './commands';
 import { paymentDateOf } from './payments';
 import { distributionById, payeeOf } from './payouts';
@@ -80,27 +80,27 @@ function record(
   { date, note = '' }: SettlementDetails,
   amountsFor: (review: Review, distribution: Distribution, state: RegisterState) => Amount[],
 ): Command {
-  return onDistribution(distributionId, (distribution) => (state, phone) => {
+  return onDistribution(distributionId, (distribution) => (state, environment) => {
     const review = finished(reviewing(state, [distribution])).get(distribution);
     if (!review) return refuse({ rule: 'ledger-incomplete' });
     if (review.obstacle) return refuse({ rule: 'nothing-to-settle' });
-    const details = readFields(settlementReaders(distribution, phone.today()), { date, note });
+    const details = readFields(settlementReaders(distribution, environment.today()), { date, note });
     if (!details.ok) return refuseField(details.field, details);
 
     const { currency, currencyDecimals } = distribution;
-    const groupId = phone.newId();
+    const groupId = environment.newId();
     const shared = {
       distributionId,
       currency,
       currencyDecimals,
       ...details.value,
       groupId,
-      createdAt: phone.now().toISOString(),
+      createdAt: environment.now().toISOString(),
     };
     const added = amountsFor(review, distribution, state).map(({ status, kind, amountMinor }): Settlement => {
       const { id: shareholderId, name: nameAtTime, registrationNumber } = holderOfStatus(state, status);
       return {
-        id: phone.newId(),
+        id: environment.newId(),
         shareholderId,
         nameAtTime,
         registrationNumberAtTime: registrationNumber,

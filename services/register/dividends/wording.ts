@@ -7,8 +7,8 @@ import {
   type Settlement,
 } from '@/services/rules';
 
-import type { RegisterState } from '../state';
-import { countOf, type Consequence } from '../wording';
+import type { RegisterState } from '../base/state';
+import { countOf, type Consequence } from '../base/wording';
 import { byHolder, type PayoutStatus } from './reassess';
 import { settlementsOf, totalOwed, type Debts, type Review } from './review';
 

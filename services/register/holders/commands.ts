@@ -1,4 +1,5 @@
 import {
+  balanceOf,
   insertInOrder,
   LIMITS,
   readHolder,
@@ -7,17 +8,20 @@ import {
   type Shareholder,
 } from '@/services/rules';
 
-import { refuse, refuseField, type Change, type Command, type Refused } from '../command';
-import { changedFields } from '../corrections/difference';
-import { inNameOrder, type Phone } from '../phone';
-import type { RegisterState } from '../state';
+import { refuse, refuseField, type Change, type Command, type Refused } from '../base/command';
+import { changedFields } from '../base/difference';
+import { inNameOrder, type Environment } from '../base/environment';
+import type { Refusal } from '../base/refusal';
+import type { RegisterState } from '../base/state';
 import { holderById, holderWithNumberKey } from './directory';
-import { idOfDeletedPayee, withFormerNumber } from './numbers';
-import { obstacleToArchiving, obstacleToDeleting } from './removal';
 
 /** Replaces holders by new versions, except those that are no different. */
-export function withHolders(state: RegisterState, versions: readonly Shareholder[], phone: Phone): Change {
-  const updatedAt = phone.now().toISOString();
+export function withHolders(
+  state: RegisterState,
+  versions: readonly Shareholder[],
+  environment: Environment,
+): Change {
+  const updatedAt = environment.now().toISOString();
   const changed = versions
     .filter((holder) => changedFields(holderById(state.shareholders, holder.id)!, holder).length > 0)
     .map((holder) => ({ ...holder, updatedAt }));
@@ -27,15 +31,15 @@ export function withHolders(state: RegisterState, versions: readonly Shareholder
   const others = state.shareholders.filter(({ id }) => !ids.has(id));
   return {
     ok: true,
-    state: { ...state, shareholders: insertInOrder(others, changed, inNameOrder(phone)) },
+    state: { ...state, shareholders: insertInOrder(others, changed, inNameOrder(environment)) },
     recordId,
   };
 }
 
-function onHolder(id: string, command: (holder: Shareholder) => Command): Command {
-  return (state, phone) => {
+export function onHolder(id: string, command: (holder: Shareholder) => Command): Command {
+  return (state, environment) => {
     const holder = holderById(state.shareholders, id);
-    return holder ? command(holder)(state, phone) : refuse({ rule: 'not-found' });
+    return holder ? command(holder)(state, environment) : refuse({ rule: 'not-found' });
   };
 }
 
@@ -43,13 +47,13 @@ function onHolder(id: string, command: (holder: Shareholder) => Command): Comman
 export function addHolders(
   list: readonly HolderInput[],
   batchId?: string,
-): (state: RegisterState, phone: Phone) => (Change & { recordIds: string[] }) | Refused {
-  return (state, phone) => {
+): (state: RegisterState, environment: Environment) => (Change & { recordIds: string[] }) | Refused {
+  return (state, environment) => {
     if (!state.capital) return refuse({ rule: 'no-capital' });
     if (state.shareholders.length + list.length > LIMITS.shareholders) {
       return refuse({ rule: 'too-many', records: 'shareholders' });
     }
-    const createdAt = phone.now().toISOString();
+    const createdAt = environment.now().toISOString();
     const added = new Map<string, Shareholder>();
     for (let index = 0; index < list.length; index++) {
       const checked = readHolder(list[index]);
@@ -57,13 +61,10 @@ export function addHolders(
       const key = registrationKey(checked.value.registrationNumber);
       const owner = added.get(key) ?? holderWithNumberKey(state.shareholders, key);
       if (owner) return { ...refuse({ rule: 'number-taken', holder: owner }), index };
-      // Otherwise their old line would count as overpaid, and they as unpaid.
-      const earlierId = idOfDeletedPayee(state, checked.value.name, checked.value.registrationNumber);
       added.set(key, {
-        id: phone.newId(),
+        id: environment.newId(),
         ...checked.value,
         archived: false,
-        mergedIds: earlierId ? [earlierId] : undefined,
         batchId,
         createdAt,
         updatedAt: createdAt,
@@ -74,7 +75,7 @@ export function addHolders(
     const recordIds = holders.map(({ id }) => id);
     const shareholders =
       holders.length > 0
-        ? insertInOrder(state.shareholders, holders, inNameOrder(phone))
+        ? insertInOrder(state.shareholders, holders, inNameOrder(environment))
         : state.shareholders;
     return {
       ok: true,
@@ -87,7 +88,7 @@ export function addHolders(
 
 /** Edits holders, each once. A field that an edit leaves out stays as it is, and a replaced number is kept. */
 export function editHolders(edits: readonly (Partial<HolderInput> & { id: string })[]): Command {
-  return (state, phone) => {
+  return (state, environment) => {
     const byNumber = new Map<string, Shareholder>();
     for (let index = 0; index < edits.length; index++) {
       const existing = holderById(state.shareholders, edits[index].id);
@@ -102,7 +103,7 @@ export function editHolders(edits: readonly (Partial<HolderInput> & { id: string
         withFormerNumber(Object.assign({}, existing, checked.value), existing.registrationNumber),
       );
     }
-    return withHolders(state, [...byNumber.values()], phone);
+    return withHolders(state, [...byNumber.values()], environment);
   };
 }
 
@@ -111,17 +112,23 @@ export const saveShareholder = (input: HolderInput, id?: string): Command =>
   id === undefined ? addHolders([input]) : editHolders([{ ...input, id }]);
 
 export function setArchived(id: string, archived: boolean): Command {
-  return onHolder(id, (holder) => (state, phone) => {
+  return onHolder(id, (holder) => (state, environment) => {
     const obstacle = archived && obstacleToArchiving(state, holder);
-    return obstacle ? refuse(obstacle) : withHolders(state, [{ ...holder, archived }], phone);
+    return obstacle ? refuse(obstacle) : withHolders(state, [{ ...holder, archived }], environment);
   });
 }
 
-export function deleteShareholder(id: string): Command {
-  return onHolder(id, (holder) => (state) => {
-    const obstacle = obstacleToDeleting(state, holder);
-    if (obstacle) return refuse(obstacle);
-    const shareholders = state.shareholders.filter((each) => each !== holder);
-    return { ok: true, state: { ...state, shareholders }, recordId: id };
-  });
+export function obstacleToArchiving({ position }: RegisterState, holder: Shareholder): Refusal | undefined {
+  const shares = balanceOf(position, holder.id);
+  return shares > 0 ? { rule: 'holds-shares', holder, shares } : undefined;
+}
+
+/** The holder with one more former number, unless they have it or had it already. */
+export function withFormerNumber(holder: Shareholder, number: string): Shareholder {
+  const { registrationNumber, formerNumbers = [] } = holder;
+  if (number === registrationNumber) return holder;
+  const isKnown = [registrationNumber, ...formerNumbers]
+    .map(registrationKey)
+    .includes(registrationKey(number));
+  return isKnown ? holder : { ...holder, formerNumbers: [...formerNumbers, number] };
 }

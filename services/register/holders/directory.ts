@@ -6,8 +6,8 @@ import {
   type Shareholder,
 } from '@/services/rules';
 
-import { cachedBy } from '../cached';
-import type { Holders, RegisterState } from '../state';
+import { cachedBy } from '../base/cached';
+import type { Holders, RegisterState } from '../base/state';
 
 function indexBy(keyOf: (holder: Shareholder) => string): (holders: Holders) => Map<string, Shareholder> {
   return cachedBy((holders: Holders) => {

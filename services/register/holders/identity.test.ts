@@ -33,7 +33,7 @@ test.each([
   ['Muller and Sons Limited', '', 'similar-name firm'],
   ['RN-70', '', 'unknown-number'],
 ])('the name %j with the number %j is %s', (name, number, expected) => {
-  expect(told(holderMatcherOf({ shareholders }).match(name, number))).toBe(expected);
+  expect(told(holderMatcherOf({ shareholders, corrections: [] }).match(name, number))).toBe(expected);
 });
 
 test('a name that only the log has still finds its holder', async () => {
@@ -51,7 +51,7 @@ test('each of many namesakes is found by their number', () => {
 });
 
 test('a matcher over another knows both, and leaves the other as it was', () => {
-  const base = holderMatcherOf({ shareholders });
+  const base = holderMatcherOf({ shareholders, corrections: [] });
   const matcher = new HolderMatcher(base);
   matcher.add({ id: 'ada2', name: 'Ada Okafor', registrationNumber: 'RN-9' }, 'Ada Okafor', 'RN-9');
   expect([matcher, base].map((each) => told(each.match('Ada Okafor')))).toEqual(['several ada ada2', 'ada']);

@@ -1,8 +1,8 @@
 // The one matcher that says who a name and a number are.
 import { comparable, likenessKey, registrationKey, type HolderIdentity } from '@/services/rules';
 
-import { cachedByPair } from '../cached';
-import type { FirstFigures, Holders, RegisterState } from '../state';
+import { cachedByPair } from '../base/cached';
+import type { Holders, RegisterState } from '../base/state';
 import { currentIdOf, holderById, identitiesIn } from './directory';
 
 export type IdentityDoubt =
@@ -131,8 +131,6 @@ export class HolderMatcher {
   }
 }
 
-const NO_LOG: RegisterState['corrections'] = [];
-
 const matcherFor = cachedByPair((holders: Holders, log: RegisterState['corrections']) => {
   const matcher = new HolderMatcher();
   holders.forEach((holder) => {
@@ -151,8 +149,8 @@ const matcherFor = cachedByPair((holders: Holders, log: RegisterState['correctio
 /** The matcher of a register's holders. To add to it, make another over it. */
 export const holderMatcherOf = ({
   shareholders,
-  corrections = NO_LOG,
-}: Pick<FirstFigures, 'shareholders' | 'corrections'>): HolderMatcher =>
+  corrections,
+}: Pick<RegisterState, 'shareholders' | 'corrections'>): HolderMatcher =>
   matcherFor(shareholders, corrections);
 
 export const candidatesOf = (identity: Identity): readonly HolderIdentity[] =>

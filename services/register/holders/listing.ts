@@ -1,8 +1,8 @@
 // The orders and filters of the list of shareholders.
 import { compareText, inOrder, registrationSortKey, type Compare, type SearchTerms } from '@/services/rules';
 
-import { byBalance, holdingsByName, type Holding } from '../capTable/holdings';
-import type { FirstFigures } from '../state';
+import type { RegisterState } from '../base/state';
+import { byBalance, holdingsByName, type Holding } from './holdings';
 import { holderTermsOf } from './search';
 
 type Standing = 'current' | 'withoutShares' | 'archived';
@@ -18,7 +18,7 @@ const ORDERS: Record<HolderSort, Compare<Holding>> = {
   created: (a, b) => compareText(b.holder.createdAt, a.holder.createdAt) || a.nameRank - b.nameRank,
 };
 
-export const sortedHoldings = (state: FirstFigures, sort: HolderSort): readonly Holding[] =>
+export const sortedHoldings = (state: RegisterState, sort: HolderSort): readonly Holding[] =>
   inOrder(holdingsByName(state.shareholders, state.position), ORDERS[sort]);
 
 export const holdingTermsOf = ({ holder }: Holding): SearchTerms => holderTermsOf(holder);

@@ -10,8 +10,8 @@ import {
   type Shareholder,
 } from '@/services/rules';
 
-import { cachedBy } from '../cached';
-import { isolated } from '../wording';
+import { cachedBy } from '../base/cached';
+import { isolated } from '../base/wording';
 
 type SearchedText = ReturnType<typeof searchedTextsOf>[number];
 

@@ -1,8 +1,8 @@
-import type { HolderIdentity } from '@/services/rules';
+import type { HolderIdentity, Shareholder } from '@/services/rules';
 
-import { cachedBy } from '../cached';
-import type { FirstFigures, RegisterState } from '../state';
-import { isolated } from '../wording';
+import { cachedBy } from '../base/cached';
+import type { RegisterState } from '../base/state';
+import { isolated } from '../base/wording';
 import { currentIdOf, holderById, identitiesIn, namesakesOf } from './directory';
 
 export const nameAndNumber = (holder: HolderIdentity): string =>
@@ -13,7 +13,7 @@ export const numberLabel = (registrationNumber: string): string =>
   /\p{L}/u.test(registrationNumber) ? registrationNumber : `No. ${registrationNumber}`;
 
 /** A party of an entry, if there is one. */
-export function describeParty({ shareholders }: FirstFigures, id?: string): string | undefined {
+export function describeParty({ shareholders }: RegisterState, id?: string): string | undefined {
   const holder = holderById(shareholders, id);
   return holder && nameAndNumber(holder);
 }
@@ -23,12 +23,14 @@ const departedHolders = cachedBy(
 );
 
 /** A holder's name, with their number where someone else has the same name or they have left the register. */
-export function holderLabel({ shareholders, corrections }: FirstFigures, id: string): string {
+export function holderLabel({ shareholders, corrections }: RegisterState, id: string): string {
   const holder = holderById(shareholders, id);
   if (holder)
     return namesakesOf(shareholders, holder.name).length > 1 ? nameAndNumber(holder) : isolated(holder.name);
   const departed =
-    (corrections && departedHolders(corrections).get(id)) ??
-    holderById(shareholders, currentIdOf(shareholders, id));
+    departedHolders(corrections).get(id) ?? holderById(shareholders, currentIdOf(shareholders, id));
   return departed ? nameAndNumber(departed) : 'a deleted shareholder';
 }
+
+export const describeUnarchiving = (holder: Shareholder): string =>
+  `${nameAndNumber(holder)} is archived. This unarchives them.`;

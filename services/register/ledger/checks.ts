@@ -14,9 +14,9 @@ import {
   type Unplaced,
 } from '@/services/rules';
 
-import { refuse, refuseField, type Change, type Refused } from '../command';
+import { refuse, refuseField, type Change, type Refused } from '../base/command';
+import type { RegisterState } from '../base/state';
 import { holderById } from '../holders/directory';
-import type { RegisterState } from '../state';
 import { ENTRY_FIELD_NAMES, ENTRY_FIELDS, type EntryContext, type EntryDetails } from './fields';
 import { isSelectable } from './queries';
 

@@ -5,9 +5,9 @@ import { openSample } from '@/tests/openSample';
 import { slowReplay } from '@/tests/oracle';
 import { company } from '@/tests/samples';
 
-import { positionOn } from '../capTable/holdings';
-import { hasTransactions } from '../holders/removal';
 import { addEntry, deleteEntry, editEntry, moveEntry } from './commands';
+
+import { hasTransactions, positionOn } from '..';
 
 const HOLDERS = ['A', 'B', 'C'];
 const DATES = ['2024-01-01', '2024-01-02', '2024-01-03'];

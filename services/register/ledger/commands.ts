@@ -9,29 +9,33 @@ import {
   type Unplaced,
 } from '@/services/rules';
 
-import { refuse, type Command } from '../command';
-import { displacedIn, settingAside } from '../salvage/setAside';
+import { refuse, type Command } from '../base/command';
 import { checkedEntry, pastEntryLimit, replaceEntry, withLedger } from './checks';
 import type { EntryDetails } from './fields';
 import { indexOfEntry } from './queries';
+import { displacedIn, settingAside } from './waiting';
 
 function onEntry(id: string, command: (index: number) => Command): Command {
-  return (state, phone) => {
+  return (state, environment) => {
     const index = indexOfEntry(state.transactions, id);
-    return index < 0 ? refuse({ rule: 'not-found' }) : command(index)(state, phone);
+    return index < 0 ? refuse({ rule: 'not-found' }) : command(index)(state, environment);
   };
 }
 
 /** Adds entries, each last on its date, with one replay for them all. */
 export function addEntries(list: readonly EntryDetails[], batchId?: string): Command {
-  return (state, phone) => {
+  return (state, environment) => {
     const tooMany = pastEntryLimit(state, list.length);
     if (tooMany) return tooMany;
-    const today = phone.today();
-    const createdAt = phone.now().toISOString();
+    const today = environment.today();
+    const createdAt = environment.now().toISOString();
     const entries: Unplaced[] = [];
     for (let index = 0; index < list.length; index++) {
-      const checked = checkedEntry(list[index], { id: phone.newId(), createdAt, batchId }, { state, today });
+      const checked = checkedEntry(
+        list[index],
+        { id: environment.newId(), createdAt, batchId },
+        { state, today },
+      );
       if (!checked.ok) return { ...checked, index };
       entries.push(checked.entry);
     }
@@ -47,9 +51,9 @@ export function addEntries(list: readonly EntryDetails[], batchId?: string): Com
 export const addEntry = (details: EntryDetails): Command => addEntries([details]);
 
 export function editEntry(id: string, details: EntryDetails): Command {
-  return onEntry(id, (index) => (state, phone) => {
+  return onEntry(id, (index) => (state, environment) => {
     const existing = state.transactions[index];
-    const checked = checkedEntry(details, existing, { state, today: phone.today(), existing });
+    const checked = checkedEntry(details, existing, { state, today: environment.today(), existing });
     return checked.ok ? replaceEntry(state, index, checked.entry) : checked;
   });
 }

@@ -16,9 +16,9 @@ import {
   type Unplaced,
 } from '@/services/rules';
 
-import type { LoggedField } from '../corrections/fields';
+import type { LoggedField } from '../base/fields';
+import type { RegisterState } from '../base/state';
 import { holderLabel } from '../holders/wording';
-import type { RegisterState } from '../state';
 import { TYPE_LABELS } from './wording';
 
 export type EntryContext = Readonly<{ state: RegisterState; today: string; existing?: ShareTransaction }>;

@@ -8,6 +8,11 @@ import {
   type Unplaced,
 } from '@/services/rules';
 
+import { cachedBy } from '../base/cached';
+import type { RegisterState } from '../base/state';
+import { currentIdOf } from '../holders/directory';
+import { withHolderIds } from './fields';
+
 // From the end, where the entries that people open mostly are.
 export function indexOfEntry(ledger: Ledger, id?: string): number {
   let index = id === undefined ? -1 : ledger.length - 1;
@@ -40,3 +45,15 @@ export function entriesLike(
       entry.toShareholderId === to,
   );
 }
+
+/** An entry from the log, whose parties may have been merged into others since. */
+export const withPresentParties = (
+  { shareholders }: RegisterState,
+  entry: ShareTransaction,
+): ShareTransaction => withHolderIds(entry, (id) => currentIdOf(shareholders, id));
+
+/** The ids of the log items that have been put back. */
+export const undoneIn = cachedBy(
+  (log: RegisterState['corrections']): ReadonlySet<string> =>
+    new Set(log.flatMap(({ undoes }) => undoes ?? [])),
+);

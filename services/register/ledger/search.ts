@@ -12,8 +12,8 @@ import {
   type Work,
 } from '@/services/rules';
 
-import { cachedBy, cachedByText } from '../cached';
-import type { WordingContext } from '../corrections/fields';
+import { cachedBy, cachedByText } from '../base/cached';
+import type { WordingContext } from '../base/fields';
 import { idsOf } from '../holders/directory';
 import { identityTermsOf } from '../holders/search';
 import { ENTRY_FIELD_NAMES, ENTRY_FIELDS } from './fields';

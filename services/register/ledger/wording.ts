@@ -17,11 +17,10 @@ import {
   type Unplaced,
 } from '@/services/rules';
 
+import type { RegisterState } from '../base/state';
+import { countOf } from '../base/wording';
 import { holderLabel } from '../holders/wording';
-import type { FirstFigures, RegisterState } from '../state';
-import { countOf, type Consequence } from '../wording';
 import type { EntryDetails } from './fields';
-import { describeTouched } from './touched';
 
 export const TYPE_LABELS: Readonly<Record<TransactionType, string>> = {
   issue: 'Issue',
@@ -29,20 +28,20 @@ export const TYPE_LABELS: Readonly<Record<TransactionType, string>> = {
   buyback: 'Buyback',
 };
 
-export function describeParties(state: FirstFigures, entry: Unplaced): string {
+export function describeParties(state: RegisterState, entry: Unplaced): string {
   const from = entry.fromShareholderId && `from ${holderLabel(state, entry.fromShareholderId)}`;
   const to = entry.toShareholderId && `to ${holderLabel(state, entry.toShareholderId)}`;
   return [from, to].filter(Boolean).join(' ');
 }
 
 /** The far side of an entry, as one of its parties sees it. */
-export function describeOtherParty(state: FirstFigures, entry: Unplaced, shareholderId: string): string {
+export function describeOtherParty(state: RegisterState, entry: Unplaced, shareholderId: string): string {
   const { fromShareholderId: from, toShareholderId: to } = entry;
   if (to === shareholderId) return `from ${from ? holderLabel(state, from) : 'the company'}`;
   return `to ${to ? holderLabel(state, to) : 'treasury'}`;
 }
 
-export function describeEntry(state: FirstFigures, entry: Unplaced, marks: Marks): string {
+export function describeEntry(state: RegisterState, entry: Unplaced, marks: Marks): string {
   const shares = countOf(entry.quantity, 'share', marks);
   return `${TYPE_LABELS[entry.type]} of ${shares} ${describeParties(state, entry)} on ${entry.date}`;
 }
@@ -55,15 +54,6 @@ export function describeFutureEntries(entries: Ledger, marks: Marks): string | u
   const [are, them] = entries.length === 1 ? ['is', 'it'] : ['are', 'them'];
   return `${countOf(entries.length, 'transaction', marks)} ${are} dated after today, ${when}. Register counts ${them}, but a dividend recorded today does not.`;
 }
-
-export const describeDeletion = (
-  state: RegisterState,
-  entry: ShareTransaction,
-  marks: Marks,
-): Consequence => ({
-  text: `${describeEntry(state, entry, marks)}. It stays in Corrections, and can be put back from there.`,
-  notice: describeTouched(state, [entry], [], marks),
-});
 
 /** A line for each currency, and one for the entries that it leaves out, so that no sum is taken for whole. */
 export function describePriceTotals(
@@ -79,7 +69,7 @@ export const EQUAL_ENTRY = 'An equal transaction is already recorded.';
 
 /** An entry's total price, and each party's percentage without it and with it, given the position on its date. */
 export function describeEffect(
-  state: FirstFigures,
+  state: RegisterState,
   position: Position,
   entry: EntryDetails,
   edited: ShareTransaction | undefined,

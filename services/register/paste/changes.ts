@@ -10,8 +10,8 @@ import {
   type Unplaced,
 } from '@/services/rules';
 
+import type { Holders, RegisterState } from '../base/state';
 import { holderById } from '../holders/directory';
-import type { Holders, RegisterState } from '../state';
 import type { PastedParty } from './parties';
 
 /** Its id stands in for the one that it gets when it is saved. Its number is '' until one is offered. */

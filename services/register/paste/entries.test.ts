@@ -3,9 +3,10 @@ import { registerToPasteInto } from '@/tests/pasting';
 import { issue, times, transfer } from '@/tests/samples';
 
 import { saveShareholder } from '../holders/commands';
-import { mergeHolders } from '../holders/merge';
 import { editEntry } from '../ledger/commands';
 import { answerForHolder, caseOfParty } from './parties';
+
+import { mergeHolders } from '..';
 
 const TWINS = {
   holders: ['A', { id: 'one', name: 'Sam' }, { id: 'two', name: 'Sam' }, { name: 'Old', archived: true }],

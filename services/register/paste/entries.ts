@@ -13,10 +13,10 @@ import {
   type Work,
 } from '@/services/rules';
 
+import type { Refusal } from '../base/refusal';
+import { describeRefusal } from '../corrections/refusalWording';
 import { holderById } from '../holders/directory';
 import { HolderMatcher, holderMatcherOf } from '../holders/identity';
-import type { Refusal } from '../refusal';
-import { describeRefusal } from '../refusalWording';
 import { newEntry, type PasteChanges, type Planning } from './changes';
 import { askAboutOpeningShares } from './countedRows';
 import { identifyParty, type PastedParty } from './parties';

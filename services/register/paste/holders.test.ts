@@ -2,10 +2,11 @@ import { openList, withRest } from '@/services/rules';
 import { registerToPasteInto } from '@/tests/pasting';
 import { ENGLISH, issue, times } from '@/tests/samples';
 
-import { removeBatch } from '../batches/commands';
 import { addEntry } from '../ledger/commands';
 import { savePaste } from './save';
 import { describeAuthorizedNeeded, describeCheck } from './wording';
+
+import { removeBatch } from '..';
 
 const onOneDate = (paste, date = '2026-01-01') => paste.answer('On what date', { date });
 

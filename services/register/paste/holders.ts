@@ -14,10 +14,10 @@ import {
   type Work,
 } from '@/services/rules';
 
+import { isolated } from '../base/wording';
 import { holderById } from '../holders/directory';
 import { candidatesOf, holderMatcherOf, type Identity } from '../holders/identity';
 import { nameAndNumber } from '../holders/wording';
-import { isolated } from '../wording';
 import { editPastedHolder, type HolderEdit, type Planning, type SheetCheck } from './changes';
 import {
   askWhetherIssued,

@@ -1,7 +1,7 @@
 import { readDate, type HolderRecord, type Shareholder, type Topic } from '@/services/rules';
 
-import { describeRefusal } from '../refusalWording';
-import { countOf } from '../wording';
+import { countOf } from '../base/wording';
+import { describeRefusal } from '../corrections/refusalWording';
 import { addNewHolder, newEntry, type Planning, type SheetCheck } from './changes';
 
 const FORMER_HOLDERS = 'Former holders';

@@ -12,11 +12,11 @@ import {
   type Topic,
 } from '@/services/rules';
 
+import type { RegisterState } from '../base/state';
+import { isolated } from '../base/wording';
 import { holderById } from '../holders/directory';
 import { candidatesOf, HolderMatcher, type Identity, type IdentityDoubt } from '../holders/identity';
 import { nameAndNumber } from '../holders/wording';
-import type { RegisterState } from '../state';
-import { isolated } from '../wording';
 import { addNewHolder, editPastedHolder, type NewHolder, type Planning } from './changes';
 
 /** A name as a list gives it, with the first row that has it. */

@@ -16,12 +16,12 @@ import {
   type Work,
 } from '@/services/rules';
 
+import type { Refusal } from '../base/refusal';
+import type { RegisterState } from '../base/state';
 import { currenciesUsed } from '../capital/currencies';
+import { describeRefusal } from '../corrections/refusalWording';
 import { holderWithNumber } from '../holders/directory';
 import { numbersToOffer } from '../holders/numbers';
-import type { Refusal } from '../refusal';
-import { describeRefusal } from '../refusalWording';
-import type { RegisterState } from '../state';
 import type { PasteChanges, Planning } from './changes';
 import { planEntries } from './entries';
 import { planHolders } from './holders';
@@ -69,10 +69,10 @@ function refusalsOf({ state, changes }: Planning, issued: number): Refusal[] {
 export function* planPaste(
   state: RegisterState,
   list: PastedList,
-  phone: Pick<PasteOptions, 'marks' | 'today'>,
+  environment: Pick<PasteOptions, 'marks' | 'today'>,
 ): Work<PastePlan> {
   const options: PasteOptions = {
-    ...phone,
+    ...environment,
     currency: state.capital?.currency ?? '',
     currencies: currenciesUsed(state),
     currencyOn: (date) => capitalOn(state.capital!, date).currency,
@@ -95,7 +95,7 @@ export function* planPaste(
     state.position.issued,
   );
   const faults = refusalsOf(planning, issued)
-    .map((refusal) => describeRefusal(refusal, state, phone.marks))
+    .map((refusal) => describeRefusal(refusal, state, environment.marks))
     .concat(faultOfList(reading) ?? []);
   const authorizedNeeded =
     excessOver(state.authorized, issued) > 0 && issued <= LIMITS.count ? issued : undefined;

@@ -1,5 +1,5 @@
+import { andThen, refuse, type Command } from '../base/command';
 import { asBatch } from '../batches/commands';
-import { andThen, refuse, type Command } from '../command';
 import { addHolders, editHolders, setArchived } from '../holders/commands';
 import { addEntries } from '../ledger/commands';
 import type { PasteChanges } from './changes';
@@ -27,10 +27,10 @@ export function savePaste({ state: shown, context, changes, canSave }: PastePlan
   const saveAll = addsAny
     ? andThen(edit, () => asBatch({ kind }, (batchId) => addBatch(changes, batchId)))
     : edit;
-  return (state, phone) => {
+  return (state, environment) => {
     const isCurrent = (['capital', 'shareholders', 'transactions', 'corrections'] as const).every(
       (name) => state[name] === shown[name],
     );
-    return canSave && isCurrent ? saveAll(state, phone) : refuse({ rule: 'stale-preview' });
+    return canSave && isCurrent ? saveAll(state, environment) : refuse({ rule: 'stale-preview' });
   };
 }

@@ -13,10 +13,10 @@ import {
   type Work,
 } from '@/services/rules';
 
-import { validPosition } from '../capTable/holdings';
-import { displacedIn } from '../salvage/setAside';
-import type { RegisterState } from '../state';
-import { countOf, isolated } from '../wording';
+import type { RegisterState } from '../base/state';
+import { countOf, isolated } from '../base/wording';
+import { validPosition } from '../holders/holdings';
+import { displacedIn } from '../ledger/waiting';
 import { storedOrNewHolder, type NewEntry, type Planning } from './changes';
 
 // Each shortfall costs a replay.

@@ -8,9 +8,9 @@ import {
   type Marks,
 } from '@/services/rules';
 
-import { describeTouched } from '../ledger/touched';
-import { describeDisplaced } from '../salvage/gaps';
-import { countOf } from '../wording';
+import { countOf } from '../base/wording';
+import { describeTouched } from '../corrections/touched';
+import { describeDisplaced } from '../ledger/waiting';
 import type { PastePlan } from './plan';
 
 export const ASIDE_NAMES = {

@@ -1,6 +1,6 @@
 import type { Period } from '@/services/rules';
 
-import type { Command } from '../command';
+import type { Command } from '../base/command';
 
 /** Keeps the statement's period for next time. That is no correction, so nothing is logged. */
 export function rememberPeriod(statementPeriod?: Period): Command {

@@ -2,8 +2,8 @@
 import {
   balanceOf,
   capitalIn,
-  eveOf,
   flowsIn,
+  lastEntryDateBefore,
   noFlow,
   priceTotalsOf,
   searchTerms,
@@ -21,7 +21,7 @@ import {
   type Work,
 } from '@/services/rules';
 
-import { validPosition } from '../capTable/holdings';
+import type { RegisterState } from '../base/state';
 import {
   asPayments,
   hasMovedMoney,
@@ -32,8 +32,8 @@ import {
 } from '../dividends/payments';
 import { payeeOf } from '../dividends/payouts';
 import { survivorsByMergedId } from '../holders/directory';
+import { validPosition } from '../holders/holdings';
 import { identityTermsOf } from '../holders/search';
-import type { RegisterState } from '../state';
 
 export type StatementLine = Readonly<
   Flow & {
@@ -80,7 +80,7 @@ function lineOfDeleted(payments: Payment[]): StatementLine {
 export function* statementFor(state: RegisterState, period: Period, today: string): Work<Statement> {
   const { transactions, shareholders } = state;
   const replayTo = startReplay(transactions, state.authorized);
-  const start = validPosition(replayTo(eveOf(transactions, period.from)));
+  const start = validPosition(replayTo(lastEntryDateBefore(transactions, period.from)));
   const end = validPosition(replayTo(period.to));
   yield 0;
   const flows = flowsIn(transactions, period);

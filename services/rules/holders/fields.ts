@@ -2,7 +2,7 @@
 import type { FieldsReading, Readers, Reading } from '../input/reading';
 import { readEmail, readNotes, readOptional, readRequired } from '../input/textFields';
 import { LIMITS } from '../limits';
-import type { LoggedHolder, Shareholder } from '../records';
+import type { LoggedHolder, Shareholder } from '../records/holders';
 import type { SearchedAs } from '../search/matcher';
 import { readFormerNames } from './formerNames';
 
@@ -73,6 +73,7 @@ const FIELDS = {
     show: ({ archived }) => (archived ? 'archived' : 'not archived'),
   },
   mergedIds: { ...INTERNAL, merge: (kept = [], added = [], { id }) => [...kept, id, ...added] },
+  isStandIn: INTERNAL,
   batchId: INTERNAL,
   createdAt: INTERNAL,
   updatedAt: INTERNAL,

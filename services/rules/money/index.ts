@@ -8,3 +8,5 @@ export {
   type CurrencyAmount,
 } from './decimal';
 export * from './numberFormat';
+
+export * from './dateFormat';

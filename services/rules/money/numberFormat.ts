@@ -1,8 +1,8 @@
 import { findCurrency } from './currencies';
 import { fromUnits } from './decimal';
 
-/** The phone's number marks. With `inLakhs`, digits group the Indian way: 12,50,000. */
-export type Marks = Readonly<{ decimal: string; group: string; inLakhs?: true }>;
+/** How the phone writes figures and dates. With `inLakhs`, digits group the Indian way: 12,50,000. */
+export type Marks = Readonly<{ decimal: string; group: string; inLakhs?: true; monthFirst?: boolean }>;
 
 export const ENGLISH_MARKS: Marks = { decimal: '.', group: ',' };
 

@@ -1,6 +1,7 @@
 import { countThrough, countUntil } from '../ledger/order';
 import { totalsByCurrency, valueOfShares, type CurrencyAmount } from '../money/decimal';
-import type { Ledger, Period, ShareTransaction } from '../records';
+import type { Period } from '../records/capital';
+import type { Ledger, ShareTransaction } from '../records/ledger';
 
 /** The same shares can change hands many times, so a sum of movements can pass 2^53. */
 export type Turnover = number | bigint;
@@ -20,7 +21,8 @@ const plus = (sum: Turnover, quantity: number): Turnover =>
     : BigInt(sum) + BigInt(quantity);
 
 /** A date at whose close the ledger stands as it does when a day starts. */
-export const eveOf = (ledger: Ledger, day: string): string => ledger[countUntil(ledger, day) - 1]?.date ?? '';
+export const lastEntryDateBefore = (ledger: Ledger, day: string): string =>
+  ledger[countUntil(ledger, day) - 1]?.date ?? '';
 
 /** The shares that each party of a period's entries got and gave. */
 export function flowsIn(ledger: Ledger, { from, to }: Period): ReadonlyMap<string, Readonly<Flow>> {

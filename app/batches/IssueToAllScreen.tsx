@@ -1,0 +1,100 @@
+import { useState, type ReactElement } from 'react';
+
+import { Button, IconButton } from '@/components/base/Button';
+import { Fact } from '@/components/base/Fact';
+import { Notice } from '@/components/base/Notice';
+import { Page } from '@/components/base/Page';
+import { RecordList } from '@/components/base/RecordList';
+import { SearchBox } from '@/components/base/SearchBox';
+import { AllotmentFigures } from '@/components/batches/AllotmentFigures';
+import { EntitlementRow } from '@/components/batches/EntitlementRow';
+import { IssueTermsFields } from '@/components/batches/IssueTermsFields';
+import { NoMatch } from '@/components/search/NoMatch';
+import { useFigures } from '@/hooks/base/useFigures';
+import { useIssueToAllForm } from '@/hooks/batches/useIssueToAllForm';
+import { useSearch } from '@/hooks/search/useSearch';
+import type { ScreenProps } from '@/navigation/routes';
+import { holdingTermsOf } from '@/services/register';
+
+const MOST_WITHOUT_SEARCH = 10;
+
+export function IssueToAllScreen(props: ScreenProps<'IssueToAll'>): ReactElement {
+  const { navigation } = props;
+  const issue = useIssueToAllForm(props);
+  const { form, currency, outstanding, holdings, allotment, obstacle } = issue;
+  const { countOf } = useFigures();
+  // There is no query while the search box is closed.
+  const [query, setQuery] = useState<string>();
+  const [openId, setOpenId] = useState<string>();
+  const search = useSearch(holdings, query ?? '', holdingTermsOf);
+  const isSearching = allotment !== undefined && search.query.trim() !== '';
+  const toCapital = { label: 'Capital Settings', onPress: () => navigation.navigate('CapitalSettings') };
+
+  function confirm(): void {
+    // A field with an error may be behind the search.
+    setQuery(undefined);
+    issue.confirm();
+  }
+
+  const header = (
+    <>
+      <IssueTermsFields form={form} currency={currency} />
+      {issue.notices.map((text) => (
+        <Notice key={text} tone="amber" text={text} />
+      ))}
+      {allotment && (
+        <AllotmentFigures allotment={allotment} outstanding={outstanding} price={form.understood('price')} />
+      )}
+    </>
+  );
+
+  return (
+    <Page
+      title="Issue to All"
+      onBack={navigation.goBack}
+      action={
+        allotment &&
+        holdings.length > MOST_WITHOUT_SEARCH && (
+          <IconButton
+            label="Find a holder"
+            icon="search"
+            onPress={() => setQuery(query === undefined ? '' : undefined)}
+          />
+        )
+      }
+      refusal={form.status.refusal}
+      footer={
+        <>
+          {obstacle && (
+            <Notice tone="amber" text={obstacle.text} action={obstacle.needsCapital && toCapital} />
+          )}
+          {allotment && !obstacle && (
+            <Fact
+              label={`To ${countOf(allotment.recipients, 'holder')}`}
+              value={countOf(allotment.total, 'new share')}
+            />
+          )}
+          <Button label="Confirm" disabled={obstacle !== undefined} onPress={confirm} />
+        </>
+      }
+    >
+      {query !== undefined && <SearchBox label="Search the holders" value={query} onChange={setQuery} />}
+      <RecordList
+        view={search.query}
+        header={isSearching ? undefined : header}
+        items={allotment ? search.found : []}
+        keyOf={({ holder }) => holder.id}
+        rowFor={(holding) => (
+          <EntitlementRow
+            allotment={allotment!}
+            holding={holding}
+            isOpen={holding.holder.id === openId}
+            onToggle={() => setOpenId(holding.holder.id === openId ? undefined : holding.holder.id)}
+            onLower={(text) => issue.lower(holding.holder.id, text)}
+          />
+        )}
+        empty={isSearching ? <NoMatch pending={search.pending} noun="holder" /> : undefined}
+      />
+    </Page>
+  );
+}

@@ -1,0 +1,64 @@
+import { partiesOf, without, type Marks } from '@/services/rules';
+
+import { refuse, type Command } from '../base/command';
+import type { Holders, RegisterState } from '../base/state';
+import { countOf, type Consequence, type Notation } from '../base/wording';
+import { batchById, totalsOfBatch } from '../batches/queries';
+import { describeBatch } from '../batches/wording';
+import { identityOf } from '../holders/directory';
+import { nameAndNumber } from '../holders/wording';
+import { withLedger } from '../ledger/checks';
+import { entriesIn } from './queries';
+import { describeTouched } from './touched';
+
+/** Removes a batch's entries, and its holders bar those whom other entries name. */
+export function removeBatch(batchId: string): Command {
+  return (state) => {
+    const { holders, entries } = batchById(state, batchId);
+    if (holders.length + entries.length === 0) return refuse({ rule: 'not-found' });
+    const outcome = withLedger(state, without(state.transactions, entries), entries);
+    if (!outcome.ok) return outcome;
+    const inLog = new Set(holders.length > 0 ? state.corrections.flatMap(entriesIn).flatMap(partiesOf) : []);
+    const named = holders.filter(({ id }) => inLog.has(id)).map(identityOf);
+    const batches = without(
+      state.batches,
+      state.batches.filter(({ id }) => id === batchId),
+    );
+    return {
+      ok: true,
+      state: { ...outcome.state, shareholders: without(state.shareholders, holders), batches },
+      recordId: batchId,
+      logged: {
+        items: [{ kind: 'batch-removed', batchId, ...totalsOfBatch(holders, entries), named }],
+        covers: [...holders, ...entries],
+      },
+    };
+  };
+}
+
+const MOST_NAMES = 10;
+
+function describeStaying(staying: Holders, marks: Marks): string {
+  const names = staying.slice(0, MOST_NAMES).map(nameAndNumber).join(', ');
+  const more =
+    staying.length > MOST_NAMES ? ` and ${countOf(staying.length - MOST_NAMES, 'other', marks)}` : '';
+  return `${countOf(staying.length, 'shareholder', marks)} will stay, since other records depend on them: ${names}${more}.`;
+}
+
+export function describeBatchRemoval(
+  state: RegisterState,
+  batchId: string,
+  { marks, moment }: Notation,
+): Consequence {
+  const { holders, entries, staying } = batchById(state, batchId);
+  const totals = totalsOfBatch(holders, entries);
+  const paragraphs = [
+    `This removes ${describeBatch(totals, marks)}, entered ${moment(totals.enteredAt)}, with any edits made since.`,
+    staying.length > 0 && describeStaying(staying, marks),
+    'Corrections keeps only the totals, so a batch cannot be put back.',
+  ];
+  return {
+    text: paragraphs.filter(Boolean).join('\n\n'),
+    notice: describeTouched(state, entries, [], marks),
+  };
+}

@@ -1,0 +1,44 @@
+import { partiesOf, type Marks, type Shareholder } from '@/services/rules';
+
+import { refuse, type Command } from '../base/command';
+import type { Refusal } from '../base/refusal';
+import type { RegisterState } from '../base/state';
+import { countOf, type Consequence } from '../base/wording';
+import { countDividendsOf } from '../dividends/payments';
+import { onHolder } from '../holders/commands';
+import { hasTransactions } from '../holders/holdings';
+import { nameAndNumber } from '../holders/wording';
+import { allSetAside } from '../ledger/waiting';
+
+export function obstacleToDeleting(state: RegisterState, holder: Shareholder): Refusal | undefined {
+  const isNamedAside = allSetAside(state).some(({ entry }) => partiesOf(entry).includes(holder.id));
+  return hasTransactions(state, holder.id) || isNamedAside ? { rule: 'has-transactions', holder } : undefined;
+}
+
+export function deleteShareholder(id: string): Command {
+  return onHolder(id, (holder) => (state) => {
+    const obstacle = obstacleToDeleting(state, holder);
+    if (obstacle) return refuse(obstacle);
+    const shareholders = state.shareholders.filter((each) => each !== holder);
+    return { ok: true, state: { ...state, shareholders }, recordId: id };
+  });
+}
+
+export function describeHolderDeletion(
+  state: RegisterState,
+  holder: Shareholder,
+  marks: Marks,
+  hasSetAside = false,
+): Consequence {
+  const dividends = countDividendsOf(state, holder);
+  const notices = [
+    dividends > 0 &&
+      `They are named in ${countOf(dividends, 'saved dividend', marks)}. Those stay as saved, under their name.`,
+    hasSetAside &&
+      'Damaged data that was set aside may still hold their details. Once the register is mended, you can erase it in Capital Settings.',
+  ];
+  return {
+    text: `${nameAndNumber(holder)} will be removed from the register. Corrections keeps their name and number, and none of their other details. This cannot be undone.`,
+    notice: notices.filter(Boolean).join('\n') || undefined,
+  };
+}

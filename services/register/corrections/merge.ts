@@ -1,0 +1,117 @@
+import {
+  byLedgerOrder,
+  changeFor,
+  holderHistory,
+  insertInOrder,
+  mergedHolder,
+  readHolder,
+  type Alteration,
+  type HolderHistory,
+  type Ledger,
+  type Shareholder,
+  type ShareTransaction,
+} from '@/services/rules';
+
+import { refuse, refuseField, type Command, type Refused } from '../base/command';
+import type { RegisterState } from '../base/state';
+import type { Consequence } from '../base/wording';
+import { obstacleToArchiving, withHolders } from '../holders/commands';
+import { holderById } from '../holders/directory';
+import { hasTransactions } from '../holders/holdings';
+import { describeUnarchiving, nameAndNumber } from '../holders/wording';
+import { withLedger } from '../ledger/checks';
+import { withHolderIds } from '../ledger/fields';
+
+export type MergePlan = Readonly<{
+  ok: true;
+  duplicate: Shareholder;
+  survivor: Shareholder;
+  /** The survivor, and their part of the ledger, as they will be. */
+  merged: Shareholder;
+  history: HolderHistory;
+  /** The duplicate's entries that pass to the survivor, and the transfers between the two, which go. */
+  moved: Ledger;
+  dropped: Ledger;
+  /** The duplicate's details that the merged record lacks. Only the log keeps them. */
+  droppedDetails: Pick<Shareholder, 'email' | 'address' | 'notes'>;
+}>;
+
+/** The entries with the survivor in the duplicate's place, and without the transfers between the two. */
+function passedOn(before: Ledger, duplicateId: string, survivorId: string): Ledger {
+  const after: ShareTransaction[] = [];
+  before.forEach((entry) => {
+    if (changeFor(duplicateId, entry) === 0) after.push(entry);
+    else if (changeFor(survivorId, entry) === 0)
+      after.push(withHolderIds(entry, (id) => (id === duplicateId ? survivorId : id)));
+  });
+  return after;
+}
+
+export function planMerge(
+  state: RegisterState,
+  duplicateId: string,
+  survivorId: string,
+): MergePlan | Refused {
+  const duplicate = holderById(state.shareholders, duplicateId);
+  const survivor = holderById(state.shareholders, survivorId);
+  if (!duplicate || !survivor) return refuse({ rule: 'not-found' });
+  if (duplicate === survivor) return refuse({ rule: 'same-holder' });
+  const combined = mergedHolder(survivor, duplicate);
+  const details = readHolder(combined);
+  if (!details.ok) {
+    return refuseField(details.field, {
+      message: `${details.message}. Remove some from either record, then merge.`,
+    });
+  }
+  const merged = {
+    ...combined,
+    ...details.value,
+    archived: survivor.archived && !obstacleToArchiving(state, duplicate),
+  };
+  const { email, address, notes } = duplicate;
+  const droppedDetails = {
+    email: email === merged.email ? undefined : email,
+    address: address === merged.address ? undefined : address,
+    notes: notes && merged.notes?.includes(notes) ? undefined : notes,
+  };
+
+  const { entries } = holderHistory(state.transactions, duplicateId);
+  const moved = entries.filter((entry) => changeFor(survivorId, entry) === 0);
+  const dropped = entries.filter((entry) => changeFor(survivorId, entry) !== 0);
+  const ofBoth = insertInOrder(holderHistory(state.transactions, survivorId).entries, moved, byLedgerOrder);
+  const history = holderHistory(passedOn(ofBoth, duplicateId, survivorId), survivorId);
+  return { ok: true, duplicate, survivor, merged, history, moved, dropped, droppedDetails };
+}
+
+/** Makes one holder of two. Saved distributions are untouched. */
+export function mergeHolders(duplicateId: string, survivorId: string): Command {
+  return (state, environment) => {
+    const plan = planMerge(state, duplicateId, survivorId);
+    if (!plan.ok) return plan;
+    const shareholders = state.shareholders.filter((holder) => holder !== plan.duplicate);
+    const change = withHolders({ ...state, shareholders }, [plan.merged], environment);
+    const ledger = hasTransactions(state, duplicateId)
+      ? passedOn(state.transactions, duplicateId, survivorId)
+      : state.transactions;
+    // No other balance changes, and the survivor stays archived only if they get no shares.
+    const outcome = withLedger(change.state, ledger, []);
+    if (!outcome.ok) return outcome;
+
+    const { duplicate, survivor, moved, dropped } = plan;
+    const item: Alteration = {
+      kind: 'holders-merged',
+      duplicate,
+      before: survivor,
+      after: holderById(outcome.state.shareholders, survivorId)!,
+      movedEntryIds: moved.map(({ id }) => id),
+      droppedEntries: dropped,
+    };
+    const covers = [duplicate, survivor, ...moved, ...dropped];
+    return { ...outcome, recordId: survivorId, logged: { items: [item], covers } };
+  };
+}
+
+export const describeMerge = ({ duplicate, survivor, merged }: MergePlan): Consequence => ({
+  text: `${nameAndNumber(duplicate)} becomes part of ${nameAndNumber(survivor)}. Corrections records the merge, but it cannot be undone.`,
+  notice: survivor.archived && !merged.archived ? describeUnarchiving(survivor) : undefined,
+});

@@ -1,0 +1,122 @@
+import {
+  capitalOn,
+  formatCount,
+  LIMITS,
+  SAME_PARTY,
+  type Marks,
+  type Remedy,
+  type Shareholder,
+} from '@/services/rules';
+
+import type { PutBackObstacle, Refusal } from '../base/refusal';
+import type { RegisterState } from '../base/state';
+import { countOf } from '../base/wording';
+import { describeDividendFault } from '../dividends/refusals';
+import { holderLabel, nameAndNumber } from '../holders/wording';
+import { describeEntry } from '../ledger/wording';
+
+const RECORD_NAMES = {
+  shareholders: 'shareholders',
+  transactions: 'transactions',
+  payoutLines: 'payout lines',
+};
+
+const PUT_BACK_OBSTACLES: Readonly<Record<PutBackObstacle, string>> = {
+  'done-already': 'This has been put back.',
+  'entry-gone': 'This transaction is no longer in the ledger.',
+  'as-it-was': 'This transaction is back as it was before this correction.',
+  'order-changed': 'The order on its date has changed again since. Open the transaction to move it.',
+  'type-changed':
+    'Its type has been changed since, and the old values no longer fit. Open the transaction to edit it.',
+  'party-deleted': 'A shareholder in this entry has been deleted. Add them again, and enter it anew.',
+  'parties-merged': 'Both of its sides would now be the same shareholder, so it cannot be put back.',
+};
+
+export function describeRefusal(refusal: Refusal, state: RegisterState, marks: Marks): string {
+  const count = (value: number): string => formatCount(value, marks);
+  const shares = (value: number): string => countOf(value, 'share', marks);
+  const named = (holder: Shareholder): string => holderLabel(state, holder.id);
+
+  switch (refusal.rule) {
+    case 'invalid-field':
+      return refusal.message;
+    case 'capital-not-positive':
+      return 'Authorized capital must be greater than 0';
+    case 'par-not-positive':
+      return 'Par value must be greater than 0';
+    case 'not-a-multiple':
+      return 'Authorized capital must be a multiple of par value';
+    case 'too-many-shares':
+      return `Authorized shares can be at most ${count(LIMITS.count)}`;
+    case 'below-issued':
+      return `This authorizes ${shares(refusal.authorized)}, fewer than the ${count(refusal.issued)} already issued, treasury shares included`;
+    case 'bad-quantity':
+      return 'The quantity must be a whole number of at least 1';
+    case 'bad-parties':
+    case 'unknown-party':
+      return 'Choose a shareholder';
+    case 'same-party':
+      return SAME_PARTY;
+    case 'overdrawn':
+      return `This change leaves Shareholder ${holderLabel(state, refusal.shareholderId)} with ${shares(-refusal.shortfall)} on ${refusal.transaction.date}.`;
+    case 'over-authorized': {
+      const { date } = refusal.transaction;
+      const wasOtherThen = state.capital && capitalOn(state.capital, date) !== state.capital;
+      return `This change issues ${shares(refusal.excess)} more than the ${count(refusal.authorized)} authorized${wasOtherThen ? ' today,' : ''} on ${date}. Treasury shares count as issued.`;
+    }
+    case 'number-taken':
+      return `This registration number already belongs to ${nameAndNumber(refusal.holder)}${refusal.holder.archived ? ', who is archived' : ''}`;
+    case 'has-transactions':
+      return `${named(refusal.holder)} has transactions, and so cannot be deleted.`;
+    case 'holds-shares':
+      return `${named(refusal.holder)} holds ${shares(refusal.shares)}, and so cannot be archived.`;
+    case 'archived-party':
+      return `${named(refusal.holder)} is archived. Unarchive them first.`;
+    case 'archived-with-shares':
+      return `This change leaves ${named(refusal.holder)}, who is archived, with ${shares(refusal.shares)}. Unarchive them first.`;
+    case 'too-many':
+      return `The register can hold at most ${count(LIMITS[refusal.records])} ${RECORD_NAMES[refusal.records]}.`;
+    case 'no-capital':
+      return 'Set up the company’s capital first.';
+    case 'not-found':
+      return 'This record is no longer in the register.';
+    case 'no-neighbour':
+      return 'This entry cannot move further within its date.';
+    case 'stale-preview':
+      return 'The register has changed. Check the new preview, then confirm again.';
+    case 'same-holder':
+      return 'Choose another shareholder to merge into.';
+    case 'cannot-put-back':
+      return PUT_BACK_OBSTACLES[refusal.obstacle];
+    case 'none-replays':
+      return 'None of them adds up yet. Enter the missing transactions first.';
+    case 'ledger-incomplete':
+      return 'Transactions are missing, so the holdings may be wrong. Mend the ledger first.';
+    case 'too-large':
+      return `The register can hold at most ${count(LIMITS.totalBytes / 1_000_000)} MB of records. Delete old distributions to make room.`;
+    case 'not-saved':
+      return 'Could not save — try again';
+    default:
+      return describeDividendFault(refusal, state, marks);
+  }
+}
+
+const REMEDIES: Readonly<Record<Remedy, string>> = {
+  'move-later': 'Moving that entry later within its date would help.',
+  'delete-first': 'Deleting or correcting that entry first would help.',
+  'delete-several': 'More entries fail after it. Delete or correct them first, from the newest back.',
+};
+
+/** For a ledger that does not replay: the entry that fails, and what would help. */
+export function describeFailingEntry(
+  refusal: Refusal,
+  state: RegisterState,
+  marks: Marks,
+): { id: string; text: string; remedy?: string } | undefined {
+  if (!('transaction' in refusal)) return undefined;
+  return {
+    id: refusal.transactionId,
+    text: `First entry that fails: ${describeEntry(state, refusal.transaction, marks)}.`,
+    remedy: refusal.remedy && REMEDIES[refusal.remedy],
+  };
+}

@@ -1,0 +1,108 @@
+// What a change did to existing records, found by comparing the states, so that no command can forget to say.
+import {
+  byLedgerOrder,
+  countBefore,
+  inOrder,
+  placeOnDate,
+  type Alteration,
+  type Compare,
+  type Ledger,
+  type ShareTransaction,
+} from '@/services/rules';
+import type { Collection, RecordOf } from '@/services/storage/repository';
+
+import type { Change } from '../base/command';
+import { changedFields, differenceBetween, type Difference, type Edit } from '../base/difference';
+import { inNameOrder, type Environment } from '../base/environment';
+import { recordsOf, type RegisterState } from '../base/state';
+import { withoutLines } from '../dividends/payouts';
+import { settlementsOf } from '../dividends/review';
+import { identityOf } from '../holders/directory';
+
+type LoggedCollection = Exclude<Collection, 'corrections'>;
+
+type Logger<Item> = {
+  /** The order in which a long collection is kept, which speeds up the comparison. */
+  order?(environment: Environment): Compare<Item>;
+  itemsFor(difference: Difference<Item>, old: RegisterState, change: Change): Alteration[];
+};
+
+const isEdited = <Item extends object>({ before, after }: Edit<Item>): boolean =>
+  changedFields(before, after).some((field) => field !== 'seq');
+
+/** Entries that got a new seq only to let the change's own entry by have not moved. */
+function movesAmong(renumbered: Edit<ShareTransaction>[], oldLedger: Ledger, change: Change): Alteration[] {
+  const own = renumbered.filter(({ after }) => after.id === change.recordId);
+  const others = renumbered.filter((edit) => !own.includes(edit));
+  const othersKeptOrder = inOrder(others, (a, b) => byLedgerOrder(a.before, b.before)) === others;
+  const placeIn = (ledger: Ledger, entry: ShareTransaction): number =>
+    placeOnDate(ledger, countBefore(ledger, entry)).place;
+
+  return (othersKeptOrder ? own : renumbered).flatMap((edit): Alteration[] => {
+    const places = [placeIn(oldLedger, edit.before), placeIn(change.state.transactions, edit.after)] as const;
+    const passedId = oldLedger[countBefore(oldLedger, edit.before) + places[1] - places[0]]?.id;
+    return places[0] === places[1] ? [] : [{ kind: 'entry-moved', ...edit, places, passedId }];
+  });
+}
+
+const LOGGERS: { [C in LoggedCollection]: Logger<RecordOf[C]> } = {
+  capital: {
+    itemsFor: ({ replaced }) =>
+      replaced.filter(isEdited).map((edit) => ({ kind: 'capital-edited', ...edit })),
+  },
+  shareholders: {
+    order: inNameOrder,
+    itemsFor: ({ replaced, removed }) => [
+      ...replaced.filter(isEdited).map((edit) => ({ kind: 'holder-edited' as const, ...edit })),
+      ...removed.map((holder) => ({ kind: 'holder-deleted' as const, before: identityOf(holder) })),
+    ],
+  },
+  transactions: {
+    order: () => byLedgerOrder,
+    itemsFor: ({ replaced, removed }, old, change) => [
+      ...replaced.filter(isEdited).map((edit) => ({ kind: 'entry-edited' as const, ...edit })),
+      ...movesAmong(
+        replaced.filter((edit) => !isEdited(edit)),
+        old.transactions,
+        change,
+      ),
+      ...removed.map((before) => ({ kind: 'entry-deleted' as const, before })),
+    ],
+  },
+  distributions: {
+    itemsFor: ({ replaced, removed }, old) => [
+      ...replaced.map(({ before, after }) => ({
+        kind: 'distribution-edited' as const,
+        before: withoutLines(before),
+        after: withoutLines(after),
+      })),
+      ...removed.map(({ lines, note: _note, ...before }) => ({
+        kind: 'distribution-deleted' as const,
+        before,
+        recipients: lines.length,
+        settlements: settlementsOf(old, before).length || undefined,
+      })),
+    ],
+  },
+  settlements: {
+    // No command edits one. If one did, the old version would count as removed.
+    itemsFor: ({ replaced, removed }) =>
+      [...replaced.map(({ before }) => before), ...removed].map((before) => ({
+        kind: 'settlement-removed',
+        before,
+      })),
+  },
+  gaps: { itemsFor: ({ removed }) => removed.map(({ losses }) => ({ kind: 'ledger-mended', losses })) },
+  // A batch's description comes and goes with its records, whose removal is logged.
+  batches: { itemsFor: () => [] },
+};
+
+export function alterationsOf(old: RegisterState, change: Change, environment: Environment): Alteration[] {
+  const covered = new Set(change.logged?.covers.map(({ id }) => id));
+  function itemsIn<C extends LoggedCollection>(collection: C): Alteration[] {
+    const { order, itemsFor } = LOGGERS[collection];
+    const [before, after] = [recordsOf(old, collection), recordsOf(change.state, collection)];
+    return itemsFor(differenceBetween(before, after, order?.(environment), covered), old, change);
+  }
+  return (Object.keys(LOGGERS) as LoggedCollection[]).flatMap(itemsIn).concat(change.logged?.items ?? []);
+}

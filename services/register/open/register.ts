@@ -1,0 +1,83 @@
+import { observable, type Observable } from '@/services/observable';
+import { createQueue } from '@/services/queue';
+import { readNotes } from '@/services/rules';
+import { COLLECTIONS, StorageError, type Repository } from '@/services/storage/repository';
+
+import { refuse, refuseField, type Change, type Command, type Refused } from '../base/command';
+import type { Environment } from '../base/environment';
+import type { Refusal } from '../base/refusal';
+import { recordsOf, type RegisterState } from '../base/state';
+import { withLog } from './log';
+
+export type Outcome = Change | Refused;
+
+/** The one door for the screens. */
+export type Register = Observable<RegisterState> &
+  Pick<Repository, 'hasSetAside' | 'eraseSetAside'> & {
+    /**
+     * Commands run one at a time. All that one changes is saved together with its items in the log, which
+     * keep the `reason`. The state changes only once that save has resolved.
+     */
+    run(command: Command, reason?: string): Promise<Outcome>;
+    /** Whether `run` would refuse a command now. Nothing is saved. */
+    refusalOf(command: Command): Refusal | undefined;
+    /** In bytes, as `LIMITS.totalBytes` counts them. */
+    spaceUsed(): Promise<number>;
+    /** The phone's order of names. */
+    compareNames: Environment['compareNames'];
+  };
+
+type Saver = Pick<Repository, 'saveTogether' | 'spaceUsed' | 'hasSetAside' | 'eraseSetAside'>;
+
+async function saveDifference(repository: Saver, before: RegisterState, after: RegisterState): Promise<void> {
+  const changed = COLLECTIONS.filter((name) => after[name] !== before[name]);
+  if (changed.length === 0) return;
+  const isDeletion = changed.every(
+    (name) => name === 'corrections' || recordsOf(after, name).length < recordsOf(before, name).length,
+  );
+  const collections = Object.fromEntries(changed.map((name) => [name, recordsOf(after, name)]));
+
+  await repository.saveTogether(collections, { isDeletion });
+}
+
+/** `stored` is what the repository holds, where an upgrade has yet to be saved. */
+export function createRegister(
+  opened: RegisterState,
+  repository: Saver,
+  environment: Environment,
+  stored = opened,
+): Register {
+  const inTurn = createQueue();
+  const [state, show] = observable(opened);
+
+  return {
+    hasSetAside: () => repository.hasSetAside(),
+    eraseSetAside: () => repository.eraseSetAside(),
+    ...state,
+    compareNames: environment.compareNames,
+    spaceUsed: () => repository.spaceUsed(),
+
+    refusalOf(command) {
+      const outcome = command(state.current(), environment);
+      return outcome.ok ? undefined : outcome.refusal;
+    },
+    run: (command, reasonText = '') =>
+      inTurn(async () => {
+        const before = state.current();
+        const reason = readNotes(reasonText);
+        if (!reason.ok) return refuseField('reason', reason);
+        const change = command(before, environment);
+        if (!change.ok) return change;
+        const next = withLog(before, change, environment, reason.value);
+        try {
+          await saveDifference(repository, stored, next);
+        } catch (error) {
+          const isTooLarge = error instanceof StorageError && error.problem === 'too-large';
+          return refuse({ rule: isTooLarge ? 'too-large' : 'not-saved' });
+        }
+        stored = next;
+        show(next);
+        return { ...change, state: next };
+      }),
+  };
+}

@@ -1,0 +1,89 @@
+import * as fc from 'fast-check';
+
+import { COLLECTIONS } from '@/services/storage/repository';
+import {
+  diskWith,
+  FakeStorage,
+  keysWithSpare,
+  repositoryOn,
+  VALUE_DAMAGE,
+  withPairDamaged,
+} from '@/tests/fakeStorage';
+import { sampleEnvironment } from '@/tests/openSample';
+import { slowReplay } from '@/tests/oracle';
+import { commandFor, steps } from '@/tests/randomCommands';
+import { goOnAndReopen, idsOf, open, salvage } from '@/tests/salvaging';
+import { company, issue, times } from '@/tests/samples';
+
+import { recordsOf } from '..';
+
+const textsOf = (records) => records.map((record) => JSON.stringify(record));
+const holdingsOf = ({ position }) => Object.fromEntries([...position.balances].filter(([, held]) => held));
+
+/** A phone on which a company of this many members has run these steps. */
+async function livedIn(members, run) {
+  const holders = times(members, (index) => `Member ${index}`);
+  const entries = holders.map((name) => issue('2024-01-01', name, 6));
+  const storage = new FakeStorage(await diskWith(company({ holders, entries })));
+  const environment = sampleEnvironment();
+  const { register } = await open(storage, environment);
+  for (const step of run) await register.run(commandFor(register.current(), step));
+  return { whole: storage, original: register.current(), environment };
+}
+
+/** Nothing is altered or made up, nothing outside the lost value is gone, and each loss is told. */
+function expectSurvivors({ found, placeholders, losses }, original, key, lostValue) {
+  for (const name of COLLECTIONS) {
+    const all = new Set(textsOf(recordsOf(original, name)));
+    const kept = new Set(textsOf(recordsOf(found, name).filter((each) => !placeholders.includes(each))));
+    const gone = [...all].filter((text) => !kept.has(text));
+    expect([...kept].filter((text) => !all.has(text))).toEqual([]);
+    expect(gone.filter((text) => !key.includes(name) || !lostValue.includes(text))).toEqual([]);
+    const told = losses.filter(({ collection }) => collection === name);
+    expect(told.reduce((sum, { count = 1 }) => sum + count, 0)).toBe(gone.length);
+  }
+  for (const { id, mergedIds } of placeholders)
+    expect(mergedIds).toEqual(original.shareholders.find((holder) => holder.id === id).mergedIds);
+}
+
+test('after any history, losing any value and its spare leaves the rest to read and to go on from', async () => {
+  const seen = { parts: 0, mergedPlaceholders: 0, setAside: 0 };
+  const sizes = fc.oneof(fc.integer({ min: 3, max: 8 }), fc.integer({ min: 330, max: 450 }));
+  const damages = fc.constantFrom(...Object.keys(VALUE_DAMAGE));
+  const property = fc.asyncProperty(sizes, steps, damages, async (members, run, how) => {
+    const { whole, original, environment } = await livedIn(members, run);
+    for (const key of keysWithSpare(whole)) {
+      const storage = withPairDamaged(whole, key, VALUE_DAMAGE[how]);
+      const before = new Map(storage.disk);
+      const opening = await open(storage, environment);
+      if (opening.ok) {
+        for (const name of COLLECTIONS)
+          expect(recordsOf(opening.register.current(), name)).toEqual(recordsOf(original, name));
+        continue;
+      }
+
+      const salvaged = await salvage(repositoryOn(storage), environment);
+      expectSurvivors(salvaged, original, key, whole.disk.get(key));
+      if (salvaged.isCapTableRight) expect(holdingsOf(salvaged.found)).toEqual(holdingsOf(original));
+      expect([storage.writes, storage.disk]).toEqual([0, before]);
+
+      const { state, newHolderId } = await goOnAndReopen(salvaged, storage, original.capital, environment);
+      const { found } = salvaged;
+      const setAside = state.corrections
+        .slice(found.corrections.length)
+        .flatMap((item) => (item.kind === 'entry-deleted' ? item.before : []));
+      expect(idsOf([...state.transactions, ...setAside])).toEqual(idsOf(found.transactions));
+      expect(idsOf(state.shareholders)).toEqual(idsOf([...found.shareholders, { id: newHolderId }]));
+      expect(textsOf(state.distributions)).toEqual(textsOf(found.distributions));
+      expect(state.corrections.slice(0, found.corrections.length)).toEqual(found.corrections);
+      const { balance } = slowReplay(state.transactions, 100_000);
+      expect([...state.position.balances].filter(([id, held]) => held !== balance(id))).toEqual([]);
+
+      seen.parts += key.includes('/part/');
+      seen.mergedPlaceholders += salvaged.placeholders.some(({ mergedIds }) => mergedIds);
+      seen.setAside += setAside.length;
+    }
+  });
+  await fc.assert(property, { seed: 12, numRuns: 10, endOnFailure: true });
+  expect(Object.keys(seen).filter((each) => seen[each] === 0)).toEqual([]);
+});

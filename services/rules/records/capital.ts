@@ -1,0 +1,25 @@
+export type CapitalTerms = Readonly<{ currency: string; authorizedCapital: string; parValue: string }>;
+
+/** It was in force up to the day before `replacedOn`. */
+export type EarlierCapital = CapitalTerms & Readonly<{ replacedOn: string }>;
+
+/** From the start of one day to the close of another. */
+export type Period = Readonly<{ from: string; to: string }>;
+
+/** Its terms are today's. */
+export type CapitalProfile = CapitalTerms &
+  Readonly<{
+    id: 'main';
+    companyName?: string;
+    /** Oldest first. */
+    earlier?: readonly EarlierCapital[];
+    /** What the statement showed last, unless that was this year. */
+    statementPeriod?: Period;
+    updatedAt: string;
+  }>;
+
+export type CapitalAlteration = Readonly<{
+  kind: 'capital-edited';
+  before: CapitalProfile;
+  after: CapitalProfile;
+}>;
