@@ -40,7 +40,7 @@ const MAKERS = {
   merge: ({ shareholders }, { other }, _entry, holder) =>
     service.mergeHolders(holder.id, oneOf(shareholders, other).id),
   paste: (state, step) =>
-    service.asBatch({ kind: 'opening-shares' }, (batchId) =>
+    service.asBatch({ kind: 'opening-balances' }, (batchId) =>
       service.andThen(
         service.addHolders([{ name: 'P', registrationNumber: `P${step.pick}` }], batchId),
         (added) =>

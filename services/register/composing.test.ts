@@ -14,7 +14,7 @@ const issueTo = (toShareholderId, quantity, date = '2024-02-01') => ({
   quantity,
 });
 const membersWithShares = (count) =>
-  asBatch({ kind: 'opening-shares' }, (batchId) =>
+  asBatch({ kind: 'opening-balances' }, (batchId) =>
     andThen(addHolders(times(count, holderOf), batchId), ({ recordIds }) =>
       addEntries(
         recordIds.map((id) => issueTo(id, 5)),

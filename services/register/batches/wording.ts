@@ -1,4 +1,4 @@
-import { formatCount, formatDecimal, type Marks } from '@/services/rules';
+import { formatCount, formatDate, formatDecimal, type Marks } from '@/services/rules';
 
 import type { RegisterState } from '../base/state';
 import { countOf } from '../base/wording';
@@ -20,7 +20,7 @@ export function describeBatchKind({ batches }: RegisterState, batchId: string, m
   const batch = batches.find(({ id }) => id === batchId);
   if (!batch) return 'Entered in a batch: a paste, or an issue to all holders.';
   if (batch.kind !== 'issue-to-all')
-    return `Pasted in a list of ${batch.kind === 'opening-shares' ? 'holders' : 'transactions'}.`;
+    return `Pasted in a list of ${batch.kind === 'pasted-history' ? 'transactions' : 'holders'}.`;
   const [newShares, perHeld] = [batch.newShares, batch.perHeld].map((count) => formatCount(count, marks));
-  return `Part of an issue to all holders: ${newShares} for every ${perHeld} held on ${batch.recordDate}.`;
+  return `Part of an issue to all holders: ${newShares} for every ${perHeld} held on ${formatDate(batch.recordDate, marks)}.`;
 }

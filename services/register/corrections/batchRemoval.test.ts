@@ -9,7 +9,7 @@ test('opening shares stay opening shares once one is given a reference', async (
   await holders('Name,Shares\nAda,600\nBen,400').answer('On what date', 'Today').save();
   const [entry] = register.current().transactions;
   await register.run(editEntry(entry.id, { ...entry, reference: 'Minute 1' }));
-  expect(register.current().batches).toMatchObject([{ id: entry.batchId, kind: 'opening-shares' }]);
+  expect(register.current().batches).toMatchObject([{ id: entry.batchId, kind: 'opening-balances' }]);
   expect(entries(HISTORY).plan().canSave).toBe(false);
 });
 

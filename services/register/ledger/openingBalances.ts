@@ -1,24 +1,36 @@
 // Shares that were brought forward when the register began. They are stored as issues, but were not issued then.
-import type { ShareTransaction } from '@/services/rules';
+import type { Batch, ShareTransaction } from '@/services/rules';
 
 import { cachedBy } from '../base/cached';
 import type { RegisterState } from '../base/state';
 
-const openingBatchIds = cachedBy(
-  (batches: RegisterState['batches']) =>
-    new Set(batches.filter(({ kind }) => kind === 'opening-shares').map(({ id }) => id)),
-);
+type OpeningBatch = Batch & { kind: 'opening-balances' };
+
+const openingBatches = cachedBy((batches: RegisterState['batches']) => {
+  const byId = new Map<string | undefined, OpeningBatch>();
+  batches.forEach((batch) => batch.kind === 'opening-balances' && byId.set(batch.id, batch));
+  return byId;
+});
 
 /** The buyback that stores an opening treasury holding is one too. */
 export const isOpeningBalance = (
   { batches }: RegisterState,
   { batchId }: Pick<ShareTransaction, 'batchId'>,
-): boolean => batchId !== undefined && openingBatchIds(batches).has(batchId);
+): boolean => openingBatches(batches).has(batchId);
+
+export const openingBalancesOf = (state: RegisterState): ShareTransaction[] =>
+  openingBatches(state.batches).size > 0
+    ? state.transactions.filter((entry) => isOpeningBalance(state, entry))
+    : [];
 
 /** False where an opening balance took the list's one date, so that its holder held "on or before" it. */
-export const isJoiningDateKnown = (state: RegisterState, entry: ShareTransaction): boolean =>
-  !isOpeningBalance(state, entry);
+export const isJoiningDateKnown = (
+  { batches }: RegisterState,
+  { batchId, date }: ShareTransaction,
+): boolean => openingBatches(batches).get(batchId)?.heldOn !== date;
 
 /** The day of the opening balances, before which the register cannot say who held what. */
-export const recordsBeginOn = (state: RegisterState): string | undefined =>
-  state.transactions.find((entry) => isOpeningBalance(state, entry))?.date;
+export function recordsBeginOn(state: RegisterState): string | undefined {
+  const balances = openingBalancesOf(state);
+  return (balances.find((entry) => !isJoiningDateKnown(state, entry)) ?? balances[0])?.date;
+}

@@ -21,7 +21,7 @@ const BEFORE_PASTE: Topic = {
 export function askAboutOpeningShares({ state }: Planning, rows: readonly EntryCandidate[]): void {
   // A batch of unknown kind may be opening shares too.
   const otherKinds = new Set(
-    state.batches.filter(({ kind }) => kind !== 'opening-shares').map(({ id }) => id),
+    state.batches.filter(({ kind }) => kind !== 'opening-balances').map(({ id }) => id),
   );
   const opening = state.transactions.filter(
     ({ type, batchId }) => type === 'issue' && batchId && !otherKinds.has(batchId),

@@ -21,7 +21,7 @@ function addBatch({ holders, entries, archivedId }: PasteChanges, batchId: strin
 
 /** Saves all that the preview showed as one change, or nothing. What it adds is one batch. */
 export function savePaste({ state: shown, context, changes, canSave }: PastePlan): Command {
-  const kind = context.list.kind === 'holders' ? 'opening-shares' : 'pasted-history';
+  const kind = context.list.kind === 'holders' ? 'opening-balances' : 'pasted-history';
   const edit = editHolders([...changes.edits.values()]);
   const addsAny = changes.holders.size + changes.entries.length > 0;
   const saveAll = addsAny

@@ -2,7 +2,9 @@ import type { HolderIdentity } from './holders';
 
 /** What a batch is. One that was stored without a record of its own is of unknown kind. */
 export type BatchTerms = Readonly<
-  | { kind: 'opening-shares' | 'pasted-history' }
+  /** `heldOn` is the one date that was given to the rows that had none of their own. */
+  | { kind: 'opening-balances'; heldOn?: string }
+  | { kind: 'pasted-issues' | 'pasted-history' }
   | {
       kind: 'issue-to-all';
       newShares: number;
