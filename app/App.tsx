@@ -7,6 +7,8 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { ConfirmHost } from '@/components/base/ConfirmHost';
+import { Page } from '@/components/base/Page';
+import { Spinner } from '@/components/base/Spinner';
 import { TapGuardHost } from '@/components/base/TapShield';
 import { MarksHost } from '@/contexts/MarksContext';
 import { RegisterContext } from '@/contexts/RegisterContext';
@@ -18,36 +20,31 @@ import { palette } from '@/theme';
 
 import { Navigator } from './Navigator';
 import { FailureScreen } from './recovery/FailureScreen';
-import { OpeningScreen } from './recovery/OpeningScreen';
-import { SalvagedRegister } from './recovery/SalvagedRegister';
+import { RecoveryScreen } from './recovery/RecoveryScreen';
 
 type Props = { repository: Repository };
 
 function OpenedRegister({ repository }: Props): ReactElement {
-  const { opening, salvaged, failedRetries, retry, salvage } = useOpening(repository);
-  if (salvaged)
+  const { opening, recovery, failedRetries, retry, recover } = useOpening(repository);
+  if (recovery) return <RecoveryScreen recovery={recovery} onReopen={retry} />;
+  if (!opening)
     return (
-      <ConfirmHost>
-        <SalvagedRegister salvaged={salvaged} onReopen={retry} />
-      </ConfirmHost>
+      <Page scrolls title="Share Register">
+        <Spinner label="Opening the register…" />
+      </Page>
     );
-  if (!opening) return <OpeningScreen />;
-  if (!opening.ok) {
-    const onSalvage = opening.problem === 'unreadable' ? salvage : undefined;
+  if (!opening.ok)
     return (
       <FailureScreen
         {...describeOpenFailure(opening)}
         failedRetries={failedRetries}
         onRetry={retry}
-        onSalvage={onSalvage}
+        onRecover={opening.problem === 'unreadable' ? recover : undefined}
       />
     );
-  }
   return (
     <RegisterContext value={opening.register}>
-      <ConfirmHost>
-        <Navigator />
-      </ConfirmHost>
+      <Navigator />
     </RegisterContext>
   );
 }
@@ -71,7 +68,9 @@ export function App({ repository }: Props): ReactElement {
           <TapGuardHost>
             <ErrorBoundary FallbackComponent={RenderFailure}>
               <MarksHost>
-                <OpenedRegister repository={repository} />
+                <ConfirmHost>
+                  <OpenedRegister repository={repository} />
+                </ConfirmHost>
               </MarksHost>
             </ErrorBoundary>
           </TapGuardHost>

@@ -5,7 +5,7 @@ import { useSyncExternalStore, type ComponentType, type ReactElement } from 'rea
 import { LossBanner } from '@/components/recovery/LossBanner';
 import { useRegister } from '@/contexts/RegisterContext';
 import type { Routes } from '@/navigation/routes';
-import { summarizeLosses } from '@/services/register';
+import { describeLossWarning } from '@/services/register';
 import { palette } from '@/theme';
 
 import { IssueToAllScreen } from './batches/IssueToAllScreen';
@@ -22,7 +22,7 @@ import { HolderPickerScreen } from './ledger/HolderPickerScreen';
 import { TransactionDetailScreen } from './ledger/TransactionDetailScreen';
 import { TransactionFormScreen } from './ledger/TransactionFormScreen';
 import { PasteScreen } from './paste/PasteScreen';
-import { LedgerGapScreen } from './recovery/LedgerGapScreen';
+import { LostRecordsScreen } from './recovery/LostRecordsScreen';
 import { withScreenState } from './ScreenState';
 import { StatementScreen } from './statement/StatementScreen';
 import { Tabs } from './Tabs';
@@ -43,16 +43,11 @@ const THEME = {
 export function Navigator(): ReactElement {
   const { subscribe, current } = useRegister();
   const hasCapital = useSyncExternalStore(subscribe, () => current().capital !== undefined);
-
-  const gaps = useSyncExternalStore(subscribe, () => current().gaps);
+  const warning = useSyncExternalStore(subscribe, () => describeLossWarning(current()));
   const container = useNavigationContainerRef<Routes>();
 
-  const missing = summarizeLosses(gaps.flatMap(({ losses }) => losses));
   return (
-    <LossBanner
-      text={gaps.length > 0 && hasCapital ? `Figures may be wrong. ${missing}` : undefined}
-      onReview={() => container.navigate('LedgerGap')}
-    >
+    <LossBanner text={hasCapital ? warning : ''} onReview={() => container.navigate('LostRecords')}>
       <NavigationContainer ref={container} theme={THEME} documentTitle={{ enabled: false }}>
         <Stack.Navigator screenLayout={withScreenState} screenOptions={{ headerShown: false }}>
           {hasCapital && (
@@ -72,7 +67,7 @@ export function Navigator(): ReactElement {
               <Stack.Screen name="IssueToAll" component={IssueToAllScreen} />
               <Stack.Screen name="MergeHolder" component={MergeHolderScreen} />
               <Stack.Screen name="Paste" component={PasteScreen} />
-              <Stack.Screen name="LedgerGap" component={LedgerGapScreen} />
+              <Stack.Screen name="LostRecords" component={LostRecordsScreen} />
               <Stack.Screen name="Statement" component={StatementScreen} />
             </>
           )}

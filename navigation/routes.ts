@@ -28,7 +28,7 @@ export type Routes = DividendRoutes & {
   Paste: { kind: 'holders' | 'entries' };
   IssueToAll: { date?: string } | undefined;
   Statement: undefined;
-  LedgerGap: undefined;
+  LostRecords: undefined;
 };
 
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;

@@ -5,9 +5,9 @@ import { EmptyState } from '@/components/base/EmptyState';
 import { Notice } from '@/components/base/Notice';
 import { Page } from '@/components/base/Page';
 
-type Props = { title: string; text: string; failedRetries?: number; onRetry(): void; onSalvage?: () => void };
+type Props = { title: string; text: string; failedRetries?: number; onRetry(): void; onRecover?: () => void };
 
-export function FailureScreen({ title, text, failedRetries, onRetry, onSalvage }: Props): ReactElement {
+export function FailureScreen({ title, text, failedRetries, onRetry, onRecover }: Props): ReactElement {
   return (
     <Page scrolls title="Share Register">
       <EmptyState
@@ -22,7 +22,7 @@ export function FailureScreen({ title, text, failedRetries, onRetry, onSalvage }
           text={`Tried again ${failedRetries === 1 ? 'once' : `${failedRetries} times`}, and it still does not open.`}
         />
       )}
-      {onSalvage && <Button look="quiet" label="Open what can be read" onPress={onSalvage} />}
+      {onRecover && <Button look="quiet" label="Open what can be read" onPress={onRecover} />}
     </Page>
   );
 }

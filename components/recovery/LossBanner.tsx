@@ -7,29 +7,29 @@ import { Icon } from '@/components/base/Icon';
 import { Tappable } from '@/components/base/Tappable';
 import { size, space, tones } from '@/theme';
 
-type Props = { text?: string; onReview(): void; children: ReactNode };
+type Props = { text: string; onReview(): void; children: ReactNode };
 
-/** Stands above every screen for as long as records are missing. */
+/** Stands above every screen until the user clears the notice of a loss. */
 export function LossBanner({ text, onReview, children }: Props): ReactElement {
   const { ink } = tones.amber;
   return (
     <>
-      {text && (
+      {text !== '' && (
         <SafeAreaView edges={['top', 'left', 'right']} style={styles.band}>
-          <Tappable aria-label="Review what is missing" onPress={() => onReview()} style={styles.banner}>
+          <Tappable onPress={() => onReview()} style={styles.banner}>
             <View style={styles.words}>
               <AppText kind="small" color={ink} maxFontSizeMultiplier={1.4}>
                 {text}
               </AppText>
               <AppText kind="label" color={ink} maxFontSizeMultiplier={1.4}>
-                Review what is missing
+                See what to do
               </AppText>
             </View>
             <Icon name="chevron-forward" color={ink} size={size.smallIcon} />
           </Tappable>
         </SafeAreaView>
       )}
-      {/* The screens below are clear of the status bar already, which a provider of their own tells them. */}
+      {/* A second provider keeps the screens from leaving room for the status bar again. */}
       <SafeAreaProvider>{children}</SafeAreaProvider>
     </>
   );

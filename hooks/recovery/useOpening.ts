@@ -1,15 +1,15 @@
 import { getLocales } from 'expo-localization';
-import { useCallback, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { v4 as uuid } from 'uuid';
 
 import { useNotation } from '@/hooks/base/useNotation';
 import { today } from '@/hooks/base/useToday';
 import {
   openRegister,
-  salvageRegister,
+  recoverRegister,
   type Environment,
   type Opening,
-  type Salvaged,
+  type Recovery,
 } from '@/services/register';
 import type { Repository } from '@/services/storage';
 
@@ -18,13 +18,13 @@ function deviceEnvironment(): Environment {
   return { now: () => new Date(), today, newId: () => uuid(), compareNames: compare };
 }
 
-type Progress = { opening?: Opening; salvaged?: Salvaged };
+type Progress = { opening?: Opening; recovery?: Recovery };
 
 export function useOpening(repository: Repository): Progress & {
   /** Counts the retries since the register last opened. */
   failedRetries: number;
   retry(): void;
-  salvage(): void;
+  recover(): void;
 } {
   const notation = useNotation();
   const [progress, setProgress] = useState<Progress>({});
@@ -47,14 +47,12 @@ export function useOpening(repository: Repository): Progress & {
   const isOpen = progress.opening?.ok;
   useEffect(() => void (isOpen && repository.mend().catch(() => undefined)), [isOpen, repository]);
 
-  const retry = useCallback(() => setAttempt((count) => count + 1), []);
-
-  function salvage(): void {
+  function recover(): void {
     setProgress({});
-    void salvageRegister(repository, deviceEnvironment(), notation).then((outcome) =>
-      setProgress(outcome.ok ? { salvaged: outcome } : { opening: outcome }),
+    void recoverRegister(repository, deviceEnvironment(), notation).then((outcome) =>
+      setProgress(outcome.ok ? { recovery: outcome } : { opening: outcome }),
     );
   }
 
-  return { ...progress, failedRetries, retry, salvage };
+  return { ...progress, failedRetries, retry: () => setAttempt(attempt + 1), recover };
 }

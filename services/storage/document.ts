@@ -1,7 +1,7 @@
 import { digestOf, LEAST_LENGTH, type Copy, type Sha256 } from './disk';
 import { StorageError } from './repository';
 
-const FORMAT = 3;
+const FORMAT = 4;
 // Every format keeps this envelope, so that any release can tell a newer document from a damaged one.
 const ENVELOPE = /^\{"format":(\d+),"digest":"(\w+)","content":(.*)\}\s*$/s;
 const MOST_LENGTH = 1_000_000;

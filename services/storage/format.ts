@@ -26,6 +26,7 @@ export const FIRST_FORMAT_WITH: Readonly<Record<Collection, number>> = {
   batches: 3,
   settlements: 3,
   gaps: 3,
+  waiting: 4,
 };
 
 export function readListedRun(run: readonly ListedRun[number][]): {

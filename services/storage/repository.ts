@@ -3,7 +3,7 @@ import type {
   CapitalProfile,
   Correction,
   Distribution,
-  LedgerGap,
+  LossNotice,
   Settlement,
   Shareholder,
   ShareTransaction,
@@ -17,7 +17,8 @@ export type RecordOf = {
   corrections: Correction;
   batches: Batch;
   settlements: Settlement;
-  gaps: LedgerGap;
+  gaps: LossNotice;
+  waiting: ShareTransaction;
 };
 export type Collection = keyof RecordOf;
 export const COLLECTIONS: readonly Collection[] = [
@@ -29,6 +30,7 @@ export const COLLECTIONS: readonly Collection[] = [
   'batches',
   'settlements',
   'gaps',
+  'waiting',
 ];
 
 export async function forEachCollection<T>(

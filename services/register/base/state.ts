@@ -4,7 +4,7 @@ import type {
   Correction,
   Distribution,
   Ledger,
-  LedgerGap,
+  LossNotice,
   Position,
   Settlement,
   Shareholder,
@@ -24,8 +24,9 @@ export type RegisterState = Readonly<{
   corrections: readonly Correction[];
   batches: readonly Batch[];
   settlements: readonly Settlement[];
-  /** While there are any, no figure that rests on the ledger can be trusted. */
-  gaps: readonly LedgerGap[];
+  gaps: readonly LossNotice[];
+  /** The transactions that survived a loss but follow it, until they return to the ledger. */
+  waiting: Ledger;
   authorized: number;
   /** After the whole ledger. */
   position: Position;

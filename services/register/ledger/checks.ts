@@ -8,6 +8,7 @@ import {
   remedyFor,
   replay,
   splicedLedger,
+  without,
   type Ledger,
   type Replay,
   type ShareTransaction,
@@ -19,6 +20,7 @@ import type { RegisterState } from '../base/state';
 import { holderById } from '../holders/directory';
 import { ENTRY_FIELD_NAMES, ENTRY_FIELDS, type EntryContext, type EntryDetails } from './fields';
 import { isSelectable } from './queries';
+import { hasLedgerGap } from './waiting';
 
 type Origin = Pick<ShareTransaction, 'id' | 'batchId' | 'createdAt'>;
 
@@ -43,14 +45,15 @@ export function checkedEntry(
     if (!PARTIES[entry.type][party]) continue;
     const holder = holderById(state.shareholders, entry[`${party}ShareholderId`]);
     if (!holder) return refuse({ rule: 'unknown-party', party });
-    if (!isSelectable(holder, existing)) return refuse({ rule: 'archived-party', holder });
+    if (!isSelectable(holder, existing) && !hasLedgerGap(state))
+      return refuse({ rule: 'archived-party', holder });
   }
   return { ok: true, entry };
 }
 
 /**
  * Accepts a ledger if it replays, and leaves no archived holder with shares. `changed` has every version of the
- * entries that differ, and a refusal's `index` points into it.
+ * entries that differ, and a refusal's `index` points into it. Any of them that was waiting waits no more.
  */
 export function withLedger(
   state: RegisterState,
@@ -64,13 +67,21 @@ export function withLedger(
     const remedy = remedyFor(transactions, fault, state.authorized, index >= 0);
     return { ...refuse({ ...fault, remedy }), index: index < 0 ? undefined : index };
   }
-  for (const id of changed.flatMap(partiesOf)) {
+  const ids = new Set(changed.map(({ id }) => id));
+  const returned = state.waiting.filter(({ id }) => ids.has(id));
+  const next = { ...state, transactions, position, waiting: without(state.waiting, returned) };
+  // While a gap is being filled, an archived holder may hold shares that they gave up later.
+  const refused = !hasLedgerGap(state) && archivedWithShares(next, changed.flatMap(partiesOf));
+  return refused || { ok: true, state: next, recordId: changed.at(-1)?.id ?? '' };
+}
+
+/** Refuses if one of these holders is archived and has shares. */
+export function archivedWithShares(state: RegisterState, ids: Iterable<string>): Refused | undefined {
+  for (const id of ids) {
     const holder = holderById(state.shareholders, id);
-    const shares = holder?.archived ? balanceOf(position, id) : 0;
+    const shares = holder?.archived ? balanceOf(state.position, id) : 0;
     if (holder && shares > 0) return refuse({ rule: 'archived-with-shares', holder, shares });
   }
-  const recordId = changed[changed.length - 1]?.id ?? '';
-  return { ok: true, state: { ...state, transactions, position }, recordId };
 }
 
 /** An entry keeps its place unless its date changes. */

@@ -12,8 +12,8 @@ import {
 import { refuse, type Command } from '../base/command';
 import { checkedEntry, pastEntryLimit, replaceEntry, withLedger } from './checks';
 import type { EntryDetails } from './fields';
-import { indexOfEntry } from './queries';
-import { displacedIn, settingAside } from './waiting';
+import { entryById, indexOfEntry } from './queries';
+import { matchWaiting, withWaiting } from './waiting';
 
 function onEntry(id: string, command: (index: number) => Command): Command {
   return (state, environment) => {
@@ -22,7 +22,7 @@ function onEntry(id: string, command: (index: number) => Command): Command {
   };
 }
 
-/** Adds entries, each last on its date, with one replay for them all. */
+/** Adds entries, each last on its date, with one replay for them all. One that equals a waiting entry returns that. */
 export function addEntries(list: readonly EntryDetails[], batchId?: string): Command {
   return (state, environment) => {
     const tooMany = pastEntryLimit(state, list.length);
@@ -39,12 +39,8 @@ export function addEntries(list: readonly EntryDetails[], batchId?: string): Com
       if (!checked.ok) return { ...checked, index };
       entries.push(checked.entry);
     }
-    const placed = placedLast(state.transactions, entries);
-    const displaced = displacedIn(state, placed, entries);
-    const outcome = withLedger(state, without(placed, displaced), entries);
-    return outcome.ok && displaced.length > 0
-      ? { ...outcome, logged: settingAside(displaced, state.gaps[0]) }
-      : outcome;
+    const added = matchWaiting(state, entries).map((waiting, index) => waiting ?? entries[index]);
+    return withLedger(state, placedLast(state.transactions, added), added);
   };
 }
 
@@ -73,4 +69,19 @@ export function deleteEntry(id: string): Command {
   return onEntry(id, (index) => (state) => {
     return withLedger(state, splicedLedger(state.transactions, index, 1), [state.transactions[index]]);
   });
+}
+
+/** Returns each waiting entry that replays. The others go on waiting. */
+export const returnWaiting: Command = (state) => {
+  if (state.waiting.length === 0) return { ok: true, state, recordId: '' };
+  const ledger = withWaiting(state.transactions, state.waiting, state.authorized);
+  return withLedger(state, ledger, without(ledger, state.transactions));
+};
+
+export function discardWaiting(id: string): Command {
+  return (state) => {
+    const entry = entryById(state.waiting, id);
+    if (!entry) return refuse({ rule: 'not-found' });
+    return { ok: true, state: { ...state, waiting: without(state.waiting, [entry]) }, recordId: id };
+  };
 }

@@ -1,70 +1,59 @@
-// Entries that wait while the ledger has a gap.
+// After transactions are lost, the ledger stops before the first of them, and the later ones wait.
 import {
   entriesThatFail,
-  LIMITS,
+  groupedBy,
   placedLast,
-  type Correction,
+  without,
   type Ledger,
-  type LedgerGap,
-  type Marks,
   type ShareTransaction,
-  type Unplaced,
 } from '@/services/rules';
 
-import type { Change } from '../base/command';
 import type { RegisterState } from '../base/state';
-import { countOf } from '../base/wording';
-import { undoneIn, withPresentParties } from './queries';
+import type { EntryDetails } from './fields';
 
-export type Waiting = Readonly<{ item: Correction; entry: ShareTransaction }>;
+/** A lost notice may have been about any of these. */
+const LEDGER_COLLECTIONS = ['transactions', 'waiting', 'gaps'];
 
-/** The entries that were set aside since the ledger was last whole, bar those put back or removed as a batch. */
-export function allSetAside(state: RegisterState): Waiting[] {
-  const { gaps, corrections } = state;
-  if (gaps.length === 0) return [];
-  const log = corrections.slice(corrections.findLastIndex(({ kind }) => kind === 'ledger-mended') + 1);
-  const undone = undoneIn(corrections);
-  const removed = log.flatMap((item) => (item.kind === 'batch-removed' && item.batchId) || []);
-  return log.flatMap((item) =>
-    item.kind === 'entry-deleted' &&
-    item.gapId &&
-    !undone.has(item.id) &&
-    !removed.includes(item.before.batchId ?? '')
-      ? { item, entry: withPresentParties(state, item.before) }
-      : [],
+/** Transactions were lost and the notice is not yet cleared, so the holdings may be wrong. */
+export const hasLedgerGap = ({ gaps }: RegisterState): boolean =>
+  gaps.some(({ collections }) => collections.some((name) => LEDGER_COLLECTIONS.includes(name)));
+
+const movementKey = ({ date, type, fromShareholderId, toShareholderId, quantity }: EntryDetails): string =>
+  `${date} ${type} ${fromShareholderId} ${toShareholderId} ${quantity}`;
+
+const fullKey = (entry: EntryDetails): string =>
+  `${movementKey(entry)} ${entry.pricePerShare} ${entry.reference}`;
+
+/**
+ * For each entry, the waiting one with the same date, type, parties and quantity. Each waiting entry matches
+ * once, and goes first to an entry whose price and reference agree too.
+ */
+export function matchWaiting(
+  { waiting }: Pick<RegisterState, 'waiting'>,
+  entries: readonly EntryDetails[],
+): (ShareTransaction | undefined)[] {
+  const dates = new Set(entries.map(({ date }) => date));
+  const candidates = waiting.filter(({ date }) => dates.has(date)).reverse();
+  if (candidates.length === 0) return entries.map(() => undefined);
+
+  const identical = groupedBy(candidates, fullKey);
+  const matches = entries.map((entry) => identical.get(fullKey(entry))?.pop());
+  const equal = groupedBy(without(candidates, matches) as Ledger, movementKey);
+  return entries.map((entry, index) => matches[index] ?? equal.get(movementKey(entry))?.pop());
+}
+
+/** The ledger with each waiting entry that replays, last on its date. */
+export function withWaiting(ledger: Ledger, waiting: Ledger, authorized: number): Ledger {
+  const ids = new Set(waiting.map(({ id }) => id));
+  const placed = placedLast(ledger, waiting);
+  return without(
+    placed,
+    entriesThatFail(placed, authorized).filter(({ id }) => ids.has(id)),
   );
 }
 
-export const settingAside = (entries: Ledger, gap: LedgerGap): NonNullable<Change['logged']> => ({
-  items: entries.map((before) => ({ kind: 'entry-deleted', before, gapId: gap.id })),
-  covers: entries,
-});
-
-/**
- * The entries that must wait for lost ones to be `added`. An entry may have replayed only because a lost one no
- * longer took the same shares, and would otherwise keep that one out for good.
- */
-export function displacedIn(
-  { gaps }: RegisterState,
-  placed: Ledger,
-  added: readonly { id: string }[],
-): Ledger {
-  if (gaps.length === 0) return [];
-  const ids = new Set(added.map(({ id }) => id));
-  const failing = entriesThatFail(placed, LIMITS.count);
-  return failing.some(({ id }) => ids.has(id)) ? [] : failing;
-}
-
-/** The notice before adding entries for which others would be set aside. */
-export function describeDisplaced(
-  state: RegisterState,
-  added: readonly Unplaced[],
-  marks: Marks,
-): string | undefined {
-  if (state.gaps.length === 0) return undefined;
-
-  const { length } = displacedIn(state, placedLast(state.transactions, added), added);
-  return length > 0
-    ? `Saving this sets aside ${countOf(length, 'later transaction', marks)} that would no longer add up, until you put all back.`
-    : undefined;
-}
+// Until the paste, the batches and the entry form have stopped calling them.
+export const allSetAside = ({ waiting }: RegisterState): { entry: ShareTransaction }[] =>
+  waiting.map((entry) => ({ entry }));
+export const displacedIn = (..._unused: unknown[]): Ledger => [];
+export const describeDisplaced = (..._unused: unknown[]): undefined => undefined;

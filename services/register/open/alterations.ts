@@ -93,6 +93,15 @@ const LOGGERS: { [C in LoggedCollection]: Logger<RecordOf[C]> } = {
       })),
   },
   gaps: { itemsFor: ({ removed }) => removed.map(({ losses }) => ({ kind: 'ledger-mended', losses })) },
+  waiting: {
+    order: () => byLedgerOrder,
+    itemsFor({ removed }, _old, { state }) {
+      const returned = new Set(removed.length > 0 ? state.transactions.map(({ id }) => id) : []);
+      return removed
+        .filter(({ id }) => !returned.has(id))
+        .map((before) => ({ kind: 'entry-deleted', before }));
+    },
+  },
   // A batch's description comes and goes with its records, whose removal is logged.
   batches: { itemsFor: () => [] },
 };

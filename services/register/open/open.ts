@@ -1,4 +1,4 @@
-import { authorizedBy, byLedgerOrder, inOrder, replay } from '@/services/rules';
+import { authorizedBy, byLedgerOrder, inOrder, LIMITS, replay } from '@/services/rules';
 import {
   StorageError,
   type Collection,
@@ -28,15 +28,16 @@ async function readState(repository: Repository, environment: Environment): Prom
   const load = <C extends Collection>(collection: C): Promise<RecordOf[C][]> =>
     repository.load(collection, { mendsLater: true });
   const [capital] = await load('capital');
-  const authorized = capital ? authorizedBy(capital) : 0;
-  if (authorized === undefined) throw damageTo('capital');
-
   const shareholders = inOrder(await load('shareholders'), inNameOrder(environment));
   const transactions = inOrder(await load('transactions'), byLedgerOrder);
   const distributions = await load('distributions');
-  // An empty register must not be offered as a first run while it has a history.
-  const others = capital ? [] : [shareholders, transactions, distributions];
-  if (others.some((records) => records.length > 0)) throw damageTo('capital');
+  const gaps = await load('gaps');
+
+  // Records without a capital profile are no first run, unless the user has accepted its loss.
+  const hasRecords = [shareholders, transactions, distributions].some(({ length }) => length > 0);
+  if (!capital && hasRecords && gaps.length === 0) throw damageTo('capital');
+  const authorized = capital ? authorizedBy(capital) : LIMITS.count;
+  if (authorized === undefined) throw damageTo('capital');
 
   const position = replay(transactions, authorized);
   if (!position.ok) throw damageTo('transactions');
@@ -51,7 +52,8 @@ async function readState(repository: Repository, environment: Environment): Prom
     corrections: await load('corrections'),
     batches: await load('batches'),
     settlements: await load('settlements'),
-    gaps: await load('gaps'),
+    gaps,
+    waiting: inOrder(await load('waiting'), byLedgerOrder),
     authorized,
     position,
   };

@@ -27,25 +27,21 @@ export type Register = Observable<RegisterState> &
     compareNames: Environment['compareNames'];
   };
 
-type Saver = Pick<Repository, 'saveTogether' | 'spaceUsed' | 'hasSetAside' | 'eraseSetAside'>;
-
-async function saveDifference(repository: Saver, before: RegisterState, after: RegisterState): Promise<void> {
-  const changed = COLLECTIONS.filter((name) => after[name] !== before[name]);
-  if (changed.length === 0) return;
-  const isDeletion = changed.every(
-    (name) => name === 'corrections' || recordsOf(after, name).length < recordsOf(before, name).length,
+/** Whether a change adds nothing but log items. An upgrade that it carries does not count. */
+const onlyDeletes = (before: RegisterState, after: RegisterState): boolean =>
+  COLLECTIONS.every(
+    (name) =>
+      name === 'corrections' ||
+      after[name] === before[name] ||
+      recordsOf(after, name).length < recordsOf(before, name).length,
   );
-  const collections = Object.fromEntries(changed.map((name) => [name, recordsOf(after, name)]));
 
-  await repository.saveTogether(collections, { isDeletion });
-}
-
-/** `stored` is what the repository holds, where an upgrade has yet to be saved. */
+/** `stored` is what the repository holds. It differs from `opened` until an upgrade has been saved. */
 export function createRegister(
   opened: RegisterState,
-  repository: Saver,
+  repository: Repository,
   environment: Environment,
-  stored = opened,
+  stored: RegisterState,
 ): Register {
   const inTurn = createQueue();
   const [state, show] = observable(opened);
@@ -69,8 +65,11 @@ export function createRegister(
         const change = command(before, environment);
         if (!change.ok) return change;
         const next = withLog(before, change, environment, reason.value);
+        const changed = COLLECTIONS.filter((name) => next[name] !== stored[name]);
+        const collections = Object.fromEntries(changed.map((name) => [name, recordsOf(next, name)]));
         try {
-          await saveDifference(repository, stored, next);
+          if (changed.length > 0)
+            await repository.saveTogether(collections, { isDeletion: onlyDeletes(before, next) });
         } catch (error) {
           const isTooLarge = error instanceof StorageError && error.problem === 'too-large';
           return refuse({ rule: isTooLarge ? 'too-large' : 'not-saved' });

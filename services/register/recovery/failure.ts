@@ -1,20 +1,8 @@
-import type { Collection } from '@/services/storage/repository';
-
 import type { OpenFailure } from '../open/open';
-
-export const COLLECTION_NAMES: Readonly<Record<Collection, string>> = {
-  capital: 'capital profile',
-  shareholders: 'shareholders',
-  transactions: 'transactions',
-  distributions: 'distributions',
-  corrections: 'corrections',
-  batches: 'batch descriptions',
-  settlements: 'settlements',
-  gaps: 'notices of lost transactions',
-};
+import { RECORD_NOUNS } from './wording';
 
 export function describeOpenFailure({ problem, collection }: OpenFailure): { title: string; text: string } {
-  const what = collection ? COLLECTION_NAMES[collection] : 'register';
+  const what = collection ? `${RECORD_NOUNS[collection]}s` : 'register';
   switch (problem) {
     case 'too-large':
     case 'unreadable':

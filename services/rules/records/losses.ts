@@ -1,12 +1,11 @@
-/** Transactions were lost, and the user has not yet called the ledger mended. Each loss is a sentence. */
-export type LedgerGap = Readonly<{
+/** A loss that the user accepted. Every screen warns of it until they clear the notice. */
+export type LossNotice = Readonly<{
   id: string;
+  /** What is missing, a sentence each. */
   losses: readonly string[];
-  /** The dates on which lost entries may have stood before those that were set aside. */
-  lastDates: readonly string[];
+  /** The collections that lost records. */
+  collections: readonly string[];
 }>;
 
-export type LossAlteration = Readonly<
-  /** The user went on after damage, or has made up for it. Each loss is a sentence. */
-  { kind: 'records-lost' | 'ledger-mended'; losses: readonly string[] }
->;
+/** The user accepted a loss, or cleared its notice. */
+export type LossAlteration = Readonly<{ kind: 'records-lost' | 'ledger-mended'; losses: readonly string[] }>;

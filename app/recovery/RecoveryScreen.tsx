@@ -1,0 +1,79 @@
+import { useMemo, useState, type ReactElement } from 'react';
+
+import { AppText } from '@/components/base/AppText';
+import { Button, TextButton } from '@/components/base/Button';
+import { EmptyState } from '@/components/base/EmptyState';
+import { Page } from '@/components/base/Page';
+import { RecordList } from '@/components/base/RecordList';
+import { Row } from '@/components/base/Row';
+import { Segments } from '@/components/base/Segments';
+import { MissingRecords } from '@/components/recovery/MissingRecords';
+import { useConfirm } from '@/contexts/ConfirmContext';
+import { useTapGuard } from '@/contexts/TapGuard';
+import { showFailure } from '@/contexts/Toast';
+import { useNotation } from '@/hooks/base/useNotation';
+import {
+  describeAcceptance,
+  describeRefusal,
+  listSurvivors,
+  type Recovery,
+  type SurvivorList,
+} from '@/services/register';
+
+const LISTS = [
+  { value: 'shareholders', label: 'Holders' },
+  { value: 'transactions', label: 'Ledger' },
+  { value: 'distributions', label: 'Dividends' },
+  { value: 'corrections', label: 'Corrections' },
+] as const;
+
+type Props = { recovery: Recovery; onReopen(): void };
+
+/** What is missing from a damaged register, and what survived. */
+export function RecoveryScreen({ recovery, onReopen }: Props): ReactElement {
+  const { state, missing } = recovery;
+  const confirm = useConfirm();
+  const guard = useTapGuard();
+  const notation = useNotation();
+  const [list, setList] = useState<SurvivorList>('shareholders');
+  const survivors = useMemo(() => listSurvivors(state, list, notation), [state, list, notation]);
+
+  async function accept(): Promise<void> {
+    const consequence = describeAcceptance(recovery, notation.marks);
+    const question = {
+      title: 'Continue with what is left?',
+      ...consequence,
+      yes: 'Continue',
+      dangerous: true,
+    };
+    if (!(await confirm(question))) return;
+    await guard
+      .whileSaving(recovery.acceptDataLoss, onReopen)
+      .catch(() => showFailure(describeRefusal({ rule: 'not-saved' }, state, notation.marks)));
+  }
+
+  return (
+    <Page
+      title="Damaged register"
+      action={<TextButton label="Retry" onPress={onReopen} />}
+      footer={<Button label="Continue with what is left" onPress={accept} />}
+    >
+      <RecordList
+        items={survivors}
+        keyOf={({ key }) => key}
+        rowFor={({ describe }) => <Row {...describe()} />}
+        header={
+          <>
+            <MissingRecords
+              title="What is missing"
+              lines={missing.length > 0 ? missing : ['Nothing, but the register needs repair']}
+            />
+            <AppText muted>What survived is below. Nothing has been changed.</AppText>
+            <Segments label="What survived" options={LISTS} value={list} onChange={setList} />
+          </>
+        }
+        empty={<EmptyState icon="file-tray-outline" title="None found" />}
+      />
+    </Page>
+  );
+}

@@ -1,0 +1,88 @@
+// Every record that survived, in full, and no figure that is worked out from them.
+import {
+  formatDate,
+  formatMinor,
+  formatMoney,
+  type Distribution,
+  type Marks,
+  type ShareTransaction,
+} from '@/services/rules';
+
+import type { RegisterState } from '../base/state';
+import { countOf, type Notation } from '../base/wording';
+import { describeCorrection } from '../corrections/words';
+import { payeeOf } from '../dividends/payouts';
+import { nameAndNumber } from '../holders/wording';
+import { describeEntry } from '../ledger/wording';
+
+export type SurvivorList = 'shareholders' | 'transactions' | 'distributions' | 'corrections';
+
+/** A row is worded only when it comes into view. */
+export type Survivor = Readonly<{
+  key: string;
+  describe(): { title: string; lines: (string | false | undefined)[]; figure?: string };
+}>;
+
+const survivorsOf = <Item extends { id: string }>(
+  records: readonly Item[],
+  describe: (record: Item) => ReturnType<Survivor['describe']>,
+): Survivor[] => records.map((record) => ({ key: record.id, describe: () => describe(record) }));
+
+function dividendRows(distribution: Distribution, marks: Marks): Survivor[] {
+  const { id, recordDate, pool, currency, note, lines } = distribution;
+  const head = survivorsOf([distribution], () => ({
+    title: `Dividend of ${formatDate(recordDate, marks)}`,
+    lines: [countOf(lines.length, 'recipient', marks), note],
+    figure: formatMoney(pool, currency, marks),
+  }));
+  const payouts = lines.map((line, index): Survivor => ({
+    key: `${id}/${index}`,
+    describe: () => ({
+      title: nameAndNumber(payeeOf(line)),
+      lines: [countOf(line.shares, 'share', marks)],
+      figure: formatMinor(line.amountMinor, distribution, marks),
+    }),
+  }));
+  return head.concat(payouts);
+}
+
+/** Holders by name, and the rest newest first. */
+export function listSurvivors(state: RegisterState, list: SurvivorList, notation: Notation): Survivor[] {
+  const { marks, moment } = notation;
+  switch (list) {
+    case 'shareholders':
+      return survivorsOf(state.shareholders, (holder) => ({
+        title: nameAndNumber(holder),
+        lines: [
+          !!holder.formerNames?.length && `Formerly ${holder.formerNames.join(', ')}`,
+          holder.email,
+          holder.address,
+          holder.notes,
+          holder.archived && 'Archived',
+        ],
+      }));
+    case 'transactions':
+      return survivorsOf(state.transactions.concat(state.waiting).reverse(), (entry) => ({
+        title: describeEntry(state, entry, marks),
+        lines: describePriceAndReference(entry, marks),
+      }));
+    case 'distributions':
+      return [...state.distributions].reverse().flatMap((distribution) => dividendRows(distribution, marks));
+    case 'corrections':
+      return survivorsOf([...state.corrections].reverse(), (item) => {
+        const { title, subject, lines } = describeCorrection(item, state, notation);
+        return {
+          title,
+          lines: [subject, ...lines, moment(item.at), item.reason && `Reason: ${item.reason}`],
+        };
+      });
+  }
+}
+
+export const describePriceAndReference = (
+  { pricePerShare, priceCurrency = '', reference }: ShareTransaction,
+  marks: Marks,
+): (string | undefined)[] => [
+  pricePerShare && `${formatMoney(pricePerShare, priceCurrency, marks)} per share`,
+  reference,
+];
