@@ -109,6 +109,14 @@ module.exports = defineConfig([
   {
     files: ['{app,components,contexts,hooks}/**'],
     rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          name: 'react',
+          importNames: ['useDeferredValue', 'useTransition', 'startTransition'],
+          message: 'A list cannot be part of a render that React may drop: see RecordList.',
+        },
+      ],
       'no-restricted-syntax': [
         'error',
         { selector: 'Literal[value=/^(#[0-9a-f]{3,8}$|rgba?\\()/i]', message: 'Colours live in the theme.' },

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useDeferredValue, useState, useSyncExternalStore, type ReactElement } from 'react';
+import { useEffect, useState, useSyncExternalStore, type ReactElement } from 'react';
 
 import { ScreenStateContext, useRegister } from '@/contexts/RegisterContext';
 import { useGuarded } from '@/contexts/TapGuard';
@@ -14,10 +14,16 @@ function ScreenState({ children }: Props): ReactElement {
   const { subscribe, current } = useRegister();
   const latest = useSyncExternalStore(subscribe, current);
   const isFocused = useIsFocused();
-  const isItsTurn = useDeferredValue(latest) === latest;
   const isSaving = useGuarded('isSaving');
   const [shown, setShown] = useState(latest);
-  if ((isFocused || isItsTurn) && !isSaving && shown !== latest) setShown(latest);
+  if (isFocused && !isSaving && shown !== latest) setShown(latest);
+
+  // A timer, and not a deferred render, which `RecordList` cannot be part of.
+  useEffect(() => {
+    if (isSaving || isFocused) return undefined;
+    const timer = setTimeout(() => setShown(latest));
+    return () => clearTimeout(timer);
+  }, [latest, isSaving, isFocused]);
 
   return <ScreenStateContext value={shown}>{children}</ScreenStateContext>;
 }

@@ -1,15 +1,17 @@
 import { useSyncExternalStore, type ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import FlashMessage, { hideMessage, showMessage } from 'react-native-flash-message';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { observable } from '@/services/observable';
 import { corner, lift, palette, size, space, tones, typography } from '@/theme';
 
+import { announce } from './announce';
+
 export const NOTHING_CHANGED = 'Nothing was changed';
 
 const SHOWN_MS = 5000;
-const UNDER_TITLE_CARD = space.medium + size.bar + space.tight;
+const UNDER_TITLE_CARD = space.small + size.titleCard + space.tight;
 
 const [success, replaceSuccess] = observable<string | undefined>(undefined);
 let expiry: ReturnType<typeof setTimeout> | undefined;
@@ -26,12 +28,12 @@ export const useSuccess = (): string | undefined => useSyncExternalStore(success
 /** Says what was saved, since the record may be out of view. */
 export function showSuccess(message: string): void {
   setSuccess(message);
-  AccessibilityInfo.announceForAccessibility(message);
+  announce(message);
 }
 
 export function showFailure(message: string): void {
   showMessage({ message, backgroundColor: tones.red.ink, color: palette.onAccent });
-  AccessibilityInfo.announceForAccessibility(message);
+  announce(message);
 }
 
 export function hideToast(): void {

@@ -12,7 +12,7 @@ function readLines(elements) {
     node.ariaHidden === 'true'
       ? []
       : node.nodeType === Node.TEXT_NODE || node.dir === 'auto'
-        ? [node.textContent]
+        ? [node.textContent.replace(/(?<=\w|,)\u00a0(?=\w)/g, ' ')]
         : [...node.childNodes].flatMap(textsIn);
   const topOf = (element) => element.getBoundingClientRect().top;
   return elements.sort((a, b) => topOf(a) - topOf(b)).map((element) => textsIn(element).join(' | '));
@@ -37,6 +37,7 @@ function createUser(browser, contextOptions, problems) {
     page
       .getByRole('button', { name, exact: true })
       .or(page.getByRole('radio', { name, exact: true }))
+      .or(page.getByRole('checkbox', { name, exact: true }))
       .last();
 
   return {

@@ -10,8 +10,13 @@ import { createDeviceRepository } from '@/services/storage';
 
 import { diskWith, FakeStorage, repositoryOn } from './fakeStorage';
 
+const wordsIn = (node) => (typeof node === 'string' ? node : node.children.map(wordsIn).join(''));
 const textsIn = (node) =>
-  typeof node === 'string' ? [node] : node.props['aria-hidden'] ? [] : node.children.flatMap(textsIn);
+  node.props['aria-hidden']
+    ? []
+    : node.type === 'Text'
+      ? [wordsIn(node).replace(/(?<=\w|,)\u00a0(?=\w)/g, ' ')]
+      : node.children.flatMap(textsIn);
 
 /** Where FlashList has put the cell that holds a row. It recycles cells, so the tree's order says nothing. */
 function topOf(node) {
@@ -34,7 +39,7 @@ async function press(element) {
 
 const control = (name) => {
   const scope = screen.queryByTestId('dialog') ? within(screen.getByTestId('dialog')) : screen;
-  return scope.getByRole(/^(button|radio)$/, { name });
+  return scope.getByRole(/^(button|radio|checkbox)$/, { name });
 };
 
 /** The props that the platform's date picker is given. */

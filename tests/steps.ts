@@ -103,3 +103,23 @@ export async function beginsMerge(user, name) {
   await user.taps('Edit');
   await user.taps('Merge into another');
 }
+
+/** An action in the ⋯ menu. */
+export async function tapsMore(user, action) {
+  await user.taps('More');
+  await user.taps(action);
+}
+
+/** A small chooser is named by its label and its choice. One that is a row starts with its label. */
+const chooserNamed = (label) => new RegExp(`^${label.replace(/[^\w ]/g, '\\$&')}`);
+
+export async function chooses(user, label, option) {
+  await user.taps(chooserNamed(label));
+  await user.taps(option);
+}
+
+export async function choosesDate(user, label, date) {
+  await user.taps(chooserNamed(label));
+  await user.picksDate('Choose a date', date);
+  await user.taps('Done');
+}

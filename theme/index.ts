@@ -29,6 +29,8 @@ export const size = {
   finger: 40,
   control: 48,
   badge: 36,
+  row: 54,
+  titleCard: 52,
   floating: 56,
   bar: 56,
   icon: 24,
@@ -37,13 +39,14 @@ export const size = {
 } as const;
 
 export const typography = {
+  lead: { fontSize: 36, fontWeight: '700' },
   title: { fontSize: 24, fontWeight: '700' },
   heading: { fontSize: 20, fontWeight: '700' },
   strong: { fontSize: 16, fontWeight: '600' },
   body: { fontSize: 16, fontWeight: '400' },
   label: { fontSize: 14, fontWeight: '600' },
   small: { fontSize: 14, fontWeight: '400' },
-  tiny: { fontSize: 12, fontWeight: '600' },
+  tiny: { fontSize: 12, fontWeight: '400' },
   tab: { fontSize: 11, fontWeight: '500' },
 } as const;
 

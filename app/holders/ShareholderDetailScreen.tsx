@@ -57,8 +57,8 @@ export function ShareholderDetailScreen({
       options={[
         { value: 'overview', label: 'Overview' },
         // No 0 is shown, since a holder whom a dividend left out may be owed a part of it.
-        { value: 'dividends', label: 'Dividends', count: dividends ? count(dividends) : undefined },
-        { value: 'corrections', label: 'Corrections', count: corrections && count(corrections.length) },
+        { value: 'dividends', label: 'Dividends' },
+        { value: 'corrections', label: 'Corrections' },
       ]}
       value={section}
       onChange={setSection}

@@ -35,7 +35,6 @@ export function TransactionFormScreen(props: ScreenProps<'TransactionForm'>): Re
       title={entry.isNew ? 'New Transaction' : 'Edit Transaction'}
       onBack={props.navigation.goBack}
       notice={entry.notice}
-      summary={entry.effect}
       onSave={entry.save}
       onSaveAndAdd={entry.saveAndAdd}
       {...status}

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import { palette, typography } from '@/theme';
@@ -12,6 +12,12 @@ type Props = TextProps & {
   figure?: boolean;
 };
 
+const DATE = /\b(\d\d? [A-Z][a-z]{2}|[A-Z][a-z]{2} \d\d?,) \d{4}\b/g;
+
+const withFixedSpaces = (text: ReactNode): ReactNode =>
+  typeof text === 'string' ? text.replace(DATE, (date) => date.replace(/ /g, '\u00a0')) : text;
+
+/** A date never breaks across lines, except in text that can be copied, which stays as it was typed. */
 export function AppText({
   kind = 'body',
   muted,
@@ -24,7 +30,7 @@ export function AppText({
   const ink = { color: color ?? (muted ? palette.mutedInk : palette.ink) };
   return (
     <Text {...props} style={[styles.text, typography[kind], ink, figure && styles.figure, style]}>
-      {withUnbrokenDates(children)}
+      {props.selectable ? children : withUnbrokenDates(withFixedSpaces(children))}
     </Text>
   );
 }

@@ -1,5 +1,4 @@
 import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
-import { Keyboard } from 'react-native';
 
 import { ConfirmContext, type Confirm, type Consent, type Question } from '@/contexts/ConfirmContext';
 
@@ -8,10 +7,10 @@ import { Dialog } from './Dialog';
 /** Lets any screen ask a question. `Alert.alert` does nothing on the web. */
 export function ConfirmHost({ children }: { children: ReactNode }): ReactElement {
   const [asking, setAsking] = useState<{ question: Question; resolve(consent?: Consent): void }>();
-  const confirm = useCallback<Confirm>((question) => {
-    Keyboard.dismiss();
-    return new Promise((resolve) => setAsking({ question, resolve }));
-  }, []);
+  const confirm = useCallback<Confirm>(
+    (question) => new Promise((resolve) => setAsking({ question, resolve })),
+    [],
+  );
 
   function answer(consent?: Consent): void {
     setAsking(undefined);

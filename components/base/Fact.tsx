@@ -4,21 +4,39 @@ import { StyleSheet, View } from 'react-native';
 import { space } from '@/theme';
 
 import { AppText } from './AppText';
+import { divided } from './Card';
 
-/** A label and its value, in a detail card. It shows nothing where there is no value. */
-export function Fact({ label, value }: { label: string; value?: string }): ReactElement | null {
+type Props = {
+  label: string;
+  value?: string;
+  /** A word of caution beneath the value. */
+  note?: string;
+  /** Bold, under a line. */
+  isTotal?: boolean;
+};
+
+/** A label and its value, in a `Surface`. It shows nothing where there is no value. */
+export function Fact({ label, value, note, isTotal }: Props): ReactElement | null {
   if (!value) return null;
   return (
-    <View testID="fact" style={styles.fact}>
-      <AppText muted>{label}</AppText>
-      <AppText kind="strong" figure selectable style={styles.value}>
-        {value}
-      </AppText>
+    <View testID="fact" style={[styles.fact, isTotal && [divided, styles.total]]}>
+      <AppText kind={isTotal ? 'strong' : 'body'}>{label}</AppText>
+      <View style={styles.value}>
+        <AppText kind="strong" figure selectable>
+          {value}
+        </AppText>
+        {note && (
+          <AppText kind="small" figure muted>
+            {note}
+          </AppText>
+        )}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   fact: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.medium, rowGap: space.hair },
-  value: { marginLeft: 'auto' },
+  total: { paddingTop: space.small },
+  value: { marginLeft: 'auto', maxWidth: '100%' },
 });

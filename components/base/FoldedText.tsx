@@ -20,7 +20,9 @@ export function FoldedText({ label, text }: { label: string; text?: string }): R
   return (
     <View>
       <View testID="fact" style={styles.words}>
-        <AppText muted>{label}</AppText>
+        <AppText kind="small" muted>
+          {label}
+        </AppText>
         {/* Android lets selectable text scroll instead of folding. */}
         <AppText
           testID={isFolded ? 'folded' : undefined}

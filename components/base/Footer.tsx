@@ -1,27 +1,25 @@
-import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { Keyboard, ScrollView, StyleSheet } from 'react-native';
-import { KeyboardStickyView, useKeyboardState } from 'react-native-keyboard-controller';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import type { RefusalWords } from '@/hooks/base/useCommands';
-import { palette, space } from '@/theme';
+import { announce } from '@/contexts/announce';
+import { corner, palette, size, space, tones } from '@/theme';
 
-import { Notice } from './Notice';
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { Icon } from './Icon';
+import { Sheet } from './Sheet';
+import { Tappable } from './Tappable';
 
-type Props = {
-  notice?: string;
-  refusal?: RefusalWords;
-  onHeight(height: number): void;
-  children?: ReactNode;
-};
+type Props = { notice?: string; onHeight(height: number): void; children?: ReactNode };
 
-/** The foot of a page. It stays in view, and rides on the keyboard. */
-export function Footer({ notice, refusal, onHeight, children }: Props): ReactElement {
+/** The foot of a page: its one button, under a notice of at most two lines. It rides on the keyboard. */
+export function Footer({ notice, onHeight, children }: Props): ReactElement {
   const { bottom } = useSafeAreaInsets();
-  const isTyping = useKeyboardState(({ isVisible }) => isVisible);
-  const words = refusal ?? (notice ? { text: notice } : undefined);
-  // A refusal and a keyboard do not both fit on a small phone.
-  useEffect(() => refusal && Keyboard.dismiss(), [refusal]);
+  const [isOpen, setOpen] = useState(false);
+  const close = (): void => setOpen(false);
+  useEffect(() => void (notice && announce(notice)), [notice]);
 
   return (
     <KeyboardStickyView
@@ -30,23 +28,33 @@ export function Footer({ notice, refusal, onHeight, children }: Props): ReactEle
       onLayout={({ nativeEvent }) => onHeight(nativeEvent.layout.height)}
       style={styles.footer}
     >
-      {words && (
-        <ScrollView
-          tabIndex={0}
-          keyboardShouldPersistTaps="handled"
-          style={!refusal && (isTyping ? styles.noticeWhileTyping : styles.notice)}
-        >
-          <Notice tone={refusal ? 'red' : 'amber'} {...words} />
-        </ScrollView>
+      {notice && (
+        <Tappable onPress={() => setOpen(true)} style={styles.notice}>
+          <AppText
+            testID="folded"
+            kind="small"
+            color={tones.amber.ink}
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.4}
+            style={styles.words}
+          >
+            {notice}
+          </AppText>
+          <Icon name="chevron-up" color={tones.amber.ink} size={size.smallIcon} />
+        </Tappable>
       )}
       {children}
+      {isOpen && (
+        <Sheet title="Before you save" onClose={close} footer={<Button label="OK" onPress={close} />}>
+          <AppText>{notice}</AppText>
+        </Sheet>
+      )}
     </KeyboardStickyView>
   );
 }
 
 const styles = StyleSheet.create({
   footer: {
-    maxHeight: '80%',
     paddingHorizontal: space.gutter,
     paddingVertical: space.small,
     gap: space.small,
@@ -54,7 +62,13 @@ const styles = StyleSheet.create({
     borderTopColor: palette.rule,
     backgroundColor: palette.page,
   },
-  // A long notice scrolls, and leaves the form its room.
-  notice: { maxHeight: 160 },
-  noticeWhileTyping: { maxHeight: 72 },
+  notice: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.small,
+    paddingHorizontal: space.medium,
+    borderRadius: corner.control,
+    backgroundColor: tones.amber.tint,
+  },
+  words: { flex: 1 },
 });

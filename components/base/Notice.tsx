@@ -1,6 +1,7 @@
 import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { announce } from '@/contexts/announce';
 import { corner, palette, size, space, tones, type Tone } from '@/theme';
 
 import { AppText } from './AppText';
@@ -12,25 +13,23 @@ type Props = {
   tone: Tone;
   text: string;
   detail?: string;
-  /** What would help. */
-  advice?: string;
   action?: Action;
 };
 
-export function Notice({ tone, text, detail, advice, action }: Props): ReactElement {
+export function Notice({ tone, text, detail, action }: Props): ReactElement {
   const { ink, tint } = tones[tone];
   // On a phone, a role alone does not make a screen reader speak.
-  useEffect(() => AccessibilityInfo.announceForAccessibility(text), [text]);
+  useEffect(() => announce(text), [text]);
   return (
     <View role={tone === 'red' ? 'alert' : 'status'} style={[styles.notice, { backgroundColor: tint }]}>
       <AppText kind="label" color={ink}>
         {text}
       </AppText>
-      {[detail, advice].filter(Boolean).map((line) => (
-        <AppText key={line} kind="small" color={ink}>
-          {line}
+      {detail && (
+        <AppText kind="small" color={ink}>
+          {detail}
         </AppText>
-      ))}
+      )}
       {action && (
         <Tappable onPress={() => void action.onPress()} style={styles.action}>
           <AppText kind="label" color={palette.accent} style={styles.actionLabel}>

@@ -11,6 +11,7 @@ import { corner, palette, size, space, tones } from '@/theme';
 import { AppText } from './AppText';
 import { IconButton } from './Button';
 import { Footer } from './Footer';
+import { Notice } from './Notice';
 import { Spinner } from './Spinner';
 import { surface } from './Surface';
 
@@ -25,9 +26,9 @@ export type PageProps = {
   floating?: ReactNode;
   /** Stays in view, above the keyboard too. */
   footer?: ReactNode;
-  /** What to know before saving. It stands above the footer, where it cannot be scrolled past. */
+  /** What to know before saving. It stands in the footer, which shows two lines and the rest on a tap. */
   notice?: string;
-  /** Takes the notice's place. */
+  /** Stands under the title. A form shows its own beside the field. */
   refusal?: RefusalWords;
   children?: ReactNode;
 };
@@ -83,6 +84,8 @@ export function Page({
         <View style={[surface, styles.titleCard]}>
           {onBack && <IconButton label="Back" icon="chevron-back" onPress={onBack} />}
           <AppText
+            testID="folded"
+            numberOfLines={2}
             kind="title"
             role="heading"
             aria-level={1}
@@ -94,6 +97,11 @@ export function Page({
           {action}
           <SavingSign />
         </View>
+        {refusal && (
+          <ScrollView tabIndex={0} style={styles.refusal}>
+            <Notice tone="red" {...refusal} />
+          </ScrollView>
+        )}
         <View style={styles.body}>
           <FooterContext value={footerHeight}>
             {scrolls ? (
@@ -107,8 +115,8 @@ export function Page({
           <SuccessNote isBesideButton={!!floating} />
           {floating}
         </View>
-        {(footer || notice || refusal) && (
-          <Footer notice={notice} refusal={refusal} onHeight={setFooterHeight}>
+        {(footer || notice) && (
+          <Footer notice={notice} onHeight={setFooterHeight}>
             {footer}
           </Footer>
         )}
@@ -122,7 +130,7 @@ export function Toolbar({ children }: { children: ReactNode }): ReactElement {
   return <View style={styles.toolbar}>{children}</View>;
 }
 
-export const pageContent = { padding: space.gutter, paddingTop: space.tight, gap: space.medium };
+export const pageContent = { padding: space.gutter, paddingTop: 0, gap: space.small };
 
 const styles = StyleSheet.create({
   page: { flex: 1, backgroundColor: palette.page },
@@ -130,14 +138,14 @@ const styles = StyleSheet.create({
   titleCard: {
     flexDirection: 'row',
     alignItems: 'center',
-    minHeight: size.bar,
+    minHeight: size.titleCard,
     marginHorizontal: space.gutter,
-    marginTop: space.medium,
-    marginBottom: space.small,
+    marginVertical: space.small,
     padding: space.tight,
   },
   title: { flex: 1 },
   saving: { position: 'absolute', right: space.tight, backgroundColor: palette.card },
+  refusal: { flexGrow: 0, maxHeight: '40%', marginHorizontal: space.gutter, marginBottom: space.small },
   body: { flex: 1 },
   success: {
     marginHorizontal: space.gutter,
@@ -148,5 +156,5 @@ const styles = StyleSheet.create({
   },
   besideButton: { marginRight: space.gutter + size.floating + space.small },
   inset: { marginLeft: space.medium },
-  toolbar: { paddingHorizontal: space.gutter, paddingTop: space.tight, paddingBottom: space.small },
+  toolbar: { paddingHorizontal: space.gutter, paddingBottom: space.small, gap: space.small },
 });

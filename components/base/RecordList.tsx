@@ -3,7 +3,10 @@ import { useEffect, useRef, useState, type ReactElement, type ReactNode } from '
 import { StyleSheet, View } from 'react-native';
 
 import { FormScroller } from '@/components/form/FormScroller';
-import { size, space } from '@/theme';
+import { corner, lift, palette, size, space } from '@/theme';
+
+import { underFirstDivider } from './Card';
+import { Heading } from './Heading';
 
 type Props<Item> = {
   items: readonly Item[];
@@ -11,9 +14,13 @@ type Props<Item> = {
   rowFor(item: Item, index: number): ReactElement;
   /** Where rows are of several kinds, so that a cell is reused only for its own. */
   typeOf?(item: Item): string;
+  /** The list is one card, unless an item starts another: under a heading, or with none if this gives true. */
+  startsCard?(item: Item, index: number): string | boolean | undefined;
   /** Names the search, sort or filter. The list returns to its top when that changes. */
   view?: string;
   header?: ReactNode;
+  /** Beneath the last card. */
+  footer?: ReactNode;
   empty?: ReactElement;
   underFloatingButton?: boolean;
 };
@@ -25,8 +32,13 @@ const REACH_GROWTH = 8;
 const DRAWN_AHEAD = 250;
 const KEEP_OFFSET = { disabled: true };
 
+/**
+ * FlashList changes its own state while it renders, so a render that React drops leaves it pointing at rows that
+ * its data lacks. No list may be part of a deferred render or a transition, and lint bars both.
+ */
 export function RecordList<Item>(props: Props<Item>): ReactElement {
-  const { items, keyOf, rowFor, typeOf, view, header, empty, underFloatingButton } = props;
+  const { items, keyOf, rowFor, typeOf, startsCard, view, header, footer, empty, underFloatingButton } =
+    props;
   const list = useRef<FlashListRef<Item>>(null);
   const [reach, setReach] = useState({ view, rows: FIRST_REACH });
   const rows = Math.min(items.length, reach.view === view ? reach.rows : FIRST_REACH);
@@ -34,6 +46,25 @@ export function RecordList<Item>(props: Props<Item>): ReactElement {
   useEffect(() => {
     list.current?.scrollToOffset({ offset: 0, animated: false });
   }, [view]);
+
+  const startAt = (index: number): string | boolean | undefined =>
+    index === items.length || startsCard?.(items[index], index) || index === 0;
+
+  function cellFor({ item, index }: { item: Item; index: number }): ReactElement {
+    const start = startAt(index);
+    return (
+      <View style={[styles.gutters, !!start && index > 0 && styles.afterCard]}>
+        {typeof start === 'string' && (
+          <View style={styles.heading}>
+            <Heading text={start} />
+          </View>
+        )}
+        <View style={[styles.piece, !!start && styles.top, !!startAt(index + 1) && styles.bottom]}>
+          <View style={!!start && underFirstDivider}>{rowFor(item, index)}</View>
+        </View>
+      </View>
+    );
+  }
 
   return (
     <FlashList
@@ -43,12 +74,13 @@ export function RecordList<Item>(props: Props<Item>): ReactElement {
       data={items.slice(0, rows)}
       keyExtractor={keyOf}
       getItemType={typeOf}
-      renderItem={({ item, index }) => <View style={styles.cell}>{rowFor(item, index)}</View>}
+      renderItem={cellFor}
       drawDistance={DRAWN_AHEAD}
       onEndReached={() => rows < items.length && setReach({ view, rows: rows * REACH_GROWTH })}
       onEndReachedThreshold={4}
-      ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : undefined}
-      ListEmptyComponent={empty && <View style={styles.cell}>{empty}</View>}
+      ListHeaderComponent={header ? <View style={[styles.gutters, styles.header]}>{header}</View> : undefined}
+      ListFooterComponent={footer ? <View style={[styles.gutters, styles.footer]}>{footer}</View> : undefined}
+      ListEmptyComponent={empty && <View style={styles.gutters}>{empty}</View>}
       contentContainerStyle={underFloatingButton ? styles.clearOfButton : styles.content}
       maintainVisibleContentPosition={KEEP_OFFSET}
       renderScrollComponent={FormScroller}
@@ -59,11 +91,12 @@ export function RecordList<Item>(props: Props<Item>): ReactElement {
 const styles = StyleSheet.create({
   content: { paddingBottom: space.medium },
   clearOfButton: { paddingBottom: size.floating + space.large },
-  header: {
-    paddingHorizontal: space.gutter,
-    paddingTop: space.tight,
-    paddingBottom: space.small,
-    gap: space.small,
-  },
-  cell: { paddingHorizontal: space.gutter, paddingVertical: space.tight },
+  gutters: { paddingHorizontal: space.gutter },
+  header: { paddingBottom: space.small, gap: space.small },
+  footer: { paddingTop: space.small, gap: space.small },
+  afterCard: { paddingTop: space.small },
+  heading: { paddingBottom: space.tight },
+  piece: { backgroundColor: palette.card, overflow: 'hidden' },
+  top: { borderTopLeftRadius: corner.card, borderTopRightRadius: corner.card },
+  bottom: { borderBottomLeftRadius: corner.card, borderBottomRightRadius: corner.card, boxShadow: lift.card },
 });

@@ -1,105 +1,131 @@
+// Enough for a date on one line.
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { palette, size, space } from '@/theme';
+import { palette, size, space, tones, type Tone } from '@/theme';
 
 import { AppText } from './AppText';
-import { Icon } from './Icon';
-import { surface } from './Surface';
+import { divided } from './Card';
+import { Choice } from './Choice';
+import { Icon, type IconName } from './Icon';
 import { Tappable } from './Tappable';
 
-// Enough for a date on one line.
 const LEAST_TITLE_WIDTH = 110;
 
 type Props = {
   badge?: ReactNode;
+  /** In the badge's place, and tapped apart from the row. */
+  control?: ReactNode;
   title: string;
-  titleColor?: string;
-  lines?: readonly (string | false | undefined)[];
+  lines?: readonly ReactNode[];
   /** A last line of the user's own text, folded to one line. */
   note?: string;
   figure?: string;
   caption?: string;
+  captionTone?: Tone;
+  /** A blue word on the right, for a row that opens a chooser. */
+  choice?: string;
+  /** After all else, such as a chevron. */
+  icon?: IconName;
+  /** Greys a row that does not count. */
+  muted?: boolean;
   expanded?: boolean;
-  /** A tap chooses the row and opens nothing, so it has no chevron. */
-  chooses?: boolean;
+  /** Makes the row a checkbox. */
+  checked?: boolean;
   onPress?: () => void;
 };
 
-export function Row({
-  badge,
+/** One line of a `Card` or a `RecordList`. */
+export function Row({ badge, control, checked, expanded, onPress, ...shown }: Props): ReactElement {
+  const content = (
+    <>
+      {checked === undefined ? badge : <Icon name={checked ? 'checkbox' : 'square-outline'} />}
+      <RowText {...shown} />
+      {shown.icon && <Icon name={shown.icon} color={palette.mutedInk} size={size.smallIcon} />}
+    </>
+  );
+  const style = [styles.row, !!control && styles.afterControl];
+  return (
+    <View style={[divided, styles.line]}>
+      {control && <View style={styles.control}>{control}</View>}
+      {onPress ? (
+        <Tappable
+          testID="row"
+          role={checked === undefined ? 'button' : 'checkbox'}
+          aria-checked={checked}
+          aria-expanded={expanded}
+          onPress={() => onPress()}
+          style={style}
+        >
+          {content}
+        </Tappable>
+      ) : (
+        <View testID="row" accessible style={style}>
+          {content}
+        </View>
+      )}
+    </View>
+  );
+}
+
+function RowText({
   title,
-  titleColor,
   lines = [],
   note,
   figure,
   caption,
-  expanded,
-  chooses,
-  onPress,
+  captionTone = 'grey',
+  choice,
+  muted,
 }: Props): ReactElement {
-  const opens = onPress && !chooses && expanded === undefined;
   const flexBasis = LEAST_TITLE_WIDTH * useWindowDimensions().fontScale;
-  const content = (
-    <>
-      {badge}
-      <View style={styles.body}>
-        <View style={[styles.words, { flexBasis }]}>
-          <AppText kind="strong" color={titleColor}>
-            {title}
+  return (
+    <View style={styles.body}>
+      <View style={[styles.words, { flexBasis }]}>
+        <AppText kind="strong" muted={muted}>
+          {title}
+        </AppText>
+        {lines.filter(Boolean).map((line, index) => (
+          <AppText key={index} kind="small" muted>
+            {line}
           </AppText>
-          {lines.filter(Boolean).map((line, index) => (
-            <AppText key={index} kind="small" muted>
-              {line}
-            </AppText>
-          ))}
-          {note && (
-            <AppText testID="folded" kind="small" muted numberOfLines={1}>
-              {note}
-            </AppText>
-          )}
-        </View>
-        {figure !== undefined && (
-          <View style={styles.figures}>
-            <AppText kind="strong" figure>
-              {figure}
-            </AppText>
-            {caption !== undefined && (
-              <AppText kind="small" figure muted>
-                {caption}
-              </AppText>
-            )}
-          </View>
+        ))}
+        {note && (
+          <AppText testID="folded" kind="small" muted numberOfLines={1}>
+            {note}
+          </AppText>
         )}
       </View>
-      {opens && (
-        <View style={styles.chevron}>
-          <Icon name="chevron-forward" color={palette.fieldEdge} size={size.smallIcon} />
-        </View>
-      )}
-    </>
-  );
-  const style = [surface, styles.row];
-  return onPress ? (
-    <Tappable testID="row" aria-expanded={expanded} onPress={() => onPress()} style={style}>
-      {content}
-    </Tappable>
-  ) : (
-    <View testID="row" accessible style={style}>
-      {content}
+      <View style={styles.figures}>
+        {figure !== undefined && (
+          <AppText kind="strong" figure muted={muted}>
+            {figure}
+          </AppText>
+        )}
+        {caption !== undefined && (
+          <AppText kind="small" figure color={tones[captionTone].ink}>
+            {caption}
+          </AppText>
+        )}
+        {choice !== undefined && <Choice text={choice} />}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  line: { flexDirection: 'row', alignItems: 'center' },
   row: {
+    flex: 1,
+    minHeight: size.row - divided.borderTopWidth,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.small,
+    gap: space.medium,
     paddingHorizontal: space.medium,
-    paddingVertical: space.small,
+    paddingVertical: space.tight + space.hair,
   },
-  chevron: { marginHorizontal: -space.tight },
+  control: { paddingLeft: space.small },
+  afterControl: { paddingLeft: space.small },
   // A figure too long to stand beside the words wraps to a line of its own.
   body: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.small },
   words: { flexGrow: 1, flexShrink: 1, gap: space.hair },

@@ -11,7 +11,7 @@ type Props<Value> = {
   label: string;
   /** Where the options alone do not say what is being chosen. */
   showsLabel?: boolean;
-  options: readonly { value: Value; label: string; count?: string }[];
+  options: readonly { value: Value; label: string }[];
   value: Value;
   onChange(value: NoInfer<Value>): void;
 };
@@ -38,18 +38,12 @@ export function Segments<Value extends string>({
             key={option.value}
             role="radio"
             aria-checked={chosen}
-            aria-label={option.count ? `${option.label}, ${option.count}` : option.label}
             onPress={() => onChange(option.value)}
             style={[styles.segment, chosen && styles.chosen]}
           >
             <AppText kind="label" color={color}>
               {option.label}
             </AppText>
-            {option.count && (
-              <AppText kind="tiny" color={color} figure>
-                {option.count}
-              </AppText>
-            )}
           </Tappable>
         );
       })}

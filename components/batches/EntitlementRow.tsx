@@ -15,7 +15,7 @@ import {
   type Allotment,
   type Holding,
 } from '@/services/register';
-import { space, tones } from '@/theme';
+import { space } from '@/theme';
 
 type Props = {
   allotment: Allotment;
@@ -59,7 +59,6 @@ export function EntitlementRow({ allotment, holding, isOpen, onToggle, onLower }
     <View ref={line} style={styles.line}>
       <Row
         title={holder.name}
-        titleColor={problem && tones.red.ink}
         lines={[
           `${isolated(numberLabel(holder.registrationNumber))} · held ${count(shares)}`,
           quantity < entitled && `Entitled to ${count(entitled)}`,

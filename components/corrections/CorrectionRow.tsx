@@ -13,23 +13,18 @@ type Look = { tone: Tone; icon: IconName };
 
 const EDITED: Look = { tone: 'blue', icon: 'pencil' };
 const DELETED: Look = { tone: 'red', icon: 'trash-outline' };
-const LOOKS: Record<Correction['kind'], Look> = {
-  'entry-edited': EDITED,
-  'entry-moved': { tone: 'blue', icon: 'swap-vertical' },
-  'entry-deleted': DELETED,
-  'entry-restored': { tone: 'green', icon: 'arrow-undo' },
-  'holder-edited': EDITED,
-  'holder-deleted': DELETED,
-  'holders-merged': { tone: 'blue', icon: 'git-merge' },
-  'capital-edited': EDITED,
-  'distribution-edited': EDITED,
-  'distribution-redeclared': EDITED,
-  'settlement-removed': DELETED,
-  'ledger-mended': { tone: 'green', icon: 'checkmark' },
-  'distribution-deleted': DELETED,
-  'batch-removed': DELETED,
-  'records-lost': { tone: 'amber', icon: 'warning-outline' },
+const LOOKS: Partial<Record<string, Look>> = {
+  moved: { tone: 'blue', icon: 'swap-vertical' },
+  deleted: DELETED,
+  removed: DELETED,
+  restored: { tone: 'green', icon: 'arrow-undo' },
+  merged: { tone: 'blue', icon: 'git-merge' },
+  lost: { tone: 'amber', icon: 'warning-outline' },
 };
+
+/** An item's kind ends in what was done, as `entry-deleted` does. */
+const lookOf = ({ kind, undoes }: Correction): Look =>
+  LOOKS[undoes ? 'restored' : kind.split('-')[1]] ?? EDITED;
 
 type Props = {
   item: Correction;
@@ -45,7 +40,7 @@ export function CorrectionRow({ item, notation, onScreenOf }: Props): ReactEleme
   const isOwn = onScreenOf !== undefined && item.kind !== 'holders-merged' && subjectOf(item) === onScreenOf;
   return (
     <Row
-      badge={<Badge {...LOOKS[item.kind]} />}
+      badge={<Badge {...lookOf(item)} />}
       title={title}
       lines={[
         !isOwn && subject,

@@ -8,9 +8,9 @@ import { FieldFrame } from './FieldFrame';
 type Props = { field: FieldHandle; label: string; shown?: string; hint?: string; onPress(): void };
 
 export function ChoiceField({ field, label, shown, hint, onPress }: Props): ReactElement {
-  const { error, frameRef } = useField(field, label);
+  const { error, refusal, frameRef } = useField(field, label);
   return (
-    <FieldFrame frameRef={frameRef} label={label} hint={hint} error={error}>
+    <FieldFrame frameRef={frameRef} refusal={refusal} label={label} hint={hint} error={error}>
       <ChoiceBox label={label} shown={shown} error={error} icon="chevron-forward" onPress={onPress} />
     </FieldFrame>
   );

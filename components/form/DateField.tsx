@@ -13,9 +13,9 @@ type Props = FieldWords & { field: FieldHandle; allowsFuture?: boolean };
 /** An optional date is '' while there is none. */
 export function DateField({ field, allowsFuture, ...words }: Props): ReactElement {
   const { label, optional } = words;
-  const { value, error, onChange, frameRef } = useField(field, label);
+  const { value, error, refusal, onChange, frameRef } = useField(field, label);
   return (
-    <FieldFrame {...words} frameRef={frameRef} error={error}>
+    <FieldFrame {...words} frameRef={frameRef} refusal={refusal} error={error}>
       <View style={styles.line}>
         <View style={styles.input}>
           <DateInput

@@ -3,9 +3,10 @@ import DateTimePicker, {
   type AndroidNativeProps,
 } from '@react-native-community/datetimepicker';
 import type { ReactElement } from 'react';
-import { Platform, StyleSheet } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { localTime, momentOn } from '@/hooks/base/phoneZone';
+import { useFigures } from '@/hooks/base/useFigures';
 import { LIMITS } from '@/services/rules';
 import { palette, size } from '@/theme';
 
@@ -17,6 +18,8 @@ export type DateInputProps = {
   value: string;
   today: string;
   allowsFuture?: boolean;
+  /** On iOS, shows the whole month at once. */
+  asCalendar?: boolean;
   error?: string;
   onChange(date: string): void;
 };
@@ -30,9 +33,11 @@ export function DateInput({
   value,
   today,
   allowsFuture,
+  asCalendar,
   error,
   onChange,
 }: DateInputProps): ReactElement {
+  const { date } = useFigures();
   const picker = (): PickerProps => ({
     mode: 'date',
     value: momentOn(value || today, 'noon'),
@@ -46,7 +51,7 @@ export function DateInput({
   const box = (onPress: () => void): ReactElement => (
     <ChoiceBox
       label={label}
-      shown={value || undefined}
+      shown={value ? date(value) : undefined}
       error={error}
       icon="calendar-outline"
       onPress={onPress}
@@ -58,17 +63,19 @@ export function DateInput({
   // The iOS picker always shows some date.
   if (value === '') return box(() => onChange(today));
   return (
-    <DateTimePicker
-      {...picker()}
-      accessibilityLabel={label}
-      display="compact"
-      themeVariant="light"
-      accentColor={palette.accent}
-      style={styles.compact}
-    />
+    // The native view sizes itself, and would overflow a height of its own.
+    <View style={styles.wrapper}>
+      <DateTimePicker
+        {...picker()}
+        accessibilityLabel={label}
+        display={asCalendar ? 'inline' : 'compact'}
+        themeVariant="light"
+        accentColor={palette.accent}
+      />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  compact: { alignSelf: 'flex-start', minHeight: size.touch },
+  wrapper: { minHeight: size.touch, alignItems: 'flex-start', justifyContent: 'center' },
 });

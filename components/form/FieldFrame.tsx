@@ -2,35 +2,38 @@ import type { ReactElement, ReactNode, Ref } from 'react';
 import { StyleSheet, View, type HostInstance } from 'react-native';
 
 import { AppText } from '@/components/base/AppText';
+import { Notice } from '@/components/base/Notice';
+import type { RefusalWords } from '@/hooks/base/useCommands';
 import { corner, palette, size, space, tones } from '@/theme';
 
 export type FieldWords = {
   label: string;
   optional?: boolean;
-  /** The label stands beside the input, where height is scarce. */
-  isInline?: boolean;
   /** Shown beneath the field, unless it has an error. */
   hint?: string;
 };
-export type FrameProps = FieldWords & { error?: string; frameRef?: Ref<HostInstance> };
+export type FrameProps = FieldWords & {
+  error?: string;
+  refusal?: RefusalWords;
+  frameRef?: Ref<HostInstance>;
+};
 
 export function FieldFrame({
   label,
   optional,
-  isInline,
   hint,
   error,
+  refusal,
   frameRef,
   children,
 }: FrameProps & { children: ReactNode }): ReactElement {
   return (
     <View ref={frameRef} style={styles.field}>
-      <View style={isInline ? styles.inline : styles.field}>
-        <AppText kind="label" muted maxFontSizeMultiplier={isInline ? 1.3 : undefined}>
-          {optional ? `${label} (optional)` : label}
-        </AppText>
-        {children}
-      </View>
+      <AppText kind="label" muted>
+        {optional ? `${label} (optional)` : label}
+      </AppText>
+      {children}
+      {refusal && <Notice tone="red" {...refusal} />}
       {error ? (
         <AppText kind="small" role="alert" color={tones.red.ink}>
           {error}
@@ -58,5 +61,4 @@ export const fieldBox = (error?: string): FieldBox => ({
 
 const styles = StyleSheet.create({
   field: { gap: space.tight },
-  inline: { flexDirection: 'row', alignItems: 'center', gap: space.small },
 });

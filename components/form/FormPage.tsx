@@ -1,10 +1,9 @@
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
-import { useKeyboardState, type KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
-import { AppText } from '@/components/base/AppText';
-import { Button, ButtonRow } from '@/components/base/Button';
-import { Notice } from '@/components/base/Notice';
+import { Button } from '@/components/base/Button';
 import { Page, pageContent } from '@/components/base/Page';
+import { Surface } from '@/components/base/Surface';
 import type { FormStatus } from '@/hooks/form/useRecordForm';
 
 import { FormScroller } from './FormScroller';
@@ -14,10 +13,10 @@ type Props = FormStatus & {
   title: string;
   onBack?: () => void;
   notice?: string;
+  /** The button's word, where it is not "Save". */
+  verb?: string;
   onSave(): void;
   onSaveAndAdd?: () => void;
-  /** What saving would do, in a line above the button. */
-  summary?: string;
   children: ReactNode;
 };
 
@@ -26,31 +25,34 @@ export function FormPage(props: Props): ReactElement {
     title,
     onBack,
     notice,
+    verb = 'Save',
     refusal,
     added,
     isAwaitingNext,
     reason,
     onSave,
     onSaveAndAdd,
-    summary,
     children,
   } = props;
-  // Above a small phone's keyboard there is room for a notice or the summary, but not both.
-  const isTyping = useKeyboardState(({ isVisible }) => isVisible);
   const scroller = useRef<KeyboardAwareScrollViewRef>(null);
-  useEffect(() => {
-    if (added) scroller.current?.scrollTo({ y: 0, animated: false });
-  }, [added]);
+  useEffect(() => void (added > 0 && scroller.current?.scrollTo({ y: 0, animated: false })), [added]);
 
-  const footer = (
-    <>
-      {summary && !(isTyping && notice) && (
-        <AppText testID="summary" kind="small" muted maxFontSizeMultiplier={1.3}>
-          {summary}
-        </AppText>
-      )}
-      {reason && <TextField label="Reason" optional isInline kind="phrase" field={reason} />}
-      <ButtonRow>
+  const button = <Button label={verb} onPress={isAwaitingNext && onBack ? onBack : onSave} />;
+  return (
+    <Page title={title} onBack={onBack} notice={notice} refusal={refusal} footer={button}>
+      <FormScroller ref={scroller} testID="form" contentContainerStyle={pageContent}>
+        {children}
+        {reason && (
+          <Surface>
+            <TextField
+              label="Reason"
+              optional
+              kind="phrase"
+              hint="Kept in Corrections, with the change"
+              field={reason}
+            />
+          </Surface>
+        )}
         {onSaveAndAdd && (
           <Button
             look="quiet"
@@ -58,16 +60,6 @@ export function FormPage(props: Props): ReactElement {
             onPress={() => isAwaitingNext || onSaveAndAdd()}
           />
         )}
-        <Button label="Save" onPress={isAwaitingNext && onBack ? onBack : onSave} />
-      </ButtonRow>
-    </>
-  );
-
-  return (
-    <Page title={title} onBack={onBack} notice={notice} refusal={refusal} footer={footer}>
-      <FormScroller ref={scroller} testID="form" contentContainerStyle={pageContent}>
-        {added && <Notice tone="green" text={added.text} />}
-        {children}
       </FormScroller>
     </Page>
   );

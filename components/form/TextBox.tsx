@@ -32,7 +32,7 @@ type Props = FrameProps & TextInputProps & { kind: TextKind; inputRef?(input: Ho
 export function TextBox({
   label,
   optional,
-  isInline,
+  refusal,
   hint,
   error,
   frameRef,
@@ -49,7 +49,7 @@ export function TextBox({
       frameRef={frameRef}
       label={label}
       optional={optional}
-      isInline={isInline}
+      refusal={refusal}
       hint={hint}
       error={error}
     >
@@ -61,7 +61,7 @@ export function TextBox({
         {...KINDS[kind]}
         {...(lacksMark && { keyboardType: 'default' })}
         {...input}
-        style={[fieldBox(error), styles.input, isMultiline && styles.multiline, isInline && styles.inline]}
+        style={[fieldBox(error), styles.input, isMultiline && styles.multiline]}
       />
     </FieldFrame>
   );
@@ -69,7 +69,6 @@ export function TextBox({
 
 const styles = StyleSheet.create({
   input: { ...typography.body, color: palette.ink },
-  inline: { flex: 1, minWidth: 0, minHeight: size.touch },
   multiline: {
     minHeight: size.control + space.large,
     paddingVertical: space.medium,

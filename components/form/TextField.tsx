@@ -16,7 +16,7 @@ type Props = FieldWords & {
 };
 
 export function TextField({ field, next, ...box }: Props): ReactElement {
-  const { value, error, onChange, onBlur, attach, frameRef } = useField(field, box.label);
+  const { value, error, refusal, onChange, onBlur, attach, frameRef } = useField(field, box.label);
   const onward: TextInputProps | undefined = next && {
     returnKeyType: 'next',
     submitBehavior: 'submit',
@@ -29,6 +29,7 @@ export function TextField({ field, next, ...box }: Props): ReactElement {
       {...box}
       {...onward}
       frameRef={frameRef}
+      refusal={refusal}
       inputRef={attach}
       value={value}
       error={error}

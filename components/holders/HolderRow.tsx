@@ -39,7 +39,6 @@ export function HolderRow({
       lines={[numberLabel(holder.registrationNumber), ...match, formerly, holder.archived && 'Archived']}
       figure={count(shares)}
       caption={caption ?? (shares === 1 ? 'share' : 'shares')}
-      chooses={chooses}
       onPress={onPress}
     />
   );

@@ -6,7 +6,7 @@ import { Row } from '@/components/base/Row';
 import { useFigures } from '@/hooks/base/useFigures';
 import { TYPE_LABELS } from '@/services/register';
 import type { ShareTransaction, TransactionType } from '@/services/rules';
-import { tones, type Tone } from '@/theme';
+import type { Tone } from '@/theme';
 
 const LOOKS: Record<TransactionType, { tone: Tone; icon: IconName }> = {
   issue: { tone: 'green', icon: 'add' },
@@ -29,7 +29,6 @@ export function EntryRow({ entry, parties, figure, caption, onPress }: Props): R
     <Row
       badge={<Badge {...look} />}
       title={TYPE_LABELS[entry.type]}
-      titleColor={tones[look.tone].ink}
       lines={[parties, entry.date, price]}
       note={entry.reference}
       figure={figure}

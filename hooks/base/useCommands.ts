@@ -1,5 +1,6 @@
 import { StackActions, useNavigation, useRoute } from '@react-navigation/native';
 import { useCallback, useEffect, useRef, useState } from 'react';
+import { Keyboard } from 'react-native';
 
 import { useConfirm, type Question } from '@/contexts/ConfirmContext';
 import { useRegister } from '@/contexts/RegisterContext';
@@ -9,6 +10,7 @@ import {
   describeFailingEntry,
   describeRefusal,
   entryById,
+  fieldToChange,
   type Change,
   type Command,
   type Outcome,
@@ -20,7 +22,8 @@ import { useFigures } from './useFigures';
 export type RefusalWords = {
   text: string;
   detail?: string;
-  advice?: string;
+  /** The field to change, where a form has one of this name. */
+  field?: string;
   action?: { label: string; onPress(): void };
 };
 export type RunOptions = { ask?: Question; reason?: string; onDone?(change: Change): void };
@@ -64,12 +67,17 @@ export function useCommands(): Commands {
     const state = register.current();
     const text = describeRefusal(refused, state, marks);
     if (refused.rule === 'not-saved') return showFailure(text);
-    const failing = describeFailingEntry(refused, state, marks);
-    const id = failing?.id;
-    const leadsOn = id !== ownId && entryById(state.transactions, id);
-    const open = (): void => navigation.dispatch(StackActions.push('TransactionDetail', { id }));
-    const action = leadsOn ? { label: 'Open that entry', onPress: open } : undefined;
-    setRefusal({ text, detail: failing?.text, advice: failing?.remedy, action });
+    const found = describeFailingEntry(refused, state, marks);
+    // The transaction that is being typed or edited needs no naming.
+    const failing =
+      found && found.id !== ownId && entryById(state.transactions, found.id) ? found : undefined;
+    const action = failing && {
+      label: 'Open that transaction',
+      onPress: () => navigation.dispatch(StackActions.push('TransactionDetail', { id: failing.id })),
+    };
+    // A refusal and a keyboard do not both fit on a small phone.
+    Keyboard.dismiss();
+    setRefusal({ text, detail: failing?.text, field: fieldToChange(refused), action });
   }
 
   async function carryOut(command: Command | undefined, { ask, reason, onDone }: RunOptions): Promise<void> {

@@ -1,15 +1,19 @@
 import { useContext, useEffect, useEffectEvent, useRef, type Ref } from 'react';
 import { useController, type Control } from 'react-hook-form';
-import { AccessibilityInfo, type HostInstance } from 'react-native';
+import type { HostInstance } from 'react-native';
 
+import { announce } from '@/contexts/announce';
 import { RevealContext } from '@/contexts/RevealContext';
 import { useTapGuard } from '@/contexts/TapGuard';
+import type { RefusalWords } from '@/hooks/base/useCommands';
 
 export type FormTexts = Record<string, string>;
 export type FieldHandle = {
   control: Control<FormTexts>;
   name: string;
   focus(): void;
+  /** Why Save was refused, where this field is the one to change. */
+  refusal?: RefusalWords;
   /** True for only the first field to ask after a Save that found errors. */
   claimFirstError(): boolean;
 };
@@ -19,6 +23,7 @@ export const AT_ONCE = 'at-once';
 type Field = {
   value: string;
   error?: string;
+  refusal?: RefusalWords;
   onChange(text: string): void;
   onBlur(): void;
   attach(input: unknown): void;
@@ -26,7 +31,10 @@ type Field = {
 };
 
 /** A field's text and error. Half-typed text is no error yet, so most errors wait until the field is left. */
-export function useField({ control, name, focus, claimFirstError }: FieldHandle, label: string): Field {
+export function useField(
+  { control, name, focus, refusal, claimFirstError }: FieldHandle,
+  label: string,
+): Field {
   const { field, fieldState, formState } = useController({ control, name });
   const { isSubmitted, submitCount } = formState;
   const { value, onBlur, ref } = field;
@@ -41,16 +49,17 @@ export function useField({ control, name, focus, claimFirstError }: FieldHandle,
     savesSeen.current = submitCount;
     // Effects run in the order of the screen, so the claim goes to the topmost error.
     if (!error || (followsSave && !claimFirstError())) return;
-    AccessibilityInfo.announceForAccessibility(`${label}: ${error}`);
+    announce(`${label}: ${error}`);
     if (!followsSave) return;
     reveal(frameRef.current!);
     focus();
   });
   useEffect(() => pointOut(), [error, submitCount]);
+  useEffect(() => refusal && reveal(frameRef.current!), [refusal, reveal]);
 
   const guard = useTapGuard();
   // A read-only input would drop the keyboard, so keys are ignored instead.
   const onChange = (text: string): void => void (guard.current().isSaving || field.onChange(text));
 
-  return { value, error, onChange, onBlur, attach: ref, frameRef };
+  return { value, error, refusal, onChange, onBlur, attach: ref, frameRef };
 }

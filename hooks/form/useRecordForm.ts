@@ -1,8 +1,9 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { useForm, useWatch, type Resolver } from 'react-hook-form';
 import { object, string } from 'yup';
 
+import { showSuccess } from '@/contexts/Toast';
 import { useCommands, type RefusalWords, type RunOptions } from '@/hooks/base/useCommands';
 import type { Command } from '@/services/register';
 import { readFields, readNotes, type Readers, type Reading, type Texts } from '@/services/rules';
@@ -11,10 +12,11 @@ import { AT_ONCE, type FieldHandle, type FormTexts } from './useField';
 import { useLeaveGuard } from './useLeaveGuard';
 
 export type FormStatus = {
+  /** Unless it stands beside a field. */
   refusal?: RefusalWords;
-  /** What "Save and add another" saved last. */
-  added?: { text: string };
-  /** Nothing has been entered since then. */
+  /** How many records "Save and add another" has saved. */
+  added: number;
+  /** Nothing has been entered since the last of them. */
   isAwaitingNext: boolean;
   /** The field for why a record is being changed. */
   reason?: FieldHandle;
@@ -54,19 +56,6 @@ function resolverFor(readers: Record<string, Reader>): Resolver<FormTexts> {
   return yupResolver(object(Object.fromEntries(fields))) as Resolver<FormTexts>;
 }
 
-/** Once offered, it goes to the first who claims it. */
-function createClaim(): { offer(): void; claim(): boolean } {
-  let isOffered = false;
-  return {
-    offer: () => void (isOffered = true),
-    claim() {
-      const isFirst = isOffered;
-      isOffered = false;
-      return isFirst;
-    },
-  };
-}
-
 /** What all forms share: text fields that yup validates, one save at a time, and a question before leaving. */
 export function useRecordForm<Values>(
   initial: Texts<Values>,
@@ -84,9 +73,10 @@ export function useRecordForm<Values>(
   const texts = useWatch({ control }) as Texts<Values>;
   const { refusal, clearRefusal, run } = useCommands();
   const leave = useLeaveGuard(formState.isDirty);
-  const [added, setAdded] = useState<{ text: string }>();
-  const [hasAdded, setHasAdded] = useState(false);
-  const [firstError] = useState(createClaim);
+  const [added, setAdded] = useState(0);
+  // Set by a Save that finds errors, until the topmost field with one has scrolled into view.
+  const hasErrorToShow = useRef(false);
+  const refusedField = refusal?.field && refusal.field in readers ? refusal.field : undefined;
 
   // Fields depend on each other, so a change to one validates them all.
   useEffect(
@@ -103,11 +93,13 @@ export function useRecordForm<Values>(
 
   async function prepare(commandFor: (values: Values) => Command | undefined): Promise<Command | undefined> {
     let command: Command | undefined;
-    setAdded(undefined);
-    await handleSubmit((valid) => {
-      const values = readFields(readers, valid as Texts<Values>);
-      if (values.ok) command = commandFor(values.value);
-    }, firstError.offer)();
+    await handleSubmit(
+      (valid) => {
+        const values = readFields(readers, valid as Texts<Values>);
+        if (values.ok) command = commandFor(values.value);
+      },
+      () => (hasErrorToShow.current = true),
+    )();
     return command;
   }
 
@@ -115,7 +107,12 @@ export function useRecordForm<Values>(
     control,
     name,
     focus: () => setFocus(name),
-    claimFirstError: firstError.claim,
+    refusal: name === refusedField ? refusal : undefined,
+    claimFirstError() {
+      const isFirst = hasErrorToShow.current;
+      hasErrorToShow.current = false;
+      return isFirst;
+    },
   });
 
   return {
@@ -136,13 +133,13 @@ export function useRecordForm<Values>(
     leave,
     startOver(next, text) {
       reset({ ...next, [REASON]: '' });
-      setAdded({ text });
-      setHasAdded(true);
+      setAdded((count) => count + 1);
+      showSuccess(text);
     },
     status: {
-      refusal,
+      refusal: refusedField ? undefined : refusal,
       added,
-      isAwaitingNext: hasAdded && !formState.isDirty,
+      isAwaitingNext: added > 0 && !formState.isDirty,
       reason: takesReason ? field(REASON) : undefined,
     },
   };

@@ -1,4 +1,4 @@
-import { useCallback, useDeferredValue, useState } from 'react';
+import { useCallback, useState } from 'react';
 
 import { useRegisterState } from '@/contexts/RegisterContext';
 import { useFigures } from '@/hooks/base/useFigures';
@@ -22,16 +22,15 @@ const NOTHING: readonly never[] = [];
  */
 function useFound<Item>(
   items: readonly Item[],
-  typed: string,
+  query: string,
   find: (items: readonly Item[], query: string) => Work<readonly Item[]>,
 ): Search<Item> {
-  const query = useDeferredValue(typed);
   const { result } = useWork(useCallback(() => find(items, query), [items, query, find]));
   const [last, setLast] = useState({ items, found: result ?? NOTHING, query });
   if (!result)
     return { found: last.items === items ? last.found : NOTHING, query: last.query, pending: true };
   if (result !== last.found || query !== last.query) setLast({ items, found: result, query });
-  return { found: result, query, pending: query !== typed };
+  return { found: result, query, pending: false };
 }
 
 /** The best matches first. Memoize `items` and `termsOf`. */

@@ -102,21 +102,29 @@ export function describeRefusal(refusal: Refusal, state: RegisterState, marks: M
 }
 
 const REMEDIES: Readonly<Record<Remedy, string>> = {
-  'move-later': 'Moving that entry later within its date would help.',
-  'delete-first': 'Deleting or correcting that entry first would help.',
-  'delete-several': 'More entries fail after it. Delete or correct them first, from the newest back.',
+  'move-later': 'Move it later within its date, then try again.',
+  'delete-first': 'Correct or delete it first.',
+  'delete-several':
+    'Later transactions would fail too. Correct or delete them first, starting with the newest.',
 };
 
-/** For a ledger that does not replay: the entry that fails, and what would help. */
+/** For a ledger that does not replay: the transaction that fails, and what to do about it. */
 export function describeFailingEntry(
   refusal: Refusal,
   state: RegisterState,
   marks: Marks,
-): { id: string; text: string; remedy?: string } | undefined {
+): { id: string; text: string } | undefined {
   if (!('transaction' in refusal)) return undefined;
+  const remedy = refusal.remedy ? ` ${REMEDIES[refusal.remedy]}` : '';
   return {
     id: refusal.transactionId,
-    text: `First entry that fails: ${describeEntry(state, refusal.transaction, marks)}.`,
-    remedy: refusal.remedy && REMEDIES[refusal.remedy],
+    text: `This would no longer be possible: ${describeEntry(state, refusal.transaction, marks)}.${remedy}`,
   };
+}
+
+/** The field of a form that a refusal is about. */
+export function fieldToChange(refusal: Refusal): string | undefined {
+  if (refusal.rule === 'invalid-field') return refusal.field;
+  if (refusal.rule === 'number-taken') return 'registrationNumber';
+  return 'transaction' in refusal || refusal.rule === 'archived-with-shares' ? 'quantity' : undefined;
 }

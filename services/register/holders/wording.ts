@@ -6,7 +6,7 @@ import { isolated } from '../base/wording';
 import { currentIdOf, holderById, identitiesIn, namesakesOf } from './directory';
 
 export const nameAndNumber = (holder: HolderIdentity): string =>
-  `${isolated(holder.name)} (${isolated(holder.registrationNumber)})`;
+  `${isolated(holder.name)} · ${isolated(numberLabel(holder.registrationNumber))}`;
 
 /** A registration number that stands alone. One with no letter could be taken for a count of shares. */
 export const numberLabel = (registrationNumber: string): string =>
