@@ -11,7 +11,6 @@ import { palette } from '@/theme';
 import { IssueToAllScreen } from './batches/IssueToAllScreen';
 import { CapitalSettingsScreen } from './capital/CapitalSettingsScreen';
 import { CurrencyPickerScreen } from './capital/CurrencyPickerScreen';
-import { EarlierCapitalScreen } from './capital/EarlierCapitalScreen';
 import { CorrectionDetailScreen } from './corrections/CorrectionDetailScreen';
 import { CorrectionsScreen } from './corrections/CorrectionsScreen';
 import { DIVIDEND_SCREENS } from './dividends/screens';
@@ -61,7 +60,6 @@ export function Navigator(): ReactElement {
               {DIVIDEND_SCREENS.map(([name, screen]) => (
                 <Stack.Screen key={name} name={name} component={screen as ComponentType} />
               ))}
-              <Stack.Screen name="EarlierCapital" component={EarlierCapitalScreen} />
               <Stack.Screen name="Corrections" component={CorrectionsScreen} />
               <Stack.Screen name="CorrectionDetail" component={CorrectionDetailScreen} />
               <Stack.Screen name="IssueToAll" component={IssueToAllScreen} />

@@ -7,10 +7,13 @@ import type { DividendRoutes } from './dividendRoutes';
 
 export type Routes = DividendRoutes & {
   Tabs: undefined;
-  /** `asCorrection`: the figures were too small for the records being entered, so they were probably mistyped. */
-  CapitalSettings: { asCorrection?: boolean; picked?: { currency: string } } | undefined;
-  EarlierCapital: { replacedOn?: string; picked?: { currency: string } } | undefined;
-  CurrencyPicker: { current: string; returnTo: 'CapitalSettings' | 'EarlierCapital' };
+  /**
+   * `period` opens one period of the history by its index, or a new one before the first. `asCorrection`: the
+   * figures were too small for the records being entered, so they were probably mistyped.
+   */
+  CapitalSettings:
+    { period?: number | 'earlier'; asCorrection?: boolean; picked?: { currency: string } } | undefined;
+  CurrencyPicker: { current: string };
   /** `date`: the past date that Register was showing. */
   ShareholderDetail: { id: string; date?: string };
   /** `forParty`: the new holder goes back into the transaction being entered. `sought` is a search that found no one. */

@@ -1,101 +1,103 @@
 import type { ReactElement } from 'react';
 
 import { AppText } from '@/components/base/AppText';
-import { TextButton } from '@/components/base/Button';
-import { Fact } from '@/components/base/Fact';
-import { Row } from '@/components/base/Row';
+import { Heading } from '@/components/base/Heading';
+import { MoreMenu } from '@/components/base/Menu';
 import { Segments } from '@/components/base/Segments';
 import { Surface } from '@/components/base/Surface';
 import { CapitalFields } from '@/components/capital/CapitalFields';
+import { CapitalPeriods } from '@/components/capital/CapitalPeriods';
+import { SpaceUsed } from '@/components/capital/SpaceUsed';
 import { DateField } from '@/components/form/DateField';
 import { FormPage } from '@/components/form/FormPage';
 import { TextField } from '@/components/form/TextField';
 import { SetAsideData } from '@/components/recovery/SetAsideData';
 import { useRegisterState } from '@/contexts/RegisterContext';
-import { useFigures } from '@/hooks/base/useFigures';
 import { useCapitalForm } from '@/hooks/capital/useCapitalForm';
-import { useSpaceUsed } from '@/hooks/capital/useSpaceUsed';
 import type { ScreenProps } from '@/navigation/routes';
-import { describeCapital } from '@/services/register';
 
 const ONLY_COPY = 'The register exists on this phone alone. Nothing is backed up or sent anywhere.';
 const NEW_PHONE =
-  'A new phone: from Android 12, the system’s own phone-to-phone transfer can carry the register. On an iPhone it is left out of iCloud and of backups, so do not count on it moving. Check the register on the new phone before you wipe the old one.';
+  'A new phone: from Android 12, the system’s own phone-to-phone transfer may carry the register. On an iPhone it is left out of iCloud and of backups, so do not count on it moving. Check the register on the new phone before you wipe the old one.';
 
-const CHANGES = [
-  { value: 'dated', label: 'From a date' },
-  { value: 'correction', label: 'A correction' },
+const KINDS = [
+  { value: 'change', label: 'Capital changed' },
+  { value: 'fix', label: 'Fix a mistake' },
 ];
 
 export function CapitalSettingsScreen(props: ScreenProps<'CapitalSettings'>): ReactElement {
-  const { navigation } = props;
-  const { form, intro, isChangeOfCapital, save } = useCapitalForm(props);
-  const { capital } = useRegisterState();
-  const spaceUsed = useSpaceUsed();
-  const { marks } = useFigures();
+  const { navigation, route } = props;
+  const { form, change, history, isPreview, notice, refusal, save, remove } = useCapitalForm(props);
+  const { capital, gaps } = useRegisterState();
   const { field, texts } = form;
-  const isFirstRun = !capital;
-  const isDated = texts.change === 'dated';
+  const opened = route.params?.period;
+  const isToday = opened === undefined;
+  const open = (period: number | 'earlier'): void => navigation.push('CapitalSettings', { period });
+  const intro =
+    gaps.length > 0
+      ? `The capital settings were lost. ${history ? 'Check these, which are the last in Corrections.' : 'Enter them again.'}`
+      : 'Start with the company’s capital. You can change it later.';
+  const action = isToday
+    ? { label: 'Add an earlier capital', onPress: () => open('earlier') }
+    : opened !== 'earlier' && { label: 'Remove this capital', dangerous: true, onPress: remove };
 
   return (
     <FormPage
-      title="Capital Settings"
-      onBack={isFirstRun ? undefined : navigation.goBack}
-      onSave={save}
-      summary={
-        isChangeOfCapital
-          ? isDated
-            ? `In force from ${texts.effectiveFrom}. The old figures stay for the days before.`
-            : 'A correction: the old figures are replaced.'
-          : undefined
-      }
       {...form.status}
+      title={isToday ? 'Capital Settings' : opened === 'earlier' ? 'Earlier capital' : 'Fix a mistake'}
+      onBack={capital && navigation.goBack}
+      action={capital && action && <MoreMenu items={[action]} />}
+      onSave={save}
+      notice={notice}
+      refusal={refusal}
     >
-      {intro && <AppText muted>{intro}</AppText>}
+      {!capital && <AppText muted>{intro}</AppText>}
       <Surface>
-        <TextField
-          label="Company name"
-          optional
-          kind="name"
-          field={field('companyName')}
-          next={field('authorizedCapital')}
-        />
-        <CapitalFields form={form} explains={isFirstRun} />
-        {isChangeOfCapital && (
-          <Segments
-            label="This change is"
-            options={CHANGES}
-            value={texts.change}
-            onChange={(change) => form.set('change', change)}
+        {isToday && (
+          <TextField
+            label="Company name"
+            optional
+            kind="name"
+            field={field('companyName')}
+            next={field('authorizedCapital')}
           />
         )}
-        {isChangeOfCapital && isDated && <DateField label="In force from" field={field('effectiveFrom')} />}
-      </Surface>
-      {capital?.earlier
-        ?.map((each) => (
-          <Row
-            key={each.replacedOn}
-            title={`Before ${each.replacedOn}`}
-            lines={[describeCapital(each, marks)]}
-            onPress={() => navigation.navigate('EarlierCapital', { replacedOn: each.replacedOn })}
+        <CapitalFields
+          form={form}
+          onPickCurrency={() => navigation.navigate('CurrencyPicker', { current: texts.currency })}
+        />
+        {isToday && change && (
+          <Segments
+            label="Why"
+            options={KINDS}
+            value={texts.kind}
+            onChange={(kind) => form.set('kind', kind)}
           />
-        ))
-        .reverse()}
-      {capital && (
-        <TextButton label="Add an earlier capital" onPress={() => navigation.navigate('EarlierCapital')} />
+        )}
+        {change?.date !== undefined && (
+          <DateField
+            label={opened === 'earlier' ? 'The next capital began on' : 'In force from'}
+            field={field('date')}
+          />
+        )}
+      </Surface>
+      {history && (isPreview || history.earlier) && (
+        <>
+          <Heading text={isPreview ? 'After saving' : 'Capital history'} />
+          <CapitalPeriods history={history} onOpen={capital && !change ? open : undefined} />
+        </>
       )}
-      {capital && <SetAsideData />}
-      {spaceUsed && (
-        <Surface>
-          <Fact label="Space used" value={spaceUsed} />
-          <AppText kind="small" muted>
-            At the limit nothing more can be added. Deleting old distributions frees the most.
-          </AppText>
-        </Surface>
+      {capital && isToday && (
+        <>
+          <SetAsideData />
+          <SpaceUsed />
+        </>
       )}
-      <AppText kind="small" muted>
-        {isFirstRun ? ONLY_COPY : `${ONLY_COPY}\n\n${NEW_PHONE}`}
-      </AppText>
+      {isToday && (
+        <AppText kind="small" muted>
+          {capital ? `${ONLY_COPY}\n\n${NEW_PHONE}` : ONLY_COPY}
+        </AppText>
+      )}
     </FormPage>
   );
 }

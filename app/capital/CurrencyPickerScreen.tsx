@@ -13,7 +13,7 @@ const CHOSEN = { tone: 'green', icon: 'checkmark' } as const;
 const OTHER = { tone: 'blue', icon: 'cash-outline' } as const;
 
 export function CurrencyPickerScreen({ navigation, route }: ScreenProps<'CurrencyPicker'>): ReactElement {
-  const { current, returnTo } = route.params;
+  const { current } = route.params;
   const [query, setQuery] = useState('');
   const currencies = searchCurrencies(query, current);
 
@@ -27,10 +27,11 @@ export function CurrencyPickerScreen({ navigation, route }: ScreenProps<'Currenc
         rowFor={({ code, name }) => (
           <Row
             badge={<Badge {...(code === current ? CHOSEN : OTHER)} />}
-            chooses
             title={code}
             lines={[name]}
-            onPress={() => navigation.popTo(returnTo, { picked: { currency: code } }, { merge: true })}
+            onPress={() =>
+              navigation.popTo('CapitalSettings', { picked: { currency: code } }, { merge: true })
+            }
           />
         )}
         empty={<NoMatch noun="currency" advice="its three-letter code, such as EUR" />}

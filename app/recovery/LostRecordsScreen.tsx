@@ -85,7 +85,6 @@ export function LostRecordsScreen({ navigation }: ScreenProps<'LostRecords'>): R
         keyOf={({ id }) => id}
         rowFor={(entry) => (
           <Row
-            chooses
             title={describeEntry(state, entry, marks)}
             lines={describePriceAndReference(entry, marks)}
             onPress={() => discard(entry)}

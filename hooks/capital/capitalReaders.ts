@@ -27,22 +27,33 @@ export const readCapitalFigures = (
   parValue: readParValue(parValue, authorizedCapital, currency, marks),
 });
 
-/** For a form that starts with the `saved` figures, and whose capital must cover `issued` shares. */
-export function capitalReaders(
+export function readCapitalTerms(texts: Texts<CapitalTerms>, marks: Marks): CapitalTerms | undefined {
+  const { authorizedCapital: capital, parValue: par } = readCapitalFigures(texts, marks);
+  if (!capital.ok || !par.ok) return undefined;
+  return { currency: texts.currency, authorizedCapital: capital.value, parValue: par.value };
+}
+
+/** For a form that starts with the `saved` figures. */
+export function capitalReaders<Fields extends CapitalTerms>(
   state: RegisterState,
   marks: Marks,
-  saved?: CapitalTerms,
-  issued = 0,
-): Readers<CapitalTerms> {
-  /** A fault of the pair is the capital's once that is changed, and else par's. */
-  function read(field: Figure, texts: Texts<CapitalTerms>): Reading<string> {
+  saved: Partial<CapitalTerms>,
+  mustCoverIssued: (texts: Texts<Fields>) => boolean,
+): Pick<Readers<Fields>, keyof CapitalTerms> {
+  /** If the two figures do not fit, the error stands at the capital if that was edited, and else at par. */
+  function read(field: Figure, texts: Texts<Fields>): Reading<string> {
     const { authorizedCapital: capital, parValue: par, [field]: own } = readCapitalFigures(texts, marks);
     if (own.ok && own.value === '0')
       return reject(describeRefusal({ rule: ZERO_RULES[field] }, state, marks));
     if (!capital.ok || !par.ok || capital.value === '0' || par.value === '0') return own;
 
-    const limit = authorizedShares(capital.value, par.value, issued);
-    const blamed = saved && capital.value !== saved.authorizedCapital ? 'authorizedCapital' : 'parValue';
+    const limit = authorizedShares(
+      capital.value,
+      par.value,
+      mustCoverIssued(texts) ? state.position.issued : 0,
+    );
+    const blamed =
+      saved.parValue && capital.value !== saved.authorizedCapital ? 'authorizedCapital' : 'parValue';
     if (limit.ok || blamed !== field) return own;
     // A capital passes through figures that are too small as it is typed, so its errors wait.
     return (field === 'parValue' ? rejectAtOnce : reject)(describeRefusal(limit.fault, state, marks));
@@ -51,7 +62,7 @@ export function capitalReaders(
     currency: readCurrency,
     authorizedCapital: (_text, texts) => read('authorizedCapital', texts),
     parValue: (_text, texts) => read('parValue', texts),
-  };
+  } as Pick<Readers<Fields>, keyof CapitalTerms>;
 }
 
 export function capitalTexts(

@@ -1,119 +1,162 @@
 import { useLocales } from 'expo-localization';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
-import type { Question } from '@/contexts/ConfirmContext';
+import { askTo, type Question } from '@/contexts/ConfirmContext';
 import { useRegisterState } from '@/contexts/RegisterContext';
 import { NOTHING_CHANGED, showSuccess } from '@/contexts/Toast';
+import { useCommands, type RefusalWords } from '@/hooks/base/useCommands';
 import { useFigures } from '@/hooks/base/useFigures';
 import { today } from '@/hooks/base/useToday';
 import { useRecordForm, type RecordForm } from '@/hooks/form/useRecordForm';
 import type { ScreenProps } from '@/navigation/routes';
 import {
   currenciesUsed,
-  readEffectiveDate,
+  describeNewOverissue,
+  describePeriodOn,
+  lastKnownCapital,
+  readChangeDate,
   saveCapital,
   type CapitalDetails,
   type Change,
 } from '@/services/register';
 import {
   accept,
+  authorizedBy,
+  capitalOn,
+  changedHistory,
   findCurrency,
   isSameCapital,
+  periodsOf,
   readCompanyName,
-  type CapitalTerms,
+  setsTodaysCapital,
+  type CapitalChange,
+  type CapitalHistory,
+  type CapitalPeriod,
   type Texts,
 } from '@/services/rules';
 
-import { capitalReaders, capitalTexts, readCapitalFigures } from './capitalReaders';
+import { capitalReaders, capitalTexts, readCapitalTerms } from './capitalReaders';
 
-/** `change` is "dated" or "correction". */
-type Fields = CapitalDetails & { change: string; effectiveFrom?: string };
+type Fields = CapitalDetails & { kind: string; date?: string };
 
 type CapitalForm = {
   form: RecordForm<Fields>;
-  intro?: string;
-  /** Whether the figures differ from those that transactions were entered under. */
-  isChangeOfCapital: boolean;
+  /** What Save would do. There is none while the figures are today's, or the company has no past to keep. */
+  change?: CapitalChange;
+  /** The history as it is or, once the change can be read, as it would be. */
+  history?: CapitalHistory;
+  isPreview: boolean;
+  notice?: string;
+  refusal?: RefusalWords;
   save(): void;
+  remove(): void;
 };
 
+/** The one form for the capital: today's, the period that the route names, or one before the first. */
 export function useCapitalForm({ navigation, route }: ScreenProps<'CapitalSettings'>): CapitalForm {
+  const { period: opened, asCorrection, picked } = route.params ?? {};
   const state = useRegisterState();
-  const { capital: saved, position } = state;
   const { marks, money, countOf } = useFigures();
+  const { run, refusal } = useCommands();
   const localCurrency = findCurrency(useLocales()[0].currencyCode ?? '')?.code ?? 'USD';
-  const wasLost = !saved && state.corrections.length > 0;
+  const profile = lastKnownCapital(state);
+  const periods = profile ? periodsOf(profile) : [];
+  const index = opened === 'earlier' ? 0 : (opened ?? periods.length - 1);
+  const hasPast = !!state.capital && (state.transactions.length > 0 || periods.length > 1);
 
-  function firstCurrency(): string {
-    if (!wasLost) return localCurrency;
-    // Unless the surviving records are all in one currency, the user has to say.
-    const used = currenciesUsed(state);
-    return used.length === 1 ? used[0] : '';
+  const [start] = useState((): Partial<CapitalPeriod> => {
+    if (profile) return opened === 'earlier' ? { ...periods[0], authorizedCapital: '' } : periods[index];
+    // After a loss, the user has to say, unless the surviving records are all in one currency.
+    const used = state.gaps.length > 0 ? currenciesUsed(state) : [localCurrency];
+    return { currency: used.length === 1 ? used[0] : '' };
+  });
+
+  function changeIn(texts: Texts<Fields>): CapitalChange | undefined {
+    const { kind, date } = texts;
+    if (opened === 'earlier') return { kind: 'earlier', date };
+    if (opened !== undefined) return { kind: 'fix', index, date: index > 0 ? date : undefined };
+    const typed = readCapitalTerms(texts, marks);
+    if (!hasPast || (typed && isSameCapital(typed, start))) return undefined;
+    return kind === 'change' ? { kind, date } : { kind: 'fix', index };
   }
 
-  function typedTerms(texts: Texts<CapitalTerms>): Partial<CapitalTerms> {
-    const { authorizedCapital: capital, parValue: par } = readCapitalFigures(texts, marks);
-    return {
-      currency: texts.currency,
-      authorizedCapital: capital.ok ? capital.value : undefined,
-      parValue: par.ok ? par.value : undefined,
-    };
-  }
-  const isChange = (texts: Texts<CapitalTerms>): boolean =>
-    !!saved && state.transactions.length > 0 && !isSameCapital(saved, typedTerms(texts));
-
-  const [initial] = useState(() => ({
-    companyName: saved?.companyName ?? '',
-    ...capitalTexts(saved ?? { currency: firstCurrency() }, marks),
-    change: route.params?.asCorrection ? 'correction' : 'dated',
-    effectiveFrom: today(),
-  }));
   const form = useRecordForm<Fields>(
-    initial,
+    {
+      companyName: profile?.companyName ?? '',
+      ...capitalTexts(start, marks),
+      kind: asCorrection ? 'fix' : 'change',
+      date: opened === undefined ? today() : start.from!,
+    },
     {
       companyName: readCompanyName,
-      ...capitalReaders(state, marks, saved, position.issued),
-      change: accept,
-      effectiveFrom: (text, texts) =>
-        texts.change === 'dated' && isChange(texts)
-          ? readEffectiveDate(text, saved!, today())
-          : accept(undefined),
+      ...capitalReaders<Fields>(state, marks, start, (texts) => setsTodaysCapital(periods, changeIn(texts))),
+      kind: accept,
+      date: (_text, texts) => readChangeDate(periods, changeIn(texts), today()),
     },
-    { takesReason: saved !== undefined },
+    { takesReason: !!state.capital },
   );
+  const { texts, set } = form;
+  const change = changeIn(texts);
+  const typed = readCapitalTerms(texts, marks);
+  const replaced = change?.kind === 'change' ? capitalOn(profile!, change.date || today()) : start;
+
+  // Until the user picks a currency, a dated change is in that of its day.
+  const currency = picked?.currency ?? replaced.currency!;
+  useEffect(() => void (currency !== texts.currency && set('currency', currency)), [currency, texts, set]);
+
+  const isReadable = typed && authorizedBy(typed) && readChangeDate(periods, change, today()).ok;
+  const result = change && isReadable ? changedHistory(periods, typed, change) : undefined;
 
   function question(): Question | undefined {
-    const { currency = '', parValue: par } = typedTerms(form.texts);
-    if (!saved || !par || position.issued === 0) return undefined;
-    if (currency === saved.currency && par === saved.parValue) return undefined;
+    if (!state.capital || !typed || opened === 'earlier' || state.position.issued === 0) return undefined;
+    const [before, after] = [replaced, typed].map((each) => money(each.parValue!, each.currency!));
+    if (before === after) return undefined;
     return {
-      title: currency === saved.currency ? 'Change the par value?' : 'Change the currency?',
+      title: typed.currency === replaced.currency ? 'Change the par value?' : 'Change the currency?',
       text:
-        `Before: ${money(saved.parValue, saved.currency)} per share\nAfter: ${money(par, currency)} per share\n\n` +
+        `Before: ${before} per share\nAfter: ${after} per share\n\n` +
         'Nothing is converted or split. Every holder keeps the same number of shares, and past prices and dividends keep their own currency.',
       yes: 'Change',
     };
   }
 
-  function leaveSaved({ state: next }: Change): void {
-    const { parValue, currency: code } = next.capital!;
-    const words = `Saved: ${countOf(next.authorized, 'authorized share')} of ${money(parValue, code)}`;
-    showSuccess(next.capital === saved ? NOTHING_CHANGED : words);
-    form.leave(navigation.goBack);
+  const leaveWith = (message: string) => (saved: Change) => {
+    showSuccess(saved.state.capital === profile ? NOTHING_CHANGED : message);
+    // A period's form lies over today's, which must not stay open with figures that are out of date.
+    const leavesBoth = opened !== undefined && !isSameCapital(saved.state.capital!, profile!);
+    form.leave(() => navigation.pop(leavesBoth ? 2 : 1));
+  };
+
+  function save(): void {
+    const shares =
+      typed &&
+      `${countOf(authorizedBy(typed) ?? 0, 'authorized share')} of ${money(typed.parValue, currency)}`;
+    // After the first save, the navigator itself replaces this screen.
+    const onDone = state.capital && leaveWith(`Saved: ${shares}`);
+    form.submit((fields) => saveCapital(fields, change), { ask: question(), onDone });
   }
 
-  const intro = wasLost
-    ? 'The capital profile was lost. Enter it again.'
-    : 'Start with the company’s capital. You can change it later.';
+  function remove(): void {
+    const removal = { kind: 'remove', index } as const;
+    const rest = changedHistory(periods, profile!, removal);
+    const text = `The ${index > 0 ? 'previous' : 'next'} capital will count for its days too.`;
+    void run(() => saveCapital(profile!, removal), {
+      ask: askTo('Remove', 'this capital', { text, notice: describeNewOverissue(state, rest, marks) }),
+      onDone: leaveWith('Removed'),
+    });
+  }
+
+  const firstDay = opened === 'earlier' ? '' : (change?.date ?? start.from!);
+  const notice =
+    result && (describeNewOverissue(state, result, marks) ?? describePeriodOn(result, firstDay, marks));
   return {
     form,
-    intro: saved ? undefined : intro,
-    isChangeOfCapital: isChange(form.texts),
-    // After the first save, the navigator itself replaces this screen.
-    save: () =>
-      form.submit((fields) => saveCapital(fields, fields.effectiveFrom), {
-        ask: question(),
-        onDone: saved && leaveSaved,
-      }),
+    refusal: refusal ?? form.status.refusal,
+    change,
+    history: result ?? profile,
+    isPreview: !!result,
+    notice,
+    save,
+    remove,
   };
 }

@@ -1,46 +1,51 @@
 import {
   authorizedBy,
+  capitalOn,
   formatCount,
   formatMoney,
+  periodsOf,
   type CapitalAlteration,
   type CapitalProfile,
+  type CapitalTerms,
 } from '@/services/rules';
 
 import {
   changesBetween,
-  NOT_LOGGED,
-  type FieldTable,
+  describeChange,
   type LogEntryParts,
   type LoggedField,
   type WordingContext,
 } from '../base/fields';
-import { describeCapital } from './wording';
+import { describeCapitalDays } from './wording';
 
-const asMoney =
-  (name: 'authorizedCapital' | 'parValue') =>
-  (capital: CapitalProfile, { marks }: WordingContext): string =>
-    formatMoney(capital[name], capital.currency, marks);
+const NAME_FIELD = { companyName: { label: 'Company name' } };
 
-export const CAPITAL_FIELDS: FieldTable<CapitalProfile> & { shares: LoggedField<CapitalProfile> } = {
-  id: NOT_LOGGED,
-  companyName: { label: 'Company name' },
+const FIGURE_FIELDS: Record<keyof CapitalTerms | 'shares', LoggedField<CapitalTerms>> = {
   currency: { label: 'Currency', show: ({ currency }) => currency },
-  authorizedCapital: { label: 'Authorized capital', show: asMoney('authorizedCapital') },
-  parValue: { label: 'Par value per share', show: asMoney('parValue') },
+  authorizedCapital: {
+    label: 'Authorized capital',
+    show: (terms, { marks }) => formatMoney(terms.authorizedCapital, terms.currency, marks),
+  },
+  parValue: {
+    label: 'Par value per share',
+    show: (terms, { marks }) => formatMoney(terms.parValue, terms.currency, marks),
+  },
   shares: {
     label: 'Authorized shares',
-    show: (capital, { marks }) => formatCount(authorizedBy(capital) ?? 0, marks),
+    show: (terms, { marks }) => formatCount(authorizedBy(terms)!, marks),
   },
-  earlier: {
-    label: 'Earlier capitals',
-    show: ({ earlier }, { marks }) =>
-      earlier?.map((each) => `${describeCapital(each, marks)} before ${each.replacedOn}`).join('; '),
-  },
-  statementPeriod: NOT_LOGGED,
-  updatedAt: NOT_LOGGED,
 };
 
-export const describeCapitalChange = (item: CapitalAlteration, context: WordingContext): LogEntryParts => ({
-  title: 'Capital edited',
-  changes: changesBetween(CAPITAL_FIELDS, item, context),
-});
+/** Names each run of days whose capital changed, with the figures that did. */
+export function describeCapitalChange(item: CapitalAlteration, context: WordingContext): LogEntryParts {
+  const periods = [...periodsOf(item.before), ...periodsOf(item.after)];
+  const starts = [...new Set(periods.map(({ from }) => from))].sort();
+  const remarks = starts.flatMap((from, index) => {
+    const edit = { before: capitalOn(item.before, from), after: capitalOn(item.after, from) };
+    const changes = changesBetween(FIGURE_FIELDS, edit, context).map(describeChange);
+    const days = starts.length > 1 && `${describeCapitalDays(from, starts[index + 1], context.marks)}:`;
+    return changes.length > 0 ? [days, ...changes] : [];
+  });
+  const changes = changesBetween<Pick<CapitalProfile, 'companyName'>>(NAME_FIELD, item, context);
+  return { title: 'Capital edited', remarks, changes };
+}

@@ -3,14 +3,17 @@ import {
   authorizedBy,
   excessOver,
   formatCount,
+  formatDate,
   lastEntryDateBefore,
-  startReplay,
+  LIMITS,
+  replay,
+  type CapitalHistory,
   type CapitalTerms,
-  type EarlierCapital,
+  type Ledger,
   type Marks,
-  type ShareTransaction,
 } from '@/services/rules';
 
+import { cachedBy, cachedByText } from '../base/cached';
 import type { RegisterState } from '../base/state';
 import { countOf } from '../base/wording';
 import { validPosition } from '../holders/holdings';
@@ -28,41 +31,38 @@ export function describeOverissue(
   return `${countOf(issued, 'share', marks)} issued ${when}: ${formatCount(excess, marks)} more than the ${formatCount(authorized, marks)} authorized then.`;
 }
 
-type IssueDetails = Pick<ShareTransaction, 'type' | 'date' | 'quantity'>;
-type IssuedUnder = readonly { capital: EarlierCapital; issued: number }[];
+// A form asks on every keystroke, and a replay of 100,000 entries takes 30 ms on Hermes.
+const issuedBefore = cachedBy((ledger: Ledger) =>
+  cachedByText(
+    (date) => validPosition(replay(ledger, LIMITS.count, lastEntryDateBefore(ledger, date))).issued,
+  ),
+);
 
-/** The shares that had been issued when each earlier capital was replaced. */
-export function issuedUnderEarlierCapitals({
-  capital,
-  transactions,
-  authorized,
-}: RegisterState): IssuedUnder {
-  const replayTo = startReplay(transactions, authorized);
-  return (capital?.earlier ?? []).map((each) => ({
-    capital: each,
-    issued: validPosition(replayTo(lastEntryDateBefore(transactions, each.replacedOn))).issued,
-  }));
-}
+/** For each period but today's, a warning if more had been issued by its end than it allowed. */
+export const describeOverissues = (
+  ledger: Ledger,
+  { earlier = [] }: CapitalHistory,
+  marks: Marks,
+): (string | undefined)[] =>
+  earlier.map(({ replacedOn, ...terms }) =>
+    describeOverissue(
+      terms,
+      issuedBefore(ledger)(replacedOn),
+      `before ${formatDate(replacedOn, marks)}`,
+      marks,
+    ),
+  );
 
-/** The notice for an issue that passes the capital of its own day, or of a later one. */
-export function describeIssuePastCapital(
-  earlier: IssuedUnder,
-  entry: IssueDetails,
-  edited: ShareTransaction | undefined,
+/** The first such warning that a changed history brings. */
+export function describeNewOverissue(
+  state: RegisterState,
+  history: CapitalHistory,
   marks: Marks,
 ): string | undefined {
-  const [notice] = earlier.flatMap(({ capital, issued }) => {
-    const issuedBy = (each?: IssueDetails): number =>
-      each?.type === 'issue' && each.date < capital.replacedOn ? each.quantity : 0;
-    if (issuedBy(entry) === 0) return [];
-    return (
-      describeOverissue(
-        capital,
-        issued - issuedBy(edited) + issuedBy(entry),
-        `before ${capital.replacedOn}`,
-        marks,
-      ) ?? []
-    );
-  });
-  return notice && `${notice} You can still save.`;
+  const known = describeOverissues(state.transactions, state.capital!, marks);
+  return describeOverissues(state.transactions, history, marks).find((text) => text && !known.includes(text));
 }
+
+// Until the entry forms have stopped calling them.
+export const issuedUnderEarlierCapitals = (_state: unknown): undefined => undefined;
+export const describeIssuePastCapital = (..._unused: unknown[]): undefined => undefined;

@@ -1,4 +1,12 @@
-import { authorizedBy, formatMoney, type CapitalTerms, type Marks } from '@/services/rules';
+import {
+  authorizedBy,
+  formatDate,
+  formatMoney,
+  periodsOf,
+  type CapitalHistory,
+  type CapitalTerms,
+  type Marks,
+} from '@/services/rules';
 
 import { countOf } from '../base/wording';
 
@@ -9,3 +17,21 @@ export function describeCapital(terms: CapitalTerms, marks: Marks, joint = ' in 
 }
 
 export const EARLIEST_CAPITAL = 'The capital is the earliest on record. Nothing earlier is recorded.';
+
+const DAY = 86_400_000;
+
+/** The days from the start of one period until the `next` one starts. */
+export function describeCapitalDays(from: string, next: string | undefined, marks: Marks): string {
+  if (!next) return from ? `From ${formatDate(from, marks)}` : 'From the start';
+  if (!from) return `Before ${formatDate(next, marks)}`;
+  const last = new Date(Date.parse(next) - DAY).toISOString().slice(0, 10);
+  return `${formatDate(from, marks)} to ${formatDate(last, marks)}`;
+}
+
+/** The days and figures of the period that a date lies in. */
+export function describePeriodOn(history: CapitalHistory, date: string, marks: Marks): string {
+  const periods = periodsOf(history);
+  const index = periods.findLastIndex(({ from }) => from <= date);
+  const days = describeCapitalDays(periods[index].from, periods[index + 1]?.from, marks);
+  return `${days}: ${describeCapital(periods[index], marks)}`;
+}

@@ -1,3 +1,4 @@
 export * from './authorized';
 
 export * from './history';
+export * from './periods';
