@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
 import { Button, IconButton } from '@/components/base/Button';
-import { Fact } from '@/components/base/Fact';
 import { Notice } from '@/components/base/Notice';
 import { Page } from '@/components/base/Page';
 import { RecordList } from '@/components/base/RecordList';
@@ -10,7 +9,6 @@ import { AllotmentFigures } from '@/components/batches/AllotmentFigures';
 import { EntitlementRow } from '@/components/batches/EntitlementRow';
 import { IssueTermsFields } from '@/components/batches/IssueTermsFields';
 import { NoMatch } from '@/components/search/NoMatch';
-import { useFigures } from '@/hooks/base/useFigures';
 import { useIssueToAllForm } from '@/hooks/batches/useIssueToAllForm';
 import { useSearch } from '@/hooks/search/useSearch';
 import type { ScreenProps } from '@/navigation/routes';
@@ -22,7 +20,6 @@ export function IssueToAllScreen(props: ScreenProps<'IssueToAll'>): ReactElement
   const { navigation } = props;
   const issue = useIssueToAllForm(props);
   const { form, currency, outstanding, holdings, allotment, obstacle } = issue;
-  const { countOf } = useFigures();
   // There is no query while the search box is closed.
   const [query, setQuery] = useState<string>();
   const [openId, setOpenId] = useState<string>();
@@ -39,6 +36,7 @@ export function IssueToAllScreen(props: ScreenProps<'IssueToAll'>): ReactElement
   const header = (
     <>
       <IssueTermsFields form={form} currency={currency} />
+      {obstacle?.needsCapital && <Button look="quiet" {...toCapital} />}
       {issue.notices.map((text) => (
         <Notice key={text} tone="amber" text={text} />
       ))}
@@ -63,20 +61,8 @@ export function IssueToAllScreen(props: ScreenProps<'IssueToAll'>): ReactElement
         )
       }
       refusal={form.status.refusal}
-      footer={
-        <>
-          {obstacle && (
-            <Notice tone="amber" text={obstacle.text} action={obstacle.needsCapital && toCapital} />
-          )}
-          {allotment && !obstacle && (
-            <Fact
-              label={`To ${countOf(allotment.recipients, 'holder')}`}
-              value={countOf(allotment.total, 'new share')}
-            />
-          )}
-          <Button label="Confirm" disabled={obstacle !== undefined} onPress={confirm} />
-        </>
-      }
+      notice={obstacle?.text}
+      footer={<Button label="Confirm" disabled={obstacle !== undefined} onPress={confirm} />}
     >
       {query !== undefined && <SearchBox label="Search the holders" value={query} onChange={setQuery} />}
       <RecordList
@@ -84,6 +70,7 @@ export function IssueToAllScreen(props: ScreenProps<'IssueToAll'>): ReactElement
         header={isSearching ? undefined : header}
         items={allotment ? search.found : []}
         keyOf={({ holder }) => holder.id}
+        startsCard={(_holding, index) => index === 0 && 'Tap a holder who takes fewer, or none'}
         rowFor={(holding) => (
           <EntitlementRow
             allotment={allotment!}

@@ -1,12 +1,10 @@
 import { useMemo, useState, type ReactElement } from 'react';
 
-import { AppText } from '@/components/base/AppText';
 import { IconButton, TextButton } from '@/components/base/Button';
 import { Notice } from '@/components/base/Notice';
 import { Page } from '@/components/base/Page';
 import { RecordList } from '@/components/base/RecordList';
 import { CompanyLine } from '@/components/capTable/CompanyLine';
-import { DateBar } from '@/components/capTable/DateBar';
 import { NoHoldings } from '@/components/capTable/NoHoldings';
 import { Totals } from '@/components/capTable/Totals';
 import { HolderRow } from '@/components/holders/HolderRow';
@@ -18,33 +16,35 @@ import {
   capTable,
   describeFutureEntries,
   describeOverissue,
-  EARLIEST_CAPITAL,
   entriesAfter,
   positionOn,
-  type Holding,
+  recordsBeginOn,
 } from '@/services/register';
-import { capitalOn, formatPercentage, isEarliest, readDate, type Position } from '@/services/rules';
-
-function useCapTable(pastDate?: string): { position: Position; holdings: readonly Holding[] } {
-  const state = useRegisterState();
-  return useMemo(() => {
-    const position = pastDate ? positionOn(state, pastDate) : state.position;
-    return { position, holdings: capTable(state, position) };
-  }, [state, pastDate]);
-}
+import { capitalOn, formatPercentage } from '@/services/rules';
 
 export function RegisterScreen({ navigation }: TabProps): ReactElement {
   const state = useRegisterState();
-  const { marks, percent } = useFigures();
+  const { marks, countOf, date, percent } = useFigures();
   const today = useToday();
   const [picked, setPicked] = useState<string>();
-  const date = readDate(picked ?? today, today);
-  const pastDate = date.ok && date.value < today ? date.value : undefined;
-  const { position, holdings } = useCapTable(pastDate);
+  const pastDate = picked && picked < today ? picked : undefined;
+  const position = useMemo(
+    () => (pastDate ? positionOn(state, pastDate) : state.position),
+    [state, pastDate],
+  );
+  const holdings = useMemo(() => capTable(state, position), [state, position]);
+  const beginning = useMemo(() => pastDate && recordsBeginOn(state), [state, pastDate]);
   const capital = pastDate ? capitalOn(state.capital!, pastDate) : state.capital!;
-  const notice = pastDate
-    ? describeOverissue(capital, position.issued, 'by this day', marks)
-    : describeFutureEntries(entriesAfter(state.transactions, today), marks);
+  const isBeforeRecords = !!beginning && pastDate! < beginning;
+
+  function notice(): string | undefined {
+    if (isBeforeRecords)
+      return `The records begin later, on ${date(beginning)}. Holdings before then may be missing.`;
+    return pastDate
+      ? describeOverissue(capital, position.issued, 'by this day', marks)
+      : describeFutureEntries(entriesAfter(state.transactions, today), marks);
+  }
+  const warning = notice();
 
   return (
     <Page
@@ -54,11 +54,6 @@ export function RegisterScreen({ navigation }: TabProps): ReactElement {
         <>
           <TextButton label="Statement" onPress={() => navigation.navigate('Statement')} />
           <IconButton
-            label="View another date"
-            icon="calendar-outline"
-            onPress={() => setPicked(picked ?? today)}
-          />
-          <IconButton
             label="Capital Settings"
             icon="settings-outline"
             onPress={() => navigation.navigate('CapitalSettings')}
@@ -66,31 +61,22 @@ export function RegisterScreen({ navigation }: TabProps): ReactElement {
         </>
       }
     >
-      {picked !== undefined && (
-        <DateBar
-          picked={picked}
-          pastDate={pastDate}
-          today={today}
-          error={date.ok ? undefined : date.message}
-          onChange={setPicked}
-        />
-      )}
+      <CompanyLine
+        name={state.capital?.companyName}
+        pastDate={pastDate}
+        onDate={(day) => setPicked(day < today ? day : undefined)}
+      />
       <RecordList
-        view={picked}
+        view={pastDate}
         header={
           <>
-            {notice && <Notice tone="amber" text={notice} />}
-            <CompanyLine name={state.capital?.companyName} holders={holdings.length} />
+            {warning && <Notice tone="amber" text={warning} />}
             <Totals position={position} capital={capital} />
-            {pastDate && isEarliest(state.capital!, capital) && (
-              <AppText kind="small" muted>
-                {EARLIEST_CAPITAL}
-              </AppText>
-            )}
           </>
         }
         items={holdings}
         keyOf={({ holder }) => holder.id}
+        startsCard={(_holding, index) => index === 0 && countOf(holdings.length, 'shareholder')}
         rowFor={({ holder, shares }) => (
           <HolderRow
             holder={holder}
@@ -101,12 +87,14 @@ export function RegisterScreen({ navigation }: TabProps): ReactElement {
           />
         )}
         empty={
-          <NoHoldings
-            issued={position.issued}
-            isPast={pastDate !== undefined}
-            onIssue={() => navigation.navigate('TransactionForm', { type: 'issue' })}
-            onPaste={() => navigation.navigate('Paste', { kind: 'holders' })}
-          />
+          isBeforeRecords ? undefined : (
+            <NoHoldings
+              issued={position.issued}
+              isPast={pastDate !== undefined}
+              onIssue={() => navigation.navigate('TransactionForm', { type: 'issue' })}
+              onPaste={() => navigation.navigate('Paste', { kind: 'holders' })}
+            />
+          )
         }
       />
     </Page>

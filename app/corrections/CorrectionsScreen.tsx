@@ -4,8 +4,7 @@ import { EmptyState } from '@/components/base/EmptyState';
 import { Page } from '@/components/base/Page';
 import { RecordList } from '@/components/base/RecordList';
 import { SearchBox } from '@/components/base/SearchBox';
-import { Spinner } from '@/components/base/Spinner';
-import { CorrectionRow } from '@/components/corrections/CorrectionRow';
+import { CorrectionRow, PasteRow } from '@/components/corrections/CorrectionRow';
 import { MatchCount } from '@/components/search/MatchCount';
 import { NoMatch } from '@/components/search/NoMatch';
 import { useRegisterState } from '@/contexts/RegisterContext';
@@ -13,32 +12,33 @@ import { useNotation } from '@/hooks/base/useNotation';
 import { useCorrections } from '@/hooks/corrections/useCorrections';
 import { useFilter } from '@/hooks/search/useSearch';
 import type { ScreenProps } from '@/navigation/routes';
-import { correctionHoldsIn } from '@/services/register';
-import type { Correction } from '@/services/rules';
+import { correctionHoldsIn, correctionsByPaste, withPastesAsOne } from '@/services/register';
 
-const ADVICE = 'a name, a figure, a reason, a word such as deleted, or a date such as 2024-03';
-const NONE_FOUND_YET: readonly Correction[] = [];
-
+const ADVICE = 'a name, a figure, a reason, a word such as deleted, or a date such as March 2024';
 export function CorrectionsScreen({ navigation, route }: ScreenProps<'Corrections'>): ReactElement {
   const state = useRegisterState();
   const notation = useNotation();
   const [typed, setTyped] = useState('');
-  const corrections = useCorrections(route.params?.recordId);
+  const { recordId, pasteId } = route.params ?? {};
+  const logged = useCorrections(recordId);
+  const corrections = (pasteId && correctionsByPaste(state.corrections).get(pasteId)) || logged;
   const holds = useMemo(() => correctionHoldsIn(state, notation), [state, notation]);
-  const search = useFilter(corrections ?? NONE_FOUND_YET, typed, holds);
+  const search = useFilter(corrections, typed, holds);
+  // A search shows the very items that it found.
+  const foldsPastes = !recordId && !pasteId && search.query === '';
+  const items = useMemo(
+    () => (foldsPastes ? withPastesAsOne(search.found) : search.found),
+    [foldsPastes, search.found],
+  );
 
-  if (!corrections?.length) {
+  if (corrections.length === 0) {
     return (
       <Page scrolls title="Corrections" onBack={navigation.goBack}>
-        {corrections ? (
-          <EmptyState
-            icon="time-outline"
-            title="No corrections yet"
-            text="Whenever a record is edited, moved or deleted, what changed is kept here, with the time and the reason."
-          />
-        ) : (
-          <Spinner label="Reading corrections…" />
-        )}
+        <EmptyState
+          icon="time-outline"
+          title="No corrections yet"
+          text="Every edit and deletion is kept here, with its time and reason."
+        />
       </Page>
     );
   }
@@ -49,9 +49,15 @@ export function CorrectionsScreen({ navigation, route }: ScreenProps<'Correction
       <RecordList
         view={search.query}
         header={typed.trim() !== '' && <MatchCount {...search} noun="correction" />}
-        items={search.found}
+        items={items}
         keyOf={({ id }) => id}
-        rowFor={(item) => <CorrectionRow item={item} notation={notation} />}
+        rowFor={(item) =>
+          foldsPastes && item.pasteId ? (
+            <PasteRow item={item} notation={notation} />
+          ) : (
+            <CorrectionRow item={item} notation={notation} />
+          )
+        }
         empty={search.pending ? undefined : <NoMatch noun="correction" advice={ADVICE} />}
       />
     </Page>

@@ -1,7 +1,5 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
-import { AppText } from '@/components/base/AppText';
-import { Button } from '@/components/base/Button';
 import { Segments } from '@/components/base/Segments';
 import { Surface } from '@/components/base/Surface';
 import { FieldFrame } from '@/components/form/FieldFrame';
@@ -11,15 +9,34 @@ import { useShareholderForm } from '@/hooks/holders/useShareholderForm';
 import type { ScreenProps } from '@/navigation/routes';
 import { isolated } from '@/services/register';
 
-const OLD_NAME_CHOICES = [
-  { value: 'keep', label: 'Keep as former name' },
-  { value: 'drop', label: 'Don’t keep' },
-];
-
 export function ShareholderFormScreen(props: ScreenProps<'ShareholderForm'>): ReactElement {
-  const { form, isNew, replacedName, nameNotice, numberNotice, removalNote, merge, save, saveAndAdd } =
-    useShareholderForm(props);
+  const {
+    form,
+    isNew,
+    replacedName,
+    replacedNumber,
+    hasFormerNumbers,
+    nameNotice,
+    numberNotice,
+    save,
+    saveAndAdd,
+  } = useShareholderForm(props);
   const { field } = form;
+
+  const keepOrDrop = (name: 'oldName' | 'oldNumber', noun: string, old?: string): ReactNode =>
+    old && (
+      <FieldFrame label={`Old ${noun}: ${isolated(old)}`}>
+        <Segments
+          label={`Old ${noun}`}
+          options={[
+            { value: 'keep', label: `Keep as former ${noun}` },
+            { value: 'drop', label: 'Don’t keep' },
+          ]}
+          value={form.texts[name]}
+          onChange={(choice) => form.set(name, choice)}
+        />
+      </FieldFrame>
+    );
 
   return (
     <FormPage
@@ -38,16 +55,7 @@ export function ShareholderFormScreen(props: ScreenProps<'ShareholderForm'>): Re
           field={field('name')}
           next={field('registrationNumber')}
         />
-        {replacedName && (
-          <FieldFrame label={`Old name: ${isolated(replacedName)}`}>
-            <Segments
-              label="Old name"
-              options={OLD_NAME_CHOICES}
-              value={form.texts.oldName}
-              onChange={(choice) => form.set('oldName', choice)}
-            />
-          </FieldFrame>
-        )}
+        {keepOrDrop('oldName', 'name', replacedName)}
         <TextField
           label="Registration number"
           kind="code"
@@ -56,7 +64,7 @@ export function ShareholderFormScreen(props: ScreenProps<'ShareholderForm'>): Re
           field={field('registrationNumber')}
           next={field('email')}
         />
-
+        {keepOrDrop('oldNumber', 'number', replacedNumber)}
         <TextField label="Email" optional kind="email" field={field('email')} next={field('address')} />
         <TextField label="Address" optional kind="lines" field={field('address')} />
         {!isNew && (
@@ -68,14 +76,17 @@ export function ShareholderFormScreen(props: ScreenProps<'ShareholderForm'>): Re
             field={field('formerNames')}
           />
         )}
+        {hasFormerNumbers && (
+          <TextField
+            label="Former numbers"
+            optional
+            kind="lines"
+            hint="One to a line"
+            field={field('formerNumbers')}
+          />
+        )}
         <TextField label="Notes" optional kind="prose" field={field('notes')} />
       </Surface>
-      {merge && <Button look="quiet" label="Merge into another" onPress={merge} />}
-      {removalNote && (
-        <AppText kind="small" muted>
-          {removalNote}
-        </AppText>
-      )}
     </FormPage>
   );
 }

@@ -1,11 +1,12 @@
 import { useMemo, useState, type ReactElement } from 'react';
 
 import { Button, FloatingButton, TextButton } from '@/components/base/Button';
+import { Chooser } from '@/components/base/Chooser';
 import { EmptyState } from '@/components/base/EmptyState';
+import { Heading } from '@/components/base/Heading';
 import { Page } from '@/components/base/Page';
 import { RecordList } from '@/components/base/RecordList';
 import { SearchBox } from '@/components/base/SearchBox';
-import { Segments } from '@/components/base/Segments';
 import { HolderRow } from '@/components/holders/HolderRow';
 import { NoMatch } from '@/components/search/NoMatch';
 import { useRegisterState } from '@/contexts/RegisterContext';
@@ -18,43 +19,45 @@ import {
   sortedHoldings,
   type HolderFilter,
   type HolderSort,
-  type Holding,
 } from '@/services/register';
 
 const FILTERS = [
   { value: 'all', label: 'All' },
-  { value: 'current', label: 'Current' },
+  { value: 'current', label: 'With shares' },
   { value: 'withoutShares', label: 'No shares' },
   { value: 'archived', label: 'Archived' },
 ] as const;
 
 const SORTS = [
-  { value: 'name', label: 'Name' },
-  { value: 'number', label: 'Number' },
-  { value: 'balance', label: 'Balance' },
-  { value: 'created', label: 'Created' },
+  { value: 'name', label: 'By name' },
+  { value: 'number', label: 'By number' },
+  { value: 'balance', label: 'By balance' },
+  { value: 'created', label: 'By date created' },
 ] as const;
 
 export function ShareholdersScreen({ navigation }: TabProps): ReactElement {
   const state = useRegisterState();
-  const { count } = useFigures();
+  const { countOf } = useFigures();
   const [typed, setTyped] = useState('');
-  const [chosen, setFilter] = useState<HolderFilter>('all');
+  const [filter, setFilter] = useState<HolderFilter>('all');
   const [sort, setSort] = useState<HolderSort>('name');
+  // A search or a filter could hide someone who has just been added.
+  const [seen, setSeen] = useState(state.shareholders.length);
+  if (seen !== state.shareholders.length) {
+    setSeen(state.shareholders.length);
+    if (seen < state.shareholders.length) {
+      setTyped('');
+      setFilter('all');
+    }
+  }
   const holdings = useMemo(() => sortedHoldings(state, sort), [state, sort]);
   const { found, query, pending } = useSearch(holdings, typed, holdingTermsOf);
-  const offered = useMemo(() => {
-    const everyone = groupByStanding(holdings);
-    const tellsApart = ({ length }: readonly Holding[]): boolean => length > 0 && length < holdings.length;
-    return FILTERS.filter(({ value }) => value === 'all' || tellsApart(everyone[value]));
-  }, [holdings]);
-  const filter = offered.some(({ value }) => value === chosen) ? chosen : 'all';
   const groups = useMemo(() => groupByStanding(found), [found]);
   const add = (): void => navigation.navigate('ShareholderForm');
   const paste = { label: 'Paste holders', onPress: () => navigation.navigate('Paste', { kind: 'holders' }) };
   const addButton = <FloatingButton label="Add shareholder" onPress={add} />;
 
-  if (state.shareholders.length === 0) {
+  if (holdings.length === 0) {
     return (
       <Page inTab scrolls title="Shareholders" floating={addButton}>
         <EmptyState
@@ -84,7 +87,6 @@ export function ShareholdersScreen({ navigation }: TabProps): ReactElement {
     );
   }
 
-  const filters = offered.map((option) => ({ ...option, count: count(groups[option.value].length) }));
   return (
     <Page
       inTab
@@ -97,12 +99,10 @@ export function ShareholdersScreen({ navigation }: TabProps): ReactElement {
         underFloatingButton
         view={`${filter} ${sort} ${query}`}
         header={
-          <>
-            {filters.length > 1 && (
-              <Segments label="Show" options={filters} value={filter} onChange={setFilter} />
-            )}
-            <Segments label="Sort by" showsLabel options={SORTS} value={sort} onChange={setSort} />
-          </>
+          <Heading text={countOf(groups[filter].length, 'shareholder')}>
+            <Chooser label="Show" options={FILTERS} value={filter} onChange={setFilter} />
+            <Chooser label="Sort" options={SORTS} value={sort} onChange={setSort} />
+          </Heading>
         }
         items={groups[filter]}
         keyOf={({ holder }) => holder.id}

@@ -1,37 +1,32 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
 
-import { AppText } from '@/components/base/AppText';
-import { Button } from '@/components/base/Button';
+import { TextButton } from '@/components/base/Button';
 import { EmptyState } from '@/components/base/EmptyState';
-import { Notice } from '@/components/base/Notice';
+import { Heading } from '@/components/base/Heading';
 import { Page } from '@/components/base/Page';
 import { RecordList } from '@/components/base/RecordList';
 import { SearchBox } from '@/components/base/SearchBox';
 import { Spinner } from '@/components/base/Spinner';
 import { HolderRow } from '@/components/holders/HolderRow';
 import { useRegisterState } from '@/contexts/RegisterContext';
+import { useFigures } from '@/hooks/base/useFigures';
 import { useSearch } from '@/hooks/search/useSearch';
 import type { ScreenProps } from '@/navigation/routes';
 import {
   entryById,
+  hasLedgerGap,
   holderTermsOf,
   isSelectable,
-  nameAndNumber,
+  listedHolders,
   positionOn,
   type Holders,
 } from '@/services/register';
-import {
-  balanceOf,
-  balanceWithout,
-  closeOf,
-  type Shareholder,
-  type ShareTransaction,
-} from '@/services/rules';
+import { balanceOf, balanceWithout, closeOf, formatDate, type Shareholder } from '@/services/rules';
 
 /** Archived holders show only for a search, so that no one is added twice: last, unless they match best. */
-function offered(found: Holders, query: string, edited?: ShareTransaction): Holders {
-  if (query.trim() === '') return found.filter((holder) => isSelectable(holder, edited));
-  const leads = (holder: Shareholder, rank: number): boolean => rank === 0 || isSelectable(holder, edited);
+function offered(found: Holders, query: string, canChoose: (holder: Shareholder) => boolean): Holders {
+  if (query === '') return found.filter(canChoose);
+  const leads = (holder: Shareholder, rank: number): boolean => rank === 0 || canChoose(holder);
   return [...found.filter(leads), ...found.filter((holder, rank) => !leads(holder, rank))];
 }
 
@@ -39,22 +34,32 @@ export function HolderPickerScreen({ navigation, route }: ScreenProps<'HolderPic
   const { party, date, editedId } = route.params;
   const state = useRegisterState();
   const { shareholders, transactions } = state;
+  const { marks } = useFigures();
   const [typed, setTyped] = useState('');
   const edited = useMemo(() => entryById(transactions, editedId), [transactions, editedId]);
-  const { found, query, pending } = useSearch(shareholders, typed, holderTermsOf);
-  const holders = useMemo(() => offered(found, query, edited), [found, query, edited]);
+  const { found, query, pending } = useSearch(listedHolders(shareholders), typed, holderTermsOf);
+  // What was lost may name someone who has been archived since.
+  const canChoose = useCallback(
+    (holder: Shareholder) => hasLedgerGap(state) || isSelectable(holder, edited),
+    [state, edited],
+  );
+  const holders = useMemo(() => offered(found, query, canChoose), [found, query, canChoose]);
   const position = useMemo(() => positionOn(state, date), [state, date]);
 
   const choose = ({ id }: Shareholder): void =>
     navigation.popTo('TransactionForm', { picked: { party, holderId: id } }, { merge: true });
 
   function rowFor(holder: Shareholder): ReactElement {
-    if (!isSelectable(holder, edited)) {
-      const action = { label: 'Choose, and unarchive on saving', onPress: () => choose(holder) };
-      return <Notice tone="amber" text={`${nameAndNumber(holder)} is archived.`} action={action} />;
-    }
     const shares = balanceWithout(edited, holder.id, balanceOf(position, holder.id), closeOf(date));
-    return <HolderRow chooses query={query} holder={holder} shares={shares} onPress={() => choose(holder)} />;
+    return (
+      <HolderRow
+        caption={canChoose(holder) ? undefined : 'Saving unarchives'}
+        query={query}
+        holder={holder}
+        shares={shares}
+        onPress={() => choose(holder)}
+      />
+    );
   }
 
   return (
@@ -63,17 +68,12 @@ export function HolderPickerScreen({ navigation, route }: ScreenProps<'HolderPic
       <RecordList
         view={query}
         header={
-          <>
-            <Button
-              look="quiet"
+          <Heading text={`Shares on ${formatDate(date, marks)}`}>
+            <TextButton
               label="New shareholder"
               onPress={() => navigation.navigate('ShareholderForm', { forParty: party, sought: typed })}
             />
-            <AppText
-              kind="small"
-              muted
-            >{`Balances on ${date}${edited ? ', without this entry' : ''}`}</AppText>
-          </>
+          </Heading>
         }
         items={holders}
         keyOf={({ id }) => id}
@@ -85,7 +85,7 @@ export function HolderPickerScreen({ navigation, route }: ScreenProps<'HolderPic
             <EmptyState
               icon="people-outline"
               title={query ? 'No shareholder matches' : 'No shareholders to choose from'}
-              text="Add a new one here. The transaction keeps what you have entered."
+              text="Tap New shareholder. The transaction keeps what you have entered."
             />
           )
         }

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 
 import { Button, FloatingButton, TextButton } from '@/components/base/Button';
 import { EmptyState } from '@/components/base/EmptyState';
+import { MoreMenu } from '@/components/base/Menu';
 import { Page } from '@/components/base/Page';
 import { SearchBox } from '@/components/base/SearchBox';
 import { LedgerEntries, type TypeFilter } from '@/components/ledger/LedgerEntries';
@@ -27,8 +28,8 @@ export function LedgerScreen({ navigation }: TabProps): ReactElement {
       title="Ledger"
       action={
         <>
-          <TextButton label="Corrections" onPress={() => navigation.navigate('Corrections')} />
           {!isEmpty && <TextButton label="Paste" name={paste.label} onPress={paste.onPress} />}
+          <MoreMenu items={[{ label: 'Corrections', onPress: () => navigation.navigate('Corrections') }]} />
         </>
       }
       floating={
@@ -49,7 +50,7 @@ export function LedgerScreen({ navigation }: TabProps): ReactElement {
         </>
       ) : (
         <>
-          <SearchBox label="Search party, reference or date" value={typed} onChange={setTyped} />
+          <SearchBox label="Search name, reference or date" value={typed} onChange={setTyped} />
           <LedgerEntries {...list} filter={filter} onFilter={setFilter} navigation={navigation} />
         </>
       )}

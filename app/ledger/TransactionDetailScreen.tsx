@@ -1,26 +1,28 @@
 import { useMemo, type ReactElement } from 'react';
 
-import { Button, ButtonRow } from '@/components/base/Button';
+import { TextButton } from '@/components/base/Button';
 import { EmptyState } from '@/components/base/EmptyState';
+import { MoreMenu, type MenuItem } from '@/components/base/Menu';
 import { Page } from '@/components/base/Page';
-import { BatchRemoval } from '@/components/batches/BatchRemoval';
-import { RecordHistory } from '@/components/corrections/RecordHistory';
+import { RecordOrigin } from '@/components/corrections/RecordOrigin';
 import { EntryFacts } from '@/components/ledger/EntryFacts';
 import { askTo } from '@/contexts/ConfirmContext';
 import { useRegisterState } from '@/contexts/RegisterContext';
 import { showSuccess } from '@/contexts/Toast';
 import { useCommands } from '@/hooks/base/useCommands';
 import { useFigures } from '@/hooks/base/useFigures';
+import { useBatchRemoval } from '@/hooks/batches/useBatchRemoval';
 import type { ScreenProps } from '@/navigation/routes';
 import {
   deleteEntry,
   describeDeletion,
   describeEntry,
   indexOfEntry,
+  kindOf,
   moveEntry,
-  type RegisterState,
+  TYPE_LABELS,
 } from '@/services/register';
-import { canMove, placeOnDate } from '@/services/rules';
+import { canMove, placeOnDate, type Direction } from '@/services/rules';
 
 export function TransactionDetailScreen({
   navigation,
@@ -32,6 +34,7 @@ export function TransactionDetailScreen({
   const { run, refusal } = useCommands();
   const ledger = state.transactions;
   const index = useMemo(() => indexOfEntry(ledger, id), [ledger, id]);
+  const removeBatch = useBatchRemoval(ledger[index]?.batchId, run, navigation.goBack);
 
   if (index < 0) {
     return (
@@ -46,36 +49,53 @@ export function TransactionDetailScreen({
   }
 
   const entry = ledger[index];
-  const order = placeOnDate(ledger, index);
-  const remove = (whole: RegisterState): Promise<void> =>
+  const remove = (): Promise<void> =>
     run(() => deleteEntry(id), {
-      ask: askTo('Delete', 'this transaction', describeDeletion(whole, entry, marks)),
+      ask: askTo('Delete', 'this transaction', describeDeletion(state, entry, marks)),
       onDone() {
         showSuccess(`Deleted: ${describeEntry(state, entry, marks)}`);
         navigation.goBack();
       },
     });
 
+  const move = (direction: Direction): MenuItem | false =>
+    canMove(ledger, index, direction) && {
+      label: `Move ${direction}`,
+      onPress: () =>
+        run(() => moveEntry(id, direction), {
+          onDone: () => showSuccess(`Moved one place ${direction} on its date`),
+        }),
+    };
+
+  const actions = (
+    <>
+      <TextButton label="Edit" onPress={() => navigation.navigate('TransactionForm', { id })} />
+      <MoreMenu
+        items={[
+          { label: 'Corrections', onPress: () => navigation.push('Corrections', { recordId: id }) },
+          move('earlier'),
+          move('later'),
+          { label: 'Delete transaction', dangerous: true, onPress: remove },
+          removeBatch && { label: 'Remove the whole batch', dangerous: true, onPress: removeBatch },
+        ]}
+      />
+    </>
+  );
+
   return (
-    <Page scrolls title="Transaction" onBack={navigation.goBack} refusal={refusal}>
-      <EntryFacts entry={entry} order={order} />
-      <Button label="Edit" onPress={() => navigation.navigate('TransactionForm', { id })} />
-      <Button look="danger" label="Delete transaction" onPress={() => remove(state)} />
-      <RecordHistory record={entry} />
-      {order.of > 1 && (
-        <ButtonRow>
-          {(['earlier', 'later'] as const).map((direction) => (
-            <Button
-              key={direction}
-              look="quiet"
-              label={`Move ${direction}`}
-              disabled={!canMove(ledger, index, direction)}
-              onPress={() => run(() => moveEntry(id, direction))}
-            />
-          ))}
-        </ButtonRow>
-      )}
-      <BatchRemoval batchId={entry.batchId} run={run} onRemoved={navigation.goBack} />
+    <Page
+      scrolls
+      title={TYPE_LABELS[kindOf(state, entry)]}
+      onBack={navigation.goBack}
+      action={actions}
+      refusal={refusal}
+    >
+      <EntryFacts
+        entry={entry}
+        order={placeOnDate(ledger, index)}
+        onOpenHolder={(holderId) => navigation.push('ShareholderDetail', { id: holderId })}
+      />
+      <RecordOrigin record={entry} />
     </Page>
   );
 }

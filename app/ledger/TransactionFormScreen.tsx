@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { AppText } from '@/components/base/AppText';
 import { Button } from '@/components/base/Button';
 import { Segments } from '@/components/base/Segments';
 import { Surface } from '@/components/base/Surface';
@@ -12,7 +13,13 @@ import { TYPE_OPTIONS } from '@/components/ledger/EntryRow';
 import { useFigures } from '@/hooks/base/useFigures';
 import { useEntryForm } from '@/hooks/ledger/useEntryForm';
 import type { ScreenProps } from '@/navigation/routes';
-import { PARTIES, type Party } from '@/services/rules';
+import { PARTIES, type Party, type TransactionType } from '@/services/rules';
+
+const TYPE_HINTS: Record<TransactionType, string> = {
+  issue: 'The company gives out new shares.',
+  transfer: 'Shares pass from one holder to another.',
+  buyback: 'The company takes shares back.',
+};
 
 export function TransactionFormScreen(props: ScreenProps<'TransactionForm'>): ReactElement {
   const entry = useEntryForm(props);
@@ -32,15 +39,22 @@ export function TransactionFormScreen(props: ScreenProps<'TransactionForm'>): Re
 
   return (
     <FormPage
-      title={entry.isNew ? 'New Transaction' : 'Edit Transaction'}
+      title={entry.isNew ? 'New Transaction' : entry.isOpening ? 'Edit Opening Balance' : 'Edit Transaction'}
       onBack={props.navigation.goBack}
       notice={entry.notice}
       onSave={entry.save}
       onSaveAndAdd={entry.saveAndAdd}
       {...status}
     >
-      <Segments label="Type" options={TYPE_OPTIONS} value={entry.type} onChange={entry.setType} />
+      {!entry.isOpening && (
+        <Segments label="Type" options={TYPE_OPTIONS} value={entry.type} onChange={entry.setType} />
+      )}
       <Surface>
+        {!entry.isOpening && (
+          <AppText kind="small" muted>
+            {TYPE_HINTS[entry.type]}
+          </AppText>
+        )}
         <DateField label="Date" field={field('date')} />
         {partyField('from', 'From', entry.supply)}
         {partyField('to', 'To', entry.type === 'issue' ? entry.supply : undefined)}
@@ -53,7 +67,7 @@ export function TransactionFormScreen(props: ScreenProps<'TransactionForm'>): Re
           <TextField
             label="Quantity"
             kind="count"
-            hint={entry.quantityHint}
+            hint={[entry.quantityHint, entry.effect].filter(Boolean).join('\n')}
             field={field('quantity')}
             next={field('pricePerShare')}
           />

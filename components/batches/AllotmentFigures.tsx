@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { AppText } from '@/components/base/AppText';
 import { Fact } from '@/components/base/Fact';
 import { Surface } from '@/components/base/Surface';
 import { useFigures } from '@/hooks/base/useFigures';
@@ -13,16 +12,14 @@ type Props = { allotment: Allotment; outstanding: number; price?: Price };
 
 export function AllotmentFigures({ allotment, outstanding, price }: Props): ReactElement {
   const { count, countOf, money, marks } = useFigures();
-  const { offer, total, notTakenUp, dropped } = allotment;
+  const { offer, total, recipients, notTakenUp, dropped } = allotment;
   return (
     <Surface style={styles.card}>
+      <Fact label={`To ${countOf(recipients, 'holder')}`} value={countOf(total, 'new share')} />
       <Fact label="Fractions dropped" value={describeShareAmount(dropped, offer.ratio, marks)} />
       {notTakenUp > 0 && <Fact label="Not taken up" value={countOf(notTakenUp, 'share')} />}
       <Fact label="Total price" value={price && money(valueOfShares(total, price.amount), price.currency)} />
       <Fact label="Outstanding afterwards" value={count(BigInt(outstanding) + BigInt(total))} />
-      <AppText kind="small" muted>
-        Tap a holder to lower their line or leave them out.
-      </AppText>
     </Surface>
   );
 }

@@ -1,9 +1,9 @@
 import { useContext, useRef, type ReactElement } from 'react';
-import { StyleSheet, View, type HostInstance } from 'react-native';
+import { View, type HostInstance } from 'react-native';
 
 import { Button, ButtonRow } from '@/components/base/Button';
+import { CardSection } from '@/components/base/Card';
 import { Row } from '@/components/base/Row';
-import { Surface } from '@/components/base/Surface';
 import { TextBox } from '@/components/form/TextBox';
 import { RevealContext } from '@/contexts/RevealContext';
 import { useFigures } from '@/hooks/base/useFigures';
@@ -15,7 +15,6 @@ import {
   type Allotment,
   type Holding,
 } from '@/services/register';
-import { space } from '@/theme';
 
 type Props = {
   allotment: Allotment;
@@ -33,7 +32,7 @@ export function EntitlementRow({ allotment, holding, isOpen, onToggle, onLower }
   const quantity = taken.ok ? taken.value : 0;
   const typed = lowerings.get(holder.id) ?? String(entitled);
   const problem = taken.ok ? undefined : taken.message;
-  const lowered = quantity === 0 ? 'left out' : 'lowered';
+  const lowered = quantity === 0 ? 'left out' : 'fewer';
 
   // The field may open below the fold. Only a tap scrolls to it, and not a cell that the list reuses.
   const reveal = useContext(RevealContext);
@@ -56,7 +55,7 @@ export function EntitlementRow({ allotment, holding, isOpen, onToggle, onLower }
   }
 
   return (
-    <View ref={line} style={styles.line}>
+    <View ref={line}>
       <Row
         title={holder.name}
         lines={[
@@ -67,12 +66,13 @@ export function EntitlementRow({ allotment, holding, isOpen, onToggle, onLower }
           !isOpen && problem,
         ]}
         figure={problem ? undefined : count(quantity)}
-        caption={quantity < entitled ? lowered : 'new'}
+        caption={problem ? 'Check' : quantity < entitled ? lowered : 'new'}
+        captionTone={problem ? 'red' : undefined}
         expanded={holder.archived ? undefined : isOpen}
         onPress={holder.archived ? undefined : toggle}
       />
       {isOpen && (
-        <Surface onLayout={revealOpened}>
+        <CardSection onLayout={revealOpened}>
           <TextBox
             label="Shares taken up"
             kind="count"
@@ -86,12 +86,8 @@ export function EntitlementRow({ allotment, holding, isOpen, onToggle, onLower }
             <Button look="quiet" label="Leave out" onPress={() => settle('0')} />
             <Button look="quiet" label="Take up all" onPress={() => settle()} />
           </ButtonRow>
-        </Surface>
+        </CardSection>
       )}
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  line: { gap: space.tight },
-});

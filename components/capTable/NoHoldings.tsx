@@ -13,7 +13,7 @@ export function NoHoldings({ issued, isPast, onIssue, onPaste }: Props): ReactEl
       <EmptyState
         icon="pie-chart-outline"
         title={issued === 0 ? 'No shares issued yet' : 'No shares outstanding'}
-        text={issued === 0 ? undefined : 'Every issued share is in treasury.'}
+        text={issued === 0 ? undefined : 'The company has bought back every share.'}
         action={isPast ? undefined : { label: 'New issue', onPress: onIssue }}
       />
       {!isPast && <Button look="quiet" label="Paste holders" onPress={onPaste} />}

@@ -19,9 +19,9 @@ export function CorrectionFacts({ item, children }: { item: Correction; children
         <AppText kind="heading" role="heading" aria-level={2}>
           {title}
         </AppText>
-        {subject && <AppText selectable>{subject}</AppText>}
+        {subject && <AppText>{subject}</AppText>}
         {lines.map((line, index) => (
-          <AppText key={index} kind="strong" selectable>
+          <AppText key={index} kind="strong">
             {line}
           </AppText>
         ))}

@@ -5,7 +5,13 @@ import { Badge } from '@/components/base/Badge';
 import type { IconName } from '@/components/base/Icon';
 import { Row } from '@/components/base/Row';
 import { useRegisterState } from '@/contexts/RegisterContext';
-import { describeCorrection, subjectOf, undoneIn, type Notation } from '@/services/register';
+import {
+  correctionsByPaste,
+  countOf,
+  describeCorrection,
+  undoneIn,
+  type Notation,
+} from '@/services/register';
 import type { Correction } from '@/services/rules';
 import type { Tone } from '@/theme';
 
@@ -26,30 +32,44 @@ const LOOKS: Partial<Record<string, Look>> = {
 const lookOf = ({ kind, undoes }: Correction): Look =>
   LOOKS[undoes ? 'restored' : kind.split('-')[1]] ?? EDITED;
 
-type Props = {
-  item: Correction;
-  notation: Notation;
-  /** The record whose screen this is on, which then need not be named. */
-  onScreenOf?: string;
-};
+type Props = { item: Correction; notation: Notation };
 
-export function CorrectionRow({ item, notation, onScreenOf }: Props): ReactElement {
+export function CorrectionRow({ item, notation }: Props): ReactElement {
   const navigation = useNavigation();
   const state = useRegisterState();
   const { title, subject, lines } = describeCorrection(item, state, notation);
-  const isOwn = onScreenOf !== undefined && item.kind !== 'holders-merged' && subjectOf(item) === onScreenOf;
   return (
     <Row
       badge={<Badge {...lookOf(item)} />}
       title={title}
       lines={[
-        !isOwn && subject,
+        subject,
         ...lines,
         notation.moment(item.at),
         undoneIn(state.corrections).has(item.id) && 'Put back since',
       ]}
       note={item.reason && `Reason: ${item.reason}`}
       onPress={() => navigation.dispatch(StackActions.push('CorrectionDetail', { id: item.id }))}
+    />
+  );
+}
+
+/** Stands for all that the paste of this item changed. */
+export function PasteRow({ item: { pasteId, at }, notation }: Props): ReactElement {
+  const navigation = useNavigation();
+  const items = correctionsByPaste(useRegisterState().corrections).get(pasteId!)!;
+  const holders = items.filter(({ kind }) => kind === 'holder-edited').length;
+  return (
+    <Row
+      badge={<Badge tone="blue" icon="clipboard-outline" />}
+      title="Updated from a pasted list"
+      lines={[
+        holders > 0 && countOf(holders, 'shareholder', notation.marks),
+        items.length > holders &&
+          countOf(items.length - holders, holders > 0 ? 'other change' : 'change', notation.marks),
+        notation.moment(at),
+      ]}
+      onPress={() => navigation.dispatch(StackActions.push('Corrections', { pasteId }))}
     />
   );
 }

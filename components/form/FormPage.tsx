@@ -12,6 +12,7 @@ import { TextField } from './TextField';
 type Props = FormStatus & {
   title: string;
   onBack?: () => void;
+  action?: ReactNode;
   notice?: string;
   /** The button's word, where it is not "Save". */
   verb?: string;
@@ -24,6 +25,7 @@ export function FormPage(props: Props): ReactElement {
   const {
     title,
     onBack,
+    action,
     notice,
     verb = 'Save',
     refusal,
@@ -39,7 +41,7 @@ export function FormPage(props: Props): ReactElement {
 
   const button = <Button label={verb} onPress={isAwaitingNext && onBack ? onBack : onSave} />;
   return (
-    <Page title={title} onBack={onBack} notice={notice} refusal={refusal} footer={button}>
+    <Page title={title} onBack={onBack} action={action} notice={notice} refusal={refusal} footer={button}>
       <FormScroller ref={scroller} testID="form" contentContainerStyle={pageContent}>
         {children}
         {reason && (

@@ -11,8 +11,19 @@ function initialsOf(name: string): string {
   return (hasCapitals ? first + (rest.pop() ?? '') : first).toUpperCase();
 }
 
-export function HolderBadge({ holder }: { holder: Shareholder }): ReactElement {
+type Props = {
+  holder: Pick<Shareholder, 'name'> & { archived?: boolean };
+  /** Holds no shares. */ isFormer?: boolean;
+};
+
+export function HolderBadge({ holder, isFormer }: Props): ReactElement {
   if (holder.archived) return <Badge tone="grey" icon="archive-outline" />;
   const letters = initialsOf(holder.name);
-  return <Badge tone="blue" letters={letters} icon={letters ? undefined : 'person-outline'} />;
+  return (
+    <Badge
+      tone={isFormer ? 'grey' : 'blue'}
+      letters={letters}
+      icon={letters ? undefined : 'person-outline'}
+    />
+  );
 }

@@ -1,12 +1,12 @@
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 
-import { AppText } from '@/components/base/AppText';
 import { EmptyState } from '@/components/base/EmptyState';
 import { RecordList } from '@/components/base/RecordList';
-import { EntryRow } from '@/components/ledger/EntryRow';
+import { Row } from '@/components/base/Row';
+import { EntryBadge } from '@/components/ledger/EntryRow';
 import { useRegisterState } from '@/contexts/RegisterContext';
 import { useFigures } from '@/hooks/base/useFigures';
-import { describeOtherParty } from '@/services/register';
+import { describePrice, holderLabel, kindOf, TYPE_LABELS } from '@/services/register';
 import { changeFor, type HolderHistory, type ShareTransaction } from '@/services/rules';
 
 type Props = { history: HolderHistory; header: ReactNode; onOpen(id: string): void };
@@ -14,18 +14,23 @@ type Props = { history: HolderHistory; header: ReactNode; onOpen(id: string): vo
 /** A holder's transactions, newest first, each with the balance after it. */
 export function HolderEntries({ history, header, onOpen }: Props): ReactElement {
   const state = useRegisterState();
-  const { count, countOf } = useFigures();
+  const { count, date, marks } = useFigures();
   const { shareholderId, entries, balances } = history;
   const newestFirst = useMemo(() => entries.slice().reverse(), [entries]);
 
   function rowFor(entry: ShareTransaction, index: number): ReactElement {
     const change = changeFor(shareholderId, entry);
+    const { fromShareholderId: from, toShareholderId: to } = entry;
+    const other =
+      from && to && (change > 0 ? `from ${holderLabel(state, from)}` : `to ${holderLabel(state, to)}`);
+    const kind = kindOf(state, entry);
     return (
-      <EntryRow
-        entry={entry}
-        parties={describeOtherParty(state, entry, shareholderId)}
+      <Row
+        badge={<EntryBadge kind={kind} />}
+        title={[TYPE_LABELS[kind], other, describePrice(entry, marks)].filter(Boolean).join(' ')}
+        lines={[date(entry.date)]}
         figure={(change > 0 ? '+' : '') + count(change)}
-        caption={`Balance ${count(balances[entries.length - 1 - index])}`}
+        caption={`${count(balances[entries.length - 1 - index])} held`}
         onPress={() => onOpen(entry.id)}
       />
     );
@@ -34,16 +39,7 @@ export function HolderEntries({ history, header, onOpen }: Props): ReactElement 
   return (
     <RecordList
       view={shareholderId}
-      header={
-        <>
-          {header}
-          {entries.length > 0 && (
-            <AppText kind="strong" role="heading" aria-level={2}>
-              {countOf(entries.length, 'transaction')}
-            </AppText>
-          )}
-        </>
-      }
+      header={header}
       items={newestFirst}
       keyOf={({ id }) => id}
       rowFor={rowFor}

@@ -4,19 +4,17 @@ import { FoldedText } from '@/components/base/FoldedText';
 import { Surface } from '@/components/base/Surface';
 import type { Shareholder } from '@/services/rules';
 
-/** A holder's longer details, if they have any. */
-export function HolderParticulars({ holder }: { holder: Shareholder }): ReactElement | null {
-  const { formerNames, formerNumbers, address, notes } = holder;
-  if (!formerNames?.length && !formerNumbers && !address && !notes) return null;
+/** All that was entered about a holder. */
+export function HolderParticulars({ holder }: { holder: Shareholder }): ReactElement {
   return (
     <Surface>
-      <FoldedText label="Former names" text={formerNames?.join('\n')} />
-      <FoldedText
-        label="Former numbers"
-        text={formerNumbers?.filter((number) => number !== holder.registrationNumber).join('\n')}
-      />
-      <FoldedText label="Address" text={address} />
-      <FoldedText label="Notes" text={notes} />
+      <FoldedText label="Name" text={holder.name} />
+      <FoldedText label="Registration number" text={holder.registrationNumber} />
+      <FoldedText label="Email" text={holder.email} />
+      <FoldedText label="Address" text={holder.address} />
+      <FoldedText label="Former names" text={holder.formerNames?.join('\n')} />
+      <FoldedText label="Former numbers" text={holder.formerNumbers?.join('\n')} />
+      <FoldedText label="Notes" text={holder.notes} />
     </Surface>
   );
 }

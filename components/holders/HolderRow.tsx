@@ -15,7 +15,6 @@ type Props = {
   query?: string;
   /** For a past date, whose papers may have another name. */
   showsFormerNames?: boolean;
-  chooses?: boolean;
   onPress(): void;
 };
 
@@ -25,7 +24,6 @@ export function HolderRow({
   caption,
   query,
   showsFormerNames,
-  chooses,
   onPress,
 }: Props): ReactElement {
   const { count } = useFigures();
@@ -34,11 +32,11 @@ export function HolderRow({
     showsFormerNames && holder.formerNames && `Formerly ${holder.formerNames.map(isolated).join(', ')}`;
   return (
     <Row
-      badge={<HolderBadge holder={holder} />}
+      badge={<HolderBadge holder={holder} isFormer={shares === 0} />}
       title={holder.name}
       lines={[numberLabel(holder.registrationNumber), ...match, formerly, holder.archived && 'Archived']}
-      figure={count(shares)}
-      caption={caption ?? (shares === 1 ? 'share' : 'shares')}
+      figure={shares > 0 ? count(shares) : undefined}
+      caption={caption ?? (shares === 0 ? 'No shares' : shares === 1 ? 'share' : 'shares')}
       onPress={onPress}
     />
   );

@@ -1,71 +1,77 @@
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Fact } from '@/components/base/Fact';
+import { AppText } from '@/components/base/AppText';
+import { divided } from '@/components/base/Card';
+import { LeadFigures } from '@/components/base/LeadFigures';
 import { Surface } from '@/components/base/Surface';
 import { useRegisterState } from '@/contexts/RegisterContext';
 import { useFigures } from '@/hooks/base/useFigures';
-import { describePriceTotals, positionOn, tenureOf } from '@/services/register';
+import { describeTenure, isolated, numberLabel, positionOn } from '@/services/register';
 import {
   balanceOf,
-  capitalOn,
   formatPercentage,
-  priceTotalsOf,
-  valueOfShares,
-  type CapitalTerms,
   type HolderHistory,
+  type Position,
   type Shareholder,
 } from '@/services/rules';
-import { palette } from '@/theme';
-
-import { HolderIdentity } from './HolderIdentity';
+import { space } from '@/theme';
 
 type Props = {
   holder: Shareholder;
   history: HolderHistory;
-  /** A past date, whose holding is shown beside today's. */
+  /** A past date, whose holding is shown above today's. */
   date?: string;
 };
 
-/** Who a holder is, what they hold and since when. */
-export function HolderSummary({ holder, history, date }: Props): ReactElement {
+/** What a holder holds, who they are, and since when. */
+export function HolderSummary({ holder, history, date: day }: Props): ReactElement {
   const state = useRegisterState();
-  const { count, money, percent, marks } = useFigures();
-  const capital = state.capital!;
-  const paidIn = useMemo(
-    () => priceTotalsOf(history.entries.filter(({ type }) => type === 'issue')),
-    [history],
-  );
-  const shares = history.balances[history.balances.length - 1] ?? 0;
-  const { firstHeld, since, ceased } = tenureOf(history);
+  const { count, date, percent, marks } = useFigures();
+  const past = useMemo(() => day && positionOn(state, day), [state, day]);
 
-  const stake = (
-    when: string,
-    held: number,
-    outstanding: number,
-    { parValue, currency }: CapitalTerms,
-  ): ReactElement => (
-    <>
-      <View style={styles.rule} />
-      <Fact label={`Shares${when}`} value={count(held)} />
-      <Fact label={`Ownership${when}`} value={percent(formatPercentage(held, outstanding))} />
-      <Fact label={`Nominal value${when}`} value={money(valueOfShares(held, parValue), currency)} />
-    </>
+  const stake = (when: string, held: number, { outstanding }: Position): ReactElement => (
+    <LeadFigures
+      figures={[
+        { label: `Shares${when}`, value: count(held), tone: 'blue' },
+        { label: `Ownership${when}`, value: percent(formatPercentage(held, outstanding)), tone: 'blue' },
+      ]}
+    />
   );
-  const past = date && positionOn(state, date);
+  const lines = [
+    [
+      numberLabel(holder.registrationNumber),
+      describeTenure(state, history, marks),
+      holder.archived && 'Archived',
+    ],
+    [holder.email, holder.address?.replace(/,?\s*\n\s*/g, ', ')],
+  ].map((parts) =>
+    parts
+      .filter((part) => !!part)
+      .map((part) => isolated(String(part)))
+      .join(' · '),
+  );
 
   return (
-    <Surface>
-      <HolderIdentity holder={holder} />
-      {past && stake(` on ${date}`, balanceOf(past, holder.id), past.outstanding, capitalOn(capital, date))}
-      {stake(date ? ' today' : '', shares, state.position.outstanding, capital)}
-      <Fact label="Paid the company" value={describePriceTotals(paidIn, 'issue', marks)} />
-      {(ceased || firstHeld !== since) && <Fact label="First held" value={firstHeld} />}
-      <Fact label={ceased ? 'Ceased on' : 'Holder since'} value={ceased ?? since} />
+    <Surface style={styles.card}>
+      {past && stake(` on ${date(day!)}`, balanceOf(past, holder.id), past)}
+      {stake(day ? ' today' : '', history.balances.at(-1) ?? 0, state.position)}
+      <View style={[divided, styles.lines]}>
+        <AppText kind="small" muted style={styles.line}>
+          {lines[0]}
+        </AppText>
+        {lines[1] !== '' && (
+          <AppText testID="folded" kind="small" muted numberOfLines={2} style={styles.line}>
+            {lines[1]}
+          </AppText>
+        )}
+      </View>
     </Surface>
   );
 }
 
 const styles = StyleSheet.create({
-  rule: { height: 1, backgroundColor: palette.rule },
+  card: { paddingVertical: space.medium, gap: space.small },
+  lines: { paddingTop: space.small, gap: space.hair },
+  line: { textAlign: 'center' },
 });

@@ -1,16 +1,25 @@
 import type { ReactElement } from 'react';
+import { Text } from 'react-native';
 
 import { Badge } from '@/components/base/Badge';
 import type { IconName } from '@/components/base/Icon';
 import { Row } from '@/components/base/Row';
 import { useFigures } from '@/hooks/base/useFigures';
-import { TYPE_LABELS } from '@/services/register';
-import type { ShareTransaction, TransactionType } from '@/services/rules';
-import type { Tone } from '@/theme';
+import {
+  describePrice,
+  holderLabel,
+  kindOf,
+  TYPE_LABELS,
+  type EntryKind,
+  type RegisterState,
+} from '@/services/register';
+import type { ShareTransaction } from '@/services/rules';
+import { tones, type Tone } from '@/theme';
 
-const LOOKS: Record<TransactionType, { tone: Tone; icon: IconName }> = {
+const LOOKS: Record<EntryKind, { tone: Tone; icon: IconName }> = {
   issue: { tone: 'green', icon: 'add' },
   transfer: { tone: 'blue', icon: 'swap-horizontal' },
+  opening: { tone: 'grey', icon: 'flag-outline' },
   buyback: { tone: 'amber', icon: 'return-down-back' },
 };
 
@@ -19,20 +28,45 @@ export const TYPE_OPTIONS = (['issue', 'transfer', 'buyback'] as const).map((val
   label: TYPE_LABELS[value],
 }));
 
-type Props = { entry: ShareTransaction; parties: string; figure: string; caption?: string; onPress?(): void };
+export const EntryBadge = ({ kind }: { kind: EntryKind }): ReactElement => <Badge {...LOOKS[kind]} />;
 
-export function EntryRow({ entry, parties, figure, caption, onPress }: Props): ReactElement {
-  const { money } = useFigures();
-  const look = LOOKS[entry.type];
-  const price = entry.pricePerShare && `at ${money(entry.pricePerShare, entry.priceCurrency ?? '')}`;
+type Props = {
+  entry: ShareTransaction;
+  state: RegisterState;
+  /** A last word, such as "corrected". */
+  remark?: string;
+  showsReference?: boolean;
+  onPress?(): void;
+};
+
+/** Titled by whoever gets the shares, or by whoever gives them up to the company. */
+export function EntryRow({ entry, state, remark, showsReference, onPress }: Props): ReactElement {
+  const { count, date, marks } = useFigures();
+  const { fromShareholderId: from, toShareholderId: to } = entry;
+  const kind = kindOf(state, entry);
+  const isTreasury = kind === 'opening' && !to;
+  const rest = [
+    from && to && `from ${holderLabel(state, from)}`,
+    describePrice(entry, marks),
+    remark && `· ${remark}`,
+  ];
+  const what = (
+    <>
+      <Text style={{ color: tones[LOOKS[kind].tone].ink }}>{TYPE_LABELS[kind]}</Text>
+      {rest
+        .filter(Boolean)
+        .map((part) => ` ${part}`)
+        .join('')}
+    </>
+  );
   return (
     <Row
-      badge={<Badge {...look} />}
-      title={TYPE_LABELS[entry.type]}
-      lines={[parties, entry.date, price]}
-      note={entry.reference}
-      figure={figure}
-      caption={caption}
+      badge={<EntryBadge kind={kind} />}
+      title={isTreasury ? 'Treasury' : holderLabel(state, (to ?? from)!)}
+      lines={[what]}
+      note={showsReference ? entry.reference : undefined}
+      figure={count(entry.quantity)}
+      caption={date(entry.date)}
       onPress={onPress}
     />
   );

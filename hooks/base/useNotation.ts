@@ -15,6 +15,6 @@ export function useNotation(): Notation {
       const [date, time] = clockAt(Date.parse(at)).split('T');
       return `${formatDate(date, marks)}, ${time.slice(0, 5)}`;
     }
-    return { marks, moment };
+    return { marks, moment, day: (at) => clockAt(Date.parse(at)).split('T')[0] };
   }, [marks]);
 }

@@ -12,10 +12,9 @@ import {
   currenciesUsed,
   describeArchived,
   describeEarlierBatch,
-  describeIssuePastCapital,
   describeRefusal,
   describeTouched,
-  issuedUnderEarlierCapitals,
+  hasLedgerGap,
   issueToAll,
   obstacleTo,
   positionOn,
@@ -29,6 +28,7 @@ import {
 import {
   accept,
   capitalOn,
+  formatDate,
   readDate,
   readIssueDate,
   readNotes,
@@ -53,6 +53,7 @@ export type IssueToAllForm = {
   confirm(): void;
 };
 
+const NONE_LOWERED: Offer['lowerings'] = new Map();
 const NO_ONE: readonly Holding[] = [];
 
 export function useIssueToAllForm({ navigation, route }: ScreenProps<'IssueToAll'>): IssueToAllForm {
@@ -80,7 +81,6 @@ export function useIssueToAllForm({ navigation, route }: ScreenProps<'IssueToAll
       reference: readNotes,
     },
   );
-  const [lowerings, setLowerings] = useState<Offer['lowerings']>(new Map());
 
   // The issue date follows the record date until it is set apart.
   const { set, texts } = form;
@@ -93,15 +93,21 @@ export function useIssueToAllForm({ navigation, route }: ScreenProps<'IssueToAll
 
   const [newShares, perHeld] = [form.understood('newShares'), form.understood('perHeld')];
   const [recordDate, issueDate] = [form.understood('recordDate'), form.understood('issueDate')];
+  // What was typed for a holder belongs to the entitlement that it lowered.
+  const terms = `${newShares} ${perHeld} ${recordDate}`;
+  const [typed, setTyped] = useState({ terms, lowerings: NONE_LOWERED });
+  if (typed.terms !== terms) setTyped({ terms, lowerings: NONE_LOWERED });
+  const { lowerings } = typed;
   const holdings = useMemo(
     () => (recordDate ? capTable(state, positionOn(state, recordDate)) : NO_ONE),
     [state, recordDate],
   );
   const { allotment, obstacle } = useMemo((): Pick<IssueToAllForm, 'allotment' | 'obstacle'> => {
-    if (state.gaps.length > 0)
+    if (hasLedgerGap(state))
       return { obstacle: { text: describeRefusal({ rule: 'ledger-incomplete' }, state, marks) } };
     if (!recordDate) return {};
-    if (holdings.length === 0) return { obstacle: { text: `No shares were outstanding on ${recordDate}.` } };
+    if (holdings.length === 0)
+      return { obstacle: { text: `No shares were outstanding on ${formatDate(recordDate, marks)}.` } };
     if (!newShares || !perHeld) return {};
     const allotted = allot(holdings, { ratio: { newShares, perHeld }, lowerings, marks });
     return { allotment: allotted, obstacle: obstacleTo(allotted, state, marks) };
@@ -123,18 +129,15 @@ export function useIssueToAllForm({ navigation, route }: ScreenProps<'IssueToAll
     return [
       describeArchived(allotment, state, marks),
       issueDate && describeEarlierBatch(state, issueDate, marks),
-      added[0] && describeIssuePastCapital(issuedUnderEarlierCapitals(state), added[0], undefined, marks),
       describeTouched(state, [], added, marks),
     ];
   }, [state, allotment, issueDate, marks]);
 
   function lower(holderId: string, text?: string): void {
-    setLowerings((earlier) => {
-      const next = new Map(earlier);
-      if (text === undefined) next.delete(holderId);
-      else next.set(holderId, text);
-      return next;
-    });
+    const next = new Map(lowerings);
+    if (text === undefined) next.delete(holderId);
+    else next.set(holderId, text);
+    setTyped({ terms, lowerings: next });
   }
 
   function confirm(): void {
@@ -148,7 +151,7 @@ export function useIssueToAllForm({ navigation, route }: ScreenProps<'IssueToAll
           const { total, recipients } = allotment!;
           form.leave(navigation.goBack);
           showSuccess(
-            `Saved: ${countOf(total, 'share')} issued to ${countOf(recipients, 'holder')} on ${issueDate}`,
+            `Saved: ${countOf(total, 'share')} issued to ${countOf(recipients, 'holder')} on ${formatDate(issueDate!, marks)}`,
           );
         },
       },

@@ -8,7 +8,6 @@ import type { ScreenProps } from '@/navigation/routes';
 import {
   describeLookalike,
   describeRefusal,
-  hasTransactions,
   holderById,
   holderWithNumber,
   nameAndNumber,
@@ -21,25 +20,28 @@ import {
   accept,
   isRename,
   readFormerNames,
+  readFormerNumbers,
   reject,
   shareholderReaders,
+  type Reading,
   type Shareholder,
   type ShareholderDetails,
   type Texts,
 } from '@/services/rules';
 
-type Fields = ShareholderDetails & { oldName: string; formerNames?: readonly string[] };
+type Fields = ShareholderDetails &
+  Record<'oldName' | 'oldNumber', string> &
+  Pick<Shareholder, 'formerNames' | 'formerNumbers'>;
 
 type ShareholderForm = {
   form: RecordForm<Fields>;
   isNew: boolean;
-  /** The name that is being replaced. The field `oldName` says whether to "keep" or "drop" it. */
+  /** What is being replaced. The fields `oldName` and `oldNumber` say whether to "keep" or "drop" it. */
   replacedName?: string;
+  replacedNumber?: string;
+  hasFormerNumbers: boolean;
   nameNotice?: string;
   numberNotice?: string;
-  /** Why the holder's page has no Delete. */
-  removalNote?: string;
-  merge?: () => void;
   save(): void;
   saveAndAdd?: () => void;
 };
@@ -47,21 +49,23 @@ type ShareholderForm = {
 const textsOf = (holder: Partial<Shareholder> = {}): Texts<Fields> => ({
   name: holder.name ?? '',
   oldName: 'keep',
+  oldNumber: 'keep',
   registrationNumber: holder.registrationNumber ?? '',
   email: holder.email ?? '',
   address: holder.address ?? '',
   formerNames: holder.formerNames?.join('\n') ?? '',
+  formerNumbers: holder.formerNumbers?.join('\n') ?? '',
   notes: holder.notes ?? '',
 });
 
-/** A new holder starts with the next number, and with what was searched for as their name or number. */
+/** A new holder starts with the next number, and with what was searched for as their name, number or email. */
 function newHolder(state: RegisterState, sought = ''): Partial<Shareholder> {
   const text = sought.trim().replace(/^(no\.?|#)\s*(?=\d)/i, '');
   // Letters may lead, as in RN-7 or M 7, but "Fund 2" and "3M" are names.
   const isNumber = /^(\p{L}{1,2} |[^\s\p{N}]*)\p{N}([^\s\p{L}]*)$/u.test(text);
   return isNumber
     ? { registrationNumber: text }
-    : { name: text, registrationNumber: numbersToOffer(state)(0) };
+    : { [/^\S+@\S*$/.test(text) ? 'email' : 'name']: text, registrationNumber: numbersToOffer(state)(0) };
 }
 
 function formerNamesIn(texts: Texts<Fields>, original?: Shareholder): readonly string[] {
@@ -69,6 +73,17 @@ function formerNamesIn(texts: Texts<Fields>, original?: Shareholder): readonly s
   const isUntouched = texts.formerNames === textsOf(original).formerNames;
   const listed = isUntouched ? (original?.formerNames ?? []) : texts.formerNames.split('\n');
   return original && texts.oldName === 'keep' ? [...listed, original.name] : listed;
+}
+
+function formerNumbersIn(
+  texts: Texts<Fields>,
+  original?: Shareholder,
+): Reading<readonly string[] | undefined> {
+  const isUntouched = texts.formerNumbers === textsOf(original).formerNumbers;
+  if (!original || (isUntouched && texts.registrationNumber === original.registrationNumber))
+    return accept(original?.formerNumbers);
+  const kept = texts.oldNumber === 'keep' ? [original.registrationNumber] : [];
+  return readFormerNumbers([...texts.formerNumbers.split('\n'), ...kept], texts.registrationNumber);
 }
 
 export function useShareholderForm({ navigation, route }: ScreenProps<'ShareholderForm'>): ShareholderForm {
@@ -90,6 +105,8 @@ export function useShareholderForm({ navigation, route }: ScreenProps<'Sharehold
         return reject(describeRefusal({ rule: 'number-taken', holder }, state, marks));
       },
       oldName: accept,
+      oldNumber: accept,
+      formerNumbers: (_text, texts) => formerNumbersIn(texts, original),
       formerNames: (_text, texts) => readFormerNames(formerNamesIn(texts, original), texts.name),
     },
     { takesReason: !!id },
@@ -110,7 +127,7 @@ export function useShareholderForm({ navigation, route }: ScreenProps<'Sharehold
 
   function startNext(saved: Shareholder, next: RegisterState): void {
     form.field('name').focus();
-    form.startOver(textsOf(newHolder(next)), `Added ${nameAndNumber(saved)}`);
+    form.startOver(textsOf(newHolder(next)), `Saved: ${nameAndNumber(saved)}`);
   }
 
   const name = form.understood('name');
@@ -120,14 +137,14 @@ export function useShareholderForm({ navigation, route }: ScreenProps<'Sharehold
     form,
     isNew: !id,
     replacedName: original && isRename(original.name, form.texts.name) ? original.name : undefined,
+    replacedNumber:
+      original && isRename(original.registrationNumber, form.texts.registrationNumber)
+        ? original.registrationNumber
+        : undefined,
+    hasFormerNumbers: initial.formerNumbers !== '',
     nameNotice: name && describeLookalike(state, name, '', id),
     numberNotice:
       number && number !== initial.registrationNumber ? describeLookalike(state, '', number, id) : undefined,
-    removalNote:
-      id && hasTransactions(state, id)
-        ? 'A shareholder with transactions cannot be deleted. Once they hold no shares, their page offers Archive.'
-        : undefined,
-    merge: id && shareholders.length > 1 ? () => navigation.replace('MergeHolder', { id }) : undefined,
     save: () => submit((saved) => form.leave(() => goBackWith(saved))),
     saveAndAdd: id || forParty ? undefined : () => submit(startNext),
   };

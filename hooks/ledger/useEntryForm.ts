@@ -16,7 +16,9 @@ import {
   describeUnarchiving,
   editEntry,
   entryById,
+  hasLedgerGap,
   holderById,
+  isOpeningBalance,
   isSelectable,
   setArchived,
   type Change,
@@ -47,6 +49,7 @@ import { useEntryNotes } from './useEntryNotes';
 type EntryForm = {
   form: RecordForm<EntryDetails>;
   isNew: boolean;
+  isOpening: boolean;
   type: TransactionType;
   setType(type: TransactionType): void;
   partyShown(party: Party): string | undefined;
@@ -134,7 +137,7 @@ export function useEntryForm({ navigation, route }: ScreenProps<'TransactionForm
 
   const archived = [understood('fromShareholderId'), understood('toShareholderId')]
     .flatMap((party) => holderById(state.shareholders, party) ?? [])
-    .filter((holder) => !isSelectable(holder, edited));
+    .filter((holder) => !isSelectable(holder, edited) && !hasLedgerGap(state));
   const commandFor = (details: EntryDetails): Command =>
     archived.reduce(
       (save, holder) => andThen(setArchived(holder.id, false), () => save),
@@ -160,6 +163,7 @@ export function useEntryForm({ navigation, route }: ScreenProps<'TransactionForm
   return {
     form,
     isNew: !id,
+    isOpening: !!edited && isOpeningBalance(state, edited),
     type,
     setType(next) {
       const parties = partiesFor(next, texts, holderId);

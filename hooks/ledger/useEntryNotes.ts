@@ -3,20 +3,21 @@ import { useMemo } from 'react';
 import { useRegisterState } from '@/contexts/RegisterContext';
 import { useFigures } from '@/hooks/base/useFigures';
 import {
-  describeDisplaced,
   describeEffect,
-  describeIssuePastCapital,
   describeTouched,
   entriesLike,
   EQUAL_ENTRY,
-  issuedUnderEarlierCapitals,
+  matchWaiting,
   positionOn,
   type EntryDetails,
 } from '@/services/register';
-import { availability, flawOf, holderHistory, type ShareTransaction } from '@/services/rules';
+import { availability, flawOf, formatDate, holderHistory, type ShareTransaction } from '@/services/rules';
 
 /** As much of an entry as its form can read so far. */
 export type PartialEntry = Pick<EntryDetails, 'type'> & Partial<EntryDetails>;
+
+const IS_WAITING =
+  'This transaction was waiting, and saving puts it back. If there were two like it, enter it twice.';
 
 type EntryNotes = {
   /** How many shares the entry can draw on, and that in words. */
@@ -27,7 +28,7 @@ type EntryNotes = {
   notices: string[];
 };
 
-/** What the register has to say about an entry before it is saved.  */
+/** What the register has to say about an entry before it is saved. */
 export function useEntryNotes(typed: PartialEntry, edited?: ShareTransaction): EntryNotes {
   const state = useRegisterState();
   const { transactions, position } = state;
@@ -39,7 +40,6 @@ export function useEntryNotes(typed: PartialEntry, edited?: ShareTransaction): E
     [transactions, from, date, edited],
   );
   const onItsDate = useMemo(() => (date ? positionOn(state, date) : undefined), [state, date]);
-  const earlierCapitals = useMemo(() => issuedUnderEarlierCapitals(state), [state]);
 
   function supplyOf(): Pick<EntryNotes, 'available' | 'supply'> {
     if (type === 'issue') {
@@ -48,8 +48,8 @@ export function useEntryNotes(typed: PartialEntry, edited?: ShareTransaction): E
     }
     if (!holding) return {};
     const { held, available } = holding;
-    const limit = available === held ? '' : `. Other entries leave ${count(available)} available.`;
-    return { available, supply: `Held ${countOf(held, 'share')} on ${date}${limit}` };
+    const limit = available === held ? '' : `. Later transactions leave ${count(available)} available.`;
+    return { available, supply: `Held ${countOf(held, 'share')} on ${formatDate(date!, marks)}${limit}` };
   }
 
   if (!date || !quantity || flawOf(type, quantity, from, to)) return { ...supplyOf(), notices: [] };
@@ -58,8 +58,7 @@ export function useEntryNotes(typed: PartialEntry, edited?: ShareTransaction): E
     entriesLike(transactions, entry).some((other) => other !== edited)
       ? `${EQUAL_ENTRY} You can still save.`
       : undefined,
-    describeIssuePastCapital(earlierCapitals, entry, edited, marks),
-    edited ? undefined : describeDisplaced(state, [{ ...entry, id: '', createdAt: '' }], marks),
+    !edited && matchWaiting(state, [entry])[0] ? IS_WAITING : undefined,
     describeTouched(state, edited ? [edited] : [], [entry], marks),
   ];
   return {

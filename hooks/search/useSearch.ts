@@ -4,7 +4,7 @@ import { useRegisterState } from '@/contexts/RegisterContext';
 import { useFigures } from '@/hooks/base/useFigures';
 import { useWork } from '@/hooks/base/useWork';
 import { filtering, type SoughtWord } from '@/services/register';
-import { searching, type SearchTerms, type Work } from '@/services/rules';
+import { searching, trimmedQuery, type SearchTerms, type Work } from '@/services/rules';
 
 export type Search<Item> = {
   found: readonly Item[];
@@ -22,9 +22,10 @@ const NOTHING: readonly never[] = [];
  */
 function useFound<Item>(
   items: readonly Item[],
-  query: string,
+  typed: string,
   find: (items: readonly Item[], query: string) => Work<readonly Item[]>,
 ): Search<Item> {
+  const query = trimmedQuery(typed);
   const { result } = useWork(useCallback(() => find(items, query), [items, query, find]));
   const [last, setLast] = useState({ items, found: result ?? NOTHING, query });
   if (!result)

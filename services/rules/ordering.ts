@@ -22,13 +22,6 @@ export function countWhile<T>(items: readonly T[], passes: (item: T) => boolean)
   return low;
 }
 
-/** `toSpliced`, which Hermes lacks. Its `concat` copies seven times as fast as its `slice`. */
-export function spliced<T>(items: readonly T[], start: number, count: number, added: readonly T[] = []): T[] {
-  const head = items.concat();
-  head.length = start;
-  return head.concat(added, items.slice(start + count));
-}
-
 /** A sorted list with more items in it. Each goes after its equals. */
 export function insertInOrder<T>(items: readonly T[], added: readonly T[], compare: Compare<T>): T[] {
   const merged: T[] = [];

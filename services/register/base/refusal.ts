@@ -13,7 +13,6 @@ export type Refusal =
   | DividendFault
   | { rule: 'no-capital' | 'not-found' | 'no-neighbour' | 'stale-preview' | 'same-holder' }
   | { rule: 'cannot-put-back'; obstacle: PutBackObstacle }
-  | { rule: 'none-replays' }
   | { rule: 'ledger-incomplete' }
   | { rule: 'too-large' | 'not-saved' };
 

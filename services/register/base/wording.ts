@@ -12,4 +12,8 @@ export const isolated = (text: string): string =>
 export type Consequence = Readonly<{ text: string; notice?: string }>;
 
 /** How this phone writes figures, and a moment given as an ISO datetime. */
-export type Notation = Readonly<{ marks: Marks; moment(at: string): string }>;
+export type Notation = Readonly<{
+  marks: Marks;
+  moment(at: string): string;
+  /** As YYYY-MM-DD. */ day(at: string): string;
+}>;

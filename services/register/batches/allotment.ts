@@ -14,6 +14,7 @@ import {
 import { refuse, type Command } from '../base/command';
 import type { Holding } from '../holders/holdings';
 import { addEntries } from '../ledger/commands';
+import { hasLedgerGap } from '../ledger/waiting';
 import { asBatch } from './commands';
 
 /** `lowerings` has what was typed on each line that the user changed, by the holder's id. */
@@ -117,5 +118,5 @@ export function issueToAll(
       ),
   );
   return (state, environment) =>
-    state.gaps.length > 0 ? refuse({ rule: 'ledger-incomplete' }) : addAll(state, environment);
+    hasLedgerGap(state) ? refuse({ rule: 'ledger-incomplete' }) : addAll(state, environment);
 }

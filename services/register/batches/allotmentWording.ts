@@ -2,6 +2,7 @@ import {
   entriesOn,
   excessOver,
   formatCount,
+  formatDate,
   LIMITS,
   type Marks,
   type Ratio,
@@ -30,10 +31,10 @@ export function obstacleTo(
 ): Obstacle | undefined {
   const { issued } = state.position;
   if (!allotment || excessOver(LIMITS.count, issued, allotment.total) > 0) {
-    return { text: 'This ratio gives more shares than any company can authorize.' };
+    return { text: 'This ratio gives more shares than the app can count.' };
   }
   const { misread, total, notTakenUp } = allotment;
-  if (misread) return { text: `Check the line of ${holderLabel(state, misread.id)}.` };
+  if (misread) return { text: `Check the shares typed for ${holderLabel(state, misread.id)}.` };
   if (total === 0) {
     const why = notTakenUp > 0 ? 'Everyone is left out' : 'No one gets a whole share';
     return { text: `${why}, so there is nothing to issue.` };
@@ -68,5 +69,5 @@ export function describeEarlierBatch(
 ): string | undefined {
   const issues = entriesOn(transactions, date).filter(({ type, batchId }) => type === 'issue' && batchId);
   if (issues.length === 0) return undefined;
-  return `The ledger already has a batch of ${countOf(issues.length, 'issue', marks)} on ${date}. Check that this is not the same again.`;
+  return `${countOf(issues.length, 'issue', marks)} of ${formatDate(date, marks)} came in together already. Check that you are not entering the same again.`;
 }

@@ -1,6 +1,13 @@
 // Finding items in the log.
-import type { Correction, Ledger, Shareholder, ShareTransaction } from '@/services/rules';
+import {
+  groupedBy,
+  type Correction,
+  type Ledger,
+  type Shareholder,
+  type ShareTransaction,
+} from '@/services/rules';
 
+import { cachedBy } from '../base/cached';
 import type { RegisterState } from '../base/state';
 import { currentIdOf, holderById, idsOf } from '../holders/directory';
 import { entryById } from '../ledger/queries';
@@ -69,4 +76,17 @@ export function entriesIn(item: Correction): Ledger {
   if (item.kind === 'entry-deleted') return [item.before];
   if (item.kind === 'holders-merged') return item.droppedEntries;
   return item.kind === 'entry-moved' || item.kind === 'entry-restored' ? [item.after] : [];
+}
+
+export const correctionsByPaste = cachedBy((log: Log) =>
+  groupedBy(
+    log.filter(({ pasteId }) => pasteId),
+    ({ pasteId }) => pasteId!,
+  ),
+);
+
+/** One item stands for each paste. */
+export function withPastesAsOne(items: Log): Log {
+  const seen = new Set<string>();
+  return items.filter(({ pasteId }) => !pasteId || (!seen.has(pasteId) && seen.add(pasteId)));
 }

@@ -3,7 +3,6 @@ import type { Marks, ShareTransaction } from '@/services/rules';
 import { changesBetween, describeChange } from '../base/fields';
 import type { RegisterState } from '../base/state';
 import type { Consequence } from '../base/wording';
-import { describeIssuePastCapital, issuedUnderEarlierCapitals } from '../capital/overissue';
 import { ENTRY_FIELDS } from '../ledger/fields';
 import { entriesLike } from '../ledger/queries';
 import { describeEntry, EQUAL_ENTRY } from '../ledger/wording';
@@ -24,7 +23,6 @@ export function describePutBack(state: RegisterState, plan: PutBackPlan, marks: 
     labels.length > 0 &&
       `A later correction changed this too, and would be overwritten: ${labels.join(', ')}.`,
     !move && entriesLike(state.transactions, restored).some(({ id }) => id !== restored.id) && EQUAL_ENTRY,
-    !move && describeIssuePastCapital(issuedUnderEarlierCapitals(state), restored, current, marks),
     describeTouched(state, current ? [current] : [], [restored], marks),
   ];
   return {
@@ -41,6 +39,6 @@ export const describeDeletion = (
   entry: ShareTransaction,
   marks: Marks,
 ): Consequence => ({
-  text: `${describeEntry(state, entry, marks)}. It stays in Corrections, and can be put back from there.`,
+  text: `${describeEntry(state, entry, marks)}. You can put it back later, from Corrections.`,
   notice: describeTouched(state, [entry], [], marks),
 });

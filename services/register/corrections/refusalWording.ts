@@ -1,12 +1,4 @@
-import {
-  capitalOn,
-  formatCount,
-  LIMITS,
-  SAME_PARTY,
-  type Marks,
-  type Remedy,
-  type Shareholder,
-} from '@/services/rules';
+import { formatCount, LIMITS, SAME_PARTY, type Marks, type Remedy, type Shareholder } from '@/services/rules';
 
 import type { PutBackObstacle, Refusal } from '../base/refusal';
 import type { RegisterState } from '../base/state';
@@ -22,14 +14,14 @@ const RECORD_NAMES = {
 };
 
 const PUT_BACK_OBSTACLES: Readonly<Record<PutBackObstacle, string>> = {
-  'done-already': 'This has been put back.',
+  'done-already': 'This has already been put back.',
   'entry-gone': 'This transaction is no longer in the ledger.',
   'as-it-was': 'This transaction is back as it was before this correction.',
   'order-changed': 'The order on its date has changed again since. Open the transaction to move it.',
   'type-changed':
     'Its type has been changed since, and the old values no longer fit. Open the transaction to edit it.',
-  'party-deleted': 'A shareholder in this entry has been deleted. Add them again, and enter it anew.',
-  'parties-merged': 'Both of its sides would now be the same shareholder, so it cannot be put back.',
+  'party-deleted': 'A shareholder in this transaction has been deleted. Add them again, and enter it anew.',
+  'parties-merged': 'The two shareholders have since been merged, so this transfer cannot be put back.',
 };
 
 export function describeRefusal(refusal: Refusal, state: RegisterState, marks: Marks): string {
@@ -60,16 +52,17 @@ export function describeRefusal(refusal: Refusal, state: RegisterState, marks: M
     case 'overdrawn':
       return `This change leaves Shareholder ${holderLabel(state, refusal.shareholderId)} with ${shares(-refusal.shortfall)} on ${refusal.transaction.date}.`;
     case 'over-authorized': {
-      const { date } = refusal.transaction;
-      const wasOtherThen = state.capital && capitalOn(state.capital, date) !== state.capital;
-      return `This change issues ${shares(refusal.excess)} more than the ${count(refusal.authorized)} authorized${wasOtherThen ? ' today,' : ''} on ${date}. Treasury shares count as issued.`;
+      const { unissued, treasury } = state.position;
+      const left =
+        unissued === 0 ? 'No shares are' : `Only ${shares(unissued)} ${unissued === 1 ? 'is' : 'are'}`;
+      return `${left} left to issue${treasury > 0 ? ', since treasury shares count as issued' : ''}. Raise the limit in Capital Settings.`;
     }
     case 'number-taken':
       return `This registration number already belongs to ${nameAndNumber(refusal.holder)}${refusal.holder.archived ? ', who is archived' : ''}`;
     case 'has-transactions':
-      return `${named(refusal.holder)} has transactions, and so cannot be deleted.`;
+      return `${named(refusal.holder)} has transactions, and so cannot be deleted. Archive them instead.`;
     case 'holds-shares':
-      return `${named(refusal.holder)} holds ${shares(refusal.shares)}, and so cannot be archived.`;
+      return `${named(refusal.holder)} holds ${shares(refusal.shares)}, and so cannot be archived. Record a transfer or a buyback first.`;
     case 'archived-party':
       return `${named(refusal.holder)} is archived. Unarchive them first.`;
     case 'archived-with-shares':
@@ -81,19 +74,17 @@ export function describeRefusal(refusal: Refusal, state: RegisterState, marks: M
     case 'not-found':
       return 'This record is no longer in the register.';
     case 'no-neighbour':
-      return 'This entry cannot move further within its date.';
+      return 'This transaction cannot move further within its date.';
     case 'stale-preview':
       return 'The register has changed. Check the new preview, then confirm again.';
     case 'same-holder':
       return 'Choose another shareholder to merge into.';
     case 'cannot-put-back':
       return PUT_BACK_OBSTACLES[refusal.obstacle];
-    case 'none-replays':
-      return 'None of them adds up yet. Enter the missing transactions first.';
     case 'ledger-incomplete':
-      return 'Transactions are missing, so the holdings may be wrong. Mend the ledger first.';
+      return 'Transactions were lost, so holdings may be wrong. Tap the warning at the top to put that right first.';
     case 'too-large':
-      return `The register can hold at most ${count(LIMITS.totalBytes / 1_000_000)} MB of records. Delete old distributions to make room.`;
+      return `The register can hold at most ${count(LIMITS.totalBytes / 1_000_000)} MB of records. Delete old dividends to make room.`;
     case 'not-saved':
       return 'Could not save — try again';
     default:

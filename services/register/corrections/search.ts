@@ -6,9 +6,10 @@ import type { Notation } from '../base/wording';
 import { holderById } from '../holders/directory';
 import { holderLabel } from '../holders/wording';
 import { ENTRY_FIELD_NAMES, ENTRY_FIELDS } from '../ledger/fields';
-import { entryHolds, type SoughtWord } from '../ledger/search';
+import type { SoughtWord } from '../ledger/query';
+import { entryHolds } from '../ledger/search';
 import { entriesIn, subjectOf } from './queries';
-import { describeCorrection } from './words';
+import { describeCorrection, entryTitleOf } from './words';
 
 /** An item is found by what it says, its time and reason, and the present names of those whom it names. */
 export function correctionHoldsIn(
@@ -20,7 +21,8 @@ export function correctionHoldsIn(
     holderById(state.shareholders, id) ? '' : holderLabel(state, id),
   );
 
-  // Most items are about entries. Their values are taken as they are, since wording them all takes too long.
+  // Most items are about entries, whose values are searched without being put into words. On Hermes, that takes
+  // a first search of 100,000 items from 6.7 s to 1.3, and of 2,000 from 170 ms to 70.
   const textsOf = cachedBy((item: Correction): string[] => {
     const texts = [item.reason];
     entriesIn(item).forEach((entry) =>
@@ -31,7 +33,7 @@ export function correctionHoldsIn(
         (name) => item.before[name] !== item.after[name] && texts.push(ENTRY_FIELDS[name].label ?? ''),
       );
     }
-    if (item.kind.startsWith('entry-')) texts.push(describeCorrection(item, state, notation).title);
+    if (item.kind.startsWith('entry-')) texts.push(entryTitleOf(item));
     else {
       const { title, subject, lines, details } = describeCorrection(item, state, notation);
       texts.push(title, subject, ...lines, ...details.map(({ value }) => value));
@@ -43,5 +45,5 @@ export function correctionHoldsIn(
     entriesIn(item).some((entry) => entryHolds(entry, word)) ||
     word.holder(subjectOf(item) ?? '') ||
     textsOf(item).some(word.text) ||
-    (word.isPeriod && word.date(notation.moment(item.at)));
+    (word.isPeriod && word.date(notation.day(item.at)));
 }

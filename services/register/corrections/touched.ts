@@ -3,6 +3,7 @@ import {
   byLedgerOrder,
   changeFor,
   closeOf,
+  formatDate,
   inOrder,
   LIMITS,
   partiesOf,
@@ -66,9 +67,9 @@ export function describeTouched(
   const issues = touchedAmong(savedIssuesToAll(state), ({ basis }) => basis, removed, added);
   const notices = [
     dividends.length > 0 &&
-      `This changes the holdings behind ${countOf(dividends.length, 'saved dividend', marks)}, from ${dividends[0].recordDate}. The lines stay as saved, and Dividends shows any difference.`,
+      `This changes who held what for ${countOf(dividends.length, 'saved dividend', marks)}. Check Dividends afterwards.`,
     issues.length > 0 &&
-      `This changes the holdings behind ${countOf(issues.length, 'issue', marks)} to all holders, from ${issues[0].issueDate}. The entries stay as saved, and each shows what the ratio now gives.`,
+      `This changes who held what for the issue to all holders of ${formatDate(issues[0].issueDate, marks)}${issues.length > 1 ? ', and later ones' : ''}. Check those shares afterwards.`,
   ];
   return notices.filter(Boolean).join('\n') || undefined;
 }

@@ -38,13 +38,20 @@ export type CorrectionWords = Readonly<{
 const DETAILS_ERASED = 'Their details were erased when the shareholder was deleted';
 const isErased = (holder: LoggedHolder): boolean => holder.createdAt === undefined;
 
+export function entryTitleOf(item: Correction): string {
+  if (item.kind === 'entry-edited') return item.undoes ? 'Edit undone' : 'Transaction edited';
+  if (item.kind === 'entry-moved') return item.undoes ? 'Move undone' : 'Transaction moved';
+  if (item.kind !== 'entry-deleted') return 'Transaction put back';
+  return item.gapId ? 'Transaction set aside' : 'Transaction deleted';
+}
+
 function partsOf(item: Correction, state: RegisterState, notation: Notation): LogEntryParts {
   const { marks, moment } = notation;
   const context = { state, marks };
   const { pricePerShare, reference } = ENTRY_FIELDS;
   const entered = (at?: string): Field => ({ label: 'Entered', value: at && moment(at) });
-  const onWholeEntry = (title: string, entry: ShareTransaction): LogEntryParts => ({
-    title,
+  const onWholeEntry = (entry: ShareTransaction): LogEntryParts => ({
+    title: entryTitleOf(item),
     subject: describeEntry(state, entry, marks),
     details: [...fieldsOf({ pricePerShare, reference }, entry, context), entered(entry.createdAt)],
   });
@@ -52,22 +59,22 @@ function partsOf(item: Correction, state: RegisterState, notation: Notation): Lo
   switch (item.kind) {
     case 'entry-edited':
       return {
-        title: 'Transaction edited',
+        title: entryTitleOf(item),
         subject: describeEntry(state, item.after, marks),
         changes: changesBetween(ENTRY_FIELDS, item, context),
       };
     case 'entry-moved': {
       const [before, after] = item.places.map((place) => formatCount(place, marks));
       return {
-        title: 'Transaction moved',
+        title: entryTitleOf(item),
         subject: describeEntry(state, item.after, marks),
         changes: [{ label: 'Order on its date', before, after }],
       };
     }
     case 'entry-deleted':
-      return onWholeEntry(item.gapId ? 'Transaction set aside' : 'Transaction deleted', item.before);
+      return onWholeEntry(item.before);
     case 'entry-restored':
-      return onWholeEntry('Transaction put back', item.after);
+      return onWholeEntry(item.after);
     case 'holder-edited': {
       const { before, after } = item;
       const subject = nameAndNumber(after);
@@ -100,7 +107,7 @@ function partsOf(item: Correction, state: RegisterState, notation: Notation): Lo
     case 'records-lost':
       return { title: 'Records lost', remarks: item.losses };
     case 'ledger-mended':
-      return { title: 'Ledger called mended', remarks: item.losses };
+      return { title: 'Loss warning cleared', remarks: item.losses };
     case 'batch-removed':
       return {
         title: 'Batch removed',

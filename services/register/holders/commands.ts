@@ -86,7 +86,10 @@ export function addHolders(
   };
 }
 
-/** Edits holders, each once. A field that an edit leaves out stays as it is, and a replaced number is kept. */
+/**
+ * Edits holders, each once. A field that an edit leaves out stays as it is, and a replaced number is kept,
+ * unless the edit gives the former numbers itself.
+ */
 export function editHolders(edits: readonly (Partial<HolderInput> & { id: string })[]): Command {
   return (state, environment) => {
     const byNumber = new Map<string, Shareholder>();
@@ -98,9 +101,10 @@ export function editHolders(edits: readonly (Partial<HolderInput> & { id: string
       const key = registrationKey(checked.value.registrationNumber);
       const owner = byNumber.get(key) ?? holderWithNumberKey(state.shareholders, key);
       if (owner && owner !== existing) return { ...refuse({ rule: 'number-taken', holder: owner }), index };
+      const edited = Object.assign({}, existing, checked.value);
       byNumber.set(
         key,
-        withFormerNumber(Object.assign({}, existing, checked.value), existing.registrationNumber),
+        edits[index].formerNumbers ? edited : withFormerNumber(edited, existing.registrationNumber),
       );
     }
     return withHolders(state, [...byNumber.values()], environment);

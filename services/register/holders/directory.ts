@@ -62,3 +62,8 @@ export function identitiesIn(log: RegisterState['corrections']): HolderIdentity[
   });
   return identities;
 }
+
+/** Everyone but the stand-in for treasury's sellers. */
+export const listedHolders = cachedBy((holders: Holders): Holders =>
+  holders.filter(({ isStandIn }) => !isStandIn),
+);

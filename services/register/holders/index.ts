@@ -7,5 +7,4 @@ export * from './lookalike';
 export * from './mergeCandidates';
 export * from './numbers';
 export * from './search';
-export * from './tenure';
 export * from './wording';

@@ -2,6 +2,7 @@
 import { compareText, inOrder, registrationSortKey, type Compare, type SearchTerms } from '@/services/rules';
 
 import type { RegisterState } from '../base/state';
+import { listedHolders } from './directory';
 import { byBalance, holdingsByName, type Holding } from './holdings';
 import { holderTermsOf } from './search';
 
@@ -19,7 +20,7 @@ const ORDERS: Record<HolderSort, Compare<Holding>> = {
 };
 
 export const sortedHoldings = (state: RegisterState, sort: HolderSort): readonly Holding[] =>
-  inOrder(holdingsByName(state.shareholders, state.position), ORDERS[sort]);
+  inOrder(holdingsByName(listedHolders(state.shareholders), state.position), ORDERS[sort]);
 
 export const holdingTermsOf = ({ holder }: Holding): SearchTerms => holderTermsOf(holder);
 

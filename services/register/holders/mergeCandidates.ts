@@ -1,7 +1,7 @@
 import type { Shareholder } from '@/services/rules';
 
 import type { Holders } from '../base/state';
-import { namesakesOf } from './directory';
+import { listedHolders, namesakesOf } from './directory';
 
 /** Whom a holder could be merged with: first those who share a name, a former name or the email, then the rest. */
 export function mergeCandidates(holders: Holders, holder: Shareholder): Holders {
@@ -9,6 +9,6 @@ export function mergeCandidates(holders: Holders, holder: Shareholder): Holders 
   const namesakes = new Set([name, ...formerNames].flatMap((each) => namesakesOf(holders, each)));
   const isLikely = (other: Shareholder): boolean =>
     namesakes.has(other) || !!other.formerNames?.includes(name) || (!!email && other.email === email);
-  const others = holders.filter((other) => other !== holder);
+  const others = listedHolders(holders).filter((other) => other !== holder);
   return others.filter(isLikely).concat(others.filter((other) => !isLikely(other)));
 }

@@ -12,24 +12,37 @@ const numbersOnLines = cachedBy((distributions: RegisterState['distributions']) 
 });
 
 /**
- * Numbers that no one has had, by their step from 0. They follow the pattern of the last of `alsoTaken` that
- * has digits, or else of the holder who was added last, or else start at 1.
+ * Numbers that no one has had, by their step from 0. They follow the present numbers, in the pattern of the last
+ * of `alsoTaken` that has digits, or else of the holder who was added last, or else start at 1.
  */
 export function numbersToOffer(
   state: RegisterState,
   alsoTaken: readonly string[] = [],
 ): (step: number) => string {
-  const used = new Set([...numbersOnLines(state.distributions), ...alsoTaken]);
-  identitiesIn(state.corrections).forEach(({ registrationNumber }) => used.add(registrationNumber));
   const hasDigits = (number: string): boolean => /\d/.test(registrationKey(number));
+  const present = [...alsoTaken];
+  const former = [...numbersOnLines(state.distributions)];
+  identitiesIn(state.corrections).forEach(({ registrationNumber }) => former.push(registrationNumber));
   let latest: Shareholder | undefined;
   state.shareholders.forEach((holder) => {
-    used.add(holder.registrationNumber);
-    holder.formerNumbers?.forEach((number) => used.add(number));
+    present.push(holder.registrationNumber);
+    holder.formerNumbers?.forEach((number) => former.push(number));
     if ((!latest || holder.createdAt >= latest.createdAt) && hasDigits(holder.registrationNumber))
       latest = holder;
   });
-  const keys = [...used].map(registrationKey);
+  const keys = present.map(registrationKey);
   const pattern = alsoTaken.findLast(hasDigits) ?? latest?.registrationNumber ?? '0';
-  return numbersAfter(pattern, keys) ?? numbersAfter('0', keys) ?? numbersAfter('N0', keys) ?? (() => '');
+  const numberAt = numbersAfter(pattern, keys) ?? numbersAfter('0', keys) ?? numbersAfter('N0', keys);
+  if (!numberAt) return () => '';
+
+  const formerKeys = new Set(former.map(registrationKey));
+  const free: string[] = [];
+  let tried = 0;
+  return (step) => {
+    while (free.length <= step) {
+      const number = numberAt(tried++);
+      if (!formerKeys.has(registrationKey(number))) free.push(number);
+    }
+    return free[step];
+  };
 }

@@ -1,10 +1,11 @@
 import {
+  anyWordOf,
   finished,
   HOLDER_FIELDS,
-  matcherFor,
   searchedTextsOf,
   searching,
   searchTerms,
+  trimmedQuery,
   type SearchedAs,
   type SearchTerms,
   type Shareholder,
@@ -35,16 +36,14 @@ const EXCERPT_WORDS = 12;
 function excerptAround(text: string, query: string): string {
   const words = text.split(' ');
   if (words.length <= EXCERPT_WORDS) return text;
-  const matchers = query.trim().split(/\s+/).map(matcherFor);
-  const first = words.findIndex((word) =>
-    matchers.some((matches) => matches(searchTerms({ others: [word] }))),
-  );
+  const first = words.findIndex(anyWordOf(query));
   const [start, end] = [Math.max(0, first - 2), Math.max(0, first - 2) + EXCERPT_WORDS];
   return `${start > 0 ? '…' : ''}${words.slice(start, end).join(' ')}${end < words.length ? '…' : ''}`;
 }
 
 /** Why a search found a holder, where their name and number do not show it: the fewest details that it takes. */
-export function describeMatch(holder: Shareholder, query: string): string[] {
+export function describeMatch(holder: Shareholder, typed: string): string[] {
+  const query = trimmedQuery(typed);
   const texts = searchedTextsOf(holder);
   const isShown = ({ field }: SearchedText): boolean => field === 'name' || field === 'registrationNumber';
   // From the end, so that a former name is given in preference to an email that spells it.

@@ -5,3 +5,6 @@ export * from './queries';
 export * from './search';
 export * from './waiting';
 export * from './wording';
+
+export * from './query';
+export * from './tenure';

@@ -5,6 +5,7 @@ import {
   type Ledger,
   type Shareholder,
   type ShareTransaction,
+  type TransactionType,
   type Unplaced,
 } from '@/services/rules';
 
@@ -12,6 +13,9 @@ import { cachedBy } from '../base/cached';
 import type { RegisterState } from '../base/state';
 import { currentIdOf } from '../holders/directory';
 import { withHolderIds } from './fields';
+import { isOpeningBalance } from './openingBalances';
+
+export type EntryKind = TransactionType | 'opening';
 
 // From the end, where the entries that people open mostly are.
 export function indexOfEntry(ledger: Ledger, id?: string): number {
@@ -57,3 +61,7 @@ export const undoneIn = cachedBy(
   (log: RegisterState['corrections']): ReadonlySet<string> =>
     new Set(log.flatMap(({ undoes }) => undoes ?? [])),
 );
+
+/** An opening balance is stored as an issue, but is shown, filtered and searched as a kind of its own. */
+export const kindOf = (state: RegisterState, entry: Pick<ShareTransaction, 'type' | 'batchId'>): EntryKind =>
+  isOpeningBalance(state, entry) ? 'opening' : entry.type;

@@ -1,6 +1,7 @@
 import {
   balanceOf,
   changeFor,
+  formatDate,
   formatDecimal,
   formatMoney,
   formatPercentage,
@@ -21,35 +22,33 @@ import type { RegisterState } from '../base/state';
 import { countOf } from '../base/wording';
 import { holderLabel } from '../holders/wording';
 import type { EntryDetails } from './fields';
+import { isOpeningBalance } from './openingBalances';
+import { kindOf, type EntryKind } from './queries';
 
-export const TYPE_LABELS: Readonly<Record<TransactionType, string>> = {
+export const TYPE_LABELS: Readonly<Record<EntryKind, string>> = {
   issue: 'Issue',
   transfer: 'Transfer',
   buyback: 'Buyback',
+  opening: 'Opening balance',
 };
 
 export function describeParties(state: RegisterState, entry: Unplaced): string {
+  if (isOpeningBalance(state, entry) && entry.type !== 'transfer')
+    return entry.toShareholderId ? `for ${holderLabel(state, entry.toShareholderId)}` : 'in treasury';
   const from = entry.fromShareholderId && `from ${holderLabel(state, entry.fromShareholderId)}`;
   const to = entry.toShareholderId && `to ${holderLabel(state, entry.toShareholderId)}`;
   return [from, to].filter(Boolean).join(' ');
 }
 
-/** The far side of an entry, as one of its parties sees it. */
-export function describeOtherParty(state: RegisterState, entry: Unplaced, shareholderId: string): string {
-  const { fromShareholderId: from, toShareholderId: to } = entry;
-  if (to === shareholderId) return `from ${from ? holderLabel(state, from) : 'the company'}`;
-  return `to ${to ? holderLabel(state, to) : 'treasury'}`;
-}
-
 export function describeEntry(state: RegisterState, entry: Unplaced, marks: Marks): string {
   const shares = countOf(entry.quantity, 'share', marks);
-  return `${TYPE_LABELS[entry.type]} of ${shares} ${describeParties(state, entry)} on ${entry.date}`;
+  return `${TYPE_LABELS[kindOf(state, entry)]} of ${shares} ${describeParties(state, entry)} on ${formatDate(entry.date, marks)}`;
 }
 
 /** The notice on Register and New Distribution, given what `entriesAfter` found for today. */
 export function describeFutureEntries(entries: Ledger, marks: Marks): string | undefined {
   if (entries.length === 0) return undefined;
-  const [first, last] = [entries[0].date, entries[entries.length - 1].date];
+  const [first, last] = [entries[0], entries[entries.length - 1]].map(({ date }) => formatDate(date, marks));
   const when = first === last ? `on ${first}` : `from ${first} to ${last}`;
   const [are, them] = entries.length === 1 ? ['is', 'it'] : ['are', 'them'];
   return `${countOf(entries.length, 'transaction', marks)} ${are} dated after today, ${when}. Register counts ${them}, but a dividend recorded today does not.`;
@@ -65,7 +64,7 @@ export function describePriceTotals(
   return lines.concat(unpriced > 0 ? `${countOf(unpriced, type, marks)} with no price` : []).join('\n');
 }
 
-export const EQUAL_ENTRY = 'An equal transaction is already recorded.';
+export const EQUAL_ENTRY = 'The same transaction is already in the ledger.';
 
 /** An entry's total price, and each party's percentage without it and with it, given the position on its date. */
 export function describeEffect(
@@ -95,6 +94,11 @@ export function describeEffect(
     return before && after && `${holderLabel(state, id)} ${before} → ${after}`;
   });
   const total = price && `Total ${formatMoney(valueOfShares(quantity, price), priceCurrency, marks)}`;
-  const when = position === state.position ? '' : ` on ${date}`;
-  return [total, stakes.every(Boolean) && stakes.join(' · ') + when].filter(Boolean).join(' · ') || undefined;
+  const when = position === state.position ? '' : ` on ${formatDate(date, marks)}`;
+  return [total, stakes.every(Boolean) && stakes.join(', ') + when].filter(Boolean).join('\n') || undefined;
 }
+
+export const describePrice = (
+  { pricePerShare, priceCurrency = '' }: Unplaced,
+  marks: Marks,
+): string | undefined => pricePerShare && `at ${formatMoney(pricePerShare, priceCurrency, marks)}`;

@@ -1,14 +1,15 @@
 // Every field of a shareholder, and how the forms, the log, a merge and the search treat it.
-import type { FieldsReading, Readers, Reading } from '../input/reading';
+import { accept, type FieldsReading, type Readers, type Reading } from '../input/reading';
 import { readEmail, readNotes, readOptional, readRequired } from '../input/textFields';
 import { LIMITS } from '../limits';
-import type { LoggedHolder, Shareholder } from '../records/holders';
+import type { HolderIdentity, LoggedHolder, Shareholder } from '../records/holders';
 import type { SearchedAs } from '../search/matcher';
-import { readFormerNames } from './formerNames';
+import { readFormerNames, readFormerNumbers } from './formerNames';
 
 type HolderField<Name extends keyof Shareholder> = {
   /** Checks what the user entered. It is null where the app sets the field. */
-  read: ((entered: Shareholder[Name], holder: { name: string }) => Reading<Shareholder[Name]>) | null;
+  read:
+    ((entered: Shareholder[Name], holder: Omit<HolderIdentity, 'id'>) => Reading<Shareholder[Name]>) | null;
   /** Its name in the log, or null to leave it out. Without `show`, the value is the user's own text. */
   label: string | null;
   show?(holder: LoggedHolder): string;
@@ -53,9 +54,9 @@ const FIELDS = {
     search: 'names',
   },
   formerNumbers: {
-    read: null,
-    // The change of number, or the merge, is logged itself.
-    label: null,
+    read: (numbers, { registrationNumber }) =>
+      numbers ? readFormerNumbers(numbers, registrationNumber) : accept(undefined),
+    label: 'Former numbers',
     merge: (kept = [], added = [], { registrationNumber }) => [...kept, ...added, registrationNumber],
     search: 'codes',
   },

@@ -1,8 +1,8 @@
+import { LIMITS } from '../limits';
 import { currencyDecimals, findCurrency } from '../money/currencies';
 import { decimalPlaces, fromUnits, toUnits } from '../money/decimal';
-import { readFigure, THOUSAND_SHAPE, type Figure } from './figure';
-import { LIMITS } from '../limits';
 import { formatCount, formatDecimal, formatMoney, type Marks } from '../money/numberFormat';
+import { readFigure, THOUSAND_SHAPE, type Figure } from './figure';
 import { accept, reject, rejectAtOnce, type Misreading, type Reading } from './reading';
 
 function withinDecimalLimit(decimal: string): Reading<string> {
@@ -113,9 +113,12 @@ export function typeableAmount(decimal: string, currency: string, marks: Marks):
   return shown.length <= LIMITS.typedNumberLength ? shown : decimal.replace('.', marks.decimal);
 }
 
-/** Whether showing a figure as it was understood tells the user anything that their own typing does not. */
+/** Whether typing could be misread: it is neither bare digits nor as the phone writes it, or is shaped like 1.000. */
 export function isWorthEchoing(typed: string, decimal: string, marks: Marks, currency?: string): boolean {
   const text = typed.trim();
   const decimals = text.split(marks.decimal)[1]?.length;
-  return text !== formatDecimal(decimal, marks, decimals) || (!!currency && THOUSAND_SHAPE.test(text));
+  const isPlain = [marks, { ...marks, group: '' }].some(
+    (each) => text === formatDecimal(decimal, each, decimals),
+  );
+  return !isPlain || (!!currency && THOUSAND_SHAPE.test(text));
 }

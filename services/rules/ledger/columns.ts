@@ -1,7 +1,6 @@
-// A ledger's figures as columns of numbers, which replay several times as fast as its records do.
-// They stay in this folder. Everywhere else a ledger is its entries and nothing more.
-import { spliced } from '../ordering';
-import type { Ledger } from '../records';
+// A ledger's figures as columns of numbers. On Hermes, with 100,000 entries, they take a save from 177 ms to 47,
+// and a past date from 128 to 25. They stay in this folder: everywhere else a ledger is its entries and no more.
+import type { Ledger } from '../records/ledger';
 import { flawOf, partiesOf } from './entry';
 
 export const ISSUE = 1;
@@ -65,7 +64,7 @@ export function entriesNaming(ledger: Ledger, shareholderId: string): Ledger {
 export function splicedLedger(ledger: Ledger, start: number, count: number, added: Ledger = []): Ledger {
   const old = columnsOf(ledger);
   const patch = toColumns(added, old.accounts);
-  const next = spliced(ledger, start, count, added);
+  const next = ledger.slice(0, start).concat(added, ledger.slice(start + count));
   const columns = blankColumns(next.length, patch.accounts);
   for (const name of ['types', 'quantities', 'fromAccounts', 'toAccounts'] as const) {
     columns[name].set(old[name].subarray(0, start));

@@ -1,9 +1,9 @@
 // Where an entry goes among the others of its date.
-import { compareText, countWhile, inOrder, insertInOrder } from '../ordering';
-import type { Ledger, ShareTransaction } from '../records';
+import { compareText, countWhile, inOrder } from '../ordering';
+import type { Ledger, ShareTransaction } from '../records/ledger';
 import { splicedLedger } from './columns';
 import { changeFor } from './entry';
-import { byLedgerOrder, countBefore, countThrough, countUntil } from './order';
+import { countBefore, countThrough, countUntil } from './order';
 import { replay, type Replay } from './replay';
 
 export type Unplaced = Omit<ShareTransaction, 'seq'>;
@@ -74,16 +74,6 @@ export function placedNearestValid(
     ],
   );
   return pullOn(nearest) > 0 && pull < 0 ? first : nearest;
-}
-
-/** Puts entries back at their own seqs, each before one that has taken its seq since. */
-export function placedBySeq(ledger: Ledger, entries: Ledger): Ledger {
-  const placed = insertInOrder(inOrder(entries, byLedgerOrder), ledger, byLedgerOrder);
-  placed.forEach((entry, index) => {
-    const least = seqAfter(placed[index - 1], entry.date);
-    if (entry.seq < least) placed[index] = { ...entry, seq: least };
-  });
-  return placed;
 }
 
 export function canMove(ledger: Ledger, index: number, direction: Direction): boolean {

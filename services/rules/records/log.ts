@@ -23,7 +23,7 @@ export type Alteration = Readonly<{
         /** The entry that it changed places with. */
         passedId?: string;
       }
-    /** With a `gapId`, the entry was set aside until that gap in the ledger is filled. */
+    /** Format 3 gave a `gapId` to an entry that it set aside after a loss. */
     | { kind: 'entry-deleted'; before: ShareTransaction; gapId?: string }
     | { kind: 'entry-restored'; after: ShareTransaction }
     | { kind: 'holder-edited'; before: LoggedHolder; after: LoggedHolder }

@@ -10,15 +10,15 @@ type Folded = Readonly<{
   /** The names alone, and the other texts alone. */
   nameWords: string;
   otherWords: string;
-  /** The forms in which a query is exactly one of the codes, by code, or one of the names. */
-  codes: readonly (readonly string[])[];
+  /** The forms in which a query is exactly one of the codes, or one of the names. */
+  codes: readonly string[];
   names: readonly string[];
 }>;
 
 /** What a record is found by. Folding takes time, so keep the terms of records that are searched again. */
 export type SearchTerms = readonly Folded[];
 
-/** The first of the `codes` is the present one. The `others` match only from the start of a word. */
+/** The `others` match only from the start of a word. */
 export type SearchedAs = 'codes' | 'names' | 'others';
 
 type Fields = readonly (string | undefined)[];
@@ -28,14 +28,13 @@ const ITEMS_PER_STEP = 100;
 // Thai, Lao, Burmese, Khmer, Japanese and Chinese do not mark where a word starts.
 const UNSPACED_SCRIPT = /^[\u0e00-\u0eff\u1000-\u109f\u1780-\u17ff\u3040-\u9fff\ud840-\ud8bf]/;
 
-// The ranks, best first. Those of a code are its forms in `codeForms`, and a former code's follow them.
-const FORMER_CODE = 4;
-const SAME_NAME = 8;
-const CODE_AMONG_WORDS = 9;
-const START_OF_NAME = 10;
-const WITHIN_NAME_OR_CODE = 11;
-const IN_OTHER_TEXT = 12;
-const NO_MATCH = 13;
+// The four ranks, best first. An email, an address or a note comes after the rest.
+const SAME_CODE = 0;
+const SAME_NAME = 1;
+const START_OF_NAME = 2;
+const THE_REST = 3;
+const IN_OTHER_TEXT = 4;
+const NO_MATCH = 5;
 
 function foldAll(fields: Fields = []): string[] {
   const folded: string[] = [];
@@ -45,18 +44,11 @@ function foldAll(fields: Fields = []): string[] {
 
 const inFixedOrder = (words: string): string => words.split(' ').sort().join(' ');
 
-const byValue = (words: string): string => words.replace(/(^|\D)0+(?=\d)/g, '$1');
+/** A code with its digits by value, and breaks only between digits: `rn 007` gives `rn7`. */
+const byValue = (words: string): string =>
+  words.replace(/(^|\D)0+(?=\d)/g, '$1').replace(/(\D) | (?=\D)/g, '$1');
 
-/** As it is, without punctuation, with its digits by value, and as those digits alone. */
-function codeForms(words: string): string[] {
-  const valued = byValue(words);
-  return [
-    words,
-    runTogether(words),
-    valued.replace(/(\D) | (?=\D)/g, '$1'),
-    valued.replace(/\D+/g, ' ').trim(),
-  ];
-}
+const digitsOf = (code: string): string => code.replace(/\D+/g, ' ').trim();
 
 export function searchTerms(record: Partial<Record<SearchedAs, Fields>>): SearchTerms {
   const [codes, names, others] = [record.codes, record.names, record.others].map(foldAll);
@@ -67,7 +59,7 @@ export function searchTerms(record: Partial<Record<SearchedAs, Fields>>): Search
       letters: runTogether(words),
       nameWords: names.join('\n'),
       otherWords: others.join('\n'),
-      codes: codes.map(codeForms),
+      codes: codes.map(byValue).flatMap((code) => [code, digitsOf(code)]),
       names: names.map(inFixedOrder).concat(names.map(runTogether)),
     },
   ];
@@ -96,7 +88,7 @@ function wordFor(spelling: string): Word {
   return { letters, anywhere, fromStart: UNSPACED_SCRIPT.test(letters) ? anywhere : new RegExp(fromStart) };
 }
 
-// Plain loops: these two run for every record at every keystroke.
+// Plain loops: this runs for every record at every keystroke.
 function rankOfWord(terms: SearchTerms, spellings: readonly Word[]): number {
   let rank = NO_MATCH;
   for (let s = 0; s < spellings.length; s++) {
@@ -105,7 +97,7 @@ function rankOfWord(terms: SearchTerms, spellings: readonly Word[]): number {
       const part = terms[t];
       if (part.letters.includes(letters) && anywhere.test(part.words)) {
         if (fromStart.test(part.nameWords)) return START_OF_NAME;
-        rank = WITHIN_NAME_OR_CODE;
+        rank = THE_REST;
       } else if (rank === NO_MATCH && part.otherWords && fromStart.test(part.otherWords)) {
         rank = IN_OTHER_TEXT;
       }
@@ -114,43 +106,25 @@ function rankOfWord(terms: SearchTerms, spellings: readonly Word[]): number {
   return rank;
 }
 
-function rankOfCode(terms: SearchTerms, sought: readonly (readonly string[])[]): number {
-  let rank = NO_MATCH;
-  for (let t = 0; t < terms.length; t++) {
-    const { codes } = terms[t];
-    for (let c = 0; c < codes.length; c++) {
-      for (let s = 0; s < sought.length; s++) {
-        for (let form = 0; form < sought[s].length; form++) {
-          if (codes[c][form] === sought[s][form]) rank = Math.min(rank, form + (c === 0 ? 0 : FORMER_CODE));
-        }
-      }
-    }
-  }
-  return rank;
-}
-
-function rankingFor(query: string): (terms: SearchTerms) => number {
+function rankingFor(typed: string): (terms: SearchTerms) => number {
+  // A number is displayed as "No. 007", and beside a name as "Ann Lee · No. 007".
+  const query = typed.replace(/(^\s*no\.?|\bno\.)\s*(?=\d)/i, '');
   const words = splitQuery(query);
   const sought = [...new Set(words)].map((word) => spellingsOf(word).map(wordFor));
   const whole = spellingsOf(wordsOf(query));
-  // A number is displayed as "No. 007". Its digits alone count only where nothing else was typed.
-  const asCode = [...new Set([...whole, whole[0].replace(/^no ?(?=\d)/, '')])].map((each) => [
-    ...codeForms(each).slice(0, 3),
-    byValue(each),
-  ]);
-  const bracketed = /\(([^(]+)\)?\s*$/.exec(query)?.[1];
-  const amongWords = foldAll([...words, bracketed]).map((each) => codeForms(each).slice(0, 2));
+  const asCode = new Set(foldAll([typed, query]).map(byValue));
+  const wordsAsCodes = new Set(foldAll(words).map(byValue));
   const asName = new Set([...whole.map(inFixedOrder), ...whole.map(runTogether)]);
+  const has = (terms: SearchTerms, kind: 'codes' | 'names', forms: Set<string>): boolean =>
+    terms.some((part) => part[kind].some((form) => forms.has(form)));
 
   return (terms) => {
-    const asWhole = rankOfCode(terms, asCode);
-    if (asWhole < NO_MATCH) return asWhole;
+    if (has(terms, 'codes', asCode)) return SAME_CODE;
     let rank = START_OF_NAME;
     for (let w = 0; w < sought.length && rank < NO_MATCH; w++)
       rank = Math.max(rank, rankOfWord(terms, sought[w]));
     if (rank === NO_MATCH) return rank;
-    if (terms.some(({ names }) => names.some((name) => asName.has(name)))) return SAME_NAME;
-    return rankOfCode(terms, amongWords) < NO_MATCH ? CODE_AMONG_WORDS : rank;
+    return has(terms, 'names', asName) || has(terms, 'codes', wordsAsCodes) ? SAME_NAME : rank;
   };
 }
 
@@ -166,7 +140,16 @@ export function matcherFor(query: string): (terms: SearchTerms) => boolean {
   return (terms) => rankOf(terms) < NO_MATCH;
 }
 
-/** The items that match, best first, and among them those whose code the query most exactly is. */
+/** Tells whether the user's own text has any word of a query. */
+export function anyWordOf(query: string): (text: string) => boolean {
+  const matchers = trimmedQuery(query).split(/\s+/).filter(Boolean).map(matcherFor);
+  return (text) => {
+    const terms = searchTerms({ others: [text] });
+    return matchers.some((matches) => matches(terms));
+  };
+}
+
+/** The items that match, best first, and among them those whose code the query is. */
 export function* ranking<Item>(
   items: readonly Item[],
   query: string,
@@ -182,7 +165,7 @@ export function* ranking<Item>(
   }
   return {
     found: byRank.reduce((found, next) => found.concat(next)),
-    byCode: byRank.slice(0, SAME_NAME).find(({ length }) => length > 0) ?? [],
+    byCode: byRank[SAME_CODE],
   };
 }
 

@@ -2,8 +2,8 @@
 import type { Month } from 'date-fns';
 import { enUS } from 'date-fns/locale/en-US';
 
-/** A date is in the period if it starts with one of the `prefixes`. There are several where day and month can swap. */
-export type SoughtPeriod = Readonly<{ text: string; prefixes: readonly string[] }>;
+/** `dates` matches the YYYY-MM-DD dates in it: those of both readings, where day and month can swap. */
+export type SoughtPeriod = Readonly<{ text: string; dates: RegExp }>;
 
 const MONTHS = Array.from({ length: 12 }, (_, index) =>
   enUS.localize.month(index as Month, { width: 'wide' }).toLowerCase(),
@@ -26,24 +26,36 @@ const PATTERNS = [
   [NUMBER + MARK + YEAR, 'my'],
   [MONTH + GAP + YEAR, 'my'],
   [YEAR + GAP + MONTH, 'ym'],
+  [DAY + GAP + MONTH, 'dm'],
+  [MONTH + GAP + DAY, 'md'],
   [YEAR, 'y'],
 ].map(([source, ...orders]) => ({ pattern: new RegExp(`(?:^|\\s)${source}(?=[,;]?(?:\\s|$))`), orders }));
 
-function prefixesOf(parts: readonly string[], order: string): string[] {
-  const [year, monthText, day] = [...'ymd'].map((part): string | undefined => parts[order.indexOf(part)]);
+function datePattern(parts: readonly string[], order: string): string[] {
+  const [year = '....', monthText, day] = [...'ymd'].map(
+    (part): string | undefined => parts[order.indexOf(part)],
+  );
   const month =
     monthText && (Number(monthText) || MONTHS.findIndex((name) => name.startsWith(monthText)) + 1);
   if (month === 0 || Number(month) > 12) return [];
   const rest = [month, day].flatMap((part) => (part ? String(part).padStart(2, '0') : []));
-  return (year!.length === 2 ? [`20${year}`, `19${year}`] : [year]).map((full) => [full, ...rest].join('-'));
+  return [[year.length === 2 ? `(19|20)${year}` : year, ...rest].join('-')];
 }
+
+const startingWith = (patterns: readonly string[]): RegExp => new RegExp(`^(${patterns.join('|')})`);
 
 /** The query must be as `comparable` gives it. */
 export function periodIn(query: string): SoughtPeriod | undefined {
   for (const { pattern, orders } of PATTERNS) {
     const [text, ...parts] = pattern.exec(query) ?? [];
-    const prefixes = text ? orders.flatMap((order) => prefixesOf(parts, order)) : [];
-    if (prefixes.length > 0) return { text: text!, prefixes };
+    const patterns = text ? orders.flatMap((order) => datePattern(parts, order)) : [];
+    if (patterns.length > 0) return { text: text!, dates: startingWith(patterns) };
   }
   return undefined;
+}
+
+/** That month of every year, where a word is a month's name, in full or as dates show it. */
+export function monthNamed(word: string): RegExp | undefined {
+  const isMonth = MONTHS.some((name) => word === name || word === name.slice(0, 3)) || word === 'sept';
+  return isMonth ? startingWith(datePattern([word], 'm')) : undefined;
 }

@@ -1,0 +1,71 @@
+import type { ReactElement } from 'react';
+
+import { MoreMenu } from '@/components/base/Menu';
+import { askTo } from '@/contexts/ConfirmContext';
+import { useRegister, useRegisterState } from '@/contexts/RegisterContext';
+import { showSuccess } from '@/contexts/Toast';
+import type { Commands } from '@/hooks/base/useCommands';
+import { useFigures } from '@/hooks/base/useFigures';
+import { useBatchRemoval } from '@/hooks/batches/useBatchRemoval';
+import type { ScreenProps } from '@/navigation/routes';
+import {
+  deleteShareholder,
+  describeHolderDeletion,
+  holderById,
+  nameAndNumber,
+  obstacleToDeleting,
+  setArchived,
+} from '@/services/register';
+import type { Shareholder } from '@/services/rules';
+
+type Props = {
+  holder: Shareholder;
+  run: Commands['run'];
+  navigation: ScreenProps<'ShareholderDetail'>['navigation'];
+};
+
+export function HolderMenu({ holder, run, navigation }: Props): ReactElement {
+  const { id, archived } = holder;
+  const register = useRegister();
+  const state = useRegisterState();
+  const { marks } = useFigures();
+  const removeBatch = useBatchRemoval(
+    holder.batchId,
+    run,
+    ({ shareholders }) => holderById(shareholders, id) ?? navigation.goBack(),
+  );
+  const say = (what: string): void => showSuccess(`${what}: ${nameAndNumber(holder)}`);
+
+  const archive = (): Promise<void> =>
+    run(() => setArchived(id, !archived), { onDone: () => say(archived ? 'Unarchived' : 'Archived') });
+
+  async function remove(): Promise<void> {
+    const hasDamagedData = await register.hasSetAside().catch(() => true);
+    await run(() => deleteShareholder(id), {
+      ask: askTo('Delete', 'this shareholder', describeHolderDeletion(state, holder, marks, hasDamagedData)),
+      onDone() {
+        say('Deleted');
+        navigation.goBack();
+      },
+    });
+  }
+
+  return (
+    <MoreMenu
+      items={[
+        { label: 'Corrections', onPress: () => navigation.push('Corrections', { recordId: id }) },
+        state.shareholders.length > 1 && {
+          label: 'Merge into another',
+          onPress: () => navigation.navigate('MergeHolder', { id }),
+        },
+        { label: archived ? 'Unarchive' : 'Archive', onPress: archive },
+        !obstacleToDeleting(state, holder) && {
+          label: 'Delete shareholder',
+          dangerous: true,
+          onPress: remove,
+        },
+        removeBatch && { label: 'Remove the whole batch', dangerous: true, onPress: removeBatch },
+      ]}
+    />
+  );
+}

@@ -1,0 +1,34 @@
+import { useMemo } from 'react';
+
+import { askTo } from '@/contexts/ConfirmContext';
+import { useRegisterState } from '@/contexts/RegisterContext';
+import { showSuccess } from '@/contexts/Toast';
+import type { Commands } from '@/hooks/base/useCommands';
+import { useNotation } from '@/hooks/base/useNotation';
+import {
+  describeBatchRemoval,
+  hasAnythingToRemove,
+  removeBatch,
+  type RegisterState,
+} from '@/services/register';
+
+/** The way to remove the batch that a record came in, if it did. `run` is the screen's own, so that a refusal shows there. */
+export function useBatchRemoval(
+  batchId: string | undefined,
+  run: Commands['run'],
+  onRemoved: (state: RegisterState) => void,
+): (() => Promise<void>) | undefined {
+  const state = useRegisterState();
+  const notation = useNotation();
+  const isOffered = useMemo(() => !!batchId && hasAnythingToRemove(state, batchId), [state, batchId]);
+  if (!batchId || !isOffered) return undefined;
+
+  return () =>
+    run(() => removeBatch(batchId), {
+      ask: askTo('Remove', 'this batch', describeBatchRemoval(state, batchId, notation)),
+      onDone(change) {
+        showSuccess('Batch removed');
+        onRemoved(change.state);
+      },
+    });
+}
