@@ -2,12 +2,19 @@
 import type { Environment } from '../../base/environment';
 import type { RegisterState } from '../../base/state';
 import { upgradeBatches } from './batches';
+import { upgradeCapital } from './capital';
 import { upgradeGaps } from './gaps';
 import { upgradeFormerNumbers, upgradeLog } from './log';
 
 type Step = (state: RegisterState, environment: Environment) => RegisterState;
 
-const STEPS: readonly Step[] = [upgradeLog, upgradeFormerNumbers, upgradeBatches, upgradeGaps];
+const STEPS: readonly Step[] = [
+  upgradeLog,
+  upgradeFormerNumbers,
+  upgradeBatches,
+  upgradeGaps,
+  upgradeCapital,
+];
 
 export const upgraded: Step = (stored, environment) =>
   STEPS.reduce((state, step) => step(state, environment), stored);
