@@ -146,7 +146,7 @@ export function useCapitalForm({ navigation, route }: ScreenProps<'CapitalSettin
     });
   }
 
-  const firstDay = opened === 'earlier' ? '' : (change?.date ?? start.from!);
+  const firstDay = opened === 'earlier' ? '' : (change?.date ?? periods[index]?.from);
   const notice =
     result && (describeNewOverissue(state, result, marks) ?? describePeriodOn(result, firstDay, marks));
   return {

@@ -25,7 +25,7 @@ export function describeCapitalDays(from: string, next: string | undefined, mark
   if (!next) return from ? `From ${formatDate(from, marks)}` : 'From the start';
   if (!from) return `Before ${formatDate(next, marks)}`;
   const last = new Date(Date.parse(next) - DAY).toISOString().slice(0, 10);
-  return `${formatDate(from, marks)} to ${formatDate(last, marks)}`;
+  return [...new Set([from, last])].map((date) => formatDate(date, marks)).join(' to ');
 }
 
 /** The days and figures of the period that a date lies in. */

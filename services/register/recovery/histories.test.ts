@@ -12,13 +12,12 @@ import {
 import { sampleEnvironment } from '@/tests/openSample';
 import { slowReplay } from '@/tests/oracle';
 import { commandFor, steps } from '@/tests/randomCommands';
-import { goOnAndReopen, idsOf, open, salvage } from '@/tests/salvaging';
+import { afterLossAndSave, allEntriesOf, idsOf, open, recover } from '@/tests/recovering';
 import { company, issue, times } from '@/tests/samples';
 
 import { recordsOf } from '..';
 
 const textsOf = (records) => records.map((record) => JSON.stringify(record));
-const holdingsOf = ({ position }) => Object.fromEntries([...position.balances].filter(([, held]) => held));
 
 /** A phone on which a company of this many members has run these steps. */
 async function livedIn(members, run) {
@@ -32,7 +31,8 @@ async function livedIn(members, run) {
 }
 
 /** Nothing is altered or made up, nothing outside the lost value is gone, and each loss is told. */
-function expectSurvivors({ found, placeholders, losses }, original, key, lostValue) {
+function expectSurvivors({ state, placeholders, losses }, original, key, lostValue) {
+  const found = { ...state, transactions: allEntriesOf(state), waiting: [] };
   for (const name of COLLECTIONS) {
     const all = new Set(textsOf(recordsOf(original, name)));
     const kept = new Set(textsOf(recordsOf(found, name).filter((each) => !placeholders.includes(each))));
@@ -46,8 +46,8 @@ function expectSurvivors({ found, placeholders, losses }, original, key, lostVal
     expect(mergedIds).toEqual(original.shareholders.find((holder) => holder.id === id).mergedIds);
 }
 
-test('after any history, losing any value and its spare leaves the rest to read and to go on from', async () => {
-  const seen = { parts: 0, mergedPlaceholders: 0, setAside: 0 };
+test('after any history, losing any value and its spare leaves the rest to read and to continue with', async () => {
+  const seen = { parts: 0, mergedPlaceholders: 0, waiting: 0 };
   const sizes = fc.oneof(fc.integer({ min: 3, max: 8 }), fc.integer({ min: 330, max: 450 }));
   const damages = fc.constantFrom(...Object.keys(VALUE_DAMAGE));
   const property = fc.asyncProperty(sizes, steps, damages, async (members, run, how) => {
@@ -62,17 +62,15 @@ test('after any history, losing any value and its spare leaves the rest to read 
         continue;
       }
 
-      const salvaged = await salvage(repositoryOn(storage), environment);
-      expectSurvivors(salvaged, original, key, whole.disk.get(key));
-      if (salvaged.isCapTableRight) expect(holdingsOf(salvaged.found)).toEqual(holdingsOf(original));
+      const recovery = await recover(repositoryOn(storage), environment);
+      expectSurvivors(recovery, original, key, whole.disk.get(key));
+      const { transactions } = recovery.state;
+      expect(transactions).toEqual(original.transactions.slice(0, transactions.length));
       expect([storage.writes, storage.disk]).toEqual([0, before]);
 
-      const { state, newHolderId } = await goOnAndReopen(salvaged, storage, original.capital, environment);
-      const { found } = salvaged;
-      const setAside = state.corrections
-        .slice(found.corrections.length)
-        .flatMap((item) => (item.kind === 'entry-deleted' ? item.before : []));
-      expect(idsOf([...state.transactions, ...setAside])).toEqual(idsOf(found.transactions));
+      const { state, newHolderId } = await afterLossAndSave(storage, original.capital, environment);
+      const found = recovery.state;
+      expect(idsOf(allEntriesOf(state))).toEqual(idsOf(allEntriesOf(found)));
       expect(idsOf(state.shareholders)).toEqual(idsOf([...found.shareholders, { id: newHolderId }]));
       expect(textsOf(state.distributions)).toEqual(textsOf(found.distributions));
       expect(state.corrections.slice(0, found.corrections.length)).toEqual(found.corrections);
@@ -80,8 +78,8 @@ test('after any history, losing any value and its spare leaves the rest to read 
       expect([...state.position.balances].filter(([id, held]) => held !== balance(id))).toEqual([]);
 
       seen.parts += key.includes('/part/');
-      seen.mergedPlaceholders += salvaged.placeholders.some(({ mergedIds }) => mergedIds);
-      seen.setAside += setAside.length;
+      seen.mergedPlaceholders += recovery.placeholders.some(({ mergedIds }) => mergedIds);
+      seen.waiting += state.waiting.length;
     }
   });
   await fc.assert(property, { seed: 12, numRuns: 10, endOnFailure: true });
