@@ -20,3 +20,11 @@ export async function opensWithout(user, name, failure = name) {
   await user.sees(`The ${failure} could not be read`);
   await user.taps('Open what can be read');
 }
+
+export async function continues(user) {
+  await user.taps('Continue with what is left');
+  await user.taps('Continue');
+}
+
+/** The banner is named by its own words, so that a screen reader hears the warning. */
+export const LEDGER_WARNING = /^Transactions were lost, so holdings may be wrong\./;

@@ -1,12 +1,12 @@
 import { useMemo, useState, type ReactElement } from 'react';
 
-import { AppText } from '@/components/base/AppText';
 import { Button, TextButton } from '@/components/base/Button';
+import { Chooser } from '@/components/base/Chooser';
 import { EmptyState } from '@/components/base/EmptyState';
+import { Heading } from '@/components/base/Heading';
 import { Page } from '@/components/base/Page';
 import { RecordList } from '@/components/base/RecordList';
 import { Row } from '@/components/base/Row';
-import { Segments } from '@/components/base/Segments';
 import { MissingRecords } from '@/components/recovery/MissingRecords';
 import { useConfirm } from '@/contexts/ConfirmContext';
 import { useTapGuard } from '@/contexts/TapGuard';
@@ -21,9 +21,10 @@ import {
 } from '@/services/register';
 
 const LISTS = [
-  { value: 'shareholders', label: 'Holders' },
-  { value: 'transactions', label: 'Ledger' },
+  { value: 'shareholders', label: 'Shareholders' },
+  { value: 'transactions', label: 'Transactions' },
   { value: 'distributions', label: 'Dividends' },
+  { value: 'capital', label: 'Capital' },
   { value: 'corrections', label: 'Corrections' },
 ] as const;
 
@@ -68,8 +69,9 @@ export function RecoveryScreen({ recovery, onReopen }: Props): ReactElement {
               title="What is missing"
               lines={missing.length > 0 ? missing : ['Nothing, but the register needs repair']}
             />
-            <AppText muted>What survived is below. Nothing has been changed.</AppText>
-            <Segments label="What survived" options={LISTS} value={list} onChange={setList} />
+            <Heading text="What survived">
+              <Chooser label="Show" options={LISTS} value={list} onChange={setList} />
+            </Heading>
           </>
         }
         empty={<EmptyState icon="file-tray-outline" title="None found" />}

@@ -3,19 +3,21 @@ import {
   formatDate,
   formatMinor,
   formatMoney,
+  periodsOf,
   type Distribution,
   type Marks,
   type ShareTransaction,
 } from '@/services/rules';
 
-import type { RegisterState } from '../base/state';
+import { recordsOf, type RegisterState } from '../base/state';
 import { countOf, type Notation } from '../base/wording';
+import { describePeriodOn } from '../capital/wording';
 import { describeCorrection } from '../corrections/words';
 import { payeeOf } from '../dividends/payouts';
 import { nameAndNumber } from '../holders/wording';
 import { describeEntry } from '../ledger/wording';
 
-export type SurvivorList = 'shareholders' | 'transactions' | 'distributions' | 'corrections';
+export type SurvivorList = 'shareholders' | 'transactions' | 'distributions' | 'capital' | 'corrections';
 
 /** A row is worded only when it comes into view. */
 export type Survivor = Readonly<{
@@ -68,6 +70,11 @@ export function listSurvivors(state: RegisterState, list: SurvivorList, notation
       }));
     case 'distributions':
       return [...state.distributions].reverse().flatMap((distribution) => dividendRows(distribution, marks));
+    case 'capital':
+      return survivorsOf(recordsOf(state, 'capital'), (capital) => ({
+        title: capital.companyName ?? 'The company',
+        lines: periodsOf(capital).map(({ from }) => describePeriodOn(capital, from, marks)),
+      }));
     case 'corrections':
       return survivorsOf([...state.corrections].reverse(), (item) => {
         const { title, subject, lines } = describeCorrection(item, state, notation);
