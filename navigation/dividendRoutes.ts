@@ -1,13 +1,13 @@
-import type { Declaration } from '@/services/register';
-import type { Derivation, PayoutLine } from '@/services/rules';
+import type { SettlementKind } from '@/services/rules';
 
 export type DividendRoutes = {
   NewDistribution: undefined;
-  PreviewedPayout: { line: PayoutLine; terms: Declaration; derivation: Derivation };
+  PreviewedPayout: { payee: string; working: readonly string[] };
   DistributionForm: { id: string };
-  /** `shareholderId` is as the line has it, which may be from before a merge. */
-  Payout: { distributionId: string; shareholderId: string };
-  /** Without a holder, all differences. `returned`: the amount, in minor units, of a payment that came back. */
-  Settle: { distributionId: string; shareholderId?: string; returned?: number };
-  Owed: undefined;
+  DeclareAgain: { id: string };
+  /** `among`: the holders that the list showed, in its order, for going on to the next. */
+  Payout: { distributionId: string; shareholderId: string; among?: readonly string[] };
+  AccountItem: { distributionId: string; shareholderId: string };
+  /** Without `holderIds`, it is for everyone. */
+  SettleAll: { distributionId: string; kind: SettlementKind; holderIds?: readonly string[] };
 };

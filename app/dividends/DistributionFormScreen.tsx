@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { AppText } from '@/components/base/AppText';
+import { Heading } from '@/components/base/Heading';
+import { Segments } from '@/components/base/Segments';
 import { Surface } from '@/components/base/Surface';
 import { DateField } from '@/components/form/DateField';
 import { FormPage } from '@/components/form/FormPage';
@@ -11,6 +12,7 @@ import { useFigures } from '@/hooks/base/useFigures';
 import { useRecordForm } from '@/hooks/form/useRecordForm';
 import type { ScreenProps } from '@/navigation/routes';
 import {
+  canEditBasis,
   distributionById,
   distributionReaders,
   editDistribution,
@@ -19,24 +21,31 @@ import {
 } from '@/services/register';
 import { typeableAmount } from '@/services/rules';
 
+const BASES = [
+  { value: 'pool', label: 'A pool' },
+  { value: 'rate', label: 'A rate' },
+];
+
 /** Corrects what can be corrected on a saved distribution. */
 export function DistributionFormScreen({ navigation, route }: ScreenProps<'DistributionForm'>): ReactElement {
   const state = useRegisterState();
-  const { marks } = useFigures();
+  const { marks, date } = useFigures();
   const saved = distributionById(state, route.params.id)!;
-  const { id, recordDate, paymentDate = '', note = '', rate, currency } = saved;
+  const { id, recordDate, paymentDate = '', note = '', basis, currency } = saved;
   const form = useRecordForm<DistributionEdit>(
-    { paymentDate, note, rate: rate ? typeableAmount(rate, currency, marks) : '' },
-    distributionReaders(state, saved, marks),
+    {
+      paymentDate,
+      note,
+      kind: basis.kind,
+      rate: basis.rate ? typeableAmount(basis.rate, currency, marks) : '',
+    },
+    distributionReaders(saved, marks),
     { takesReason: true },
   );
 
   function onDone(change: Change): void {
-    showSuccess(
-      change.state.distributions === state.distributions
-        ? NOTHING_CHANGED
-        : `Saved: the dividend of ${recordDate}`,
-    );
+    const isSame = change.state.distributions === state.distributions;
+    showSuccess(isSame ? NOTHING_CHANGED : `Saved: the dividend of ${date(recordDate)}`);
     form.leave(navigation.goBack);
   }
 
@@ -47,19 +56,33 @@ export function DistributionFormScreen({ navigation, route }: ScreenProps<'Distr
       onSave={() => form.submit((edit) => editDistribution(id, edit), { onDone })}
       {...form.status}
     >
-      <AppText muted>{`The record date, ${recordDate}, and the lines stay as they were saved.`}</AppText>
+      <Heading text={`Record date ${date(recordDate)}`} />
+      {canEditBasis(saved) && (
+        <Segments
+          label="Declared as"
+          showsLabel
+          options={BASES}
+          value={form.texts.kind}
+          onChange={(kind) => form.set('kind', kind)}
+        />
+      )}
       <Surface>
-        <DateField label="Payment date" optional allowsFuture field={form.field('paymentDate')} />
-        <TextField label="Note" optional kind="phrase" field={form.field('note')} />
-        {!saved.declaredAs && (
+        {canEditBasis(saved) && form.texts.kind === 'rate' && (
           <TextField
             label="Rate per share"
-            optional
             kind="amount"
-            hint="Only if it was declared as one. It decides what is owed after a correction."
+            hint={`In ${currency}`}
             field={form.field('rate')}
           />
         )}
+        <DateField
+          label="Payment date"
+          optional
+          allowsFuture
+          hint="When it falls due. This marks nothing paid."
+          field={form.field('paymentDate')}
+        />
+        <TextField label="Note" optional kind="phrase" field={form.field('note')} />
       </Surface>
     </FormPage>
   );

@@ -1,25 +1,27 @@
 import { useMemo, useState, type ReactElement } from 'react';
 
-import { Button, IconButton } from '@/components/base/Button';
-import { Notice } from '@/components/base/Notice';
+import { Button } from '@/components/base/Button';
+import { Card } from '@/components/base/Card';
 import { Page } from '@/components/base/Page';
 import { RecordList } from '@/components/base/RecordList';
 import { SearchBox } from '@/components/base/SearchBox';
 import { DistributionFields } from '@/components/dividends/DistributionFields';
 import { PayoutRow, PayoutTotal } from '@/components/dividends/PayoutRow';
-import { PerShare } from '@/components/dividends/PerShare';
+import { SearchToggle } from '@/components/dividends/SearchToggle';
 import { NoMatch } from '@/components/search/NoMatch';
+import { useFigures } from '@/hooks/base/useFigures';
 import { useDistributionForm } from '@/hooks/dividends/useDistributionForm';
-import { SHORT_DISTRIBUTION } from '@/hooks/dividends/useDividendList';
 import { useSearch } from '@/hooks/search/useSearch';
 import type { ScreenProps } from '@/navigation/routes';
-import { holdingTermsOf, previewLine, rateOf, type Holding } from '@/services/register';
-import { derivationOf } from '@/services/rules';
+import { explainLine, holdingTermsOf, nameAndNumber, previewLine, type Holding } from '@/services/register';
+
+const LINES_WITHOUT_SEARCH = 8;
 
 export function NewDistributionScreen(props: ScreenProps<'NewDistribution'>): ReactElement {
   const { navigation } = props;
+  const { marks } = useFigures();
   const distribution = useDistributionForm(props);
-  const { form, preview, obstacle, futureEntriesNotice, equalNotice, confirm } = distribution;
+  const { form, preview, obstacle, notice, confirm } = distribution;
   // While there is a search, it takes the place of the fields.
   const [typed, setTyped] = useState<string>();
   const isSearching = typed !== undefined;
@@ -29,16 +31,12 @@ export function NewDistributionScreen(props: ScreenProps<'NewDistribution'>): Re
   function rowFor(holding: Holding): ReactElement {
     const index = holdings.indexOf(holding);
     const line = previewLine(preview!, index);
-    function explain(): void {
-      const { recordDate, currency, currencyDecimals, poolMinor, rate } = preview!;
-      const terms = { recordDate, currency, currencyDecimals, poolMinor, rate };
+    const explain = (): void =>
       navigation.navigate('PreviewedPayout', {
-        line,
-        terms,
-        derivation: derivationOf(poolMinor, holdings, index, rateOf(terms)),
+        payee: nameAndNumber(holding.holder),
+        working: explainLine(preview!, holdings, index, line.amountMinor, marks),
       });
-    }
-    return <PayoutRow line={line} terms={preview!} onPress={explain} />;
+    return <PayoutRow line={line} unit={preview!} onPress={explain} />;
   }
 
   return (
@@ -46,34 +44,28 @@ export function NewDistributionScreen(props: ScreenProps<'NewDistribution'>): Re
       title="New Distribution"
       onBack={navigation.goBack}
       action={
-        (isSearching || holdings.length > SHORT_DISTRIBUTION) && (
-          <IconButton
-            label={isSearching ? 'Close search' : 'Search the lines'}
-            icon={isSearching ? 'close' : 'search'}
-            onPress={() => setTyped(isSearching ? undefined : '')}
-          />
+        (isSearching || holdings.length > LINES_WITHOUT_SEARCH) && (
+          <SearchToggle typed={typed} onChange={setTyped} />
         )
       }
       refusal={form.status.refusal}
-      footer={
-        !isSearching && (
-          <>
-            {preview && <PayoutTotal terms={preview} />}
-            {(obstacle ?? equalNotice) && <Notice tone="amber" text={obstacle ?? equalNotice!} />}
-            <Button label="Confirm" disabled={obstacle !== undefined} onPress={confirm} />
-          </>
-        )
-      }
+      notice={isSearching ? undefined : (obstacle ?? notice)}
+      footer={!isSearching && <Button label="Confirm" disabled={obstacle !== undefined} onPress={confirm} />}
     >
-      {isSearching && <SearchBox label="Search name or number" value={typed} onChange={setTyped} />}
+      {isSearching && <SearchBox autoFocus label="Search name or number" value={typed} onChange={setTyped} />}
       <RecordList
         view={query}
         header={
-          <>
-            {!isSearching && futureEntriesNotice && <Notice tone="amber" text={futureEntriesNotice} />}
-            {!isSearching && <DistributionFields {...distribution} />}
-            {preview && <PerShare terms={preview} />}
-          </>
+          !isSearching && (
+            <>
+              <DistributionFields {...distribution} />
+              {preview && (
+                <Card>
+                  <PayoutTotal terms={preview} />
+                </Card>
+              )}
+            </>
+          )
         }
         items={found}
         keyOf={({ holder }) => holder.id}

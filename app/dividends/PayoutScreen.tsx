@@ -1,121 +1,164 @@
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/base/AppText';
-import { Button, ButtonRow, TextButton } from '@/components/base/Button';
-import { Fact } from '@/components/base/Fact';
+import { Button } from '@/components/base/Button';
+import { Card } from '@/components/base/Card';
+import { EmptyState } from '@/components/base/EmptyState';
+import { Fold } from '@/components/base/Fold';
+import { LeadFigures } from '@/components/base/LeadFigures';
+import { Notice } from '@/components/base/Notice';
 import { Page } from '@/components/base/Page';
+import { Row } from '@/components/base/Row';
 import { Surface } from '@/components/base/Surface';
-import { DerivationFacts } from '@/components/dividends/DerivationFacts';
-import { SettlementRow } from '@/components/dividends/PayoutRow';
-import { askTo } from '@/contexts/ConfirmContext';
+import { AccountItems } from '@/components/dividends/AccountItems';
+import { AmountsChoice } from '@/components/dividends/AmountsChoice';
+import { PayeeCard } from '@/components/dividends/PayeeCard';
+import { DateChooser } from '@/components/form/DateChooser';
 import { useRegisterState } from '@/contexts/RegisterContext';
 import { showSuccess } from '@/contexts/Toast';
-import { useCommands } from '@/hooks/base/useCommands';
 import { useFigures } from '@/hooks/base/useFigures';
-import { useToday } from '@/hooks/base/useToday';
-import { useReviewed } from '@/hooks/dividends/useReviews';
+import { today } from '@/hooks/base/useToday';
+import { useAccountActions } from '@/hooks/dividends/useAccountActions';
+import { useReview } from '@/hooks/dividends/useReviews';
 import type { ScreenProps } from '@/navigation/routes';
 import {
+  accountsOf,
+  bareAmount,
   currentIdOf,
-  derivationOfLine,
-  describeOwed,
-  holderLabel,
-  isPayable,
-  nameAndNumber,
-  payeeOf,
-  paymentDateOf,
-  payoutSummaryOf,
-  removeSettlements,
-  settlementsOf,
-  statusIn,
+  describeContradiction,
+  describePerShare,
+  dividendTitle,
+  explainAccount,
+  fullAmount,
+  needsChoice,
+  readSettlementDate,
+  termsOf,
+  type HolderAccount,
+  type PaidAmounts,
 } from '@/services/register';
-import { formatCount, type Settlement } from '@/services/rules';
+import { space } from '@/theme';
 
-/** One holder's part in a saved distribution: what is owed, its settlements, and how the line came about. */
+function Working({ review, account }: HolderAccount): ReactElement[] {
+  const { marks } = useFigures();
+  return explainAccount(review, account, marks).map((text, index) => <AppText key={index}>{text}</AppText>);
+}
+
+/** One holder's account on a dividend, and the way through its unpaid lines. */
 export function PayoutScreen({ navigation, route }: ScreenProps<'Payout'>): ReactElement {
-  const { distributionId, shareholderId: savedId } = route.params;
+  const { distributionId, among = [] } = route.params;
   const state = useRegisterState();
-  const { marks, minor, countOf } = useFigures();
-  const { run, refusal } = useCommands();
-  const { distribution, review } = useReviewed(distributionId);
-  const payable = isPayable(distribution, useToday());
+  const shareholderId = currentIdOf(state.shareholders, route.params.shareholderId);
+  const { marks, count, countOf, date } = useFigures();
+  const actions = useAccountActions();
+  const review = useReview(distributionId);
+  const { distribution } = review;
+  const accounts = useMemo(() => accountsOf(review), [review]);
+  // The date and the choice of amounts stay from one holder to the next.
+  const [paidOn, setPaidOn] = useState(today);
+  const [amounts, setAmounts] = useState<PaidAmounts>();
 
-  const shareholderId = currentIdOf(state.shareholders, savedId);
-  const line = distribution.lines.find((each) => each.shareholderId === savedId);
-  const all = settlementsOf(state, distribution);
-  const settlements = all.filter(
-    (each) => currentIdOf(state.shareholders, each.shareholderId) === shareholderId,
-  );
-  const status =
-    review && !review.obstacle && !payable
-      ? statusIn(review, distribution, state.shareholders, shareholderId)
-      : undefined;
-  const returned = Math.min(status?.paid ?? 0, line?.amountMinor || Infinity);
-  const toSettle = { distributionId, shareholderId };
-
-  function removal(wrong: readonly Settlement[], label: string): ReactElement {
-    const what = countOf(wrong.length, 'settlement');
-    const text = 'What is owed goes back to what it would be without that. Corrections keeps the details.';
-    const remove = (): Promise<void> =>
-      run(() => removeSettlements(wrong), {
-        ask: askTo('Remove', what, { text }),
-        onDone: () => showSuccess(`Removed: ${what}`),
-      });
-    return <TextButton label={label} onPress={remove} />;
+  const page = { title: dividendTitle(distribution, marks), onBack: navigation.goBack };
+  const account = accounts.get(shareholderId);
+  if (!account) {
+    return (
+      <Page {...page} scrolls>
+        <EmptyState icon="checkmark" title="Nothing is due to them on this dividend" />
+      </Page>
+    );
   }
 
+  const place = among.indexOf(shareholderId);
+  const next = [...among.slice(place + 1), ...among.slice(0, Math.max(place, 0))].find(
+    (id) => (accounts.get(id)?.owed ?? 0) > 0,
+  );
+  const { owed, paid, shares, saved, due } = account;
+  const toPay = fullAmount(account, 'paid', amounts);
+  const isPayable = owed > 0 || needsChoice(account);
+  const [label, lead] = isPayable
+    ? ['To pay', toPay]
+    : owed < 0
+      ? ['Overpaid', -owed]
+      : [paid > 0 ? 'Paid' : 'To pay', paid];
+  const perShare = due === saved ? ` × ${describePerShare(termsOf(distribution), marks)}` : '';
+  const dueOn = isPayable && distribution.paymentDate ? ` · due ${date(distribution.paymentDate)}` : '';
+
+  function onPaid(message: string): void {
+    showSuccess(message);
+    if (next) navigation.setParams({ shareholderId: next });
+    else navigation.goBack();
+  }
+  const pay = (): void => actions.pay(distribution, account, { date: paidOn, amounts }, onPaid);
+
   return (
-    <Page scrolls title="Payout" onBack={navigation.goBack} refusal={refusal}>
-      <AppText kind="heading">
-        {line ? nameAndNumber(payeeOf(line)) : holderLabel(state, shareholderId)}
-      </AppText>
-      {payable && <AppText muted>{`Payable on ${paymentDateOf(distribution)}`}</AppText>}
-      {status && review!.statuses.has(shareholderId) && (
-        <Surface>
-          <Fact label={`Due on ${countOf(status.shares, 'share')}`} value={minor(status.due, distribution)} />
-          <Fact label="Paid" value={minor(status.paid, distribution)} />
-          {status.waived !== 0 && (
-            <Fact label="Waived" value={minor(Math.abs(status.waived), distribution)} />
-          )}
-          <AppText kind="strong">{describeOwed(status.owed, distribution, marks)}</AppText>
-          {status.owed !== 0 && (
-            <Button label="Settle" onPress={() => navigation.navigate('Settle', toSettle)} />
-          )}
-        </Surface>
-      )}
-      {settlements.map((settlement) => {
-        const group = all.filter(({ groupId }) => groupId === settlement.groupId);
-        return (
-          <View key={settlement.id}>
-            <SettlementRow settlement={settlement} />
-            <ButtonRow>
-              {removal([settlement], 'Remove this settlement')}
-              {group.length > 1 &&
-                removal(group, `Remove all ${formatCount(group.length, marks)} recorded together`)}
-            </ButtonRow>
-          </View>
-        );
-      })}
-      {line && (
-        <AppText kind="strong" muted role="heading" aria-level={2}>
-          How the saved line came about
-        </AppText>
-      )}
-      {line && (
-        <DerivationFacts
-          line={line}
-          terms={payoutSummaryOf(distribution)}
-          derivation={derivationOfLine(distribution, line)}
+    <Page
+      {...page}
+      key={shareholderId}
+      scrolls
+      action={
+        place >= 0 && (
+          <AppText
+            kind="small"
+            muted
+            maxFontSizeMultiplier={1.3}
+            style={styles.place}
+          >{`${count(place + 1)} of ${count(among.length)}`}</AppText>
+        )
+      }
+      refusal={actions.refusal}
+      footer={isPayable && <Button label={next ? 'Mark paid, and next' : 'Mark paid'} onPress={pay} />}
+    >
+      <Surface style={styles.lead}>
+        <LeadFigures
+          kind="lead"
+          figures={[
+            {
+              label: `${label}, in ${distribution.currency}`,
+              value: bareAmount(lead, distribution, marks),
+              tone: isPayable ? 'blue' : owed < 0 ? 'amber' : 'green',
+            },
+          ]}
         />
+        <AppText
+          kind="small"
+          muted
+          style={styles.centred}
+        >{`${countOf(shares, 'share')}${perShare}${dueOn}`}</AppText>
+      </Surface>
+      {review.obstacle && <Notice tone="amber" text={describeContradiction(review, marks)} />}
+      {needsChoice(account) && (
+        <AmountsChoice accounts={[account]} unit={distribution} value={amounts} onChange={setAmounts} />
       )}
-      {returned > 0 && (
-        <Button
-          look="quiet"
-          label="Mark as returned"
-          onPress={() => navigation.navigate('Settle', { ...toSettle, returned })}
+      <PayeeCard
+        id={shareholderId}
+        onOpen={() => navigation.push('ShareholderDetail', { id: shareholderId })}
+      />
+      <AccountItems account={account} distribution={distribution} actions={actions} />
+      <Card>
+        {isPayable && (
+          <DateChooser
+            asRow
+            label="Paid on"
+            value={paidOn}
+            read={(text) => readSettlementDate(text, distribution, [account], today(), marks)}
+            onChange={setPaidOn}
+          />
+        )}
+        <Fold title="How this was worked out">
+          <Working review={review} account={account} />
+        </Fold>
+        <Row
+          title={paid > 0 ? 'Payment, return or waiver' : 'Part payment or waiver'}
+          icon="chevron-forward"
+          onPress={() => navigation.navigate('AccountItem', { distributionId, shareholderId })}
         />
-      )}
+      </Card>
     </Page>
   );
 }
+
+const styles = StyleSheet.create({
+  place: { marginRight: space.medium },
+  lead: { gap: space.tight },
+  centred: { textAlign: 'center' },
+});

@@ -2,15 +2,19 @@ import type { ReactElement } from 'react';
 
 import { AppText } from '@/components/base/AppText';
 import { Page } from '@/components/base/Page';
-import { DerivationFacts } from '@/components/dividends/DerivationFacts';
+import { Surface } from '@/components/base/Surface';
 import type { ScreenProps } from '@/navigation/routes';
-import { nameAndNumber, payeeOf } from '@/services/register';
 
 export function PreviewedPayoutScreen({ navigation, route }: ScreenProps<'PreviewedPayout'>): ReactElement {
+  const { payee, working } = route.params;
   return (
     <Page scrolls title="Why this amount" onBack={navigation.goBack}>
-      <AppText kind="heading">{nameAndNumber(payeeOf(route.params.line))}</AppText>
-      <DerivationFacts {...route.params} />
+      <Surface>
+        <AppText kind="strong">{payee}</AppText>
+        {working.map((text) => (
+          <AppText key={text}>{text}</AppText>
+        ))}
+      </Surface>
     </Page>
   );
 }

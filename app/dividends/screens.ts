@@ -1,15 +1,17 @@
+import { AccountItemScreen } from './AccountItemScreen';
+import { DeclareAgainScreen } from './DeclareAgainScreen';
 import { DistributionFormScreen } from './DistributionFormScreen';
 import { NewDistributionScreen } from './NewDistributionScreen';
-import { OwedScreen } from './OwedScreen';
 import { PayoutScreen } from './PayoutScreen';
 import { PreviewedPayoutScreen } from './PreviewedPayoutScreen';
-import { SettleScreen } from './SettleScreen';
+import { SettleAllScreen } from './SettleAllScreen';
 
 export const DIVIDEND_SCREENS = [
   ['NewDistribution', NewDistributionScreen],
   ['PreviewedPayout', PreviewedPayoutScreen],
   ['DistributionForm', DistributionFormScreen],
+  ['DeclareAgain', DeclareAgainScreen],
   ['Payout', PayoutScreen],
-  ['Settle', SettleScreen],
-  ['Owed', OwedScreen],
+  ['AccountItem', AccountItemScreen],
+  ['SettleAll', SettleAllScreen],
 ] as const;

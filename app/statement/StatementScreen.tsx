@@ -1,96 +1,126 @@
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 
-import { AppText } from '@/components/base/AppText';
+import { Chooser } from '@/components/base/Chooser';
 import { EmptyState } from '@/components/base/EmptyState';
-import { Page, Toolbar } from '@/components/base/Page';
+import { Heading } from '@/components/base/Heading';
+import { Notice } from '@/components/base/Notice';
+import { Page } from '@/components/base/Page';
 import { RecordList } from '@/components/base/RecordList';
 import { SearchBox } from '@/components/base/SearchBox';
-import { Segments } from '@/components/base/Segments';
 import { Spinner } from '@/components/base/Spinner';
-import { OwedNotice } from '@/components/dividends/OwedNotice';
+import { SearchToggle } from '@/components/dividends/SearchToggle';
+import { NoMatch } from '@/components/search/NoMatch';
 import { CompanyFigures } from '@/components/statement/CompanyFigures';
-import { PeriodPicker } from '@/components/statement/PeriodPicker';
+import { PeriodFields } from '@/components/statement/PeriodFields';
 import { StatementRow } from '@/components/statement/StatementRow';
+import { useRegisterState } from '@/contexts/RegisterContext';
 import { useFigures } from '@/hooks/base/useFigures';
 import { useToday } from '@/hooks/base/useToday';
-import { useStatement, type StatementFilter } from '@/hooks/statement/useStatement';
+import { useSearch } from '@/hooks/search/useSearch';
+import { OTHER_DATES, useStatement } from '@/hooks/statement/useStatement';
 import type { ScreenProps } from '@/navigation/routes';
-import { isInRegister } from '@/services/register';
+import { recordsBeginOn, statementTermsOf, type StatementLine } from '@/services/register';
 
 const FILTERS = [
-  { value: 'all', label: 'All holders' },
-  { value: 'changed', label: 'Changed' },
-  { value: 'joined', label: 'Joined' },
-  { value: 'left', label: 'Left' },
-] as const;
-
-const EMPTY = {
-  searched: { title: 'No one matches', text: 'Try part of a name or number, or another period.' },
-  changed: { title: 'No holding changed in this period', text: 'Choose All holders to see everyone.' },
-  joined: { title: 'No one joined in this period', text: 'Choose All holders to see everyone.' },
-  left: { title: 'No one left in this period', text: 'Choose All holders to see everyone.' },
-  all: { title: 'No one held shares in this period', text: 'Choose other dates above.' },
-};
+  { label: 'Everyone', keeps: () => true },
+  { label: 'Changed', keeps: ({ sharesIn, sharesOut }: StatementLine) => sharesIn > 0 || sharesOut > 0 },
+  { label: 'Joined', keeps: ({ hasJoined }: StatementLine) => hasJoined },
+  { label: 'Left', keeps: ({ hasLeft }: StatementLine) => hasLeft },
+];
 
 export function StatementScreen({ navigation }: ScreenProps<'Statement'>): ReactElement {
-  const [query, setQuery] = useState('');
-  const [filter, setFilter] = useState<StatementFilter>('all');
-  const { period, setPeriod, errors, isWorking, statement, debts, lines, search } = useStatement(
-    query,
-    filter,
-  );
-  const { count } = useFigures();
-  const date = period.to < useToday() ? period.to : undefined;
-  const isSearching = search.query.trim() !== '';
+  const state = useRegisterState();
+  const { count, countOf, date } = useFigures();
+  const view = useStatement();
+  const { year, period, errors, statement } = view;
+  const [typed, setTyped] = useState<string>();
+  const [filter, setFilter] = useState(FILTERS[0]);
+  const lines = useMemo(() => statement?.lines.filter(filter.keeps) ?? [], [statement, filter]);
+  const { found, query, pending } = useSearch(lines, typed ?? '', statementTermsOf);
+  const pastDate = period.to < useToday() ? period.to : undefined;
+  const begins = useMemo(() => recordsBeginOn(state), [state]);
 
+  const countWhere = (keeps: (line: StatementLine) => boolean): number =>
+    statement?.lines.filter(keeps).length ?? 0;
+  const comings = `${count(countWhere(FILTERS[2].keeps))} joined · ${count(countWhere(FILTERS[3].keeps))} left`;
   // During a search the holders come first, clear of the keyboard.
-  const header = (
+  const header = typed === undefined && (
     <>
-      {!isSearching && <PeriodPicker period={period} errors={errors} onChange={setPeriod} />}
-      {isWorking && <Spinner label="Working out the statement…" />}
-      {statement && !isSearching && <CompanyFigures statement={statement} />}
-      {statement && !isSearching && (
-        <OwedNotice title="Still owed on this period’s dividends" debts={debts} navigation={navigation} />
+      {year === OTHER_DATES && <PeriodFields {...view} />}
+      {begins && period.to < begins && (
+        <Notice tone="amber" text={`The records begin later, on ${date(begins)}.`} />
       )}
-      {statement && (
-        <Segments
-          label="Show"
-          options={FILTERS.map((option) => ({ ...option, count: count(lines[option.value].length) }))}
-          value={filter}
-          onChange={setFilter}
-        />
-      )}
+      {statement && <CompanyFigures statement={statement} period={period} />}
+      {!statement && !errors.from && !errors.to && <Spinner label="Checking the dividends…" />}
     </>
   );
+  const periods = [
+    ...view.years.map((value) => ({ value, label: value })),
+    { value: OTHER_DATES, label: 'Other dates' },
+  ];
 
   return (
-    <Page title="Statement" onBack={navigation.goBack}>
-      <SearchBox label="Search the statement" value={query} onChange={setQuery} />
-      <Toolbar>
-        <AppText kind="label" muted>
-          {errors.from || errors.to ? 'Choose the period' : `From ${period.from} to ${period.to}`}
-        </AppText>
-      </Toolbar>
+    <Page
+      title="Statement"
+      onBack={navigation.goBack}
+      action={
+        <>
+          <Chooser
+            label="Period"
+            options={periods}
+            value={year}
+            shown={year === OTHER_DATES ? 'Dates' : year}
+            onChange={view.chooseYear}
+          />
+          <SearchToggle typed={typed} onChange={setTyped} />
+        </>
+      }
+    >
+      {typed !== undefined && (
+        <SearchBox autoFocus label="Search name or number" value={typed} onChange={setTyped} />
+      )}
       <RecordList
-        view={search.query}
-        header={header}
-        items={statement ? search.found : []}
+        view={query}
+        header={
+          <>
+            {header}
+            {statement && (
+              <Heading
+                text={countOf(
+                  countWhere(({ closing }) => closing > 0),
+                  'shareholder',
+                )}
+              >
+                <Chooser
+                  label="Show"
+                  options={FILTERS.map((value) => ({ value, label: value.label }))}
+                  value={filter}
+                  shown={filter === FILTERS[0] ? comings : undefined}
+                  onChange={setFilter}
+                />
+              </Heading>
+            )}
+          </>
+        }
+        items={found}
         keyOf={({ holder }) => holder.id}
         rowFor={(line) => (
           <StatementRow
             line={line}
-            outstanding={statement!.end.outstanding}
-            onPress={
-              isInRegister(line.holder)
-                ? () => navigation.navigate('ShareholderDetail', { id: line.holder.id, date })
-                : undefined
-            }
+            statement={statement!}
+            onOpen={() => navigation.navigate('ShareholderDetail', { id: line.holder.id, date: pastDate })}
           />
         )}
         empty={
-          statement && !search.pending ? (
-            <EmptyState icon="document-text-outline" {...EMPTY[isSearching ? 'searched' : filter]} />
-          ) : undefined
+          statement &&
+          (typed ? (
+            <NoMatch pending={pending} noun="shareholder" />
+          ) : (
+            <EmptyState
+              icon="document-text-outline"
+              title={`No one ${filter === FILTERS[0] ? 'held shares' : filter.label.toLowerCase()} in this period`}
+            />
+          ))
         }
       />
     </Page>

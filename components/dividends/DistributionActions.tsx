@@ -1,71 +1,121 @@
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { Button, ButtonRow, IconButton } from '@/components/base/Button';
+import { AppText } from '@/components/base/AppText';
+import { TextButton } from '@/components/base/Button';
+import { CardSection, divided } from '@/components/base/Card';
+import { FoldedText } from '@/components/base/FoldedText';
+import { MoreMenu } from '@/components/base/Menu';
+import { Notice } from '@/components/base/Notice';
 import { askTo } from '@/contexts/ConfirmContext';
-import { useRegisterState } from '@/contexts/RegisterContext';
 import { showSuccess } from '@/contexts/Toast';
-import type { Commands } from '@/hooks/base/useCommands';
 import { useFigures } from '@/hooks/base/useFigures';
+import type { AccountActions } from '@/hooks/dividends/useAccountActions';
+import type { DividendList, OpenDividend } from '@/hooks/dividends/useDividendList';
 import type { TabProps } from '@/navigation/routes';
 import {
-  confirmAsPool,
-  declareAgain,
   deleteDistribution,
+  describeContradiction,
   describeDistributionDeletion,
-  isPayable,
-  payoutSummaryOf,
-  previewAgain,
-  type PayoutSummary,
-  type Review,
+  describeProgress,
+  dividendTitle,
+  lastBulkSettlement,
+  needsChoice,
+  poolOf,
 } from '@/services/register';
-import type { Distribution } from '@/services/rules';
-import { tones } from '@/theme';
+import type { SettlementKind } from '@/services/rules';
+import { palette, space } from '@/theme';
 
-type Props = TabProps & { distribution: Distribution; review?: Review; today: string; run: Commands['run'] };
+const ORDERS = ['shares', 'name', 'number'] as const;
 
-export function DistributionActions({ distribution, review, today, run, navigation }: Props): ReactElement {
-  const state = useRegisterState();
-  const { marks, minor, countOf } = useFigures();
-  const { id, recordDate, lines } = distribution;
-  const payable = isPayable(distribution, today);
-  const poolOf = (summary: PayoutSummary): string => minor(summary.poolMinor, summary);
+const UNDO_LABELS: Record<SettlementKind, string> = {
+  paid: 'Undo Mark all paid',
+  returned: 'Undo the returns',
+  waived: 'Undo the waivers',
+};
+
+type Props = TabProps & { open: OpenDividend; list: DividendList; actions: AccountActions };
+
+/** The line between an expanded dividend's head and its payouts. */
+export function DistributionActions({ open, list, actions, navigation }: Props): ReactElement {
+  const { marks, date, minor } = useFigures();
+  const { review, accounts, shown, isUnpaidOnly } = open;
+  const { distribution, contradiction, obstacle } = review;
+  const { id, paymentDate, note } = distribution;
+  const bulk = useMemo(() => lastBulkSettlement(review, accounts), [review, accounts]);
+  const isNarrowed = shown.length < accounts.length;
+  const isUnpaid = shown.some((account) => account.owed > 0 || needsChoice(account));
+  const isOverpaid = shown.some(({ owed }) => owed < 0);
 
   const edit = (): void => navigation.navigate('DistributionForm', { id });
-
-  function redeclare(): void {
-    const preview = previewAgain(state, distribution);
-    const before = `${poolOf(payoutSummaryOf(distribution))} to ${countOf(lines.length, 'recipient')}`;
-    const after = `${poolOf(preview)} to ${countOf(preview.holdings.length, 'recipient')}`;
-    const text = `Before: ${before}\nAfter: ${after}\n\nThe ${distribution.rate ? 'rate' : 'pool'}, the dates and the note stay. New lines replace the saved ones.`;
-    void run(() => declareAgain(id, preview), {
-      ask: { title: 'Declare this dividend again?', text, takesReason: true, yes: 'Declare' },
-      onDone: () => showSuccess(`Declared again: ${after}`),
-    });
+  function settleAll(kind: SettlementKind): void {
+    const holderIds = isNarrowed ? shown.map(({ shareholderId }) => shareholderId) : undefined;
+    navigation.navigate('SettleAll', { distributionId: id, kind, holderIds });
   }
-
   const remove = (): Promise<void> =>
-    run(() => deleteDistribution(id), {
-      ask: askTo('Delete', 'this distribution', describeDistributionDeletion(state, distribution, marks)),
-      onDone: () =>
-        showSuccess(`Deleted: ${poolOf(payoutSummaryOf(distribution))}, record date ${recordDate}`),
+    actions.run(() => deleteDistribution(id), {
+      ask: askTo('Delete', 'this dividend', describeDistributionDeletion(review, marks)),
+      onDone: () => showSuccess(`Deleted: the dividend of ${minor(poolOf(distribution), distribution)}`),
     });
+
+  const menu = [
+    {
+      label: isUnpaidOnly ? 'Show all lines' : `Show only unpaid${isOverpaid ? ' and overpaid' : ''}`,
+      onPress: () => list.toggleUnpaidOnly(distribution),
+    },
+    ...ORDERS.filter((order) => order !== list.order).map((order) => ({
+      label: `Order by ${order}`,
+      onPress: () => list.setOrder(order),
+    })),
+    bulk && { label: UNDO_LABELS[bulk.kind], onPress: () => actions.undo(distribution, bulk, accounts) },
+    isOverpaid && { label: 'Mark all overpayments returned', onPress: () => settleAll('returned') },
+    contradiction &&
+      shown.some(({ owed }) => owed !== 0) && {
+        label: 'Waive all that is open',
+        onPress: () => settleAll('waived'),
+      },
+    { label: 'Edit', onPress: edit },
+    { label: 'Declare again', onPress: () => navigation.navigate('DeclareAgain', { id }) },
+    { label: 'Delete', dangerous: true, onPress: remove },
+  ];
 
   return (
-    <ButtonRow>
-      {review?.obstacle === 'unknown-basis' && (
-        <>
-          <Button label="It was a pool" onPress={() => run(() => confirmAsPool(id))} />
-          <Button label="It was a rate" onPress={edit} />
-        </>
+    <>
+      <View style={[divided, styles.bar]}>
+        <View style={styles.progress}>
+          <AppText kind="label">{describeProgress(accounts, marks)}</AppText>
+          {isUnpaid && paymentDate && <AppText kind="tiny" muted>{`Due ${date(paymentDate)}`}</AppText>}
+        </View>
+        {isUnpaid && <TextButton label="Mark all paid" onPress={() => settleAll('paid')} />}
+        <MoreMenu items={menu} />
+      </View>
+      {note && note !== dividendTitle(distribution, marks) && (
+        <CardSection>
+          <FoldedText label="Note" text={note} />
+        </CardSection>
       )}
-      {payable && review?.isContradicted && !review.obstacle && (
-        <Button label="Declare again" onPress={redeclare} />
+      {contradiction && (
+        <CardSection>
+          <Notice
+            tone={obstacle ? 'amber' : 'grey'}
+            text={describeContradiction(review, marks)}
+            action={obstacle === 'unknown-basis' ? { label: 'Say which it was', onPress: edit } : undefined}
+          />
+        </CardSection>
       )}
-      {!payable && !!review?.unsettled.length && (
-        <Button label="Settle" onPress={() => navigation.navigate('Settle', { distributionId: id })} />
-      )}
-      <Button look="quiet" label="Edit" onPress={edit} />
-      <IconButton label="Delete distribution" icon="trash-outline" color={tones.red.ink} onPress={remove} />
-    </ButtonRow>
+    </>
   );
 }
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    paddingLeft: space.medium,
+    paddingRight: space.tight,
+    backgroundColor: palette.page,
+  },
+  progress: { flexGrow: 1, flexShrink: 1 },
+});

@@ -1,53 +1,77 @@
-import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { useMemo, useState, type ReactElement } from 'react';
 
-import { Surface } from '@/components/base/Surface';
+import { Card, CardSection } from '@/components/base/Card';
+import { Chooser } from '@/components/base/Chooser';
+import { Row } from '@/components/base/Row';
 import { DateField } from '@/components/form/DateField';
 import { TextField } from '@/components/form/TextField';
 import { WithOption } from '@/components/form/WithOption';
+import { useRegisterState } from '@/contexts/RegisterContext';
 import type { DistributionForm } from '@/hooks/dividends/useDistributionForm';
-import { space } from '@/theme';
+import { currenciesUsed } from '@/services/register';
 
 export function DistributionFields({
   form,
   isByRate,
-  switchDeclaration,
+  currency,
   amountHint,
+  alreadyPaid,
 }: DistributionForm): ReactElement {
-  const { field, texts } = form;
+  const { field, texts, set } = form;
+  const state = useRegisterState();
+  const currencies = useMemo(() => currenciesUsed(state), [state]);
   const [asksPaymentDate, setAsksPaymentDate] = useState(texts.paymentDate !== '');
+  const amount = isByRate ? 'rate' : 'pool';
+
+  function togglePaid(): void {
+    set('isPaid', alreadyPaid ? '' : 'yes');
+    if (!alreadyPaid && !texts.paymentDate) setAsksPaymentDate(true);
+  }
+
   return (
-    <Surface style={styles.card}>
-      <WithOption
-        label="Add a payment date"
-        onPress={asksPaymentDate ? undefined : () => setAsksPaymentDate(true)}
-      >
-        <DateField label="Record date" field={field('recordDate')} />
-      </WithOption>
-      {asksPaymentDate && (
-        <DateField label="Payment date" optional allowsFuture field={field('paymentDate')} />
-      )}
-      <WithOption
-        label={isByRate ? 'Enter the pool instead' : 'Use a rate per share'}
-        onPress={switchDeclaration}
-      >
-        {isByRate ? (
+    <Card>
+      <CardSection>
+        <WithOption
+          label="Add a payment date"
+          onPress={asksPaymentDate ? undefined : () => setAsksPaymentDate(true)}
+        >
+          <DateField label="Record date" hint="Who holds then is paid" field={field('recordDate')} />
+        </WithOption>
+        <WithOption
+          label={isByRate ? 'Enter the pool instead' : 'Use a rate per share'}
+          onPress={() => set('declaredAs', isByRate ? 'pool' : 'rate')}
+        >
           <TextField
-            key="rate"
-            label="Rate per share"
+            key={amount}
+            label={isByRate ? 'Rate per share' : 'Pool amount'}
             kind="amount"
             hint={amountHint}
-            field={field('rate')}
+            field={field(amount)}
           />
-        ) : (
-          <TextField key="pool" label="Pool amount" kind="amount" hint={amountHint} field={field('pool')} />
-        )}
-      </WithOption>
-      <TextField label="Note" optional kind="phrase" field={field('note')} />
-    </Surface>
+        </WithOption>
+        <TextField label="Note" optional kind="phrase" field={field('note')} />
+      </CardSection>
+      {currencies.length > 1 && (
+        <Chooser
+          asRow
+          label="Currency"
+          options={currencies.map((code) => ({ value: code, label: code }))}
+          value={currency}
+          onChange={(code) => set('currency', code)}
+        />
+      )}
+      {alreadyPaid !== undefined && <Row title="Already paid" checked={alreadyPaid} onPress={togglePaid} />}
+      {asksPaymentDate && (
+        <CardSection>
+          <DateField
+            label="Payment date"
+            optional
+            allowsFuture={!alreadyPaid}
+            hint={alreadyPaid ? 'When it was paid, if after the record date' : 'When it falls due'}
+            field={field('paymentDate')}
+          />
+        </CardSection>
+      )}
+    </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { padding: space.medium, gap: space.small },
-});

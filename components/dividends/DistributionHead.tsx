@@ -1,94 +1,29 @@
-import { useMemo, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useMemo, type ReactElement } from 'react';
 
 import { Badge } from '@/components/base/Badge';
-import { FoldedText } from '@/components/base/FoldedText';
 import { Row } from '@/components/base/Row';
 import { useFigures } from '@/hooks/base/useFigures';
-import {
-  describeBasis,
-  describeDebts,
-  isPayable,
-  paymentDateOf,
-  payoutSummaryOf,
-  type Review,
-} from '@/services/register';
-import { formatMoney, type Distribution } from '@/services/rules';
-import { space } from '@/theme';
+import { dividendTitle, poolOf, statusOfDividend, type Review } from '@/services/register';
+import type { Distribution } from '@/services/rules';
 
-import { PerShare } from './PerShare';
-import { RowNote } from './StatusNote';
+type Props = { distribution: Distribution; review?: Review; isExpanded: boolean; onToggle(): void };
 
-type Props = {
-  distribution: Distribution;
-  review?: Review;
-  isExpanded: boolean;
-  today: string;
-  onToggle(): void;
-  /** What follows the terms while it is expanded. */
-  children: ReactNode;
-};
-
-export function DistributionHead({
-  distribution,
-  review,
-  isExpanded,
-  today,
-  onToggle,
-  children,
-}: Props): ReactElement {
-  const { marks, countOf } = useFigures();
-  const { recordDate, paymentDate, lines, note, pool, currency, currencyDecimals } = distribution;
-  const payable = isPayable(distribution, today);
-  const warning = useMemo(() => {
-    if (!review) return '';
-    if (payable || review.obstacle)
-      return review.isContradicted ? 'The holdings have changed since it was declared' : '';
-    return describeDebts([{ distribution, unsettled: review.unsettled }], marks).join('\n');
-  }, [distribution, review, payable, marks]);
-
+/** It has no `review` until the dividend has been checked against the ledger. */
+export function DistributionHead({ distribution, review, isExpanded, onToggle }: Props): ReactElement {
+  const { marks, countOf, date, minor } = useFigures();
+  const { recordDate, lines, note } = distribution;
+  const status = useMemo(() => review && statusOfDividend(review, marks), [review, marks]);
+  const recipients = countOf(lines.length, 'recipient');
   return (
-    <View style={styles.head}>
-      <RowNote
-        tone={warning ? 'amber' : 'grey'}
-        title={warning}
-        text={isExpanded && review ? describeBasis(distribution, review, marks) : undefined}
-      >
-        <Row
-          badge={
-            <Badge
-              tone={warning ? 'amber' : payable ? 'blue' : 'green'}
-              icon={isExpanded ? 'chevron-up' : 'chevron-down'}
-            />
-          }
-          title={recordDate}
-          lines={[
-            countOf(lines.length, 'recipient'),
-            payable ? `Payable on ${paymentDateOf(distribution)}` : paymentDate && `Paid on ${paymentDate}`,
-          ]}
-          note={isExpanded ? undefined : note}
-          figure={formatMoney(pool, currency, marks, currencyDecimals)}
-          expanded={isExpanded}
-          onPress={onToggle}
-        />
-      </RowNote>
-      {isExpanded && (
-        <Indented>
-          <FoldedText label="Note" text={note} />
-          <PerShare terms={payoutSummaryOf(distribution)} />
-          {children}
-        </Indented>
-      )}
-    </View>
+    <Row
+      badge={<Badge tone="blue" icon={isExpanded ? 'chevron-up' : 'chevron-down'} />}
+      title={dividendTitle(distribution, marks)}
+      lines={[note ? `${date(recordDate)} · ${recipients}` : recipients]}
+      figure={minor(poolOf(distribution), distribution)}
+      caption={status?.text ?? 'Checking…'}
+      captionTone={status && (status.isOpen ? 'amber' : 'green')}
+      expanded={isExpanded}
+      onPress={onToggle}
+    />
   );
 }
-
-/** Sets what belongs to an expanded distribution in from its head. */
-export function Indented({ children }: { children: ReactNode }): ReactElement {
-  return <View style={[styles.head, styles.indented]}>{children}</View>;
-}
-
-const styles = StyleSheet.create({
-  head: { gap: space.small },
-  indented: { marginLeft: space.gutter },
-});

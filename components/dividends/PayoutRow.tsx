@@ -1,55 +1,51 @@
-import type { ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 
 import { Row } from '@/components/base/Row';
+import { useRegisterState } from '@/contexts/RegisterContext';
 import { useFigures, type Figures } from '@/hooks/base/useFigures';
-import { isRoundedUp, numberLabel, SETTLEMENT_LABELS, type PayoutSummary } from '@/services/register';
-import type { PayoutLine, Settlement } from '@/services/rules';
+import {
+  bareAmount,
+  describePerShare,
+  nameAndNumber,
+  namesakesOf,
+  payeeOf,
+  type PayoutTerms,
+} from '@/services/register';
+import type { MinorUnit, PayoutLine } from '@/services/rules';
 
-type Props = { line: PayoutLine; terms: PayoutSummary; onPress(): void };
+type Props = Partial<ComponentProps<typeof Row>> & { line: PayoutLine; unit: MinorUnit };
 
-export const stakeOf = (line: PayoutLine, { countOf, percent }: Figures): string =>
+export const describeStake = (line: PayoutLine, { countOf, percent }: Figures): string =>
   `${countOf(line.shares, 'share')} · ${percent(line.percentage)}`;
 
-/** A line as its distribution shows it, saved or previewed. */
-export function PayoutRow({ line, terms, onPress }: Props): ReactElement {
+/** A line as its distribution shows it, saved or previewed. It has a number where the name is not enough. */
+export function PayoutRow({ line, unit, lines = [], ...row }: Props): ReactElement {
   const figures = useFigures();
+  const namesakes = namesakesOf(useRegisterState().shareholders, line.nameAtTime);
+  const isAmbiguous = namesakes.some(({ id }) => id !== line.shareholderId);
   return (
     <Row
-      title={line.nameAtTime}
-      lines={[numberLabel(line.registrationNumberAtTime), stakeOf(line, figures)]}
-      figure={figures.minor(line.amountMinor, terms)}
-      caption={isRoundedUp(line, terms) ? 'rounded up' : undefined}
-      onPress={onPress}
+      {...row}
+      title={isAmbiguous ? nameAndNumber(payeeOf(line)) : line.nameAtTime}
+      lines={[describeStake(line, figures), ...lines]}
+      figure={bareAmount(line.amountMinor, unit, figures.marks)}
     />
   );
 }
 
-type SettlementProps = { settlement: Settlement; about?: string; onPress?: () => void };
-
-export function SettlementRow({ settlement, about, onPress }: SettlementProps): ReactElement {
-  const { minor } = useFigures();
-  const { date, kind, note, amountMinor } = settlement;
+export function PayoutTotal({
+  terms,
+  isNarrowed,
+}: {
+  terms: PayoutTerms;
+  isNarrowed?: boolean;
+}): ReactElement {
+  const { minor, marks } = useFigures();
   return (
     <Row
-      title={date}
-      lines={[about, note]}
-      figure={minor(amountMinor, settlement)}
-      caption={SETTLEMENT_LABELS[kind]}
-      onPress={onPress}
-    />
-  );
-}
-
-type TotalProps = { terms: PayoutSummary; matches?: number; isNarrowed?: boolean };
-
-/** `matches` is how many lines a search has left in view. The total is still of them all. */
-export function PayoutTotal({ terms, matches, isNarrowed }: TotalProps): ReactElement {
-  const { minor, countOf } = useFigures();
-  return (
-    <Row
-      title={matches === undefined && !isNarrowed ? 'Total' : 'Total of all lines'}
-      lines={[matches !== undefined && `The search found ${countOf(matches, 'line')}`]}
-      figure={minor(terms.totalMinor, terms)}
+      title={isNarrowed ? 'Total of all lines' : 'Total'}
+      lines={[`${describePerShare(terms, marks)} a share`]}
+      figure={minor(terms.poolMinor, terms)}
     />
   );
 }

@@ -1,41 +1,52 @@
 import type { ReactElement } from 'react';
 
 import { Row } from '@/components/base/Row';
+import { HolderBadge } from '@/components/holders/HolderBadge';
 import { useFigures } from '@/hooks/base/useFigures';
 import {
-  describeMembership,
-  describePriceTotals,
+  dividendsPaidTo,
+  isInRegister,
   isolated,
   numberLabel,
-  totalsOf,
+  type Statement,
   type StatementLine,
 } from '@/services/register';
-import { formatPercentage, priceTotalsOf, type Ledger } from '@/services/rules';
+import { priceTotalsOf, type CurrencyAmount, type Ledger } from '@/services/rules';
 
-type Props = { line: StatementLine; outstanding: number; onPress?: () => void };
+type Props = { line: StatementLine; statement: Statement; onOpen(): void };
 
-export function StatementRow({ line, outstanding, onPress }: Props): ReactElement {
-  const { count, money, percent, marks } = useFigures();
-  const { holder, opening, sharesIn, sharesOut, closing, issues, buybacks, payments } = line;
-  const priced = (label: string, entries: Ledger): string | false =>
-    entries.length > 0 &&
-    `${label}: ${describePriceTotals(priceTotalsOf(entries), entries[0].type, marks).replace(/\n/g, ', ')}`;
+export function StatementRow({ line, statement, onOpen }: Props): ReactElement {
+  const { count, totals, countOf } = useFigures();
+  const { holder, opening, broughtForward, sharesIn, sharesOut, closing, hasJoined, hasLeft } = line;
+  const sums = (amounts: readonly CurrencyAmount[]): string => totals(amounts).replace(/\n/g, ', ');
+  function priced(label: string, entries: Ledger): string | false {
+    const { totals: amounts, unpriced } = priceTotalsOf(entries);
+    const rest = unpriced > 0 ? `, and ${countOf(unpriced, entries[0].type)} with no price` : '';
+    return amounts.length > 0 && `${label} ${sums(amounts)}${rest}`;
+  }
+  const paid = sums(dividendsPaidTo(line, statement));
+  const membership = hasJoined ? (hasLeft ? 'Joined and left' : 'Joined') : hasLeft && 'Left';
+  const before = hasJoined ? closing : opening + broughtForward;
+  const isKnown = isInRegister(holder);
   return (
     <Row
+      badge={<HolderBadge holder={holder} />}
       title={holder.name}
       lines={[
-        [isolated(numberLabel(holder.registrationNumber)), describeMembership(line)]
+        [
+          isolated(numberLabel(holder.registrationNumber)),
+          isKnown ? membership : 'Deleted',
+          paid && `Paid ${paid}`,
+        ]
           .filter(Boolean)
           .join(' · '),
-        `Opening ${count(opening)}`,
-        `In ${count(sharesIn)} · Out ${count(sharesOut)}`,
-        priced('Paid in', issues),
-        priced('Paid out', buybacks),
-        ...totalsOf(payments).map(([currency, total]) => `Dividends ${money(total, currency)}`),
+        sharesIn > 0 && sharesOut > 0 && `${count(sharesIn)} shares in, ${count(sharesOut)} out`,
+        priced('Bought new shares for', line.issues),
+        priced('Sold shares back for', line.buybacks),
       ]}
-      figure={`Closing ${count(closing)}`}
-      caption={percent(formatPercentage(closing, outstanding))}
-      onPress={onPress}
+      figure={count(closing)}
+      caption={before === closing ? undefined : `from ${count(before)}`}
+      onPress={isKnown ? onOpen : undefined}
     />
   );
 }

@@ -3,36 +3,44 @@ import { useCallback, useMemo, useState } from 'react';
 import { useRegister, useRegisterState } from '@/contexts/RegisterContext';
 import { useSearch } from '@/hooks/search/useSearch';
 import {
+  accountsOf,
+  currentIdOf,
   earliestDistributionsFirst,
   linesInOrder,
-  payoutItems,
   payoutTermsOf,
+  reviewOf,
+  type Account,
   type LineOrder,
-  type PayoutItem,
   type Review,
-  type Reviews,
 } from '@/services/register';
-import type { Distribution } from '@/services/rules';
+import { matcherFor, trimmedQuery, type Distribution, type PayoutLine } from '@/services/rules';
 
 import { useReviews } from './useReviews';
 
-/** A distribution with more lines than this can be searched, ordered, and narrowed to those that differ. */
-export const SHORT_DISTRIBUTION = 8;
+/** An expanded dividend: all of its accounts, and those that its search and filter leave in view. */
+export type OpenDividend = Readonly<{
+  review: Review;
+  accounts: readonly Account[];
+  shown: readonly Account[];
+  isUnpaidOnly: boolean;
+}>;
 
-export type DividendItem =
-  | PayoutItem
-  | { type: 'head'; distribution: Distribution; isExpanded: boolean; isNarrowed: boolean; review?: Review }
-  | { type: 'total'; distribution: Distribution; isNarrowed: boolean; matches?: number };
+/** A payout without a `line` is that of a holder whom the dividend left out. */
+export type DividendItem = { distribution: Distribution } & (
+  | { type: 'head'; review?: Review; isExpanded: boolean }
+  | { type: 'actions' | 'total'; open: OpenDividend }
+  | { type: 'payout'; open: OpenDividend; account: Account; line?: PayoutLine }
+);
 
-type DividendList = {
+export type DividendList = {
   items: readonly DividendItem[];
-  reviews?: Reviews;
   toggle(distribution: Distribution): void;
-  toggleNarrowed(distribution: Distribution): void;
+  toggleUnpaidOnly(distribution: Distribution): void;
   order: LineOrder;
   setOrder(order: LineOrder): void;
-  /** Offered while a long distribution is expanded. */
-  search?: { typed: string; onChange(text: string): void };
+  /** Absent while the search is closed. */
+  typed?: string;
+  setTyped(text?: string): void;
   query: string;
 };
 
@@ -40,63 +48,87 @@ const toggled = (ids: readonly string[], id: string): string[] =>
   ids.includes(id) ? ids.filter((each) => each !== id) : [...ids, id];
 
 export function useDividendList(): DividendList {
-  const { distributions, shareholders } = useRegisterState();
+  const state = useRegisterState();
+  const { distributions, shareholders } = state;
   const { compareNames } = useRegister();
   const reviews = useReviews();
   const [expandedIds, setExpandedIds] = useState<readonly string[]>([]);
-  const [narrowedIds, setNarrowedIds] = useState<readonly string[]>([]);
+  const [unpaidOnlyIds, setUnpaidOnlyIds] = useState<readonly string[]>([]);
   const [order, setOrder] = useState<LineOrder>('shares');
-  // A search ends when a distribution is saved, since it would hide the new one.
-  const newestId = distributions.at(-1)?.id;
-  const [sought, setSought] = useState({ text: '', newestId });
-  const typed = sought.newestId === newestId ? sought.text : '';
-  const setTyped = (text: string): void => setSought({ text, newestId });
+  // A search ends when a distribution is saved or deleted, since it would hide the others.
+  const [search, setSearch] = useState<{ text?: string; count: number }>();
+  const typed = search?.count === distributions.length ? search.text : undefined;
 
   const all = useMemo(() => earliestDistributionsFirst(distributions).reverse(), [distributions]);
   const expanded = useMemo(() => all.filter(({ id }) => expandedIds.includes(id)), [all, expandedIds]);
-  const canSearch = expanded.some(({ lines }) => lines.length > SHORT_DISTRIBUTION);
-  const payouts = useMemo(
+  // The lines alone are searched, so that a tick does not start the search again.
+  const lines = useMemo(
     () =>
-      expanded.flatMap((each) =>
-        payoutItems(each, linesInOrder(each, order, compareNames), shareholders, reviews?.get(each)),
+      expanded.flatMap((distribution) =>
+        linesInOrder(distribution, order, compareNames).map((line) => ({ distribution, line })),
       ),
-    [expanded, order, compareNames, shareholders, reviews],
+    [expanded, order, compareNames],
   );
-  const termsOf = useCallback((item: PayoutItem) => payoutTermsOf(item, shareholders), [shareholders]);
-  const { found, query, pending } = useSearch(payouts, canSearch ? typed : '', termsOf);
+  const searchTermsOf = useCallback(
+    ({ line }: { line: PayoutLine }) => payoutTermsOf(shareholders, line.shareholderId, line),
+    [shareholders],
+  );
+  const { found, query } = useSearch(lines, typed ?? '', searchTermsOf);
 
   const items = useMemo(() => {
-    const isSearching = query.trim() !== '';
-    return (isSearching ? expanded : all).flatMap((distribution): DividendItem[] => {
-      const isExpanded = expanded.includes(distribution);
-      const review = reviews?.get(distribution);
-      const isNarrowed = !!review?.statuses.size && narrowedIds.includes(distribution.id);
-      const head: DividendItem = { type: 'head', distribution, isExpanded, isNarrowed, review };
-      if (!isExpanded) return [head];
+    const matches = trimmedQuery(query) ? matcherFor(trimmedQuery(query)) : undefined;
 
-      const own = found.filter((item) => item.distribution === distribution && (!isNarrowed || item.status));
-      const ofType = (type: PayoutItem['type']): PayoutItem[] => own.filter((item) => item.type === type);
-      const matches = isSearching && !pending ? own.length : undefined;
+    function itemsOfExpanded(distribution: Distribution): DividendItem[] {
+      const review = reviewOf(state, distribution);
+      const byId = accountsOf(review);
+      const accounts = [...byId.values()];
+      const isUnpaidOnly = unpaidOnlyIds.includes(distribution.id);
+      const isKept = ({ account }: { account: Account }): boolean => !isUnpaidOnly || account.owed !== 0;
+      const listed = found
+        .filter((each) => each.distribution === distribution)
+        .map(({ line }) => ({ line, account: byId.get(currentIdOf(shareholders, line.shareholderId))! }))
+        .filter(isKept);
+      const unlisted = accounts
+        .filter((account) => account.lines.length === 0)
+        .filter(({ shareholderId }) => matches?.(payoutTermsOf(shareholders, shareholderId)) ?? true)
+        .map((account) => ({ account }))
+        .filter(isKept);
+      const shown = [...new Set([...listed, ...unlisted].map(({ account }) => account))];
+      const open = { review, accounts, shown, isUnpaidOnly };
+      const payout = ({ account, line }: { account: Account; line?: PayoutLine }): DividendItem => ({
+        type: 'payout',
+        distribution,
+        open,
+        account,
+        line,
+      });
       return [
-        head,
-        ...ofType('line'),
-        { type: 'total', distribution, isNarrowed, matches },
-        ...ofType('unlisted'),
+        { type: 'head', distribution, review, isExpanded: true },
+        { type: 'actions', distribution, open },
+        ...listed.map(payout),
+        { type: 'total', distribution, open },
+        ...unlisted.map(payout),
       ];
+    }
+
+    return (matches && expanded.length > 0 ? expanded : all).flatMap((distribution) => {
+      if (expanded.includes(distribution)) return itemsOfExpanded(distribution);
+      const review = reviews?.find((each) => each.distribution === distribution);
+      return { type: 'head' as const, distribution, review, isExpanded: false };
     });
-  }, [all, expanded, narrowedIds, reviews, found, query, pending]);
+  }, [state, shareholders, all, expanded, unpaidOnlyIds, reviews, found, query]);
 
   return {
     items,
-    reviews,
-    toggle({ id }) {
-      setExpandedIds(toggled(expandedIds, id));
-      setTyped('');
-    },
-    toggleNarrowed: ({ id }) => setNarrowedIds(toggled(narrowedIds, id)),
+    toggle: ({ id }) => setExpandedIds(toggled(expandedIds, id)),
+    toggleUnpaidOnly: ({ id }) => setUnpaidOnlyIds(toggled(unpaidOnlyIds, id)),
     order,
     setOrder,
-    search: canSearch ? { typed, onChange: setTyped } : undefined,
+    typed,
+    setTyped(text) {
+      setSearch({ text, count: distributions.length });
+      if (text !== undefined && expanded.length === 0) setExpandedIds([all[0].id]);
+    },
     query,
   };
 }

@@ -1,10 +1,10 @@
 import type {
+  AccountRecord,
   Batch,
   CapitalProfile,
   Correction,
   Distribution,
   LossNotice,
-  Settlement,
   Shareholder,
   ShareTransaction,
 } from '@/services/rules';
@@ -16,7 +16,7 @@ export type RecordOf = {
   distributions: Distribution;
   corrections: Correction;
   batches: Batch;
-  settlements: Settlement;
+  settlements: AccountRecord;
   gaps: LossNotice;
   waiting: ShareTransaction;
 };

@@ -1,4 +1,5 @@
 import type {
+  AccountRecord,
   Batch,
   CapitalProfile,
   Correction,
@@ -6,7 +7,6 @@ import type {
   Ledger,
   LossNotice,
   Position,
-  Settlement,
   Shareholder,
 } from '@/services/rules';
 import type { Collection, RecordOf } from '@/services/storage/repository';
@@ -23,7 +23,7 @@ export type RegisterState = Readonly<{
   distributions: readonly Distribution[];
   corrections: readonly Correction[];
   batches: readonly Batch[];
-  settlements: readonly Settlement[];
+  settlements: readonly AccountRecord[];
   gaps: readonly LossNotice[];
   /** The transactions that survived a loss but follow it, until they return to the ledger. */
   waiting: Ledger;

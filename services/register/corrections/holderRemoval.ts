@@ -4,15 +4,15 @@ import { refuse, type Command } from '../base/command';
 import type { Refusal } from '../base/refusal';
 import type { RegisterState } from '../base/state';
 import { countOf, type Consequence } from '../base/wording';
-import { countDividendsOf } from '../dividends/payments';
+import { countDividendsOf, describeOpenMoney, hasSettlements } from '../dividends/holderAccounts';
 import { onHolder } from '../holders/commands';
 import { hasTransactions } from '../holders/holdings';
 import { nameAndNumber } from '../holders/wording';
-import { allSetAside } from '../ledger/waiting';
 
 export function obstacleToDeleting(state: RegisterState, holder: Shareholder): Refusal | undefined {
-  const isNamedAside = allSetAside(state).some(({ entry }) => partiesOf(entry).includes(holder.id));
-  return hasTransactions(state, holder.id) || isNamedAside ? { rule: 'has-transactions', holder } : undefined;
+  const isWaiting = state.waiting.some((entry) => partiesOf(entry).includes(holder.id));
+  if (hasTransactions(state, holder.id) || isWaiting) return { rule: 'has-transactions', holder };
+  return hasSettlements(state, holder) ? { rule: 'has-payments', shareholderId: holder.id } : undefined;
 }
 
 export function deleteShareholder(id: string): Command {
@@ -34,8 +34,9 @@ export function describeHolderDeletion(
   const notices = [
     dividends > 0 &&
       `They are named in ${countOf(dividends, 'saved dividend', marks)}. Those stay as saved, under their name.`,
+    describeOpenMoney(state, holder, marks),
     hasSetAside &&
-      'Damaged data that was set aside may still hold their details. Once the register is mended, you can erase it in Capital Settings.',
+      'Damaged data that was kept may still hold their details. You can erase it in Capital Settings.',
   ];
   return {
     text: `${nameAndNumber(holder)} will be removed from the register. Corrections keeps their name and number, and none of their other details. This cannot be undone.`,

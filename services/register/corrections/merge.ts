@@ -15,6 +15,7 @@ import {
 import { refuse, refuseField, type Command, type Refused } from '../base/command';
 import type { RegisterState } from '../base/state';
 import type { Consequence } from '../base/wording';
+import { joinAccounts } from '../dividends/holderAccounts';
 import { obstacleToArchiving, withHolders } from '../holders/commands';
 import { holderById } from '../holders/directory';
 import { hasTransactions } from '../holders/holdings';
@@ -89,7 +90,8 @@ export function mergeHolders(duplicateId: string, survivorId: string): Command {
     const plan = planMerge(state, duplicateId, survivorId);
     if (!plan.ok) return plan;
     const shareholders = state.shareholders.filter((holder) => holder !== plan.duplicate);
-    const change = withHolders({ ...state, shareholders }, [plan.merged], environment);
+    const settlements = joinAccounts(state, plan.duplicate, plan.survivor, environment);
+    const change = withHolders({ ...state, shareholders, settlements }, [plan.merged], environment);
     const ledger = hasTransactions(state, duplicateId)
       ? passedOn(state.transactions, duplicateId, survivorId)
       : state.transactions;

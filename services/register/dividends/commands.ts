@@ -1,55 +1,44 @@
+// Declaring and deleting a dividend.
 import {
   ENGLISH_MARKS,
   fromUnits,
   LIMITS,
   readDate,
-  readFields,
   readNotes,
   readPaymentDate,
   readPool,
-  roundedDown,
+  sumOf,
   without,
   type Alteration,
   type Distribution,
-  type LoggedDistribution,
 } from '@/services/rules';
 
-import { refuse, refuseField, type Change, type Command } from '../base/command';
-import { changedFields } from '../base/difference';
+import { refuse, refuseField, type Command } from '../base/command';
+import type { Refusal } from '../base/refusal';
 import type { RegisterState } from '../base/state';
-import { positionOn } from '../holders/holdings';
-import { distributionReaders, type DistributionEdit } from './fields';
-import { isPayable } from './payments';
-import {
-  distributionById,
-  isBasisKnown,
-  payoutSummaryOf,
-  previewDistribution,
-  previewLine,
-  rateOf,
-  withoutLines,
-  type Preview,
-} from './payouts';
-import { settlementsOf } from './review';
+import { hasLedgerGap } from '../ledger/waiting';
+import { recordsOn, settlementsAmong } from './accounts';
+import { distributionById, previewAgain, previewLine, withoutLines, type Preview } from './payouts';
+import { reviewOf } from './review';
 
-/** Freezes exactly the payouts that were previewed. */
+/** Freezes exactly the payouts that were previewed. None of them is paid yet. */
 export function confirmDistribution(preview: Preview, noteText = '', paymentDateText = ''): Command {
   return (state, environment) => {
-    const { basis, recordDate, currency, currencyDecimals, poolMinor, rate, holdings } = preview;
-    if (state.gaps.length > 0) return refuse({ rule: 'ledger-incomplete' });
-    if (basis !== state) return refuse({ rule: 'stale-preview' });
+    const { recordDate, currency, currencyDecimals, poolMinor, rate, holdings } = preview;
+    if (hasLedgerGap(state)) return refuse({ rule: 'ledger-incomplete' });
+    if (preview.state !== state) return refuse({ rule: 'stale-preview' });
     const date = readDate(recordDate, environment.today());
     if (!date.ok) return refuseField('recordDate', date);
     const paymentDate = readPaymentDate(paymentDateText, recordDate);
     if (!paymentDate.ok) return refuseField('paymentDate', paymentDate);
     const note = readNotes(noteText);
     if (!note.ok) return refuseField('note', note);
-    const pool = fromUnits(poolMinor, currencyDecimals);
     if (holdings.length === 0) return refuse({ rule: 'nothing-outstanding', date: recordDate });
+    const pool = fromUnits(poolMinor, currencyDecimals);
     const amount = readPool(pool, currency, ENGLISH_MARKS);
     if (!amount.ok) return refuseField('pool', amount);
-    const lineCount = state.distributions.reduce((sum, { lines }) => sum + lines.length, holdings.length);
-    if (lineCount > LIMITS.payoutLines) return refuse({ rule: 'too-many', records: 'payoutLines' });
+    if (sumOf(state.distributions, ({ lines }) => lines.length) + holdings.length > LIMITS.payoutLines)
+      return refuse({ rule: 'too-many', records: 'payoutLines' });
 
     const distribution: Distribution = {
       id: environment.newId(),
@@ -58,8 +47,7 @@ export function confirmDistribution(preview: Preview, noteText = '', paymentDate
       pool,
       currency,
       currencyDecimals,
-      declaredAs: rate ? 'rate' : 'pool',
-      rate,
+      basis: rate ? { kind: 'rate', rate } : { kind: 'pool' },
       note: note.value,
       createdAt: environment.now().toISOString(),
       lines: holdings.map((_, index) => previewLine(preview, index)),
@@ -76,77 +64,51 @@ export function onDistribution(id: string, command: (distribution: Distribution)
   };
 }
 
-/** Its settlements go with it. */
-export function deleteDistribution(id: string): Command {
-  return onDistribution(id, (distribution) => (state) => {
-    const own = settlementsOf(state, distribution);
-    const next = {
-      ...state,
-      distributions: without(state.distributions, [distribution]),
-      settlements: without(state.settlements, own),
-    };
-    return { ok: true, state: next, recordId: id, logged: { items: [], covers: own } };
-  });
+const withoutDistribution = (state: RegisterState, distribution: Distribution): RegisterState => ({
+  ...state,
+  distributions: without(state.distributions, [distribution]),
+  settlements: without(state.settlements, recordsOn(state, distribution)),
+});
+
+/** Its accounts go with it. */
+export const deleteDistribution = (id: string): Command =>
+  onDistribution(id, (saved) => (state) => ({
+    ok: true,
+    state: withoutDistribution(state, saved),
+    recordId: id,
+  }));
+
+export function obstacleToDeclaringAgain(state: RegisterState, saved: Distribution): Refusal | undefined {
+  if (hasLedgerGap(state)) return { rule: 'ledger-incomplete' };
+  const { records, obstacle } = reviewOf(state, saved);
+  if (settlementsAmong(records).length > 0) return { rule: 'paid-already' };
+  return obstacle && { rule: 'due-unknown' };
 }
 
-/** A saved dividend's terms, applied to the ledger as it is now. */
-export function previewAgain(state: RegisterState, distribution: Distribution): Preview {
-  const { recordDate, currency, rate } = distribution;
-  const position = positionOn(state, recordDate);
-  const perShare = rateOf(distribution);
-  const poolMinor = perShare
-    ? roundedDown(position.outstanding, perShare)
-    : payoutSummaryOf(distribution).poolMinor;
-  return previewDistribution(state, { recordDate, currency, rate, poolMinor }, position);
-}
-
-/** Replaces a dividend that is still payable by what `previewAgain` gave. */
-export function declareAgain(id: string, preview: Preview): Command {
+/** Replaces the lines of a dividend that has no payment, return or waiver by what `previewAgain` gives. */
+export function declareAgain(id: string): Command {
   return onDistribution(id, (before) => (state, environment) => {
-    if (!isPayable(before, environment.today()) || settlementsOf(state, before).length > 0)
-      return refuse({ rule: 'paid-already' });
-    const added = confirmDistribution(preview, before.note, before.paymentDate)(state, environment);
+    const obstacle = obstacleToDeclaringAgain(state, before);
+    if (obstacle) return refuse(obstacle);
+    const rest = withoutDistribution(state, before);
+    const declare = confirmDistribution(previewAgain(rest, before), before.note, before.paymentDate);
+    const added = declare(rest, environment);
     if (!added.ok) return added;
-    const saved = distributionById(added.state, added.recordId)!;
-    // The same terms include not knowing whether they were a pool or a rate.
-    const after = isBasisKnown(before) ? saved : { ...saved, declaredAs: undefined };
+    // A rate has now produced the lines, even if it was added later.
+    const saved = added.state.distributions.at(-1)!;
+    const after = { ...saved, id, basis: saved.basis.rate ? saved.basis : before.basis };
     const item: Alteration = {
       kind: 'distribution-redeclared',
       before: withoutLines(before),
       after: withoutLines(after),
       recipients: [before.lines.length, after.lines.length],
     };
-    const distributions = without(state.distributions, [before]).concat(after);
+    const distributions = state.distributions.map((each) => (each === before ? after : each));
     return {
-      ...added,
-      state: { ...added.state, distributions },
+      ok: true,
+      state: { ...rest, distributions },
+      recordId: id,
       logged: { items: [item], covers: [before] },
     };
   });
-}
-
-export function editDistribution(
-  id: string,
-  { paymentDate = '', note = '', rate = '' }: DistributionEdit,
-): Command {
-  return onDistribution(id, (before) => (state) => {
-    const edit = readFields(distributionReaders(state, before, ENGLISH_MARKS), { paymentDate, note, rate });
-    if (!edit.ok) return refuseField(edit.field, edit);
-    return withChanges(state, before, edit.value);
-  });
-}
-
-/** For a dividend that was saved without its basis. */
-export const confirmAsPool = (id: string): Command =>
-  onDistribution(id, (before) => (state) => withChanges(state, before, { isPoolConfirmed: true }));
-
-function withChanges(
-  state: RegisterState,
-  before: Distribution,
-  changes: Partial<LoggedDistribution>,
-): Change {
-  const after = { ...before, ...changes };
-  if (changedFields(before, after).length === 0) return { ok: true, state, recordId: before.id };
-  const distributions = state.distributions.map((each) => (each === before ? after : each));
-  return { ok: true, state: { ...state, distributions }, recordId: before.id };
 }

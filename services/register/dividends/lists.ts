@@ -1,57 +1,24 @@
-// The items of the two lists that show saved dividends: the Dividends tab, and a holder's own.
+// The lines of a dividend as its lists show them.
 import {
   compareText,
   inOrder,
   registrationSortKey,
   searchTerms,
+  sumOf,
   type Compare,
-  type CurrencyAmount,
   type Distribution,
+  type HolderIdentity,
   type PayoutLine,
   type SearchTerms,
-  type Settlement,
 } from '@/services/rules';
 
 import { cachedBy } from '../base/cached';
 import type { Holders } from '../base/state';
 import { currentIdOf, holderById } from '../holders/directory';
-import { identityTermsOf } from '../holders/search';
-import {
-  dateOfPayment,
-  hasMovedMoney,
-  isSettlement,
-  paymentDateOf,
-  totalsOf,
-  type Payment,
-} from './payments';
-import type { PayoutStatus } from './reassess';
-import type { Review, Reviews } from './review';
-
-/** A line as it was saved, or a holder who had none and was due something. */
-export type PayoutItem = Readonly<
-  | { type: 'line'; distribution: Distribution; line: PayoutLine; status?: PayoutStatus }
-  | { type: 'unlisted'; distribution: Distribution; status: PayoutStatus }
->;
-
-export type HolderDividendItem =
-  | PayoutItem
-  | Readonly<{ type: 'settlement'; distribution: Distribution; settlement: Settlement }>
-  | Readonly<{ type: 'year'; year: string; paid: CurrencyAmount[] }>;
+import { holderTermsOf } from '../holders/search';
+import { amountIn, byHolder, payeeOf, sharesIn, type Preview } from './payouts';
 
 export type LineOrder = 'shares' | 'name' | 'number';
-
-export const payeeIdOf = (item: PayoutItem): string =>
-  (item.type === 'line' ? item.line : item.status).shareholderId;
-
-export const keyOfPayout = (item: PayoutItem): string => `${item.distribution.id} ${payeeIdOf(item)}`;
-
-/** A holder with several lines has their status beside the first alone. */
-const lineItem = (distribution: Distribution, line: PayoutLine, status?: PayoutStatus): PayoutItem => ({
-  type: 'line',
-  distribution,
-  line,
-  status: status?.lines[0] === line ? status : undefined,
-});
 
 /** The lines are saved with the most shares first. */
 export function linesInOrder(
@@ -68,61 +35,31 @@ export function linesInOrder(
   return inOrder(keyed, (a, b) => compare(a.key, b.key)).map(({ line }) => line);
 }
 
-/** An expanded distribution. */
-export function payoutItems(
-  distribution: Distribution,
-  lines: readonly PayoutLine[],
-  holders: Holders,
-  review?: Review,
-): PayoutItem[] {
-  const items = lines.map((line) =>
-    lineItem(distribution, line, review?.statuses.get(currentIdOf(holders, line.shareholderId))),
-  );
-  review?.statuses.forEach(
-    (status) => status.lines.length === 0 && items.push({ type: 'unlisted', distribution, status }),
-  );
-  return items;
-}
-
 const savedTermsOf = cachedBy(({ nameAtTime, registrationNumberAtTime }: PayoutLine) =>
   searchTerms({ codes: [registrationNumberAtTime], names: [nameAtTime] }),
 );
 
-/** A line is found by the name and number that it was saved with, and by those that its holder has now. */
-export function payoutTermsOf(item: PayoutItem, holders: Holders): SearchTerms {
-  const holder = holderById(holders, currentIdOf(holders, payeeIdOf(item)));
-  return (holder ? identityTermsOf(holder) : []).concat(item.type === 'line' ? savedTermsOf(item.line) : []);
+/** A payout is found by its holder's details, notes included, and by the name and number on its line. */
+export function payoutTermsOf(holders: Holders, shareholderId: string, line?: PayoutLine): SearchTerms {
+  const holder = holderById(holders, currentIdOf(holders, shareholderId));
+  return (holder ? holderTermsOf(holder) : []).concat(line ? savedTermsOf(line) : []);
 }
 
-/** A holder's dividends, the latest first, under what was paid in each year. */
-export function holderDividendItems(
-  holderId: string,
-  payments: readonly Payment[],
-  reviews: Reviews,
-  today: string,
-): HolderDividendItem[] {
-  const dated = payments.map((payment): { date: string; item: HolderDividendItem } => {
-    const { distribution, record } = payment;
-    return {
-      date: dateOfPayment(payment),
-      item: isSettlement(record)
-        ? { type: 'settlement', distribution, settlement: record }
-        : lineItem(distribution, record, reviews.get(distribution)?.statuses.get(holderId)),
-    };
-  });
-  reviews.forEach(({ statuses }, distribution) => {
-    const status = statuses.get(holderId);
-    if (status?.lines.length === 0)
-      dated.push({ date: paymentDateOf(distribution), item: { type: 'unlisted', distribution, status } });
-  });
-  dated.sort((a, b) => compareText(b.date, a.date));
+type Payout = Readonly<{ shares: number; amountMinor: number }>;
+export type LineChange = Readonly<{ holder: HolderIdentity; before?: Payout; after?: Payout }>;
 
-  return dated.flatMap(({ date, item }, index) => {
-    const year = date.slice(0, 4);
-    if (dated[index - 1]?.date.startsWith(year)) return [item];
-    const paid = totalsOf(
-      payments.filter((each) => dateOfPayment(each).startsWith(year) && hasMovedMoney(each, today)),
-    );
-    return [{ type: 'year' as const, year, paid }, item];
+/** Every line that declaring a dividend again would add, alter or drop. */
+export function changedLines({ lines }: Distribution, { state, holdings, amounts }: Preview): LineChange[] {
+  const saved = byHolder(lines, state.shareholders);
+  const sum = (own: readonly PayoutLine[]): Payout => ({
+    shares: sumOf(own, sharesIn),
+    amountMinor: sumOf(own, amountIn),
   });
+  const changes = holdings.flatMap(({ holder, shares }, index): LineChange | [] => {
+    const own = saved.get(holder.id);
+    saved.delete(holder.id);
+    const isSame = own?.length === 1 && own[0].shares === shares && own[0].amountMinor === amounts[index];
+    return isSame ? [] : { holder, before: own && sum(own), after: { shares, amountMinor: amounts[index] } };
+  });
+  return changes.concat(Array.from(saved.values(), (own) => ({ holder: payeeOf(own[0]), before: sum(own) })));
 }

@@ -1,55 +1,85 @@
-import { formatCount, formatMinor, formatMoney, type DividendAlteration } from '@/services/rules';
+// Changes to dividends, as the log words them.
+import {
+  formatCount,
+  formatDate,
+  formatMinor,
+  formatMoney,
+  type DividendAlteration,
+  type LoggedDistribution,
+  type Payee,
+} from '@/services/rules';
 
-import { changesBetween, fieldsOf, type Field, type LogEntryParts } from '../base/fields';
+import { changesBetween, NOT_LOGGED, type Field, type FieldTable, type LogEntryParts } from '../base/fields';
 import type { RegisterState } from '../base/state';
 import { countOf, type Notation } from '../base/wording';
 import { nameAndNumber } from '../holders/wording';
-import { DISTRIBUTION_FIELDS, SETTLEMENT_FIELDS } from './fields';
-import { payeeOf } from './payouts';
-import { SETTLEMENT_LABELS } from './wording';
+import { payeeOf, poolOf } from './payouts';
+import { SETTLEMENT_NOUNS } from './wording';
+
+const DISTRIBUTION_FIELDS: FieldTable<LoggedDistribution> = {
+  id: NOT_LOGGED,
+  recordDate: NOT_LOGGED,
+  paymentDate: {
+    label: 'Payment date',
+    show: ({ paymentDate }, { marks }) => paymentDate && formatDate(paymentDate, marks),
+  },
+  pool: { label: 'Pool', show: (saved, { marks }) => formatMinor(poolOf(saved), saved, marks) },
+  currency: NOT_LOGGED,
+  currencyDecimals: NOT_LOGGED,
+  basis: {
+    label: 'Declared as',
+    show({ basis, currency }, { marks }) {
+      if (basis.rate) return `${formatMoney(basis.rate, currency, marks)} a share`;
+      return basis.kind === 'pool' ? 'a pool' : undefined;
+    },
+  },
+  note: { label: 'Note' },
+  createdAt: NOT_LOGGED,
+};
 
 export function describeDividendChange(
   item: DividendAlteration,
   state: RegisterState,
   { marks, moment }: Notation,
 ): LogEntryParts {
-  const context = { state, marks };
-  const entered = (at: string): Field => ({ label: 'Entered', value: moment(at) });
+  const date = (day?: string): string | undefined => day && formatDate(day, marks);
+  const entered: Field = { label: 'Entered', value: moment(item.before.createdAt) };
   switch (item.kind) {
     case 'distribution-edited':
-      return {
-        title: 'Distribution edited',
-        subject: `Record date ${item.after.recordDate}`,
-        changes: changesBetween(DISTRIBUTION_FIELDS, item, context),
-      };
     case 'distribution-redeclared': {
-      const [before, after] = item.recipients.map((count) => formatCount(count, marks));
+      const isEdit = item.kind === 'distribution-edited';
+      const [before, after] = isEdit ? [] : item.recipients.map((count) => formatCount(count, marks));
       return {
-        title: 'Distribution declared again',
-        subject: `Record date ${item.after.recordDate}`,
-        changes: [
-          ...changesBetween(DISTRIBUTION_FIELDS, item, context),
-          { label: 'Recipients', before, after },
-        ],
+        title: isEdit ? 'Dividend edited' : 'Dividend declared again',
+        subject: `Record date ${date(item.after.recordDate)}`,
+        changes: changesBetween(DISTRIBUTION_FIELDS, item, { state, marks }).concat(
+          isEdit ? [] : { label: 'Recipients', before, after },
+        ),
       };
     }
     case 'settlement-removed': {
       const { before } = item;
-      const amount = formatMinor(Math.abs(before.amountMinor), before, marks);
+      const who = before.holders
+        ? countOf(before.holders, 'shareholder', marks)
+        : nameAndNumber(payeeOf(before as Payee));
       return {
-        title: 'Settlement removed',
-        subject: `${SETTLEMENT_LABELS[before.kind]} ${amount} on ${before.date}: ${nameAndNumber(payeeOf(before))}`,
-        details: [...fieldsOf(SETTLEMENT_FIELDS, before, context), entered(before.createdAt)],
+        title: `${SETTLEMENT_NOUNS[before.kind]} undone`,
+        subject: `${formatMinor(Math.abs(before.amountMinor), before, marks)} on ${date(before.date)}: ${who}`,
+        details: [
+          { label: 'Record date', value: date(before.recordDate) },
+          { label: 'Note', value: before.note, isText: true },
+          entered,
+        ],
       };
     }
     case 'distribution-deleted': {
-      const { pool, currency, currencyDecimals, recordDate, paymentDate, createdAt } = item.before;
-      const paid = formatMoney(pool, currency, marks, currencyDecimals);
+      const { before, recipients, settlements } = item;
+      const pool = formatMinor(poolOf(before), before, marks);
       return {
-        title: 'Distribution deleted',
-        subject: `${paid} to ${countOf(item.recipients, 'recipient', marks)}, record date ${recordDate}`,
-        remarks: [!!item.settlements && `With its ${countOf(item.settlements, 'settlement', marks)}`],
-        details: [{ label: 'Payment date', value: paymentDate }, entered(createdAt)],
+        title: 'Dividend deleted',
+        subject: `${pool} to ${countOf(recipients, 'recipient', marks)}, record date ${date(before.recordDate)}`,
+        remarks: [!!settlements && 'With its payments'],
+        details: [{ label: 'Payment date', value: date(before.paymentDate) }, entered],
       };
     }
   }

@@ -1,65 +1,71 @@
 // A distribution's lines, previewed or saved.
 import {
+  amountsAtRate,
+  capitalOn,
   compareText,
   currencyDecimals,
-  derivationOf,
   formatPercentage,
-  rateInMinorUnits,
-  roundedDown,
+  groupedBy,
   splitPool,
+  sumOf,
   toUnits,
-  type Claim,
-  type Derivation,
   type Distribution,
   type HolderIdentity,
   type LoggedDistribution,
+  type MinorUnit,
   type Payee,
   type PayoutLine,
-  type Rate,
 } from '@/services/rules';
 
-import type { RegisterState } from '../base/state';
+import type { Holders, RegisterState } from '../base/state';
+import { survivorsByMergedId } from '../holders/directory';
 import { capTable, positionOn, type Holding } from '../holders/holdings';
 
-/** What a dividend is declared as. With a `rate` per share, the pool follows from it. */
-export type Declaration = Readonly<{
-  recordDate: string;
-  currency: string;
-  currencyDecimals: number;
-  poolMinor: number;
-  rate?: string;
-}>;
+/** What a set of lines was worked out from. With a `rate` per share, the pool is their sum. */
+export type PayoutTerms = MinorUnit &
+  Readonly<{ recordDate: string; poolMinor: number; rate?: string; outstanding: number }>;
 
-/** What a set of payout lines was worked out from, and what they add up to. */
-export type PayoutSummary = Declaration & Readonly<{ outstanding: number; totalMinor: number }>;
-
-export type Preview = PayoutSummary &
+export type Preview = PayoutTerms &
   Readonly<{
-    basis: RegisterState;
+    state: RegisterState;
     holdings: readonly Holding[];
     /** One for each of the holdings. */
     amounts: readonly number[];
   }>;
 
-export const rateOf = ({ rate, currencyDecimals }: Declaration | Distribution): Rate | undefined =>
-  rate ? rateInMinorUnits(rate, currencyDecimals) : undefined;
-
-export const isBasisKnown = ({ declaredAs, isPoolConfirmed, rate }: Distribution): boolean =>
-  !!(declaredAs ?? isPoolConfirmed ?? rate);
-
-/** The currency is the company's, unless the terms have their own. */
+/** Give a pool or a rate. The currency is that of the record date, unless the terms have their own. */
 export function previewDistribution(
-  basis: RegisterState,
-  terms: Pick<Declaration, 'recordDate' | 'poolMinor' | 'rate'> & { currency?: string },
-  position = positionOn(basis, terms.recordDate),
+  state: RegisterState,
+  terms: { recordDate: string; poolMinor?: number; rate?: string; currency?: string },
+  position = positionOn(state, terms.recordDate),
 ): Preview {
-  const { currency = basis.capital!.currency, poolMinor } = terms;
-  const declaration = { ...terms, currency, currencyDecimals: currencyDecimals(currency) };
-  const holdings = capTable(basis, position);
-  const amounts = holdings.length > 0 ? splitPool(poolMinor, holdings, rateOf(declaration)) : [];
-  const totalMinor = amounts.reduce((sum, amount) => sum + amount, 0);
-  return { ...declaration, basis, outstanding: position.outstanding, totalMinor, holdings, amounts };
+  const {
+    recordDate,
+    poolMinor = 0,
+    rate,
+    currency = capitalOn(state.capital!, recordDate).currency,
+  } = terms;
+  const decimals = currencyDecimals(currency);
+  const holdings = capTable(state, position);
+  let amounts: number[] = [];
+  if (rate) amounts = amountsAtRate(rate, decimals, holdings.map(sharesIn));
+  else if (holdings.length > 0) amounts = splitPool(poolMinor, holdings);
+  return {
+    recordDate,
+    currency,
+    currencyDecimals: decimals,
+    poolMinor: sumOf(amounts, (amount) => amount),
+    rate,
+    outstanding: position.outstanding,
+    state,
+    holdings,
+    amounts,
+  };
 }
+
+/** A saved dividend's terms, applied to the ledger as it is now. */
+export const previewAgain = (state: RegisterState, saved: Distribution): Preview =>
+  previewDistribution(state, { ...saved, poolMinor: poolOf(saved), rate: saved.basis.rate });
 
 /** One line of a preview. The screen asks only for those in view, and confirming asks for all. */
 export function previewLine({ holdings, amounts, outstanding }: Preview, index: number): PayoutLine {
@@ -74,44 +80,24 @@ export function previewLine({ holdings, amounts, outstanding }: Preview, index: 
   };
 }
 
-/** From the snapshot alone. */
-export function payoutSummaryOf(distribution: Distribution): PayoutSummary {
-  const { recordDate, pool, currency, currencyDecimals: decimals, declaredAs, rate, lines } = distribution;
-  return {
-    recordDate,
-    currency,
-    currencyDecimals: decimals,
-    poolMinor: Number(toUnits(pool, decimals)),
-    // A rate that was supplied afterwards did not produce the lines.
-    rate: declaredAs && rate,
-    outstanding: lines.reduce((sum, line) => sum + line.shares, 0),
-    totalMinor: lines.reduce((sum, line) => sum + line.amountMinor, 0),
-  };
-}
+export const sharesIn = ({ shares }: { shares: number }): number => shares;
+export const amountIn = ({ amountMinor }: { amountMinor: number }): number => amountMinor;
 
-const claimOf = ({ shares, registrationNumberAtTime }: PayoutLine): Claim => ({
-  shares,
-  registrationNumber: registrationNumberAtTime,
+export const poolOf = (saved: Pick<Distribution, 'pool' | 'currencyDecimals'>): number =>
+  Number(toUnits(saved.pool, saved.currencyDecimals));
+
+/** From the snapshot alone. A rate that was added later did not produce the lines. */
+export const termsOf = (saved: Distribution): PayoutTerms => ({
+  ...saved,
+  poolMinor: poolOf(saved),
+  rate: saved.basis.isAddedLater ? undefined : saved.basis.rate,
+  outstanding: sumOf(saved.lines, sharesIn),
 });
 
-/** How a line of a saved distribution came about, from the snapshot alone. */
-export function derivationOfLine(distribution: Distribution, line: PayoutLine): Derivation {
-  const { lines } = distribution;
-  const summary = payoutSummaryOf(distribution);
-  return derivationOf(summary.poolMinor, lines.map(claimOf), lines.indexOf(line), rateOf(summary));
-}
-
-export const isRoundedUp = ({ amountMinor, shares }: PayoutLine, summary: PayoutSummary): boolean =>
-  amountMinor >
-  roundedDown(shares, rateOf(summary) ?? { amount: summary.poolMinor, per: summary.outstanding });
-
 /** Whether a distribution of this pool on this record date has been saved already. */
-export const isSavedAlready = ({ basis, recordDate, currency, poolMinor }: Preview): boolean =>
-  basis.distributions.some(
-    (saved) =>
-      saved.recordDate === recordDate &&
-      saved.currency === currency &&
-      payoutSummaryOf(saved).poolMinor === poolMinor,
+export const isSavedAlready = ({ state, recordDate, currency, poolMinor }: Preview): boolean =>
+  state.distributions.some(
+    (saved) => saved.recordDate === recordDate && saved.currency === currency && poolOf(saved) === poolMinor,
   );
 
 export const distributionById = ({ distributions }: RegisterState, id: string): Distribution | undefined =>
@@ -123,9 +109,18 @@ export const earliestDistributionsFirst = (distributions: readonly Distribution[
 
 export const withoutLines = ({ lines: _lines, ...rest }: Distribution): LoggedDistribution => rest;
 
-/** Whom a payout line or a settlement was saved for. */
+/** Whom a line was saved for. */
 export const payeeOf = (saved: Payee): HolderIdentity => ({
   id: saved.shareholderId,
   name: saved.nameAtTime,
   registrationNumber: saved.registrationNumberAtTime,
 });
+
+/** Lines, or amounts, by whom they belong to after any merges. */
+export function byHolder<Item extends { shareholderId: string }>(
+  items: readonly Item[],
+  holders: Holders,
+): Map<string, readonly Item[]> {
+  const survivors = survivorsByMergedId(holders);
+  return groupedBy(items, ({ shareholderId: id }) => survivors.get(id) ?? id);
+}

@@ -1,141 +1,138 @@
-// Every saved distribution against the ledger and the settlements.
+// Checks saved distributions against the ledger, and adds up their accounts.
 import {
+  accountBalance,
+  amountsAtRate,
+  groupedBy,
   LIMITS,
-  roundedDown,
   startReplay,
-  totalsByCurrency,
-  type CurrencyAmount,
+  sumOf,
+  type AccountRecord,
   type Distribution,
   type Ledger,
   type Position,
-  type Settlement,
   type Work,
 } from '@/services/rules';
 
-import { cachedBy, cachedByPair } from '../base/cached';
-import type { Holders, RegisterState } from '../base/state';
-import { validPosition } from '../holders/holdings';
-import { amountIn, isPayable } from './payments';
-import { earliestDistributionsFirst, isBasisKnown, payoutSummaryOf, rateOf } from './payouts';
-import { byHolder, reassess, statusOfLines, type PayoutStatus } from './reassess';
+import type { RegisterState } from '../base/state';
+import { currentIdOf } from '../holders/directory';
+import { positionOn, validPosition } from '../holders/holdings';
+import { hasLedgerGap } from '../ledger/waiting';
+import { accountsOf, forEachAmount, recordsOn, settlementsAmong, type Account, type Books } from './accounts';
+import { agreesWith, correctedDues } from './due';
+import { earliestDistributionsFirst, poolOf, sharesIn } from './payouts';
 
-export type Review = Readonly<{
-  /** Whether the ledger now gives other balances on the record date. */
-  isContradicted: boolean;
-  /** On the record date, by the ledger. */
-  outstanding: number;
-  /** Why nothing can be said about what is due. */
-  obstacle?: 'unknown-basis' | 'past-limit';
-  /** By holder, for those who have a difference or a settlement. */
-  statuses: ReadonlyMap<string, PayoutStatus>;
-  /** Those of them whose `owed` is not 0. */
-  unsettled: readonly PayoutStatus[];
-}>;
+export type Review = Books &
+  Readonly<{
+    /** The ledger's figure for the record date, where it now gives other balances than the lines. */
+    contradiction?: { outstanding: number };
+    /** Why what is due cannot be worked out. The lines stand in for it. */
+    obstacle?: 'unknown-basis' | 'past-limit';
+    /** Any other account is a line that is unpaid or paid as saved, and so cannot be waived or overpaid. */
+    irregular: readonly Account[];
+    /** The sum of each payment, and of each return, which is below 0. */
+    moved: readonly Readonly<{ date: string; amountMinor: number }>[];
+  }>;
 
-export type Reviews = ReadonlyMap<Distribution, Review>;
-
-function obstacleToReassessing(distribution: Distribution, outstanding: number): Review['obstacle'] {
-  const rate = rateOf(distribution);
-  if (rate) return roundedDown(outstanding, rate) > LIMITS.count ? 'past-limit' : undefined;
-  if (isBasisKnown(distribution)) return undefined;
+function obstacleTo(distribution: Distribution, outstanding: number): Review['obstacle'] {
+  const { basis, currencyDecimals, lines } = distribution;
+  if (basis.rate)
+    return amountsAtRate(basis.rate, currencyDecimals, [outstanding])[0] > LIMITS.count
+      ? 'past-limit'
+      : undefined;
   // Over the same shares outstanding, or none, a rate and its pool come to the same sum.
-  return [0, payoutSummaryOf(distribution).outstanding].includes(outstanding) ? undefined : 'unknown-basis';
+  const isSameSum = outstanding === 0 || outstanding === sumOf(lines, sharesIn);
+  return basis.kind === 'unknown' && !isSameSum ? 'unknown-basis' : undefined;
 }
 
-/** A waiver covers a difference in its own direction. It lapses with that difference, and never makes a debt. */
-function afterSettlements(status: PayoutStatus, settlements: readonly Settlement[]): PayoutStatus {
-  const sumOf = (counts: (each: Settlement) => boolean): number =>
-    settlements.reduce((sum, each) => (counts(each) ? sum + each.amountMinor : sum), 0);
-  const paid = status.paid + sumOf(({ kind }) => kind !== 'waived');
-  const difference = status.due - paid;
-  const waivers = sumOf(({ kind, amountMinor }) => kind === 'waived' && amountMinor * difference > 0);
-  const waived = Math.abs(waivers) < Math.abs(difference) ? waivers : difference;
-  return { ...status, paid, waived, owed: difference - waived };
+/** Without a `position`, as while transactions are missing, the lines are taken to be right. */
+function reviewAgainst(books: Omit<Books, 'dues'>, position?: Position): Review {
+  const { distribution, records, holders } = books;
+  const differs = position !== undefined && !agreesWith(position, distribution, holders);
+  const obstacle = differs ? obstacleTo(distribution, position.outstanding) : undefined;
+  const dues = differs && !obstacle ? correctedDues(distribution, position, holders, records) : new Map();
+
+  const irregularIds = new Set(dues.keys());
+  const moved = settlementsAmong(records).flatMap((settlement) => {
+    settlement.amounts.forEach(({ shareholderId }) => irregularIds.add(currentIdOf(holders, shareholderId)));
+    let amountMinor = 0;
+    forEachAmount(settlement, distribution, (amount) => (amountMinor += amount.amountMinor));
+    return settlement.kind === 'waived' ? [] : { date: settlement.date, amountMinor };
+  });
+  return {
+    ...books,
+    dues,
+    contradiction: differs ? { outstanding: position.outstanding } : undefined,
+    obstacle,
+    irregular: irregularIds.size > 0 ? [...accountsOf({ ...books, dues }, irregularIds).values()] : [],
+    moved,
+  };
 }
 
-function reviewAgainst(
-  position: Position,
+// A tick changes one dividend. Checking them all again after each would take FIGURE.
+const lastReviews = new WeakMap<Distribution, { review: Review; ledger?: Ledger }>();
+
+function cachedReview(
+  state: RegisterState,
   distribution: Distribution,
-  holders: Holders,
-  settlements: readonly Settlement[],
+  records: readonly AccountRecord[],
+  positionAt: (date: string) => Position,
 ): Review {
-  const { outstanding } = position;
-  const obstacle = obstacleToReassessing(distribution, outstanding);
-  if (obstacle) return { isContradicted: true, outstanding, obstacle, statuses: new Map(), unsettled: [] };
-
-  const statuses = reassess(distribution, position, holders, settlements);
-  const isContradicted = statuses.size > 0;
-  const lines = byHolder(settlements.length > 0 ? distribution.lines : [], holders);
-  byHolder(settlements, holders).forEach((own, id) =>
-    statuses.set(id, afterSettlements(statuses.get(id) ?? statusOfLines(id, lines.get(id)), own)),
-  );
-  const unsettled: PayoutStatus[] = [];
-  statuses.forEach((status) => status.owed !== 0 && unsettled.push(status));
-  return { isContradicted, outstanding, statuses, unsettled };
+  const ledger = hasLedgerGap(state) ? undefined : state.transactions;
+  const holders = state.shareholders;
+  const last = lastReviews.get(distribution);
+  const isCurrent =
+    last?.review.holders === holders &&
+    last.ledger === ledger &&
+    last.review.records.length === records.length &&
+    last.review.records.every((record, index) => record === records[index]);
+  if (isCurrent) return last.review;
+  const position = ledger && positionAt(distribution.recordDate);
+  const review = reviewAgainst({ distribution, records, holders }, position);
+  lastReviews.set(distribution, { review, ledger });
+  return review;
 }
 
-export const settlementsOf = (
-  { settlements }: RegisterState,
-  { id }: Pick<Distribution, 'id'>,
-): Settlement[] => settlements.filter(({ distributionId }) => distributionId === id);
+export const reviewOf = (state: RegisterState, distribution: Distribution): Review =>
+  cachedReview(state, distribution, recordsOn(state, distribution), (date) => positionOn(state, date));
 
-// Dividends, each holder's page and the statement all ask, and a settlement changes one distribution alone.
-const lastReviews = cachedByPair(
-  (_ledger: Ledger, _holders: Holders) =>
-    new WeakMap<Distribution, { review: Review; settlementIds: string }>(),
-);
-const reviewed = cachedBy((_state: RegisterState) => new Map<Distribution, Review>());
-
-/** Checks the distributions in one pass over the ledger. A ledger with a gap proves nothing, and gives none. */
-export function* reviewing(state: RegisterState, distributions = state.distributions): Work<Reviews> {
-  const { transactions, authorized, shareholders, gaps } = state;
-  if (gaps.length > 0) return new Map();
-  const [known, reviews] = [lastReviews(transactions, shareholders), reviewed(state)];
-  const replayTo = startReplay(transactions, authorized);
-  for (const distribution of earliestDistributionsFirst(distributions)) {
-    if (reviews.has(distribution)) continue;
-    yield reviews.size / distributions.length;
-    const settlements = settlementsOf(state, distribution);
-    const settlementIds = settlements.map(({ id }) => id).join();
-    if (known.get(distribution)?.settlementIds !== settlementIds) {
-      const position = validPosition(replayTo(distribution.recordDate));
-      known.set(distribution, {
-        settlementIds,
-        review: reviewAgainst(position, distribution, shareholders, settlements),
-      });
-    }
-    reviews.set(distribution, known.get(distribution)!.review);
+/** Checks every distribution in one pass over the ledger, the earliest first. */
+export function* reviewing(state: RegisterState): Work<readonly Review[]> {
+  const records = groupedBy(state.settlements, ({ distributionId }) => distributionId);
+  const replayTo = startReplay(state.transactions, state.authorized);
+  const reviews: Review[] = [];
+  let replays = 0;
+  function positionAt(date: string): Position {
+    replays++;
+    return validPosition(replayTo(date));
   }
-  return new Map(distributions.map((each) => [each, reviews.get(each)!]));
+  for (const distribution of earliestDistributionsFirst(state.distributions)) {
+    // One changed dividend, as after a tick, is done without a pause, so that the screen keeps its figures.
+    if (replays > 1) yield reviews.length / state.distributions.length;
+    reviews.push(cachedReview(state, distribution, records.get(distribution.id) ?? [], positionAt));
+  }
+  return reviews;
 }
 
-/** What one distribution has left unsettled. With an `obstacle`, that is not known. */
-export type Debts = Readonly<{ distribution: Distribution }> & Pick<Review, 'unsettled' | 'obstacle'>;
+/** In minor units, and none below 0. Due + overpaid + writtenOff = paid + waived + unpaid. */
+export type DividendTotals = Readonly<
+  Record<'due' | 'paid' | 'waived' | 'unpaid' | 'overpaid' | 'writtenOff', number>
+>;
 
-/** Everyone's, or one holder's. Nothing is owed on a dividend before its payment date. */
-export const debtsIn = (reviews: Reviews, today: string, holderId?: string): Debts[] =>
-  [...reviews].flatMap(([distribution, { obstacle, statuses, ...review }]) => {
-    const own = holderId ? statuses.get(holderId) : undefined;
-    const unsettled = holderId ? (own?.owed ? [own] : []) : review.unsettled;
-    return (obstacle || unsettled.length > 0) && !isPayable(distribution, today)
-      ? { distribution, unsettled, obstacle }
-      : [];
+/** Counts the items whose date `isCounted`. What is unpaid is never netted against what was overpaid. */
+export function totalsOf(review: Review, isCounted?: (date: string) => boolean): DividendTotals {
+  let [due, waived, overpaid, writtenOff] = [poolOf(review.distribution), 0, 0, 0];
+  review.irregular.forEach((account) => {
+    const history = isCounted
+      ? account.history.filter((item) => item.kind === 'merged' || isCounted(item.settlement.date))
+      : account.history;
+    const balance = history.length < account.history.length ? accountBalance(history, account.due) : account;
+    due += account.due - account.saved;
+    waived += Math.max(balance.waived, 0);
+    writtenOff += Math.max(-balance.waived, 0);
+    overpaid += Math.max(-balance.owed, 0);
   });
-
-/** What is owed to holders (`sign` 1) or by them (−1), and how many they are. The two are never netted. */
-export function totalOwed(
-  debts: readonly Debts[],
-  sign: 1 | -1,
-): { totals: CurrencyAmount[]; holders: number } {
-  const holders = new Set<string>();
-  const amounts = debts.flatMap(({ distribution, unsettled }) => {
-    let sum = 0;
-    unsettled.forEach(({ shareholderId, owed }) => {
-      if (sign * owed <= 0) return;
-      sum += sign * owed;
-      holders.add(shareholderId);
-    });
-    return sum > 0 ? [amountIn(distribution, sum)] : [];
-  });
-  return { totals: totalsByCurrency(amounts), holders: holders.size };
+  const paid = sumOf(review.moved, ({ date, amountMinor }) =>
+    isCounted?.(date) === false ? 0 : amountMinor,
+  );
+  return { due, paid, waived, overpaid, writtenOff, unpaid: due - paid - waived + overpaid + writtenOff };
 }

@@ -1,108 +1,133 @@
 import {
+  formatDate,
+  formatDecimal,
   formatMinor,
-  formatMoney,
-  type Derivation,
+  fromUnits,
+  sumOf,
   type Distribution,
   type Marks,
-  type Settlement,
+  type MinorUnit,
+  type SettlementKind,
 } from '@/services/rules';
 
 import type { RegisterState } from '../base/state';
 import { countOf, type Consequence } from '../base/wording';
-import { byHolder, type PayoutStatus } from './reassess';
-import { settlementsOf, totalOwed, type Debts, type Review } from './review';
+import { holderLabel } from '../holders/wording';
+import { forEachAmount, itemsOf, recordsOn, settlementsAmong, type Account } from './accounts';
+import { amountIn, poolOf } from './payouts';
+import { totalsOf, type Review } from './review';
+import type { Undo } from './settlements';
 
-const TIE_RULES = {
-  balance: 'The units ran out among equal remainders, so the larger balance decided.',
-  number:
-    'The units ran out among equal remainders and equal balances, so the lower registration number decided.',
+export const SETTLEMENT_NOUNS: Readonly<Record<SettlementKind, string>> = {
+  paid: 'Payment',
+  returned: 'Return',
+  waived: 'Waiver',
 };
 
-/** Why a line did or did not get a leftover `unit`, which is one minor unit as money. */
-export function describeDerivation(
-  { remainder, rank, leftover, decidedBy }: Derivation,
-  unit: string,
-): string {
-  if (remainder === 0) return 'This amount is exact, so nothing was rounded.';
-  const verdict = `This line got ${rank <= leftover ? 'a' : 'no'} leftover ${unit}: these go by largest remainder, one each.`;
-  return decidedBy ? `${verdict} ${TIE_RULES[decidedBy]}` : verdict;
-}
-
-export const SETTLEMENT_LABELS: Readonly<Record<Settlement['kind'], string>> = {
+export const SETTLEMENT_VERBS: Readonly<Record<SettlementKind, string>> = {
   paid: 'Paid',
   returned: 'Came back',
   waived: 'Waived',
 };
 
-/** A line for what is owed to holders, one for what they owe, and one for what is not known. */
-export function describeDebts(debts: readonly Debts[], marks: Marks): string[] {
-  const unknown = debts.filter(({ obstacle }) => obstacle).map(({ distribution }) => distribution.recordDate);
-  const owed = ([1, -1] as const).flatMap((sign) => {
-    const { totals, holders } = totalOwed(debts, sign);
-    const amounts = totals.map(([currency, total]) => formatMoney(total, currency, marks)).join(' and ');
-    return holders > 0
-      ? `${amounts} owed ${sign > 0 ? 'to' : 'by'} ${countOf(holders, 'holder', marks)}`
-      : [];
-  });
-  return unknown.length > 0 ? [...owed, `Not known for ${unknown.join(', ')}: open that on Dividends`] : owed;
+const TITLE_LENGTH = 60;
+
+/** The start of its note, or else its record date. */
+export function dividendTitle({ note, recordDate }: Distribution, marks: Marks): string {
+  if (!note) return formatDate(recordDate, marks);
+  const letters = Array.from(note);
+  return letters.length > TITLE_LENGTH ? `${letters.slice(0, TITLE_LENGTH).join('')}…` : note;
 }
 
-/** A line, where what is unsettled includes payments that came back. */
-export function describeReturned(
-  state: RegisterState,
-  distribution: Distribution,
-  { unsettled }: Review,
-  marks: Marks,
-): string[] {
-  const returned = byHolder(
-    settlementsOf(state, distribution).filter(({ kind }) => kind === 'returned'),
-    state.shareholders,
-  );
-  const { length } = unsettled.filter(({ shareholderId, owed }) => owed > 0 && returned.has(shareholderId));
-  return length > 0 ? [`This includes money that came back from ${countOf(length, 'holder', marks)}.`] : [];
+/** An amount whose currency is shown nearby. */
+export const bareAmount = (minor: number, { currencyDecimals }: MinorUnit, marks: Marks): string =>
+  formatDecimal(fromUnits(minor, currencyDecimals), marks, currencyDecimals);
+
+/** `isOpen` where something is left to do. */
+export type PaymentStatus = Readonly<{ text: string; isOpen: boolean }>;
+
+export function statusOfDividend(review: Review, marks: Marks): PaymentStatus {
+  const { unpaid, overpaid, paid } = totalsOf(review);
+  const amount = (minor: number): string => bareAmount(minor, review.distribution, marks);
+  const open = [unpaid > 0 && `${amount(unpaid)} to pay`, overpaid > 0 && `${amount(overpaid)} overpaid`];
+  const text = review.obstacle ? 'Check what is due' : open.filter(Boolean).join('\n');
+  return { text: text || (paid > 0 ? 'Paid' : 'Nothing to pay'), isOpen: text !== '' };
 }
 
-export const describeOwed = (owed: number, distribution: Distribution, marks: Marks): string =>
-  owed === 0
-    ? 'Nothing owed'
-    : `${formatMinor(Math.abs(owed), distribution, marks)} owed ${owed > 0 ? 'to' : 'by'} them`;
-
-/** What a holder was paid, and what they should have been. */
-export function describePaid(
-  { lines, shares, due, paid, waived }: PayoutStatus,
-  distribution: Distribution,
-  marks: Marks,
-): string {
-  const amount = (minor: number): string => formatMinor(minor, distribution, marks);
-  const merged = lines.length > 1 ? ' to the merged records' : '';
-  const waiver = waived === 0 ? '' : ` Waived ${amount(Math.abs(waived))}.`;
-  return `Paid ${amount(paid)}${merged}. Should have been ${amount(due)}, on ${countOf(shares, 'share', marks)}.${waiver}`;
+export function statusOfAccount(account: Account, unit: MinorUnit, marks: Marks): PaymentStatus {
+  const { owed, paid, waived } = account;
+  const amount = bareAmount(Math.abs(owed), unit, marks);
+  if (owed !== 0) return { text: `${amount} ${owed > 0 ? 'to pay' : 'overpaid'}`, isOpen: true };
+  if (paid === 0) return { text: waived > 0 ? 'Waived' : 'Nothing to pay', isOpen: false };
+  const { date } = itemsOf(account).findLast(({ kind }) => kind === 'paid')!.settlement;
+  return { text: `Paid ${formatDate(date, marks)}`, isOpen: false };
 }
 
-/** How the amounts that are due on a contradicted distribution were worked out. */
-export function describeBasis(distribution: Distribution, review: Review, marks: Marks): string | undefined {
-  const { recordDate, currency, rate } = distribution;
-  if (!review.isContradicted) return undefined;
-  if (review.outstanding === 0)
-    return `No shares were outstanding on ${recordDate} after all, so nothing was due.`;
-  const changed = `The holdings on ${recordDate} were corrected after this was saved.`;
-  if (review.obstacle === 'past-limit')
-    return `${changed} At its rate they pass the limit on a pool, so no amounts can be given.`;
-  if (rate) return `${changed} Each share earns the declared ${formatMoney(rate, currency, marks)}.`;
-  return review.obstacle
-    ? `${changed} What is due depends on whether it was declared as a pool or as a rate per share, which was not stored then.`
-    : `${changed} The same pool is split over them.`;
+/** "2 of 6 paid". A line that needs no payment is not counted. */
+export function describeProgress(accounts: readonly Account[], marks: Marks): string {
+  const unpaid = sumOf(accounts, ({ owed }) => Number(owed > 0));
+  const paid = sumOf(accounts, (account) => Number(account.owed <= 0 && account.paid > 0));
+  return `${formatDecimal(`${paid}`, marks)} of ${formatDecimal(`${paid + unpaid}`, marks)} paid`;
 }
 
-export function describeDistributionDeletion(
-  state: RegisterState,
-  distribution: Distribution,
-  marks: Marks,
-): Consequence {
-  const { pool, currency, currencyDecimals, recordDate } = distribution;
-  const { length } = settlementsOf(state, distribution);
-  const settlements = length > 0 ? `, with its ${countOf(length, 'settlement', marks)}` : '';
+/** What has changed in the ledger since a dividend was saved, and what follows from it. */
+export function describeContradiction(review: Review, marks: Marks): string {
+  const { distribution, contradiction, obstacle } = review;
+  const date = formatDate(distribution.recordDate, marks);
+  if (contradiction?.outstanding === 0)
+    return `No shares were outstanding on ${date} after all, so nothing is due.`;
+  const changed = `The holdings on ${date} were corrected after this was saved.`;
+  if (obstacle === 'past-limit')
+    return `${changed} At its rate they pass the limit on a pool. Check the ledger.`;
+  if (obstacle) return `${changed} To work out what is due, say whether it was a pool or a rate per share.`;
+  return `${changed} ${distribution.basis.rate ? 'Each share still earns the same rate.' : 'The same pool is split again.'}`;
+}
+
+export function describeDistributionDeletion(review: Review, marks: Marks): Consequence {
+  const { distribution, records } = review;
+  const { unpaid, overpaid } = totalsOf(review);
+  const money = (minor: number): string => formatMinor(minor, distribution, marks);
+  const payments = settlementsAmong(records).length > 0 ? ', with the payments recorded on them' : '';
+  const open = [
+    unpaid > 0 && `${money(unpaid)} is still to pay.`,
+    overpaid > 0 && `${money(overpaid)} was overpaid.`,
+  ];
   return {
-    text: `The payout lines of ${formatMoney(pool, currency, marks, currencyDecimals)} on ${recordDate} go for good${settlements}. Corrections keeps only the dates, the pool and the number of recipients.`,
+    text: `The payout lines of ${money(poolOf(distribution))} on ${formatDate(distribution.recordDate, marks)} go for good${payments}. Corrections keeps only the dates, the pool and the number of recipients.`,
+    notice: open.filter(Boolean).join(' ') || undefined,
   };
+}
+
+export function describeUndo(state: RegisterState, undo: Undo, unit: MinorUnit, marks: Marks): Consequence {
+  const { settlement, accounts, amountMinor, passedOver } = undo;
+  const who =
+    accounts.length === 1
+      ? holderLabel(state, accounts[0].shareholderId)
+      : countOf(accounts.length, 'shareholder', marks);
+  return {
+    text: `${SETTLEMENT_VERBS[settlement.kind]} on ${formatDate(settlement.date, marks)}: ${formatMinor(amountMinor, unit, marks)}, ${who}. Corrections keeps a record of it.`,
+    notice:
+      passedOver > 0
+        ? `This passes over ${countOf(passedOver, 'shareholder', marks)} with a later payment, return or waiver.`
+        : undefined,
+  };
+}
+
+/** A line for each holder's payment, return or waiver that was recorded singly, and one for each made together. */
+export function describeSettlements(
+  state: RegisterState,
+  distribution: Distribution,
+  marks: Marks,
+): { id: string; text: string }[] {
+  return settlementsAmong(recordsOn(state, distribution)).map((settlement) => {
+    const amounts: { shareholderId: string; amountMinor: number }[] = [];
+    forEachAmount(settlement, distribution, (amount) => amounts.push(amount));
+    const total = formatMinor(Math.abs(sumOf(amounts, amountIn)), distribution, marks);
+    const who =
+      amounts.length === 1
+        ? holderLabel(state, amounts[0].shareholderId)
+        : countOf(amounts.length, 'shareholder', marks);
+    const { id, kind, date } = settlement;
+    return { id, text: `${SETTLEMENT_VERBS[kind]} ${total} on ${formatDate(date, marks)}: ${who}` };
+  });
 }

@@ -15,8 +15,8 @@ import type { Change } from '../base/command';
 import { changedFields, differenceBetween, type Difference, type Edit } from '../base/difference';
 import { inNameOrder, type Environment } from '../base/environment';
 import { recordsOf, type RegisterState } from '../base/state';
+import { recordsOn, settlementsAmong } from '../dividends/accounts';
 import { withoutLines } from '../dividends/payouts';
-import { settlementsOf } from '../dividends/review';
 import { identityOf } from '../holders/directory';
 
 type LoggedCollection = Exclude<Collection, 'corrections'>;
@@ -80,18 +80,12 @@ const LOGGERS: { [C in LoggedCollection]: Logger<RecordOf[C]> } = {
         kind: 'distribution-deleted' as const,
         before,
         recipients: lines.length,
-        settlements: settlementsOf(old, before).length || undefined,
+        settlements: settlementsAmong(recordsOn(old, before)).length || undefined,
       })),
     ],
   },
-  settlements: {
-    // No command edits one. If one did, the old version would count as removed.
-    itemsFor: ({ replaced, removed }) =>
-      [...replaced.map(({ before }) => before), ...removed].map((before) => ({
-        kind: 'settlement-removed',
-        before,
-      })),
-  },
+  // An undo hands over its own item, since a record can hold many holders' payments. The rest go with their dividend.
+  settlements: { itemsFor: () => [] },
   gaps: { itemsFor: ({ removed }) => removed.map(({ losses }) => ({ kind: 'ledger-mended', losses })) },
   waiting: {
     order: () => byLedgerOrder,

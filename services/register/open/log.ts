@@ -13,7 +13,7 @@ function withoutDetailsOf(
   log: readonly Correction[],
 ): readonly Correction[] {
   if (deleted.length === 0) return log;
-  const ids = new Set(deleted.flatMap(idsOf));
+  const ids = new Set<string | undefined>(deleted.flatMap(idsOf));
   return log.map((item) => {
     if (item.kind === 'settlement-removed' && ids.has(item.before.shareholderId)) {
       return { ...item, reason: undefined, before: { ...item.before, note: undefined } };

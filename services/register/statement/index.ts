@@ -1,2 +1,3 @@
-export * from './commands';
+export * from './dividends';
 export * from './statement';
+export * from './years';

@@ -2,151 +2,141 @@
 import {
   balanceOf,
   capitalIn,
+  entriesInPeriod,
   flowsIn,
   lastEntryDateBefore,
   noFlow,
   priceTotalsOf,
   searchTerms,
   startReplay,
+  sumOf,
   totalsByCurrency,
+  valueOfShares,
   type CapitalInPeriod,
   type CurrencyAmount,
-  type Distribution,
   type Flow,
   type HolderIdentity,
+  type Ledger,
   type Period,
   type PriceTotals,
   type SearchTerms,
   type Shareholder,
-  type Work,
+  type TransactionType,
 } from '@/services/rules';
 
 import type { RegisterState } from '../base/state';
-import {
-  asPayments,
-  hasMovedMoney,
-  isPayable,
-  paymentDateOf,
-  totalsOf,
-  type Payment,
-} from '../dividends/payments';
-import { payeeOf } from '../dividends/payouts';
-import { survivorsByMergedId } from '../holders/directory';
+import { payeeById } from '../dividends/accounts';
+import { inCurrency } from '../dividends/holderAccounts';
+import type { Review } from '../dividends/review';
 import { validPosition } from '../holders/holdings';
 import { identityTermsOf } from '../holders/search';
+import { isJoiningDateKnown, isOpeningBalance } from '../ledger/openingBalances';
+import { dividendFigures, receiptsByHolder, type DividendFigures, type Receipts } from './dividends';
 
+/** Opening + broughtForward + sharesIn − sharesOut = closing. */
 export type StatementLine = Readonly<
   Flow & {
-    /** Someone who was paid and has been deleted since is known from the snapshot alone. */
+    /** Someone who was paid and has been deleted since is known by name and number alone. */
     holder: Shareholder | HolderIdentity;
     opening: number;
+    /** Their opening balances within the period. */
+    broughtForward: number;
     closing: number;
-    /** The money that dividends moved. */
-    payments: readonly Payment[];
+    /** Someone who came and went within the period has done both. */
+    hasJoined: boolean;
+    hasLeft: boolean;
+    receipts?: Receipts;
   }
 >;
 
-type Standing = Readonly<{ outstanding: number; holders: number }>;
-
 export type Statement = Readonly<{
-  start: Standing;
-  end: Standing;
+  /** The shares outstanding. */
+  opening: number;
+  broughtForward: number;
   issued: number;
   boughtBack: number;
+  closing: number;
+  /** At the end, at par, treasury shares included. */
+  issuedCapital: string;
+  treasury: number;
   paidIn: PriceTotals;
   paidOut: PriceTotals;
   capital: CapitalInPeriod;
-  dividendsPaid: readonly CurrencyAmount[];
-  /** At the end of the period. */
-  dividendsPayable: readonly CurrencyAmount[];
+  dividends: readonly DividendFigures[];
+  reviews: readonly Review[];
   /** Everyone who held shares or was paid in the period, by name. */
   lines: readonly StatementLine[];
 }>;
 
-const isWithin = ({ from, to }: Period, date: string): boolean => from <= date && date <= to;
+const ofType = (entries: Ledger, type: TransactionType): Ledger =>
+  entries.filter((entry) => entry.type === type);
+const sharesOf = (entries: Ledger): number => sumOf(entries, ({ quantity }) => quantity);
 
-export const distributionsIn = ({ distributions }: RegisterState, period: Period): Distribution[] =>
-  distributions.filter((each) => isWithin(period, paymentDateOf(each)));
-
-const poolsOf = (distributions: readonly Distribution[]): CurrencyAmount[] =>
-  distributions.map(({ currency, pool }) => [currency, pool]);
-
-function lineOfDeleted(payments: Payment[]): StatementLine {
-  const holder = payeeOf(payments[payments.length - 1].record);
-  return { ...noFlow(), holder, opening: 0, closing: 0, payments };
-}
-
-/** One replay gives both ends of the period. Dividends count on the days on which their money moved. */
-export function* statementFor(state: RegisterState, period: Period, today: string): Work<Statement> {
+/** One replay gives both ends of the period. `reviews` are those of every dividend. */
+export function statementFor(state: RegisterState, period: Period, reviews: readonly Review[]): Statement {
   const { transactions, shareholders } = state;
   const replayTo = startReplay(transactions, state.authorized);
   const start = validPosition(replayTo(lastEntryDateBefore(transactions, period.from)));
   const end = validPosition(replayTo(period.to));
-  yield 0;
-  const flows = flowsIn(transactions, period);
-
-  const paid = distributionsIn(state, period).filter((each) => !isPayable(each, today));
-  const payable = state.distributions.filter(
-    (each) => each.recordDate <= period.to && (isPayable(each, period.to) || isPayable(each, today)),
-  );
-  const settled = asPayments(
-    state,
-    state.settlements.filter(({ date }) => isWithin(period, date)),
-  ).filter((each) => hasMovedMoney(each, today));
-  const survivors = survivorsByMergedId(shareholders);
-  const paymentsById = new Map<string, Payment[]>();
-  function count(payment: Payment): void {
-    const id = survivors.get(payment.record.shareholderId) ?? payment.record.shareholderId;
-    (paymentsById.get(id) ?? paymentsById.set(id, []).get(id)!).push(payment);
-  }
-  for (const distribution of paid) {
-    yield 0;
-    distribution.lines.forEach((record) => count({ distribution, record }));
-  }
-  settled.forEach(count);
-
-  const lines: StatementLine[] = [];
+  const entries = entriesInPeriod(transactions, period);
+  const balances = entries.filter((entry) => isOpeningBalance(state, entry));
+  const dealings = balances.length > 0 ? entries.filter((entry) => !isOpeningBalance(state, entry)) : entries;
+  const [forwarded, flows] = [flowsIn(balances), flowsIn(dealings)];
+  const receiptsById = receiptsByHolder(reviews, period);
   const none = noFlow();
-  shareholders.forEach((holder) => {
-    const opening = balanceOf(start, holder.id);
-    const { sharesIn, sharesOut, issues, buybacks } = flows.get(holder.id) ?? none;
-    const payments = paymentsById.get(holder.id) ?? [];
-    paymentsById.delete(holder.id);
-    if (opening > 0 || sharesIn > 0 || payments.length > 0) {
-      lines.push({
-        holder,
-        opening,
-        sharesIn,
-        sharesOut,
-        issues,
-        buybacks,
-        closing: balanceOf(end, holder.id),
-        payments,
-      });
-    }
-  });
 
+  function lineOf(holder: StatementLine['holder']): StatementLine {
+    const { sharesIn, sharesOut, issues, buybacks } = flows.get(holder.id) ?? none;
+    const own = forwarded.get(holder.id) ?? none;
+    const [opening, closing] = [balanceOf(start, holder.id), balanceOf(end, holder.id)];
+    const broughtForward = Number(own.sharesIn) - Number(own.sharesOut);
+    const heldBefore = opening > 0 || own.issues.some((entry) => !isJoiningDateKnown(state, entry));
+    const hasJoined = !heldBefore && (sharesIn > 0 || broughtForward > 0);
+    const hasLeft = closing === 0 && sharesOut > 0;
+    const receipts = receiptsById.get(holder.id);
+    receiptsById.delete(holder.id);
+    return {
+      holder,
+      opening,
+      broughtForward,
+      sharesIn,
+      sharesOut,
+      issues,
+      buybacks,
+      closing,
+      hasJoined,
+      hasLeft,
+      receipts,
+    };
+  }
+  const lines = shareholders
+    .map(lineOf)
+    .filter((line) => line.opening > 0 || line.broughtForward > 0 || line.sharesIn > 0 || line.receipts);
+
+  const [issues, buybacks] = [ofType(dealings, 'issue'), ofType(dealings, 'buyback')];
+  const capital = capitalIn(state.capital!, period);
   return {
-    start: { outstanding: start.outstanding, holders: lines.filter(({ opening }) => opening > 0).length },
-    end: { outstanding: end.outstanding, holders: lines.filter(({ closing }) => closing > 0).length },
-    issued: end.issued - start.issued,
-    boughtBack: end.treasury - start.treasury,
-    paidIn: priceTotalsOf(lines.flatMap(({ issues }) => issues)),
-    paidOut: priceTotalsOf(lines.flatMap(({ buybacks }) => buybacks)),
-    capital: capitalIn(state.capital!, period),
-    dividendsPaid: totalsByCurrency([...poolsOf(paid), ...totalsOf(settled)]),
-    dividendsPayable: totalsByCurrency(poolsOf(payable)),
-    lines: lines.concat([...paymentsById.values()].map(lineOfDeleted)),
+    opening: start.outstanding,
+    broughtForward: sharesOf(ofType(balances, 'issue')) - sharesOf(ofType(balances, 'buyback')),
+    issued: sharesOf(issues),
+    boughtBack: sharesOf(buybacks),
+    closing: end.outstanding,
+    issuedCapital: valueOfShares(end.issued, capital.end.parValue),
+    treasury: end.treasury,
+    paidIn: priceTotalsOf(issues),
+    paidOut: priceTotalsOf(buybacks),
+    capital,
+    dividends: dividendFigures(reviews, period),
+    reviews,
+    lines: lines.concat([...receiptsById.keys()].map((id) => lineOf(payeeById(state, id)))),
   };
 }
 
-/** Someone who came and went within the period has both joined and left. */
-export const STATEMENT_FILTERS = {
-  all: (): boolean => true,
-  changed: ({ sharesIn, sharesOut }: StatementLine): boolean => sharesIn > 0 || sharesOut > 0,
-  joined: ({ opening, sharesIn }: StatementLine): boolean => opening === 0 && sharesIn > 0,
-  left: ({ closing, sharesOut }: StatementLine): boolean => closing === 0 && sharesOut > 0,
-};
+/** What a holder was paid in the period, less what came back. */
+export const dividendsPaidTo = ({ receipts = [] }: StatementLine, { reviews }: Statement): CurrencyAmount[] =>
+  totalsByCurrency(
+    receipts.flatMap((minor, index) => (minor ? [inCurrency(reviews[index].distribution, minor)] : [])),
+  );
 
 export const isInRegister = (holder: StatementLine['holder']): holder is Shareholder => 'createdAt' in holder;
 
@@ -154,11 +144,3 @@ export const statementTermsOf = ({ holder }: StatementLine): SearchTerms =>
   isInRegister(holder)
     ? identityTermsOf(holder)
     : searchTerms({ codes: [holder.registrationNumber], names: [holder.name] });
-
-/** Whether a holder came or went, judged by the two ends of the period. */
-export function describeMembership(line: StatementLine): string | undefined {
-  if (!isInRegister(line.holder)) return 'Deleted';
-  const [joined, left] = [STATEMENT_FILTERS.joined(line), STATEMENT_FILTERS.left(line)];
-  if (joined) return left ? 'Joined and left' : 'Joined';
-  return left ? 'Left' : undefined;
-}

@@ -1,11 +1,12 @@
 // The terms in which a dividend is declared, beside its pool.
 import { readAnyDate } from '../input/calendar';
-import { readDecimal, readPool } from '../input/numberFields';
+import { readDecimal } from '../input/numberFields';
 import { accept, reject, rejectAtOnce, type Reading } from '../input/reading';
-import { currencyDecimals } from '../money/currencies';
-import { decimalPlaces, fromUnits, plainDecimal, toUnits, valueOfShares } from '../money/decimal';
-import { formatMoney, type Marks } from '../money/numberFormat';
-import type { Rate } from './split';
+import { LIMITS } from '../limits';
+import { decimalPlaces, fromUnits, toUnits } from '../money/decimal';
+import { formatMinor, type Marks, type MinorUnit } from '../money/numberFormat';
+import { quotas } from './proportion';
+import { sumOf } from './sum';
 
 const SHOWN_DIGITS = 4;
 
@@ -18,41 +19,28 @@ export function readPaymentDate(text: string, recordDate: string): Reading<strin
     : date;
 }
 
-/** A declared rate per share, as an exact fraction of minor units. */
-export function rateInMinorUnits(rate: string, decimals: number): Rate {
+/** Rate × shares for each holding, rounded down to a minor unit. */
+export function amountsAtRate(rate: string, decimals: number, holdings: readonly number[]): number[] {
   const places = Math.max(decimalPlaces(rate), decimals);
-  return { amount: toUnits(rate, places), per: Number(toUnits('1', places - decimals)) };
+  return quotas(toUnits(rate, places), holdings, Number(toUnits('1', places - decimals))).floors;
 }
 
-/** `unrounded` is rate × outstanding, where that is finer than the currency. */
-export type PoolAtRate = Readonly<{ rate: string; poolMinor: number; unrounded?: string }>;
+export type PoolAtRate = Readonly<{ rate: string; poolMinor: number }>;
 
-/** The pool that a rate per share makes: rate × outstanding, rounded down to a minor unit. */
+/** A rate per share, and the sum of the lines that it makes. */
 export function readRate(
   text: string,
-  outstanding: number,
-  currency: string,
+  holdings: readonly number[],
+  unit: MinorUnit,
   marks: Marks,
 ): Reading<PoolAtRate> {
-  const typed = readDecimal(text, marks, currency);
-  if (!typed.ok) return typed;
-  const rate = typed.value;
-  const decimals = currencyDecimals(currency);
-  const product = valueOfShares(outstanding, rate);
-  const [whole, fraction = ''] = product.split('.');
-  const rounded = plainDecimal(whole, fraction.slice(0, decimals));
-  if (rounded === '0') {
-    return reject(
-      `At this rate the pool is less than ${formatMoney(fromUnits(1, decimals), currency, marks)}`,
-    );
-  }
-  const pool = readPool(rounded.replace('.', marks.decimal), currency, marks);
-  if (!pool.ok) return pool;
-  return accept({
-    rate,
-    poolMinor: pool.value,
-    unrounded: rounded === product ? undefined : product,
-  });
+  const rate = readDecimal(text, marks, unit.currency);
+  if (!rate.ok) return rate;
+  const poolMinor = sumOf(amountsAtRate(rate.value, unit.currencyDecimals, holdings), (amount) => amount);
+  if (poolMinor < 1) return reject(`At this rate no one gets as much as ${formatMinor(1, unit, marks)}`);
+  return poolMinor > LIMITS.count
+    ? rejectAtOnce(`The pool can be at most ${formatMinor(LIMITS.count, unit, marks)}`)
+    : accept({ rate: rate.value, poolMinor });
 }
 
 /** Pool ÷ outstanding as a plain decimal, for information. It is rounded half up, well below a minor unit. */

@@ -1,12 +1,11 @@
-import { apportion, splitPool, type Claim, type Rate } from './split';
+import { apportion, splitPool, type Claim } from './split';
 
-/** How one holder's amount comes about. The quota is `wholeUnits` and `remainder` ÷ `divisor` of a unit. */
+/** How one holder's amount comes about. The quota is `wholeUnits` and `remainder` ÷ `outstanding` of a unit. */
 export type Derivation = Readonly<{
   shares: number;
   outstanding: number;
   wholeUnits: number;
   remainder: number;
-  divisor: number;
   /** The holder's place in the queue for leftover units, from 1. */
   rank: number;
   holders: number;
@@ -15,14 +14,9 @@ export type Derivation = Readonly<{
   decidedBy?: 'balance' | 'number';
 }>;
 
-export function derivationOf(
-  pool: number,
-  holders: readonly Claim[],
-  index: number,
-  rate?: Rate,
-): Derivation {
-  const { floors, remainders, outstanding, leftover, byPriority } = apportion(pool, holders, rate);
-  const amounts = splitPool(pool, holders, rate);
+export function derivationOf(pool: number, holders: readonly Claim[], index: number): Derivation {
+  const { floors, remainders, outstanding, leftover, byPriority } = apportion(pool, holders);
+  const amounts = splitPool(pool, holders);
   const extraFor = (holder: number): number => amounts[holder] - floors[holder];
   const { shares } = holders[index];
 
@@ -35,7 +29,6 @@ export function derivationOf(
     outstanding,
     wholeUnits: floors[index],
     remainder: remainders[index],
-    divisor: rate?.per ?? outstanding,
     rank: 1 + holders.filter((_, other) => byPriority(other, index) < 0).length,
     holders: holders.length,
     leftover,

@@ -1,6 +1,7 @@
+export * from './account';
 export * from './declaration';
-export { formatPercentage } from './proportion';
-export { roundedDown, splitPool, type Claim, type Rate } from './split';
 export * from './derivation';
-
 export type * from './faults';
+export { formatPercentage } from './proportion';
+export { splitPool, type Claim } from './split';
+export * from './sum';

@@ -7,14 +7,11 @@ import { quotas, type Quotas } from './proportion';
 
 export type Claim = Readonly<{ registrationNumber: string; shares: number }>;
 
-/** What one share earns: `amount` ÷ `per`. Without a declared rate, that is the pool ÷ the shares outstanding. */
-export type Rate = Readonly<{ amount: number | bigint; per: number }>;
-
 /** Holders are known by their index among the claims. */
 export type Apportionment = Quotas & { outstanding: number; leftover: number; byPriority: Compare<number> };
 
 /** Each holder's quota rounded down, the units that leaves over, and the order in which they are handed out. */
-export function apportion(pool: number, holders: readonly Claim[], rate?: Rate): Apportionment {
+export function apportion(pool: number, holders: readonly Claim[]): Apportionment {
   const count = holders.length;
   const shares = new Array<number>(count);
   let outstanding = 0;
@@ -23,7 +20,7 @@ export function apportion(pool: number, holders: readonly Claim[], rate?: Rate):
     throw new RangeError('A split needs a whole pool and outstanding shares, both within the limit');
   }
 
-  const { floors, remainders } = quotas(rate?.amount ?? pool, shares, rate?.per ?? outstanding);
+  const { floors, remainders } = quotas(pool, shares, outstanding);
   let leftover = pool;
   for (let i = 0; i < count; i++) leftover -= floors[i];
 
@@ -35,8 +32,8 @@ export function apportion(pool: number, holders: readonly Claim[], rate?: Rate):
 }
 
 /** The one split. The amounts are in the order given, and sum to the pool. */
-export function splitPool(pool: number, holders: readonly Claim[], rate?: Rate): number[] {
-  const { floors: amounts, leftover, byPriority } = apportion(pool, holders, rate);
+export function splitPool(pool: number, holders: readonly Claim[]): number[] {
+  const { floors: amounts, leftover, byPriority } = apportion(pool, holders);
   if (leftover === 0) return amounts;
 
   const queue = new Array<number>(amounts.length);
@@ -46,6 +43,3 @@ export function splitPool(pool: number, holders: readonly Claim[], rate?: Rate):
   for (let i = 0; i < leftover; i++) amounts[queue[i]]++;
   return amounts;
 }
-
-export const roundedDown = (shares: number, { amount, per }: Rate): number =>
-  quotas(amount, [shares], per).floors[0];

@@ -24,26 +24,26 @@ const plus = (sum: Turnover, quantity: number): Turnover =>
 export const lastEntryDateBefore = (ledger: Ledger, day: string): string =>
   ledger[countUntil(ledger, day) - 1]?.date ?? '';
 
-/** The shares that each party of a period's entries got and gave. */
-export function flowsIn(ledger: Ledger, { from, to }: Period): ReadonlyMap<string, Readonly<Flow>> {
+export const entriesInPeriod = (ledger: Ledger, { from, to }: Period): Ledger =>
+  ledger.slice(countUntil(ledger, from), countThrough(ledger, to));
+
+/** The shares that each party of these entries got and gave. */
+export function flowsIn(entries: Ledger): ReadonlyMap<string, Readonly<Flow>> {
   const flows = new Map<string, Flow>();
   const flowOf = (id: string): Flow => flows.get(id) ?? flows.set(id, noFlow()).get(id)!;
-  const start = countUntil(ledger, from);
-  const end = countThrough(ledger, to);
-
-  for (let i = start; i < end; i++) {
-    const { fromShareholderId, toShareholderId, quantity } = ledger[i];
+  entries.forEach((entry) => {
+    const { fromShareholderId, toShareholderId, quantity } = entry;
     if (fromShareholderId) {
       const giver = flowOf(fromShareholderId);
       giver.sharesOut = plus(giver.sharesOut, quantity);
-      if (!toShareholderId) giver.buybacks.push(ledger[i]);
+      if (!toShareholderId) giver.buybacks.push(entry);
     }
     if (toShareholderId) {
       const taker = flowOf(toShareholderId);
       taker.sharesIn = plus(taker.sharesIn, quantity);
-      if (!fromShareholderId) taker.issues.push(ledger[i]);
+      if (!fromShareholderId) taker.issues.push(entry);
     }
-  }
+  });
   return flows;
 }
 

@@ -1,15 +1,12 @@
 import { readAnyDate } from '../input/calendar';
 import { reject, type Reading } from '../input/reading';
-import type { Period } from '../records';
+import type { Period } from '../records/capital';
 
 /** This year ends today. */
-export function recentYears(today: string): Record<'thisYear' | 'lastYear', Period> {
-  const year = Number(today.slice(0, 4));
-  return {
-    thisYear: { from: `${year}-01-01`, to: today },
-    lastYear: { from: `${year - 1}-01-01`, to: `${year - 1}-12-31` },
-  };
-}
+export const periodOfYear = (year: string, today: string): Period => ({
+  from: `${year}-01-01`,
+  to: today.startsWith(year) ? today : `${year}-12-31`,
+});
 
 export function readPeriodEnd({ from, to }: Period): Reading<string> {
   const end = readAnyDate(to);
