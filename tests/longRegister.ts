@@ -18,7 +18,7 @@ export const LONG_REGISTER = company({
     distributionOf('d0', '2022-06-30', linesOf(NAMES), { createdAt: '2022-07-01T00:00:00.000Z' }),
     distributionOf('d1', '2023-06-30', linesOf(NAMES), { createdAt: '2023-07-01T00:00:00.000Z' }),
     distributionOf('d2', '2024-06-30', linesOf(NAMES), { createdAt: '2024-07-01T00:00:00.000Z' }),
-  ].map((distribution, index) =>
+  ].map(({ basis: _addedLater, ...distribution }, index) =>
     index < 2
       ? distribution
       : {

@@ -33,14 +33,21 @@ export const shareholdersOf = (holders) =>
     };
   });
 
-/** The four collections of a register. */
-export const company = ({ capital = {}, holders = ['A', 'B'], entries = [], distributions = [] } = {}) => ({
+/** The collections of a register. */
+export const company = ({
+  capital = {},
+  holders = ['A', 'B'],
+  entries = [],
+  distributions = [],
+  settlements,
+} = {}) => ({
   capital: [
     { id: 'main', currency: 'USD', authorizedCapital: '100000', parValue: '1', updatedAt: STAMP, ...capital },
   ],
   shareholders: shareholdersOf(holders),
   transactions: transactionsOf(entries),
   distributions,
+  ...(settlements && { settlements }),
 });
 
 export const issue = (date, to, quantity, more) => [date, 'issue', null, to, quantity, more];
@@ -56,6 +63,7 @@ export function distributionOf(id, recordDate, lines, more) {
     pool: String(lines.reduce((sum, [, , amount]) => sum + amount, 0) / 100),
     currency: 'USD',
     currencyDecimals: 2,
+    basis: { kind: 'pool' },
     createdAt: STAMP,
     lines: lines.map(([name, shares, amountMinor], index) => ({
       shareholderId: name,
@@ -68,5 +76,16 @@ export function distributionOf(id, recordDate, lines, more) {
     ...more,
   };
 }
+
+/** Every line of a distribution, paid on one day. */
+export const paymentOf = ({ id, lines, createdAt }, date) => ({
+  id: `paid-${id}`,
+  distributionId: id,
+  kind: 'paid',
+  date,
+  lines: [[0, lines.length]],
+  amounts: [],
+  createdAt,
+});
 
 export const times = (count, make) => Array.from({ length: count }, (_, index) => make(index));

@@ -64,7 +64,9 @@ export function IssueToAllScreen(props: ScreenProps<'IssueToAll'>): ReactElement
       notice={obstacle?.text}
       footer={<Button label="Confirm" disabled={obstacle !== undefined} onPress={confirm} />}
     >
-      {query !== undefined && <SearchBox label="Search the holders" value={query} onChange={setQuery} />}
+      {query !== undefined && (
+        <SearchBox autoFocus label="Search the holders" value={query} onChange={setQuery} />
+      )}
       <RecordList
         view={search.query}
         header={isSearching ? undefined : header}

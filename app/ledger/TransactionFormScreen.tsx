@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
 
 import { AppText } from '@/components/base/AppText';
-import { Button } from '@/components/base/Button';
+import { Button, TextButton } from '@/components/base/Button';
 import { Segments } from '@/components/base/Segments';
 import { Surface } from '@/components/base/Surface';
 import { ChoiceField } from '@/components/form/ChoiceField';
 import { DateField } from '@/components/form/DateField';
 import { FormPage } from '@/components/form/FormPage';
 import { TextField } from '@/components/form/TextField';
-import { WithOption } from '@/components/form/WithOption';
 import { TYPE_OPTIONS } from '@/components/ledger/EntryRow';
 import { useFigures } from '@/hooks/base/useFigures';
 import { useEntryForm } from '@/hooks/ledger/useEntryForm';
@@ -59,19 +58,18 @@ export function TransactionFormScreen(props: ScreenProps<'TransactionForm'>): Re
         {partyField('from', 'From', entry.supply)}
         {partyField('to', 'To', entry.type === 'issue' ? entry.supply : undefined)}
 
-        <WithOption
-          label="All"
-          isNarrow
-          onPress={entry.available ? () => set('quantity', count(entry.available!)) : undefined}
-        >
-          <TextField
-            label="Quantity"
-            kind="count"
-            hint={[entry.quantityHint, entry.effect].filter(Boolean).join('\n')}
-            field={field('quantity')}
-            next={field('pricePerShare')}
-          />
-        </WithOption>
+        <TextField
+          label="Quantity"
+          kind="count"
+          option={
+            !!entry.available && (
+              <TextButton label="All" onPress={() => set('quantity', count(entry.available!))} />
+            )
+          }
+          hint={[entry.quantityHint, entry.effect].filter(Boolean).join('\n')}
+          field={field('quantity')}
+          next={field('pricePerShare')}
+        />
         <TextField
           label="Price per share"
           optional

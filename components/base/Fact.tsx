@@ -21,16 +21,14 @@ export function Fact({ label, value, note, isTotal }: Props): ReactElement | nul
   return (
     <View testID="fact" style={[styles.fact, isTotal && [divided, styles.total]]}>
       <AppText kind={isTotal ? 'strong' : 'body'}>{label}</AppText>
-      <View style={styles.value}>
-        <AppText kind="strong" figure selectable>
-          {value}
+      <AppText kind="strong" figure selectable style={styles.value}>
+        {value}
+      </AppText>
+      {note && (
+        <AppText kind="small" figure muted style={styles.note}>
+          {note}
         </AppText>
-        {note && (
-          <AppText kind="small" figure muted>
-            {note}
-          </AppText>
-        )}
-      </View>
+      )}
     </View>
   );
 }
@@ -38,5 +36,6 @@ export function Fact({ label, value, note, isTotal }: Props): ReactElement | nul
 const styles = StyleSheet.create({
   fact: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.medium, rowGap: space.hair },
   total: { paddingTop: space.small },
-  value: { marginLeft: 'auto', maxWidth: '100%' },
+  value: { marginLeft: 'auto' },
+  note: { width: '100%' },
 });

@@ -21,8 +21,8 @@ type Props = {
 };
 
 /**
- * The large, centred figures that answer a screen's question. They share one width and one size. A long figure
- * first shrinks them all, and then halves how many stand side by side.
+ * The large, centred figures that answer a screen's question. They share one width. A long figure first shrinks,
+ * and then halves how many stand side by side.
  */
 export function LeadFigures({ figures, kind = 'title', asCards }: Props): ReactElement {
   const { width, fontScale } = useWindowDimensions();
@@ -42,10 +42,8 @@ export function LeadFigures({ figures, kind = 'title', asCards }: Props): ReactE
       sizeThatFits(longestWord, columns) < typography.tiny.fontSize)
   )
     columns = Math.ceil(columns / 2);
-  const fontSize = Math.max(
-    LEAST_SIZE / fontScale,
-    Math.min(typography[kind].fontSize, sizeThatFits(longest, columns)),
-  );
+  const sizeOf = ({ length }: string): number =>
+    Math.max(LEAST_SIZE / fontScale, Math.min(typography[kind].fontSize, sizeThatFits(length, columns)));
 
   return (
     <View style={styles.line}>
@@ -56,7 +54,7 @@ export function LeadFigures({ figures, kind = 'title', asCards }: Props): ReactE
           accessible
           style={[asCards && [surface, styles.card], styles.figure, { width: widthIn(columns) }]}
         >
-          <AppText kind={figures.length > 2 ? 'tiny' : 'small'} muted style={styles.centred}>
+          <AppText kind={figures.length > 2 ? 'tiny' : 'small'} muted style={[styles.centred, styles.label]}>
             {label}
           </AppText>
           <AppText
@@ -64,7 +62,7 @@ export function LeadFigures({ figures, kind = 'title', asCards }: Props): ReactE
             figure
             selectable
             color={tone && tones[tone].ink}
-            style={[styles.centred, { fontSize }]}
+            style={[styles.centred, { fontSize: sizeOf(value) }]}
           >
             {value}
           </AppText>
@@ -78,5 +76,6 @@ const styles = StyleSheet.create({
   line: { flexDirection: 'row', flexWrap: 'wrap', gap: GAP },
   figure: { flexGrow: 1, justifyContent: 'space-between', gap: space.hair, paddingHorizontal: space.hair },
   card: { paddingVertical: space.small },
+  label: { paddingHorizontal: space.tight },
   centred: { textAlign: 'center' },
 });

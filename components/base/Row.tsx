@@ -82,7 +82,7 @@ function RowText({
   return (
     <View style={styles.body}>
       <View style={[styles.words, { flexBasis }]}>
-        <AppText kind="strong" muted={muted}>
+        <AppText testID="folded" kind="strong" muted={muted} numberOfLines={3}>
           {title}
         </AppText>
         {lines.filter(Boolean).map((line, index) => (

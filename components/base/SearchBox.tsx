@@ -8,9 +8,9 @@ import { Icon } from './Icon';
 import { Toolbar } from './Page';
 import { surface } from './Surface';
 
-type Props = { label: string; value: string; onChange(text: string): void };
+type Props = { label: string; value: string; autoFocus?: boolean; onChange(text: string): void };
 
-export function SearchBox({ label, value, onChange }: Props): ReactElement {
+export function SearchBox({ label, value, autoFocus, onChange }: Props): ReactElement {
   return (
     <Toolbar>
       <View style={[surface, styles.box]}>
@@ -19,6 +19,7 @@ export function SearchBox({ label, value, onChange }: Props): ReactElement {
           aria-label={label}
           placeholder={label}
           placeholderTextColor={palette.mutedInk}
+          autoFocus={autoFocus}
           value={value}
           onChangeText={onChange}
           autoCapitalize="none"

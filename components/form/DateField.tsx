@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/base/Button';
 import { useToday } from '@/hooks/base/useToday';
@@ -14,32 +13,19 @@ type Props = FieldWords & { field: FieldHandle; allowsFuture?: boolean };
 export function DateField({ field, allowsFuture, ...words }: Props): ReactElement {
   const { label, optional } = words;
   const { value, error, refusal, onChange, frameRef } = useField(field, label);
+  const clear = optional && value !== '' && (
+    <IconButton label={`Clear ${label.toLowerCase()}`} icon="close-circle" onPress={() => onChange('')} />
+  );
   return (
-    <FieldFrame {...words} frameRef={frameRef} refusal={refusal} error={error}>
-      <View style={styles.line}>
-        <View style={styles.input}>
-          <DateInput
-            label={label}
-            value={value}
-            today={useToday()}
-            allowsFuture={allowsFuture}
-            error={error}
-            onChange={onChange}
-          />
-        </View>
-        {optional && value !== '' && (
-          <IconButton
-            label={`Clear ${label.toLowerCase()}`}
-            icon="close-circle"
-            onPress={() => onChange('')}
-          />
-        )}
-      </View>
+    <FieldFrame option={clear} {...words} frameRef={frameRef} refusal={refusal} error={error}>
+      <DateInput
+        label={label}
+        value={value}
+        today={useToday()}
+        allowsFuture={allowsFuture}
+        error={error}
+        onChange={onChange}
+      />
     </FieldFrame>
   );
 }
-
-const styles = StyleSheet.create({
-  line: { flexDirection: 'row', alignItems: 'center' },
-  input: { flex: 1 },
-});

@@ -11,6 +11,8 @@ export type FieldWords = {
   optional?: boolean;
   /** Shown beneath the field, unless it has an error. */
   hint?: string;
+  /** A small control beside the input. */
+  option?: ReactNode;
 };
 export type FrameProps = FieldWords & {
   error?: string;
@@ -22,6 +24,7 @@ export function FieldFrame({
   label,
   optional,
   hint,
+  option,
   error,
   refusal,
   frameRef,
@@ -32,7 +35,10 @@ export function FieldFrame({
       <AppText kind="label" muted>
         {optional ? `${label} (optional)` : label}
       </AppText>
-      {children}
+      <View style={styles.line}>
+        <View style={styles.input}>{children}</View>
+        {option}
+      </View>
       {refusal && <Notice tone="red" {...refusal} />}
       {error ? (
         <AppText kind="small" role="alert" color={tones.red.ink}>
@@ -60,5 +66,7 @@ export const fieldBox = (error?: string): FieldBox => ({
 });
 
 const styles = StyleSheet.create({
+  line: { flexDirection: 'row', alignItems: 'center' },
+  input: { flex: 1 },
   field: { gap: space.tight },
 });

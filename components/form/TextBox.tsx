@@ -34,6 +34,7 @@ export function TextBox({
   optional,
   refusal,
   hint,
+  option,
   error,
   frameRef,
   inputRef,
@@ -51,6 +52,7 @@ export function TextBox({
       optional={optional}
       refusal={refusal}
       hint={hint}
+      option={option}
       error={error}
     >
       <TextInput

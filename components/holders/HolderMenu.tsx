@@ -11,6 +11,7 @@ import type { ScreenProps } from '@/navigation/routes';
 import {
   deleteShareholder,
   describeHolderDeletion,
+  describeOpenMoney,
   holderById,
   nameAndNumber,
   obstacleToDeleting,
@@ -36,8 +37,13 @@ export function HolderMenu({ holder, run, navigation }: Props): ReactElement {
   );
   const say = (what: string): void => showSuccess(`${what}: ${nameAndNumber(holder)}`);
 
-  const archive = (): Promise<void> =>
-    run(() => setArchived(id, !archived), { onDone: () => say(archived ? 'Unarchived' : 'Archived') });
+  function archive(): Promise<void> {
+    const openMoney = !archived && describeOpenMoney(state, holder, marks);
+    return run(() => setArchived(id, !archived), {
+      ask: openMoney ? { title: 'Archive this shareholder?', text: openMoney, yes: 'Archive' } : undefined,
+      onDone: () => say(archived ? 'Unarchived' : 'Archived'),
+    });
+  }
 
   async function remove(): Promise<void> {
     const hasDamagedData = await register.hasSetAside().catch(() => true);

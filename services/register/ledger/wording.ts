@@ -12,9 +12,7 @@ import {
   type Marks,
   type Movement,
   type Position,
-  type PriceTotals,
   type ShareTransaction,
-  type TransactionType,
   type Unplaced,
 } from '@/services/rules';
 
@@ -52,16 +50,6 @@ export function describeFutureEntries(entries: Ledger, marks: Marks): string | u
   const when = first === last ? `on ${first}` : `from ${first} to ${last}`;
   const [are, them] = entries.length === 1 ? ['is', 'it'] : ['are', 'them'];
   return `${countOf(entries.length, 'transaction', marks)} ${are} dated after today, ${when}. Register counts ${them}, but a dividend recorded today does not.`;
-}
-
-/** A line for each currency, and one for the entries that it leaves out, so that no sum is taken for whole. */
-export function describePriceTotals(
-  { totals, unpriced }: PriceTotals,
-  type: TransactionType,
-  marks: Marks,
-): string {
-  const lines = totals.map(([currency, total]) => formatMoney(total, currency, marks));
-  return lines.concat(unpriced > 0 ? `${countOf(unpriced, type, marks)} with no price` : []).join('\n');
 }
 
 export const EQUAL_ENTRY = 'The same transaction is already in the ledger.';

@@ -3,6 +3,7 @@ import type { Environment } from '../../base/environment';
 import type { RegisterState } from '../../base/state';
 import { upgradeBatches } from './batches';
 import { upgradeCapital } from './capital';
+import { upgradeDividends, upgradeLoggedDividends } from './dividends';
 import { upgradeGaps } from './gaps';
 import { upgradeFormerNumbers, upgradeLog } from './log';
 
@@ -14,6 +15,8 @@ const STEPS: readonly Step[] = [
   upgradeBatches,
   upgradeGaps,
   upgradeCapital,
+  upgradeDividends,
+  upgradeLoggedDividends,
 ];
 
 export const upgraded: Step = (stored, environment) =>
