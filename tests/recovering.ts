@@ -4,7 +4,7 @@ import { repositoryOn } from './fakeStorage';
 import { sampleEnvironment } from './openSample';
 import { ENGLISH } from './samples';
 
-export const NOTATION = { marks: ENGLISH, moment: (at) => at.slice(0, 10) };
+export const NOTATION = { marks: ENGLISH, moment: (at) => at.slice(0, 10), day: (at) => at.slice(0, 10) };
 
 export const open = (storage, environment = sampleEnvironment()) =>
   openRegister(repositoryOn(storage), environment);

@@ -1,10 +1,10 @@
 import { useMemo, type ReactElement } from 'react';
 
-import { AppText } from '@/components/base/AppText';
 import { Button } from '@/components/base/Button';
+import { Heading } from '@/components/base/Heading';
 import { Page } from '@/components/base/Page';
 import { RecordList } from '@/components/base/RecordList';
-import { Row } from '@/components/base/Row';
+import { EntryRow } from '@/components/ledger/EntryRow';
 import { MissingRecords } from '@/components/recovery/MissingRecords';
 import { askTo, type Question } from '@/contexts/ConfirmContext';
 import { useRegisterState } from '@/contexts/RegisterContext';
@@ -14,14 +14,17 @@ import { useFigures } from '@/hooks/base/useFigures';
 import type { ScreenProps } from '@/navigation/routes';
 import {
   clearLossNotice,
-  describeEntry,
+  describeEntryInFull,
   describeLossWarning,
-  describePriceAndReference,
   discardWaiting,
+  hasLedgerGap,
   lostCorrectedEntries,
   returnWaiting,
 } from '@/services/register';
 import type { ShareTransaction } from '@/services/rules';
+
+const HOW =
+  'Type them in Ledger, or paste your whole history there. What the register still has is not added twice.';
 
 const RETURN: Question = {
   title: 'Have you entered the lost transactions?',
@@ -37,10 +40,7 @@ export function LostRecordsScreen({ navigation }: ScreenProps<'LostRecords'>): R
   const { marks, count, countOf } = useFigures();
   const { run, refusal } = useCommands();
   const corrected = useMemo(() => lostCorrectedEntries(state), [state]);
-  const inFull = (entry: ShareTransaction): string =>
-    [describeEntry(state, entry, marks), ...describePriceAndReference(entry, marks)]
-      .filter(Boolean)
-      .join(' · ');
+  const inFull = (entry: ShareTransaction): string => describeEntryInFull(state, entry, marks).join(' · ');
 
   const returnAll = (): Promise<void> =>
     run(() => returnWaiting, {
@@ -84,15 +84,15 @@ export function LostRecordsScreen({ navigation }: ScreenProps<'LostRecords'>): R
         items={waiting}
         keyOf={({ id }) => id}
         rowFor={(entry) => (
-          <Row
-            title={describeEntry(state, entry, marks)}
-            lines={describePriceAndReference(entry, marks)}
-            onPress={() => discard(entry)}
-          />
+          <EntryRow entry={entry} state={state} showsReference onPress={() => discard(entry)} />
         )}
         header={
           <>
-            <MissingRecords title="What to enter again" lines={state.gaps.flatMap(({ losses }) => losses)} />
+            <MissingRecords
+              title="What to enter again"
+              lines={state.gaps.flatMap(({ losses }) => losses)}
+              hint={hasLedgerGap(state) && HOW}
+            />
             {corrected.length > 0 && (
               <MissingRecords
                 title="You had corrected these. Use these values."
@@ -100,10 +100,7 @@ export function LostRecordsScreen({ navigation }: ScreenProps<'LostRecords'>): R
               />
             )}
             {waiting.length > 0 && (
-              <AppText muted>
-                {countOf(waiting.length, 'later transaction')} waiting, and not counted. First type or paste
-                the lost ones in Ledger; your whole history will do. Tap one below to discard it.
-              </AppText>
+              <Heading text={`${count(waiting.length)} waiting, not counted`} aside="Tap to discard" />
             )}
           </>
         }

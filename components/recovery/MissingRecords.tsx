@@ -3,7 +3,9 @@ import type { ReactElement } from 'react';
 import { AppText } from '@/components/base/AppText';
 import { Surface } from '@/components/base/Surface';
 
-export function MissingRecords({ title, lines }: { title: string; lines: readonly string[] }): ReactElement {
+type Props = { title: string; lines: readonly string[]; hint?: string | false };
+
+export function MissingRecords({ title, lines, hint }: Props): ReactElement {
   return (
     <Surface>
       <AppText kind="strong" role="heading" aria-level={2}>
@@ -14,6 +16,11 @@ export function MissingRecords({ title, lines }: { title: string; lines: readonl
           {line}
         </AppText>
       ))}
+      {hint && (
+        <AppText kind="small" muted>
+          {hint}
+        </AppText>
+      )}
     </Surface>
   );
 }

@@ -12,12 +12,12 @@ import { describeRefusal } from '@/services/register';
 
 const QUESTION: Question = {
   title: 'Erase the damaged data?',
-  text: 'The app cannot read it, and the register does not use it. Whatever could still be recovered from it goes for good.',
+  text: 'The register does not use it. After this, nothing can be recovered from it.',
   yes: 'Erase',
   dangerous: true,
 };
 
-/** Says that damaged values were set aside, if any were, and offers to erase them once the ledger is mended. */
+/** Says that damaged values were set aside, if any were, and offers to erase them once the loss notice is cleared. */
 export function SetAsideData(): ReactElement | null {
   const register = useRegister();
   const state = useRegisterState();
@@ -43,8 +43,8 @@ export function SetAsideData(): ReactElement | null {
   return (
     <Surface>
       <AppText kind="small" muted>
-        Damaged data was set aside on this phone. It may hold the details of shareholders, also of deleted
-        ones. It can be erased once the register is mended.
+        Damaged data is kept on this phone. It may hold the details of shareholders, also of deleted ones. You
+        can erase it once the warning about lost records is cleared.
       </AppText>
       <Button look="danger" label="Erase the damaged data" disabled={state.gaps.length > 0} onPress={erase} />
     </Surface>

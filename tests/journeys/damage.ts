@@ -70,7 +70,7 @@ journeys({
 
     await user.taps(LEDGER_WARNING);
     await user.missesControl('Clear the warning');
-    await user.tapsRow('Issue of 7 shares to Bo on Mar 1, 2024');
+    await user.tapsRow('Mar 1, 2024');
     await user.taps('Discard');
     await user.taps('Return waiting transactions');
     await user.taps('Return them');

@@ -62,7 +62,3 @@ export function describeNewOverissue(
   const known = describeOverissues(state.transactions, state.capital!, marks);
   return describeOverissues(state.transactions, history, marks).find((text) => text && !known.includes(text));
 }
-
-// Until the entry forms have stopped calling them.
-export const issuedUnderEarlierCapitals = (_state: unknown): undefined => undefined;
-export const describeIssuePastCapital = (..._unused: unknown[]): undefined => undefined;

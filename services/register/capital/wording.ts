@@ -16,8 +16,6 @@ export function describeCapital(terms: CapitalTerms, marks: Marks, joint = ' in 
   return `${money(terms.authorizedCapital)}${joint}${countOf(authorizedBy(terms)!, 'share', marks)} of ${money(terms.parValue)}`;
 }
 
-export const EARLIEST_CAPITAL = 'The capital is the earliest on record. Nothing earlier is recorded.';
-
 const DAY = 86_400_000;
 
 /** The days from the start of one period until the `next` one starts. */

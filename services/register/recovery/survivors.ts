@@ -15,7 +15,7 @@ import { describePeriodOn } from '../capital/wording';
 import { describeCorrection } from '../corrections/words';
 import { payeeOf } from '../dividends/payouts';
 import { nameAndNumber } from '../holders/wording';
-import { describeEntry } from '../ledger/wording';
+import { describeEntry, describePrice } from '../ledger/wording';
 
 export type SurvivorList = 'shareholders' | 'transactions' | 'distributions' | 'capital' | 'corrections';
 
@@ -64,10 +64,10 @@ export function listSurvivors(state: RegisterState, list: SurvivorList, notation
         ],
       }));
     case 'transactions':
-      return survivorsOf(state.transactions.concat(state.waiting).reverse(), (entry) => ({
-        title: describeEntry(state, entry, marks),
-        lines: describePriceAndReference(entry, marks),
-      }));
+      return survivorsOf(state.transactions.concat(state.waiting).reverse(), (entry) => {
+        const [title, ...lines] = describeEntryInFull(state, entry, marks);
+        return { title, lines };
+      });
     case 'distributions':
       return [...state.distributions].reverse().flatMap((distribution) => dividendRows(distribution, marks));
     case 'capital':
@@ -86,10 +86,7 @@ export function listSurvivors(state: RegisterState, list: SurvivorList, notation
   }
 }
 
-export const describePriceAndReference = (
-  { pricePerShare, priceCurrency = '', reference }: ShareTransaction,
-  marks: Marks,
-): (string | undefined)[] => [
-  pricePerShare && `${formatMoney(pricePerShare, priceCurrency, marks)} per share`,
-  reference,
-];
+export const describeEntryInFull = (state: RegisterState, entry: ShareTransaction, marks: Marks): string[] =>
+  [describeEntry(state, entry, marks), describePrice(entry, marks), entry.reference].flatMap(
+    (line) => line || [],
+  );
