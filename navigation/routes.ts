@@ -23,8 +23,8 @@ export type Routes = DividendRoutes & {
   TransactionForm:
     | { id?: string; type?: TransactionType; holderId?: string; picked?: { party: Party; holderId: string } }
     | undefined;
-  /** `id` is the duplicate. */
-  MergeHolder: { id: string };
+  /** `id` is the duplicate, and `into` the holder who stays. */
+  MergeHolder: { id: string; into?: string };
   /** `recordId` narrows the log to one record, and `pasteId` to one paste. */
   Corrections: { recordId?: string; pasteId?: string } | undefined;
   CorrectionDetail: { id: string };
