@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
-import { Button, IconButton } from '@/components/base/Button';
+import { Button } from '@/components/base/Button';
 import { Notice } from '@/components/base/Notice';
 import { Page } from '@/components/base/Page';
 import { RecordList } from '@/components/base/RecordList';
@@ -8,21 +8,23 @@ import { SearchBox } from '@/components/base/SearchBox';
 import { AllotmentFigures } from '@/components/batches/AllotmentFigures';
 import { EntitlementRow } from '@/components/batches/EntitlementRow';
 import { IssueTermsFields } from '@/components/batches/IssueTermsFields';
+import { TakeUpSheet } from '@/components/batches/TakeUpSheet';
+import { SearchToggle } from '@/components/dividends/SearchToggle';
 import { NoMatch } from '@/components/search/NoMatch';
 import { useIssueToAllForm } from '@/hooks/batches/useIssueToAllForm';
 import { useSearch } from '@/hooks/search/useSearch';
 import type { ScreenProps } from '@/navigation/routes';
-import { holdingTermsOf } from '@/services/register';
+import { allotmentLine, holdingTermsOf, type Holding } from '@/services/register';
 
 const MOST_WITHOUT_SEARCH = 10;
 
 export function IssueToAllScreen(props: ScreenProps<'IssueToAll'>): ReactElement {
   const { navigation } = props;
   const issue = useIssueToAllForm(props);
-  const { form, currency, outstanding, holdings, allotment, obstacle } = issue;
+  const { form, currency, holdings, allotment, obstacle } = issue;
   // There is no query while the search box is closed.
   const [query, setQuery] = useState<string>();
-  const [openId, setOpenId] = useState<string>();
+  const [asked, setAsked] = useState<Holding>();
   const search = useSearch(holdings, query ?? '', holdingTermsOf);
   const isSearching = allotment !== undefined && search.query.trim() !== '';
   const toCapital = { label: 'Capital Settings', onPress: () => navigation.navigate('CapitalSettings') };
@@ -40,9 +42,7 @@ export function IssueToAllScreen(props: ScreenProps<'IssueToAll'>): ReactElement
       {issue.notices.map((text) => (
         <Notice key={text} tone="amber" text={text} />
       ))}
-      {allotment && (
-        <AllotmentFigures allotment={allotment} outstanding={outstanding} price={form.understood('price')} />
-      )}
+      {allotment && <AllotmentFigures allotment={allotment} price={form.understood('price')} />}
     </>
   );
 
@@ -52,13 +52,7 @@ export function IssueToAllScreen(props: ScreenProps<'IssueToAll'>): ReactElement
       onBack={navigation.goBack}
       action={
         allotment &&
-        holdings.length > MOST_WITHOUT_SEARCH && (
-          <IconButton
-            label="Find a holder"
-            icon="search"
-            onPress={() => setQuery(query === undefined ? '' : undefined)}
-          />
-        )
+        holdings.length > MOST_WITHOUT_SEARCH && <SearchToggle typed={query} onChange={setQuery} />
       }
       refusal={form.status.refusal}
       notice={obstacle?.text}
@@ -74,16 +68,18 @@ export function IssueToAllScreen(props: ScreenProps<'IssueToAll'>): ReactElement
         keyOf={({ holder }) => holder.id}
         startsCard={(_holding, index) => index === 0 && 'Tap a holder who takes fewer, or none'}
         rowFor={(holding) => (
-          <EntitlementRow
-            allotment={allotment!}
-            holding={holding}
-            isOpen={holding.holder.id === openId}
-            onToggle={() => setOpenId(holding.holder.id === openId ? undefined : holding.holder.id)}
-            onLower={(text) => issue.lower(holding.holder.id, text)}
-          />
+          <EntitlementRow allotment={allotment!} holding={holding} onPress={() => setAsked(holding)} />
         )}
         empty={isSearching ? <NoMatch pending={search.pending} noun="holder" /> : undefined}
       />
+      {asked && allotment && (
+        <TakeUpSheet
+          name={asked.holder.name}
+          line={allotmentLine(allotment, asked)}
+          onChange={(shares) => issue.lower(asked.holder.id, shares)}
+          onClose={() => setAsked(undefined)}
+        />
+      )}
     </Page>
   );
 }

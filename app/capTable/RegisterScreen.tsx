@@ -1,11 +1,11 @@
 import { useMemo, useState, type ReactElement } from 'react';
 
 import { IconButton, TextButton } from '@/components/base/Button';
+import { EmptyState } from '@/components/base/EmptyState';
 import { Notice } from '@/components/base/Notice';
 import { Page } from '@/components/base/Page';
 import { RecordList } from '@/components/base/RecordList';
 import { CompanyLine } from '@/components/capTable/CompanyLine';
-import { NoHoldings } from '@/components/capTable/NoHoldings';
 import { Totals } from '@/components/capTable/Totals';
 import { HolderRow } from '@/components/holders/HolderRow';
 import { useRegisterState } from '@/contexts/RegisterContext';
@@ -37,14 +37,18 @@ export function RegisterScreen({ navigation }: TabProps): ReactElement {
   const capital = pastDate ? capitalOn(state.capital!, pastDate) : state.capital!;
   const isBeforeRecords = !!beginning && pastDate! < beginning;
 
-  function notice(): string | undefined {
-    if (isBeforeRecords)
-      return `The records begin later, on ${date(beginning)}. Holdings before then may be missing.`;
-    return pastDate
+  const warning = isBeforeRecords
+    ? `The records begin later, on ${date(beginning)}. Holdings before then may be missing.`
+    : pastDate
       ? describeOverissue(capital, position.issued, 'by this day', marks)
       : describeFutureEntries(entriesAfter(state.transactions, today), marks);
-  }
-  const warning = notice();
+
+  const waysToBegin = {
+    action: { label: 'New issue', onPress: () => navigation.navigate('TransactionForm', { type: 'issue' }) },
+    otherAction: { label: 'Paste holders', onPress: () => navigation.navigate('Paste', { kind: 'holders' }) },
+  };
+  const title = position.issued === 0 ? 'No shares issued yet' : 'No shares outstanding';
+  const noHoldings = <EmptyState icon="pie-chart-outline" title={title} {...(!pastDate && waysToBegin)} />;
 
   return (
     <Page
@@ -86,16 +90,7 @@ export function RegisterScreen({ navigation }: TabProps): ReactElement {
             onPress={() => navigation.navigate('ShareholderDetail', { id: holder.id, date: pastDate })}
           />
         )}
-        empty={
-          isBeforeRecords ? undefined : (
-            <NoHoldings
-              issued={position.issued}
-              isPast={pastDate !== undefined}
-              onIssue={() => navigation.navigate('TransactionForm', { type: 'issue' })}
-              onPaste={() => navigation.navigate('Paste', { kind: 'holders' })}
-            />
-          )
-        }
+        empty={isBeforeRecords ? undefined : noHoldings}
       />
     </Page>
   );

@@ -8,7 +8,7 @@ import { CorrectionRow, PasteRow } from '@/components/corrections/CorrectionRow'
 import { MatchCount } from '@/components/search/MatchCount';
 import { NoMatch } from '@/components/search/NoMatch';
 import { useRegisterState } from '@/contexts/RegisterContext';
-import { useNotation } from '@/hooks/base/useNotation';
+import { useFigures } from '@/hooks/base/useFigures';
 import { useCorrections } from '@/hooks/corrections/useCorrections';
 import { useFilter } from '@/hooks/search/useSearch';
 import type { ScreenProps } from '@/navigation/routes';
@@ -17,7 +17,7 @@ import { correctionHoldsIn, correctionsByPaste, withPastesAsOne } from '@/servic
 const ADVICE = 'a name, a figure, a reason, a word such as deleted, or a date such as March 2024';
 export function CorrectionsScreen({ navigation, route }: ScreenProps<'Corrections'>): ReactElement {
   const state = useRegisterState();
-  const notation = useNotation();
+  const notation = useFigures();
   const [typed, setTyped] = useState('');
   const { recordId, pasteId } = route.params ?? {};
   const logged = useCorrections(recordId);

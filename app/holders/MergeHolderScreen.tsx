@@ -1,48 +1,102 @@
-import type { ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 
 import { Button } from '@/components/base/Button';
-import { FoldedText } from '@/components/base/FoldedText';
+import { Heading } from '@/components/base/Heading';
 import { Page } from '@/components/base/Page';
-import { Surface } from '@/components/base/Surface';
+import { RecordList } from '@/components/base/RecordList';
+import { SearchBox } from '@/components/base/SearchBox';
+import { HolderRow } from '@/components/holders/HolderRow';
 import { MergePreview } from '@/components/holders/MergePreview';
-import { SurvivorPicker } from '@/components/holders/SurvivorPicker';
+import { NoMatch } from '@/components/search/NoMatch';
+import { askTo } from '@/contexts/ConfirmContext';
 import { useRegisterState } from '@/contexts/RegisterContext';
-import { useMerge } from '@/hooks/holders/useMerge';
+import { showSuccess } from '@/contexts/Toast';
+import { useCommands } from '@/hooks/base/useCommands';
+import { useFigures } from '@/hooks/base/useFigures';
+import { useSearch } from '@/hooks/search/useSearch';
 import type { ScreenProps } from '@/navigation/routes';
-import { describeMerge, holderById, nameAndNumber } from '@/services/register';
+import {
+  describeMerge,
+  describeRefusal,
+  holderById,
+  holderTermsOf,
+  mergeCandidates,
+  mergeHolders,
+  nameAndNumber,
+  planMerge,
+} from '@/services/register';
+import { balanceOf } from '@/services/rules';
 
-export function MergeHolderScreen({ navigation, route }: ScreenProps<'MergeHolder'>): ReactElement {
+type Props = ScreenProps<'MergeHolder'>;
+
+/** Finds the other record of a holder who was entered twice. */
+function ChooseSurvivor({ navigation, route }: Props): ReactElement {
   const { id } = route.params;
-  const holder = holderById(useRegisterState().shareholders, id);
-  const { plan, refusal, choose, startOver, confirm } = useMerge(navigation.goBack);
+  const { shareholders, position } = useRegisterState();
+  const [duplicate] = useState(() => holderById(shareholders, id)!);
+  const [typed, setTyped] = useState('');
+  const candidates = useMemo(() => mergeCandidates(shareholders, duplicate), [shareholders, duplicate]);
+  const { found, query, pending } = useSearch(candidates, typed, holderTermsOf);
 
-  if (!plan) {
-    return (
-      <Page title="Merge Into" onBack={navigation.goBack} refusal={refusal}>
-        {holder && <SurvivorPicker duplicate={holder} onChoose={(survivorId) => choose(id, survivorId)} />}
-      </Page>
-    );
-  }
-
-  const { duplicate, survivor } = plan;
   return (
-    <Page
-      title="Merge"
-      onBack={startOver}
-      notice={describeMerge(plan).notice}
-      refusal={refusal}
-      footer={<Button label="Merge" onPress={() => confirm(plan)} />}
-    >
-      <MergePreview
-        plan={plan}
-        header={
-          <Surface>
-            <FoldedText label="Stays" text={nameAndNumber(survivor)} />
-            <FoldedText label="Duplicate" text={nameAndNumber(duplicate)} />
-            <Button look="quiet" label="Swap who stays" onPress={() => choose(survivor.id, duplicate.id)} />
-          </Surface>
-        }
+    <Page title="Merge Into" onBack={navigation.goBack}>
+      <SearchBox label="Search name or number" value={typed} onChange={setTyped} />
+      <RecordList
+        view={query}
+        header={<Heading text={`Which other record is also ${nameAndNumber(duplicate)}?`} />}
+        items={found}
+        keyOf={(other) => other.id}
+        rowFor={(other) => (
+          <HolderRow
+            holder={other}
+            shares={balanceOf(position, other.id)}
+            query={query}
+            onPress={() => navigation.push('MergeHolder', { id, into: other.id })}
+          />
+        )}
+        empty={<NoMatch pending={pending} noun="other shareholder" />}
       />
     </Page>
   );
 }
+
+function ConfirmMerge({ navigation, route }: Props): ReactElement {
+  const { id, into = '' } = route.params;
+  // The preview stays as it was while the screen slides away after the merge.
+  const [state] = useState(useRegisterState());
+  const { marks } = useFigures();
+  const { run, refusal } = useCommands();
+  const plan = useMemo(() => planMerge(state, id, into), [state, id, into]);
+  if (!plan.ok)
+    return (
+      <Page
+        title="Merge"
+        onBack={navigation.goBack}
+        refusal={{ text: describeRefusal(plan.refusal, state, marks) }}
+      />
+    );
+
+  const merge = (): Promise<void> =>
+    run(() => mergeHolders(id, into), {
+      ask: askTo('Merge', 'these shareholders', describeMerge(plan)),
+      onDone() {
+        showSuccess(`Merged: ${nameAndNumber(plan.duplicate)} into ${nameAndNumber(plan.survivor)}`);
+        navigation.pop(2);
+      },
+    });
+
+  return (
+    <Page
+      title="Merge"
+      onBack={navigation.goBack}
+      notice={describeMerge(plan).notice}
+      refusal={refusal}
+      footer={<Button label="Merge" onPress={merge} />}
+    >
+      <MergePreview plan={plan} state={state} onSwap={() => navigation.setParams({ id: into, into: id })} />
+    </Page>
+  );
+}
+
+export const MergeHolderScreen = (props: Props): ReactElement =>
+  props.route.params.into ? <ConfirmMerge {...props} /> : <ChooseSurvivor {...props} />;

@@ -1,6 +1,6 @@
 import { useMemo, useState, type ReactElement } from 'react';
 
-import { Button, FloatingButton, TextButton } from '@/components/base/Button';
+import { FloatingButton, TextButton } from '@/components/base/Button';
 import { Chooser } from '@/components/base/Chooser';
 import { EmptyState } from '@/components/base/EmptyState';
 import { Heading } from '@/components/base/Heading';
@@ -65,8 +65,8 @@ export function ShareholdersScreen({ navigation }: TabProps): ReactElement {
           title="No shareholders yet"
           text="Add the people and companies that hold shares, one at a time or pasted from a spreadsheet."
           action={{ label: 'Add the first shareholder', onPress: add }}
+          otherAction={paste}
         />
-        <Button look="quiet" {...paste} />
       </Page>
     );
   }

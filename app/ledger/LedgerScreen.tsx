@@ -1,30 +1,55 @@
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 
-import { Button, FloatingButton, TextButton } from '@/components/base/Button';
+import { FloatingButton, TextButton } from '@/components/base/Button';
 import { EmptyState } from '@/components/base/EmptyState';
 import { MoreMenu } from '@/components/base/Menu';
 import { Page } from '@/components/base/Page';
+import { RecordList } from '@/components/base/RecordList';
 import { SearchBox } from '@/components/base/SearchBox';
-import { LedgerEntries, type TypeFilter } from '@/components/ledger/LedgerEntries';
+import { Segments } from '@/components/base/Segments';
+import { EntryRow, TYPE_OPTIONS } from '@/components/ledger/EntryRow';
+import { MatchCount } from '@/components/search/MatchCount';
+import { NoMatch } from '@/components/search/NoMatch';
 import { useRegisterState } from '@/contexts/RegisterContext';
 import { useLedgerList } from '@/hooks/ledger/useLedgerList';
 import type { TabProps } from '@/navigation/routes';
+import { anyWordOf, type ShareTransaction, type TransactionType } from '@/services/rules';
+
+const FILTERS = [{ value: 'all', label: 'All' } as const, ...TYPE_OPTIONS];
+const ADVICE = 'a name, a registration number, a reference, a quantity, or a date such as March 2024';
+
+const yearOf = (entry?: ShareTransaction): string | undefined => entry?.date.slice(0, 4);
 
 export function LedgerScreen({ navigation }: TabProps): ReactElement {
-  const isEmpty = useRegisterState().transactions.length === 0;
+  const state = useRegisterState();
+  const isEmpty = state.transactions.length === 0;
   const [typed, setTyped] = useState('');
-  const [filter, setFilter] = useState<TypeFilter>('all');
+  const [filter, setFilter] = useState<TransactionType | 'all'>('all');
   const type = filter === 'all' || isEmpty ? undefined : filter;
-  const list = useLedgerList(typed, type);
+  const { corrected, ...search } = useLedgerList(typed, type);
+  const { found, query, pending } = search;
+  const hasWord = useMemo(() => anyWordOf(query), [query]);
+  const noun = type ?? 'transaction';
   const paste = {
     label: 'Paste transactions',
     onPress: () => navigation.navigate('Paste', { kind: 'entries' }),
   };
 
+  const empty =
+    isEmpty || query === '' ? (
+      <EmptyState
+        icon="swap-horizontal"
+        title={`No ${noun}s recorded`}
+        text="Tap + to record one."
+        otherAction={isEmpty ? paste : undefined}
+      />
+    ) : (
+      <NoMatch noun={noun} advice={ADVICE + (type ? ', or choose All' : '')} />
+    );
+
   return (
     <Page
       inTab
-      scrolls={isEmpty}
       title="Ledger"
       action={
         <>
@@ -39,21 +64,32 @@ export function LedgerScreen({ navigation }: TabProps): ReactElement {
         />
       }
     >
-      {isEmpty ? (
-        <>
-          <EmptyState
-            icon="swap-horizontal"
-            title="No transactions recorded"
-            text="Tap + to record an issue, a transfer or a buyback, or paste a list from a spreadsheet."
+      {!isEmpty && <SearchBox label="Search name, reference or date" value={typed} onChange={setTyped} />}
+      <RecordList
+        underFloatingButton
+        view={`${filter} ${query}`}
+        header={
+          !isEmpty && (
+            <>
+              <Segments label="Show" options={FILTERS} value={filter} onChange={setFilter} />
+              <MatchCount {...search} noun={noun} />
+            </>
+          )
+        }
+        items={found}
+        keyOf={({ id }) => id}
+        startsCard={(entry, index) => yearOf(entry) !== yearOf(found[index - 1]) && yearOf(entry)}
+        rowFor={(entry) => (
+          <EntryRow
+            entry={entry}
+            state={state}
+            remark={corrected.has(entry.id) ? 'corrected' : undefined}
+            showsReference={!!entry.reference && hasWord(entry.reference)}
+            onPress={() => navigation.navigate('TransactionDetail', { id: entry.id })}
           />
-          <Button look="quiet" {...paste} />
-        </>
-      ) : (
-        <>
-          <SearchBox label="Search name, reference or date" value={typed} onChange={setTyped} />
-          <LedgerEntries {...list} filter={filter} onFilter={setFilter} navigation={navigation} />
-        </>
-      )}
+        )}
+        empty={pending ? undefined : empty}
+      />
     </Page>
   );
 }

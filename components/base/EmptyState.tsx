@@ -5,13 +5,13 @@ import { space } from '@/theme';
 
 import { AppText } from './AppText';
 import { Badge } from './Badge';
-import { Button } from './Button';
+import { Button, type Action } from './Button';
 import type { IconName } from './Icon';
 import { Surface } from './Surface';
 
-type Props = { icon: IconName; title: string; text?: string; action?: { label: string; onPress(): void } };
+type Props = { icon: IconName; title: string; text?: string; action?: Action; otherAction?: Action };
 
-export function EmptyState({ icon, title, text, action }: Props): ReactElement {
+export function EmptyState({ icon, title, text, action, otherAction }: Props): ReactElement {
   return (
     <Surface style={styles.card}>
       <Badge tone="blue" icon={icon} />
@@ -24,6 +24,7 @@ export function EmptyState({ icon, title, text, action }: Props): ReactElement {
         </AppText>
       )}
       {action && <Button {...action} />}
+      {otherAction && <Button look="quiet" {...otherAction} />}
     </Surface>
   );
 }

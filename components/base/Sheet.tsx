@@ -13,7 +13,7 @@ import { TapShield } from './TapShield';
 type Props = {
   title: string;
   onClose(): void;
-  children: ReactNode;
+  children?: ReactNode;
   /** Stays in view while the rest scrolls. */ footer?: ReactNode;
 };
 

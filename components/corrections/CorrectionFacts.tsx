@@ -5,13 +5,13 @@ import { Fact } from '@/components/base/Fact';
 import { FoldedText } from '@/components/base/FoldedText';
 import { Surface } from '@/components/base/Surface';
 import { useRegisterState } from '@/contexts/RegisterContext';
-import { useNotation } from '@/hooks/base/useNotation';
+import { useFigures } from '@/hooks/base/useFigures';
 import { describeCorrection } from '@/services/register';
 import type { Correction } from '@/services/rules';
 
 /** All that an item of the log says: what was changed, when and why. The actions come before the finer details. */
 export function CorrectionFacts({ item, children }: { item: Correction; children: ReactNode }): ReactElement {
-  const notation = useNotation();
+  const notation = useFigures();
   const { title, subject, lines, details } = describeCorrection(item, useRegisterState(), notation);
   return (
     <>
@@ -26,11 +26,7 @@ export function CorrectionFacts({ item, children }: { item: Correction; children
           </AppText>
         ))}
         <Fact label="When" value={notation.moment(item.at)} />
-        {item.reason ? (
-          <FoldedText label="Reason" text={item.reason} />
-        ) : (
-          <Fact label="Reason" value="None given" />
-        )}
+        <FoldedText label="Reason" text={item.reason} />
       </Surface>
       {children}
       {details.length > 0 && (

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/base/AppText';
 import { useRegisterState } from '@/contexts/RegisterContext';
-import { useNotation } from '@/hooks/base/useNotation';
+import { useFigures } from '@/hooks/base/useFigures';
 import { useCorrections } from '@/hooks/corrections/useCorrections';
 import { countOf, describeBatchKind } from '@/services/register';
 import { space } from '@/theme';
@@ -13,7 +13,7 @@ type Props = { record: { id: string; createdAt: string; batchId?: string } };
 /** When and how a transaction or a holder was entered, and whether it has been corrected since. */
 export function RecordOrigin({ record: { id, createdAt, batchId } }: Props): ReactElement {
   const state = useRegisterState();
-  const { moment, marks } = useNotation();
+  const { moment, marks } = useFigures();
   const { length } = useCorrections(id);
   return (
     <AppText kind="small" muted style={styles.words}>

@@ -20,16 +20,8 @@ export type FrameProps = FieldWords & {
   frameRef?: Ref<HostInstance>;
 };
 
-export function FieldFrame({
-  label,
-  optional,
-  hint,
-  option,
-  error,
-  refusal,
-  frameRef,
-  children,
-}: FrameProps & { children: ReactNode }): ReactElement {
+export function FieldFrame(props: FrameProps & { children: ReactNode }): ReactElement {
+  const { label, optional, hint, option, error, refusal, frameRef, children } = props;
   return (
     <View ref={frameRef} style={styles.field}>
       <AppText kind="label" muted>

@@ -29,32 +29,14 @@ export type TextKind = keyof typeof KINDS;
 type Props = FrameProps & TextInputProps & { kind: TextKind; inputRef?(input: HostInstance | null): void };
 
 /** A labelled input with the keyboard that its kind of text needs. */
-export function TextBox({
-  label,
-  optional,
-  refusal,
-  hint,
-  option,
-  error,
-  frameRef,
-  inputRef,
-  kind,
-  ...input
-}: Props): ReactElement {
+export function TextBox({ inputRef, kind, ...props }: Props): ReactElement {
+  const { label, optional, hint, option, error, refusal, frameRef, ...input } = props;
   const { marks } = useFigures();
   const isMultiline = 'multiline' in KINDS[kind];
   // Samsung's decimal pad has only a dot, whatever the language.
   const lacksMark = kind === 'amount' && marks.decimal !== '.' && Platform.OS !== 'ios';
   return (
-    <FieldFrame
-      frameRef={frameRef}
-      label={label}
-      optional={optional}
-      refusal={refusal}
-      hint={hint}
-      option={option}
-      error={error}
-    >
+    <FieldFrame {...{ label, optional, hint, option, error, refusal, frameRef }}>
       <TextInput
         ref={inputRef}
         aria-label={label}

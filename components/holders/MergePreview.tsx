@@ -1,22 +1,23 @@
-import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { useMemo, type ReactElement } from 'react';
 
+import { Button } from '@/components/base/Button';
 import { Fact } from '@/components/base/Fact';
 import { FoldedText } from '@/components/base/FoldedText';
 import { Heading } from '@/components/base/Heading';
 import { RecordList } from '@/components/base/RecordList';
 import { Surface } from '@/components/base/Surface';
 import { EntryRow } from '@/components/ledger/EntryRow';
-import { useRegisterState } from '@/contexts/RegisterContext';
 import { useFigures } from '@/hooks/base/useFigures';
-import { countDividendsOf, type MergePlan } from '@/services/register';
+import { countDividendsOf, nameAndNumber, type MergePlan, type RegisterState } from '@/services/register';
 import { balanceOf } from '@/services/rules';
 
 import { HolderParticulars } from './HolderParticulars';
 import { HolderSummary } from './HolderSummary';
 
+type Props = { plan: MergePlan; state: RegisterState; onSwap(): void };
+
 /** What a merge moves, drops and keeps, over the duplicate's entries. */
-export function MergePreview({ plan, header }: { plan: MergePlan; header: ReactNode }): ReactElement {
-  const state = useRegisterState();
+export function MergePreview({ plan, state, onSwap }: Props): ReactElement {
   const { count } = useFigures();
   const { duplicate, merged, history, moved, dropped, droppedDetails } = plan;
   const entries = useMemo(() => dropped.concat(moved), [dropped, moved]);
@@ -24,7 +25,11 @@ export function MergePreview({ plan, header }: { plan: MergePlan; header: ReactN
 
   const summary = (
     <>
-      {header}
+      <Surface>
+        <FoldedText label="Stays" text={nameAndNumber(plan.survivor)} />
+        <FoldedText label="Duplicate" text={nameAndNumber(duplicate)} />
+        <Button look="quiet" label="Swap who stays" onPress={onSwap} />
+      </Surface>
       <Heading text="What moves" />
       <Surface>
         <Fact label="Shares held" value={count(balanceOf(state.position, duplicate.id))} />

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
 import { useMarks } from '@/contexts/MarksContext';
-import { countOf } from '@/services/register';
+import { countOf, type Notation } from '@/services/register';
 import {
   formatCount,
   formatDate,
@@ -11,13 +11,13 @@ import {
   isWorthEchoing,
   typeableAmount,
   type CurrencyAmount,
-  type Marks,
   type MinorUnit,
 } from '@/services/rules';
 
-/** Figures as this phone writes them. */
-export type Figures = {
-  marks: Marks;
+import { wallClock } from './phoneZone';
+
+/** Figures, dates and moments as this phone writes them. */
+export type Figures = Notation & {
   count(count: number | bigint): string;
   countOf(count: number, noun: string): string;
   percent(percentage: string): string;
@@ -33,9 +33,14 @@ export type Figures = {
 
 export function useFigures(): Figures {
   const marks = useMarks();
-  return useMemo(
-    () => ({
+  return useMemo(() => {
+    // Every row asks for figures, and few for a clock, which is slow to make.
+    let clockAt: ReturnType<typeof wallClock> | undefined;
+    const local = (at: string): string => (clockAt ??= wallClock())(Date.parse(at));
+    return {
       marks,
+      day: (at) => local(at).slice(0, 10),
+      moment: (at) => `${formatDate(local(at), marks)}, ${local(at).slice(11, 16)}`,
       count: (count) => formatCount(count, marks),
       countOf: (count, noun) => countOf(count, noun, marks),
       percent: (percentage) => `${formatDecimal(percentage, marks)}%`,
@@ -47,7 +52,6 @@ export function useFigures(): Figures {
         return `Reads as ${currency ? `${currency} ${typeableAmount(String(value), currency, marks)}` : countOf(Number(value), 'share', marks)}`;
       },
       totals: (totals) => totals.map(([currency, total]) => formatMoney(total, currency, marks)).join('\n'),
-    }),
-    [marks],
-  );
+    };
+  }, [marks]);
 }

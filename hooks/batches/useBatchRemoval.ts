@@ -4,7 +4,7 @@ import { askTo } from '@/contexts/ConfirmContext';
 import { useRegisterState } from '@/contexts/RegisterContext';
 import { showSuccess } from '@/contexts/Toast';
 import type { Commands } from '@/hooks/base/useCommands';
-import { useNotation } from '@/hooks/base/useNotation';
+import { useFigures } from '@/hooks/base/useFigures';
 import {
   describeBatchRemoval,
   hasAnythingToRemove,
@@ -19,7 +19,7 @@ export function useBatchRemoval(
   onRemoved: (state: RegisterState) => void,
 ): (() => Promise<void>) | undefined {
   const state = useRegisterState();
-  const notation = useNotation();
+  const notation = useFigures();
   const isOffered = useMemo(() => !!batchId && hasAnythingToRemove(state, batchId), [state, batchId]);
   if (!batchId || !isOffered) return undefined;
 

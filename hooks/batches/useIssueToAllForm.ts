@@ -19,7 +19,6 @@ import {
   obstacleTo,
   positionOn,
   type Allotment,
-  type EntryDetails,
   type Holding,
   type IssueTerms,
   type Obstacle,
@@ -47,9 +46,7 @@ export type IssueToAllForm = {
   allotment?: Allotment;
   obstacle?: Obstacle;
   notices: string[];
-  outstanding: number;
-  /** Without a text, the holder gets their whole entitlement again. */
-  lower(holderId: string, text?: string): void;
+  lower(holderId: string, shares: number): void;
   confirm(): void;
 };
 
@@ -63,14 +60,7 @@ export function useIssueToAllForm({ navigation, route }: ScreenProps<'IssueToAll
   const currencies = useMemo(() => currenciesUsed(state), [state]);
   const firstDate = route.params?.date || today();
   const form = useRecordForm<Details>(
-    {
-      newShares: '',
-      perHeld: '',
-      recordDate: firstDate,
-      issueDate: firstDate,
-      price: '',
-      reference: '',
-    },
+    { newShares: '', perHeld: '', recordDate: firstDate, issueDate: firstDate, price: '', reference: '' },
     {
       newShares: (text) => readQuantity(text, marks),
       perHeld: (text) => readQuantity(text, marks),
@@ -109,36 +99,21 @@ export function useIssueToAllForm({ navigation, route }: ScreenProps<'IssueToAll
     if (holdings.length === 0)
       return { obstacle: { text: `No shares were outstanding on ${formatDate(recordDate, marks)}.` } };
     if (!newShares || !perHeld) return {};
-    const allotted = allot(holdings, { ratio: { newShares, perHeld }, lowerings, marks });
+    const allotted = allot(holdings, { ratio: { newShares, perHeld }, lowerings });
     return { allotment: allotted, obstacle: obstacleTo(allotted, state, marks) };
   }, [state, recordDate, holdings, newShares, perHeld, lowerings, marks]);
 
   const notices = useMemo(() => {
     if (!allotment) return [];
     // One entry stands for them all, since they share their date.
-    const added: EntryDetails[] = issueDate
-      ? [
-          {
-            type: 'issue',
-            date: issueDate,
-            toShareholderId: allotment.holdings[0].holder.id,
-            quantity: allotment.total,
-          },
-        ]
-      : [];
+    const toShareholderId = allotment.holdings[0].holder.id;
+    const added = issueDate ? [{ date: issueDate, toShareholderId, quantity: allotment.total }] : [];
     return [
       describeArchived(allotment, state, marks),
       issueDate && describeEarlierBatch(state, issueDate, marks),
       describeTouched(state, [], added, marks),
     ];
   }, [state, allotment, issueDate, marks]);
-
-  function lower(holderId: string, text?: string): void {
-    const next = new Map(lowerings);
-    if (text === undefined) next.delete(holderId);
-    else next.set(holderId, text);
-    setTyped({ terms, lowerings: next });
-  }
 
   function confirm(): void {
     // If a keystroke got in before the preview was redrawn, the tap was not meant for these figures.
@@ -164,9 +139,8 @@ export function useIssueToAllForm({ navigation, route }: ScreenProps<'IssueToAll
     holdings,
     allotment,
     obstacle,
-    outstanding: state.position.outstanding,
     notices: notices.filter((notice) => notice !== undefined),
-    lower,
+    lower: (id, shares) => setTyped({ terms, lowerings: new Map(lowerings).set(id, shares) }),
     confirm,
   };
 }

@@ -1,15 +1,5 @@
 // An issue to all holders: what each is offered, what they take up, and the entries that record it.
-import {
-  accept,
-  entitlementsOf,
-  readTakenUp,
-  type Marks,
-  type Price,
-  type Ratio,
-  type Reading,
-  type ShareAmount,
-  type Shareholder,
-} from '@/services/rules';
+import { entitlementsOf, type Price, type Ratio, type ShareAmount, type Shareholder } from '@/services/rules';
 
 import { refuse, type Command } from '../base/command';
 import type { Holding } from '../holders/holdings';
@@ -17,25 +7,23 @@ import { addEntries } from '../ledger/commands';
 import { hasLedgerGap } from '../ledger/waiting';
 import { asBatch } from './commands';
 
-/** `lowerings` has what was typed on each line that the user changed, by the holder's id. */
-export type Offer = Readonly<{ ratio: Ratio; lowerings: ReadonlyMap<string, string>; marks: Marks }>;
+/** `lowerings` has the shares of each holder who takes fewer than they could, by their id. */
+export type Offer = Readonly<{ ratio: Ratio; lowerings: ReadonlyMap<string, number> }>;
 
 export type Allotment = Readonly<{
   offer: Offer;
   holdings: readonly Holding[];
-  /** What each of the holdings gets. It is 0 on a line that cannot be read. */
+  /** What each of the holdings gets. */
   quantities: readonly number[];
   total: number;
   recipients: number;
   notTakenUp: number;
   dropped: ShareAmount;
-  /** The first holder whose line cannot be read. */
-  misread?: Shareholder;
   /** Entitled, but no entry can name them. */
-  archived: readonly Shareholder[];
+  archived: readonly Holding[];
 }>;
 
-export type AllotmentLine = Readonly<{ entitled: number; dropped: ShareAmount; taken: Reading<number> }>;
+export type AllotmentLine = Readonly<{ entitled: number; dropped: ShareAmount; taken: number }>;
 
 export type IssueTerms = Readonly<{
   recordDate: string;
@@ -44,11 +32,8 @@ export type IssueTerms = Readonly<{
   reference?: string;
 }>;
 
-function takenUpBy(holder: Shareholder, entitled: number, { lowerings, marks }: Offer): Reading<number> {
-  if (holder.archived) return accept(0);
-  const typed = lowerings.get(holder.id);
-  return typed === undefined ? accept(entitled) : readTakenUp(typed, entitled, marks);
-}
+const takenUpBy = (holder: Shareholder, entitled: number, { lowerings }: Offer): number =>
+  holder.archived ? 0 : Math.min(entitled, lowerings.get(holder.id) ?? entitled);
 
 /** Gives nothing where the ratio makes more shares than can be counted. */
 export function allot(holdings: readonly Holding[], offer: Offer): Allotment | undefined {
@@ -57,32 +42,12 @@ export function allot(holdings: readonly Holding[], offer: Offer): Allotment | u
     offer.ratio,
   );
   if (!entitlements) return undefined;
-  const archived: Shareholder[] = [];
-  let misread: Shareholder | undefined;
-  let [total, recipients] = [0, 0];
-
-  const quantities = entitlements.shares.map((entitled, index) => {
-    const { holder } = holdings[index];
-    const taken = takenUpBy(holder, entitled, offer);
-    if (holder.archived && entitled > 0) archived.push(holder);
-    if (!taken.ok) misread ??= holder;
-    const quantity = taken.ok ? taken.value : 0;
-    total += quantity;
-    if (quantity > 0) recipients++;
-    return quantity;
-  });
-  const { total: offered, dropped } = entitlements;
-  return {
-    offer,
-    holdings,
-    quantities,
-    total,
-    recipients,
-    notTakenUp: offered - total,
-    dropped,
-    misread,
-    archived,
-  };
+  const { shares, total: offered, dropped } = entitlements;
+  const quantities = holdings.map(({ holder }, index) => takenUpBy(holder, shares[index], offer));
+  const total = quantities.reduce((sum, quantity) => sum + quantity, 0);
+  const recipients = quantities.filter((quantity) => quantity > 0).length;
+  const archived = holdings.filter(({ holder }, index) => holder.archived && shares[index] > 0);
+  return { offer, holdings, quantities, total, recipients, notTakenUp: offered - total, dropped, archived };
 }
 
 /** One line of an allotment. The screen asks only for those in view. */

@@ -33,8 +33,7 @@ export function obstacleTo(
   if (!allotment || excessOver(LIMITS.count, issued, allotment.total) > 0) {
     return { text: 'This ratio gives more shares than the app can count.' };
   }
-  const { misread, total, notTakenUp } = allotment;
-  if (misread) return { text: `Check the shares typed for ${holderLabel(state, misread.id)}.` };
+  const { total, notTakenUp } = allotment;
   if (total === 0) {
     const why = notTakenUp > 0 ? 'Everyone is left out' : 'No one gets a whole share';
     return { text: `${why}, so there is nothing to issue.` };
@@ -56,7 +55,7 @@ export function describeArchived(
   if (archived.length === 0) return undefined;
   const who =
     archived.length === 1
-      ? `${holderLabel(state, archived[0].id)} is`
+      ? `${holderLabel(state, archived[0].holder.id)} is`
       : `${countOf(archived.length, 'holder', marks)} are`;
   return `${who} archived, and so left out. To include them, unarchive them first.`;
 }

@@ -62,7 +62,7 @@ export function planPutBack(state: RegisterState, item: Correction): PutBackPlan
   if (item.kind === 'entry-moved') {
     const step = item.places[0] - item.places[1];
     const other = state.transactions[index + step];
-    const isPassed = item.passedId ? other?.id === item.passedId : other?.seq === before.seq;
+    const isPassed = other !== undefined && other.id === item.passedId;
     return isPassed && Math.abs(step) === 1 && other.date === before.date && current.date === before.date
       ? { ok: true, current, restored: current, changedAgain: [], move: step > 0 ? 'later' : 'earlier' }
       : blocked('order-changed');

@@ -9,6 +9,6 @@ export function mergeCandidates(holders: Holders, holder: Shareholder): Holders 
   const namesakes = new Set([name, ...formerNames].flatMap((each) => namesakesOf(holders, each)));
   const isLikely = (other: Shareholder): boolean =>
     namesakes.has(other) || !!other.formerNames?.includes(name) || (!!email && other.email === email);
-  const others = listedHolders(holders).filter((other) => other !== holder);
+  const others = listedHolders(holders).filter((other) => other.id !== holder.id);
   return others.filter(isLikely).concat(others.filter((other) => !isLikely(other)));
 }

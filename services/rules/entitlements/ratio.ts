@@ -29,7 +29,6 @@ export function entitlementsOf(
   const total = sum(floors);
   return {
     shares: floors,
-
     total,
     dropped: { whole: inAll.floors[0] - total, part: inAll.remainders[0] },
   };
@@ -39,7 +38,7 @@ export function entitlementsOf(
 export function readTakenUp(text: string, entitled: number, marks: Marks): Reading<number> {
   const count = readCount(text, marks);
   return count.ok && count.value > entitled
-    ? rejectAtOnce(`This line can be at most ${formatCount(entitled, marks)}`)
+    ? rejectAtOnce(`They can take at most ${formatCount(entitled, marks)}`)
     : count;
 }
 

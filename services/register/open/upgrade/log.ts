@@ -1,19 +1,26 @@
-import type { Correction, Shareholder } from '@/services/rules';
+import { entriesOn, type Correction, type Shareholder } from '@/services/rules';
 
 import type { RegisterState } from '../../base/state';
 import { withFormerNumber } from '../../holders/commands';
 import { currentIdOf, holderById, identitiesIn } from '../../holders/directory';
 
-/** Before format 3, a restored entry did not name the deletion that it undid. That can only be its latest. */
+const isIncomplete = (item: Correction): boolean =>
+  item.kind === 'entry-restored' ? !item.undoes : item.kind === 'entry-moved' && item.passedId === undefined;
+
+/**
+ * Before format 3, a restored entry did not name the deletion that it undid, which can only be its latest. Nor did
+ * a move name the entry that it passed, which took its seq.
+ */
 export function upgradeLog(state: RegisterState): RegisterState {
-  const isUnmarked = (item: Correction): boolean => item.kind === 'entry-restored' && !item.undoes;
-  if (!state.corrections.some(isUnmarked)) return state;
+  if (!state.corrections.some(isIncomplete)) return state;
   const deletions = new Map<string, string>();
-  const corrections = state.corrections.map((item) => {
+  const corrections = state.corrections.map((item): Correction => {
     if (item.kind === 'entry-deleted') deletions.set(item.before.id, item.id);
-    return item.kind === 'entry-restored' && !item.undoes
-      ? { ...item, undoes: deletions.get(item.after.id) }
-      : item;
+    if (item.kind === 'entry-restored' && !item.undoes)
+      return { ...item, undoes: deletions.get(item.after.id) };
+    if (item.kind !== 'entry-moved' || item.passedId !== undefined) return item;
+    const passed = entriesOn(state.transactions, item.before.date).find(({ seq }) => seq === item.before.seq);
+    return { ...item, passedId: passed?.id ?? '' };
   });
   return { ...state, corrections };
 }
