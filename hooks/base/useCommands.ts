@@ -7,7 +7,7 @@ import { useRegister } from '@/contexts/RegisterContext';
 import { useTapGuard } from '@/contexts/TapGuard';
 import { showFailure } from '@/contexts/Toast';
 import {
-  describeFailingEntry,
+  describeEntry,
   describeRefusal,
   entryById,
   fieldToChange,
@@ -67,17 +67,18 @@ export function useCommands(): Commands {
     const state = register.current();
     const text = describeRefusal(refused, state, marks);
     if (refused.rule === 'not-saved') return showFailure(text);
-    const found = describeFailingEntry(refused, state, marks);
     // The transaction that is being typed or edited needs no naming.
-    const failing =
-      found && found.id !== ownId && entryById(state.transactions, found.id) ? found : undefined;
+    const failingId =
+      'transactionId' in refused && refused.transactionId !== ownId ? refused.transactionId : undefined;
+    const failing = entryById(state.transactions, failingId);
+    const detail = failing && `This would no longer be possible: ${describeEntry(state, failing, marks)}.`;
     const action = failing && {
       label: 'Open that transaction',
       onPress: () => navigation.dispatch(StackActions.push('TransactionDetail', { id: failing.id })),
     };
     // A refusal and a keyboard do not both fit on a small phone.
     Keyboard.dismiss();
-    setRefusal({ text, detail: failing?.text, field: fieldToChange(refused), action });
+    setRefusal({ text, detail, field: fieldToChange(refused), action });
   }
 
   async function carryOut(command: Command | undefined, { ask, reason, onDone }: RunOptions): Promise<void> {

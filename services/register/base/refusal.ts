@@ -1,9 +1,9 @@
-import type { CapitalFault, DividendFault, LedgerFault, Party, Remedy, Shareholder } from '@/services/rules';
+import type { CapitalFault, DividendFault, LedgerFault, Party, Shareholder } from '@/services/rules';
 
 /** Why a command changed nothing. `refusalWording.ts` puts it in words. */
 export type Refusal =
   | CapitalFault
-  | (LedgerFault & { remedy?: Remedy })
+  | LedgerFault
   | { rule: 'same-party' }
   | { rule: 'invalid-field'; field: string; message: string }
   | { rule: 'too-many'; records: 'shareholders' | 'transactions' | 'payoutLines' }

@@ -1,11 +1,10 @@
-import { formatCount, LIMITS, SAME_PARTY, type Marks, type Remedy, type Shareholder } from '@/services/rules';
+import { formatCount, LIMITS, SAME_PARTY, type Marks, type Shareholder } from '@/services/rules';
 
 import type { PutBackObstacle, Refusal } from '../base/refusal';
 import type { RegisterState } from '../base/state';
 import { countOf } from '../base/wording';
 import { describeDividendFault } from '../dividends/refusals';
 import { holderLabel, nameAndNumber } from '../holders/wording';
-import { describeEntry } from '../ledger/wording';
 
 const RECORD_NAMES = {
   shareholders: 'shareholders',
@@ -90,27 +89,6 @@ export function describeRefusal(refusal: Refusal, state: RegisterState, marks: M
     default:
       return describeDividendFault(refusal, state, marks);
   }
-}
-
-const REMEDIES: Readonly<Record<Remedy, string>> = {
-  'move-later': 'Move it later within its date, then try again.',
-  'delete-first': 'Correct or delete it first.',
-  'delete-several':
-    'Later transactions would fail too. Correct or delete them first, starting with the newest.',
-};
-
-/** For a ledger that does not replay: the transaction that fails, and what to do about it. */
-export function describeFailingEntry(
-  refusal: Refusal,
-  state: RegisterState,
-  marks: Marks,
-): { id: string; text: string } | undefined {
-  if (!('transaction' in refusal)) return undefined;
-  const remedy = refusal.remedy ? ` ${REMEDIES[refusal.remedy]}` : '';
-  return {
-    id: refusal.transactionId,
-    text: `This would no longer be possible: ${describeEntry(state, refusal.transaction, marks)}.${remedy}`,
-  };
 }
 
 /** The field of a form that a refusal is about. */

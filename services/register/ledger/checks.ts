@@ -1,11 +1,16 @@
 // What every change to the ledger must pass.
 import {
+  accept,
   balanceOf,
+  capitalOn,
+  isDecimal,
   LIMITS,
   PARTIES,
   partiesOf,
   placedNearestValid,
-  remedyFor,
+  readCurrency,
+  readDate,
+  readNotes,
   replay,
   splicedLedger,
   without,
@@ -18,28 +23,47 @@ import {
 import { refuse, refuseField, type Change, type Refused } from '../base/command';
 import type { RegisterState } from '../base/state';
 import { holderById } from '../holders/directory';
-import { ENTRY_FIELD_NAMES, ENTRY_FIELDS, type EntryContext, type EntryDetails } from './fields';
+import type { EntryDetails } from './fields';
 import { isSelectable } from './queries';
 import { hasLedgerGap } from './waiting';
 
 type Origin = Pick<ShareTransaction, 'id' | 'batchId' | 'createdAt'>;
+type Context = Readonly<{ state: RegisterState; today: string; existing?: ShareTransaction }>;
 
 /** Checks all that a replay cannot see, and drops the party that the type does not have. */
 export function checkedEntry(
   details: EntryDetails,
   { id, batchId, createdAt }: Origin,
-  context: EntryContext,
+  { state, today, existing }: Context,
 ): { ok: true; entry: Unplaced } | Refused {
-  const { state, existing } = context;
   if (!state.capital) return refuse({ rule: 'no-capital' });
+  const { type, date, quantity, pricePerShare } = details;
+  const day = readDate(date, today, existing?.date);
+  if (!day.ok) return refuseField('date', day);
+  if (pricePerShare !== undefined && !isDecimal(pricePerShare))
+    return refuseField('pricePerShare', { message: 'The price must be a number' });
+  const currency = pricePerShare
+    ? readCurrency(
+        details.priceCurrency ?? existing?.priceCurrency ?? capitalOn(state.capital, date).currency,
+      )
+    : accept(undefined);
+  if (!currency.ok) return refuseField('priceCurrency', currency);
+  const reference = readNotes(details.reference);
+  if (!reference.ok) return refuseField('reference', reference);
 
-  const values: Record<string, unknown> = {};
-  for (const name of ENTRY_FIELD_NAMES) {
-    const reading = ENTRY_FIELDS[name].read?.(details, context);
-    if (reading && !reading.ok) return refuseField(name, reading);
-    values[name] = reading ? reading.value : details[name as keyof EntryDetails];
-  }
-  const entry = Object.assign(values as EntryDetails, { id, batchId, createdAt });
+  const entry = {
+    id,
+    type,
+    date,
+    fromShareholderId: PARTIES[type].from ? details.fromShareholderId : undefined,
+    toShareholderId: PARTIES[type].to ? details.toShareholderId : undefined,
+    quantity,
+    pricePerShare,
+    priceCurrency: currency.value,
+    reference: reference.value,
+    batchId,
+    createdAt,
+  } satisfies Record<keyof Unplaced, unknown>;
 
   for (const party of ['from', 'to'] as const) {
     if (!PARTIES[entry.type][party]) continue;
@@ -64,8 +88,7 @@ export function withLedger(
   if (!position.ok) {
     const { fault } = position;
     const index = changed.findIndex(({ id }) => id === fault.transactionId);
-    const remedy = remedyFor(transactions, fault, state.authorized, index >= 0);
-    return { ...refuse({ ...fault, remedy }), index: index < 0 ? undefined : index };
+    return { ...refuse(fault), index: index < 0 ? undefined : index };
   }
   const ids = new Set(changed.map(({ id }) => id));
   const returned = state.waiting.filter(({ id }) => ids.has(id));

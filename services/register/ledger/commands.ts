@@ -2,7 +2,6 @@ import {
   canMove,
   moved,
   placedLast,
-  replay,
   splicedLedger,
   without,
   type Direction,
@@ -58,17 +57,16 @@ export function moveEntry(id: string, direction: Direction): Command {
   return onEntry(id, (index) => (state) => {
     const ledger = state.transactions;
     if (!canMove(ledger, index, direction)) return refuse({ rule: 'no-neighbour' });
-    const swapped = moved(ledger, index, direction);
-    const result = replay(swapped, state.authorized);
-    // No remedy is offered: it would be to move the entry back.
-    return result.ok ? withLedger(state, swapped, [ledger[index]], result) : refuse(result.fault);
+    return withLedger(state, moved(ledger, index, direction), [ledger[index]]);
   });
 }
 
 export function deleteEntry(id: string): Command {
-  return onEntry(id, (index) => (state) => {
-    return withLedger(state, splicedLedger(state.transactions, index, 1), [state.transactions[index]]);
-  });
+  return onEntry(
+    id,
+    (index) => (state) =>
+      withLedger(state, splicedLedger(state.transactions, index, 1), [state.transactions[index]]),
+  );
 }
 
 /** Returns each waiting entry that replays. The others go on waiting. */

@@ -3,5 +3,4 @@ export * from './entry';
 export * from './holderHistory';
 export * from './order';
 export * from './placement';
-export * from './remedy';
 export * from './replay';
