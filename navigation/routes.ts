@@ -9,10 +9,9 @@ export type Routes = DividendRoutes & {
   Tabs: undefined;
   /**
    * `period` opens one period of the history by its index, or a new one before the first. `asCorrection`: the
-   * figures were too small for the records being entered, so they were probably mistyped.
+   * figures were too small for the records being entered, so they were probably mistyped. `currency` comes from the picker.
    */
-  CapitalSettings:
-    { period?: number | 'earlier'; asCorrection?: boolean; picked?: { currency: string } } | undefined;
+  CapitalSettings: { period?: number | 'earlier'; asCorrection?: boolean; currency?: string } | undefined;
   CurrencyPicker: { current: string };
   /** `date`: the past date that Register was showing. */
   ShareholderDetail: { id: string; date?: string };

@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 
 import { AppText } from '@/components/base/AppText';
+import { Card } from '@/components/base/Card';
 import { Heading } from '@/components/base/Heading';
 import { MoreMenu } from '@/components/base/Menu';
+import { Row } from '@/components/base/Row';
 import { Segments } from '@/components/base/Segments';
 import { Surface } from '@/components/base/Surface';
 import { CapitalFields } from '@/components/capital/CapitalFields';
-import { CapitalPeriods } from '@/components/capital/CapitalPeriods';
 import { SpaceUsed } from '@/components/capital/SpaceUsed';
 import { DateField } from '@/components/form/DateField';
 import { FormPage } from '@/components/form/FormPage';
@@ -27,7 +28,7 @@ const KINDS = [
 
 export function CapitalSettingsScreen(props: ScreenProps<'CapitalSettings'>): ReactElement {
   const { navigation, route } = props;
-  const { form, change, history, isPreview, notice, refusal, save, remove } = useCapitalForm(props);
+  const { form, change, periods, isPreview, notice, save, remove } = useCapitalForm(props);
   const { capital, gaps } = useRegisterState();
   const { field, texts } = form;
   const opened = route.params?.period;
@@ -35,11 +36,19 @@ export function CapitalSettingsScreen(props: ScreenProps<'CapitalSettings'>): Re
   const open = (period: number | 'earlier'): void => navigation.push('CapitalSettings', { period });
   const intro =
     gaps.length > 0
-      ? `The capital settings were lost. ${history ? 'Check these, which are the last in Corrections.' : 'Enter them again.'}`
+      ? `The capital settings were lost. ${periods.length > 0 ? 'Check these, which are the last in Corrections.' : 'Enter them again.'}`
       : 'Start with the company’s capital. You can change it later.';
   const action = isToday
     ? { label: 'Add an earlier capital', onPress: () => open('earlier') }
     : opened !== 'earlier' && { label: 'Remove this capital', dangerous: true, onPress: remove };
+  const rows = periods.map(({ days, figures, overissue }, index) => (
+    <Row
+      key={days}
+      title={days}
+      lines={[figures, overissue]}
+      {...(capital && !change && { icon: 'chevron-forward', onPress: () => open(index) })}
+    />
+  ));
 
   return (
     <FormPage
@@ -49,7 +58,6 @@ export function CapitalSettingsScreen(props: ScreenProps<'CapitalSettings'>): Re
       action={capital && action && <MoreMenu items={[action]} />}
       onSave={save}
       notice={notice}
-      refusal={refusal}
     >
       {!capital && <AppText muted>{intro}</AppText>}
       <Surface>
@@ -81,18 +89,14 @@ export function CapitalSettingsScreen(props: ScreenProps<'CapitalSettings'>): Re
           />
         )}
       </Surface>
-      {history && (isPreview || history.earlier) && (
+      {periods.length > 1 && (
         <>
           <Heading text={isPreview ? 'After saving' : 'Capital history'} />
-          <CapitalPeriods history={history} onOpen={capital && !change ? open : undefined} />
+          <Card>{rows.reverse()}</Card>
         </>
       )}
-      {capital && isToday && (
-        <>
-          <SetAsideData />
-          <SpaceUsed />
-        </>
-      )}
+      {capital && isToday && <SetAsideData />}
+      {capital && isToday && <SpaceUsed />}
       {isToday && (
         <AppText kind="small" muted>
           {capital ? `${ONLY_COPY}\n\n${NEW_PHONE}` : ONLY_COPY}

@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from 'react';
 
-import { Badge } from '@/components/base/Badge';
 import { Page } from '@/components/base/Page';
 import { RecordList } from '@/components/base/RecordList';
 import { Row } from '@/components/base/Row';
@@ -8,9 +7,6 @@ import { SearchBox } from '@/components/base/SearchBox';
 import { NoMatch } from '@/components/search/NoMatch';
 import type { ScreenProps } from '@/navigation/routes';
 import { searchCurrencies } from '@/services/rules';
-
-const CHOSEN = { tone: 'green', icon: 'checkmark' } as const;
-const OTHER = { tone: 'blue', icon: 'cash-outline' } as const;
 
 export function CurrencyPickerScreen({ navigation, route }: ScreenProps<'CurrencyPicker'>): ReactElement {
   const { current } = route.params;
@@ -26,12 +22,10 @@ export function CurrencyPickerScreen({ navigation, route }: ScreenProps<'Currenc
         keyOf={({ code }) => code}
         rowFor={({ code, name }) => (
           <Row
-            badge={<Badge {...(code === current ? CHOSEN : OTHER)} />}
+            icon={code === current ? 'checkmark' : undefined}
             title={code}
             lines={[name]}
-            onPress={() =>
-              navigation.popTo('CapitalSettings', { picked: { currency: code } }, { merge: true })
-            }
+            onPress={() => navigation.popTo('CapitalSettings', { currency: code }, { merge: true })}
           />
         )}
         empty={<NoMatch noun="currency" advice="its three-letter code, such as EUR" />}

@@ -5,9 +5,9 @@ import { EmptyState } from '@/components/base/EmptyState';
 import { Notice } from '@/components/base/Notice';
 import { Page } from '@/components/base/Page';
 
-type Props = { title: string; text: string; failedRetries?: number; onRetry(): void; onRecover?: () => void };
+type Props = { title: string; text: string; retries?: number; onRetry(): void; onRecover?: () => void };
 
-export function FailureScreen({ title, text, failedRetries, onRetry, onRecover }: Props): ReactElement {
+export function FailureScreen({ title, text, retries, onRetry, onRecover }: Props): ReactElement {
   return (
     <Page scrolls title="Share Register">
       <EmptyState
@@ -16,10 +16,10 @@ export function FailureScreen({ title, text, failedRetries, onRetry, onRecover }
         text={text}
         action={{ label: 'Retry', onPress: onRetry }}
       />
-      {!!failedRetries && (
+      {!!retries && (
         <Notice
           tone="red"
-          text={`Tried again ${failedRetries === 1 ? 'once' : `${failedRetries} times`}, and it still does not open.`}
+          text={`Tried again ${retries === 1 ? 'once' : `${retries} times`}, and it still does not open.`}
         />
       )}
       {onRecover && <Button look="quiet" label="Open what can be read" onPress={onRecover} />}

@@ -34,35 +34,30 @@ export function readCapitalTerms(texts: Texts<CapitalTerms>, marks: Marks): Capi
 }
 
 /** For a form that starts with the `saved` figures. */
-export function capitalReaders<Fields extends CapitalTerms>(
+export function capitalReaders(
   state: RegisterState,
   marks: Marks,
   saved: Partial<CapitalTerms>,
-  mustCoverIssued: (texts: Texts<Fields>) => boolean,
-): Pick<Readers<Fields>, keyof CapitalTerms> {
+): Readers<CapitalTerms> {
   /** If the two figures do not fit, the error stands at the capital if that was edited, and else at par. */
-  function read(field: Figure, texts: Texts<Fields>): Reading<string> {
+  function read(field: Figure, texts: Texts<CapitalTerms>): Reading<string> {
     const { authorizedCapital: capital, parValue: par, [field]: own } = readCapitalFigures(texts, marks);
     if (own.ok && own.value === '0')
       return reject(describeRefusal({ rule: ZERO_RULES[field] }, state, marks));
     if (!capital.ok || !par.ok || capital.value === '0' || par.value === '0') return own;
 
-    const limit = authorizedShares(
-      capital.value,
-      par.value,
-      mustCoverIssued(texts) ? state.position.issued : 0,
-    );
+    const limit = authorizedShares(capital.value, par.value);
     const blamed =
       saved.parValue && capital.value !== saved.authorizedCapital ? 'authorizedCapital' : 'parValue';
     if (limit.ok || blamed !== field) return own;
-    // A capital passes through figures that are too small as it is typed, so its errors wait.
+    // A capital passes through figures that do not fit as it is typed, so its errors wait.
     return (field === 'parValue' ? rejectAtOnce : reject)(describeRefusal(limit.fault, state, marks));
   }
   return {
     currency: readCurrency,
     authorizedCapital: (_text, texts) => read('authorizedCapital', texts),
     parValue: (_text, texts) => read('parValue', texts),
-  } as Pick<Readers<Fields>, keyof CapitalTerms>;
+  };
 }
 
 export function capitalTexts(

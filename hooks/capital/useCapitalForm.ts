@@ -4,20 +4,19 @@ import { useEffect, useState } from 'react';
 import { askTo, type Question } from '@/contexts/ConfirmContext';
 import { useRegisterState } from '@/contexts/RegisterContext';
 import { NOTHING_CHANGED, showSuccess } from '@/contexts/Toast';
-import { useCommands, type RefusalWords } from '@/hooks/base/useCommands';
 import { useFigures } from '@/hooks/base/useFigures';
 import { today } from '@/hooks/base/useToday';
 import { useRecordForm, type RecordForm } from '@/hooks/form/useRecordForm';
 import type { ScreenProps } from '@/navigation/routes';
 import {
-  currenciesUsed,
-  describeNewOverissue,
-  describePeriodOn,
+  describeCapital,
+  describePeriods,
   lastKnownCapital,
   readChangeDate,
   saveCapital,
   type CapitalDetails,
   type Change,
+  type PeriodWords,
 } from '@/services/register';
 import {
   accept,
@@ -28,7 +27,6 @@ import {
   isSameCapital,
   periodsOf,
   readCompanyName,
-  setsTodaysCapital,
   type CapitalChange,
   type CapitalHistory,
   type CapitalPeriod,
@@ -43,21 +41,19 @@ type CapitalForm = {
   form: RecordForm<Fields>;
   /** What Save would do. There is none while the figures are today's, or the company has no past to keep. */
   change?: CapitalChange;
-  /** The history as it is or, once the change can be read, as it would be. */
-  history?: CapitalHistory;
+  /** As they are or, once the change can be read, as they would be. */
+  periods: PeriodWords[];
   isPreview: boolean;
   notice?: string;
-  refusal?: RefusalWords;
   save(): void;
   remove(): void;
 };
 
 /** The one form for the capital: today's, the period that the route names, or one before the first. */
 export function useCapitalForm({ navigation, route }: ScreenProps<'CapitalSettings'>): CapitalForm {
-  const { period: opened, asCorrection, picked } = route.params ?? {};
+  const { period: opened, asCorrection, currency: picked } = route.params ?? {};
   const state = useRegisterState();
-  const { marks, money, countOf } = useFigures();
-  const { run, refusal } = useCommands();
+  const { marks, money } = useFigures();
   const localCurrency = findCurrency(useLocales()[0].currencyCode ?? '')?.code ?? 'USD';
   const profile = lastKnownCapital(state);
   const periods = profile ? periodsOf(profile) : [];
@@ -66,9 +62,7 @@ export function useCapitalForm({ navigation, route }: ScreenProps<'CapitalSettin
 
   const [start] = useState((): Partial<CapitalPeriod> => {
     if (profile) return opened === 'earlier' ? { ...periods[0], authorizedCapital: '' } : periods[index];
-    // After a loss, the user has to say, unless the surviving records are all in one currency.
-    const used = state.gaps.length > 0 ? currenciesUsed(state) : [localCurrency];
-    return { currency: used.length === 1 ? used[0] : '' };
+    return { currency: state.gaps.length > 0 ? '' : localCurrency };
   });
 
   function changeIn(texts: Texts<Fields>): CapitalChange | undefined {
@@ -89,7 +83,7 @@ export function useCapitalForm({ navigation, route }: ScreenProps<'CapitalSettin
     },
     {
       companyName: readCompanyName,
-      ...capitalReaders<Fields>(state, marks, start, (texts) => setsTodaysCapital(periods, changeIn(texts))),
+      ...capitalReaders(state, marks, start),
       kind: accept,
       date: (_text, texts) => readChangeDate(periods, changeIn(texts), today()),
     },
@@ -101,11 +95,20 @@ export function useCapitalForm({ navigation, route }: ScreenProps<'CapitalSettin
   const replaced = change?.kind === 'change' ? capitalOn(profile!, change.date || today()) : start;
 
   // Until the user picks a currency, a dated change is in that of its day.
-  const currency = picked?.currency ?? replaced.currency!;
+  const currency = picked ?? replaced.currency!;
   useEffect(() => void (currency !== texts.currency && set('currency', currency)), [currency, texts, set]);
 
-  const isReadable = typed && authorizedBy(typed) && readChangeDate(periods, change, today()).ok;
-  const result = change && isReadable ? changedHistory(periods, typed, change) : undefined;
+  const inWords = (history?: CapitalHistory): PeriodWords[] =>
+    history ? describePeriods(history, state.transactions, marks) : [];
+  const stored = inWords(profile);
+  const newOverissueIn = (after: PeriodWords[]): string | undefined =>
+    after
+      .map(({ overissue }) => overissue)
+      .find((text) => text && stored.every(({ overissue }) => overissue !== text));
+  const isReadable = change && typed && authorizedBy(typed) && readChangeDate(periods, change, today()).ok;
+  const preview = inWords(isReadable ? changedHistory(periods, typed, change) : undefined);
+  const firstDay = opened === 'earlier' ? '' : (change?.date ?? periods[index]?.from);
+  const own = preview.findLast(({ from }) => from <= firstDay);
 
   function question(): Question | undefined {
     if (!state.capital || !typed || opened === 'earlier' || state.position.issued === 0) return undefined;
@@ -120,43 +123,36 @@ export function useCapitalForm({ navigation, route }: ScreenProps<'CapitalSettin
     };
   }
 
-  const leaveWith = (message: string) => (saved: Change) => {
-    showSuccess(saved.state.capital === profile ? NOTHING_CHANGED : message);
+  function onDone({ state: next }: Change): void {
+    const words = `Saved. Today’s capital is ${describeCapital(next.capital!, marks)}`;
+    showSuccess(next.capital === profile ? NOTHING_CHANGED : words);
     // A period's form lies over today's, which must not stay open with figures that are out of date.
-    const leavesBoth = opened !== undefined && !isSameCapital(saved.state.capital!, profile!);
+    const leavesBoth = opened !== undefined && !isSameCapital(next.capital!, profile!);
     form.leave(() => navigation.pop(leavesBoth ? 2 : 1));
-  };
-
-  function save(): void {
-    const shares =
-      typed &&
-      `${countOf(authorizedBy(typed) ?? 0, 'authorized share')} of ${money(typed.parValue, currency)}`;
-    // After the first save, the navigator itself replaces this screen.
-    const onDone = state.capital && leaveWith(`Saved: ${shares}`);
-    form.submit((fields) => saveCapital(fields, change), { ask: question(), onDone });
   }
 
   function remove(): void {
     const removal = { kind: 'remove', index } as const;
-    const rest = changedHistory(periods, profile!, removal);
     const text = `The ${index > 0 ? 'previous' : 'next'} capital will count for its days too.`;
-    void run(() => saveCapital(profile!, removal), {
-      ask: askTo('Remove', 'this capital', { text, notice: describeNewOverissue(state, rest, marks) }),
-      onDone: leaveWith('Removed'),
+    const notice = newOverissueIn(inWords(changedHistory(periods, profile!, removal)));
+    form.submit(() => saveCapital(profile!, removal), {
+      ask: askTo('Remove', 'this capital', { text, notice }),
+      onDone,
     });
   }
 
-  const firstDay = opened === 'earlier' ? '' : (change?.date ?? periods[index]?.from);
-  const notice =
-    result && (describeNewOverissue(state, result, marks) ?? describePeriodOn(result, firstDay, marks));
   return {
     form,
-    refusal: refusal ?? form.status.refusal,
     change,
-    history: result ?? profile,
-    isPreview: !!result,
-    notice,
-    save,
+    periods: own ? preview : stored,
+    isPreview: !!own,
+    notice: own && (newOverissueIn(preview) ?? `${own.days}: ${own.figures}`),
+    // After the first save, the navigator itself replaces this screen.
+    save: () =>
+      form.submit((fields) => saveCapital(fields, change), {
+        ask: question(),
+        onDone: state.capital && onDone,
+      }),
     remove,
   };
 }

@@ -18,26 +18,18 @@ function deviceEnvironment(): Environment {
   return { now: () => new Date(), today, newId: () => uuid(), compareNames: compare };
 }
 
-type Progress = { opening?: Opening; recovery?: Recovery };
+type Progress = { opening?: Opening; recovery?: Recovery; retries?: number };
 
-export function useOpening(repository: Repository): Progress & {
-  /** Counts the retries since the register last opened. */
-  failedRetries: number;
-  retry(): void;
-  recover(): void;
-} {
+export function useOpening(repository: Repository): Progress & { retry(): void; recover(): void } {
   const notation = useNotation();
   const [progress, setProgress] = useState<Progress>({});
-  const [failedRetries, setFailedRetries] = useState(0);
   const [attempt, setAttempt] = useState(0);
 
   useEffect(() => {
     let isCurrent = true;
-    void openRegister(repository, deviceEnvironment()).then((opening) => {
-      if (!isCurrent) return;
-      if (attempt > 0) setFailedRetries((count) => (opening.ok ? 0 : count + 1));
-      setProgress({ opening });
-    });
+    void openRegister(repository, deviceEnvironment()).then(
+      (opening) => isCurrent && setProgress({ opening, retries: attempt }),
+    );
     return () => {
       isCurrent = false;
     };
@@ -54,5 +46,5 @@ export function useOpening(repository: Repository): Progress & {
     );
   }
 
-  return { ...progress, failedRetries, retry: () => setAttempt(attempt + 1), recover };
+  return { ...progress, retry: () => setAttempt(attempt + 1), recover };
 }

@@ -107,12 +107,13 @@ journeys({
     await steps.seesRegister(user, {}, ['Bo | RN-2 | 4 | 100.0000%']);
   },
 
-  async 'a lost capital profile is asked for again, in the currency of what survived'(user) {
-    await user.starts({ ...PAID, distributions: [{ ...PAID.distributions[0], currency: 'EUR' }] });
+  async 'a lost capital profile is asked for again, its currency too'(user) {
+    await user.starts(PAID);
     await opensWithout(user, 'capital', 'capital settings');
     await continues(user);
     await user.sees('The capital settings were lost. Enter them again.');
-    await user.seesControl('Currency: EUR · Euro');
+    await user.missesText(/^USD/);
+    await steps.choosesCurrency(user, 'euro', 'EUR');
     await steps.setsUpCapital(user, '500', '1');
     await user.seesRows(CAP_TABLE);
     await user.restarts();

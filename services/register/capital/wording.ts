@@ -1,35 +1,91 @@
 import {
   authorizedBy,
+  capitalOn,
+  excessOver,
+  formatCount,
   formatDate,
   formatMoney,
+  lastEntryDateBefore,
+  LIMITS,
   periodsOf,
+  replay,
+  type CapitalAlteration,
   type CapitalHistory,
   type CapitalTerms,
+  type Ledger,
   type Marks,
 } from '@/services/rules';
 
+import { cachedBy, cachedByText } from '../base/cached';
+import { changesBetween, type LogEntryParts, type WordingContext } from '../base/fields';
 import { countOf } from '../base/wording';
+import { validPosition } from '../holders/holdings';
 
 /** "USD 10,000.00 in 10,000 shares of USD 1.00". */
-export function describeCapital(terms: CapitalTerms, marks: Marks, joint = ' in '): string {
+export function describeCapital(terms: CapitalTerms, marks: Marks): string {
   const money = (amount: string): string => formatMoney(amount, terms.currency, marks);
-  return `${money(terms.authorizedCapital)}${joint}${countOf(authorizedBy(terms)!, 'share', marks)} of ${money(terms.parValue)}`;
+  return `${money(terms.authorizedCapital)} in ${countOf(authorizedBy(terms)!, 'share', marks)} of ${money(terms.parValue)}`;
+}
+
+/** Says so where more shares were issued than a capital allowed. `when` completes "issued". */
+export function describeOverissue(
+  terms: CapitalTerms,
+  issued: number,
+  when: string,
+  marks: Marks,
+): string | undefined {
+  const authorized = authorizedBy(terms)!;
+  const excess = excessOver(authorized, issued);
+  if (excess <= 0) return undefined;
+  return `${countOf(issued, 'share', marks)} issued ${when}: ${formatCount(excess, marks)} more than the ${formatCount(authorized, marks)} authorized then.`;
 }
 
 const DAY = 86_400_000;
 
 /** The days from the start of one period until the `next` one starts. */
-export function describeCapitalDays(from: string, next: string | undefined, marks: Marks): string {
+function describeDays(from: string, next: string | undefined, marks: Marks): string {
   if (!next) return from ? `From ${formatDate(from, marks)}` : 'From the start';
   if (!from) return `Before ${formatDate(next, marks)}`;
   const last = new Date(Date.parse(next) - DAY).toISOString().slice(0, 10);
   return [...new Set([from, last])].map((date) => formatDate(date, marks)).join(' to ');
 }
 
-/** The days and figures of the period that a date lies in. */
-export function describePeriodOn(history: CapitalHistory, date: string, marks: Marks): string {
-  const periods = periodsOf(history);
-  const index = periods.findLastIndex(({ from }) => from <= date);
-  const days = describeCapitalDays(periods[index].from, periods[index + 1]?.from, marks);
-  return `${days}: ${describeCapital(periods[index], marks)}`;
+// The form asks on every keystroke, and a replay of 100,000 entries takes 30 ms on Hermes.
+const issuedBefore = cachedBy((ledger: Ledger) =>
+  cachedByText(
+    (date) => validPosition(replay(ledger, LIMITS.count, lastEntryDateBefore(ledger, date))).issued,
+  ),
+);
+
+export type PeriodWords = Readonly<{ from: string; days: string; figures: string; overissue?: string }>;
+
+export function describePeriods(history: CapitalHistory, ledger: Ledger, marks: Marks): PeriodWords[] {
+  return periodsOf(history).map((period, index, periods) => {
+    const next = periods.at(index + 1)?.from;
+    const days = describeDays(period.from, next, marks);
+    const overissue =
+      next &&
+      describeOverissue(period, issuedBefore(ledger)(next), `before ${formatDate(next, marks)}`, marks);
+    return { from: period.from, days, figures: describeCapital(period, marks), overissue };
+  });
+}
+
+/** For the log: each run of days whose capital changed. */
+export function describeCapitalChange(item: CapitalAlteration, context: WordingContext): LogEntryParts {
+  const { marks } = context;
+  const starts = [...new Set([item.before, item.after].flatMap(periodsOf).map(({ from }) => from))].sort();
+  const changes = starts.flatMap((from, index) => {
+    const [before, after] = [item.before, item.after].map((each) =>
+      describeCapital(capitalOn(each, from), marks),
+    );
+    return before === after
+      ? []
+      : { label: `${describeDays(from, starts[index + 1], marks)}:`, before, after };
+  });
+  const renaming = changesBetween<{ companyName?: string }>(
+    { companyName: { label: 'Company name' } },
+    item,
+    context,
+  );
+  return { title: 'Capital edited', changes: [...renaming, ...changes] };
 }

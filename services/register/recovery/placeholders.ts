@@ -1,13 +1,14 @@
 import {
   compareText,
   inOrder,
+  insertInOrder,
   partiesOf,
   registrationKey,
   type LoggedHolder,
   type Shareholder,
 } from '@/services/rules';
 
-import type { Environment } from '../base/environment';
+import { inNameOrder, type Environment } from '../base/environment';
 import type { RegisterState } from '../base/state';
 import { payeeOf } from '../dividends/payouts';
 import { holderById } from '../holders/directory';
@@ -32,8 +33,8 @@ function lastKnown(ids: ReadonlySet<string>, state: RegisterState): Map<string, 
   return known;
 }
 
-/** A record for each holder whom a transaction names and whose own record is gone. */
-export function placeholdersFor(state: RegisterState, environment: Environment): Shareholder[] {
+/** Adds a record for each holder whom a transaction names and whose own record is gone. */
+export function withPlaceholders(state: RegisterState, environment: Environment): RegisterState {
   const { shareholders, transactions, waiting } = state;
   const named = transactions.concat(waiting).flatMap(partiesOf);
   const lost = new Set(named.filter((id) => !holderById(shareholders, id)));
@@ -42,7 +43,7 @@ export function placeholdersFor(state: RegisterState, environment: Environment):
   const createdAt = environment.now().toISOString();
   let counter = 0;
 
-  return [...lost].map((id) => {
+  const placeholders = [...lost].map((id): Shareholder => {
     // Without `mergedIds`, a merged duplicate's dividends would no longer count as this holder's.
     const { name, registrationNumber, formerNames, formerNumbers, mergedIds } = known.get(id) ?? {};
     let number = registrationNumber;
@@ -61,4 +62,5 @@ export function placeholdersFor(state: RegisterState, environment: Environment):
       updatedAt: createdAt,
     };
   });
+  return { ...state, shareholders: insertInOrder(shareholders, placeholders, inNameOrder(environment)) };
 }

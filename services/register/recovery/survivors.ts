@@ -3,7 +3,6 @@ import {
   formatDate,
   formatMinor,
   formatMoney,
-  periodsOf,
   type Distribution,
   type Marks,
   type ShareTransaction,
@@ -11,16 +10,17 @@ import {
 
 import { recordsOf, type RegisterState } from '../base/state';
 import { countOf, type Notation } from '../base/wording';
-import { describePeriodOn } from '../capital/wording';
+import { describePeriods } from '../capital/wording';
 import { describeCorrection } from '../corrections/words';
 import { payeeOf } from '../dividends/payouts';
+import { describeSettlements } from '../dividends/wording';
 import { nameAndNumber } from '../holders/wording';
 import { describeEntry, describePrice } from '../ledger/wording';
 
 export type SurvivorList = 'shareholders' | 'transactions' | 'distributions' | 'capital' | 'corrections';
 
 /** A row is worded only when it comes into view. */
-export type Survivor = Readonly<{
+type Survivor = Readonly<{
   key: string;
   describe(): { title: string; lines: (string | false | undefined)[]; figure?: string };
 }>;
@@ -30,11 +30,11 @@ const survivorsOf = <Item extends { id: string }>(
   describe: (record: Item) => ReturnType<Survivor['describe']>,
 ): Survivor[] => records.map((record) => ({ key: record.id, describe: () => describe(record) }));
 
-function dividendRows(distribution: Distribution, marks: Marks): Survivor[] {
+function dividendRows(state: RegisterState, distribution: Distribution, marks: Marks): Survivor[] {
   const { id, recordDate, pool, currency, note, lines } = distribution;
   const head = survivorsOf([distribution], () => ({
     title: `Dividend of ${formatDate(recordDate, marks)}`,
-    lines: [countOf(lines.length, 'recipient', marks), note],
+    lines: [note, ...describeSettlements(state, distribution, marks).map(({ text }) => text)],
     figure: formatMoney(pool, currency, marks),
   }));
   const payouts = lines.map((line, index): Survivor => ({
@@ -69,11 +69,13 @@ export function listSurvivors(state: RegisterState, list: SurvivorList, notation
         return { title, lines };
       });
     case 'distributions':
-      return [...state.distributions].reverse().flatMap((distribution) => dividendRows(distribution, marks));
+      return [...state.distributions]
+        .reverse()
+        .flatMap((distribution) => dividendRows(state, distribution, marks));
     case 'capital':
       return survivorsOf(recordsOf(state, 'capital'), (capital) => ({
         title: capital.companyName ?? 'The company',
-        lines: periodsOf(capital).map(({ from }) => describePeriodOn(capital, from, marks)),
+        lines: describePeriods(capital, [], marks).map(({ days, figures }) => `${days}: ${figures}`),
       }));
     case 'corrections':
       return survivorsOf([...state.corrections].reverse(), (item) => {

@@ -59,8 +59,8 @@ export function describeAcceptance(
     'You can then enter what is missing. Every screen warns you until you say that it is done.',
     state.waiting.length > 0 &&
       `${countOf(state.waiting.length, 'later transaction', marks)} will wait in a list until the lost ones are entered.`,
-    placeholders.length > 0 &&
-      `${countOf(placeholders.length, 'shareholder', marks)} will get a placeholder for you to complete.`,
+    placeholders > 0 &&
+      `${countOf(placeholders, 'shareholder', marks)} will get a placeholder for you to complete.`,
   ];
   return {
     text: paragraphs.filter(Boolean).join('\n\n'),

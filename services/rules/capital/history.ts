@@ -1,12 +1,9 @@
 // Which capital was in force when. Only today's capital refuses an entry; the earlier ones are for the record.
-import type { CapitalProfile, CapitalTerms, Period } from '../records';
+import type { CapitalProfile, CapitalTerms, Period } from '../records/capital';
 
 /** The capital at the close of a date. Before the first change on record, that is the earliest capital. */
 export const capitalOn = (profile: CapitalProfile, date: string): CapitalTerms =>
   profile.earlier?.find(({ replacedOn }) => date < replacedOn) ?? profile;
-
-export const isEarliest = (profile: CapitalProfile, terms: CapitalTerms): boolean =>
-  terms === (profile.earlier?.[0] ?? profile);
 
 export const isSameCapital = (a: CapitalTerms, b: Partial<CapitalTerms>): boolean =>
   a.currency === b.currency && a.authorizedCapital === b.authorizedCapital && a.parValue === b.parValue;

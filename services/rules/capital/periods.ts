@@ -53,9 +53,3 @@ export function changedHistory(
       return historyOf(periods.filter((_, at) => at !== change.index));
   }
 }
-
-/** Only today's capital must cover the shares issued. No `change` means one to today's figures. */
-export function setsTodaysCapital(periods: readonly CapitalPeriod[], change?: CapitalChange): boolean {
-  if (change?.kind === 'change') return change.date >= periods.at(-1)!.from;
-  return !change || (change.kind === 'fix' && change.index === periods.length - 1);
-}

@@ -1,7 +1,7 @@
 export type CapitalTerms = Readonly<{ currency: string; authorizedCapital: string; parValue: string }>;
 
 /** It was in force up to the day before `replacedOn`. */
-export type EarlierCapital = CapitalTerms & Readonly<{ replacedOn: string }>;
+type EarlierCapital = CapitalTerms & Readonly<{ replacedOn: string }>;
 
 /** From the start of one day to the close of another. */
 export type Period = Readonly<{ from: string; to: string }>;
@@ -13,8 +13,6 @@ export type CapitalProfile = CapitalTerms &
     companyName?: string;
     /** Oldest first. */
     earlier?: readonly EarlierCapital[];
-    /** What the statement showed last, unless that was this year. */
-    statementPeriod?: Period;
     updatedAt: string;
   }>;
 

@@ -1,4 +1,4 @@
-import { byLedgerOrder, inOrder, without, type Ledger, type ShareTransaction } from '@/services/rules';
+import { byLedgerOrder, insertInOrder, without, type Ledger, type ShareTransaction } from '@/services/rules';
 
 import type { RegisterState } from '../../base/state';
 import { undoneIn, withPresentParties } from '../../ledger/queries';
@@ -7,7 +7,7 @@ import { matchWaiting } from '../../ledger/waiting';
 /** Format 3 had notices only for lost transactions, and kept the entries that waited in the log. */
 export function upgradeGaps(state: RegisterState): RegisterState {
   if (state.gaps.every(({ collections }) => collections)) return state;
-  const { corrections, transactions } = state;
+  const { corrections, transactions, waiting } = state;
   const log = corrections.slice(corrections.findLastIndex(({ kind }) => kind === 'ledger-mended') + 1);
   const undone = undoneIn(corrections);
   const removedBatches = log.flatMap((item) => (item.kind === 'batch-removed' && item.batchId) || []);
@@ -20,11 +20,11 @@ export function upgradeGaps(state: RegisterState): RegisterState {
   const isNewer = ({ createdAt }: ShareTransaction): boolean => createdAt >= items[0]?.at;
   const enteredAgain = matchWaiting(
     { waiting: setAside.filter((entry) => !isNewer(entry)) },
-    transactions.concat(setAside).filter(isNewer),
+    transactions.concat(waiting, setAside).filter(isNewer),
   );
   return {
     ...state,
     gaps: state.gaps.map(({ id, losses }) => ({ id, losses, collections: ['transactions'] })),
-    waiting: inOrder(without(setAside, enteredAgain) as Ledger, byLedgerOrder),
+    waiting: insertInOrder(waiting, without(setAside, enteredAgain) as Ledger, byLedgerOrder),
   };
 }
