@@ -30,3 +30,6 @@ export async function afterLossAndSave(storage, capital, environment = sampleEnv
   const state = (await open(after.restarted(), environment)).register.current();
   return { after, state, newHolderId: saved.recordId };
 }
+
+export const placeholdersIn = ({ shareholders }) =>
+  shareholders.filter(({ notes }) => notes?.includes('was lost'));

@@ -11,7 +11,7 @@ import { MissingRecords } from '@/components/recovery/MissingRecords';
 import { useConfirm } from '@/contexts/ConfirmContext';
 import { useTapGuard } from '@/contexts/TapGuard';
 import { showFailure } from '@/contexts/Toast';
-import { useNotation } from '@/hooks/base/useNotation';
+import { useFigures } from '@/hooks/base/useFigures';
 import {
   describeAcceptance,
   describeRefusal,
@@ -35,7 +35,7 @@ export function RecoveryScreen({ recovery, onReopen }: Props): ReactElement {
   const { state, missing } = recovery;
   const confirm = useConfirm();
   const guard = useTapGuard();
-  const notation = useNotation();
+  const notation = useFigures();
   const [list, setList] = useState<SurvivorList>('shareholders');
   const survivors = useMemo(() => listSurvivors(state, list, notation), [state, list, notation]);
 

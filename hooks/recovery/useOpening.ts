@@ -2,7 +2,7 @@ import { getLocales } from 'expo-localization';
 import { useEffect, useState } from 'react';
 import { v4 as uuid } from 'uuid';
 
-import { useNotation } from '@/hooks/base/useNotation';
+import { useFigures } from '@/hooks/base/useFigures';
 import { today } from '@/hooks/base/useToday';
 import {
   openRegister,
@@ -21,7 +21,7 @@ function deviceEnvironment(): Environment {
 type Progress = { opening?: Opening; recovery?: Recovery; retries?: number };
 
 export function useOpening(repository: Repository): Progress & { retry(): void; recover(): void } {
-  const notation = useNotation();
+  const notation = useFigures();
   const [progress, setProgress] = useState<Progress>({});
   const [attempt, setAttempt] = useState(0);
 

@@ -1,7 +1,7 @@
 import { journeys } from '#user';
 
 import { continues, LEDGER_WARNING, opensWithout, PAID } from '../damagedRegister';
-import { issue, transactionsOf, transfer } from '../samples';
+import { issue, paymentOf, transactionsOf, transfer } from '../samples';
 import * as steps from '../steps';
 
 const CAP_TABLE = ['Ann | RN-1 | 6 | 60.0000%', 'Bo | RN-2 | 4 | 40.0000%'];
@@ -36,8 +36,22 @@ journeys({
     user.expect(await user.stored('distributions')).toHaveLength(1);
   },
 
+  async 'after a payment is lost, Dividends warns against paying twice, and so does clearing the warning'(
+    user,
+  ) {
+    const settlements = [paymentOf(PAID.distributions[0], '2024-02-01')];
+    await user.starts({ settlements, ...PAID });
+    await opensWithout(user, 'settlements', 'payment records');
+    await continues(user);
+    await user.opensTab('Dividends');
+    await user.taps(PAYMENT_WARNING);
+    await user.sees('1 payment record');
+    await user.taps('Clear the warning');
+    await user.sees(/This warning will not show again/);
+  },
+
   async 'with the holders lost, the rest can be read, and placeholders take their place'(user) {
-    await user.starts(PAID);
+    await user.starts({ settlements: [paymentOf(PAID.distributions[0], '2024-02-01')], ...PAID });
     await opensWithout(user, 'shareholders');
     await user.sees('2 shareholders');
     await user.seesTitles(['A · RN-1', 'Unknown shareholder 1 · LOST-1']);
@@ -48,6 +62,7 @@ journeys({
     ]);
     await steps.chooses(user, 'Show', 'Dividends');
     await user.sees('Dividend of Jan 15, 2024');
+    await user.sees('Paid USD 1.00 on Feb 1, 2024: A');
     await user.sees('A · RN-1');
     await continues(user);
     await user.seesRows(['A | RN-1 | 6 | 60.0000%', 'Unknown shareholder 1 | LOST-1 | 4 | 40.0000%']);

@@ -12,7 +12,7 @@ import {
 import { sampleEnvironment } from '@/tests/openSample';
 import { slowReplay } from '@/tests/oracle';
 import { commandFor, steps } from '@/tests/randomCommands';
-import { afterLossAndSave, allEntriesOf, idsOf, open, recover } from '@/tests/recovering';
+import { afterLossAndSave, allEntriesOf, idsOf, open, placeholdersIn, recover } from '@/tests/recovering';
 import { company, issue, times } from '@/tests/samples';
 
 import { recordsOf } from '..';
@@ -31,14 +31,19 @@ async function livedIn(members, run) {
 }
 
 /** Nothing is altered or made up, nothing outside the lost value is gone, and each loss is told. */
-function expectSurvivors({ state, placeholders, losses }, original, key, lostValue) {
+function expectSurvivors({ state, losses }, original, key, lostValue) {
+  const placeholders = placeholdersIn(state);
   const found = { ...state, transactions: allEntriesOf(state), waiting: [] };
   for (const name of COLLECTIONS) {
     const all = new Set(textsOf(recordsOf(original, name)));
     const kept = new Set(textsOf(recordsOf(found, name).filter((each) => !placeholders.includes(each))));
     const gone = [...all].filter((text) => !kept.has(text));
     expect([...kept].filter((text) => !all.has(text))).toEqual([]);
-    expect(gone.filter((text) => !key.includes(name) || !lostValue.includes(text))).toEqual([]);
+    const isInLostValue = (text) => key.includes(name) && lostValue.includes(text);
+    // A payment cannot be read without its dividend.
+    const isOfLostDividend = (text) =>
+      name === 'settlements' && !idsOf(state.distributions).includes(JSON.parse(text).distributionId);
+    expect(gone.filter((text) => !isInLostValue(text) && !isOfLostDividend(text))).toEqual([]);
     const told = losses.filter(({ collection }) => collection === name);
     expect(told.reduce((sum, { count = 1 }) => sum + count, 0)).toBe(gone.length);
   }
@@ -78,7 +83,7 @@ test('after any history, losing any value and its spare leaves the rest to read 
       expect([...state.position.balances].filter(([id, held]) => held !== balance(id))).toEqual([]);
 
       seen.parts += key.includes('/part/');
-      seen.mergedPlaceholders += recovery.placeholders.some(({ mergedIds }) => mergedIds);
+      seen.mergedPlaceholders += placeholdersIn(found).some(({ mergedIds }) => mergedIds);
       seen.waiting += state.waiting.length;
     }
   });

@@ -6,24 +6,37 @@ import {
   FakeStorage,
   keysWithSpare,
   repositoryOn,
+  storedFixture,
   VALUE_DAMAGE,
   withPairDamaged,
   WRITE_FAULTS,
 } from '@/tests/fakeStorage';
 import { LONG_LOG, LONG_REGISTER } from '@/tests/longRegister';
 import { PAID } from '@/tests/damagedRegister';
-import { afterLoss, afterLossAndSave, allEntriesOf, idsOf, open, recover } from '@/tests/recovering';
+import {
+  afterLoss,
+  afterLossAndSave,
+  allEntriesOf,
+  idsOf,
+  NOTATION,
+  open,
+  placeholdersIn,
+  recover,
+} from '@/tests/recovering';
 import { company, distributionOf, ENGLISH, issue, times } from '@/tests/samples';
 
 import {
   confirmDistribution,
   holderById,
   mergeHolders,
-  paymentsTo,
+  accountsOfHolder,
+  describeLossWarning,
+  listSurvivors,
   previewDistribution,
   saveCapital,
   saveShareholder,
   lastKnownCapital,
+  totalOver,
   totalsOf,
 } from '..';
 import format1 from '../../storage/fixtures/format-1.json';
@@ -36,6 +49,7 @@ const WHOLE = {
   gaps: [],
   waiting: [],
   ...LONG_REGISTER,
+  distributions: LONG_REGISTER.distributions.map((each) => ({ ...each, basis: { kind: 'pool' } })),
   corrections: LONG_LOG,
 };
 
@@ -75,7 +89,8 @@ test.each(Object.entries(VALUE_DAMAGE))(
       const recovered = Object.fromEntries(
         COLLECTIONS.map((name) => [name, WHOLE[name].filter((each) => !isLost(name, each))]),
       );
-      const { placeholders, losses } = recovery;
+      const { losses } = recovery;
+      const placeholders = placeholdersIn(recovery.state);
       const found = { ...recovery.state, transactions: allEntriesOf(recovery.state) };
       expect(found.shareholders.filter((each) => !placeholders.includes(each))).toEqual(
         recovered.shareholders,
@@ -173,9 +188,9 @@ test('a placeholder takes the latest name that is known, and never a number that
       { id: 'c', at: '2024-03-01T00:00:00.000Z', kind: 'holder-edited', before: renamed, after: renamed },
     ],
   });
-  const { placeholders, missing } = await recover(repositoryOn(storage));
+  const { state, missing } = await recover(repositoryOn(storage));
   expect(missing).toEqual(['3 shareholders']);
-  expect(placeholders.map(({ name, registrationNumber }) => [name, registrationNumber])).toEqual([
+  expect(placeholdersIn(state).map(({ name, registrationNumber }) => [name, registrationNumber])).toEqual([
     ['A', 'LOST-1'],
     ['Bea', 'RN-9'],
     ['Unknown shareholder 2', 'LOST-2'],
@@ -199,8 +214,9 @@ test('a placeholder keeps the former names and dividends of those who were merge
   const state = (await open(wreck.restarted())).register.current();
   const record = holderById(state.shareholders, 'B');
   expect(record).toMatchObject({ notes: expect.stringContaining('lost'), formerNames: ['A'] });
-  expect(totalsOf(paymentsTo(state, record))).toEqual([['USD', '180']]);
-  expect([...finished(reviewing(state)).values()].filter((each) => each.isContradicted)).toEqual([]);
+  const reviews = finished(reviewing(state));
+  expect(totalOver(accountsOfHolder(reviews, 'B'), ({ due }) => due)).toEqual([['USD', '180']]);
+  expect(reviews.filter((each) => each.isContradicted)).toEqual([]);
 });
 
 test('a lost capital profile comes back from the log with its history, and must cover the shares issued', async () => {
@@ -217,6 +233,30 @@ test('a lost capital profile comes back from the log with its history, and must 
   );
   expect((await register.run(saveCapital(offered))).state.capital).toEqual(state.capital);
 });
+
+test.each(['capital', 'shareholders', 'transactions', 'distributions', 'settlements', 'corrections'])(
+  'a register of format 3 with payments that has lost its %s is upgraded as it is recovered',
+  async (name) => {
+    const stored = new FakeStorage(storedFixture('format-3-dividends'));
+    const whole = (await open(stored.restarted())).register.current();
+    const storage = stored.restarted();
+    for (const key of stored.disk.keys())
+      if (/commit/.test(key) || key.includes(name)) storage.disk.delete(key);
+
+    const { recovery, register } = await afterLoss(storage);
+    const state = register.current();
+    const owed = (each) => finished(reviewing(each)).map((review) => totalsOf(review));
+    if (['capital', 'corrections'].includes(name)) expect(owed(state)).toEqual(owed(whole));
+    expect(owed(state)).toHaveLength(name === 'distributions' ? 0 : whole.distributions.length);
+    expect(/before you pay anyone/.test(describeLossWarning(state))).toBe(
+      /distributions|settlements/.test(name),
+    );
+    for (const list of ['shareholders', 'transactions', 'distributions', 'capital', 'corrections']) {
+      const titles = listSurvivors(recovery.state, list, NOTATION).map((row) => row.describe().title);
+      expect(titles.filter(Boolean).length > 0).toBe(list !== name || list === 'shareholders');
+    }
+  },
+);
 
 test('a damaged store that is also full can be recovered', async () => {
   const whole = await wholeStore();
