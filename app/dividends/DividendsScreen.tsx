@@ -1,78 +1,106 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
+import { Badge } from '@/components/base/Badge';
 import { TextButton } from '@/components/base/Button';
 import { EmptyState } from '@/components/base/EmptyState';
 import { Page } from '@/components/base/Page';
 import { RecordList } from '@/components/base/RecordList';
+import { Row } from '@/components/base/Row';
 import { SearchBox } from '@/components/base/SearchBox';
 import { AccountRow } from '@/components/dividends/AccountRow';
 import { DistributionActions } from '@/components/dividends/DistributionActions';
-import { DistributionHead } from '@/components/dividends/DistributionHead';
 import { PayoutTotal } from '@/components/dividends/PayoutRow';
-import { SearchToggle } from '@/components/dividends/SearchToggle';
+import { SearchToggle } from '@/components/search/SearchToggle';
 import { useRegisterState } from '@/contexts/RegisterContext';
+import { useFigures } from '@/hooks/base/useFigures';
 import { useAccountActions } from '@/hooks/dividends/useAccountActions';
-import { useDividendList, type DividendItem } from '@/hooks/dividends/useDividendList';
+import { useDividendList, type DividendItem, type DividendView } from '@/hooks/dividends/useDividendList';
 import type { TabProps } from '@/navigation/routes';
-import { termsOf } from '@/services/register';
+import {
+  dividendTitle,
+  earliestDistributionsFirst,
+  poolOf,
+  statusOfDividend,
+  termsOf,
+} from '@/services/register';
+
+const FIRST_VIEW: DividendView = { order: 'shares' };
 
 function keyOf(item: DividendItem): string {
+  if (item.type === 'head') return item.distribution.id;
   const part = item.type === 'payout' ? (item.line ?? item.account).shareholderId : item.type;
-  return `${item.distribution.id} ${part}`;
+  return `${item.open.review.distribution.id} ${part}`;
 }
 
 export function DividendsScreen({ navigation }: TabProps): ReactElement {
-  const { position } = useRegisterState();
-  const list = useDividendList();
+  const { position, distributions } = useRegisterState();
+  const { marks, countOf, date, minor } = useFigures();
   const actions = useAccountActions();
-  const { items, typed, setTyped, query } = list;
-  const begin = (): void => navigation.navigate('NewDistribution');
+  const [views, setViews] = useState<Record<string, DividendView | undefined>>({});
+  const [typed, setTyped] = useState<string>();
+  const items = useDividendList(views, typed ?? '');
+  const setView = (id: string, view?: DividendView): void => setViews({ ...views, [id]: view });
+
+  function search(text?: string): void {
+    setTyped(text);
+    if (!distributions.some(({ id }) => views[id]))
+      setView(earliestDistributionsFirst(distributions).at(-1)!.id, FIRST_VIEW);
+  }
+  function begin(): void {
+    setTyped(undefined);
+    navigation.navigate('NewDistribution');
+  }
 
   function rowFor(item: DividendItem): ReactElement {
-    const { distribution } = item;
-    switch (item.type) {
-      case 'head':
-        return <DistributionHead {...item} onToggle={() => list.toggle(distribution)} />;
-      case 'actions':
-        return <DistributionActions open={item.open} list={list} actions={actions} navigation={navigation} />;
-      case 'payout':
-        return <AccountRow {...item} actions={actions} navigation={navigation} />;
-      case 'total': {
-        const { accounts, shown } = item.open;
-        return <PayoutTotal terms={termsOf(distribution)} isNarrowed={shown.length < accounts.length} />;
-      }
+    if (item.type === 'payout') return <AccountRow {...item} actions={actions} navigation={navigation} />;
+    if (item.type === 'actions')
+      return (
+        <DistributionActions open={item.open} onView={setView} actions={actions} navigation={navigation} />
+      );
+    if (item.type !== 'head') {
+      const { review, accounts, shown } = item.open;
+      return <PayoutTotal terms={termsOf(review.distribution)} isNarrowed={shown.length < accounts.length} />;
     }
+    const { distribution, review, isExpanded } = item;
+    const status = review && statusOfDividend(review, marks);
+    const recipients = countOf(distribution.lines.length, 'recipient');
+    return (
+      <Row
+        badge={<Badge tone="blue" icon={isExpanded ? 'chevron-up' : 'chevron-down'} />}
+        title={dividendTitle(distribution, marks)}
+        lines={[distribution.note ? `${date(distribution.recordDate)} · ${recipients}` : recipients]}
+        figure={minor(poolOf(distribution), distribution)}
+        caption={status?.text ?? 'Checking…'}
+        captionTone={status && (status.isOpen ? 'amber' : 'green')}
+        expanded={isExpanded}
+        onPress={() => setView(distribution.id, isExpanded ? undefined : FIRST_VIEW)}
+      />
+    );
   }
 
   const buttons = (
     <>
       <TextButton label="New" name="New distribution" onPress={begin} />
-      {items.length > 0 && <SearchToggle typed={typed} onChange={setTyped} />}
+      {distributions.length > 0 && <SearchToggle typed={typed} onChange={search} />}
     </>
   );
+  const advice =
+    position.outstanding > 0
+      ? 'Tap New to split an amount among the shareholders.'
+      : 'A distribution needs outstanding shares. Issue some first.';
   return (
     <Page inTab title="Dividends" action={buttons} refusal={actions.refusal}>
       {typed !== undefined && (
         <SearchBox autoFocus label="Search name, number or notes" value={typed} onChange={setTyped} />
       )}
       <RecordList
-        view={query}
+        view={typed}
         items={items}
         keyOf={keyOf}
         typeOf={({ type }) => type}
         startsCard={({ type }) => type === 'head'}
         rowFor={rowFor}
-        empty={
-          <EmptyState
-            icon="cash-outline"
-            title="No dividends yet"
-            text={
-              position.outstanding > 0
-                ? 'Tap New to split an amount among the shareholders.'
-                : 'A distribution needs outstanding shares. Issue some first.'
-            }
-          />
-        }
+        empty={<EmptyState icon="cash-outline" title="No dividends yet" text={advice} />}
       />
     </Page>
   );

@@ -1,76 +1,127 @@
 import { useMemo, useState, type ReactElement } from 'react';
 
-import { Button } from '@/components/base/Button';
-import { Card } from '@/components/base/Card';
+import { Button, TextButton } from '@/components/base/Button';
+import { Card, CardSection } from '@/components/base/Card';
+import { Chooser } from '@/components/base/Chooser';
 import { Page } from '@/components/base/Page';
 import { RecordList } from '@/components/base/RecordList';
-import { SearchBox } from '@/components/base/SearchBox';
-import { DistributionFields } from '@/components/dividends/DistributionFields';
+import { Row } from '@/components/base/Row';
 import { PayoutRow, PayoutTotal } from '@/components/dividends/PayoutRow';
-import { SearchToggle } from '@/components/dividends/SearchToggle';
-import { NoMatch } from '@/components/search/NoMatch';
+import { DateField } from '@/components/form/DateField';
+import { TextField } from '@/components/form/TextField';
+import { useRegisterState } from '@/contexts/RegisterContext';
 import { useFigures } from '@/hooks/base/useFigures';
+import { today } from '@/hooks/base/useToday';
 import { useDistributionForm } from '@/hooks/dividends/useDistributionForm';
-import { useSearch } from '@/hooks/search/useSearch';
 import type { ScreenProps } from '@/navigation/routes';
-import { explainLine, holdingTermsOf, nameAndNumber, previewLine, type Holding } from '@/services/register';
+import {
+  currenciesUsed,
+  describeFutureEntries,
+  describeRefusal,
+  entriesAfter,
+  explainLine,
+  isSavedAlready,
+  previewLine,
+} from '@/services/register';
+import { fromUnits } from '@/services/rules';
 
-const LINES_WITHOUT_SEARCH = 8;
+const SAVED_ALREADY = 'This pool is saved already for this record date. You can still confirm.';
 
-export function NewDistributionScreen(props: ScreenProps<'NewDistribution'>): ReactElement {
-  const { navigation } = props;
-  const { marks } = useFigures();
-  const distribution = useDistributionForm(props);
-  const { form, preview, obstacle, notice, confirm } = distribution;
-  // While there is a search, it takes the place of the fields.
-  const [typed, setTyped] = useState<string>();
-  const isSearching = typed !== undefined;
-  const holdings = useMemo(() => preview?.holdings ?? [], [preview]);
-  const { found, query, pending } = useSearch(holdings, typed ?? '', holdingTermsOf);
+export function NewDistributionScreen({ navigation }: ScreenProps<'NewDistribution'>): ReactElement {
+  const state = useRegisterState();
+  const { marks, readsAs } = useFigures();
+  const { form, preview, obstacle, confirm } = useDistributionForm(navigation.goBack);
+  const { field, set, texts, understood } = form;
+  const [asksPaymentDate, setAsksPaymentDate] = useState(false);
+  const [explained, setExplained] = useState<number>();
+  const currencies = useMemo(
+    () => currenciesUsed(state).map((code) => ({ value: code, label: code })),
+    [state],
+  );
+  const [currency, isPaid, isByRate] = [understood('currency'), understood('isPaid'), texts.basis === 'rate'];
+  const figure = preview && (preview.rate ?? fromUnits(preview.poolMinor, preview.currencyDecimals));
+  const notice =
+    preview && isSavedAlready(preview)
+      ? SAVED_ALREADY
+      : describeFutureEntries(entriesAfter(state.transactions, today()), marks);
 
-  function rowFor(holding: Holding): ReactElement {
-    const index = holdings.indexOf(holding);
-    const line = previewLine(preview!, index);
-    const explain = (): void =>
-      navigation.navigate('PreviewedPayout', {
-        payee: nameAndNumber(holding.holder),
-        working: explainLine(preview!, holdings, index, line.amountMinor, marks),
-      });
-    return <PayoutRow line={line} unit={preview!} onPress={explain} />;
+  function switchBasis(): void {
+    set('basis', isByRate ? 'pool' : 'rate');
+    if (texts.amount) set('amount', '');
   }
+
+  function rowFor(_holding: unknown, index: number): ReactElement {
+    const [line, isOpen] = [previewLine(preview!, index), index === explained];
+    const working = [isOpen && explainLine(preview!, line, marks)];
+    const toggle = (): void => setExplained(isOpen ? undefined : index);
+    return <PayoutRow line={line} unit={preview!} lines={working} expanded={isOpen} onPress={toggle} />;
+  }
+
+  const hasPaymentDate = asksPaymentDate || isPaid || texts.paymentDate !== '';
+  const fields = (
+    <Card>
+      <CardSection>
+        <DateField
+          label="Record date"
+          hint="Whoever holds shares on this day is paid"
+          option={
+            !hasPaymentDate && (
+              <TextButton label="Add payment date" onPress={() => setAsksPaymentDate(true)} />
+            )
+          }
+          field={field('recordDate')}
+        />
+        <TextField
+          label={isByRate ? 'Rate per share' : 'Pool amount'}
+          kind="amount"
+          hint={readsAs(texts.amount, figure, currency) ?? `In ${currency}`}
+          option={
+            <TextButton label={isByRate ? 'Use a pool' : 'Use a rate per share'} onPress={switchBasis} />
+          }
+          field={field('amount')}
+        />
+        <TextField label="Note" optional kind="phrase" field={field('note')} />
+      </CardSection>
+      {currencies.length > 1 && (
+        <Chooser
+          asRow
+          label="Currency"
+          options={currencies}
+          value={currency}
+          onChange={(code) => set('currency', code)}
+        />
+      )}
+      {isPaid !== undefined && (
+        <Row title="Already paid" checked={isPaid} onPress={() => set('isPaid', isPaid ? '' : 'yes')} />
+      )}
+      {hasPaymentDate && (
+        <CardSection>
+          <DateField
+            label="Payment date"
+            optional
+            allowsFuture={!isPaid}
+            hint={isPaid ? 'When it was paid, if after the record date' : 'When it falls due'}
+            field={field('paymentDate')}
+          />
+        </CardSection>
+      )}
+      {preview && <PayoutTotal terms={preview} />}
+    </Card>
+  );
 
   return (
     <Page
       title="New Distribution"
       onBack={navigation.goBack}
-      action={
-        (isSearching || holdings.length > LINES_WITHOUT_SEARCH) && (
-          <SearchToggle typed={typed} onChange={setTyped} />
-        )
-      }
       refusal={form.status.refusal}
-      notice={isSearching ? undefined : (obstacle ?? notice)}
-      footer={!isSearching && <Button label="Confirm" disabled={obstacle !== undefined} onPress={confirm} />}
+      notice={obstacle ? describeRefusal(obstacle, state, marks) : notice}
+      footer={<Button label="Confirm" disabled={!!obstacle} onPress={confirm} />}
     >
-      {isSearching && <SearchBox autoFocus label="Search name or number" value={typed} onChange={setTyped} />}
       <RecordList
-        view={query}
-        header={
-          !isSearching && (
-            <>
-              <DistributionFields {...distribution} />
-              {preview && (
-                <Card>
-                  <PayoutTotal terms={preview} />
-                </Card>
-              )}
-            </>
-          )
-        }
-        items={found}
+        header={fields}
+        items={preview?.holdings ?? []}
         keyOf={({ holder }) => holder.id}
         rowFor={rowFor}
-        empty={isSearching ? <NoMatch pending={pending} noun="line" /> : undefined}
       />
     </Page>
   );

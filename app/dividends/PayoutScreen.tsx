@@ -1,5 +1,4 @@
 import { useMemo, useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/base/AppText';
 import { Button } from '@/components/base/Button';
@@ -12,7 +11,7 @@ import { Page } from '@/components/base/Page';
 import { Row } from '@/components/base/Row';
 import { Surface } from '@/components/base/Surface';
 import { AccountItems } from '@/components/dividends/AccountItems';
-import { AmountsChoice } from '@/components/dividends/AmountsChoice';
+import { AmountChooser } from '@/components/dividends/AmountChooser';
 import { PayeeCard } from '@/components/dividends/PayeeCard';
 import { DateChooser } from '@/components/form/DateChooser';
 import { useRegisterState } from '@/contexts/RegisterContext';
@@ -24,141 +23,108 @@ import { useReview } from '@/hooks/dividends/useReviews';
 import type { ScreenProps } from '@/navigation/routes';
 import {
   accountsOf,
+  amountFor,
   bareAmount,
   currentIdOf,
   describeContradiction,
   describePerShare,
   dividendTitle,
   explainAccount,
-  fullAmount,
   needsChoice,
-  readSettlementDate,
   termsOf,
-  type HolderAccount,
-  type PaidAmounts,
+  type Account,
+  type AmountToSettle,
 } from '@/services/register';
 import { space } from '@/theme';
-
-function Working({ review, account }: HolderAccount): ReactElement[] {
-  const { marks } = useFigures();
-  return explainAccount(review, account, marks).map((text, index) => <AppText key={index}>{text}</AppText>);
-}
 
 /** One holder's account on a dividend, and the way through its unpaid lines. */
 export function PayoutScreen({ navigation, route }: ScreenProps<'Payout'>): ReactElement {
   const { distributionId, among = [] } = route.params;
-  const state = useRegisterState();
-  const shareholderId = currentIdOf(state.shareholders, route.params.shareholderId);
-  const { marks, count, countOf, date } = useFigures();
+  const id = currentIdOf(useRegisterState().shareholders, route.params.shareholderId);
+  const { marks, count } = useFigures();
   const actions = useAccountActions();
   const review = useReview(distributionId);
-  const { distribution } = review;
   const accounts = useMemo(() => accountsOf(review), [review]);
-  // The date and the choice of amounts stay from one holder to the next.
-  const [paidOn, setPaidOn] = useState(today);
-  const [amounts, setAmounts] = useState<PaidAmounts>();
+  // The date and the choice of amount stay from one holder to the next.
+  const [date, setDate] = useState(today);
+  const [amount, setAmount] = useState<AmountToSettle>();
 
-  const page = { title: dividendTitle(distribution, marks), onBack: navigation.goBack };
-  const account = accounts.get(shareholderId);
-  if (!account) {
+  const page = { title: dividendTitle(review.distribution, marks), onBack: navigation.goBack, scrolls: true };
+  const account = accounts.get(id);
+  if (!account)
     return (
-      <Page {...page} scrolls>
+      <Page {...page}>
         <EmptyState icon="checkmark" title="Nothing is due to them on this dividend" />
       </Page>
     );
-  }
 
-  const place = among.indexOf(shareholderId);
-  const next = [...among.slice(place + 1), ...among.slice(0, Math.max(place, 0))].find(
-    (id) => (accounts.get(id)?.owed ?? 0) > 0,
+  const place = among.indexOf(id);
+  const others = [...among.slice(place + 1), ...among.slice(0, Math.max(place, 0))];
+  const next = others.find(
+    (other) => accounts.has(other) && amountFor(accounts.get(other)!, 'paid', amount) > 0,
   );
-  const { owed, paid, shares, saved, due } = account;
-  const toPay = fullAmount(account, 'paid', amounts);
-  const isPayable = owed > 0 || needsChoice(account);
-  const [label, lead] = isPayable
-    ? ['To pay', toPay]
-    : owed < 0
-      ? ['Overpaid', -owed]
-      : [paid > 0 ? 'Paid' : 'To pay', paid];
-  const perShare = due === saved ? ` × ${describePerShare(termsOf(distribution), marks)}` : '';
-  const dueOn = isPayable && distribution.paymentDate ? ` · due ${date(distribution.paymentDate)}` : '';
+  const isPayable = account.owed > 0 || needsChoice(account);
 
   function onPaid(message: string): void {
     showSuccess(message);
     if (next) navigation.setParams({ shareholderId: next });
     else navigation.goBack();
   }
-  const pay = (): void => actions.pay(distribution, account, { date: paidOn, amounts }, onPaid);
+  const pay = (): void => actions.pay(account, { date, amount }, onPaid);
 
   return (
     <Page
       {...page}
-      key={shareholderId}
-      scrolls
+      key={id}
       action={
         place >= 0 && (
-          <AppText
-            kind="small"
-            muted
-            maxFontSizeMultiplier={1.3}
-            style={styles.place}
-          >{`${count(place + 1)} of ${count(among.length)}`}</AppText>
+          <AppText kind="small" muted>{`${count(place + 1)} of ${count(among.length)}\u2002`}</AppText>
         )
       }
       refusal={actions.refusal}
       footer={isPayable && <Button label={next ? 'Mark paid, and next' : 'Mark paid'} onPress={pay} />}
     >
-      <Surface style={styles.lead}>
-        <LeadFigures
-          kind="lead"
-          figures={[
-            {
-              label: `${label}, in ${distribution.currency}`,
-              value: bareAmount(lead, distribution, marks),
-              tone: isPayable ? 'blue' : owed < 0 ? 'amber' : 'green',
-            },
-          ]}
-        />
-        <AppText
-          kind="small"
-          muted
-          style={styles.centred}
-        >{`${countOf(shares, 'share')}${perShare}${dueOn}`}</AppText>
-      </Surface>
+      <AmountToPay account={account} amount={amount} />
       {review.obstacle && <Notice tone="amber" text={describeContradiction(review, marks)} />}
-      {needsChoice(account) && (
-        <AmountsChoice accounts={[account]} unit={distribution} value={amounts} onChange={setAmounts} />
-      )}
-      <PayeeCard
-        id={shareholderId}
-        onOpen={() => navigation.push('ShareholderDetail', { id: shareholderId })}
-      />
-      <AccountItems account={account} distribution={distribution} actions={actions} />
+      {needsChoice(account) && <AmountChooser accounts={[account]} value={amount} onChange={setAmount} />}
+      <PayeeCard id={id} onOpen={() => navigation.push('ShareholderDetail', { id })} />
+      {account.items.length > 0 && <AccountItems account={account} actions={actions} />}
       <Card>
-        {isPayable && (
-          <DateChooser
-            asRow
-            label="Paid on"
-            value={paidOn}
-            read={(text) => readSettlementDate(text, distribution, [account], today(), marks)}
-            onChange={setPaidOn}
-          />
-        )}
+        {isPayable && <DateChooser asRow label="Paid on" value={date} onChange={setDate} />}
         <Fold title="How this was worked out">
-          <Working review={review} account={account} />
+          <AppText>{explainAccount(review, account, marks)}</AppText>
         </Fold>
         <Row
-          title={paid > 0 ? 'Payment, return or waiver' : 'Part payment or waiver'}
+          title={account.paid > 0 ? 'Payment, return or waiver' : 'Part payment or waiver'}
           icon="chevron-forward"
-          onPress={() => navigation.navigate('AccountItem', { distributionId, shareholderId })}
+          onPress={() => navigation.navigate('Settle', { distributionId, holderIds: [id] })}
         />
       </Card>
     </Page>
   );
 }
 
-const styles = StyleSheet.create({
-  place: { marginRight: space.medium },
-  lead: { gap: space.tight },
-  centred: { textAlign: 'center' },
-});
+function AmountToPay({ account, amount }: { account: Account; amount?: AmountToSettle }): ReactElement {
+  const { marks, countOf, date } = useFigures();
+  const { distribution, owed, paid, shares, due, saved } = account;
+  const toPay = amountFor(account, 'paid', amount);
+  const [word, minor, tone] =
+    owed < 0
+      ? (['Overpaid', -owed, 'amber'] as const)
+      : owed === 0 && paid > 0
+        ? (['Paid', paid, 'green'] as const)
+        : (['To pay', toPay, 'blue'] as const);
+  const figure = {
+    label: `${word}, in ${distribution.currency}`,
+    value: bareAmount(minor, distribution, marks),
+    tone,
+  };
+  const perShare = due === saved ? ` × ${describePerShare(termsOf(distribution), marks)}` : ', as corrected';
+  const dueOn = toPay > 0 && distribution.paymentDate ? ` · due ${date(distribution.paymentDate)}` : '';
+  return (
+    <Surface style={{ gap: space.tight, alignItems: 'center' }}>
+      <LeadFigures kind="lead" figures={[figure]} />
+      <AppText kind="small" muted>{`${countOf(shares, 'share')}${perShare}${dueOn}`}</AppText>
+    </Surface>
+  );
+}

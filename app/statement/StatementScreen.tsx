@@ -1,128 +1,155 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { Fragment, useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
+import { Card } from '@/components/base/Card';
 import { Chooser } from '@/components/base/Chooser';
-import { EmptyState } from '@/components/base/EmptyState';
+import { Fact } from '@/components/base/Fact';
 import { Heading } from '@/components/base/Heading';
 import { Notice } from '@/components/base/Notice';
 import { Page } from '@/components/base/Page';
 import { RecordList } from '@/components/base/RecordList';
 import { SearchBox } from '@/components/base/SearchBox';
-import { Spinner } from '@/components/base/Spinner';
-import { SearchToggle } from '@/components/dividends/SearchToggle';
+import { Surface } from '@/components/base/Surface';
+import { DateChooser } from '@/components/form/DateChooser';
 import { NoMatch } from '@/components/search/NoMatch';
-import { CompanyFigures } from '@/components/statement/CompanyFigures';
-import { PeriodFields } from '@/components/statement/PeriodFields';
+import { SearchToggle } from '@/components/search/SearchToggle';
 import { StatementRow } from '@/components/statement/StatementRow';
 import { useRegisterState } from '@/contexts/RegisterContext';
 import { useFigures } from '@/hooks/base/useFigures';
-import { useToday } from '@/hooks/base/useToday';
+import { today } from '@/hooks/base/useToday';
+import { useReviews } from '@/hooks/dividends/useReviews';
 import { useSearch } from '@/hooks/search/useSearch';
-import { OTHER_DATES, useStatement } from '@/hooks/statement/useStatement';
 import type { ScreenProps } from '@/navigation/routes';
-import { recordsBeginOn, statementTermsOf, type StatementLine } from '@/services/register';
+import {
+  describeStatement,
+  describeUnknownDues,
+  recordsBeginOn,
+  statementFor,
+  statementTermsOf,
+  statementYears,
+  type StatementLine,
+} from '@/services/register';
+import { periodOfYear, readAnyDate, readPeriodEnd } from '@/services/rules';
+import { space } from '@/theme';
 
-const FILTERS = [
-  { label: 'Everyone', keeps: () => true },
-  { label: 'Changed', keeps: ({ sharesIn, sharesOut }: StatementLine) => sharesIn > 0 || sharesOut > 0 },
-  { label: 'Joined', keeps: ({ hasJoined }: StatementLine) => hasJoined },
-  { label: 'Left', keeps: ({ hasLeft }: StatementLine) => hasLeft },
-];
+const OTHER_DATES = 'Other dates';
+const FILTERS: Record<string, (line: StatementLine) => boolean> = {
+  Everyone: () => true,
+  Changed: ({ sharesIn, sharesOut }) => sharesIn > 0 || sharesOut > 0,
+  Joined: ({ hasJoined }) => hasJoined,
+  Left: ({ hasLeft }) => hasLeft,
+};
+const asOption = (value: string): { value: string; label: string } => ({ value, label: value });
 
 export function StatementScreen({ navigation }: ScreenProps<'Statement'>): ReactElement {
   const state = useRegisterState();
-  const { count, countOf, date } = useFigures();
-  const view = useStatement();
-  const { year, period, errors, statement } = view;
+  const { marks, count, countOf, date } = useFigures();
+  const reviews = useReviews();
+  const { years, first } = useMemo(() => statementYears(state, today()), [state]);
+  const [year, setYear] = useState(first);
+  const [period, setPeriod] = useState(periodOfYear(first, today()));
+  const [filter, setFilter] = useState('Everyone');
   const [typed, setTyped] = useState<string>();
-  const [filter, setFilter] = useState(FILTERS[0]);
-  const lines = useMemo(() => statement?.lines.filter(filter.keeps) ?? [], [statement, filter]);
+  const statement = useMemo(() => reviews && statementFor(state, period, reviews), [state, period, reviews]);
+  const lines = useMemo(() => statement?.lines.filter(FILTERS[filter]) ?? [], [statement, filter]);
   const { found, query, pending } = useSearch(lines, typed ?? '', statementTermsOf);
-  const pastDate = period.to < useToday() ? period.to : undefined;
-  const begins = useMemo(() => recordsBeginOn(state), [state]);
+  const { from, to } = period;
 
-  const countWhere = (keeps: (line: StatementLine) => boolean): number =>
-    statement?.lines.filter(keeps).length ?? 0;
-  const comings = `${count(countWhere(FILTERS[2].keeps))} joined · ${count(countWhere(FILTERS[3].keeps))} left`;
-  // During a search the holders come first, clear of the keyboard.
-  const header = typed === undefined && (
+  function chooseYear(next: string): void {
+    setYear(next);
+    if (next !== OTHER_DATES) setPeriod(periodOfYear(next, today()));
+  }
+  const open = (id: string): void =>
+    navigation.navigate('ShareholderDetail', { id, date: to < today() ? to : undefined });
+  const countOfLines = (keeps: (line: StatementLine) => boolean): number =>
+    statement!.lines.filter(keeps).length;
+
+  const begins = useMemo(() => recordsBeginOn(state), [state]);
+  const notice =
+    begins && to < begins
+      ? `The records begin later, on ${date(begins)}.`
+      : describeUnknownDues(reviews ?? [], marks);
+  const company = statement && (
     <>
-      {year === OTHER_DATES && <PeriodFields {...view} />}
-      {begins && period.to < begins && (
-        <Notice tone="amber" text={`The records begin later, on ${date(begins)}.`} />
+      {year === OTHER_DATES && (
+        <Card>
+          <DateChooser
+            asRow
+            label="First day"
+            value={from}
+            read={readAnyDate}
+            onChange={(day) => setPeriod({ from: day, to: day > to ? day : to })}
+          />
+          <DateChooser
+            asRow
+            label="Last day"
+            value={to}
+            read={(day) => readPeriodEnd({ from, to: day })}
+            onChange={(day) => setPeriod({ from, to: day })}
+          />
+        </Card>
       )}
-      {statement && <CompanyFigures statement={statement} period={period} />}
-      {!statement && !errors.from && !errors.to && <Spinner label="Checking the dividends…" />}
+      {notice && <Notice tone="amber" text={notice} />}
+      {describeStatement(statement, period, marks).map(({ title, aside, facts }, index) => (
+        <Fragment key={index}>
+          <Heading text={title} aside={aside} />
+          <Surface style={styles.section}>
+            {facts.map((fact, place) => (
+              <Fact key={place} {...fact} />
+            ))}
+          </Surface>
+        </Fragment>
+      ))}
+      <Heading
+        text={countOf(
+          countOfLines(({ closing }) => closing > 0),
+          'shareholder',
+        )}
+      >
+        <Chooser
+          label="Show"
+          options={Object.keys(FILTERS).map(asOption)}
+          value={filter}
+          shown={
+            filter === 'Everyone'
+              ? `${count(countOfLines(FILTERS.Joined))} joined · ${count(countOfLines(FILTERS.Left))} left`
+              : filter
+          }
+          onChange={setFilter}
+        />
+      </Heading>
     </>
   );
-  const periods = [
-    ...view.years.map((value) => ({ value, label: value })),
-    { value: OTHER_DATES, label: 'Other dates' },
-  ];
 
+  const buttons = (
+    <>
+      <Chooser
+        label="Period"
+        options={[...years, OTHER_DATES].map(asOption)}
+        value={year}
+        shown={year === OTHER_DATES ? 'Dates' : year}
+        onChange={chooseYear}
+      />
+      <SearchToggle typed={typed} onChange={setTyped} />
+    </>
+  );
   return (
-    <Page
-      title="Statement"
-      onBack={navigation.goBack}
-      action={
-        <>
-          <Chooser
-            label="Period"
-            options={periods}
-            value={year}
-            shown={year === OTHER_DATES ? 'Dates' : year}
-            onChange={view.chooseYear}
-          />
-          <SearchToggle typed={typed} onChange={setTyped} />
-        </>
-      }
-    >
+    <Page title="Statement" onBack={navigation.goBack} action={buttons}>
       {typed !== undefined && (
         <SearchBox autoFocus label="Search name or number" value={typed} onChange={setTyped} />
       )}
       <RecordList
         view={query}
-        header={
-          <>
-            {header}
-            {statement && (
-              <Heading
-                text={countOf(
-                  countWhere(({ closing }) => closing > 0),
-                  'shareholder',
-                )}
-              >
-                <Chooser
-                  label="Show"
-                  options={FILTERS.map((value) => ({ value, label: value.label }))}
-                  value={filter}
-                  shown={filter === FILTERS[0] ? comings : undefined}
-                  onChange={setFilter}
-                />
-              </Heading>
-            )}
-          </>
-        }
+        header={typed === undefined && company}
         items={found}
         keyOf={({ holder }) => holder.id}
-        rowFor={(line) => (
-          <StatementRow
-            line={line}
-            statement={statement!}
-            onOpen={() => navigation.navigate('ShareholderDetail', { id: line.holder.id, date: pastDate })}
-          />
-        )}
-        empty={
-          statement &&
-          (typed ? (
-            <NoMatch pending={pending} noun="shareholder" />
-          ) : (
-            <EmptyState
-              icon="document-text-outline"
-              title={`No one ${filter === FILTERS[0] ? 'held shares' : filter.label.toLowerCase()} in this period`}
-            />
-          ))
-        }
+        rowFor={(line) => <StatementRow line={line} statement={statement!} onOpen={open} />}
+        empty={<NoMatch pending={pending || !statement} noun="shareholder" advice="another period" />}
       />
     </Page>
   );
 }
+
+const styles = StyleSheet.create({
+  section: { gap: space.tight + space.hair, padding: space.medium },
+});

@@ -4,36 +4,30 @@ import { Card } from '@/components/base/Card';
 import { Row } from '@/components/base/Row';
 import { useFigures } from '@/hooks/base/useFigures';
 import type { AccountActions } from '@/hooks/dividends/useAccountActions';
-import { bareAmount, itemsOf, SETTLEMENT_NOUNS, SETTLEMENT_VERBS, type Account } from '@/services/register';
-import type { Distribution } from '@/services/rules';
-
-type Props = { account: Account; distribution: Distribution; actions: AccountActions };
+import { bareAmount, SETTLEMENT_NOUNS, type Account } from '@/services/register';
 
 /** What is due on an account, and its payments, returns and waivers. The last can be undone. */
-export function AccountItems({ account, distribution, actions }: Props): ReactElement | null {
+export function AccountItems({
+  account,
+  actions,
+}: {
+  account: Account;
+  actions: AccountActions;
+}): ReactElement {
   const { marks, date } = useFigures();
-  const items = itemsOf(account);
+  const { distribution, items, due, saved, waivers } = account;
   const amount = (minor: number): string => bareAmount(Math.abs(minor), distribution, marks);
-  const undo = (): void => actions.undo(distribution, items.at(-1)!.settlement, [account]);
-  const isCorrected = account.due !== account.saved;
-  if (items.length === 0 && !isCorrected) return null;
-
+  const last = items.at(-1)?.settlement;
   return (
     <Card>
-      <Row
-        title={isCorrected ? 'Now due' : 'Due'}
-        lines={[
-          isCorrected && (account.lines.length > 0 ? `Saved as ${amount(account.saved)}` : 'Had no line'),
-        ]}
-        figure={amount(account.due)}
-      />
+      <Row title="Due" lines={[due !== saved && `Corrected from ${amount(saved)}`]} figure={amount(due)} />
       {items.map((item, index) => {
         const { kind, settlement, amountMinor } = item;
-        const isLapsed = kind === 'waived' && !account.waivers.includes(item);
+        const isLapsed = kind === 'waived' && !waivers.includes(item);
         return (
           <Row
             key={index}
-            title={kind === 'waived' && amountMinor < 0 ? 'Overpayment waived' : SETTLEMENT_VERBS[kind]}
+            title={kind === 'waived' && amountMinor < 0 ? 'Overpayment waived' : SETTLEMENT_NOUNS[kind]}
             lines={[
               date(settlement.date),
               isLapsed && 'No longer counts: what is due has changed',
@@ -44,13 +38,7 @@ export function AccountItems({ account, distribution, actions }: Props): ReactEl
           />
         );
       })}
-      {items.length > 0 && (
-        <Row
-          title={`Undo the last ${SETTLEMENT_NOUNS[items.at(-1)!.kind].toLowerCase()}`}
-          icon="arrow-undo-outline"
-          onPress={undo}
-        />
-      )}
+      {last && <Row title="Undo the last" icon="arrow-undo" onPress={() => actions.undo(last, [account])} />}
     </Card>
   );
 }

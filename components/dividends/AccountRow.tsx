@@ -15,7 +15,6 @@ import type { TabProps } from '@/navigation/routes';
 import {
   bareAmount,
   holderLabel,
-  itemsOf,
   nameAndNumber,
   needsChoice,
   payeeById,
@@ -37,7 +36,7 @@ export function AccountRow({ open, account, line, actions, navigation }: Props):
   const { distribution, dues } = open.review;
   const { shareholderId, lines, shares, due, owed } = account;
   const holder = payeeById(state, shareholderId);
-  const last = itemsOf(account).at(-1);
+  const last = account.items.at(-1);
   const isPaid = owed <= 0 && account.paid > 0;
 
   function show(): void {
@@ -47,8 +46,8 @@ export function AccountRow({ open, account, line, actions, navigation }: Props):
   // Anything but a plain payment, or its undoing, needs the whole account in view.
   function tick(): void {
     if (owed > 0 && !needsChoice(account))
-      actions.pay(distribution, account, { date: today() }, open.isUnpaidOnly ? showSuccess : announce);
-    else if (isPaid && last?.kind === 'paid') actions.undo(distribution, last.settlement, [account]);
+      actions.pay(account, { date: today() }, open.view.isUnpaidOnly ? showSuccess : announce);
+    else if (isPaid && last?.kind === 'paid') actions.undo(last.settlement, [account]);
     else show();
   }
   const control = (
@@ -71,7 +70,7 @@ export function AccountRow({ open, account, line, actions, navigation }: Props):
     const merged = [`Merged, and counted with ${nameAndNumber(payeeOf(lines[0]))}`];
     return <PayoutRow line={line} unit={distribution} lines={merged} control={control} onPress={show} />;
   }
-  const { text, isOpen } = statusOfAccount(account, distribution, marks);
+  const { text, isOpen } = statusOfAccount(account, marks);
   const row = {
     control,
     lines: [

@@ -1,17 +1,16 @@
 import { useMemo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { AppText } from '@/components/base/AppText';
 import { TextButton } from '@/components/base/Button';
-import { CardSection, divided } from '@/components/base/Card';
-import { FoldedText } from '@/components/base/FoldedText';
+import { CardSection } from '@/components/base/Card';
+import { Heading } from '@/components/base/Heading';
 import { MoreMenu } from '@/components/base/Menu';
 import { Notice } from '@/components/base/Notice';
 import { askTo } from '@/contexts/ConfirmContext';
 import { showSuccess } from '@/contexts/Toast';
 import { useFigures } from '@/hooks/base/useFigures';
 import type { AccountActions } from '@/hooks/dividends/useAccountActions';
-import type { DividendList, OpenDividend } from '@/hooks/dividends/useDividendList';
+import type { DividendView, OpenDividend } from '@/hooks/dividends/useDividendList';
 import type { TabProps } from '@/navigation/routes';
 import {
   deleteDistribution,
@@ -21,101 +20,76 @@ import {
   dividendTitle,
   lastBulkSettlement,
   needsChoice,
-  poolOf,
+  SETTLE_ALL_TITLES,
 } from '@/services/register';
 import type { SettlementKind } from '@/services/rules';
-import { palette, space } from '@/theme';
+import { space, tones } from '@/theme';
 
 const ORDERS = ['shares', 'name', 'number'] as const;
 
-const UNDO_LABELS: Record<SettlementKind, string> = {
-  paid: 'Undo Mark all paid',
-  returned: 'Undo the returns',
-  waived: 'Undo the waivers',
+type Props = TabProps & {
+  open: OpenDividend;
+  actions: AccountActions;
+  onView(id: string, view: DividendView): void;
 };
 
-type Props = TabProps & { open: OpenDividend; list: DividendList; actions: AccountActions };
-
 /** The line between an expanded dividend's head and its payouts. */
-export function DistributionActions({ open, list, actions, navigation }: Props): ReactElement {
-  const { marks, date, minor } = useFigures();
-  const { review, accounts, shown, isUnpaidOnly } = open;
+export function DistributionActions({ open, actions, onView, navigation }: Props): ReactElement {
+  const { marks } = useFigures();
+  const { review, view, accounts, shown } = open;
   const { distribution, contradiction, obstacle } = review;
-  const { id, paymentDate, note } = distribution;
+  const { id } = distribution;
   const bulk = useMemo(() => lastBulkSettlement(review, accounts), [review, accounts]);
-  const isNarrowed = shown.length < accounts.length;
   const isUnpaid = shown.some((account) => account.owed > 0 || needsChoice(account));
   const isOverpaid = shown.some(({ owed }) => owed < 0);
 
   const edit = (): void => navigation.navigate('DistributionForm', { id });
-  function settleAll(kind: SettlementKind): void {
-    const holderIds = isNarrowed ? shown.map(({ shareholderId }) => shareholderId) : undefined;
-    navigation.navigate('SettleAll', { distributionId: id, kind, holderIds });
-  }
+  const settleAll = (all: SettlementKind) => (): void =>
+    navigation.navigate('Settle', {
+      distributionId: id,
+      all,
+      holderIds: shown.map((each) => each.shareholderId),
+    });
   const remove = (): Promise<void> =>
     actions.run(() => deleteDistribution(id), {
       ask: askTo('Delete', 'this dividend', describeDistributionDeletion(review, marks)),
-      onDone: () => showSuccess(`Deleted: the dividend of ${minor(poolOf(distribution), distribution)}`),
+      onDone: () => showSuccess(`Deleted: ${dividendTitle(distribution, marks)}`),
     });
-
   const menu = [
     {
-      label: isUnpaidOnly ? 'Show all lines' : `Show only unpaid${isOverpaid ? ' and overpaid' : ''}`,
-      onPress: () => list.toggleUnpaidOnly(distribution),
+      label: view.isUnpaidOnly ? 'Show all lines' : `Show only unpaid${isOverpaid ? ' and overpaid' : ''}`,
+      onPress: () => onView(id, { ...view, isUnpaidOnly: !view.isUnpaidOnly }),
     },
-    ...ORDERS.filter((order) => order !== list.order).map((order) => ({
-      label: `Order by ${order}`,
-      onPress: () => list.setOrder(order),
-    })),
-    bulk && { label: UNDO_LABELS[bulk.kind], onPress: () => actions.undo(distribution, bulk, accounts) },
-    isOverpaid && { label: 'Mark all overpayments returned', onPress: () => settleAll('returned') },
+    ...ORDERS.map(
+      (order) =>
+        order !== view.order && { label: `Order by ${order}`, onPress: () => onView(id, { ...view, order }) },
+    ),
+    bulk && { label: `Undo ${SETTLE_ALL_TITLES[bulk.kind]}`, onPress: () => actions.undo(bulk, accounts) },
+    isOverpaid && { label: SETTLE_ALL_TITLES.returned, onPress: settleAll('returned') },
     contradiction &&
-      shown.some(({ owed }) => owed !== 0) && {
-        label: 'Waive all that is open',
-        onPress: () => settleAll('waived'),
-      },
+      (isUnpaid || isOverpaid) && { label: SETTLE_ALL_TITLES.waived, onPress: settleAll('waived') },
     { label: 'Edit', onPress: edit },
     { label: 'Declare again', onPress: () => navigation.navigate('DeclareAgain', { id }) },
     { label: 'Delete', dangerous: true, onPress: remove },
   ];
 
   return (
-    <>
-      <View style={[divided, styles.bar]}>
-        <View style={styles.progress}>
-          <AppText kind="label">{describeProgress(accounts, marks)}</AppText>
-          {isUnpaid && paymentDate && <AppText kind="tiny" muted>{`Due ${date(paymentDate)}`}</AppText>}
-        </View>
-        {isUnpaid && <TextButton label="Mark all paid" onPress={() => settleAll('paid')} />}
+    <CardSection style={styles.bar}>
+      <Heading text={describeProgress(accounts, marks)}>
+        {isUnpaid && <TextButton label={SETTLE_ALL_TITLES.paid} onPress={settleAll('paid')} />}
         <MoreMenu items={menu} />
-      </View>
-      {note && note !== dividendTitle(distribution, marks) && (
-        <CardSection>
-          <FoldedText label="Note" text={note} />
-        </CardSection>
-      )}
+      </Heading>
       {contradiction && (
-        <CardSection>
-          <Notice
-            tone={obstacle ? 'amber' : 'grey'}
-            text={describeContradiction(review, marks)}
-            action={obstacle === 'unknown-basis' ? { label: 'Say which it was', onPress: edit } : undefined}
-          />
-        </CardSection>
+        <Notice
+          tone="amber"
+          text={describeContradiction(review, marks)}
+          action={obstacle === 'unknown-basis' ? { label: 'Say which it was', onPress: edit } : undefined}
+        />
       )}
-    </>
+    </CardSection>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-    paddingLeft: space.medium,
-    paddingRight: space.tight,
-    backgroundColor: palette.page,
-  },
-  progress: { flexGrow: 1, flexShrink: 1 },
+  bar: { padding: space.small, backgroundColor: tones.blue.tint },
 });

@@ -1,6 +1,5 @@
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 
-import { Card, CardSection } from '@/components/base/Card';
 import { EmptyState } from '@/components/base/EmptyState';
 import { Fact } from '@/components/base/Fact';
 import { Notice } from '@/components/base/Notice';
@@ -13,85 +12,60 @@ import { useReviews } from '@/hooks/dividends/useReviews';
 import type { Routes } from '@/navigation/routes';
 import {
   accountsOfHolder,
+  describeTotal,
+  describeUnknownDues,
   dividendTitle,
-  nameAndNumber,
-  paidByYear,
-  payeeOf,
   statusOfAccount,
-  totalOver,
-  type HolderAccount,
+  type Account,
 } from '@/services/register';
-import type { PayoutLine, Shareholder } from '@/services/rules';
-
-import { describeStake } from './PayoutRow';
+import type { Shareholder } from '@/services/rules';
 
 type Props = { holder: Shareholder; header: ReactNode; onOpen(payout: Routes['Payout']): void };
 
 /** A holder's dividends, with what was paid and what is open, beneath the screen's `header`. */
 export function HolderDividends({ holder, header, onOpen }: Props): ReactElement {
-  const figures = useFigures();
-  const { marks, totals, minor, date, countOf } = figures;
+  const { marks, minor, date, countOf } = useFigures();
   const reviews = useReviews();
-  const accounts = useMemo(() => accountsOfHolder(reviews ?? [], holder.id), [reviews, holder.id]);
+  const accounts = useMemo(() => accountsOfHolder(reviews ?? [], holder.id).reverse(), [reviews, holder.id]);
+  const unknown = describeUnknownDues(reviews ?? [], marks);
 
-  function rowFor({ review: { distribution, dues }, account }: HolderAccount): ReactElement {
-    const { text, isOpen } = statusOfAccount(account, distribution, marks);
-    const savedAs = (line: PayoutLine): string =>
-      line.shareholderId === holder.id ? '' : `, as ${nameAndNumber(payeeOf(line))}`;
+  function rowFor(account: Account): ReactElement {
+    const { distribution, shareholderId, shares, due, saved } = account;
+    const { text, isOpen } = statusOfAccount(account, marks);
+    const held = `${countOf(shares, 'share')}${due === saved ? '' : ', as corrected'}`;
     return (
       <Row
         title={dividendTitle(distribution, marks)}
-        lines={[
-          distribution.note && date(distribution.recordDate),
-          ...(dues.has(holder.id)
-            ? [`Corrected to ${countOf(account.shares, 'share')}`]
-            : account.lines.map((line) => describeStake(line, figures) + savedAs(line))),
-        ]}
-        figure={minor(account.due, distribution)}
+        lines={[distribution.note ? `${date(distribution.recordDate)} · ${held}` : held]}
+        figure={minor(due, distribution)}
         caption={text}
         captionTone={isOpen ? 'amber' : undefined}
-        onPress={() => onOpen({ distributionId: distribution.id, shareholderId: holder.id })}
+        onPress={() => onOpen({ distributionId: distribution.id, shareholderId })}
       />
     );
   }
 
-  const summary = (
-    <Card>
-      <CardSection>
-        <Fact label="Total paid" value={totals(totalOver(accounts, ({ paid }) => paid)) || 'Nothing'} />
-        <Fact label="To pay" value={totals(totalOver(accounts, ({ owed }) => owed))} />
-        <Fact label="Overpaid" value={totals(totalOver(accounts, ({ owed }) => -owed))} />
-      </CardSection>
-    </Card>
-  );
-  const years = paidByYear(accounts);
-  const unknown = reviews?.find(({ obstacle }) => obstacle)?.distribution;
   return (
     <RecordList
       header={
         <>
           {header}
-          {accounts.length > 0 && summary}
-          {unknown && (
-            <Notice
-              tone="amber"
-              text={`What is due for ${date(unknown.recordDate)} is not known. Open it on Dividends.`}
-            />
+          {accounts.length > 0 && (
+            <Surface>
+              <Fact
+                label="Total paid"
+                value={describeTotal(accounts, ({ paid }) => paid, marks) || 'Nothing'}
+              />
+              <Fact label="To pay" value={describeTotal(accounts, ({ owed }) => owed, marks)} />
+              <Fact label="Overpaid" value={describeTotal(accounts, ({ owed }) => -owed, marks)} />
+            </Surface>
           )}
+          {unknown && <Notice tone="amber" text={unknown} />}
         </>
       }
       items={accounts}
-      keyOf={({ review }) => review.distribution.id}
+      keyOf={({ distribution }) => distribution.id}
       rowFor={rowFor}
-      footer={
-        years.length > 0 && (
-          <Surface>
-            {years.map(([year, paid]) => (
-              <Fact key={year} label={`Paid in ${year}`} value={totals(paid)} />
-            ))}
-          </Surface>
-        )
-      }
       empty={
         reviews ? <EmptyState icon="cash-outline" title="No dividends yet" /> : <Spinner label="Checking…" />
       }

@@ -2,7 +2,7 @@ import type { ComponentProps, ReactElement } from 'react';
 
 import { Row } from '@/components/base/Row';
 import { useRegisterState } from '@/contexts/RegisterContext';
-import { useFigures, type Figures } from '@/hooks/base/useFigures';
+import { useFigures } from '@/hooks/base/useFigures';
 import {
   bareAmount,
   describePerShare,
@@ -15,20 +15,17 @@ import type { MinorUnit, PayoutLine } from '@/services/rules';
 
 type Props = Partial<ComponentProps<typeof Row>> & { line: PayoutLine; unit: MinorUnit };
 
-export const describeStake = (line: PayoutLine, { countOf, percent }: Figures): string =>
-  `${countOf(line.shares, 'share')} · ${percent(line.percentage)}`;
-
 /** A line as its distribution shows it, saved or previewed. It has a number where the name is not enough. */
 export function PayoutRow({ line, unit, lines = [], ...row }: Props): ReactElement {
-  const figures = useFigures();
+  const { countOf, percent, marks } = useFigures();
   const namesakes = namesakesOf(useRegisterState().shareholders, line.nameAtTime);
   const isAmbiguous = namesakes.some(({ id }) => id !== line.shareholderId);
   return (
     <Row
       {...row}
       title={isAmbiguous ? nameAndNumber(payeeOf(line)) : line.nameAtTime}
-      lines={[describeStake(line, figures), ...lines]}
-      figure={bareAmount(line.amountMinor, unit, figures.marks)}
+      lines={[`${countOf(line.shares, 'share')} · ${percent(line.percentage)}`, ...lines]}
+      figure={bareAmount(line.amountMinor, unit, marks)}
     />
   );
 }

@@ -13,7 +13,7 @@ import {
 } from '@/services/register';
 import { priceTotalsOf, type CurrencyAmount, type Ledger } from '@/services/rules';
 
-type Props = { line: StatementLine; statement: Statement; onOpen(): void };
+type Props = { line: StatementLine; statement: Statement; onOpen(id: string): void };
 
 export function StatementRow({ line, statement, onOpen }: Props): ReactElement {
   const { count, totals, countOf } = useFigures();
@@ -46,7 +46,7 @@ export function StatementRow({ line, statement, onOpen }: Props): ReactElement {
       ]}
       figure={count(closing)}
       caption={before === closing ? undefined : `from ${count(before)}`}
-      onPress={isKnown ? onOpen : undefined}
+      onPress={isKnown ? () => onOpen(holder.id) : undefined}
     />
   );
 }

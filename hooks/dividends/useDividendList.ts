@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useState } from 'react';
+import { useMemo } from 'react';
 
 import { useRegister, useRegisterState } from '@/contexts/RegisterContext';
 import { useSearch } from '@/hooks/search/useSearch';
@@ -7,128 +7,75 @@ import {
   currentIdOf,
   earliestDistributionsFirst,
   linesInOrder,
-  payoutTermsOf,
+  payeesToSearch,
+  payeeTermsOf,
   reviewOf,
   type Account,
   type LineOrder,
   type Review,
 } from '@/services/register';
-import { matcherFor, trimmedQuery, type Distribution, type PayoutLine } from '@/services/rules';
+import type { Distribution, PayoutLine } from '@/services/rules';
 
 import { useReviews } from './useReviews';
 
-/** An expanded dividend: all of its accounts, and those that its search and filter leave in view. */
-export type OpenDividend = Readonly<{
-  review: Review;
-  accounts: readonly Account[];
-  shown: readonly Account[];
-  isUnpaidOnly: boolean;
-}>;
+export type DividendView = Readonly<{ order: LineOrder; isUnpaidOnly?: boolean }>;
 
-/** A payout without a `line` is that of a holder whom the dividend left out. */
-export type DividendItem = { distribution: Distribution } & (
-  | { type: 'head'; review?: Review; isExpanded: boolean }
+/** An expanded dividend: all of its accounts, and those that the search and its view leave in sight. */
+export type OpenDividend = { review: Review; view: DividendView; accounts: Account[]; shown: Account[] };
+
+/** A payout with no `line` is that of a holder whom the dividend left out. */
+export type DividendItem =
+  | { type: 'head'; distribution: Distribution; review?: Review; isExpanded: boolean }
   | { type: 'actions' | 'total'; open: OpenDividend }
-  | { type: 'payout'; open: OpenDividend; account: Account; line?: PayoutLine }
-);
+  | { type: 'payout'; open: OpenDividend; account: Account; line?: PayoutLine };
 
-export type DividendList = {
-  items: readonly DividendItem[];
-  toggle(distribution: Distribution): void;
-  toggleUnpaidOnly(distribution: Distribution): void;
-  order: LineOrder;
-  setOrder(order: LineOrder): void;
-  /** Absent while the search is closed. */
-  typed?: string;
-  setTyped(text?: string): void;
-  query: string;
-};
+function itemsOfExpanded(
+  review: Review,
+  view: DividendView,
+  lines: readonly PayoutLine[],
+  foundIds?: Set<string>,
+): DividendItem[] {
+  const { distribution, holders } = review;
+  const byId = accountsOf(review);
+  const accounts = [...byId.values()];
+  const isShown = ({ shareholderId, owed }: Account): boolean =>
+    (foundIds?.has(shareholderId) ?? true) && (!view.isUnpaidOnly || owed !== 0);
+  const accountOn = (line: PayoutLine): Account => byId.get(currentIdOf(holders, line.shareholderId))!;
+  const listed = lines.filter((line) => isShown(accountOn(line)));
+  const unlisted = accounts.filter((account) => account.lines.length === 0 && isShown(account));
+  const open = { review, view, accounts, shown: [...new Set(listed.map(accountOn)), ...unlisted] };
+  return [
+    { type: 'head', distribution, review, isExpanded: true },
+    { type: 'actions', open },
+    ...listed.map((line) => ({ type: 'payout' as const, open, account: accountOn(line), line })),
+    { type: 'total', open },
+    ...unlisted.map((account) => ({ type: 'payout' as const, open, account })),
+  ];
+}
 
-const toggled = (ids: readonly string[], id: string): string[] =>
-  ids.includes(id) ? ids.filter((each) => each !== id) : [...ids, id];
-
-export function useDividendList(): DividendList {
+/** `views` has the expanded dividends, by id. A search narrows their lines, and hides the other dividends. */
+export function useDividendList(views: Partial<Record<string, DividendView>>, typed: string): DividendItem[] {
   const state = useRegisterState();
   const { distributions, shareholders } = state;
   const { compareNames } = useRegister();
   const reviews = useReviews();
-  const [expandedIds, setExpandedIds] = useState<readonly string[]>([]);
-  const [unpaidOnlyIds, setUnpaidOnlyIds] = useState<readonly string[]>([]);
-  const [order, setOrder] = useState<LineOrder>('shares');
-  // A search ends when a distribution is saved or deleted, since it would hide the others.
-  const [search, setSearch] = useState<{ text?: string; count: number }>();
-  const typed = search?.count === distributions.length ? search.text : undefined;
+  // Lines are ordered and searched apart from their accounts, so that a tick does neither again.
+  const lines = useMemo(() => {
+    const expanded = distributions.filter(({ id }) => views[id]);
+    return new Map(expanded.map((each) => [each, linesInOrder(each, views[each.id]!.order, compareNames)]));
+  }, [distributions, views, compareNames]);
+  const payees = useMemo(() => payeesToSearch(shareholders, [...lines.keys()]), [shareholders, lines]);
+  const { found, query } = useSearch(payees, typed, payeeTermsOf);
 
-  const all = useMemo(() => earliestDistributionsFirst(distributions).reverse(), [distributions]);
-  const expanded = useMemo(() => all.filter(({ id }) => expandedIds.includes(id)), [all, expandedIds]);
-  // The lines alone are searched, so that a tick does not start the search again.
-  const lines = useMemo(
-    () =>
-      expanded.flatMap((distribution) =>
-        linesInOrder(distribution, order, compareNames).map((line) => ({ distribution, line })),
-      ),
-    [expanded, order, compareNames],
-  );
-  const searchTermsOf = useCallback(
-    ({ line }: { line: PayoutLine }) => payoutTermsOf(shareholders, line.shareholderId, line),
-    [shareholders],
-  );
-  const { found, query } = useSearch(lines, typed ?? '', searchTermsOf);
-
-  const items = useMemo(() => {
-    const matches = trimmedQuery(query) ? matcherFor(trimmedQuery(query)) : undefined;
-
-    function itemsOfExpanded(distribution: Distribution): DividendItem[] {
-      const review = reviewOf(state, distribution);
-      const byId = accountsOf(review);
-      const accounts = [...byId.values()];
-      const isUnpaidOnly = unpaidOnlyIds.includes(distribution.id);
-      const isKept = ({ account }: { account: Account }): boolean => !isUnpaidOnly || account.owed !== 0;
-      const listed = found
-        .filter((each) => each.distribution === distribution)
-        .map(({ line }) => ({ line, account: byId.get(currentIdOf(shareholders, line.shareholderId))! }))
-        .filter(isKept);
-      const unlisted = accounts
-        .filter((account) => account.lines.length === 0)
-        .filter(({ shareholderId }) => matches?.(payoutTermsOf(shareholders, shareholderId)) ?? true)
-        .map((account) => ({ account }))
-        .filter(isKept);
-      const shown = [...new Set([...listed, ...unlisted].map(({ account }) => account))];
-      const open = { review, accounts, shown, isUnpaidOnly };
-      const payout = ({ account, line }: { account: Account; line?: PayoutLine }): DividendItem => ({
-        type: 'payout',
-        distribution,
-        open,
-        account,
-        line,
-      });
-      return [
-        { type: 'head', distribution, review, isExpanded: true },
-        { type: 'actions', distribution, open },
-        ...listed.map(payout),
-        { type: 'total', distribution, open },
-        ...unlisted.map(payout),
-      ];
-    }
-
-    return (matches && expanded.length > 0 ? expanded : all).flatMap((distribution) => {
-      if (expanded.includes(distribution)) return itemsOfExpanded(distribution);
+  return useMemo(() => {
+    const foundIds = query.trim() ? new Set(found.map(({ id }) => currentIdOf(shareholders, id))) : undefined;
+    const latestFirst = earliestDistributionsFirst(distributions).reverse();
+    return latestFirst.flatMap((distribution): DividendItem[] => {
+      const view = views[distribution.id];
+      if (view)
+        return itemsOfExpanded(reviewOf(state, distribution), view, lines.get(distribution)!, foundIds);
       const review = reviews?.find((each) => each.distribution === distribution);
-      return { type: 'head' as const, distribution, review, isExpanded: false };
+      return foundIds && lines.size > 0 ? [] : [{ type: 'head', distribution, review, isExpanded: false }];
     });
-  }, [state, shareholders, all, expanded, unpaidOnlyIds, reviews, found, query]);
-
-  return {
-    items,
-    toggle: ({ id }) => setExpandedIds(toggled(expandedIds, id)),
-    toggleUnpaidOnly: ({ id }) => setUnpaidOnlyIds(toggled(unpaidOnlyIds, id)),
-    order,
-    setOrder,
-    typed,
-    setTyped(text) {
-      setSearch({ text, count: distributions.length });
-      if (text !== undefined && expanded.length === 0) setExpandedIds([all[0].id]);
-    },
-    query,
-  };
+  }, [state, distributions, shareholders, views, lines, reviews, found, query]);
 }

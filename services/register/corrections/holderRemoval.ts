@@ -1,10 +1,11 @@
-import { partiesOf, type Marks, type Shareholder } from '@/services/rules';
+import { finished, partiesOf, type Marks, type Shareholder } from '@/services/rules';
 
 import { refuse, type Command } from '../base/command';
 import type { Refusal } from '../base/refusal';
 import type { RegisterState } from '../base/state';
 import { countOf, type Consequence } from '../base/wording';
-import { countDividendsOf, describeOpenMoney, hasSettlements } from '../dividends/holderAccounts';
+import { accountsOfHolder, countDividendsOf, describeOpenMoney } from '../dividends/holderAccounts';
+import { reviewing } from '../dividends/review';
 import { onHolder } from '../holders/commands';
 import { hasTransactions } from '../holders/holdings';
 import { nameAndNumber } from '../holders/wording';
@@ -12,7 +13,10 @@ import { nameAndNumber } from '../holders/wording';
 export function obstacleToDeleting(state: RegisterState, holder: Shareholder): Refusal | undefined {
   const isWaiting = state.waiting.some((entry) => partiesOf(entry).includes(holder.id));
   if (hasTransactions(state, holder.id) || isWaiting) return { rule: 'has-transactions', holder };
-  return hasSettlements(state, holder) ? { rule: 'has-payments', shareholderId: holder.id } : undefined;
+  const accounts = accountsOfHolder(finished(reviewing(state)), holder.id);
+  return accounts.some(({ items }) => items.length > 0)
+    ? { rule: 'has-payments', shareholderId: holder.id }
+    : undefined;
 }
 
 export function deleteShareholder(id: string): Command {

@@ -1,10 +1,12 @@
 import {
   byLedgerOrder,
   changeFor,
+  finished,
   holderHistory,
   insertInOrder,
   mergedHolder,
   readHolder,
+  type AccountMerge,
   type Alteration,
   type HolderHistory,
   type Ledger,
@@ -13,11 +15,14 @@ import {
 } from '@/services/rules';
 
 import { refuse, refuseField, type Command, type Refused } from '../base/command';
+import type { Environment } from '../base/environment';
 import type { RegisterState } from '../base/state';
 import type { Consequence } from '../base/wording';
-import { joinAccounts } from '../dividends/holderAccounts';
+import { accountsOf } from '../dividends/accounts';
+import { stakeFinder } from '../dividends/due';
+import { reviewing } from '../dividends/review';
 import { obstacleToArchiving, withHolders } from '../holders/commands';
-import { holderById } from '../holders/directory';
+import { holderById, idsOf } from '../holders/directory';
 import { hasTransactions } from '../holders/holdings';
 import { describeUnarchiving, nameAndNumber } from '../holders/wording';
 import { withLedger } from '../ledger/checks';
@@ -84,14 +89,44 @@ export function planMerge(
   return { ok: true, duplicate, survivor, merged, history, moved, dropped, droppedDetails };
 }
 
+/**
+ * Where a correction or a waiver sets two accounts apart from their lines, the merge stores how each stood, so
+ * that it moves no minor unit and changes nothing that a waiver covers.
+ */
+function joinAccounts(
+  state: RegisterState,
+  plan: MergePlan,
+  environment: Environment,
+): RegisterState['settlements'] {
+  const pair = [plan.duplicate, plan.survivor];
+  const ids = pair.map(({ id }) => id);
+  const merges = finished(reviewing(state)).flatMap((review): AccountMerge | [] => {
+    if (!review.irregular.some(({ shareholderId }) => ids.includes(shareholderId))) return [];
+    const accounts = accountsOf(review, ids);
+    const stakesOf = stakeFinder(review.records, review.holders);
+    return {
+      id: environment.newId(),
+      distributionId: review.distribution.id,
+      kind: 'merged',
+      shareholderId: plan.survivor.id,
+      stakes: [...accounts].flatMap(([id, { lines, shares }]) => stakesOf(id, lines, shares)),
+      sides: pair.map((each) => ({ shareholderIds: idsOf(each), due: accounts.get(each.id)?.due ?? 0 })),
+      createdAt: environment.now().toISOString(),
+    };
+  });
+  return merges.length > 0 ? state.settlements.concat(merges) : state.settlements;
+}
+
 /** Makes one holder of two. Saved distributions are untouched. */
 export function mergeHolders(duplicateId: string, survivorId: string): Command {
   return (state, environment) => {
     const plan = planMerge(state, duplicateId, survivorId);
     if (!plan.ok) return plan;
     const shareholders = state.shareholders.filter((holder) => holder !== plan.duplicate);
-    const settlements = joinAccounts(state, plan.duplicate, plan.survivor, environment);
-    const change = withHolders({ ...state, shareholders, settlements }, [plan.merged], environment);
+    const settlements = joinAccounts(state, plan, environment);
+    const waiting =
+      state.waiting.length > 0 ? passedOn(state.waiting, duplicateId, survivorId) : state.waiting;
+    const change = withHolders({ ...state, shareholders, settlements, waiting }, [plan.merged], environment);
     const ledger = hasTransactions(state, duplicateId)
       ? passedOn(state.transactions, duplicateId, survivorId)
       : state.transactions;

@@ -22,6 +22,7 @@ import { amountIn, payeeOf, sharesIn } from './payouts';
 export type Account = AccountBalance &
   Due &
   Readonly<{
+    distribution: Distribution;
     /** Who they are now. */
     shareholderId: string;
     /** None if they were left out, and several if duplicates have been merged since. */
@@ -29,6 +30,8 @@ export type Account = AccountBalance &
     /** The sum of those lines. */
     saved: number;
     history: AccountHistory;
+    /** The history without its merges. */
+    items: readonly AccountItem[];
   }>;
 
 /** All that the accounts of one dividend are made from. `dues` has those that differ from the lines. */
@@ -59,14 +62,15 @@ export function forEachAmount(
 }
 
 /** By holder, in the order of the lines, then those who have none: everyone's, or those of `holderIds`. */
-export function accountsOf(books: Books, holderIds?: ReadonlySet<string>): Map<string, Account> {
+export function accountsOf(books: Books, holderIds?: Iterable<string>): Map<string, Account> {
   const { distribution, records, holders, dues } = books;
   const survivors = survivorsByMergedId(holders);
+  const wanted = holderIds && new Set(holderIds);
   type Draft = { lines: PayoutLine[]; history: AccountHistory[number][] };
   const drafts = new Map<string, Draft>();
   function draftOf(savedId: string): Draft | undefined {
     const id = survivors.get(savedId) ?? savedId;
-    if (holderIds && !holderIds.has(id)) return undefined;
+    if (wanted && !wanted.has(id)) return undefined;
     return drafts.get(id) ?? drafts.set(id, { lines: [], history: [] }).get(id);
   }
 
@@ -85,34 +89,18 @@ export function accountsOf(books: Books, holderIds?: ReadonlySet<string>): Map<s
   });
 
   const accounts = new Map<string, Account>();
-  drafts.forEach(({ lines, history }, shareholderId) => {
+  drafts.forEach(({ lines, history }, id) => {
     const saved = sumOf(lines, amountIn);
-    const { shares, due } = dues.get(shareholderId) ?? { shares: sumOf(lines, sharesIn), due: saved };
-    if (lines.length === 0 && shares === 0 && history.every(({ kind }) => kind === 'merged')) return;
-    const { paid, waived, owed, waivers } = accountBalance(history, due);
-    accounts.set(shareholderId, {
-      shareholderId,
-      lines,
-      saved,
-      shares,
-      due,
-      history,
-      paid,
-      waived,
-      owed,
-      waivers,
-    });
+    const { shares, due } = dues.get(id) ?? { shares: sumOf(lines, sharesIn), due: saved };
+    const items = history.filter((item) => item.kind !== 'merged');
+    if (lines.length === 0 && shares === 0 && items.length === 0) return;
+    const parts = { distribution, shareholderId: id, lines, saved, shares, due, history, items };
+    accounts.set(id, Object.assign(parts, accountBalance(history, due)));
   });
   return accounts;
 }
 
-export const accountOf = (books: Books, holderId: string): Account | undefined =>
-  accountsOf(books, new Set([holderId])).get(holderId);
-
-export const itemsOf = ({ history }: Account): AccountItem[] =>
-  history.filter((item) => item.kind !== 'merged');
-
-const savedPayees = cachedBy((distributions: RegisterState['distributions']) => {
+export const savedPayees = cachedBy((distributions: RegisterState['distributions']) => {
   const payees = new Map<string, PayoutLine>();
   distributions.forEach(({ lines }) => lines.forEach((line) => payees.set(line.shareholderId, line)));
   return payees;

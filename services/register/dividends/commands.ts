@@ -21,11 +21,21 @@ import { recordsOn, settlementsAmong } from './accounts';
 import { distributionById, previewAgain, previewLine, withoutLines, type Preview } from './payouts';
 import { reviewOf } from './review';
 
+export function obstacleToDeclaring(
+  state: RegisterState,
+  date: string,
+  { outstanding }: { outstanding: number },
+): Refusal | undefined {
+  if (hasLedgerGap(state)) return { rule: 'ledger-incomplete' };
+  return outstanding === 0 ? { rule: 'nothing-outstanding', date } : undefined;
+}
+
 /** Freezes exactly the payouts that were previewed. None of them is paid yet. */
 export function confirmDistribution(preview: Preview, noteText = '', paymentDateText = ''): Command {
   return (state, environment) => {
     const { recordDate, currency, currencyDecimals, poolMinor, rate, holdings } = preview;
-    if (hasLedgerGap(state)) return refuse({ rule: 'ledger-incomplete' });
+    const obstacle = obstacleToDeclaring(state, recordDate, preview);
+    if (obstacle) return refuse(obstacle);
     if (preview.state !== state) return refuse({ rule: 'stale-preview' });
     const date = readDate(recordDate, environment.today());
     if (!date.ok) return refuseField('recordDate', date);
@@ -33,10 +43,9 @@ export function confirmDistribution(preview: Preview, noteText = '', paymentDate
     if (!paymentDate.ok) return refuseField('paymentDate', paymentDate);
     const note = readNotes(noteText);
     if (!note.ok) return refuseField('note', note);
-    if (holdings.length === 0) return refuse({ rule: 'nothing-outstanding', date: recordDate });
     const pool = fromUnits(poolMinor, currencyDecimals);
     const amount = readPool(pool, currency, ENGLISH_MARKS);
-    if (!amount.ok) return refuseField('pool', amount);
+    if (!amount.ok) return refuseField('amount', amount);
     if (sumOf(state.distributions, ({ lines }) => lines.length) + holdings.length > LIMITS.payoutLines)
       return refuse({ rule: 'too-many', records: 'payoutLines' });
 
@@ -78,18 +87,12 @@ export const deleteDistribution = (id: string): Command =>
     recordId: id,
   }));
 
-export function obstacleToDeclaringAgain(state: RegisterState, saved: Distribution): Refusal | undefined {
-  if (hasLedgerGap(state)) return { rule: 'ledger-incomplete' };
-  const { records, obstacle } = reviewOf(state, saved);
-  if (settlementsAmong(records).length > 0) return { rule: 'paid-already' };
-  return obstacle && { rule: 'due-unknown' };
-}
-
 /** Replaces the lines of a dividend that has no payment, return or waiver by what `previewAgain` gives. */
 export function declareAgain(id: string): Command {
   return onDistribution(id, (before) => (state, environment) => {
-    const obstacle = obstacleToDeclaringAgain(state, before);
-    if (obstacle) return refuse(obstacle);
+    const { records, obstacle } = reviewOf(state, before);
+    if (settlementsAmong(records).length > 0) return refuse({ rule: 'paid-already' });
+    if (obstacle) return refuse({ rule: 'due-unknown' });
     const rest = withoutDistribution(state, before);
     const declare = confirmDistribution(previewAgain(rest, before), before.note, before.paymentDate);
     const added = declare(rest, environment);
@@ -103,12 +106,7 @@ export function declareAgain(id: string): Command {
       after: withoutLines(after),
       recipients: [before.lines.length, after.lines.length],
     };
-    const distributions = state.distributions.map((each) => (each === before ? after : each));
-    return {
-      ok: true,
-      state: { ...rest, distributions },
-      recordId: id,
-      logged: { items: [item], covers: [before] },
-    };
+    const next = { ...rest, distributions: rest.distributions.concat(after) };
+    return { ok: true, state: next, recordId: id, logged: { items: [item], covers: [before] } };
   });
 }

@@ -33,7 +33,7 @@ export const distributionReaders = (saved: Distribution, marks: Marks): Readers<
     if (kind !== 'rate' || !canEditBasis(saved)) return accept(undefined);
     // The versions that stored no rate made the pool from all of the shares at once.
     const { outstanding, poolMinor } = termsOf(saved);
-    const read = readRate(text, [outstanding], saved, marks);
+    const read = readRate(text, [outstanding], saved.currency, marks);
     if (!read.ok) return read;
     const [made, stored] = [read.value.poolMinor, poolMinor].map((pool) => formatMinor(pool, saved, marks));
     return made === stored

@@ -1,6 +1,7 @@
 // The lines of a dividend as its lists show them.
 import {
   compareText,
+  formatCount,
   inOrder,
   registrationSortKey,
   searchTerms,
@@ -8,15 +9,18 @@ import {
   type Compare,
   type Distribution,
   type HolderIdentity,
+  type Marks,
   type PayoutLine,
   type SearchTerms,
+  type Shareholder,
 } from '@/services/rules';
 
-import { cachedBy } from '../base/cached';
 import type { Holders } from '../base/state';
-import { currentIdOf, holderById } from '../holders/directory';
+import { holderById } from '../holders/directory';
 import { holderTermsOf } from '../holders/search';
-import { amountIn, byHolder, payeeOf, sharesIn, type Preview } from './payouts';
+import { nameAndNumber } from '../holders/wording';
+import { amountIn, byHolder, payeeOf, previewLine, sharesIn, type Preview } from './payouts';
+import { bareAmount } from './wording';
 
 export type LineOrder = 'shares' | 'name' | 'number';
 
@@ -27,39 +31,46 @@ export function linesInOrder(
   compareNames: Compare<string>,
 ): readonly PayoutLine[] {
   if (order === 'shares') return lines;
-  const keyed = lines.map((line) => ({
-    line,
-    key: order === 'name' ? line.nameAtTime : registrationSortKey(line.registrationNumberAtTime),
-  }));
-  const compare = order === 'name' ? compareNames : compareText;
-  return inOrder(keyed, (a, b) => compare(a.key, b.key)).map(({ line }) => line);
+  if (order === 'name') return inOrder(lines, (a, b) => compareNames(a.nameAtTime, b.nameAtTime));
+  const keyed = lines.map((line) => ({ line, key: registrationSortKey(line.registrationNumberAtTime) }));
+  return inOrder(keyed, (a, b) => compareText(a.key, b.key)).map(({ line }) => line);
 }
 
-const savedTermsOf = cachedBy(({ nameAtTime, registrationNumberAtTime }: PayoutLine) =>
-  searchTerms({ codes: [registrationNumberAtTime], names: [nameAtTime] }),
-);
-
-/** A payout is found by its holder's details, notes included, and by the name and number on its line. */
-export function payoutTermsOf(holders: Holders, shareholderId: string, line?: PayoutLine): SearchTerms {
-  const holder = holderById(holders, currentIdOf(holders, shareholderId));
-  return (holder ? holderTermsOf(holder) : []).concat(line ? savedTermsOf(line) : []);
+/** Every holder, and each name and number on these dividends' lines that its holder no longer has. */
+export function payeesToSearch(holders: Holders, distributions: readonly Distribution[]): HolderIdentity[] {
+  const isOutdated = ({ shareholderId, nameAtTime, registrationNumberAtTime }: PayoutLine): boolean => {
+    const holder = holderById(holders, shareholderId);
+    return holder?.name !== nameAtTime || holder.registrationNumber !== registrationNumberAtTime;
+  };
+  return [...holders, ...distributions.flatMap(({ lines }) => lines.filter(isOutdated).map(payeeOf))];
 }
 
-type Payout = Readonly<{ shares: number; amountMinor: number }>;
-export type LineChange = Readonly<{ holder: HolderIdentity; before?: Payout; after?: Payout }>;
+export const isInRegister = (payee: HolderIdentity): payee is Shareholder => 'createdAt' in payee;
+
+/** A holder is also found by their notes. */
+export const payeeTermsOf = (payee: HolderIdentity): SearchTerms =>
+  isInRegister(payee)
+    ? holderTermsOf(payee)
+    : searchTerms({ codes: [payee.registrationNumber], names: [payee.name] });
+
+export type ChangedLine = Readonly<{
+  id: string;
+  title: string;
+  lines: string[];
+  figure: string;
+  caption: string;
+}>;
 
 /** Every line that declaring a dividend again would add, alter or drop. */
-export function changedLines({ lines }: Distribution, { state, holdings, amounts }: Preview): LineChange[] {
-  const saved = byHolder(lines, state.shareholders);
-  const sum = (own: readonly PayoutLine[]): Payout => ({
-    shares: sumOf(own, sharesIn),
-    amountMinor: sumOf(own, amountIn),
+export function describeChangedLines(saved: Distribution, preview: Preview, marks: Marks): ChangedLine[] {
+  const next = preview.holdings.map((_, index) => previewLine(preview, index));
+  const [before, after] = [saved.lines, next].map((lines) => byHolder(lines, preview.state.shareholders));
+  return [...new Set([...after.keys(), ...before.keys()])].flatMap((id) => {
+    const sides = [before.get(id) ?? [], after.get(id) ?? []];
+    const [held, holds] = sides.map((lines) => formatCount(sumOf(lines, sharesIn), marks));
+    const [was, figure] = sides.map((lines) => bareAmount(sumOf(lines, amountIn), saved, marks));
+    if (held === holds && was === figure && sides[0].length === 1) return [];
+    const title = nameAndNumber(payeeOf(sides.flat().at(-1)!));
+    return { id, title, lines: [`Shares ${held} → ${holds}`], figure, caption: `was ${was}` };
   });
-  const changes = holdings.flatMap(({ holder, shares }, index): LineChange | [] => {
-    const own = saved.get(holder.id);
-    saved.delete(holder.id);
-    const isSame = own?.length === 1 && own[0].shares === shares && own[0].amountMinor === amounts[index];
-    return isSame ? [] : { holder, before: own && sum(own), after: { shares, amountMinor: amounts[index] } };
-  });
-  return changes.concat(Array.from(saved.values(), (own) => ({ holder: payeeOf(own[0]), before: sum(own) })));
 }

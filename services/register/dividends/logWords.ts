@@ -19,22 +19,20 @@ import { SETTLEMENT_NOUNS } from './wording';
 const DISTRIBUTION_FIELDS: FieldTable<LoggedDistribution> = {
   id: NOT_LOGGED,
   recordDate: NOT_LOGGED,
+  currency: NOT_LOGGED,
+  currencyDecimals: NOT_LOGGED,
+  createdAt: NOT_LOGGED,
   paymentDate: {
     label: 'Payment date',
     show: ({ paymentDate }, { marks }) => paymentDate && formatDate(paymentDate, marks),
   },
   pool: { label: 'Pool', show: (saved, { marks }) => formatMinor(poolOf(saved), saved, marks) },
-  currency: NOT_LOGGED,
-  currencyDecimals: NOT_LOGGED,
   basis: {
     label: 'Declared as',
-    show({ basis, currency }, { marks }) {
-      if (basis.rate) return `${formatMoney(basis.rate, currency, marks)} a share`;
-      return basis.kind === 'pool' ? 'a pool' : undefined;
-    },
+    show: ({ basis, currency }, { marks }) =>
+      basis.rate ? `${formatMoney(basis.rate, currency, marks)} a share` : basis.kind,
   },
   note: { label: 'Note' },
-  createdAt: NOT_LOGGED,
 };
 
 export function describeDividendChange(

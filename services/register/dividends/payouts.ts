@@ -5,10 +5,12 @@ import {
   compareText,
   currencyDecimals,
   formatPercentage,
+  fromUnits,
   groupedBy,
   splitPool,
   sumOf,
   toUnits,
+  type CurrencyAmount,
   type Distribution,
   type HolderIdentity,
   type LoggedDistribution,
@@ -39,28 +41,15 @@ export function previewDistribution(
   terms: { recordDate: string; poolMinor?: number; rate?: string; currency?: string },
   position = positionOn(state, terms.recordDate),
 ): Preview {
-  const {
-    recordDate,
-    poolMinor = 0,
-    rate,
-    currency = capitalOn(state.capital!, recordDate).currency,
-  } = terms;
-  const decimals = currencyDecimals(currency);
+  const { recordDate, rate, currency = capitalOn(state.capital!, recordDate).currency } = terms;
+  const unit = { currency, currencyDecimals: currencyDecimals(currency) };
+  const { outstanding } = position;
   const holdings = capTable(state, position);
   let amounts: number[] = [];
-  if (rate) amounts = amountsAtRate(rate, decimals, holdings.map(sharesIn));
-  else if (holdings.length > 0) amounts = splitPool(poolMinor, holdings);
-  return {
-    recordDate,
-    currency,
-    currencyDecimals: decimals,
-    poolMinor: sumOf(amounts, (amount) => amount),
-    rate,
-    outstanding: position.outstanding,
-    state,
-    holdings,
-    amounts,
-  };
+  if (rate) amounts = amountsAtRate(rate, unit.currencyDecimals, holdings.map(sharesIn));
+  else if (outstanding > 0) amounts = splitPool(terms.poolMinor ?? 0, holdings);
+  const poolMinor = sumOf(amounts, (amount) => amount);
+  return { ...unit, recordDate, poolMinor, rate, outstanding, state, holdings, amounts };
 }
 
 /** A saved dividend's terms, applied to the ledger as it is now. */
@@ -71,9 +60,7 @@ export const previewAgain = (state: RegisterState, saved: Distribution): Preview
 export function previewLine({ holdings, amounts, outstanding }: Preview, index: number): PayoutLine {
   const { holder, shares } = holdings[index];
   return {
-    shareholderId: holder.id,
-    nameAtTime: holder.name,
-    registrationNumberAtTime: holder.registrationNumber,
+    ...asPayee(holder),
     shares,
     percentage: formatPercentage(shares, outstanding),
     amountMinor: amounts[index],
@@ -82,6 +69,11 @@ export function previewLine({ holdings, amounts, outstanding }: Preview, index: 
 
 export const sharesIn = ({ shares }: { shares: number }): number => shares;
 export const amountIn = ({ amountMinor }: { amountMinor: number }): number => amountMinor;
+
+export const inCurrency = ({ currency, currencyDecimals }: MinorUnit, minor: number): CurrencyAmount => [
+  currency,
+  fromUnits(minor, currencyDecimals),
+];
 
 export const poolOf = (saved: Pick<Distribution, 'pool' | 'currencyDecimals'>): number =>
   Number(toUnits(saved.pool, saved.currencyDecimals));
@@ -108,6 +100,12 @@ export const earliestDistributionsFirst = (distributions: readonly Distribution[
   [...distributions].sort((a, b) => compareText(a.recordDate, b.recordDate));
 
 export const withoutLines = ({ lines: _lines, ...rest }: Distribution): LoggedDistribution => rest;
+
+export const asPayee = (holder: HolderIdentity): Payee => ({
+  shareholderId: holder.id,
+  nameAtTime: holder.name,
+  registrationNumberAtTime: holder.registrationNumber,
+});
 
 /** Whom a line was saved for. */
 export const payeeOf = (saved: Payee): HolderIdentity => ({

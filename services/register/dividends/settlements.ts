@@ -1,210 +1,137 @@
 // Recording payments, returns and waivers, and undoing them.
 import {
-  ENGLISH_MARKS,
-  formatDate,
-  formatMinor,
   LIMITS,
   readDate,
-  readFields,
   readNotes,
-  rejectAtOnce,
   sumOf,
+  type AccountItem,
   type Distribution,
+  type DividendFault,
   type LineRange,
-  type LoggedSettlement,
-  type Marks,
-  type MinorUnit,
-  type Readers,
-  type Reading,
+  type PayoutLine,
   type SettledAmount,
   type Settlement,
   type SettlementKind,
 } from '@/services/rules';
 
 import { refuse, refuseField, type Command } from '../base/command';
-import { currentIdOf } from '../holders/directory';
 import { hasLedgerGap } from '../ledger/waiting';
-import {
-  accountOf,
-  accountsOf,
-  forEachAmount,
-  itemsOf,
-  payeeById,
-  settlementsAmong,
-  type Account,
-} from './accounts';
+import { accountsOf, forEachAmount, payeeById, settlementsAmong, type Account } from './accounts';
 import { onDistribution } from './commands';
+import { amountIn, asPayee } from './payouts';
 import { reviewOf, totalsOf, type Review } from './review';
 
-export type SettlementDetails = { date: string; note?: string };
+/** In minor units; or all that is open, by the saved line or by what is now due. */
+export type AmountToSettle = number | 'saved' | 'due';
 
-/** Which amounts went out on a dividend that has been corrected: its lines, or what is now due. */
-export type PaidAmounts = 'saved' | 'due';
+/** Without `holderIds`, it is for everyone. */
+export type SettlementTerms = {
+  date: string;
+  note?: string;
+  holderIds?: readonly string[];
+  amount?: AmountToSettle;
+};
 
-export const needsChoice = (account: Account): boolean =>
-  account.lines.length > 0 && account.saved !== account.due && itemsOf(account).length === 0;
+/** After a correction, only the user knows whether the saved line went out, or what is now due. */
+export const needsChoice = ({ lines, saved, due, items }: Account): boolean =>
+  lines.length > 0 && saved !== due && items.length === 0;
 
-/** What recording `kind` in full puts on an account, in the sign of `amountMinor`. It is 0 if nothing is open. */
-export function fullAmount(account: Account, kind: SettlementKind, amounts?: PaidAmounts): number {
-  if (kind === 'waived') return account.owed;
-  if (kind === 'returned') return Math.min(account.owed, 0);
-  return amounts === 'saved' && itemsOf(account).length === 0 ? account.saved : Math.max(account.owed, 0);
+/** What a settlement takes off the sum owed on an account. It is 0 if nothing is open. */
+export function amountFor(account: Account, kind: SettlementKind, amount?: AmountToSettle): number {
+  const { owed, saved, items } = account;
+  if (typeof amount === 'number')
+    return kind === 'returned' || (kind === 'waived' && owed < 0) ? -amount : amount;
+  if (kind === 'waived') return owed;
+  if (kind === 'returned') return Math.min(owed, 0);
+  return amount === 'saved' && items.length === 0 ? saved : Math.max(owed, 0);
 }
 
-/** The date of a new item on each of these accounts. */
-export function readSettlementDate(
-  text: string,
-  { recordDate }: Distribution,
-  accounts: readonly Account[],
-  today: string,
-  marks: Marks,
-): Reading<string> {
-  const date = readDate(text, today);
-  const dates = accounts.flatMap((account) => itemsOf(account).map(({ settlement }) => settlement.date));
-  const earliest = dates.reduce((latest, each) => (each > latest ? each : latest), recordDate);
-  const what = earliest === recordDate ? 'the record date' : 'the last payment, return or waiver';
-  return date.ok && text < earliest
-    ? rejectAtOnce(`The date cannot be before ${what}, ${formatDate(earliest, marks)}`)
-    : date;
-}
-
-export const settlementReaders = (
-  distribution: Distribution,
-  accounts: readonly Account[],
-  today: string,
-  marks: Marks,
-): Readers<SettlementDetails> => ({
-  date: (text) => readSettlementDate(text, distribution, accounts, today, marks),
-  note: readNotes,
-});
-
-/** Why an amount is too much: no more comes back than was paid, and no more is waived than is open. */
-export function excessOn(
-  { paid, owed }: Account,
+function faultOf(
+  review: Review,
+  accounts: Account[],
   kind: SettlementKind,
-  amount: number,
-  unit: MinorUnit,
-  marks: Marks,
-): string | undefined {
-  const most = kind === 'returned' ? paid : Math.abs(owed);
-  const verb = kind === 'returned' ? 'come back' : 'be waived';
-  return kind !== 'paid' && amount > most
-    ? `At most ${formatMinor(most, unit, marks)} can ${verb}`
-    : undefined;
+  terms: SettlementTerms,
+): DividendFault | undefined {
+  const { distribution: unit } = review;
+  const { date, amount } = terms;
+  if (accounts.length === 0) return { rule: 'nothing-to-record' };
+  if (date < unit.recordDate) return { rule: 'before-record-date', field: 'date', date: unit.recordDate };
+  const later = accounts
+    .flatMap(({ items }) => items.map((item) => item.settlement.date))
+    .filter((each) => each > date);
+  if (later.length > 0) return { rule: 'before-last-item', field: 'date', date: later.sort().at(-1)! };
+  // No more comes back than was paid, and no more is waived than is open.
+  const most =
+    kind === 'paid'
+      ? LIMITS.count - totalsOf(review).paid
+      : sumOf(accounts, ({ paid, owed }) => (kind === 'returned' ? paid : Math.abs(owed)));
+  const total = sumOf(accounts, (account) => Math.abs(amountFor(account, kind, amount)));
+  return total > most ? { rule: 'too-much', field: 'amount', kind, most, unit } : undefined;
 }
 
-function rangesOf(indexes: readonly number[]): LineRange[] {
+/** The indexes of the lines that pass. */
+function rangesOf({ lines }: Distribution, passes: (line: PayoutLine) => boolean): LineRange[] {
   const ranges: [number, number][] = [];
-  indexes.forEach((index) => {
-    const last = ranges.at(-1);
-    if (last?.[1] === index) last[1]++;
+  lines.forEach((line, index) => {
+    if (!passes(line)) return;
+    if (ranges.at(-1)?.[1] === index) ranges.at(-1)![1]++;
     else ranges.push([index, index + 1]);
   });
   return ranges;
 }
 
-function record(
-  review: Review,
-  kind: SettlementKind,
-  { date, note = '' }: SettlementDetails,
-  candidates: Iterable<Account>,
-  amountFor: (account: Account) => number,
-): Command {
-  return (state, environment) => {
-    const { distribution } = review;
+export function settle(distributionId: string, kind: SettlementKind, terms: SettlementTerms): Command {
+  return onDistribution(distributionId, (distribution) => (state, environment) => {
+    const { holderIds, amount } = terms;
+    const review = reviewOf(state, distribution);
     // A waiver stores what is due, so that must be known.
     if (kind === 'waived' && hasLedgerGap(state)) return refuse({ rule: 'ledger-incomplete' });
     if (kind === 'waived' && review.obstacle) return refuse({ rule: 'due-unknown' });
-    const accounts = Array.from(candidates).filter((account) => amountFor(account) !== 0);
-    if (accounts.length === 0) return refuse({ rule: 'nothing-to-record' });
-    const readers = settlementReaders(distribution, accounts, environment.today(), ENGLISH_MARKS);
-    const details = readFields(readers, { date, note });
-    if (!details.ok) return refuseField(details.field, details);
-    if (kind === 'paid' && totalsOf(review).paid + sumOf(accounts, amountFor) > LIMITS.count) {
-      const most = formatMinor(LIMITS.count, distribution, ENGLISH_MARKS);
-      return refuseField('amount', { message: `The payments of one dividend can come to at most ${most}` });
-    }
+    const [date, note] = [readDate(terms.date, environment.today()), readNotes(terms.note ?? '')];
+    if (!date.ok) return refuseField('date', date);
+    if (!note.ok) return refuseField('note', note);
+    const candidates = [...accountsOf(review, holderIds).values()];
+    if (kind === 'paid' && !amount && candidates.some(needsChoice))
+      return refuse({ rule: 'amount-not-chosen' });
+    const accounts = candidates.filter((account) => amountFor(account, kind, amount) !== 0);
+    const fault = faultOf(review, accounts, kind, terms);
+    if (fault) return refuse(fault);
 
-    const paidAsSaved = new Set<unknown>();
+    const paidAsSaved = new Set<PayoutLine>();
     const amounts: SettledAmount[] = [];
     accounts.forEach((account) => {
-      const { shareholderId, lines, saved, due, history } = account;
-      const amountMinor = amountFor(account);
-      if (kind === 'paid' && amountMinor === saved && history.length === 0)
+      const { shareholderId, lines, saved, due, items } = account;
+      const amountMinor = amountFor(account, kind, amount);
+      if (kind === 'paid' && amountMinor === saved && items.length === 0)
         return lines.forEach((line) => paidAsSaved.add(line));
-      return amounts.push({
-        shareholderId,
-        amountMinor,
-        whileDue: kind === 'waived' && due !== saved ? due : undefined,
-        registrationNumber: lines.length > 0 ? undefined : payeeById(state, shareholderId).registrationNumber,
-      });
+      const whileDue = kind === 'waived' && due !== saved ? due : undefined;
+      const registrationNumber =
+        lines.length > 0 ? undefined : payeeById(state, shareholderId).registrationNumber;
+      return amounts.push({ shareholderId, amountMinor, whileDue, registrationNumber });
     });
-    const indexes: number[] = [];
-    distribution.lines.forEach((line, index) => paidAsSaved.has(line) && indexes.push(index));
     const settlement: Settlement = {
       id: environment.newId(),
-      distributionId: distribution.id,
+      distributionId,
       kind,
-      ...details.value,
-      lines: rangesOf(indexes),
+      date: date.value,
+      note: note.value,
+      lines: rangesOf(distribution, (line) => paidAsSaved.has(line)),
       amounts,
       createdAt: environment.now().toISOString(),
     };
-    const next = { ...state, settlements: state.settlements.concat(settlement) };
-    return { ok: true, state: next, recordId: settlement.id };
-  };
-}
-
-const onReview = (id: string, command: (review: Review) => Command): Command =>
-  onDistribution(id, (saved) => (state, environment) => command(reviewOf(state, saved))(state, environment));
-
-/** Records all that is open as paid, come back or waived: for everyone, or for some holders. */
-export function settle(
-  distributionId: string,
-  kind: SettlementKind,
-  details: SettlementDetails,
-  { holderIds, amounts }: { holderIds?: readonly string[]; amounts?: PaidAmounts } = {},
-): Command {
-  return onReview(distributionId, (review) => {
-    const accounts = [...accountsOf(review, holderIds && new Set(holderIds)).values()];
-    if (kind === 'paid' && !amounts && accounts.some(needsChoice))
-      return () => refuse({ rule: 'amounts-not-chosen' });
-    return record(review, kind, details, accounts, (account) => fullAmount(account, kind, amounts));
+    const settlements = state.settlements.concat(settlement);
+    return { ok: true, state: { ...state, settlements }, recordId: settlement.id };
   });
 }
 
-/** Records one item of any amount above 0, in minor units. */
-export function recordItem(
-  distributionId: string,
-  holderId: string,
-  kind: SettlementKind,
-  typed: number,
-  details: SettlementDetails,
-): Command {
-  return onReview(distributionId, (review) => {
-    const account = accountOf(review, holderId);
-    if (!account || !Number.isInteger(typed) || typed < 1) return () => refuse({ rule: 'nothing-to-record' });
-    const message = excessOn(account, kind, typed, review.distribution, ENGLISH_MARKS);
-    if (message) return () => refuseField('amount', { message });
-    const isNegative = kind === 'returned' || (kind === 'waived' && account.owed < 0);
-    return record(review, kind, details, [account], () => (isNegative ? -typed : typed));
-  });
-}
+export type Undo = { settlement: Settlement; accounts: Account[]; amountMinor: number; passedOver: number };
 
 /** Only an account's last item can be undone, so accounts with later items are passed over. */
-export type Undo = Readonly<{
-  settlement: Settlement;
-  accounts: readonly Account[];
-  amountMinor: number;
-  passedOver: number;
-}>;
-
-export function planUndo(settlement: Settlement, candidates: Iterable<Account>): Undo {
-  const ownItems = (account: Account): readonly SettledAmount[] =>
-    itemsOf(account).filter((item) => item.settlement === settlement);
-  const named = Array.from(candidates).filter((account) => ownItems(account).length > 0);
-  const accounts = named.filter((account) => itemsOf(account).at(-1)!.settlement === settlement);
-  const amountMinor = sumOf(accounts.flatMap(ownItems), (item) => Math.abs(item.amountMinor));
+export function planUndo(settlement: Settlement, candidates: readonly Account[]): Undo {
+  const isPart = (item: AccountItem): boolean => item.settlement === settlement;
+  const named = candidates.filter(({ items }) => items.some(isPart));
+  const accounts = named.filter(({ items }) => isPart(items.at(-1)!));
+  const amountMinor = sumOf(accounts, ({ items }) => Math.abs(sumOf(items.filter(isPart), amountIn)));
   return { settlement, accounts, amountMinor, passedOver: named.length - accounts.length };
 }
 
@@ -213,47 +140,34 @@ export function lastBulkSettlement(
   { records }: Review,
   accounts: readonly Account[],
 ): Settlement | undefined {
-  const last = new Set(accounts.map((account) => itemsOf(account).at(-1)?.settlement));
-  const sizeOf = ({ lines, amounts }: Settlement): number =>
-    amounts.length + sumOf(lines, ([start, end]) => end - start);
-  return settlementsAmong(records).findLast((each) => last.has(each) && sizeOf(each) > 1);
+  const last = new Set(accounts.map(({ items }) => items.at(-1)?.settlement));
+  return settlementsAmong(records).findLast(
+    (each) => last.has(each) && each.amounts.length + sumOf(each.lines, ([start, end]) => end - start) > 1,
+  );
 }
 
-/** Takes a settlement off every account that ends with it, or off one holder's. */
-export function undoSettlement({ id, distributionId }: Settlement, holderId?: string): Command {
-  return onReview(distributionId, (review) => (state) => {
-    const { distribution, records, holders } = review;
-    const settlement = settlementsAmong(records).find((each) => each.id === id);
-    if (!settlement) return refuse({ rule: 'not-found' });
-    const candidates = accountsOf(review, holderId ? new Set([holderId]) : undefined).values();
-    const { accounts, amountMinor } = planUndo(settlement, candidates);
-    if (accounts.length === 0) return refuse({ rule: 'nothing-to-undo' });
+/** Takes a settlement off every account that ends with it, or off those of `onlyIds`. */
+export function undoSettlement(settlement: Settlement, onlyIds?: readonly string[]): Command {
+  return onDistribution(settlement.distributionId, (distribution) => (state) => {
+    const candidates = accountsOf(reviewOf(state, distribution), onlyIds);
+    const { accounts, amountMinor } = planUndo(settlement, [...candidates.values()]);
+    if (accounts.length === 0) return refuse({ rule: 'not-found' });
 
-    const undone = new Set(accounts.map(({ shareholderId }) => shareholderId));
-    const [indexes, amounts]: [number[], SettledAmount[]] = [[], []];
-    forEachAmount(settlement, distribution, (amount, index) => {
-      if (undone.has(currentIdOf(holders, amount.shareholderId))) return;
-      if (index === undefined) amounts.push(amount);
-      else indexes.push(index);
-    });
-    const rest =
-      indexes.length + amounts.length > 0 ? [{ ...settlement, lines: rangesOf(indexes), amounts }] : [];
-    const settlements = state.settlements.flatMap((each) => (each === settlement ? rest : each));
+    const undone = new Set(accounts.flatMap(({ items }) => items.map((item) => item.shareholderId)));
+    const staying = new Set<SettledAmount>();
+    forEachAmount(settlement, distribution, (each) => undone.has(each.shareholderId) || staying.add(each));
+    const lines = rangesOf(distribution, (line) => staying.has(line));
+    const rest = { ...settlement, lines, amounts: settlement.amounts.filter((each) => staying.has(each)) };
+    const settlements = state.settlements.flatMap((each) =>
+      each !== settlement ? each : staying.size > 0 ? rest : [],
+    );
 
-    const { kind, date, note, createdAt } = settlement;
+    const { lines: _lines, amounts: _amounts, ...details } = settlement;
     const { recordDate, currency, currencyDecimals } = distribution;
-    const holder = payeeById(state, accounts[0].shareholderId);
-    const before: LoggedSettlement = {
-      ...{ id, kind, date, note, createdAt, recordDate, currency, currencyDecimals, amountMinor },
-      ...(accounts.length > 1
-        ? { holders: accounts.length }
-        : {
-            shareholderId: holder.id,
-            nameAtTime: holder.name,
-            registrationNumberAtTime: holder.registrationNumber,
-          }),
-    };
-    const logged = { items: [{ kind: 'settlement-removed' as const, before }], covers: [settlement] };
-    return { ok: true, state: { ...state, settlements }, recordId: id, logged };
+    const payee = asPayee(payeeById(state, accounts[0].shareholderId));
+    const whose = accounts.length > 1 ? { holders: accounts.length } : payee;
+    const before = { ...details, ...whose, recordDate, currency, currencyDecimals, amountMinor };
+    const logged = { items: [{ kind: 'settlement-removed' as const, before }], covers: [] };
+    return { ok: true, state: { ...state, settlements }, recordId: settlement.id, logged };
   });
 }

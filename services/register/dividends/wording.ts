@@ -13,10 +13,10 @@ import {
 import type { RegisterState } from '../base/state';
 import { countOf, type Consequence } from '../base/wording';
 import { holderLabel } from '../holders/wording';
-import { forEachAmount, itemsOf, recordsOn, settlementsAmong, type Account } from './accounts';
-import { amountIn, poolOf } from './payouts';
+import type { Account } from './accounts';
+import { poolOf } from './payouts';
 import { totalsOf, type Review } from './review';
-import type { Undo } from './settlements';
+import { amountFor, type AmountToSettle, type Undo } from './settlements';
 
 export const SETTLEMENT_NOUNS: Readonly<Record<SettlementKind, string>> = {
   paid: 'Payment',
@@ -24,10 +24,10 @@ export const SETTLEMENT_NOUNS: Readonly<Record<SettlementKind, string>> = {
   waived: 'Waiver',
 };
 
-export const SETTLEMENT_VERBS: Readonly<Record<SettlementKind, string>> = {
-  paid: 'Paid',
-  returned: 'Came back',
-  waived: 'Waived',
+export const SETTLE_ALL_TITLES = {
+  paid: 'Mark all paid',
+  returned: 'Mark all returned',
+  waived: 'Waive all',
 };
 
 const TITLE_LENGTH = 60;
@@ -54,12 +54,14 @@ export function statusOfDividend(review: Review, marks: Marks): PaymentStatus {
   return { text: text || (paid > 0 ? 'Paid' : 'Nothing to pay'), isOpen: text !== '' };
 }
 
-export function statusOfAccount(account: Account, unit: MinorUnit, marks: Marks): PaymentStatus {
-  const { owed, paid, waived } = account;
-  const amount = bareAmount(Math.abs(owed), unit, marks);
+export function statusOfAccount(
+  { distribution, owed, paid, waived, items }: Account,
+  marks: Marks,
+): PaymentStatus {
+  const amount = bareAmount(Math.abs(owed), distribution, marks);
   if (owed !== 0) return { text: `${amount} ${owed > 0 ? 'to pay' : 'overpaid'}`, isOpen: true };
   if (paid === 0) return { text: waived > 0 ? 'Waived' : 'Nothing to pay', isOpen: false };
-  const { date } = itemsOf(account).findLast(({ kind }) => kind === 'paid')!.settlement;
+  const { date } = items.findLast(({ kind }) => kind === 'paid')!.settlement;
   return { text: `Paid ${formatDate(date, marks)}`, isOpen: false };
 }
 
@@ -83,51 +85,53 @@ export function describeContradiction(review: Review, marks: Marks): string {
   return `${changed} ${distribution.basis.rate ? 'Each share still earns the same rate.' : 'The same pool is split again.'}`;
 }
 
+export function describeUnknownDues(reviews: readonly Review[], marks: Marks): string | undefined {
+  const unknown = reviews.find(({ obstacle }) => obstacle)?.distribution;
+  return (
+    unknown && `What is due for ${formatDate(unknown.recordDate, marks)} is not known. Open it on Dividends.`
+  );
+}
+
 export function describeDistributionDeletion(review: Review, marks: Marks): Consequence {
-  const { distribution, records } = review;
-  const { unpaid, overpaid } = totalsOf(review);
-  const money = (minor: number): string => formatMinor(minor, distribution, marks);
-  const payments = settlementsAmong(records).length > 0 ? ', with the payments recorded on them' : '';
-  const open = [
-    unpaid > 0 && `${money(unpaid)} is still to pay.`,
-    overpaid > 0 && `${money(overpaid)} was overpaid.`,
-  ];
+  const { distribution } = review;
+  const { text, isOpen } = statusOfDividend(review, marks);
+  const pool = formatMinor(poolOf(distribution), distribution, marks);
   return {
-    text: `The payout lines of ${money(poolOf(distribution))} on ${formatDate(distribution.recordDate, marks)} go for good${payments}. Corrections keeps only the dates, the pool and the number of recipients.`,
-    notice: open.filter(Boolean).join(' ') || undefined,
+    text: `The lines of ${pool} on ${formatDate(distribution.recordDate, marks)} go for good, with any payments recorded on them. Corrections keeps only the dates, the pool and the number of recipients.`,
+    notice: isOpen ? `Still open, in ${distribution.currency}:\n${text}` : undefined,
   };
 }
 
-export function describeUndo(state: RegisterState, undo: Undo, unit: MinorUnit, marks: Marks): Consequence {
-  const { settlement, accounts, amountMinor, passedOver } = undo;
-  const who =
-    accounts.length === 1
-      ? holderLabel(state, accounts[0].shareholderId)
-      : countOf(accounts.length, 'shareholder', marks);
-  return {
-    text: `${SETTLEMENT_VERBS[settlement.kind]} on ${formatDate(settlement.date, marks)}: ${formatMinor(amountMinor, unit, marks)}, ${who}. Corrections keeps a record of it.`,
-    notice:
-      passedOver > 0
-        ? `This passes over ${countOf(passedOver, 'shareholder', marks)} with a later payment, return or waiver.`
-        : undefined,
-  };
-}
+const describeHolders = (state: RegisterState, accounts: readonly Account[], marks: Marks): string =>
+  accounts.length === 1
+    ? holderLabel(state, accounts[0].shareholderId)
+    : countOf(accounts.length, 'shareholder', marks);
 
-/** A line for each holder's payment, return or waiver that was recorded singly, and one for each made together. */
-export function describeSettlements(
+/** "Payment: USD 4,250.00 to 6 shareholders". What is owed and what was overpaid are told apart. */
+export function describeSettling(
   state: RegisterState,
-  distribution: Distribution,
+  accounts: readonly Account[],
+  kind: SettlementKind,
+  amount: AmountToSettle | undefined,
   marks: Marks,
-): { id: string; text: string }[] {
-  return settlementsAmong(recordsOn(state, distribution)).map((settlement) => {
-    const amounts: { shareholderId: string; amountMinor: number }[] = [];
-    forEachAmount(settlement, distribution, (amount) => amounts.push(amount));
-    const total = formatMinor(Math.abs(sumOf(amounts, amountIn)), distribution, marks);
-    const who =
-      amounts.length === 1
-        ? holderLabel(state, amounts[0].shareholderId)
-        : countOf(amounts.length, 'shareholder', marks);
-    const { id, kind, date } = settlement;
-    return { id, text: `${SETTLEMENT_VERBS[kind]} ${total} on ${formatDate(date, marks)}: ${who}` };
+): string {
+  const sums = [1, -1].flatMap((sign) => {
+    const amountOf = (account: Account): number => sign * amountFor(account, kind, amount);
+    const own = accounts.filter((account) => amountOf(account) > 0);
+    if (own.length === 0) return [];
+    const who = describeHolders(state, own, marks);
+    const way = sign > 0 ? 'to' : kind === 'waived' ? 'overpaid to' : 'from';
+    return `${formatMinor(sumOf(own, amountOf), own[0].distribution, marks)} ${way} ${who}`;
   });
+  return `${SETTLEMENT_NOUNS[kind]}: ${sums.join(', and ') || 'nothing'}`;
+}
+
+export function describeUndo(state: RegisterState, undo: Undo, marks: Marks): Consequence {
+  const { settlement, accounts, amountMinor, passedOver } = undo;
+  const total = formatMinor(amountMinor, accounts[0].distribution, marks);
+  const others = countOf(passedOver, 'shareholder', marks);
+  return {
+    text: `${total} on ${formatDate(settlement.date, marks)}: ${describeHolders(state, accounts, marks)}.`,
+    notice: passedOver > 0 ? `This passes over ${others} with a later payment, return or waiver.` : undefined,
+  };
 }

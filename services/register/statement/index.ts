@@ -1,3 +1,4 @@
 export * from './dividends';
 export * from './statement';
+export * from './wording';
 export * from './years';

@@ -7,7 +7,6 @@ import {
   lastEntryDateBefore,
   noFlow,
   priceTotalsOf,
-  searchTerms,
   startReplay,
   sumOf,
   totalsByCurrency,
@@ -20,16 +19,15 @@ import {
   type Period,
   type PriceTotals,
   type SearchTerms,
-  type Shareholder,
   type TransactionType,
 } from '@/services/rules';
 
 import type { RegisterState } from '../base/state';
 import { payeeById } from '../dividends/accounts';
-import { inCurrency } from '../dividends/holderAccounts';
+import { payeeTermsOf } from '../dividends/lists';
+import { inCurrency } from '../dividends/payouts';
 import type { Review } from '../dividends/review';
 import { validPosition } from '../holders/holdings';
-import { identityTermsOf } from '../holders/search';
 import { isJoiningDateKnown, isOpeningBalance } from '../ledger/openingBalances';
 import { dividendFigures, receiptsByHolder, type DividendFigures, type Receipts } from './dividends';
 
@@ -37,7 +35,7 @@ import { dividendFigures, receiptsByHolder, type DividendFigures, type Receipts 
 export type StatementLine = Readonly<
   Flow & {
     /** Someone who was paid and has been deleted since is known by name and number alone. */
-    holder: Shareholder | HolderIdentity;
+    holder: HolderIdentity;
     opening: number;
     /** Their opening balances within the period. */
     broughtForward: number;
@@ -138,9 +136,4 @@ export const dividendsPaidTo = ({ receipts = [] }: StatementLine, { reviews }: S
     receipts.flatMap((minor, index) => (minor ? [inCurrency(reviews[index].distribution, minor)] : [])),
   );
 
-export const isInRegister = (holder: StatementLine['holder']): holder is Shareholder => 'createdAt' in holder;
-
-export const statementTermsOf = ({ holder }: StatementLine): SearchTerms =>
-  isInRegister(holder)
-    ? identityTermsOf(holder)
-    : searchTerms({ codes: [holder.registrationNumber], names: [holder.name] });
+export const statementTermsOf = ({ holder }: StatementLine): SearchTerms => payeeTermsOf(holder);

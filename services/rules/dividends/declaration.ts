@@ -3,8 +3,9 @@ import { readAnyDate } from '../input/calendar';
 import { readDecimal } from '../input/numberFields';
 import { accept, reject, rejectAtOnce, type Reading } from '../input/reading';
 import { LIMITS } from '../limits';
+import { currencyDecimals } from '../money/currencies';
 import { decimalPlaces, fromUnits, toUnits } from '../money/decimal';
-import { formatMinor, type Marks, type MinorUnit } from '../money/numberFormat';
+import { formatMinor, type Marks } from '../money/numberFormat';
 import { quotas } from './proportion';
 import { sumOf } from './sum';
 
@@ -25,16 +26,15 @@ export function amountsAtRate(rate: string, decimals: number, holdings: readonly
   return quotas(toUnits(rate, places), holdings, Number(toUnits('1', places - decimals))).floors;
 }
 
-export type PoolAtRate = Readonly<{ rate: string; poolMinor: number }>;
-
 /** A rate per share, and the sum of the lines that it makes. */
 export function readRate(
   text: string,
   holdings: readonly number[],
-  unit: MinorUnit,
+  currency: string,
   marks: Marks,
-): Reading<PoolAtRate> {
-  const rate = readDecimal(text, marks, unit.currency);
+): Reading<{ rate: string; poolMinor: number }> {
+  const unit = { currency, currencyDecimals: currencyDecimals(currency) };
+  const rate = readDecimal(text, marks, currency);
   if (!rate.ok) return rate;
   const poolMinor = sumOf(amountsAtRate(rate.value, unit.currencyDecimals, holdings), (amount) => amount);
   if (poolMinor < 1) return reject(`At this rate no one gets as much as ${formatMinor(1, unit, marks)}`);

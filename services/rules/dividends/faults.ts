@@ -1,5 +1,10 @@
+import type { MinorUnit } from '../money/numberFormat';
+import type { SettlementKind } from '../records/dividends';
+
 /** Why a change to a dividend is refused. */
 export type DividendFault =
   | { rule: 'nothing-outstanding'; date: string }
+  | { rule: 'before-record-date' | 'before-last-item'; field: 'date'; date: string }
+  | { rule: 'too-much'; field: 'amount'; kind: SettlementKind; most: number; unit: MinorUnit }
   | { rule: 'has-payments'; shareholderId: string }
-  | { rule: 'paid-already' | 'nothing-to-record' | 'nothing-to-undo' | 'amounts-not-chosen' | 'due-unknown' };
+  | { rule: 'paid-already' | 'nothing-to-record' | 'amount-not-chosen' | 'due-unknown' };

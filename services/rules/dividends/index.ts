@@ -1,7 +1,6 @@
 export * from './account';
 export * from './declaration';
-export * from './derivation';
 export type * from './faults';
-export { formatPercentage } from './proportion';
-export { splitPool, type Claim } from './split';
+export { formatPercentage, quotas } from './proportion';
+export { splitPool } from './split';
 export * from './sum';
