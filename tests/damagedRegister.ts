@@ -27,4 +27,4 @@ export async function continues(user) {
 }
 
 /** The banner is named by its own words, so that a screen reader hears the warning. */
-export const LEDGER_WARNING = /^Transactions were lost, so holdings may be wrong\./;
+export const LEDGER_WARNING = /^Transactions were lost, so holdings may be wrong\.\s*See what to do/;

@@ -91,7 +91,7 @@ journeys({
     await user.taps('Return them');
     await user.sees('Returned 1 transaction');
     await clearsWarning(user);
-    await user.missesText(LEDGER_WARNING);
+    await user.missesControl(LEDGER_WARNING);
     await user.taps('Confirm');
     await steps.seesRegister(user, {}, CAP_TABLE);
 
