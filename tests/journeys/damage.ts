@@ -62,7 +62,7 @@ journeys({
     ]);
     await steps.chooses(user, 'Show', 'Dividends');
     await user.sees('Dividend of Jan 15, 2024');
-    await user.sees('Paid USD 1.00 on Feb 1, 2024: A');
+    await user.sees('Payment of USD 1.00 on Feb 1, 2024');
     await user.sees('A · RN-1');
     await continues(user);
     await user.seesRows(['A | RN-1 | 6 | 60.0000%', 'Unknown shareholder 1 | LOST-1 | 4 | 40.0000%']);

@@ -9,11 +9,11 @@ import {
 } from '@/services/rules';
 
 import { recordsOf, type RegisterState } from '../base/state';
-import { countOf, type Notation } from '../base/wording';
+import type { Notation } from '../base/wording';
 import { describePeriods } from '../capital/wording';
 import { describeCorrection } from '../corrections/words';
-import { payeeOf } from '../dividends/payouts';
-import { describeSettlements } from '../dividends/wording';
+import { accountsOf, payeeById, recordsOn } from '../dividends/accounts';
+import { SETTLEMENT_NOUNS } from '../dividends/wording';
 import { nameAndNumber } from '../holders/wording';
 import { describeEntry, describePrice } from '../ledger/wording';
 
@@ -31,21 +31,26 @@ const survivorsOf = <Item extends { id: string }>(
 ): Survivor[] => records.map((record) => ({ key: record.id, describe: () => describe(record) }));
 
 function dividendRows(state: RegisterState, distribution: Distribution, marks: Marks): Survivor[] {
-  const { id, recordDate, pool, currency, note, lines } = distribution;
-  const head = survivorsOf([distribution], () => ({
+  const head = survivorsOf([distribution], ({ recordDate, pool, currency, note }) => ({
     title: `Dividend of ${formatDate(recordDate, marks)}`,
-    lines: [note, ...describeSettlements(state, distribution, marks).map(({ text }) => text)],
+    lines: [note],
     figure: formatMoney(pool, currency, marks),
   }));
-  const payouts = lines.map((line, index): Survivor => ({
-    key: `${id}/${index}`,
+  const records = recordsOn(state, distribution);
+  const accounts = accountsOf({ distribution, records, holders: state.shareholders, dues: new Map() });
+  const money = (minor: number): string => formatMinor(Math.abs(minor), distribution, marks);
+  const rows = Array.from(accounts, ([id, account]): Survivor => ({
+    key: `${distribution.id}/${id}`,
     describe: () => ({
-      title: nameAndNumber(payeeOf(line)),
-      lines: [countOf(line.shares, 'share', marks)],
-      figure: formatMinor(line.amountMinor, distribution, marks),
+      title: nameAndNumber(payeeById(state, id)),
+      lines: itemsOf(account).map(
+        ({ kind, amountMinor, settlement }) =>
+          `${SETTLEMENT_NOUNS[kind]} of ${money(amountMinor)} on ${formatDate(settlement.date, marks)}`,
+      ),
+      figure: money(account.saved),
     }),
   }));
-  return head.concat(payouts);
+  return head.concat(rows);
 }
 
 /** Holders by name, and the rest newest first. */
