@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Platform, StyleSheet, TextInput, type HostInstance, type TextInputProps } from 'react-native';
 
 import { useFigures } from '@/hooks/base/useFigures';
+import { LIMITS } from '@/services/rules';
 import { palette, size, space, typography } from '@/theme';
 
 import { fieldBox, FieldFrame, type FrameProps } from './FieldFrame';
@@ -21,6 +22,8 @@ const KINDS = {
   amount: { ...LITERAL, autoCapitalize: 'none', keyboardType: 'decimal-pad' },
   phrase: { autoCapitalize: 'sentences' },
   lines: { ...LITERAL, autoCapitalize: 'words', multiline: true },
+  // One more than the limit, so that a longer list is refused and not cut to fit.
+  list: { ...LITERAL, autoCapitalize: 'none', multiline: true, maxLength: LIMITS.pasteLength + 1 },
   prose: { autoCapitalize: 'sentences', multiline: true },
 } satisfies Record<string, TextInputProps>;
 
@@ -45,7 +48,12 @@ export function TextBox({ inputRef, kind, ...props }: Props): ReactElement {
         {...KINDS[kind]}
         {...(lacksMark && { keyboardType: 'default' })}
         {...input}
-        style={[fieldBox(error), styles.input, isMultiline && styles.multiline]}
+        style={[
+          fieldBox(error),
+          styles.input,
+          isMultiline && styles.multiline,
+          kind === 'list' && styles.list,
+        ]}
       />
     </FieldFrame>
   );
@@ -53,6 +61,8 @@ export function TextBox({ inputRef, kind, ...props }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   input: { ...typography.body, color: palette.ink },
+  // A field that grew with a long list would push all else off the screen.
+  list: { height: 2.5 * size.control },
   multiline: {
     minHeight: size.control + space.large,
     paddingVertical: space.medium,

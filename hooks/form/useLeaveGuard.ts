@@ -4,7 +4,7 @@ import { useRef } from 'react';
 import { useConfirm, type Question } from '@/contexts/ConfirmContext';
 import { useTapGuard } from '@/contexts/TapGuard';
 
-const DISCARD: Question = {
+export const DISCARD: Question = {
   title: 'Discard changes?',
   text: 'What you entered has not been saved.',
   yes: 'Discard',

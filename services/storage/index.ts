@@ -1,3 +1,4 @@
 export { createDeviceRepository } from './deviceRepository';
 export * from './memoryRepository';
 export * from './repository';
+export * from './pasteDraft';

@@ -1,7 +1,7 @@
 import type { Ledger } from '@/services/rules';
 
 import type { Holders, RegisterState } from '../base/state';
-import { allSetAside } from '../ledger/waiting';
+import { payeeIdsOf } from '../dividends/holderAccounts';
 
 /** `shares` is the sum of the entries' quantities, as text since it can pass 2^53. */
 export type BatchTotals = Readonly<{ enteredAt: string; holders: number; entries: number; shares: string }>;
@@ -11,19 +11,11 @@ export function batchById(
   state: RegisterState,
   batchId: string,
 ): { holders: Holders; entries: Ledger; staying: Holders } {
-  const { shareholders, transactions, distributions, settlements } = state;
+  const { shareholders, transactions, waiting } = state;
   const members = shareholders.filter((holder) => holder.batchId === batchId);
-  const named = new Set<string | undefined>();
-  if (members.length > 0) {
-    transactions
-      .concat(allSetAside(state).map(({ entry }) => entry))
-      .forEach(
-        (entry) => entry.batchId !== batchId && named.add(entry.fromShareholderId).add(entry.toShareholderId),
-      );
-    [settlements, ...distributions.map(({ lines }) => lines)].forEach((payees) =>
-      payees.forEach((payee) => named.add(payee.shareholderId)),
-    );
-  }
+  const named = new Set<string | undefined>(members.length > 0 ? payeeIdsOf(state) : []);
+  for (const entry of members.length > 0 ? transactions.concat(waiting) : [])
+    if (entry.batchId !== batchId) named.add(entry.fromShareholderId).add(entry.toShareholderId);
   const stays = ({ id, mergedIds }: Holders[number]): boolean => named.has(id) || mergedIds !== undefined;
   return {
     holders: members.filter((holder) => !stays(holder)),

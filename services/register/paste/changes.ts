@@ -1,90 +1,67 @@
-// What a paste would change in the register.
+// What the user can do to a paste. Each gives a new paste.
 import {
-  Line,
-  type HolderIdentity,
-  type ListContext,
-  type Movement,
-  type Shareholder,
-  type ShareholderDetails,
-  type TransactionType,
-  type Unplaced,
+  HOLDER_COLUMNS,
+  isShared,
+  isTicked,
+  NO_NAME,
+  spareMeaning,
+  type ListRow,
+  type Meaning,
+  type Paste,
+  type PastedList,
 } from '@/services/rules';
 
-import type { Holders, RegisterState } from '../base/state';
-import { holderById } from '../holders/directory';
-import type { PastedParty } from './parties';
+import type { Doubt } from './plan';
 
-/** Its id stands in for the one that it gets when it is saved. Its number is '' until one is offered. */
-export type NewHolder = ShareholderDetails & { id: string; party?: PastedParty };
+export const withTicks = (paste: Paste, rows: readonly ListRow[], isOn: boolean): Paste => ({
+  ...paste,
+  ticks: { ...paste.ticks, ...Object.fromEntries(rows.map(({ number }) => [number, isOn])) },
+});
 
-export type NewEntry = Readonly<{ line: Line; entry: Unplaced }>;
-
-export type HolderEdit = Partial<ShareholderDetails> & Pick<Shareholder, 'id' | 'formerNames'>;
-
-/** Shares that the list and the register disagree on. Without a holder, they are treasury's. */
-type HoldingDifference = Readonly<{ holder?: Shareholder; line: Line; listed: number; held: number }>;
-
-/** A list of holders beside the register. */
-export type SheetCheck = {
-  /** How many of the list's holders the register has. */
-  matched: number;
-  differences: HoldingDifference[];
-  /** Holders who have shares, and no row. */
-  missing: Holders;
-};
-
-export type PasteChanges = {
-  /** These two are by the holder's id. */
-  holders: Map<string, NewHolder>;
-  edits: Map<string, HolderEdit>;
-  entries: NewEntry[];
-  /** The new holder who is archived once the entries are in. */
-  archivedId?: string;
-  check?: SheetCheck;
-};
-
-/** What each step of a plan works with. */
-export type Planning = Readonly<{ state: RegisterState; context: ListContext; changes: PasteChanges }>;
-
-export function addNewHolder(
-  { holders }: PasteChanges,
-  details: Partial<ShareholderDetails>,
-  party?: PastedParty,
-): NewHolder {
-  const { name = '', registrationNumber = '', email, address, notes } = details;
-  const holder = { id: `pasted ${holders.size}`, name, registrationNumber, email, address, notes, party };
-  holders.set(holder.id, holder);
-  return holder;
+/** A column that had the meaning loses it, unless several can share it. */
+export function withMeaning(paste: Paste, { columns }: PastedList, place: number, meaning: Meaning): Paste {
+  const isTaken = (old: Meaning): boolean => old === meaning && !isShared(old);
+  const meanings = columns
+    .map((column, at) => paste.meanings[at] ?? column.meaning)
+    .map((old, at) => (at === place ? meaning : isTaken(old) ? spareMeaning(paste.kind) : old));
+  return { ...paste, meanings };
 }
 
-export function editPastedHolder({ holders, edits }: PasteChanges, edit: HolderEdit): void {
-  const earlier = holders.get(edit.id) ?? edits.get(edit.id);
-  if (earlier) Object.assign(earlier, edit);
-  else edits.set(edit.id, edit);
+/** To `renumber` also ticks the list's numbers, and to `untick` answers nothing. */
+export function withAnswer(paste: Paste, doubts: readonly Doubt[], answer: string): Paste {
+  if (answer === 'untick') return doubts.reduce((each, { rows }) => withTicks(each, rows, false), paste);
+  const [{ kind, topic }] = doubts;
+  const answers = { ...paste[kind], ...Object.fromEntries(doubts.map(({ key }) => [key, answer])) };
+  const isAboutNumbers = /other-number|crossed/.test(topic) && /^(same|renumber)$/.test(answer);
+  const numbers = isAboutNumbers && { registrationNumber: answer === 'renumber' };
+  return { ...paste, [kind]: answers, updates: { ...paste.updates, ...numbers } };
 }
 
-export const storedOrNewHolder = ({ state, changes }: Planning, id: string): HolderIdentity =>
-  changes.holders.get(id) ?? holderById(state.shareholders, id)!;
+/** A mended row stays as it is ticked now, whatever its new cells say. */
+export const withMend = (paste: Paste, row: ListRow, cells: readonly string[]): Paste => ({
+  ...withTicks(paste, [row], isTicked(row, paste.ticks)),
+  mends: { ...paste.mends, [row.number]: cells.map((cell) => cell.trim()) },
+});
 
-type Terms = Pick<Unplaced, 'pricePerShare' | 'priceCurrency' | 'reference'>;
+export const hasNoName = ({ problems }: ListRow): boolean => problems.some(({ cause }) => cause === NO_NAME);
 
-export function newEntry(line: Line, type: TransactionType, movement: Movement, terms: Terms = {}): NewEntry {
-  const { date, fromShareholderId, toShareholderId, quantity } = movement;
-  const { pricePerShare, priceCurrency, reference } = terms;
-  const id = `${type} ${line.row.number}`;
-  return {
-    line,
-    entry: {
-      id,
-      type,
-      date,
-      fromShareholderId,
-      toShareholderId,
-      quantity,
-      pricePerShare,
-      priceCurrency,
-      reference,
-      createdAt: '',
-    },
-  };
+/** Gives each ticked row that has no name the name and number of the holder above it, whose rows then add up. */
+export function joinedToAbove(paste: Paste, { columns, rows }: PastedList): Paste {
+  const [mends, repeats] = [{ ...paste.mends }, { ...paste.repeats }];
+  let above: ListRow | undefined;
+  for (const row of rows) {
+    if (row.to && !/title|total/.test(row.leftOutAs ?? '')) above = row;
+    if (!above || !hasNoName(row) || !isTicked(row, paste.ticks)) continue;
+    const sources = columns.map(({ meaning }) => (HOLDER_COLUMNS.includes(meaning) ? above! : row));
+    mends[row.number] = sources.map(({ cells }, place) => cells[place] ?? '');
+    repeats[above.to!.key] = 'sum';
+  }
+  return { ...paste, mends, repeats };
+}
+
+/** Joins on the rest of a list that was cut. What was said of the cut row does not hold for the whole one. */
+export function withRest(paste: Paste, { sheet: { rows } }: PastedList, text: string): Paste {
+  const cut = { [rows[rows.length - 1].number]: undefined };
+  const parts = [...paste.parts, text];
+  return { ...paste, parts, ticks: { ...paste.ticks, ...cut }, mends: { ...paste.mends, ...cut } };
 }

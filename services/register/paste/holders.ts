@@ -2,165 +2,111 @@
 import {
   balanceOf,
   groupedBy,
-  HOLDER_FIELDS,
   inSteps,
-  KEEP,
-  type HolderListReading,
-  type HolderRecord,
-  type HolderRows,
-  type PastedHolder,
-  type Shareholder,
-  type Topic,
+  oldestFirst,
+  readNotes,
+  type ListRow,
   type Work,
 } from '@/services/rules';
 
-import { isolated } from '../base/wording';
 import { holderById } from '../holders/directory';
-import { candidatesOf, holderMatcherOf, type Identity } from '../holders/identity';
-import { nameAndNumber } from '../holders/wording';
-import { editPastedHolder, type HolderEdit, type Planning, type SheetCheck } from './changes';
-import {
-  askWhetherIssued,
-  issueOpeningShares,
-  takesOpeningShares,
-  type OpeningShares,
-} from './openingShares';
-import { identifyParty, type PastedParty } from './parties';
+import { hasLedgerGap } from '../ledger/waiting';
+import { identify, type Listed } from './parties';
+import { PastePlan, STAND_IN } from './plan';
 
-const UPDATED_FIELDS = ['email', 'address', 'notes'] as const;
+/** `counted` are the rows whose shares the holder has. */
+type ListedHolder = Listed & { counted: readonly ListRow[] };
 
-const UPDATE: Topic = {
-  id: 'update',
-  text: 'Update these details from the list?',
-  advice: 'An empty cell erases nothing. Corrections keeps the old details.',
-  choices: { update: 'Update', [KEEP]: 'Keep the old details' },
-};
-const sharesIn = (records: readonly HolderRecord[]): number =>
-  records.reduce((sum, { value }) => sum + (value.shares ?? 0), 0);
+/** Whether the shares of a list of holders were brought forward, which is `opening`, or newly `issued`. */
+export const sharesAre = ({ paste, state }: PastePlan): string =>
+  paste.settings.sharesAre ?? (state.transactions.length > 0 || hasLedgerGap(state) ? 'issued' : 'opening');
 
-/** The first row's details, with its gaps filled from the others. */
-function detailsOf(records: readonly HolderRecord[]): PastedHolder {
-  if (records.length === 1) return records[0].value;
-  const details = { ...records[0].value };
-  for (const field of ['registrationNumber', ...UPDATED_FIELDS] as const)
-    details[field] = records.find(({ value }) => value[field])?.value[field];
-  return details;
-}
-
-function offerUpdate(
-  { context, changes }: Planning,
-  holder: Shareholder,
-  { details, line }: PastedParty,
-): void {
-  const fields = UPDATED_FIELDS.filter((field) => details[field] && details[field] !== holder[field]);
-  if (fields.length === 0) return;
-  const edit: HolderEdit = { id: holder.id };
-  fields.forEach((field) => (edit[field] = details[field]));
-  const describe = (): string => [nameAndNumber(holder), ...describeHolderEdit(holder, edit)].join('\n');
-  if (context.questions.ask(UPDATE, { key: line.row.number, describe }) === 'update')
-    editPastedHolder(changes, edit);
-}
-
-/** `Address: 1 Mill Lane → 2 High St`, for each field that an edit changes. */
-export function describeHolderEdit(holder: Shareholder, edit: HolderEdit): string[] {
-  const shown = (text = 'none'): string => isolated(text.replace(/\n/g, ', '));
-  return (['name', 'registrationNumber', ...UPDATED_FIELDS] as const)
-    .filter((field) => edit[field])
-    .map((field) => `${HOLDER_FIELDS[field].label}: ${shown(holder[field])} → ${shown(edit[field])}`);
-}
-
-/** Such rows add nothing, so a cell of theirs that cannot be read holds nothing up. */
-function compareHolding(
-  check: SheetCheck,
-  records: readonly HolderRecord[],
-  held: number,
-  holder?: Shareholder,
-): void {
-  records.forEach(({ line }) => (line.isStored = true));
-  const [{ line }] = records;
-  const listed = sharesIn(records);
-  if (listed !== held && line.has('shares') && records.every((each) => each.line.shares.ok))
-    check.differences.push({ holder, line, listed, held });
-}
-
-type IdentifiedRows = { ofNewHolders: OpeningShares[]; recordsOfStored: Map<Shareholder, HolderRecord[]> };
-
-/** Adds the holders who are new, and offers to update the others. */
-function* identifyRows(planning: Planning, reading: HolderListReading): Work<IdentifiedRows> {
-  const { state } = planning;
-  const matcher = holderMatcherOf(state);
-  const listed: { rows: HolderRows; details: PastedHolder; identity: Identity }[] = [];
-  const claims = new Map<string, number>();
-  yield* inSteps(reading.holders, (rows) => {
-    if (!rows.records.some(({ line }) => line.isRecord())) return;
-    const details = detailsOf(rows.records);
-    const identity = matcher.match(details.name, details.registrationNumber);
-    candidatesOf(identity).forEach(({ id }) => claims.set(id, (claims.get(id) ?? 0) + 1));
-    listed.push({ rows, details, identity });
+/** The rows by their name and number. One without a number goes with the only namesake who has one. */
+function rowsByHolder(plan: PastePlan, rows: readonly ListRow[]): ListRow[][] {
+  const groups = [...groupedBy(rows, ({ to }) => to!.key).values()];
+  const numbered = groups.filter((group) => group[0].to!.number);
+  groupedBy(numbered, (group) => group[0].to!.numberKey).forEach((sharing) => {
+    for (const row of sharing.slice(1).flat())
+      plan.refuse(row, `Row ${sharing[0][0].number} has this registration number too`);
   });
-
-  const ofNewHolders: OpeningShares[] = [];
-  const recordsOfStored = new Map<Shareholder, HolderRecord[]>();
-  yield* inSteps(listed, ({ rows, details, identity }) => {
-    const records = rows.records.filter(({ line }) => line.isRecord());
-    const { line } = rows.records[0];
-    // One tap for all must not make one holder of two that the list tells apart.
-    const isContested =
-      identity.kind === 'question' &&
-      identity.doubt !== 'crossed' &&
-      identity.candidates.some(({ id }) => claims.get(id)! > 1);
-    const isInDoubt =
-      isContested || (rows.isNamesake && identity.kind === 'certain' && !details.registrationNumber);
-    const party = {
-      key: `${line.row.number} ${details.name} ${details.registrationNumber}`,
-      line,
-      details,
-      isInDoubt,
-    };
-    const holderId = identifyParty(planning, matcher, party, identity)?.id;
-    const stored = holderById(state.shareholders, holderId);
-    if (stored) {
-      recordsOfStored.set(stored, recordsOfStored.get(stored)?.concat(records) ?? records);
-      offerUpdate(planning, stored, party);
-    } else
-      records.forEach((record) =>
-        holderId ? ofNewHolders.push({ record, holderId }) : record.line.follow(undefined),
-      );
+  if (numbered.length === groups.length) return groups;
+  const byName = groupedBy(numbered, (group) => group[0].to!.nameKey);
+  return groups.filter((group) => {
+    const namesakes = group[0].to!.number ? undefined : byName.get(group[0].to!.nameKey);
+    return namesakes?.length !== 1 || !namesakes[0].push(...group);
   });
-  return { ofNewHolders, recordsOfStored };
 }
 
-export function* planHolders(planning: Planning, reading: HolderListReading): Work<void> {
-  const { state, changes } = planning;
-  const { ofNewHolders, recordsOfStored } = yield* identifyRows(planning, reading);
-  const isMissing = (holder: Shareholder): boolean =>
-    !recordsOfStored.has(holder) && balanceOf(state.position, holder.id) > 0;
-  const check: SheetCheck = {
-    matched: recordsOfStored.size,
-    differences: [],
-    missing: state.shareholders.filter(isMissing),
-  };
-  const openings: OpeningShares[] = [];
-  let checksLedger = state.position.treasury > 0;
-  recordsOfStored.forEach((records, holder) => {
-    checksLedger ||= state.position.balances.has(holder.id);
-    if (takesOpeningShares(planning, holder, records))
-      records.forEach((record) => openings.push({ record, holderId: holder.id }));
-    else compareHolding(check, records, balanceOf(state.position, holder.id), holder);
+function holdersIn(plan: PastePlan, rows: ListRow[]): ListedHolder | ListedHolder[] {
+  const party = rows[0].to!;
+  const whole = { key: party.key, party, rows, counted: rows };
+  if (rows.length === 1) return whole;
+  const topic = rows.every(({ to }) => to!.number) ? 'same-number' : 'same-name';
+  const answer = plan.ask({ kind: 'repeats', topic, key: party.key, rows, party });
+  const inDateOrder = rows.every(({ date }) => date) ? oldestFirst(rows) : rows;
+  if (answer !== 'apart') return answer === 'latest' ? { ...whole, counted: inDateOrder.slice(-1) } : whole;
+  return rows.map((row) => {
+    return { key: party.key + row.number, party: row.to!, rows: [row], counted: [row], isNamesake: true };
   });
-  const treasury = reading.records.filter(
-    ({ isTreasury, line }) => isTreasury && line.isRecord() && !line.isWaiting,
-  );
-  if (checksLedger && treasury.length > 0) compareHolding(check, treasury, state.position.treasury);
-  else treasury.forEach((record) => openings.push({ record }));
-  changes.check = check;
-  // A holder is not known to be missing while a row waits to be identified.
-  const isUnsettled = reading.lines.some(({ isWaiting }) => isWaiting);
-  issueOpeningShares(planning, [
-    ...(isUnsettled ? ofNewHolders : askWhetherIssued(planning, check, ofNewHolders)),
-    ...openings,
-  ]);
-  // Sorted here, they need no sorting in the trial or the save.
-  const byDate = groupedBy(changes.entries, ({ entry }) => entry.date);
-  changes.entries = [...byDate.keys()].sort().flatMap((date) => byDate.get(date)!);
+}
+
+/** A holder's last email and address, and the notes of all their rows if those fit. */
+function takeDetails({ state, newHolders, updates }: PastePlan, id: string, rows: readonly ListRow[]): void {
+  const [holder, added] = [holderById(state.shareholders, id), newHolders.get(id)];
+  for (const detail of ['email', 'address', 'notes'] as const) {
+    let value = rows.findLast((row) => row[detail])?.[detail];
+    if (detail === 'notes' && rows.length > 1) {
+      const notes = readNotes([...new Set(rows.flatMap((row) => row.notes?.split('\n') ?? []))].join('\n'));
+      if (notes.ok) value = notes.value;
+    }
+    if (added) added[detail] = value;
+    else if (holder && value && value !== holder[detail]) updates.push({ holder, detail, value });
+  }
+}
+
+function giveShares(plan: PastePlan, row: ListRow, to: string): void {
+  const { quantity, date = plan.paste.settings.heldOn } = row;
+  if (to !== STAND_IN.id) plan.movements.push({ row, to, quantity });
+  if (quantity < 1 || plan.problems.has(row)) return;
+  plan.settings.add('sharesAre');
+  if (!row.date) plan.settings.add('heldOn');
+  if (date) plan.addEntry({ row, to, quantity }, date);
+  if (date && to === STAND_IN.id) plan.addEntry({ row, from: to, quantity }, date);
+}
+
+export function* planHolders(plan: PastePlan, rows: readonly ListRow[]): Work<void> {
+  const { state, list, newHolders, problems, differences } = plan;
+  const { balances, treasury } = state.position;
+  const ofHolders = rows.filter(({ to }) => to);
+  const listed = rowsByHolder(plan, ofHolders).flatMap((group) => holdersIn(plan, group));
+  yield* identify(plan, listed);
+
+  // By the holder's id, or '' for treasury.
+  const listedShares = new Map<string, number>();
+  const compare = (id: string, { quantity }: ListRow): unknown =>
+    listedShares.set(id, (listedShares.get(id) ?? 0) + quantity);
+  yield* inSteps(listed, ({ id, rows: all, counted }) => {
+    if (id) takeDetails(plan, id, all);
+    if (id && !balances.has(id)) return counted.forEach((row) => giveShares(plan, row, id));
+    if (id) counted.forEach((row) => compare(id, row));
+    // Their dates and prices are not saved, so they hold nothing up.
+    for (const row of all)
+      if (problems.get(row)?.every(({ meaning = '' }) => /date|price/.test(meaning))) problems.delete(row);
+  });
+  for (const row of rows.filter((each) => each.treasury && !each.to && each.quantity > 0)) {
+    if (treasury > 0 || sharesAre(plan) === 'issued') compare('', row);
+    else giveShares(plan, row, newHolders.set(STAND_IN.id, { ...STAND_IN }).get(STAND_IN.id)!.id);
+  }
+  plan.entries = oldestFirst(plan.entries, false);
+
+  if (!list.hasShares && (newHolders.size > 0 || listedShares.size === 0)) plan.settings.add('noShares');
+  // A list of newcomers alone does not lack the others.
+  if (!list.hasShares || listedShares.size === 0) return;
+  for (const id of [
+    ...state.shareholders.map((holder) => holder.id),
+    ...(listedShares.has('') ? [''] : []),
+  ]) {
+    const [shares, held] = [listedShares.get(id), id ? balanceOf(state.position, id) : treasury];
+    if ((shares ?? 0) !== held) differences.push({ id, listed: shares, held });
+  }
 }

@@ -1,6 +1,7 @@
-export * from './listing';
-export * from './mending';
-export { answerForHolder, answerForName, caseOfParty, describeChosenHolder } from './parties';
+export * from './causes';
+export * from './changes';
 export * from './plan';
+export * from './planPaste';
+export * from './questions';
 export * from './save';
 export * from './wording';

@@ -1,174 +1,116 @@
 // Who the names of a list are. Where the one matcher is not certain, the user says.
 import {
-  answerKey,
+  comparable,
+  inOrder,
+  inSteps,
   LIMITS,
-  Line,
-  readFormerNames,
-  type Choices,
   type HolderIdentity,
-  type QuestionCase,
-  type ShareholderDetails,
-  type Subject,
-  type Topic,
+  type ListedParty,
+  type ListRow,
+  type Shareholder,
+  type Work,
 } from '@/services/rules';
 
-import type { RegisterState } from '../base/state';
-import { isolated } from '../base/wording';
 import { holderById } from '../holders/directory';
-import { candidatesOf, HolderMatcher, type Identity, type IdentityDoubt } from '../holders/identity';
-import { nameAndNumber } from '../holders/wording';
-import { addNewHolder, editPastedHolder, type NewHolder, type Planning } from './changes';
+import { HolderMatcher, holderMatcherOf, type Identity, type IdentityDoubt } from '../holders/identity';
+import { PastePlan } from './plan';
 
-/** A name as a list gives it, with the first row that has it. */
-export type PastedParty = Readonly<{
-  key: string | number;
-  line: Line;
-  details: Partial<ShareholderDetails> & { name: string };
-  /** Its rows cast doubt on it, whatever the matcher says. */
-  isInDoubt?: boolean;
-}>;
+/** A party with its rows. `isNamesake` says that the list has another holder of this very name. */
+export type Listed = { key: string; party: ListedParty; rows: ListRow[]; isNamesake?: true; id?: string };
 
-const WHO = 'who';
-const NEW_HOLDER = 'new';
-const CHOSEN = 'holder ';
-const NAMED = 'named ';
+type Holders = readonly HolderIdentity[];
 
-export const answerForHolder = (id: string): string => CHOSEN + id;
-export const answerForName = (name: string): string => NAMED + name;
+const asking = (kind: IdentityDoubt, candidates: Holders): Identity => ({ kind, candidates });
 
-const asking = (text: string, choices: Choices, more?: Partial<Topic>): Topic => ({
-  id: WHO,
-  text,
-  choices: { ...choices, [NEW_HOLDER]: 'A new shareholder' },
-  tool: 'holder',
-  ...more,
-});
-
-const TOPICS: Readonly<Record<IdentityDoubt, Topic>> = {
-  several: asking('Who is this?', {}, { isOneByOne: true }),
-  'other-name': asking('Is this the holder of that number, under another name?', {
-    same: 'The same holder',
-    rename: 'The same, and takes this name',
-  }),
-  'other-number': asking('Is this the holder of that name, under another number?', {
-    renumber: 'The same, and takes this number',
-    same: 'The same, and keeps their number',
-  }),
-  crossed: asking('Is this the holder of the number, or of the name?', {
-    same: 'Go by the number',
-    second: 'Go by the name',
-  }),
-  'similar-name': asking('Is this the holder who has nearly the same name?', { same: 'The same holder' }),
-  'unknown-number': asking(
-    'Who has this number? No one in the register does.',
-    {},
-    {
-      choices: { [NEW_HOLDER]: 'A new shareholder, to be named later' },
-      isOneByOne: true,
-    },
-  ),
-};
-
-const ONLY_GIVES = asking(
-  'Who is this? The name is new, and gives shares that it never got.',
-  {},
-  { isOneByOne: true },
-);
-
-const labelOf = ({ name, registrationNumber }: PastedParty['details']): string =>
-  registrationNumber && registrationNumber !== name
-    ? nameAndNumber({ id: '', name, registrationNumber })
-    : isolated(name);
-
-function subjectFor(
-  { key, line, details }: PastedParty,
-  known: readonly HolderIdentity[],
-  choices?: Choices,
-): Subject {
-  const describe = (): string =>
-    [`Row ${line.row.number}: ${labelOf(details)}`, ...known.map((each) => `Known as ${labelOf(each)}`)].join(
-      '\n',
-    );
-  return { key, row: line.row.number, describe, choices };
-}
-
-/** How the user can say, unasked, that a new holder is someone else. */
-export const caseOfParty = (party: PastedParty): QuestionCase => ({
-  key: answerKey(WHO, party.key),
-  subject: subjectFor(party, []),
-});
-
-function addAsAnswered(
-  { changes }: Planning,
-  matcher: HolderMatcher,
-  party: PastedParty,
-  name: string,
-  number = '',
-): NewHolder {
-  const isFree = number.length <= LIMITS.registrationNumberLength && matcher.match('', number).kind === 'new';
-  return addNewHolder(changes, { ...party.details, name, registrationNumber: isFree ? number : '' }, party);
-}
-
-function rename({ state, changes }: Planning, { line, details: { name } }: PastedParty, id: string): void {
-  const stored = holderById(state.shareholders, id);
-  const formerNames =
-    stored && line.take('name', readFormerNames([...(stored.formerNames ?? []), stored.name], name));
-  editPastedHolder(changes, { id, name, formerNames: formerNames ?? stored?.formerNames });
+/** A history names its new holders again and again, so each party is compared with the earlier ones too. */
+function amongEarlier(stored: Identity, earlier: HolderMatcher, { name, number }: ListedParty): Identity {
+  // The list's own numbers tell its namesakes apart.
+  const own = earlier.match(number ? '' : name, number);
+  const isGuess = ({ kind }: Identity): boolean => kind === 'similar-name' || kind === 'unknown-number';
+  if (own.kind === 'new' || (isGuess(own) && stored.kind === 'certain')) return stored;
+  if (name && number) return stored.kind === 'new' ? asking('other-name', own.candidates) : stored;
+  if (stored.kind === 'new' || (own.kind === 'certain' && isGuess(stored))) return own;
+  const candidates = [...new Set([...stored.candidates, ...own.candidates])];
+  return candidates.length > 1 ? asking('several', candidates) : stored;
 }
 
 /** The stored or new holder that a party is. It is undefined while the user has yet to say. */
-export function identifyParty(
-  planning: Planning,
-  matcher: HolderMatcher,
-  party: PastedParty,
-  identity: Identity,
-): HolderIdentity | undefined {
-  const { state, context, changes } = planning;
-  if (!party.isInDoubt && identity.kind === 'certain') return identity.holder;
-  if (!party.isInDoubt && identity.kind === 'new' && !context.questions.volunteered(WHO, party.key))
-    return addNewHolder(changes, party.details, party);
+function holderFor(plan: PastePlan, listed: Listed, identity: Identity): HolderIdentity | undefined {
+  const { party, rows } = listed;
+  const { kind, candidates } = identity;
+  function addHolder(name = party.name, registrationNumber = party.number): HolderIdentity {
+    const id = `new ${listed.key}`;
+    return plan.newHolders.set(id, { id, name, registrationNumber }).get(id)!;
+  }
+  if (kind === 'certain') return candidates[0];
+  if (kind === 'new' && party.name) return addHolder();
 
-  const candidates = candidatesOf(identity);
-  const doubt =
-    identity.kind === 'question' && (!party.isInDoubt || candidates.length === 0)
-      ? identity.doubt
-      : 'several';
-  // A new holder's id changes with the other answers, so an answer names them as the list does.
-  const answerFor = ({ id }: HolderIdentity): string =>
-    answerForHolder(String(changes.holders.get(id)?.party?.key ?? id));
-  const chosenIn = (answer: string): HolderIdentity | undefined =>
-    candidates.find((each) => answerFor(each) === answer) ??
-    (answer.startsWith(CHOSEN) ? holderById(state.shareholders, answer.slice(CHOSEN.length)) : undefined);
-  const subject =
-    doubt === 'several'
-      ? subjectFor(party, [], Object.fromEntries(candidates.map((each) => [answerFor(each), labelOf(each)])))
-      : subjectFor(party, candidates);
-  const answer = context.questions.ask(
-    party.isInDoubt && identity.kind === 'new' ? ONLY_GIVES : TOPICS[doubt],
-    subject,
-    (other) => other.startsWith(NAMED) || !!chosenIn(other),
-  );
-  if (answer === undefined) return undefined;
-
-  // Only a transaction names its party by a number. In a list of holders, another row may have that number.
-  const isNumber = doubt === 'unknown-number' && context.list.kind === 'entries';
-  const { name, registrationNumber = isNumber ? name : undefined } = party.details;
-  if (answer === NEW_HOLDER || answer.startsWith(NAMED))
-    return addAsAnswered(
-      planning,
-      matcher,
-      party,
-      answer === NEW_HOLDER ? name : answer.slice(NAMED.length),
-      registrationNumber,
-    );
-  const holder = chosenIn(answer) ?? candidates[answer === 'second' ? 1 : 0];
-  if (answer === 'rename') rename(planning, party, holder.id);
-  if (answer === 'renumber') editPastedHolder(changes, { id: holder.id, registrationNumber });
+  const topic = kind === 'new' ? 'unknown-number' : kind;
+  const key = `${topic} ${listed.key}`;
+  const answer = plan.paste.who[key];
+  const [, verb, text] = /^(\w+) ?([^]*)$/.exec(answer ?? '') ?? [];
+  let holder: HolderIdentity | undefined;
+  if (verb === 'same' || verb === 'renumber') holder = candidates[0];
+  if (verb === 'holder') holder = plan.holder(text);
+  if (verb === 'new') holder = addHolder();
+  if (verb === 'named') {
+    const named = holderMatcherOf(plan.state).match(text);
+    const number = party.number || (topic === 'unknown-number' ? party.name : '');
+    holder = named.kind === 'certain' ? named.candidates[0] : addHolder(text, number);
+  }
+  // An answer lapses if the holder whom it names is gone.
+  plan.doubts.push({ kind: 'who', topic, key, rows, party, candidates, answer: holder && answer });
   return holder;
 }
 
-/** An answer that was given with the holder chooser. */
-export function describeChosenHolder({ shareholders }: RegisterState, answer: string): string {
-  const holder = answer.startsWith(CHOSEN) && holderById(shareholders, answer.slice(CHOSEN.length));
-  return holder ? nameAndNumber(holder) : `A new shareholder, ${isolated(answer.slice(NAMED.length))}`;
+/** Offers a name or a number, unless the holder has it or had it: then the list is the older of the two. */
+function offerIdentity({ paste, updates }: PastePlan, party: ListedParty, holder: Shareholder): void {
+  const { name, registrationNumber, formerNames = [], formerNumbers = [] } = holder;
+  const known = ['', name, ...formerNames, registrationNumber, ...formerNumbers].map(comparable);
+  const hasRoom = formerNames.length < LIMITS.formerNames;
+  if (paste.kind === 'holders' && hasRoom && !known.includes(party.nameKey))
+    updates.push({ holder, detail: 'name', value: party.name });
+  if (!known.includes(party.numberKey))
+    updates.push({ holder, detail: 'registrationNumber', value: party.number });
+}
+
+/** Gives each party its holder's id, and adds the holders who are new. */
+export function* identify(plan: PastePlan, parties: readonly Listed[]): Work<void> {
+  const isHistory = plan.paste.kind === 'entries';
+  const stored = holderMatcherOf(plan.state);
+  const matched: { listed: Listed; found: Identity; turn: number }[] = [];
+  const claims = new Map<HolderIdentity, number>();
+  yield* inSteps(parties, (listed) => {
+    const found = stored.match(listed.party.name, listed.party.number);
+    // Names with numbers go first, so that a name alone can find their holders. Then comes the usual spelling.
+    const isDistinct = !!listed.party.number || !isHistory;
+    const turn = found.kind === 'other-name' ? 1 : isDistinct ? 0 : 2 + 1 / listed.rows.length;
+    const [claimed] = found.candidates;
+    if (claimed && turn === 0) claims.set(claimed, (claims.get(claimed) ?? 0) + 1);
+    matched.push({ listed, found, turn });
+  });
+
+  const earlier = new HolderMatcher();
+  const numberKeys = new Map<HolderIdentity, string>();
+  const inTurn = inOrder(matched, (a, b) => a.turn - b.turn);
+  yield* inSteps(inTurn, ({ listed, found, turn }) => {
+    const { party } = listed;
+    const [first] = found.candidates;
+    let identity = found;
+    // Where the list gives the number's holder another number, this row is someone else.
+    if (turn === 1 && (numberKeys.get(first) ?? party.numberKey) !== party.numberKey)
+      identity = stored.match(party.name);
+    // One tap for all must not make one holder of two that the list tells apart.
+    if (turn === 0 && claims.get(first)! > 1 && (found.kind !== 'certain' || listed.isNamesake))
+      identity = asking('several', found.candidates);
+    if (isHistory) identity = amongEarlier(identity, earlier, party);
+
+    const holder = holderFor(plan, listed, identity);
+    listed.id = holder?.id;
+    if (!holder || identity.kind === 'certain') return;
+    if (isHistory) earlier.add(holder, party.name, party.number);
+    const known = holderById(plan.state.shareholders, holder.id);
+    if (known && party.number) numberKeys.set(known, party.numberKey);
+    if (known) offerIdentity(plan, party, known);
+  });
 }

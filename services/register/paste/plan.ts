@@ -1,115 +1,107 @@
-// All that the preview of a paste shows, and that Confirm saves.
-import {
-  askAboutProblems,
-  capitalOn,
-  excessOver,
-  faultOfList,
-  isNewestFirst,
-  LIMITS,
-  Line,
-  readEntryList,
-  readHolderList,
-  type PastedList,
-  type PasteOptions,
-  type PasteQuestion,
-  type Position,
-  type Work,
+// All that the three steps show, and that Confirm saves. `planPaste` fills it in.
+import type {
+  Detail,
+  HolderIdentity,
+  ListedParty,
+  ListRow,
+  Paste,
+  PastedList,
+  Position,
+  QuestionKind,
+  RowProblem,
+  SettingKey,
+  Shareholder,
+  ShareholderDetails,
+  ShareTransaction,
+  Unplaced,
 } from '@/services/rules';
 
-import type { Refusal } from '../base/refusal';
 import type { RegisterState } from '../base/state';
-import { currenciesUsed } from '../capital/currencies';
 import { describeRefusal } from '../corrections/refusalWording';
-import { holderWithNumber } from '../holders/directory';
-import { numbersToOffer } from '../holders/numbers';
-import type { PasteChanges, Planning } from './changes';
-import { planEntries } from './entries';
-import { planHolders } from './holders';
-import { positionSoFar, tryLedger } from './trial';
+import { holderById } from '../holders/directory';
+import type { IdentityDoubt } from '../holders/identity';
+import { hasLedgerGap } from '../ledger/waiting';
 
-export type PastePlan = Planning &
-  Readonly<{
-    lines: readonly Line[];
-    /** Open or answered. */
-    questions: readonly PasteQuestion[];
-    /** What no answer can mend. */
-    faults: readonly string[];
-    /** After the rows that are certain so far. */
-    position: Position;
-    offeredNumbers: readonly string[];
-    isReversed: boolean;
-    /** Where more would be issued than is authorized. */
-    authorizedNeeded?: number;
-    /** Nothing stands in the way, though there may be nothing to save. */
-    isSettled: boolean;
-    canSave: boolean;
-  }>;
+export type Topic = IdentityDoubt | 'same-number' | 'same-name' | 'treasury' | 'openings';
 
-/** Gives each holder without a number the next one. The result is the numbers that were offered. */
-function offerNumbers({ state, changes: { holders, edits } }: Planning, lines: readonly Line[]): string[] {
-  const lacking = [...holders.values()].filter(({ registrationNumber }) => !registrationNumber);
-  if (lacking.length === 0) return [];
-  // A row that is left out now may be pasted later.
-  const listed = lines.flatMap((line) => (line.aside ? [] : line.text('registrationNumber')));
-  const given = [...edits.values(), ...holders.values()].map(
-    ({ registrationNumber = '' }) => registrationNumber,
-  );
-  const numberAt = numbersToOffer(state, listed.concat(given));
-  return lacking.map((holder, step) => (holder.registrationNumber = numberAt(step)));
-}
+/** One case of one of the four questions. Its answer is kept in the paste, under `kind` and `key`. */
+export type Doubt = Readonly<{
+  kind: QuestionKind;
+  topic: Topic;
+  key: string;
+  rows: readonly ListRow[];
+  party?: ListedParty;
+  candidates?: readonly HolderIdentity[];
+  answer?: string;
+}>;
 
-function refusalsOf({ state, changes }: Planning, issued: number): Refusal[] {
-  const counts = { shareholders: changes.holders.size, transactions: changes.entries.length };
-  const refusals = (['shareholders', 'transactions'] as const)
-    .filter((records) => state[records].length + counts[records] > LIMITS[records])
-    .map((records): Refusal => ({ rule: 'too-many', records }));
-  return issued > LIMITS.count ? [...refusals, { rule: 'too-many-shares' }] : refusals;
-}
+export type DetailUpdate = Readonly<{ holder: Shareholder; detail: Detail; value: string }>;
 
-export function* planPaste(
-  state: RegisterState,
-  list: PastedList,
-  environment: Pick<PasteOptions, 'marks' | 'today'>,
-): Work<PastePlan> {
-  const options: PasteOptions = {
-    ...environment,
-    currency: state.capital?.currency ?? '',
-    currencies: currenciesUsed(state),
-    currencyOn: (date) => capitalOn(state.capital!, date).currency,
-    companyName: state.capital?.companyName,
-    isHolderNumber: (cell) => !!holderWithNumber(state.shareholders, cell),
-  };
-  const reading =
-    list.kind === 'holders' ? yield* readHolderList(list, options) : yield* readEntryList(list, options);
-  const { context, lines } = reading;
-  const changes: PasteChanges = { holders: new Map(), edits: new Map(), entries: [] };
-  const planning = { state, context, changes };
-  let troubled = new Set<string>();
-  if ('holders' in reading) yield* planHolders(planning, reading);
-  else troubled = yield* planEntries(planning, reading);
+/** What a row does to the holdings. */
+export type RowMovement = Readonly<{ row: ListRow; from?: string; to?: string; quantity: number }>;
 
-  const position = yield* tryLedger(planning, lines.some(({ isWaiting }) => isWaiting) ? 'all' : troubled);
-  askAboutProblems(reading);
-  const issued = changes.entries.reduce(
-    (sum, { entry }) => sum + (entry.type === 'issue' ? entry.quantity : 0),
-    state.position.issued,
-  );
-  const faults = refusalsOf(planning, issued)
-    .map((refusal) => describeRefusal(refusal, state, environment.marks))
-    .concat(faultOfList(reading) ?? []);
-  const authorizedNeeded =
-    excessOver(state.authorized, issued) > 0 && issued <= LIMITS.count ? issued : undefined;
-  const isSettled = !!position && faults.length === 0 && !authorizedNeeded && !context.questions.hasOpen();
-  return {
-    ...planning,
-    lines,
-    questions: context.questions.all(),
-    faults,
-    position: position ?? positionSoFar(planning),
-    offeredNumbers: offerNumbers(planning, lines),
-    isReversed: !('holders' in reading) && isNewestFirst(reading.records.filter(({ value }) => value.date)),
-    authorizedNeeded,
-    isSettled,
-    canSave: isSettled && changes.holders.size + changes.entries.length + changes.edits.size > 0,
-  };
+export const STAND_IN = { id: 'stand-in', name: 'Former holders', registrationNumber: 'FORMER' };
+
+export class PastePlan {
+  /** Of the ticked rows that have any. */
+  readonly problems = new Map<ListRow, readonly RowProblem[]>();
+  /** The settings that are needed, beside those that the problems name. */
+  readonly settings = new Set<SettingKey>();
+  readonly doubts: Doubt[] = [];
+  /** Holdings that the list and the register disagree on. The id '' is treasury's. */
+  readonly differences: { id: string; listed?: number; held: number }[] = [];
+  /** By an id that stands in for the one that they get when they are saved. */
+  newHolders = new Map<string, ShareholderDetails & { id: string }>();
+  /** Every detail that differs, whether or not the user has ticked it. */
+  updates: DetailUpdate[] = [];
+  storedRows = new Set<ListRow>();
+  movements: RowMovement[] = [];
+  /** Each has its row's number for an id. */
+  entries: Unplaced[] = [];
+  /** The opening balances that a history replaces, and the day up to which they counted. */
+  replaced?: { entries: ShareTransaction[]; until: string };
+  /** After the paste. It is there once every ticked row is read, all is answered and the ledger is valid. */
+  position?: Position;
+  /** What no one row is to blame for. */
+  fault?: string;
+
+  constructor(
+    readonly state: RegisterState,
+    readonly list: PastedList,
+    readonly paste: Paste,
+    readonly marks = list.options.marks,
+  ) {}
+
+  ask(doubt: Doubt): string | undefined {
+    const answer = this.paste[doubt.kind][doubt.key];
+    this.doubts.push({ ...doubt, answer });
+    return answer;
+  }
+
+  refuse(row: ListRow, cause: string): void {
+    this.problems.set(row, [...(this.problems.get(row) ?? []), { cause }]);
+  }
+
+  holder(id: string): HolderIdentity | undefined {
+    return holderById(this.state.shareholders, id) ?? this.newHolders.get(id);
+  }
+
+  addEntry({ row, from, to, quantity }: RowMovement, date: string): void {
+    const { state, marks } = this;
+    const holder = [from, to].map((id) => holderById(state.shareholders, id)).find((each) => each?.archived);
+    if (holder && !hasLedgerGap(state))
+      return this.refuse(row, describeRefusal({ rule: 'archived-party', holder }, state, marks));
+    this.entries.push({
+      id: String(row.number),
+      type: from ? (to ? 'transfer' : 'buyback') : 'issue',
+      date,
+      fromShareholderId: from,
+      toShareholderId: to,
+      quantity,
+      pricePerShare: row.price?.amount,
+      priceCurrency: row.price?.currency,
+      reference: row.reference,
+      createdAt: '',
+    });
+  }
 }

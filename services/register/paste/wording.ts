@@ -1,134 +1,105 @@
-// A paste as a whole, in words.
+// The rows and the check, in words.
 import {
-  columnName,
-  describeCells,
+  balanceOf,
+  excerpt,
   formatCount,
+  formatDate,
   formatMoney,
+  isShares,
+  isTicked,
+  MEANING_NAMES,
   valueOfShares,
-  type Marks,
+  type ListRow,
 } from '@/services/rules';
 
-import { countOf } from '../base/wording';
-import { describeTouched } from '../corrections/touched';
-import { describeDisplaced } from '../ledger/waiting';
-import type { PastePlan } from './plan';
+import { countOf, isolated } from '../base/wording';
+import { numberLabel } from '../holders/wording';
+import { TYPE_LABELS } from '../ledger/wording';
+import { PastePlan, STAND_IN, type DetailUpdate } from './plan';
+import { figuresOf, tickedUpdates } from './save';
 
-export const ASIDE_NAMES = {
-  title: 'a title',
-  heading: 'the heading',
-  note: 'a note',
-  total: 'a total',
-  subtotal: 'a subtotal',
-  'past the end': 'past the end',
-} as const;
-const MOST_NAMED = 8;
+const LEFT_OUT = { title: 'A title', total: 'A total', cancelled: 'Does not count', type: 'Left out' };
 
-export function someOf(names: readonly string[]): string {
-  const more = names.length - MOST_NAMED;
-  return names.slice(0, MOST_NAMED).join(', ') + (more > 0 ? ` and ${more} more` : '');
+export function titleOfRow({ from, to, treasury, cells, leftOutAs }: ListRow): string {
+  const names = [from, to ?? treasury].flatMap((party) => (party ? party.name || party.number : []));
+  const shown = names.length > 0 && leftOutAs !== 'title' ? names : [cells.find(Boolean) ?? ''];
+  return shown.map((name) => isolated(excerpt(name))).join(' → ');
 }
 
-export const beforeAndAfter = (before: number, after: number, marks: Marks): string =>
-  (before === after ? '' : `${formatCount(before, marks)} → `) + formatCount(after, marks);
-
-/** How the list was read, and what of it will not be saved, each kind in a sentence. */
-export function describeReading({
-  context: { list, meanings, options },
-  lines,
-  isReversed,
-  offeredNumbers: offered,
-}: PastePlan): string[] {
-  const counted = (label: string, count: number): string | false =>
-    count > 0 && `${label}: ${countOf(count, 'row', options.marks)}`;
-  const unused = meanings.flatMap((meaning, column) => (meaning ? [] : columnName(list, column)));
-  const asides = lines.filter(
-    ({ aside, row, isWaiting }) => aside && !isWaiting && row.number !== list.heading?.number,
-  );
-  const last = list.rows[list.rows.length - 1];
-  return [
-    `Last row read: ${last.number}, ${describeCells(last.cells)}`,
-    counted(
-      'Not counted until you answer',
-      lines.filter((line) => line.isRecord() && !line.isStored && !line.isReady()).length,
-    ),
-    isReversed && 'The list runs newest first, so it is read from the bottom up',
-    offered.length > 0 &&
-      `Numbers offered: ${offered[0]}${offered.length > 1 ? ` to ${offered[offered.length - 1]}` : ''}`,
-    counted('In the register already', lines.filter(({ isStored }) => isStored).length),
-    counted('Left out', lines.filter(({ isLeftOut }) => isLeftOut).length),
-    unused.length > 0 && `Columns not used: ${someOf(unused)}`,
-    asides.length > 0 &&
-      `Rows passed over: ${someOf(asides.map(({ row, aside }) => `${row.number} (${ASIDE_NAMES[aside!]})`))}`,
-    counted('Empty', last.number - list.rows.length),
-  ].filter((sentence) => sentence !== false);
+/** Its other cells, the unused ones too, after the reason why it does not count. */
+export function describeCells({ list, paste, marks, storedRows }: PastePlan, row: ListRow): string {
+  const title = titleOfRow(row);
+  const hasOneFigure = row.quantity > 0 && list.columns.filter((each) => isShares(each.meaning)).length < 2;
+  const cells = list.columns.map(({ name, meaning }, place) => {
+    const cell = isolated(excerpt(row.cells[place] ?? ''));
+    const isName = /name$|^(from|to)$/i.test(meaning) || row.leftOutAs === 'title';
+    if (!cell || (isName && title.includes(cell)) || (meaning === 'shares' && hasOneFigure)) return '';
+    if (meaning === 'date' && row.date) return formatDate(row.date, marks);
+    if (meaning === 'type' && TYPE_LABELS[row.type!] === cell) return '';
+    return meaning === 'registrationNumber' ? numberLabel(cell) : `${name}: ${cell}`;
+  });
+  const reason = row.leftOutAs && !isTicked(row, paste.ticks) && LEFT_OUT[row.leftOutAs];
+  const type = paste.kind === 'entries' && TYPE_LABELS[row.type!];
+  const status = reason || (storedRows.has(row) && 'In the register already');
+  return [status, type, ...cells].filter(Boolean).join(' · ');
 }
 
-/** How a list of holders compares with the register, once it is known who its rows are. */
-export function describeCheck({
-  changes: { check, entries },
-  context,
-  lines,
-}: PastePlan): { agrees: boolean; text: string } | undefined {
-  if (!check || !context.columnsFor.shares || lines.length === 0 || lines.some(({ isWaiting }) => isWaiting))
-    return undefined;
-  const { matched, differences, missing } = check;
-  const count = (number: number, noun: string): string => countOf(number, noun, context.options.marks);
-  if (matched + differences.length === 0) {
-    const text = `The list has none of the register’s current holders, so its shares come on top of theirs.`;
-    return missing.length > 0 && entries.length > 0 ? { agrees: false, text } : undefined;
+export function describeAuthorizedNeeded({ state, position, marks }: PastePlan): string | undefined {
+  if (!position || position.issued <= state.authorized) return undefined;
+  const { parValue, currency } = state.capital!;
+  const capital = formatMoney(valueOfShares(position.issued, parValue), currency, marks);
+  return `This needs ${countOf(position.issued, 'authorized share', marks)}, a capital of ${capital}.`;
+}
+
+export function describeUpdate({ holder, detail, value }: DetailUpdate): string {
+  const [old, next] = [holder[detail] ?? 'none', value].map((text) => isolated(text.replace(/\n/g, ', ')));
+  return `${MEANING_NAMES[detail]}: ${old} → ${next}`;
+}
+
+/** "7 new shareholders, 2 updates". */
+export function describePaste(plan: PastePlan): string {
+  const { newHolders, entries, marks, paste, replaced } = plan;
+  const counts = {
+    'new shareholder': newHolders.size - Number(newHolders.has(STAND_IN.id)),
+    transaction: paste.kind === 'entries' ? entries.length : 0,
+    holding: paste.kind === 'holders' && newHolders.size === 0 ? entries.length : 0,
+    'replaced balance': replaced?.entries.filter(({ type }) => type === 'issue').length ?? 0,
+    update: tickedUpdates(plan).length,
+  };
+  const some = Object.entries(counts).filter(([, count]) => count > 0);
+  return some.map(([noun, count]) => countOf(count, noun, marks)).join(', ');
+}
+
+export function describeFiguresWanted({ state, marks }: PastePlan): string {
+  const { shares, holders } = figuresOf(state.position);
+  const today = `Today: ${countOf(shares, 'share', marks)}, ${countOf(holders, 'shareholder', marks)}.`;
+  if (shares > 0) return `For the whole register after this list, without treasury. ${today}`;
+  return 'Such as your last annual return or accounts. Leave out treasury shares.';
+}
+
+type CheckLine = { heading: string; title: string; line?: string; figure?: string };
+
+/** The holdings that differ from the list's, the holdings before → after, and the ticked details old → new. */
+export function checkLinesOf(plan: PastePlan): CheckLine[] {
+  const { state, newHolders, marks, replaced, position = state.position } = plan;
+  const count = (shares?: number): string => (shares === undefined ? 'not' : formatCount(shares, marks));
+  let heading = replaced ? 'The history arrives at other balances' : 'These differ, and will not be changed';
+  const lines: CheckLine[] = plan.differences.map(({ id, listed, held }) => {
+    const line = `${count(held)} in the register, ${count(listed)} in the list`;
+    return { heading, title: plan.holder(id)?.name ?? 'Treasury', line };
+  });
+
+  heading = `To be saved: ${describePaste(plan)}`;
+  const isChanged = (id: string): boolean => balanceOf(state.position, id) !== balanceOf(position, id);
+  const holders = [...state.shareholders.filter(({ id }) => isChanged(id)), ...newHolders.values()];
+  for (const { id, name, registrationNumber } of holders.filter((each) => each.id !== STAND_IN.id)) {
+    const [number, after] = [isolated(numberLabel(registrationNumber)), count(balanceOf(position, id))];
+    const figure = newHolders.has(id) ? after : `${count(balanceOf(state.position, id))} → ${after}`;
+    lines.push({ heading, title: name, line: newHolders.has(id) ? `${number} · new` : number, figure });
   }
-  const unread = lines.filter(
-    (line) => line.isRecord() && (line.isStored ? !line.shares.ok : !line.isReady()),
-  ).length;
-  const findings = [
-    differences.length > 0 &&
-      `The list differs from the register in ${count(differences.length, 'holding')}, which a paste does not change.`,
-    missing.length > 0 && `The list lacks ${count(missing.length, 'current holder')}.`,
-    unread > 0 && `${count(unread, 'row')} could not be checked.`,
-  ].filter(Boolean);
-  const agreement =
-    entries.length > 0
-      ? 'Once this is saved, the list and the register agree'
-      : 'The list and the register agree';
-  return { agrees: findings.length === 0, text: findings.join(' ') || `${agreement} on every holding.` };
-}
-
-export function describeAuthorizedNeeded({
-  authorizedNeeded,
-  state,
-  context,
-}: PastePlan): string | undefined {
-  if (authorizedNeeded === undefined || !state.capital) return undefined;
-  const { marks } = context.options;
-  const capital = formatMoney(
-    valueOfShares(authorizedNeeded, state.capital.parValue),
-    state.capital.currency,
-    marks,
-  );
-  const needed = countOf(authorizedNeeded, 'authorized share', marks);
-  return `This needs ${needed}, an authorized capital of ${capital}. The company has ${formatCount(state.authorized, marks)}.`;
-}
-
-export function describeDividendsTouched({
-  state,
-  changes,
-  context,
-  isSettled,
-}: PastePlan): string | undefined {
-  if (!isSettled) return undefined;
-  const added = changes.entries.map(({ entry }) => entry);
-  const { marks } = context.options;
-  return (
-    [describeDisplaced(state, added, marks), describeTouched(state, [], added, marks)]
-      .filter(Boolean)
-      .join('\n') || undefined
-  );
-}
-
-/** "2 shareholders, 2 transactions and 1 update". */
-export function describePasteChanges({ changes: { holders, entries, edits }, context }: PastePlan): string {
-  return Object.entries({ shareholder: holders.size, transaction: entries.length, update: edits.size })
-    .flatMap(([noun, count]) => (count > 0 ? countOf(count, noun, context.options.marks) : []))
-    .join(', ')
-    .replace(/, (?!.*, )/, ' and ');
+  const figure = `${count(state.position.treasury)} → ${count(position.treasury)}`;
+  if (position.treasury !== state.position.treasury) lines.push({ heading, title: 'Treasury', figure });
+  for (const each of tickedUpdates(plan))
+    lines.push({ heading, title: each.holder.name, line: describeUpdate(each) });
+  return lines;
 }

@@ -1,3 +1,4 @@
 export * from './fields';
 export * from './formerNames';
 export * from './registrationNumber';
+export * from './nearNames';

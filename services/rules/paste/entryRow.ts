@@ -1,155 +1,108 @@
-import { registrationKey } from '../holders/registrationNumber';
-import type { Reading } from '../input';
 import { comparable } from '../input/text';
 import { readNotes } from '../input/textFields';
 import { PARTIES, SAME_PARTY, type Party } from '../ledger/entry';
-import { LIMITS } from '../limits';
-import type { TransactionType } from '../records';
-import { readType, WITH_ARTICLE, type SideKind } from './entryType';
-import { chooseName, MAY_BE_TREASURY } from './holderRow';
-import { isHardlyAName, namesCompany, namesTreasury } from './labels';
-import { Line } from './line';
-import { MEANING_NAMES, NUMBER_OF, type Meaning } from './meanings';
-import { COUNT_OR_NOT, KEEP, LEAVE_OUT, type Topic } from './questions';
-import { describeSheetRow, excerpt, isBlank } from './sheet';
+import type { TransactionType } from '../records/ledger';
+import { Cells } from './cells';
+import { priceIn, quantityIn } from './figures';
+import { COMPANY, TREASURY, typeWordOf } from './labels';
+import { HOLDER_COLUMNS, MEANING_NAMES } from './meanings';
+import type { ListedParty, RowValues } from './paste';
 
-/** `from` and `to` are a name or a number, as written. A list that gives both has the number beside it. */
-export type PastedEntry = {
-  date: string;
-  type: TransactionType;
-  from?: string;
-  fromNumber?: string;
-  to?: string;
-  toNumber?: string;
-  quantity: number;
-  pricePerShare?: string;
-  priceCurrency?: string;
-  reference?: string;
-};
+/** `lone` is a holder whose side only the type can give. */
+type Sides = Partial<Record<Party | 'lone', ListedParty>>;
 
-/** A field of `value` is missing or empty where the line has a problem with it, or waits for an answer. */
-export type EntryRecord = Readonly<{
-  line: Line;
-  value: Omit<PastedEntry, 'type'> & { type?: TransactionType };
-}>;
+const WITH_ARTICLE = { issue: 'An issue', transfer: 'A transfer', buyback: 'A buyback' } as const;
 
-type Side = Readonly<{ kind: SideKind; meaning: Meaning; name?: string; number?: string }>;
+const hasSide = (cells: Cells, side: Party): boolean => cells.has(side) || cells.has(`${side}Number`);
 
-const NAME_OR_NO_ONE: Topic = {
-  text: 'Is this word a shareholder’s name, or does it mean no one?',
-  choices: { [KEEP]: 'A shareholder', empty: 'No one' },
-};
-const FROM_TREASURY: Topic = {
-  text: 'What should become of shares that come from treasury?',
-  advice:
-    'Treasury shares are never reissued. An issue draws on unissued shares, and leaves treasury as it is.',
-  choices: { [LEAVE_OUT]: 'Leave out', [KEEP]: 'Issue new shares' },
-};
-const THIRD_PARTY: Topic = {
-  text: 'Does this row count? It names a shareholder beside From and To.',
-  advice: 'A transfer that the list has once for each of its parties must count only once.',
-  choices: COUNT_OR_NOT,
-  tool: 'mend',
-};
-
-function kindOf(line: Line, name: string): SideKind {
-  const { options, isLikeCompany } = line.context;
-  const ask = (topic: Topic): string | undefined =>
-    line.ask(topic, {
-      key: comparable(name),
-      describe: () => `“${excerpt(name)}”\n${describeSheetRow(line.row)}`,
-    });
-  if (!name) return 'empty';
-  if (isBlank(name) || isHardlyAName(name)) return ask(NAME_OR_NO_ONE) === KEEP ? 'holder' : 'empty';
-  if (namesTreasury(name)) return 'treasury';
-  if (namesCompany(name)) return 'company';
-  if (!isLikeCompany(name)) return 'holder';
-  return comparable(name) !== comparable(options.companyName!) && ask(MAY_BE_TREASURY) === KEEP
-    ? 'holder'
-    : 'company';
+/** As written, so either side may be the company. */
+function readSides(cells: Cells): Sides {
+  const from = cells.party('from', 'fromNumber');
+  const to = cells.party('to', 'toNumber');
+  const hasLone = HOLDER_COLUMNS.some((meaning) => cells.has(meaning));
+  const lone = hasLone && cells.party('name', 'registrationNumber', cells.holderName().name);
+  if (!lone) return { from, to };
+  const [hasFrom, hasTo] = [hasSide(cells, 'from'), hasSide(cells, 'to')];
+  if (hasFrom && !hasTo && (from || !cells.text('type'))) return { from, to: lone };
+  if (hasTo && !hasFrom && to) return { from: lone, to };
+  if (!from && !to) return { lone };
+  // A list that has a transfer once for each of its parties would count it twice.
+  if (!(from && to) && (from ?? to)!.nameKey !== lone.nameKey)
+    cells.refuse('name', 'Put them under From or To');
+  return { from, to };
 }
 
-function readSide(line: Line, meaning: Meaning, numberMeaning: Meaning, written = line.name(meaning)): Side {
-  const number = line.registrationNumber(numberMeaning);
-  const text = written || (number ?? '');
-  const kind = kindOf(line, text);
-  if (kind !== 'holder') return { kind, meaning };
-  const name = line.identifier(meaning, text, 'A name', LIMITS.nameLength);
-  return { kind, meaning, name, number };
+/** A type, or else `none` for a row that the user leaves out by its word. */
+function readType(cells: Cells, { from, to, lone }: Sides, word?: string, sign = '+'): string | undefined {
+  if (word && word !== 'trade') return word;
+  if (!from && !to && !lone) return cells.refuse('to', 'Name a shareholder');
+  const cell = cells.text('type');
+  const hasBoth = (from && to) || (hasSide(cells, 'from') && hasSide(cells, 'to'));
+  if (!lone && (cell ? word && hasBoth : sign === '+' || hasBoth))
+    return from ? (to ? 'transfer' : 'buyback') : 'issue';
+  const doubt = 'It may be an issue, a transfer or a buyback';
+  return cells.setting(`type ${sign}${comparable(cell)}`, cell ? 'type' : 'shares', doubt);
 }
 
-const isSame = (one: Side, other: Side): boolean =>
-  one.number && other.number
-    ? registrationKey(one.number) === registrationKey(other.number)
-    : !!one.name && !!other.name && comparable(one.name) === comparable(other.name);
-
-/** A row's two sides. `lone` is a party whom only the type can place. */
-function readSides(line: Line): Record<Party, Side> & { lone?: Side } {
-  const sides = { from: readSide(line, 'from', 'fromNumber'), to: readSide(line, 'to', 'toNumber') };
-  if (!line.context.hasLoneParty) return sides;
-  const { name } = chooseName(line);
-  const lone = readSide(line, 'name', 'registrationNumber', name);
-  const columns = (['from', 'to'] as const).filter((side) => line.has(side) || line.has(NUMBER_OF[side]));
-  if (lone.kind === 'empty') return sides;
-  if (columns.length === 0) return { ...sides, lone };
-  // A number that comes without a name belongs to the only holder in its row.
-  const holders = columns.filter((side) => sides[side].kind === 'holder');
-  if (!name && holders.length === 1)
-    return {
-      ...sides,
-      [holders[0]]: { ...sides[holders[0]], number: sides[holders[0]].number ?? lone.number },
-    };
-  if (columns.length === 2) {
-    if (lone.kind !== 'holder' || isSame(lone, sides.from) || isSame(lone, sides.to)) return sides;
-    line.ask(THIRD_PARTY);
-    const open = columns.filter((side) => sides[side].kind === 'empty');
-    return !name || open.length === 0 ? sides : { ...sides, [open.length === 1 ? open[0] : 'lone']: lone };
-  }
-  const [side] = columns;
-  const isPlaced = sides[side].kind !== 'empty' || (side === 'from' && !line.has('type'));
-  return { ...sides, [!isPlaced ? 'lone' : side === 'from' ? 'to' : 'from']: lone };
-}
-
-function checkSides(line: Line, type: TransactionType, sides: Record<Party, Side>): void {
+/** Puts a lone holder on the side that the type needs, and refuses a side that it must have or must not have. */
+function placeParties(cells: Cells, type: TransactionType, sides: Sides): Sides {
+  const side = type === 'buyback' ? 'from' : 'to';
+  const canMove = type !== 'transfer' && !sides[side] && !hasSide(cells, side);
+  const only = sides.lone ?? (canMove && (sides.from ?? sides.to));
+  const placed: Sides = only ? { [side]: only } : sides;
   for (const party of ['from', 'to'] as const) {
-    const { kind, meaning } = sides[party];
-    if (PARTIES[type][party] === (kind === 'holder')) continue;
-    const cause =
-      kind === 'holder'
-        ? `has no shareholder under ${MEANING_NAMES[party]}. Clear the cell, or change the type`
-        : `needs a shareholder under ${MEANING_NAMES[party]}. Name one, or change the type`;
-    line.refuse(line.has(meaning) ? meaning : 'type', `${WITH_ARTICLE[type]} ${cause}`);
+    if (PARTIES[type][party] === !!placed[party]) continue;
+    const need = placed[party] ? 'has no' : 'needs a';
+    cells.refuse(party, `${WITH_ARTICLE[type]} ${need} shareholder under ${MEANING_NAMES[party]}`);
   }
-  const { from, to } = sides;
-  if (type === 'issue' && from.kind === 'treasury') line.ask(FROM_TREASURY);
-  if (isSame(from, to))
-    line.refuse(
-      to.meaning,
-      from.number && to.number ? SAME_PARTY : `${SAME_PARTY}. If two have this name, give their numbers`,
-    );
+  if (placed.from && placed.from.key === placed.to?.key) cells.refuse('to', SAME_PARTY);
+  return placed;
 }
 
-export function readEntryRow(line: Line, date: Reading<string> | undefined): EntryRecord {
-  if (!line.text('date')) line.refuse('date', 'A transaction needs a date');
-  const day = date && line.take('date', date);
-  const sides = readSides(line);
-  const type = readType(line, sides.from.kind, sides.to.kind, !!sides.lone);
-  if (sides.lone) sides[type === 'buyback' ? 'from' : 'to'] = sides.lone;
-  if (type && !line.isWaiting) checkSides(line, type, sides);
-  if (line.take('shares', line.shares) === 0) line.refuse('shares', 'The quantity must be at least 1');
-  const price = line.price(day);
-  const reference = line.text('reference');
-  const value = {
-    date: day ?? '',
+export function readEntryRow(cells: Cells): RowValues {
+  const { source, mayBeCompany } = cells.layout;
+  const signed = quantityIn(cells);
+  if (signed === 0 && cells.problems.length === 0) cells.refuse('shares', 'The quantity must be at least 1');
+  const date = cells.text('date') ? cells.date() : cells.refuse('date', 'A transaction needs a date');
+
+  const sides = readSides(cells);
+  let word = typeWordOf(cells.text('type'));
+  let treasury: ListedParty | undefined;
+  for (const side of ['from', 'to'] as const) {
+    const party = sides[side];
+    if (!party || !(source.treasury[party.key] || mayBeCompany(party.name))) continue;
+    // Nothing is asked where the type, or "Company" under From, says that this side is no holder.
+    const isPlain = side === 'from' ? word === 'issue' || COMPANY.test(party.name) : word === 'buyback';
+    if (!isPlain) treasury = party;
+    if (source.treasury[party.key] === 'no') continue;
+    if (side === 'from' && TREASURY.test(party.name))
+      cells.refuse(side, 'Treasury shares are never reissued');
+    if (word === 'transfer') word = 'trade';
+    sides[side] = undefined;
+  }
+
+  const chosen = readType(cells, sides, word, signed < 0 ? '-' : '+');
+  const leftOutAs = chosen === 'none' ? 'type' : undefined;
+  const type = leftOutAs
+    ? cells.refuse('type', 'Write Issue, Transfer or Buyback')
+    : (chosen as TransactionType);
+  // A minus sign shows that shares leave their holder. On any other row it may undo an earlier one.
+  if (signed < 0 && type && type !== 'buyback')
+    cells.refuse('shares', 'Only a buyback can have a minus sign');
+  const { from, lone, to = lone } = type ? placeParties(cells, type, sides) : sides;
+  const quantity = Math.abs(signed);
+  const reference = cells.has('reference')
+    ? cells.take('reference', readNotes(cells.text('reference')))
+    : undefined;
+  return {
     type,
-    from: sides.from.name,
-    fromNumber: sides.from.number,
-    to: sides.to.name,
-    toNumber: sides.to.number,
-    quantity: Math.abs(line.count()),
-    pricePerShare: price?.amount,
-    priceCurrency: price?.currency,
-    reference: reference ? line.take('reference', readNotes(reference)) : undefined,
+    from,
+    to,
+    treasury,
+    quantity,
+    date,
+    price: priceIn(cells, date, quantity),
+    reference,
+    leftOutAs,
   };
-  return { line, value };
 }

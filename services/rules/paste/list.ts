@@ -1,104 +1,123 @@
-// A pasted list with all that the user has said about it. Each change gives a new list.
-import { accept, reject, type Reading } from '../input';
-import type { Marks } from '../money/numberFormat';
-import { findHeading, headingScore } from './headingRow';
-import { Line } from './line';
-import { isJoined, type ListKind, type Meaning } from './meanings';
-import { answerKey, type Answers } from './questions';
-import { chooseSeparator, MOST_ROWS, splitSheet, tooManyRows, type Sheet, type SheetRow } from './sheet';
+// A whole list, read row by row. Ticks and most answers come later, so they never have it read again.
+import { groupedBy } from '../groups';
+import { likenessTest } from '../holders/nearNames';
+import { dateOrderOf } from '../input/writtenDates';
+import { LIMITS } from '../limits';
+import { inSteps, type Work } from '../work';
+import { Cells, type Layout } from './cells';
+import { columnsOf, findHeadingRow, type Column } from './columns';
+import { readEntryRow } from './entryRow';
+import { readHolderRow } from './holderRow';
+import { ANY_LABEL, CANCELLED, COMPANY, TITLE, TOTAL, TREASURY } from './labels';
+import { HOLDER_COLUMNS, isShares, isSpare, NAME_PARTS, SIDE_COLUMNS, type Meaning } from './meanings';
+import type { LeftOutAs, Paste, PasteOptions, PasteSource, RowProblem, RowValues } from './paste';
+import { excerpt, hasSameCells, TOO_MANY_ROWS, type PastedSheet, type SheetRow } from './sheet';
 
-export type PasteOptions = Readonly<{
-  marks: Marks;
-  today: string;
-  currency: string;
-  /** Those that a price can name. One that names none is in `currency`. */
-  currencies?: readonly string[];
-  /** The company's on a past date. Where that is another, a bare price is asked about. */
-  currencyOn?(date: string): string;
-  /** For a column of dates that does not settle the order itself. Without it, the order is asked. */
-  dayFirst?: boolean;
-  companyName?: string;
-  /** Whether the register has this number. */
-  isHolderNumber?(cell: string): boolean;
-}>;
+export type ListRow = SheetRow & RowValues & Readonly<{ problems: readonly RowProblem[] }>;
 
-export type PastedList = Sheet &
+/** `rows` are all but the heading. A `fault` keeps the list as a whole from being read. */
+export type PastedList = Pick<Layout, 'columns' | 'options'> &
   Readonly<{
-    kind: ListKind;
-    /** The rows above it are titles. */
+    sheet: PastedSheet;
     heading?: SheetRow;
-    /** By column. These outweigh the guesses. */
-    chosenMeanings: ReadonlyMap<number, Meaning | undefined>;
-    answers: Answers;
+    rows: readonly ListRow[];
+    hasShares: boolean;
+    fault?: string;
   }>;
 
-export type CellEdit = Readonly<{ lines: readonly Line[]; column: number; text: string }>;
+const DITTO = /^(["“”„〃]|''|-do-)$/;
+const PARTY_COLUMNS = [...HOLDER_COLUMNS, ...SIDE_COLUMNS];
 
-export function openList(kind: ListKind, text: string, marks: Marks): Reading<PastedList> {
-  const sheet = splitSheet(
-    text,
-    marks,
-    chooseSeparator(text, (cells) => headingScore(kind, cells)),
+/** A name that stands alone is a holder with no shares, unless its place or its words make it a title. */
+function isTitle({ source, columns }: Layout, { number, cells }: SheetRow, above?: ListRow): boolean {
+  const place = cells.findIndex(Boolean);
+  if (place !== cells.findLastIndex(Boolean)) return cells.every((cell) => /^[-=:]*$/.test(cell));
+  if (columns.length === 1 || TITLE.test(cells[place])) return columns.length > 1;
+  if (source.kind === 'entries') return !/\d/.test(cells[place]);
+  const standsApart = !!above && (above.number < number - 1 || above.leftOutAs === 'total');
+  if (standsApart && columns.some(({ meaning }) => isShares(meaning))) return true;
+  return !HOLDER_COLUMNS.includes(columns[place]?.meaning);
+}
+
+function leftOutAs(
+  layout: Layout,
+  row: SheetRow,
+  heading?: SheetRow,
+  above?: ListRow,
+): LeftOutAs | undefined {
+  const { number, cells } = row;
+  if (heading && cells[0] === heading.cells[0] && hasSameCells(row, heading)) return 'title';
+  // Few rows have a label at all, so one test spares the rest a closer look.
+  const labelled = ANY_LABEL.test(cells.join()) ? layout.columns : [];
+  const labels = labelled.map(({ meaning }, place) => {
+    const cell = excerpt(cells[place] ?? '');
+    const canBeLabel = place === cells.findIndex(Boolean) || PARTY_COLUMNS.includes(meaning);
+    // "Sum" is a surname too.
+    if (canBeLabel && TOTAL.test(cell) && !(NAME_PARTS.includes(meaning) && /^sum$/i.test(cell)))
+      return 'total';
+    return isSpare(meaning) && CANCELLED.test(cell) ? 'cancelled' : undefined;
+  });
+  if (labels.includes('total')) return 'total';
+  return number < (heading?.number ?? 0) || isTitle(layout, row, above) ? 'title' : labels.find(Boolean);
+}
+
+function layoutOf(source: PasteSource, options: PasteOptions, columns: Column[], rows: SheetRow[]): Layout {
+  const placesOf: Partial<Record<Meaning, number[]>> = {};
+  columns.forEach(({ meaning }, place) => (placesOf[meaning] ??= []).push(place));
+  const dates = rows.map(({ cells }) => cells[placesOf.date?.[0] ?? -1] ?? '');
+  const givenOrder = options.dayFirst === undefined ? undefined : options.dayFirst ? 'day' : 'month';
+  const dateOrder = source.settings.dateOrder ?? dateOrderOf(dates) ?? givenOrder;
+  const isLikeCompany = likenessTest(options.capital?.companyName ?? '');
+  const mayBeCompany = (name: string): boolean =>
+    TREASURY.test(name) || COMPANY.test(name) || isLikeCompany(name);
+  return { source, options, columns, placesOf, dateOrder, mayBeCompany };
+}
+
+export function* readList(sheet: PastedSheet, source: PasteSource, options: PasteOptions): Work<PastedList> {
+  const { kind, headingRow = findHeadingRow(kind, sheet)?.number, mends } = source;
+  const heading = sheet.rows.find(({ number }) => number === headingRow);
+  const columns = columnsOf(sheet, source, heading, options.currency);
+  const body = sheet.rows
+    .filter((row) => row !== heading)
+    .map((row) => (mends[row.number] ? { ...row, cells: mends[row.number]! } : row));
+  const layout = layoutOf(source, options, columns, body);
+  const lengths = body.slice(0, 20).map(({ cells }) => cells.length);
+  const usual = Math.max(
+    heading?.cells.length ?? 0,
+    lengths.sort((a, b) => a - b)[(lengths.length - 1) >> 1],
   );
-  if (!sheet.ok) return sheet;
-  const heading = findHeading(kind, sheet.value);
-  return accept({ ...sheet.value, kind, heading, chosenMeanings: new Map(), answers: new Map() });
+
+  const rows: ListRow[] = [];
+  yield* inSteps(body, (row) => {
+    const cells = new Cells(layout, row.cells);
+    const values = kind === 'holders' ? readHolderRow(cells) : readEntryRow(cells);
+    let { problems } = cells;
+    // Only a tab is never part of a cell.
+    if (row.cells.length > usual && sheet.separator !== '\t' && !mends[row.number])
+      problems = [{ cause: `The row has too many cells. A “${sheet.separator}” may have split one` }];
+    if (row.cells.some((cell) => cell.length < 5 && DITTO.test(cell)))
+      problems = [{ cause: 'Write out what the ditto mark stands for' }];
+    const reason = leftOutAs(layout, row, heading, rows[rows.length - 1]) ?? values.leftOutAs;
+    rows.push(Object.assign(values, row, { problems, leftOutAs: reason }));
+  });
+
+  const hasShares = columns.some(({ meaning }) => isShares(meaning));
+  const fault = [
+    rows.length === 0 && 'There are no rows beneath the heading.',
+    rows.filter((row) => !row.leftOutAs).length > LIMITS.pasteRows && TOO_MANY_ROWS,
+    !PARTY_COLUMNS.some((meaning) => layout.placesOf[meaning]) && 'Say which column has the names.',
+    kind === 'entries' && !layout.placesOf.date && 'Say which column has the dates.',
+    kind === 'entries' && !hasShares && 'Say which column has the shares.',
+  ].find((text) => text !== false);
+  return { sheet, options, heading, columns, rows, hasShares, fault };
 }
 
-/** Without an answer, the cases are open again. */
-export function withAnswer(list: PastedList, keys: readonly string[], answer?: string): PastedList {
-  const answers = new Map(list.answers);
-  keys.forEach((key) => (answer === undefined ? answers.delete(key) : answers.set(key, answer)));
-  return { ...list, answers };
-}
+export const isTicked = (row: ListRow, ticks: Paste['ticks']): boolean => ticks[row.number] ?? !row.leftOutAs;
 
-/** A mended row is kept as it was shown, with its ditto marks filled in and its figures joined. */
-export function withCells(list: PastedList, edits: readonly CellEdit[]): PastedList {
-  const mended = new Map<number, SheetRow>();
-  for (const { lines, column, text } of edits) {
-    for (const line of lines) {
-      const { number } = line.row;
-      const old = (mended.get(number) ?? line).cells;
-      const cells = Array.from({ length: Math.max(old.length, column + 1) }, (_, at) =>
-        at === column ? text.trim() : (old[at] ?? ''),
-      );
-      while (cells.length > (list.heading?.cells.length ?? Infinity) && !cells[cells.length - 1]) cells.pop();
-      mended.set(number, { number, cells });
-    }
-  }
-  return mended.size === 0 ? list : { ...list, rows: list.rows.map((row) => mended.get(row.number) ?? row) };
-}
-
-/** Takes a column for something else, or for nothing. The column that had the meaning loses it. */
-export function withMeaning(list: PastedList, column: number, meaning: Meaning | undefined): PastedList {
-  const kept = [...list.chosenMeanings].filter(([, other]) => !other || other !== meaning || isJoined(other));
-  return { ...list, chosenMeanings: new Map(kept).set(column, meaning) };
-}
-
-/** The last row that a cut cannot have shortened. */
-export const lastWholeRow = ({ rows }: PastedList): SheetRow => rows[Math.max(0, rows.length - 2)];
-
-/** Joins on the rest of a list that was cut. The two must overlap, which shows that no row is lost between them. */
-export function withRest(list: PastedList, text: string, marks: Marks): Reading<PastedList> {
-  const rest = splitSheet(text, marks, list.separator);
-  if (!rest.ok) return rest;
-  const joint = lastWholeRow(list);
-  const contentOf = ({ cells }: SheetRow): string => cells.join('\t').trimEnd();
-  const place = rest.value.rows.findIndex((row) => contentOf(row) === contentOf(joint));
-  if (place < 0 || place === rest.value.rows.length - 1) {
-    return reject(
-      `This does not go on from row ${joint.number}. Copy the same columns, from that row to the end.`,
-    );
-  }
-  const offset = joint.number - rest.value.rows[place].number;
-  const rows = list.rows
-    .filter(({ number }) => number <= joint.number)
-    .concat(
-      rest.value.rows.slice(place + 1).map(({ number, cells }) => ({ number: number + offset, cells })),
-    );
-  if (rows.length > MOST_ROWS) return reject(tooManyRows(marks));
-  // What was said of the cut row does not hold for the whole one.
-  const aboutCutRow = answerKey('', list.rows[list.rows.length - 1].number);
-  const answers = new Map([...list.answers].filter(([key]) => !key.endsWith(aboutCutRow)));
-  return accept({ ...list, ...rest.value, rows, answers, width: Math.max(list.width, rest.value.width) });
+/** A list that runs newest first is turned round as a whole. In any other, the order holds within a date. */
+export function oldestFirst<Item extends { date?: string }>(items: readonly Item[], mayTurn = true): Item[] {
+  const descends = items.every((item, index) => index === 0 || items[index - 1].date! >= item.date!);
+  const isNewestFirst = mayTurn && descends && items[0]?.date !== items[items.length - 1]?.date;
+  const byDate = groupedBy(isNewestFirst ? items.slice().reverse() : items, ({ date = '' }) => date);
+  return [...byDate.keys()].sort().flatMap((date) => byDate.get(date)!);
 }

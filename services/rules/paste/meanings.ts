@@ -2,56 +2,50 @@
 export type ListKind = 'holders' | 'entries';
 
 export const MEANING_NAMES = {
+  unused: 'Not used',
   name: 'Name',
+  registrationNumber: 'Registration no.',
+  shares: 'Shares',
+  date: 'Date',
+  type: 'Type',
+  from: 'From',
+  to: 'To',
+  email: 'Email',
+  address: 'Address',
+  notes: 'Notes',
+  reference: 'Reference',
+  price: 'Price',
+  currency: 'Currency',
+  nominal: 'Nominal value held',
   firstName: 'First name',
   middleName: 'Middle name',
   lastName: 'Last name',
   organization: 'Company name',
-  registrationNumber: 'Registration number',
-  email: 'Email',
-  address: 'Address',
-  notes: 'Notes',
-  shares: 'Shares',
-  date: 'Date',
-  price: 'Price per share',
-  currency: 'Currency of the price',
-  type: 'Type',
-  from: 'From',
-  fromNumber: 'From: registration number',
-  to: 'To',
-  toNumber: 'To: registration number',
-  reference: 'Reference',
+  fromNumber: 'From: registration no.',
+  toNumber: 'To: registration no.',
 } as const;
 
 export type Meaning = keyof typeof MEANING_NAMES;
 
-export const MEANINGS: Readonly<Record<ListKind, readonly Meaning[]>> = {
-  holders: [
-    ...(['name', 'registrationNumber', 'shares', 'date', 'email', 'address', 'notes', 'price'] as const),
-    ...(['currency', 'firstName', 'middleName', 'lastName', 'organization'] as const),
-  ],
-  entries: [
-    ...(['date', 'type', 'from', 'to', 'shares', 'price', 'reference'] as const),
-    ...([
-      'currency',
-      'fromNumber',
-      'toNumber',
-      'name',
-      'registrationNumber',
-      'firstName',
-      'lastName',
-      'organization',
-    ] as const),
-  ],
-};
-
-/** Several columns can have one of these meanings. Their cells go one to a line. */
-export const isJoined = (meaning: Meaning): boolean =>
-  meaning === 'address' || meaning === 'notes' || meaning === 'reference';
-
-export const NAME_MEANINGS: readonly Meaning[] = ['name', 'lastName', 'firstName', 'organization'];
-
+export const NAME_PARTS: readonly Meaning[] = ['firstName', 'middleName', 'lastName'];
 /** In a list of transactions, these give a party that is not called From or To. */
-export const LONE_PARTY: readonly Meaning[] = [...NAME_MEANINGS, 'registrationNumber'];
+export const HOLDER_COLUMNS: readonly Meaning[] = [
+  'name',
+  'registrationNumber',
+  'organization',
+  ...NAME_PARTS,
+];
+export const SIDE_COLUMNS: readonly Meaning[] = ['from', 'to', 'fromNumber', 'toNumber'];
 
-export const NUMBER_OF = { from: 'fromNumber', to: 'toNumber' } as const;
+const NOT_FOR = { holders: [...SIDE_COLUMNS, 'type', 'reference'], entries: ['email', 'address', 'notes'] };
+
+export const isFor = (kind: ListKind, meaning: string): boolean => !NOT_FOR[kind].includes(meaning);
+
+/** For a column that has no meaning of its own. */
+export const spareMeaning = (kind: ListKind): Meaning => (kind === 'holders' ? 'notes' : 'unused');
+
+export const isSpare = (meaning: Meaning): boolean => /^(unused|notes|reference)$/.test(meaning);
+export const isShares = (meaning: Meaning): boolean => meaning === 'shares' || meaning === 'nominal';
+/** Several columns can have such a meaning. */
+export const isShared = (meaning: Meaning): boolean =>
+  isSpare(meaning) || isShares(meaning) || meaning === 'address';

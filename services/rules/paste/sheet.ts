@@ -1,31 +1,29 @@
 // Pasted text as rows of cells.
 import Papa from 'papaparse';
 
-import { accept, reject, type Reading } from '../input';
+import { accept, reject, type Reading } from '../input/reading';
 import { LIMITS } from '../limits';
-import { formatCount, type Marks } from '../money';
+import { ENGLISH_MARKS, formatCount } from '../money/numberFormat';
+import { headingScore } from './headings';
+import type { ListKind } from './meanings';
 
-export type SheetRow = Readonly<{
-  /** As the spreadsheet counts it: from 1, with the empty rows. */
-  number: number;
-  cells: readonly string[];
-}>;
+/** `number` is as the spreadsheet counts it: from 1, with the empty rows. */
+export type SheetRow = Readonly<{ number: number; cells: readonly string[] }>;
 
 /** The rows that hold anything. */
-export type Sheet = Readonly<{
-  rows: readonly SheetRow[];
-  separator: string;
-  width: number;
-  characters: number;
-}>;
+export type PastedSheet = Readonly<{ rows: readonly SheetRow[]; separator: string; width: number }>;
 
 const SEPARATORS = ['\t', ';', ',', '|'];
 /** The most rows that a heading, with its titles, is looked for in. */
 export const TOP_ROWS = 50;
-export const MOST_ROWS = LIMITS.pasteRows + TOP_ROWS;
 const SAMPLE_LENGTH = 20_000;
 const MOST_COLUMNS = 200;
 const MOST_LINES = 5 * LIMITS.pasteRows;
+const LONGEST_EXCERPT = 80;
+
+const tooMany = (limit: number, what: string): string =>
+  `One paste can have at most ${formatCount(limit, ENGLISH_MARKS)} ${what}. Paste the list in parts.`;
+export const TOO_MANY_ROWS = tooMany(LIMITS.pasteRows, 'rows');
 
 // Spreadsheets copy a cell such as `"Bob" Ames` as it stands, and people type a space before a quoted cell.
 const STARTS_WITH_QUOTATION = /(^|\t)("[^"\t\n]+" *[^"\t\n ][^\t\n]*)/gm;
@@ -51,11 +49,11 @@ function parse(pasted: string, delimiter: string, preview: number): Papa.ParseRe
 }
 
 /** The separator that brings out the best heading or, failing that, splits the most rows. */
-export function chooseSeparator(text: string, headingScore: (cells: readonly string[]) => number): string {
+function chooseSeparator(kind: ListKind, text: string): string {
   const trials = SEPARATORS.map((separator) => {
     const rows = parse(text.slice(0, SAMPLE_LENGTH), separator, TOP_ROWS).data;
     const split = rows.filter((cells) => cells.length > 1).length;
-    return { separator, score: Math.max(0, ...rows.map(headingScore)), split };
+    return { separator, score: Math.max(0, ...rows.map((cells) => headingScore(kind, cells))), split };
   });
   const best = Math.max(...trials.map(({ score }) => score));
   // Under a heading of one column, commas are part of the names.
@@ -64,50 +62,56 @@ export function chooseSeparator(text: string, headingScore: (cells: readonly str
   return trials.find(({ split }) => 2 * split >= most)!.separator;
 }
 
-export const tooManyRows = (marks: Marks): string =>
-  `One paste can have at most ${formatCount(LIMITS.pasteRows, marks)} rows. Paste the list in parts.`;
-
 const unclosedQuote = (row: number): string =>
   `Row ${row} has a quotation mark that is not closed, so its cells cannot be told apart. Remove it and paste again.`;
 
-export function splitSheet(pasted: string, marks: Marks, separator: string): Reading<Sheet> {
-  if (pasted.length > LIMITS.pasteLength) {
-    const most = formatCount(LIMITS.pasteLength, marks);
-    return reject(`One paste can have at most ${most} characters. Paste the list in parts.`);
-  }
+function splitPart(pasted: string, separator: string): Reading<SheetRow[]> {
+  if (pasted.length > LIMITS.pasteLength) return reject(tooMany(LIMITS.pasteLength, 'characters'));
   const filledLength = pasted.trimEnd().length;
   const text = pasted.slice(0, filledLength + pasted.slice(filledLength).search(/[\r\n]|$/));
   const { data, errors, meta } = parse(text, separator, MOST_LINES);
-  if (meta.truncated) return reject(tooManyRows(marks));
+  if (meta.truncated) return reject(TOO_MANY_ROWS);
   if (errors.length > 0) return reject(unclosedQuote((errors[0].row ?? 0) + 1));
-
-  const rows: SheetRow[] = [];
-  const hasQuotes = text.includes('"');
-  let width = 0;
-  for (let index = 0; index < data.length; index++) {
-    const cells = data[index];
-    let filled = 0;
-    for (let column = 0; column < cells.length; column++) {
-      const cell = cells[column];
-      // Two stray quotation marks would swallow the rows between them.
-      if (hasQuotes && cell.includes('\t') && cell.includes('\n')) return reject(unclosedQuote(index + 1));
-      cells[column] = cell.trim();
-      if (cells[column]) filled = column + 1;
-    }
-    if (filled > 0) rows.push({ number: index + 1, cells });
-    if (filled > width) width = filled;
-  }
-  if (rows.length === 0) return reject('There is nothing to read. Copy the cells of your list, then paste.');
-  if (rows.length > MOST_ROWS) return reject(tooManyRows(marks));
-  if (width > MOST_COLUMNS) return reject(`One paste can have at most ${MOST_COLUMNS} columns.`);
-  return accept({ rows, separator, width, characters: pasted.length });
+  // Two stray quotation marks would swallow the rows between them.
+  const spansRows = (cell: string): boolean => cell.includes('\t') && cell.includes('\n');
+  const swallowing = text.includes('"') ? data.findIndex((cells) => cells.some(spansRows)) : -1;
+  if (swallowing >= 0) return reject(unclosedQuote(swallowing + 1));
+  const rows = data.map((cells, index) => ({ number: index + 1, cells: cells.map((cell) => cell.trim()) }));
+  return accept(rows.filter(({ cells }) => cells.some(Boolean)));
 }
 
-/** A column's letters in a spreadsheet: A to Z, then AA. */
-export const columnLetters = (column: number): string =>
-  (column >= 26 ? columnLetters(Math.floor(column / 26) - 1) : '') + String.fromCharCode(65 + (column % 26));
+/** The last row that a cut cannot have shortened. */
+export const lastWholeRow = (rows: readonly SheetRow[]): SheetRow => rows[Math.max(0, rows.length - 2)];
 
-const LONGEST_EXCERPT = 80;
+export const hasSameCells = (one: SheetRow, other: SheetRow): boolean =>
+  one.cells.join('\t').trimEnd() === other.cells.join('\t').trimEnd();
+
+/** The parts must overlap, which shows that no row is lost between them. */
+function joined(rows: readonly SheetRow[], rest: readonly SheetRow[]): Reading<SheetRow[]> {
+  const joint = lastWholeRow(rows);
+  const place = rest.findIndex((row) => hasSameCells(row, joint));
+  if (place < 0 || place === rest.length - 1)
+    return reject(`This does not go on from row ${joint.number}. Copy from that row to the end.`);
+  const offset = joint.number - rest[place].number;
+  const added = rest.slice(place + 1).map(({ number, cells }) => ({ number: number + offset, cells }));
+  return accept(rows.filter(({ number }) => number <= joint.number).concat(added));
+}
+
+export function readSheet(kind: ListKind, parts: readonly string[]): Reading<PastedSheet> {
+  const separator = chooseSeparator(kind, parts[0]);
+  let rows: SheetRow[] = [];
+  for (const text of parts) {
+    const part = splitPart(text, separator);
+    const whole = part.ok && rows.length > 0 ? joined(rows, part.value) : part;
+    if (!whole.ok) return whole;
+    rows = whole.value;
+  }
+  if (rows.length === 0) return reject('There is nothing to read. Copy the cells of your list, then paste.');
+  if (rows.length > LIMITS.pasteRows + TOP_ROWS) return reject(TOO_MANY_ROWS);
+  const width = rows.reduce((most, { cells }) => Math.max(most, cells.findLastIndex(Boolean) + 1), 0);
+  if (width > MOST_COLUMNS) return reject(tooMany(MOST_COLUMNS, 'columns'));
+  return accept({ rows, separator, width });
+}
 
 /** Pasted text on one line, and short enough to quote. */
 export function excerpt(text: string): string {
@@ -115,15 +119,10 @@ export function excerpt(text: string): string {
   return text.length > LONGEST_EXCERPT ? `${start.replace(/[\ud800-\udbff]$/, '')}…` : start;
 }
 
-export const describeCells = (cells: readonly string[]): string => excerpt(cells.filter(Boolean).join(' · '));
-
 export const describeSheetRow = ({ number, cells }: SheetRow): string =>
-  `Row ${number}: ${describeCells(cells)}`;
+  `Row ${number}: ${cells.filter(Boolean).map(excerpt).join(' · ')}`;
 
 const PLACEHOLDER = /^([-–—−]+|n\/a|n\.a\.?|none|nil|null|\(blank\))$/i;
 
 /** Whether a cell is empty, or says so. */
 export const isBlank = (cell = ''): boolean => !cell || (cell.length < 8 && PLACEHOLDER.test(cell));
-
-/** Whether a cell looks like a count above 0, in any country's marks. */
-export const isFigure = (cell: string): boolean => /^[1-9][\d\s.,']{0,40}$/.test(cell);

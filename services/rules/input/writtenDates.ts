@@ -3,13 +3,9 @@ import type { Day, Month } from 'date-fns';
 import { isExists } from 'date-fns/isExists';
 import { enUS } from 'date-fns/locale/en-US';
 
-import { comparable, readDate, reject, type Reading } from '../input';
-import type { Work } from '../work';
-import { Line } from './line';
-import type { PasteOptions } from './list';
-import { Questions, type Topic } from './questions';
-import { isBlank } from './sheet';
-import { inSteps } from './steps';
+import { readDate } from './calendar';
+import { reject, type Reading } from './reading';
+import { comparable } from './text';
 
 const WIDTHS = ['wide', 'abbreviated'] as const;
 const MONTHS = new Map<string, number>([['sept', 9]]);
@@ -60,14 +56,29 @@ function orderShownBy(parts: DateParts | undefined): 'day' | 'month' | 'open' | 
   return dayFirst ? 'day' : 'month';
 }
 
+/** `day` or `month`, whichever comes first, if the dates that read only one way all agree. */
+export function dateOrderOf(cells: readonly string[]): string | undefined {
+  // Only a figure above 12 shows the order, so most dates need no closer look.
+  const firstThat = (order: string, sign: RegExp): string | undefined =>
+    cells.find((cell) => sign.test(cell) && orderShownBy(dateParts(cell)) === order);
+  const day = firstThat('day', /^(1[3-9]|[23]\d)\D|[^ -~]/);
+  const month = firstThat('month', /^\d\d?\D+(1[3-9]|[23]\d)\D|[^ -~]/);
+  if (day) return month ? undefined : 'day';
+  // Hardly anyone writes the month first with dots, so such a date is more likely a slip.
+  return month && !/^\d+\./.test(month) ? 'month' : undefined;
+}
+
 const pad = (value: number): string => (value < 10 ? `0${value}` : String(value));
 
-function readDateParts(
+/** Undefined where the date depends on an order that is not known. */
+export function readDateCell(
   cell: string,
-  parts: DateParts | undefined,
-  dayFirst: boolean,
+  order: string | undefined,
   today: string,
-): Reading<string> {
+): Reading<string> | undefined {
+  const parts = dateParts(cell);
+  if (!order && orderShownBy(parts)) return undefined;
+  const dayFirst = order !== 'month';
   if (!parts) {
     return /^\d{5}([.,]\d+)?$/.test(cell)
       ? reject('This is a spreadsheet’s count of days. Format the column as dates, or write it as 2019-04-23')
@@ -82,50 +93,5 @@ function readDateParts(
   }
   const reading = readDate(String(year).padStart(4, '0') + rest, today);
   if (reading.ok || reading.atOnce) return reading;
-  const order = parts.eitherWay ? ` with the ${dayFirst ? 'day' : 'month'} first` : '';
-  return reject(`There is no such date${order}`);
-}
-
-const DATE_ORDER: Topic = {
-  text: 'Does the day or the month come first in these dates?',
-  choices: { day: 'Day first', month: 'Month first' },
-};
-
-/**
- * Reads a column of dates in one order, which any date that reads only one way settles. A date is undefined
- * where the cell is blank, or while the order that it depends on is in question.
- */
-export function* readDateColumn(
-  lines: readonly Line[],
-  column: number,
-  { today, dayFirst }: PasteOptions,
-  questions: Questions,
-): Work<(Reading<string> | undefined)[]> {
-  const parts: (DateParts | undefined)[] = [];
-  const seen: Partial<Record<'day' | 'month' | 'open', Line>> = {};
-  yield* inSteps(lines, (line) => {
-    const date = dateParts(line.cells[column] ?? '');
-    const shown = orderShownBy(date);
-    parts.push(date);
-    if (shown) seen[shown] ??= line;
-  });
-
-  const { day, month, open } = seen;
-  // Hardly anyone writes the month first with dots, so such a date is more likely a slip.
-  const isSettled = day ? !month : month ? !/^\d+\./.test(month.cells[column]) : !open;
-  const describe = (): string =>
-    [day, month, open]
-      .flatMap((line) => (line ? `Row ${line.row.number}: ${line.cells[column]}` : []))
-      .join('\n');
-  let order: string | undefined = (isSettled ? !month : dayFirst) ? 'day' : 'month';
-  if (!isSettled && dayFirst === undefined) order = questions.ask(DATE_ORDER, { key: column, describe });
-
-  return lines.map((line, index) => {
-    const cell = line.cells[column];
-    const isInQuestion = !order && !!orderShownBy(parts[index]);
-    line.isWaiting ||= isInQuestion;
-    return isInQuestion || isBlank(cell)
-      ? undefined
-      : readDateParts(cell, parts[index], order === 'day', today);
-  });
+  return reject(`There is no such date${parts.eitherWay && order ? ` with the ${order} first` : ''}`);
 }
