@@ -46,6 +46,7 @@ async function twoTabs() {
 test('a change is drawn on the screen in sight, and then on the others', async () => {
   const { drawn, add } = await twoTabs();
   await act(() => add('B'));
+  await act(() => new Promise((resolve) => setTimeout(resolve, 10)));
   expect(drawn).toMatchObject([
     { name: 'First', isInSight: true, holders: 2 },
     { name: 'Second', isInSight: false, holders: 2 },

@@ -22,7 +22,7 @@ test('a second tab cannot overwrite the first, and opens once the first is close
   await second.goto('/');
   await expect(second.getByText('The register is open in another tab')).toBeVisible();
   await steps.addsHolder(user, 'From the first tab', 'RN-3');
-  await user.sees('Saved: From the first tab (RN-3)');
+  await user.sees('Saved: From the first tab · RN-3');
 
   await user.page.close();
   await second.getByRole('button', { name: 'Retry' }).click();
@@ -37,7 +37,7 @@ test('the app works with the network gone', async ({ user }) => {
   await user.page.context().setOffline(true);
   await steps.records(user, 'Issue', { to: 'A', quantity: '5' });
   await steps.distributes(user, '1');
-  await user.seesRows(['2026-06-15 | 1 recipient | USD 1.00']);
+  await user.seesRows(['Jun 15, 2026 | 1 recipient | USD 1.00 | 1.00 to pay']);
 });
 
 test('a damaged copy is mended, and two show the error screen', async ({ user }) => {
@@ -82,11 +82,11 @@ test('a long history and a long distribution scroll to their ends', async ({ use
   ];
   await user.starts(company({ entries: times(5000, () => issue('2024-01-01', 'A', 1)), distributions }));
   await user.tapsRow('A');
-  await scrollsToEnd(user, 'Balance 1');
+  await scrollsToEnd(user, '1 held');
   expect(await user.page.getByTestId('row').count()).toBeLessThan(60);
   await user.taps('Back');
   await user.opensTab('Dividends');
-  await user.tapsRow('2024-05-01');
+  await user.tapsRow('May 1, 2024');
   await scrollsToEnd(user, 'Total');
 });
 
@@ -99,7 +99,7 @@ test('holders can be typed in one after another, key by key', async ({ user }) =
     await expect(user.input('Registration number')).toBeFocused();
     await user.typesOverSelection('Registration number', number);
     await user.taps('Save and add another');
-    await user.sees(`Added Holder ${number} (${number})`);
+    await user.sees(`Saved: Holder ${number} · No. ${number}`);
   }
 });
 
@@ -107,7 +107,7 @@ test('the pool keeps its focus while the preview follows it', async ({ user }) =
   await user.starts(company({ entries: [issue('2024-01-01', 'A', 5)] }));
   await steps.previews(user, '');
   await user.input('Pool amount').pressSequentially('1,250.5');
-  await user.seesRows(['A | RN-1 | 5 shares · 100.0000% | USD 1,250.50', 'Total | USD 1,250.50']);
+  await user.seesRows(['A | 5 shares · 100.0000% | 1,250.50', 'Total | USD 250.10 a share | USD 1,250.50']);
 });
 
 test('a date typed key by key is taken, and one in the future is refused', async ({ user }) => {
@@ -118,7 +118,7 @@ test('a date typed key by key is taken, and one in the future is refused', async
   await user.input('Date').blur();
   await user.input('Date').pressSequentially('03011965');
   await user.taps('Save');
-  await user.seesRows(['Issue | to A | 1965-03-01 | 1']);
+  await user.seesRows(['A | Issue | 1 | Mar 1, 1965']);
 });
 
 test('the floating button stands at the right, and the last row scrolls clear of it', async ({ user }) => {

@@ -28,9 +28,9 @@ function createUser(browser, contextOptions, problems) {
   const input = (label) => onScreen(page.getByLabel(label, { exact: true }));
   const list = () => onScreen(page.getByTestId('list'));
   const rows = () => onScreen(page.getByTestId('row'));
-  const rowWith = (shown) =>
-    rows()
-      .filter({ has: page.getByText(shown, { exact: true }) })
+  const rowWith = (texts) =>
+    texts
+      .reduce((found, shown) => found.filter({ has: page.getByText(shown, { exact: true }) }), rows())
       .first();
   const lines = (testID) => onScreen(page.getByTestId(testID)).evaluateAll(readLines);
   const control = (name) =>
@@ -124,9 +124,9 @@ function createUser(browser, contextOptions, problems) {
     taps: (name) => control(name).click(),
     tapsTwice: (name) => control(name).evaluate((button) => [button, button].forEach((each) => each.click())),
     opensTab: (name) => page.getByTestId(`tab-${name}`).click(),
-    tapsRow: (shown) => rowWith(shown).click(),
+    tapsRow: (...shown) => rowWith(shown).click(),
     /** Scrolls a list down until it has drawn the row. */
-    scrollsToRow: (shown) =>
+    scrollsToRow: (...shown) =>
       expect(async () => {
         await list().evaluate((element) => element.scrollBy(0, 200));
         await expect(rowWith(shown)).toBeVisible({ timeout: 200 });

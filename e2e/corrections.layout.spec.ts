@@ -1,5 +1,6 @@
 import { DEMO, EXTREME } from '@/tests/demo';
 import { company } from '@/tests/samples';
+import * as steps from '@/tests/steps';
 
 import { expect, test } from './browserUser';
 import { checksLayout } from './layout';
@@ -41,18 +42,18 @@ function corrected(register) {
 async function tour(user, look) {
   await user.opensTab('Ledger');
   await look('ledger');
-  await user.types('Search party, reference or date', 'probate');
+  await user.types('Search name, reference or date', 'probate');
   await user.sees('1 transaction found');
   await look('ledger-search');
-  await user.tapsRow('Corrected');
+  await user.tapsRow(/corrected$/);
   await look('transaction');
-  await user.control('Remove the whole batch').scrollIntoViewIfNeeded();
-  await look('transaction-history');
+  await user.taps('More');
+  await look('transaction-menu');
   await user.taps('Remove the whole batch');
   await look('batch-question');
   await user.taps('Cancel');
   await user.taps('Back');
-  await user.taps('Corrections');
+  await steps.tapsMore(user, 'Corrections');
   await look('log');
   await user.tapsRow('Transaction deleted');
   await look('deleted');
@@ -66,7 +67,7 @@ async function tour(user, look) {
   await look('log-search');
   await user.tapsRow('Shareholders merged');
   await look('merge');
-  await user.page.getByText('Moved', { exact: true }).scrollIntoViewIfNeeded();
+  await user.page.getByText(/· moved$/).scrollIntoViewIfNeeded();
   await look('merge-entries');
 }
 
@@ -75,7 +76,7 @@ checksLayout('extreme corrections', corrected(EXTREME), tour);
 checksLayout('no corrections', company(), async (user, look) => {
   await user.opensTab('Ledger');
   await look('ledger');
-  await user.taps('Corrections');
+  await steps.tapsMore(user, 'Corrections');
   await look('log');
 });
 

@@ -27,8 +27,7 @@ const scrollsTo = (user, text) =>
     .evaluate((element) => element.scrollIntoView());
 
 async function tour(user, look) {
-  await user.taps('View another date');
-  await user.picksDate('Register date', '2020-01-01');
+  await steps.choosesDate(user, 'Date', '2020-01-01');
   await user.tapsRow(ADA);
   await look('past');
   await user.taps('Back');
@@ -40,30 +39,30 @@ async function tour(user, look) {
   await look('found');
   await user.tapsRow(ADA);
   await look('detail');
-  await scrollsTo(user, 'Notes');
-  await look('detail-actions');
+  await user.taps('Details');
+  await user.page.getByText('Former names').scrollIntoViewIfNeeded();
+  await look('details');
   await user.taps('Edit');
   await user.types('Name', 'Ada Lind');
   await look('rename');
   await user.types('Reason', 'Marriage');
   await look('rename-reason');
   await user.taps('Save');
-  await user.taps('Corrections, 1');
+  await steps.tapsMore(user, 'Corrections');
   await look('corrections');
-  await user.taps('Overview');
-  await user.taps('Edit');
-  await user.taps('Merge into another');
+  await user.taps('Back');
+  await steps.tapsMore(user, 'Merge into another');
   await look('merge-choice');
   await user.list().getByTestId('row').first().click();
   await look('merge');
-  await scrollsTo(user, 'What is dropped');
-  await look('merge-dropped');
+  await scrollsTo(user, 'The record afterwards');
+  await look('merge-record');
   await scrollsTo(user, 'The duplicate’s transactions');
   await look('merge-entries');
   await user.taps('Merge');
   await look('merge-question');
   await user.taps('Merge');
-  await user.taps(/^Dividends, /);
+  await user.taps('Dividends');
   await look('merged-dividends');
 }
 
@@ -71,6 +70,6 @@ checksLayout('holder', withDetails(DEMO), tour);
 checksLayout('extreme holder', withDetails(EXTREME), tour);
 checksLayout('paid holder', { ...DEMO, transactions: [] }, async (user, look) => {
   await steps.opensHolder(user, ADA);
-  await user.taps('Delete shareholder');
+  await steps.tapsMore(user, 'Delete shareholder');
   await look('delete');
 });

@@ -6,8 +6,7 @@ import { checksLayout } from './layout';
 
 async function tourFull(user, look) {
   await look('register');
-  await user.taps('View another date');
-  await user.picksDate('Register date', '2020-01-01');
+  await steps.choosesDate(user, 'Date', '2020-01-01');
   await look('register-past');
   await user.taps('Capital Settings');
   await look('capital');
@@ -16,9 +15,9 @@ async function tourFull(user, look) {
   await look('shareholders');
   await user.tapsRow('Ada Okafor');
   await look('shareholder');
-  await user.taps('Dividends, 1');
+  await user.taps('Dividends');
   await look('shareholder-dividends');
-  await user.taps('Overview');
+  await user.taps('Transactions');
   await user.taps('Edit');
   await look('shareholder-edit');
   await user.taps('Back');
@@ -32,14 +31,14 @@ async function tourFull(user, look) {
   await user.taps('Back');
   await user.opensTab('Ledger');
   await look('ledger');
-  await user.scrollsToRow('to Ada Okafor');
-  await user.tapsRow('to Ada Okafor');
-  await user.taps('Delete transaction');
+  await user.scrollsToRow('Issue', 'Ada Okafor');
+  await user.tapsRow('Issue', 'Ada Okafor');
+  await steps.tapsMore(user, 'Delete transaction');
 
   await look('transaction-refused');
   await user.taps('Back');
   await user.opensTab('Dividends');
-  await user.tapsRow('2025-12-31');
+  await user.tapsRow('Dec 31, 2025');
   await look('dividends');
   await steps.previews(user, '10,000');
   await look('distribution');

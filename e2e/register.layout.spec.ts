@@ -1,6 +1,7 @@
-// Register, and the two screens that work on all of its holders.
+// Register, and the issue to all of its holders.
 import { DEMO, EXTREME } from '@/tests/demo';
 import { company, issue, times } from '@/tests/samples';
+import * as steps from '@/tests/steps';
 
 import { expect, onScreen, test } from './browserUser';
 import { checksLayout } from './layout';
@@ -17,36 +18,46 @@ const MANY = company({
   entries: HOLDERS.map((name) => issue('2024-01-01', name, 250_000)),
 });
 
-test('five holders show on a small phone without scrolling, below the six cards', async ({ user }) => {
+test('a small phone shows 5 whole rows on Register, 7 on Shareholders and 5 on Ledger', async ({ user }) => {
   await user.starts(MANY, { ...SMALL_PHONE, height: SMALL_PHONE.height - STATUS_BAR });
-  await user.sees('40 holders');
   await expect(user.page.getByTestId('fact')).toHaveCount(6);
-  const fifth = onScreen(user.page.getByTestId('row')).filter({ hasText: 'Holder 5' });
-  await expect(fifth).toBeInViewport({ ratio: 1 });
+  for (const [tab, last] of Object.entries({
+    Register: 'Holder 5',
+    Shareholders: 'Holder 7',
+    Ledger: 'Holder 36',
+  })) {
+    await user.opensTab(tab);
+    await expect(onScreen(user.page.getByTestId('row')).filter({ hasText: last })).toBeInViewport({
+      ratio: 1,
+    });
+  }
 });
 
-test('a past date and the way back stay in view as Register scrolls', async ({ user }) => {
+for (const [name, collections, fontScale] of [
+  ['ordinary figures', DEMO],
+  ['16 digits', EXTREME],
+  ['double text', DEMO, 2],
+]) {
+  test(`the cards that stand side by side are aligned, with ${name}`, async ({ user }) => {
+    await user.starts(collections, { ...SMALL_PHONE, fontScale });
+    await expect(user.page.getByTestId('fact')).toHaveCount(6);
+    const cards = await user.page.getByTestId('fact').evaluateAll((all) =>
+      all.map((card) => {
+        const { top, width, height } = card.getBoundingClientRect();
+        return [top, width, height, card.lastChild.getBoundingClientRect().bottom].map(Math.round);
+      }),
+    );
+    for (const card of cards) expect(card).toEqual(cards.find(([top]) => top === card[0]));
+  });
+}
+
+test('a past date stays in view as Register scrolls', async ({ user }) => {
   await user.starts(MANY, SMALL_PHONE);
-  await user.taps('View another date');
-  await user.picksDate('Register date', '2025-01-01');
+  await steps.choosesDate(user, 'Date', '2025-01-01');
   await user.scrollsToEnd();
   await expect(user.page.getByText('Issued shares', { exact: true })).not.toBeInViewport();
-  await expect(user.page.getByText('As at the close of 2025-01-01')).toBeInViewport({ ratio: 1 });
-  await expect(user.control('Back to today')).toBeInViewport({ ratio: 1 });
+  await expect(user.control('Date: Jan 1, 2025')).toBeInViewport({ ratio: 1 });
 });
-
-async function tourStatement(user, look) {
-  await user.taps('Statement');
-  await user.picksDate('First day', '2015-01-01');
-  await look('top');
-  await user.scrollsToEnd();
-  await look('holders');
-  await user.types('Search the statement', 'nobody');
-  await look('no-match');
-  await user.taps('Clear search');
-  await user.picksDate('Last day', '2001-01-01');
-  await look('error');
-}
 
 async function tourIssueToAll(user, look) {
   await user.opensTab('Ledger');
@@ -66,7 +77,6 @@ async function tourIssueToAll(user, look) {
 }
 
 for (const [name, collections] of Object.entries({ usual: DEMO, extreme: EXTREME })) {
-  checksLayout(`statement-${name}`, collections, tourStatement);
   checksLayout(`issue-to-all-${name}`, collections, tourIssueToAll);
 }
 

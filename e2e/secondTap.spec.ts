@@ -30,8 +30,8 @@ async function doubleTaps(user, locator) {
 
 test('a double tap on Cancel leaves the screen beneath the question alone', async ({ user }) => {
   await user.starts(SAME_DAY, SMALL_PHONE);
-  await steps.opensEntry(user, 'to B');
-  await user.taps('Delete transaction');
+  await steps.opensEntry(user, 'Issue', 'B');
+  await steps.tapsMore(user, 'Delete transaction');
   const cancel = await centreOf(user.control('Cancel'));
   // Whatever this layout puts beneath Cancel must see no click.
   await user.page.evaluate(() => {
@@ -45,18 +45,16 @@ test('a double tap on Cancel leaves the screen beneath the question alone', asyn
 
 test('a double tap that opens a question does not answer it', async ({ user }) => {
   await user.starts(SAME_DAY, SMALL_PHONE);
-  await steps.opensEntry(user, 'to B');
-  await user.taps('Delete transaction');
+  await steps.opensEntry(user, 'Issue', 'B');
+  await steps.tapsMore(user, 'Delete transaction');
   const answer = await centreOf(user.control('Delete'));
   await user.taps('Cancel');
+  await user.taps('More');
   const opener = user.control('Delete transaction');
-  const [x, y] = await centreOf(opener);
-  await opener.evaluate(
-    (button, shift) => {
-      Object.assign(button.style, { translate: `${shift[0]}px ${shift[1]}px`, zIndex: 1 });
-    },
-    [answer[0] - x, answer[1] - y],
-  );
+  await opener.evaluate((button, [x, y]) => {
+    const { left, top, width, height } = button.getBoundingClientRect();
+    button.style.translate = `${x - left - width / 2}px ${y - top - height / 2}px`;
+  }, answer);
   await tapsInTurn(user, answer, answer);
   await user.sees('Delete this transaction?');
   expect(await user.stored('transactions')).toHaveLength(2);
@@ -81,7 +79,7 @@ test('a double tap on Save and add another shows no errors on the blank form', a
   await steps.opensHolderForm(user);
   await steps.fillsHolder(user, 'C', 'RN-3');
   await doubleTaps(user, user.control('Save and add another'));
-  await user.sees('Added C (RN-3)');
+  await user.sees('Saved: C · RN-3');
   await user.missesText('Name is required');
 });
 
@@ -89,22 +87,22 @@ test('a double tap on Save does not reach the tab bar beneath', async ({ user })
   await user.starts(company(), SMALL_PHONE);
   await steps.beginsEntry(user, 'Issue', { to: 'A', quantity: '5' });
   await doubleTaps(user, user.control('Save'));
-  await user.seesRows(['Issue | to A | 2026-06-15 | 5']);
+  await user.seesRows(['A | Issue | 5 | Jun 15, 2026']);
 });
 
 test('a double tap on Back goes back once', async ({ user }) => {
   await user.starts(SAME_DAY, SMALL_PHONE);
-  await steps.editsEntry(user, 'to B');
+  await steps.editsEntry(user, 'Issue', 'B');
   await doubleTaps(user, user.control('Back'));
-  await user.seesFacts({ Quantity: '5' });
+  await user.seesFacts({ Shares: '5' });
 });
 
 test('a quick tap elsewhere counts, and so does a later one on the same spot', async ({ user }) => {
   await user.starts(SAME_DAY, SMALL_PHONE);
   const tab = (name) => centreOf(user.page.getByTestId(`tab-${name}`));
   await tapsInTurn(user, await tab('Shareholders'), await tab('Ledger'), 50);
-  await user.seesTitles(['Issue', 'Issue']);
-  await steps.editsEntry(user, 'to B');
+  await user.seesTitles(['B', 'A']);
+  await steps.editsEntry(user, 'Issue', 'B');
   const back = await centreOf(user.control('Back'));
   await tapsInTurn(user, back, back, 400);
   await user.seesControl('Add transaction');
@@ -112,16 +110,16 @@ test('a quick tap elsewhere counts, and so does a later one on the same spot', a
 
 test('a slow delete shows that it is working, and takes neither Edit nor Back', async ({ user }) => {
   await user.starts(SAME_DAY, SMALL_PHONE);
-  await steps.opensEntry(user, 'to B');
+  await steps.opensEntry(user, 'Issue', 'B');
   const spots = [await centreOf(user.control('Edit')), await centreOf(user.control('Back'))];
   const finishSave = await user.holdsSaves();
-  await user.taps('Delete transaction');
+  await steps.tapsMore(user, 'Delete transaction');
   await user.taps('Delete');
   await user.sees('Saving…');
   for (const spot of spots) await user.page.mouse.click(...spot);
   await user.control('Edit').press('Enter');
-  await user.seesFacts({ Quantity: '5' });
+  await user.seesFacts({ Shares: '5' });
   await finishSave();
-  await user.seesRows(['Issue | to A | 2024-01-01 | 10']);
+  await user.seesRows(['A | Issue | 10 | Jan 1, 2024']);
   await user.missesText('Saving…');
 });

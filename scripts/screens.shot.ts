@@ -7,14 +7,14 @@ test('takes the README’s screenshots', async ({ user }) => {
     await user.page.screenshot({ path: `docs/screenshots/${name}.png` });
   }
 
-  await user.starts(DEMO, { scale: 2 });
+  await user.starts(DEMO, { width: 375, height: 667, scale: 2 });
   await user.sees('Ada Okafor');
   await shoot('register');
   await user.opensTab('Shareholders');
-  await user.seesControl('All, 5');
+  await user.sees('5 shareholders');
   await shoot('shareholders');
   await user.tapsRow('Ada Okafor');
-  await user.sees('Balance 6,000');
+  await user.sees('6,000 held');
   await shoot('shareholder');
   await user.taps('Back');
   await user.opensTab('Dividends');

@@ -133,12 +133,12 @@ export const user = {
     await settle();
   },
   opensTab: (name) => press(screen.getByTestId(`tab-${name}`)),
-  tapsRow: (text) =>
+  tapsRow: (...texts) =>
     press(
       screen
         .getAllByTestId('row')
         .sort((a, b) => topOf(a) - topOf(b))
-        .find((row) => textsIn(row).includes(text)),
+        .find((row) => texts.every((text) => within(row).queryAllByText(text).length > 0)),
     ),
   async types(label, text) {
     await fireEvent.changeText(screen.getByLabelText(label), text);

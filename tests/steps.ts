@@ -58,24 +58,24 @@ export async function records(user, type, fields) {
   await user.taps('Save');
 }
 
-/** Opens the entry whose row shows this text. */
-export async function opensEntry(user, text) {
+/** Opens the entry whose row shows these texts. */
+export async function opensEntry(user, ...texts) {
   await user.opensTab('Ledger');
-  await user.tapsRow(text);
+  await user.tapsRow(...texts);
 }
 
-export async function editsEntry(user, text) {
-  await opensEntry(user, text);
+export async function editsEntry(user, ...texts) {
+  await opensEntry(user, ...texts);
   await user.taps('Edit');
 }
 
-export async function asksToDeleteEntry(user, text) {
-  await opensEntry(user, text);
-  await user.taps('Delete transaction');
+export async function asksToDeleteEntry(user, ...texts) {
+  await opensEntry(user, ...texts);
+  await tapsMore(user, 'Delete transaction');
 }
 
-export async function deletesEntry(user, text) {
-  await asksToDeleteEntry(user, text);
+export async function deletesEntry(user, ...texts) {
+  await asksToDeleteEntry(user, ...texts);
   await user.taps('Delete');
 }
 
@@ -100,8 +100,7 @@ export async function seesRegister(user, facts, rows) {
 
 export async function beginsMerge(user, name) {
   await opensHolder(user, name);
-  await user.taps('Edit');
-  await user.taps('Merge into another');
+  await tapsMore(user, 'Merge into another');
 }
 
 /** An action in the ⋯ menu. */

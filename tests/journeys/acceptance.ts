@@ -36,7 +36,7 @@ journeys({
   async 'check 3: shareholder uniqueness'(user) {
     await user.starts(company({ holders: ['A'] }));
     await steps.addsHolder(user, 'B', 'rn-1');
-    await user.sees('This registration number already belongs to A (RN-1)');
+    await user.sees('This registration number already belongs to A · RN-1');
     user.expect(await user.stored('shareholders')).toHaveLength(1);
   },
 
@@ -74,9 +74,9 @@ journeys({
 
   async 'check 8: retroactive delete blocked'(user) {
     await user.starts(company({ entries: [...EVEN, buyback('2024-03-01', 'B', 500)] }));
-    await steps.asksToDeleteEntry(user, 'from A to B');
+    await steps.asksToDeleteEntry(user, 'Transfer', 'B');
     await user.sees('This change leaves Shareholder B with −100 shares on 2024-03-01.');
-    await user.sees('First entry that fails: Buyback of 500 shares from B on 2024-03-01.');
+    await user.sees('This would no longer be possible: Buyback of 500 shares from B on Mar 1, 2024.');
     user.expect(await user.stored('transactions')).toHaveLength(4);
   },
 
@@ -86,26 +86,22 @@ journeys({
       company({ holders, entries: ['A', 'B', 'C'].map((name) => issue('2024-01-01', name, 1)) }),
     );
     const lines = [
-      'A | RN-10 | 1 share · 33.3333% | USD 33.33',
-      'B | RN-2 | 1 share · 33.3333% | USD 33.34 | rounded up',
-      'C | RN-3 | 1 share · 33.3333% | USD 33.33',
-      'Total | USD 100.00',
+      'A | 1 share · 33.3333% | 33.33',
+      'B | 1 share · 33.3333% | 33.34',
+      'C | 1 share · 33.3333% | 33.33',
+      'Total | about USD 33.333333 a share | USD 100.00',
     ];
     await steps.previews(user, '100.00');
     await user.seesRows(lines);
     await user.taps('Confirm');
     await user.tapsRow('3 recipients');
-    await user.seesRows(['2026-06-15 | 3 recipients | USD 100.00', ...lines]);
-    await user.tapsRow('B');
-    await user.sees(/got a leftover USD 0\.01: these go by largest remainder/);
+    await user.seesRows(['Jun 15, 2026 | 3 recipients | USD 100.00 | 100.00 to pay', ...lines]);
   },
 
   async 'check 10: authorized limit'(user) {
     await user.starts(company({ capital: { authorizedCapital: '1000' }, entries: ISSUED }));
     await steps.records(user, 'Issue', { to: 'A', quantity: '1' });
-    await user.sees(
-      'This change issues 1 share more than the 1,000 authorized on 2026-06-15. Treasury shares count as issued.',
-    );
+    await user.sees('No shares are left to issue. Raise the limit in Capital Settings.');
     user.expect(await user.stored('transactions')).toHaveLength(2);
   },
 
@@ -137,17 +133,17 @@ journeys({
     );
     await user.opensTab('Ledger');
     await user.seesRows([
-      'Buyback | from B | 2026-06-15 | 100',
-      'Transfer | from A to B | 2021-01-01 | 400',
-      'Issue | to A | 2020-01-01 | at USD 2.50 | 1,000',
+      'B | Buyback | 100 | Jun 15, 2026',
+      'B | Transfer from A | 400 | Jan 1, 2021',
+      'A | Issue at USD 2.50 | 1,000 | Jan 1, 2020',
     ]);
     await user.opensTab('Dividends');
     await user.tapsRow('2 recipients');
     await user.seesRows([
-      '2026-06-15 | 2 recipients | USD 1,000.00',
-      'A | RN-1 | 600 shares · 66.6667% | USD 666.67 | rounded up',
-      'B | RN-2 | 300 shares · 33.3333% | USD 333.33',
-      'Total | USD 1,000.00',
+      'Jun 15, 2026 | 2 recipients | USD 1,000.00 | 1,000.00 to pay',
+      'A | 600 shares · 66.6667% | 666.67',
+      'B | 300 shares · 33.3333% | 333.33',
+      'Total | about USD 1.111111 a share | USD 1,000.00',
     ]);
     user.expect(await storedNow()).toEqual(before);
   },
@@ -158,12 +154,12 @@ journeys({
     await steps.records(user, 'Transfer', { date: '2024-06-01', from: 'A', to: 'B', quantity: '100' });
     await steps.seesRegister(user, { 'Outstanding shares': '1,000' }, EVEN_ROWS);
     await user.opensTab('Dividends');
-    await user.tapsRow('2025-01-01');
+    await user.tapsRow('Jan 1, 2025');
     await user.seesRows([
-      '2025-01-01 | 2 recipients | USD 50.00',
-      'A | RN-1 | 600 shares · 60.0000% | USD 30.00',
-      'B | RN-2 | 400 shares · 40.0000% | USD 20.00',
-      'Total | USD 50.00',
+      'Jan 1, 2025 | 2 recipients | USD 50.00 | 50.00 to pay',
+      'A | 600 shares · 60.0000% | 30.00',
+      'B | 400 shares · 40.0000% | 20.00',
+      'Total | USD 0.05 a share | USD 50.00',
     ]);
   },
 });

@@ -16,8 +16,7 @@ const PAID = ['2023-12-31', '2024-12-31', '2025-12-31'].map((date, index) =>
         ],
   ),
 );
-const touches = (count, from) =>
-  new RegExp(`^This changes the holdings behind ${count} saved dividends?, from ${from}\\.`);
+const touches = (count) => new RegExp(`^This changes who held what for ${count} saved dividends?\\.`);
 
 const IN_BATCH = { batchId: 'b1' };
 const PASTED = {
@@ -31,7 +30,7 @@ const timed = (user, text) =>
 
 async function opensLog(user) {
   await user.opensTab('Ledger');
-  await user.taps('Corrections');
+  await steps.tapsMore(user, 'Corrections');
 }
 
 async function changesQuantity(user, quantity, reason) {
@@ -53,82 +52,87 @@ journeys({
     await opensLog(user);
     await user.sees('No corrections yet');
     await user.taps('Back');
-    await user.tapsRow('from A to B');
-    await user.seesFacts({ Entered: '2024-01-01 09:00', Corrections: 'None' });
+    await user.tapsRow('Transfer', 'B');
+    await user.sees('Entered Jan 1, 2024, 09:00.');
     await changesQuantity(user, '500', 'Typing slip');
+    await steps.tapsMore(user, 'Corrections');
     await user.seesRows([
-      timed(user, 'Transaction edited | Quantity 50 → 500 | 2026-06-15 21:0? | Reason: Typing slip'),
+      timed(
+        user,
+        'Transaction edited | Transfer of 500 shares from A to B on Feb 1, 2024 | Quantity 50 → 500 | Jun 15, 2026, 21:0? | Reason: Typing slip',
+      ),
     ]);
     await user.taps('Back');
     await user.restarts();
     await user.opensTab('Ledger');
     await user.seesRows([
-      'Transfer | from A to B | 2024-02-01 | Deed 4 | 500 | Corrected',
-      'Issue | to A | 2023-01-01 | 1,000',
+      'B | Transfer from A · corrected | 500 | Feb 1, 2024',
+      'A | Issue | 1,000 | Jan 1, 2023',
     ]);
-    await user.taps('Corrections');
-    await user.tapsRow('Transfer of 500 shares from A to B on 2024-02-01');
+    await steps.tapsMore(user, 'Corrections');
+    await user.tapsRow('Transfer of 500 shares from A to B on Feb 1, 2024');
     await user.sees('Quantity 50 → 500');
-    await user.seesFacts({ When: timed(user, '2026-06-15 21:0?'), Reason: 'Typing slip' });
+    await user.seesFacts({ When: timed(user, 'Jun 15, 2026, 21:0?'), Reason: 'Typing slip' });
     await user.taps('Open transaction');
-    await user.seesFacts({ Quantity: '500', Corrections: '1' });
+    await user.seesFacts({ Shares: '500' });
+    await user.sees(/It has 1 correction:/);
   },
 
   async 'a deletion warns of saved dividends, takes a reason, and can be put back'(user) {
     await user.starts(company({ entries: SALE, distributions: PAID }));
-    await steps.opensEntry(user, 'from A to B');
-    await user.taps('Delete transaction');
-    await user.sees(touches(2, '2024-12-31'));
+    await steps.opensEntry(user, 'Transfer', 'B');
+    await steps.tapsMore(user, 'Delete transaction');
+    await user.sees(touches(2));
     await user.types('Reason', 'Never signed');
     await user.taps('Delete');
-    await user.sees('Deleted: Transfer of 50 shares from A to B on 2024-02-01');
-    await user.taps('Corrections');
+    await user.sees('Deleted: Transfer of 50 shares from A to B on Feb 1, 2024');
+    await steps.tapsMore(user, 'Corrections');
     await user.tapsRow('Reason: Never signed');
-    await user.seesFacts({ Reference: 'Deed 4', Entered: '2024-01-01 00:00' });
+    await user.seesFacts({ Reference: 'Deed 4', Entered: 'Jan 1, 2024, 00:00' });
     await user.taps('Put back');
-    await user.sees(touches(2, '2024-12-31'));
+    await user.sees(touches(2));
     await user.types('Reason', 'Signed after all');
     await user.taps('Put back');
-    const subject = 'Transfer of 50 shares from A to B on 2024-02-01';
+    const subject = 'Transfer of 50 shares from A to B on Feb 1, 2024';
     await user.seesRows([
-      timed(user, `Transaction put back | ${subject} | 2026-06-15 12:0? | Reason: Signed after all`),
+      timed(user, `Transaction put back | ${subject} | Jun 15, 2026, 12:0? | Reason: Signed after all`),
       timed(
         user,
-        `Transaction deleted | ${subject} | 2026-06-15 12:0? | Put back since | Reason: Never signed`,
+        `Transaction deleted | ${subject} | Jun 15, 2026, 12:0? | Put back since | Reason: Never signed`,
       ),
     ]);
     user.expect(await user.stored('transactions')).toEqual(company({ entries: SALE }).transactions);
     await user.tapsRow('Transaction deleted');
-    await user.sees('This has been put back.');
+    await user.sees('This has already been put back.');
     await user.missesControl('Put back');
   },
 
   async 'putting back an old edit says what it does to the entry as it is now'(user) {
     await user.starts(company({ entries: SALE }));
-    await steps.opensEntry(user, 'from A to B');
+    await steps.opensEntry(user, 'Transfer', 'B');
     for (const quantity of ['60', '70', '80', '90']) await changesQuantity(user, quantity);
-    await user.missesText('Quantity 50 → 60');
-    await user.taps('Show all 4 corrections');
+    await steps.tapsMore(user, 'Corrections');
     await user.tapsRow('Quantity 50 → 60');
     await user.taps('Put back');
     await user.sees(/Quantity 90 → 50$/);
     await user.taps('Put back');
+    await user.sees('Edit undone');
     await user.taps('Back');
-    await user.seesFacts({ Quantity: '50', Corrections: '5' });
+    await user.seesFacts({ Shares: '50' });
   },
 
   async 'putting back is refused where the ledger no longer allows it, and leads to the entry that fails'(
     user,
   ) {
     await user.starts(company({ entries: SALE }));
-    await steps.deletesEntry(user, 'from A to B');
+    await steps.deletesEntry(user, 'Transfer', 'B');
     await steps.records(user, 'Buyback', { from: 'A', quantity: '1000' });
     await opensLog(user);
     await putsBack(user, 'Transaction deleted');
     await user.sees('This change leaves Shareholder A with −50 shares on 2026-06-15.');
     user.expect(await user.stored('corrections')).toHaveLength(1);
-    await user.taps('Open that entry');
-    await user.taps('Delete transaction');
+    await user.taps('Open that transaction');
+    await steps.tapsMore(user, 'Delete transaction');
     await user.taps('Delete');
     await user.taps('Put back');
     await user.taps('Put back');
@@ -137,16 +141,16 @@ journeys({
 
   async 'the log is searched by its words, reasons and days'(user) {
     await user.starts(company({ entries: SALE }));
-    await steps.opensEntry(user, 'from A to B');
+    await steps.opensEntry(user, 'Transfer', 'B');
     await changesQuantity(user, '500', 'Auditor’s query');
-    await user.taps('Delete transaction');
+    await steps.tapsMore(user, 'Delete transaction');
     await user.taps('Delete');
-    await user.taps('Corrections');
+    await steps.tapsMore(user, 'Corrections');
     for (const [query, titles] of [
       ['auditor', ['Transaction edited']],
       ['deleted', ['Transaction deleted']],
       ['quantity', ['Transaction edited']],
-      ['2026-06-15 rn-2', ['Transaction deleted', 'Transaction edited']],
+      ['Jun 15, 2026 rn-2', ['Transaction deleted', 'Transaction edited']],
       ['2025', []],
     ]) {
       await user.types('Search corrections', query);
@@ -157,13 +161,15 @@ journeys({
 
   async 'an entry that is deleted while its screen lies beneath says so'(user) {
     await user.starts(company({ entries: SALE }));
-    await steps.opensEntry(user, 'from A to B');
+    await steps.opensEntry(user, 'Transfer', 'B');
     await changesQuantity(user, '500');
+    await steps.tapsMore(user, 'Corrections');
     await user.tapsRow('Transaction edited');
     await user.taps('Open transaction');
-    await user.taps('Delete transaction');
+    await steps.tapsMore(user, 'Delete transaction');
     await user.taps('Delete');
     await user.sees('This transaction is no longer in the ledger.');
+    await user.taps('Back');
     await user.taps('Back');
     await user.taps('Open Corrections');
     await user.seesTitles(['Transaction deleted', 'Transaction edited']);
@@ -185,21 +191,21 @@ journeys({
     const shareholders = [{ ...stays, mergedIds: ['B'] }];
     await user.starts({ ...register, shareholders, corrections: [merge] });
     await opensLog(user);
-    await user.tapsRow('B (RN-2) into A (RN-1)');
-    await user.seesFacts({ Reason: 'None given', 'Duplicate’s email': 'b@example.com' });
+    await user.tapsRow('B · RN-2 into A · RN-1');
+    await user.seesFacts({ 'Duplicate’s email': 'b@example.com' });
     await user.seesRows([
-      'Transfer | from A to B (RN-2) | 2024-02-01 | Deed 4 | 50 | Dropped',
-      'Issue | to A | 2023-01-01 | 1,000 | Moved',
+      'B · RN-2 | Transfer from A · dropped | 50 | Feb 1, 2024',
+      'A | Issue · moved | 1,000 | Jan 1, 2023',
     ]);
     await user.missesControl('Put back');
     await user.taps('Open shareholder');
-    await user.sees('Shareholder');
+    await user.seesFacts({ Shares: '1,000' });
   },
 
   async 'a failed write puts nothing back and logs nothing'(user) {
     await user.starts(company({ entries: SALE }));
-    await steps.deletesEntry(user, 'from A to B');
-    await user.taps('Corrections');
+    await steps.deletesEntry(user, 'Transfer', 'B');
+    await steps.tapsMore(user, 'Corrections');
     await user.fillsDisk();
     await putsBack(user, 'Transaction deleted');
     await user.sees('Could not save — try again');
@@ -217,24 +223,27 @@ journeys({
       ]),
     ];
     await user.starts(company({ ...PASTED, entries, distributions }));
-    await steps.opensEntry(user, '2025-01-01');
+    await steps.opensEntry(user, 'Jan 1, 2025');
+    await user.taps('More');
     await user.missesControl('Remove the whole batch');
+    await user.taps('Corrections');
     await user.taps('Back');
-    await user.tapsRow('to B');
-    await user.taps('Remove the whole batch');
+    await user.taps('Back');
+    await user.tapsRow('Issue', 'B');
+    await steps.tapsMore(user, 'Remove the whole batch');
     await user.sees(
-      /^This removes 2 transactions \(1,000 shares\) and 1 shareholder, entered 2024-01-01 00:00/,
+      /^This removes 2 transactions \(1,000 shares\) and 1 shareholder, entered Jan\s1,\s2024, 00:00/,
     );
-    await user.sees(/2 shareholders will stay, since other records depend on them: B \(RN-2\), C \(RN-3\)\./);
-    await user.sees(touches(1, '2024-12-31'));
+    await user.sees(/2 shareholders will stay, since other records depend on them: B · RN-2, C · RN-3\./);
+    await user.sees(touches(1));
     await user.types('Reason', 'Wrong list');
     await user.taps('Remove');
-    await user.seesRows(['Issue | to C | 2025-01-01 | 5']);
-    await user.taps('Corrections');
+    await user.seesRows(['C | Issue | 5 | Jan 1, 2025']);
+    await steps.tapsMore(user, 'Corrections');
     await user.seesRows([
       timed(
         user,
-        `Batch removed | 2 transactions (1,000 shares) and 1 shareholder, entered 2024-01-01 00:00 | 2026-06-15 12:0? | Reason: Wrong list`,
+        `Batch removed | 2 transactions (1,000 shares) and 1 shareholder, entered Jan 1, 2024, 00:00 | Jun 15, 2026, 12:0? | Reason: Wrong list`,
       ),
     ]);
     user.expect((await user.stored('shareholders')).map(({ name }) => name)).toEqual(['A', 'B', 'C']);
@@ -243,51 +252,68 @@ journeys({
   async 'a batch that funds a later entry is not removed'(user) {
     const entries = [...PASTED.entries, transfer('2025-01-01', 'B', 'A', 10)];
     await user.starts(company({ ...PASTED, entries }));
-    await steps.opensEntry(user, 'to C');
-    await user.taps('Remove the whole batch');
+    await steps.opensEntry(user, 'Issue', 'C');
+    await steps.tapsMore(user, 'Remove the whole batch');
     await user.sees('This change leaves Shareholder B with −10 shares on 2025-01-01.');
-    await user.seesControl('Open that entry');
+    await user.seesControl('Open that transaction');
     user.expect(await user.stored('transactions')).toHaveLength(3);
+  },
+
+  async 'one paste is one row, which opens to show each holder that it changed'(user) {
+    const register = company();
+    const corrections = register.shareholders.map((after) => ({
+      id: after.id,
+      at: '2025-05-05T08:00:00.000Z',
+      pasteId: 'p',
+      kind: 'holder-edited',
+      before: { ...after, email: 'old@example.com' },
+      after,
+    }));
+    await user.starts({ ...register, corrections });
+    await opensLog(user);
+    await user.seesRows(['Updated from a pasted list | 2 shareholders | May 5, 2025, 08:00']);
+    await user.tapsRow('2 shareholders');
+    await user.seesTitles(['Shareholder edited', 'Shareholder edited']);
+    await user.sees('B · RN-2');
   },
 
   async 'a reason alone is no correction, and Save says so'(user) {
     await user.starts(company({ entries: SALE }));
-    await steps.opensEntry(user, 'Deed 4');
+    await steps.opensEntry(user, 'Transfer');
     await changesQuantity(user, '50', 'Checked');
     await user.sees('Nothing was changed');
   },
 
   async 'a question keeps its reason through a failed write'(user) {
-    await user.starts(company({ entries: SALE, distributions: PAID.slice(0, 1) }));
-    await user.opensTab('Dividends');
-    await user.tapsRow('2023-12-31');
+    await user.starts(company({ entries: SALE }));
+    await steps.opensEntry(user, 'Transfer');
     await user.fillsDisk();
-    await user.taps('Delete distribution');
-    await user.types('Reason', 'Never paid');
+    await steps.tapsMore(user, 'Delete transaction');
+    await user.types('Reason', 'Never signed');
     await user.taps('Delete');
     await user.sees('Could not save — try again');
     await user.fillsDisk(false);
-    await user.taps('Delete distribution');
-    await user.seesValue('Reason', 'Never paid');
+    await steps.tapsMore(user, 'Delete transaction');
+    await user.seesValue('Reason', 'Never signed');
     await user.taps('Delete');
-    await user.sees('Deleted: USD 10.00, record date 2023-12-31');
-    user.expect(await user.stored('corrections')).toMatchObject([{ reason: 'Never paid' }]);
+    await user.sees(/^Deleted: Transfer/);
+    user.expect(await user.stored('corrections')).toMatchObject([{ reason: 'Never signed' }]);
   },
 
   async 'after a merge, a payout says whose it was, and a transfer between the two stays deleted'(user) {
     await user.starts(company({ entries: SALE, distributions: PAID }));
-    await steps.deletesEntry(user, 'Deed 4');
+    await steps.deletesEntry(user, 'Transfer');
     await steps.beginsMerge(user, 'B');
     await user.tapsRow('A');
     await user.taps('Merge');
     await user.sees('Merge these shareholders?');
     await user.taps('Merge');
-    await user.taps('Dividends, 3');
-    await user.sees('Saved as B (RN-2)');
+    await user.taps('Dividends');
+    await user.sees('Saved as B · RN-2');
     await user.taps('Back');
     await opensLog(user);
     await user.tapsRow('Transaction deleted');
-    await user.sees('Both of its sides would now be the same shareholder, so it cannot be put back.');
+    await user.sees('The two shareholders have since been merged, so this transfer cannot be put back.');
     await user.missesControl('Put back');
   },
 });

@@ -1,10 +1,10 @@
 import { journeys } from '#user';
 
-import { company, distributionOf, issue, transfer } from '../samples';
+import { buyback, company, distributionOf, issue, transfer } from '../samples';
 import * as steps from '../steps';
 
 const SEARCH = 'Search name or number';
-const EQUAL = /An equal transaction is already recorded\. You can still save\./;
+const EQUAL = 'The same transaction is already in the ledger. You can still save.';
 const SOLD_ON = [issue('2024-01-01', 'A', 100), transfer('2024-02-01', 'A', 'B', 50)];
 const NOW_IN_YEN = company({
   capital: { currency: 'JPY' },
@@ -32,7 +32,7 @@ journeys({
     await user.opensTab('Ledger');
     await user.taps('Buyback');
     await steps.records(user, 'Issue', { date: '2020-05-05', to: 'B', quantity: '1,200' });
-    await user.sees('Saved: Issue of 1,200 shares to B on 2020-05-05');
+    await user.sees('Saved: Issue of 1,200 shares to B on May 5, 2020');
   },
 
   async 'an equal entry gets a notice, and can still be saved'(user) {
@@ -43,8 +43,8 @@ journeys({
     await user.missesText(EQUAL);
     await user.types('Quantity', '50');
     await user.taps('Save');
-    await user.seesTitles(['Transfer', 'Transfer', 'Issue']);
-    await steps.editsEntry(user, 'to A');
+    await user.seesTitles(['B', 'B', 'A']);
+    await steps.editsEntry(user, 'Issue', 'A');
     await user.seesValue('Quantity', '100');
     await user.missesText(EQUAL);
   },
@@ -56,17 +56,17 @@ journeys({
     await steps.opensHolder(user, 'B');
     await user.taps('Issue');
     await user.taps('Buyback');
-    await user.seesControl('From: B (RN-2)');
+    await user.seesControl('From: B · RN-2');
     await user.taps('Transfer');
-    await user.seesControl('From: B (RN-2)');
+    await user.seesControl('From: B · RN-2');
     await user.seesControl('To: Choose…');
     await user.taps('Issue');
-    await user.seesControl('To: B (RN-2)');
+    await user.seesControl('To: B · RN-2');
   },
 
   async 'a price typed with an earlier currency’s code is stored in that currency'(user) {
     await user.starts(NOW_IN_YEN);
-    await steps.editsEntry(user, 'to B');
+    await steps.editsEntry(user, 'Issue', 'B');
     await user.types('Price per share', 'USD 1.50');
     await user.sees('Reads as USD 1.50');
     await user.seesChosen('USD');
@@ -96,14 +96,14 @@ journeys({
 
   async 'an edit says which dividends it touches, and logs its reason'(user) {
     await user.starts(PAID);
-    await steps.editsEntry(user, 'from A to B');
+    await steps.editsEntry(user, 'Transfer', 'B');
     await user.types('Reference / notes', 'Minute 7');
     await user.missesText(/saved dividend/);
     await user.types('Quantity', '60');
-    await user.sees(/changes the holdings behind 2 saved dividends, from 2024-06-30/);
+    await user.sees(/who held what for 2 saved dividends/);
     await user.types('Reason', ' Misread the form ');
     await user.taps('Save');
-    await user.seesFacts({ Quantity: '60' });
+    await user.seesFacts({ Shares: '60' });
     user.expect(await user.stored('corrections')).toMatchObject([{ reason: 'Misread the form' }]);
   },
 
@@ -114,33 +114,33 @@ journeys({
     await user.missesText(/^Reads as/);
     await user.missesText(/saved dividend|^Reason/);
     await user.picksDate('Date', '2025-06-30');
-    await user.sees(/behind 1 saved dividend, from 2025-06-30/);
+    await user.sees(/who held what for 1 saved dividend/);
   },
 
   async 'a refusal leads to the entry that fails, and the form waits beneath'(user) {
     await user.starts(company({ entries: SOLD_ON }));
     await steps.records(user, 'Buyback', { date: '2024-01-15', from: 'A', quantity: '60' });
-    await user.sees('Deleting or correcting that entry first would help.');
-    await user.taps('Open that entry');
-    await user.seesFacts({ Type: 'Transfer', Quantity: '50' });
+    await user.sees('This would no longer be possible: Transfer of 50 shares from A to B on Feb 1, 2024.');
+    await user.taps('Open that transaction');
+    await user.seesFacts({ Shares: '50' });
     await user.taps('Edit');
     await user.types('Quantity', '40');
     await user.taps('Save');
-    await user.seesFacts({ Quantity: '40' });
+    await user.seesFacts({ Shares: '40' });
     await user.taps('Back');
     await user.seesValue('Quantity', '60');
     await user.missesText(/This change leaves/);
     await user.taps('Save');
-    await user.seesTitles(['Transfer', 'Buyback', 'Issue']);
+    await user.seesTitles(['B', 'A', 'A']);
   },
 
   async 'a refusal does not offer to open the entry that is being entered or edited'(user) {
     await user.starts(company({ entries: SOLD_ON }));
-    await steps.editsEntry(user, 'from A to B');
+    await steps.editsEntry(user, 'Transfer', 'B');
     await user.types('Quantity', '101');
     await user.taps('Save');
     await user.sees('This change leaves Shareholder A with −1 share on 2024-02-01.');
-    await user.missesControl('Open that entry');
+    await user.missesControl('Open that transaction');
   },
 
   async 'the picker names an archived match, and unarchives them for the entry'(user) {
@@ -150,16 +150,15 @@ journeys({
     await user.seesTitles(['Ann Smith']);
     await user.missesText(/archived/);
     await user.types(SEARCH, 'smith');
-    await user.sees('Bob Smith (RN-2) is archived.');
+    await user.seesTitles(['Ann Smith', 'Bob Smith']);
     await user.types(SEARCH, 'rn2');
-    await user.seesTitles([]);
-    await user.missesText(/Add a new one/);
-    await user.taps('Choose, and unarchive on saving');
-    await user.seesControl('To: Bob Smith (RN-2)');
-    await user.sees('Bob Smith (RN-2) is archived. This unarchives them.');
+    await user.seesRows(['Bob Smith | RN-2 | Archived | Saving unarchives']);
+    await user.tapsRow('Bob Smith');
+    await user.seesControl('To: Bob Smith · RN-2');
+    await user.sees('Bob Smith · RN-2 is archived. This unarchives them.');
     user.expect(await user.stored('corrections')).toEqual([]);
     await user.taps('Save');
-    await user.seesRows(['Issue | to Bob Smith | 2026-06-15 | 3']);
+    await user.seesRows(['Bob Smith | Issue | 3 | Jun 15, 2026']);
     user.expect(await user.stored('corrections')).toMatchObject([{ after: { archived: false } }]);
   },
 
@@ -171,6 +170,24 @@ journeys({
     await user.sees('No shareholder matches');
     await user.taps('New shareholder');
     await user.seesValue('Name', 'Noor Haddad');
+  },
+
+  async 'an issue past the limit says how many shares are left, and when treasury takes up some'(user) {
+    const capital = { authorizedCapital: '600' };
+    await user.starts(company({ capital, entries: [SOLD_ON[0], buyback('2024-03-01', 'A', 10)] }));
+    await steps.records(user, 'Issue', { to: 'B', quantity: '501' });
+    await user.sees(
+      'Only 500 shares are left to issue, since treasury shares count as issued. Raise the limit in Capital Settings.',
+    );
+    await user.missesText(/no longer be possible/);
+  },
+
+  async '“Reads as” shows only where the typing could be misread'(user) {
+    await user.starts(company());
+    await steps.beginsEntry(user, 'Issue', { quantity: '12500', price: '1250.5' });
+    await user.missesText(/^Reads as/);
+    await user.types('Price per share', '12,50');
+    await user.sees('Reads as USD 12.50');
   },
 
   async 'a new issue offers to issue to all holders'(user) {

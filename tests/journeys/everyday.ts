@@ -27,8 +27,7 @@ journeys({
       await counted.types('Name', 'Ann');
       await counted.taps('Save');
     });
-    await user.seesRows(['Ann | No. 1 | 0 | shares']);
-    await user.missesText('All');
+    await user.seesRows(['Ann | No. 1 | No shares']);
   },
 
   async 'a transfer to a new person takes 8 taps'(user) {
@@ -41,7 +40,13 @@ journeys({
       await counted.types('Quantity', '100');
       await counted.taps('Save');
     });
-    await user.sees('Saved: Transfer of 100 shares from Cara to Eve on 2026-06-15');
+    await user.sees('Saved: Transfer of 100 shares from Cara to Eve on Jun 15, 2026');
+  },
+
+  async 'a dividend takes 4 taps'(user) {
+    await user.starts(ESTATE);
+    await takes(4, user, (counted) => steps.distributes(counted, '10'));
+    user.expect(await user.stored('distributions')).toHaveLength(1);
   },
 
   async 'an estate in thirds takes 16 taps'(user) {
@@ -76,17 +81,19 @@ journeys({
         transfer('2024-02-01', 'Cara', 'Ann', 4),
       ]),
     });
-    await steps.editsEntry(user, 'from Cara to Ann');
+    await steps.editsEntry(user, 'Transfer', 'Ann');
     for (const name of ['Issue', 'Transfer', 'Buyback', 'Save']) await user.taps(name);
-    await user.seesFacts({ Type: 'Buyback', From: 'Cara (RN-3)' });
+    await user.sees('Buyback');
+    await user.seesRows(['Cara · RN-3 | From']);
   },
 
   async 'on the blank form after "Save and add another", that does nothing and Save closes'(user) {
     await user.starts(ESTATE);
     await steps.opensHolderForm(user);
     await user.types('Name', 'Eve');
-    for (const name of ['Save and add another', 'Save and add another']) await user.taps(name);
-    await user.sees('Added Eve (RN-5)');
+    await user.taps('Save and add another');
+    await user.sees('Saved: Eve · RN-5');
+    await user.taps('Save and add another');
     await user.seesValue('Registration number', 'RN-6');
     await user.missesText('Name is required');
     await user.taps('Save');
@@ -99,10 +106,10 @@ journeys({
     );
     await steps.opensHolderForm(user);
     await steps.fillsHolder(user, 'ann roe', 'm-9');
-    await user.sees('Ann Lee (RN-1) once had this name. You can still save.');
-    await user.sees('Ann Lee (RN-1) once had this number. You can still save.');
+    await user.sees('Ann Lee · RN-1 once had this name. You can still save.');
+    await user.sees('Ann Lee · RN-1 once had this number. You can still save.');
     await user.types('Name', 'Lee, Ann');
-    await user.sees('Ann Lee (RN-1) has a similar name. You can still save.');
+    await user.sees('Ann Lee · RN-1 has a similar name. You can still save.');
   },
 
   async 'a search for a number starts a holder with that number, and the list sorts by number'(user) {
@@ -113,9 +120,8 @@ journeys({
     await user.seesValue('Registration number', 'RN-10');
     await user.types('Name', 'Abe');
     await user.taps('Save');
-    await user.taps('Clear search');
-    await user.taps('Number');
+    await user.seesValue('Search name or number', '');
+    await steps.chooses(user, 'Sort', 'By number');
     await user.seesTitles(['Ann', 'Bob', 'Cara', 'Dev', 'Abe']);
-    await user.missesText('Archived');
   },
 });

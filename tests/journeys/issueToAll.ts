@@ -36,13 +36,13 @@ journeys({
       'To 3 holders': '206 new shares',
     });
     await user.taps('Confirm');
-    await user.sees('Saved: 206 shares issued to 3 holders on 2026-06-15');
+    await user.sees('Saved: 206 shares issued to 3 holders on Jun 15, 2026');
     const saved = await savedIssues(user);
     user
       .expect(saved.map(({ type, quantity, batchId }) => [type, quantity, batchId]))
       .toEqual([142, 60, 4].map((quantity) => ['issue', quantity, saved[0].batchId]));
     await offers(user, '1', '5');
-    await user.sees(/already has a batch of 3 issues on 2026-06-15/);
+    await user.sees(/^3 issues of Jun\s15,\s2026 came in together already/);
   },
 
   async 'in a rights issue, a line is lowered or left out but never raised'(user) {
@@ -58,13 +58,14 @@ journeys({
     await user.types('Reference', 'Rights 2024');
     await user.tapsRow('A');
     await user.types('Shares taken up', '60');
-    await user.sees('This line can be at most 59');
-    await user.seesDisabled('Confirm');
+    await user.sees('They can take at most 59');
+    await user.seesDisabled('Done');
     await user.types('Shares taken up', '20');
+    await user.taps('Done');
     await user.tapsRow('C');
     await user.taps('Leave out');
     await user.seesRows([
-      'A | RN-1 · held 119 | Entitled to 59 | 1/2 of a share dropped | 20 | lowered',
+      'A | RN-1 · held 119 | Entitled to 59 | 1/2 of a share dropped | 20 | new',
       'B | RN-2 · held 100 | 50 | new',
       'C | RN-3 · held 4 | Entitled to 2 | 0 | left out',
     ]);
@@ -81,6 +82,16 @@ journeys({
       { ...terms, toShareholderId: 'A', quantity: 20 },
       { ...terms, toShareholderId: 'B', quantity: 50 },
     ]);
+  },
+
+  async 'a take-up typed at one ratio goes with that ratio'(user) {
+    await user.starts(company(THREE));
+    await offers(user, '1', '2');
+    await user.tapsRow('A');
+    await user.taps('Leave out');
+    await user.seesFacts({ 'To 2 holders': '27 new shares' });
+    await user.types('For every', '1');
+    await user.seesFacts({ 'To 3 holders': '173 new shares' });
   },
 
   async 'too few authorized shares is said with the figure needed, and mended on the way'(user) {
@@ -109,10 +120,10 @@ journeys({
     await user.sees('No one gets a whole share, so there is nothing to issue.');
     await user.types('New shares', '9007199254740991');
     await user.types('For every', '2');
-    await user.sees('This ratio gives more shares than any company can authorize.');
+    await user.sees('This ratio gives more shares than the app can count.');
     await user.types('New shares', '1');
     await user.picksDate('Record date', '2023-01-01');
-    await user.sees('No shares were outstanding on 2023-01-01.');
+    await user.sees('No shares were outstanding on Jan 1, 2023.');
     await user.picksDate('Record date', '2024-06-01');
     await user.sees('B is archived, and so left out. To include them, unarchive them first.');
     await user.seesFacts({ 'To 1 holder': '5 new shares' });
@@ -122,7 +133,7 @@ journeys({
     const holders = times(40, (index) => `H${index + 1}`);
     await user.starts(company({ holders, entries: holders.map((name) => issue('2024-01-01', name, 10)) }));
     await offers(user, '1', '5');
-    await user.taps('Find a holder');
+    await user.taps('Search');
     await user.types('Search the holders', 'rn37');
     await user.seesTitles(['H37']);
     await user.tapsRow('H37');
@@ -133,6 +144,6 @@ journeys({
     await user.seesValue('For every', '5');
     await user.fillsDisk(false);
     await user.taps('Confirm');
-    await user.sees('Saved: 78 shares issued to 39 holders on 2026-06-15');
+    await user.sees('Saved: 78 shares issued to 39 holders on Jun 15, 2026');
   },
 });

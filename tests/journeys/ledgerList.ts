@@ -3,7 +3,7 @@ import { journeys } from '#user';
 import { buyback, company, issue, times, transfer } from '../samples';
 import * as steps from '../steps';
 
-const SEARCH = 'Search party, reference or date';
+const SEARCH = 'Search name, reference or date';
 const FAMILY = company({
   holders: [{ name: 'Ada Okafor', formerNames: ['Ada Bello'] }, 'Jörg Müller', 'Noor Haddad'],
   entries: [
@@ -14,10 +14,10 @@ const FAMILY = company({
   ],
 });
 const [FIRST_ISSUE, SECOND_ISSUE, DEATH, BUYBACK] = [
-  'Issue | to Ada Okafor | 2014-03-01 | 600',
-  'Issue | to Jörg Müller | 2014-07-01 | 400',
-  'Transfer | from Jörg Müller to Noor Haddad | 2020-03-09 | On death, probate 44 | 400',
-  'Buyback | from Ada Okafor | 2021-01-01 | 50',
+  'Ada Okafor | Issue | 600 | Mar 1, 2014',
+  'Jörg Müller | Issue | 400 | Jul 1, 2014',
+  'Noor Haddad | Transfer from Jörg Müller | 400 | Mar 9, 2020',
+  'Ada Okafor | Buyback | 50 | Jan 1, 2021',
 ];
 
 async function opensLedger(user, collections) {
@@ -26,7 +26,7 @@ async function opensLedger(user, collections) {
 }
 
 journeys({
-  async 'the ledger has a heading for each year that it shows, and references on their rows'(user) {
+  async 'the ledger has a heading for each year that it shows'(user) {
     await opensLedger(user, FAMILY);
     await user.seesRows([BUYBACK, DEATH, SECOND_ISSUE, FIRST_ISSUE]);
     for (const year of ['2021', '2020', '2014']) await user.sees(year);
@@ -41,7 +41,7 @@ journeys({
       ['mueller', [DEATH, SECOND_ISSUE]],
       ['bello', [BUYBACK, FIRST_ISSUE]],
       ['rn3', [DEATH]],
-      ['PROBATE', [DEATH]],
+      ['PROBATE', [DEATH.replace('| 400', '| On death, probate 44 | 400')]],
       ['2014-03', [FIRST_ISSUE]],
       ['2014 jorg', [SECOND_ISSUE]],
     ]) {
@@ -62,8 +62,8 @@ journeys({
       company({ entries: [founding, ...times(700, () => issue('2020-01-01', 'B', 1))] }),
     );
     await user.types(SEARCH, 'founding');
-    await user.seesRows(['Issue | to A | 2001-01-01 | Founding | 7']);
-    await user.tapsRow('to A');
+    await user.seesRows(['A | Issue | Founding | 7 | Jan 1, 2001']);
+    await user.tapsRow('Issue', 'A');
     await user.taps('Edit');
     await user.types('Reference / notes', 'Deed');
     await user.taps('Save');
@@ -81,8 +81,8 @@ journeys({
   async 'a long reference folds on the detail'(user) {
     const reference = 'By resolution of the board. '.repeat(40).trim();
     await user.starts(company({ entries: [issue('2024-01-01', 'A', 5, { reference })] }));
-    await steps.opensEntry(user, 'to A');
-    await user.seesFacts({ Quantity: '5', Reference: reference });
+    await steps.opensEntry(user, 'Issue', 'A');
+    await user.seesFacts({ Shares: '5', Reference: reference });
     await user.taps('Show more: Reference');
     await user.seesControl('Show less: Reference');
   },
@@ -90,7 +90,7 @@ journeys({
   async 'pasting is offered on an empty ledger and on a full one'(user) {
     await opensLedger(user, company({ entries: [issue('2024-01-01', 'A', 5)] }));
     await user.seesControl('Paste transactions');
-    await steps.deletesEntry(user, 'to A');
+    await steps.deletesEntry(user, 'Issue', 'A');
     await user.sees('No transactions recorded');
     await user.taps('Paste transactions');
     await user.missesText('No transactions recorded');

@@ -10,10 +10,10 @@ journeys({
     await user.starts(company({ capital: { currency: 'IQD' }, holders, entries }));
     await steps.previews(user, '1000.000');
     await user.seesRows([
-      'A | RN-1 | 1 share · 33.3333% | IQD 333.334 | rounded up',
-      'B | RN-2 | 1 share · 33.3333% | IQD 333.333',
-      'C | RN-3 | 1 share · 33.3333% | IQD 333.333',
-      'Total | IQD 1,000.000',
+      'A | 1 share · 33.3333% | 333.334',
+      'B | 1 share · 33.3333% | 333.333',
+      'C | 1 share · 33.3333% | 333.333',
+      'Total | about IQD 333.3333333 a share | IQD 1,000.000',
     ]);
   },
 
@@ -39,11 +39,11 @@ journeys({
     await user.taps('Change');
     await user.seesFacts({ 'Nominal value of outstanding shares': 'JPY 10' });
     await user.opensTab('Dividends');
-    await user.seesRows(['2026-06-15 | 1 recipient | USD 12.34']);
-    await steps.editsEntry(user, 'to A');
+    await user.seesRows(['Jun 15, 2026 | 1 recipient | USD 12.34 | 12.34 to pay']);
+    await steps.editsEntry(user, 'Issue', 'A');
     await user.types('Quantity', '11');
     await user.taps('Save');
-    await user.seesFacts({ Quantity: '11', 'Price per share': 'USD 2.50' });
+    await user.seesFacts({ Shares: '11', 'Price per share': 'USD 2.50' });
   },
 
   async 'capital cannot fall below the shares issued, and a new par value asks first'(user) {
@@ -66,9 +66,9 @@ journeys({
   async 'nothing can be distributed on a date without outstanding shares'(user) {
     await user.starts(company({ entries: [issue('2024-01-01', 'A', 10)] }));
     await user.opensTab('Dividends');
-    await user.sees(/A distribution needs outstanding shares/);
+    await user.sees('No dividends yet');
     await steps.previews(user, '10', '2023-12-31');
-    await user.sees('No shares were outstanding on 2023-12-31, so there is no one to pay.');
+    await user.sees('No shares were outstanding on Dec 31, 2023, so there is no one to pay.');
     await user.seesDisabled('Confirm');
     await user.picksDate('Record date', '2024-01-01');
     await user.types('Pool amount', '1.000');
@@ -83,7 +83,7 @@ journeys({
     await steps.previews(user, '5', '2024-12-31');
     await user.types('Note', 'Final 2024');
     await user.taps('Confirm');
-    await user.seesRows(['2024-12-31 | 1 recipient | Final 2024 | USD 5.00']);
+    await user.seesRows(['Final 2024 | Dec 31, 2024 · 1 recipient | USD 5.00 | 5.00 to pay']);
     user
       .expect(await user.stored('distributions'))
       .toMatchObject([{ lines: [{ shareholderId: 'A', amountMinor: 500 }] }]);
@@ -94,13 +94,13 @@ journeys({
       company({ holders: [], distributions: [distributionOf('d', '2024-05-01', [['Gone', 4, 100]])] }),
     );
     await user.opensTab('Dividends');
-    await user.tapsRow('2024-05-01');
-    await user.taps('Delete distribution');
+    await user.tapsRow('May 1, 2024');
+    await steps.tapsMore(user, 'Delete');
     await user.taps('Cancel');
-    await user.seesTitles(['2024-05-01', 'Gone', 'Total']);
-    await user.taps('Delete distribution');
+    await user.seesTitles(['May 1, 2024', 'Gone', 'Total']);
+    await steps.tapsMore(user, 'Delete');
     await user.taps('Delete');
-    await user.sees('No distributions yet');
+    await user.sees('No dividends yet');
     user.expect(await user.stored('distributions')).toEqual([]);
   },
 });

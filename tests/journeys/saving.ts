@@ -42,19 +42,19 @@ const COMMANDS = {
   archiving: {
     collection: 'shareholders',
     prepare: (user) => steps.opensHolder(user, 'A'),
-    taps: ['Archive'],
-    kept: (user) => user.missesText('Archived'),
+    taps: ['More', 'Archive'],
+    kept: (user) => user.missesText(/· Archived$/),
   },
   unarchiving: {
     collection: 'shareholders',
     prepare: (user) => steps.opensHolder(user, 'Old'),
-    taps: ['Unarchive'],
-    kept: (user) => user.sees('Archived'),
+    taps: ['More', 'Unarchive'],
+    kept: (user) => user.sees(/· Archived$/),
   },
   'deleting a shareholder': {
     collection: 'shareholders',
     prepare: (user) => steps.opensHolder(user, 'Idle'),
-    taps: ['Delete shareholder', 'Delete'],
+    taps: ['More', 'Delete shareholder', 'Delete'],
     kept: (user) => user.sees('Idle'),
   },
   'adding a transaction': {
@@ -66,7 +66,7 @@ const COMMANDS = {
   'editing a transaction': {
     collection: 'transactions',
     async prepare(user) {
-      await steps.editsEntry(user, 'to B');
+      await steps.editsEntry(user, 'Issue', 'B');
       await user.types('Quantity', '6');
     },
     taps: ['Save'],
@@ -74,15 +74,15 @@ const COMMANDS = {
   },
   'moving a transaction': {
     collection: 'transactions',
-    prepare: (user) => steps.opensEntry(user, 'to B'),
-    taps: ['Move earlier'],
+    prepare: (user) => steps.opensEntry(user, 'Issue', 'B'),
+    taps: ['More', 'Move earlier'],
     kept: (user) => user.seesFacts({ 'Order on this date': '3 of 3' }),
   },
   'deleting a transaction': {
     collection: 'transactions',
-    prepare: (user) => steps.opensEntry(user, 'to B'),
-    taps: ['Delete transaction', 'Delete'],
-    kept: (user) => user.seesFacts({ Quantity: '5' }),
+    prepare: (user) => steps.opensEntry(user, 'Issue', 'B'),
+    taps: ['More', 'Delete transaction', 'Delete'],
+    kept: (user) => user.seesFacts({ Shares: '5' }),
   },
   'confirming a distribution': {
     collection: 'distributions',
@@ -94,9 +94,9 @@ const COMMANDS = {
     collection: 'distributions',
     async prepare(user) {
       await user.opensTab('Dividends');
-      await user.tapsRow('2024-05-01');
+      await user.tapsRow('May 1, 2024');
     },
-    taps: ['Delete distribution', 'Delete'],
+    taps: ['More', 'Delete', 'Delete'],
     kept: (user) => user.sees('1 recipient'),
   },
 };
@@ -122,7 +122,7 @@ const onFullDisk = Object.entries(COMMANDS).map(([name, { collection, prepare, t
 ]);
 
 const tappedTwice = [
-  ['adding a shareholder', 'Save', 'All, 5'],
+  ['adding a shareholder', 'Save', 'Add shareholder'],
   ['adding a shareholder', 'Save and add another', 'Save and add another'],
   ['adding a transaction', 'Save', 'Add transaction'],
   ['adding a transaction', 'Save and add another', 'To: Choose…'],
@@ -147,12 +147,12 @@ journeys({
     await steps.opensHolderForm(user);
     await steps.fillsHolder(user, 'New', 'RN-9');
     await user.taps('Save and add another');
-    await user.sees('Added New (RN-9)');
+    await user.sees('Saved: New · RN-9');
     await steps.fillsHolder(user, 'Next', 'RN-10');
     await user.fillsDisk();
     await user.taps('Save and add another');
     await user.sees(TOAST);
-    await user.missesText('Added New (RN-9)');
+    await user.missesText('Saved: New · RN-9');
   },
 
   async 'a reason that is too long is refused, in a form and in a question'(user) {
@@ -164,7 +164,7 @@ journeys({
     await user.sees(error);
     await user.taps('Back');
     await user.taps('Discard');
-    await user.taps('Delete transaction');
+    await steps.tapsMore(user, 'Delete transaction');
     await user.types('Reason', tooLong);
     await user.sees(error);
     await user.seesDisabled('Delete');

@@ -1,6 +1,6 @@
 import { journeys } from '#user';
 
-import { buyback, company, distributionOf, issue, transfer } from '../samples';
+import { buyback, company, distributionOf, issue, paymentOf, transfer } from '../samples';
 import * as steps from '../steps';
 
 const SEARCH = 'Search name or number';
@@ -16,7 +16,7 @@ journeys({
     await user.taps('Add the first shareholder');
     await steps.fillsHolder(user, '  Sukarno ', ' 007 ');
     await user.taps('Save');
-    await user.seesRows(['Sukarno | No. 007 | 0 | shares']);
+    await user.seesRows(['Sukarno | No. 007 | No shares']);
   },
 
   async 'search ignores case, accents, width and word order'(user) {
@@ -35,27 +35,38 @@ journeys({
     await user.types(SEARCH, 'nobody');
     await user.sees('No shareholder matches');
     await user.taps('Clear search');
-    await user.seesControl('All, 4');
+    await user.sees('4 shareholders');
   },
 
   async 'the list sorts and filters, and stays so on the way back from a detail'(user) {
     await user.starts(MEMBERS);
     await user.opensTab('Shareholders');
     await user.seesTitles(['Ärla O’Brien', 'bob Stone', 'Jörg Müller', 'Zoë Adams']);
-    await user.taps('Created');
+    await steps.chooses(user, 'Sort', 'By date created');
     await user.seesTitles(['bob Stone', 'Ärla O’Brien', 'Jörg Müller', 'Zoë Adams']);
-    await user.taps('No shares, 1');
+    await steps.chooses(user, 'Show', 'No shares');
     await user.seesTitles(['bob Stone']);
-    await user.taps('Archived, 1');
-    await user.seesRows(['Ärla O’Brien | RN-3 | Archived | 0 | shares']);
-    await user.taps('Current, 2');
-    await user.taps('Balance');
+    await steps.chooses(user, 'Show', 'Archived');
+    await user.seesRows(['Ärla O’Brien | RN-3 | Archived | No shares']);
+    await steps.chooses(user, 'Show', 'With shares');
+    await steps.chooses(user, 'Sort', 'By balance');
     await user.types(SEARCH, 'rn');
     await user.tapsRow('Zoë Adams');
     await user.taps('Back');
     await user.seesValue(SEARCH, 'rn');
-    await user.seesChosen('Balance');
+    await user.seesControl('Sort: By balance');
     await user.seesRows(['Jörg Müller | RN-2 | 30 | shares', 'Zoë Adams | RN-1 | 10 | shares']);
+  },
+
+  async 'a filter stays in sight when no one is left under it'(user) {
+    await user.starts(MEMBERS);
+    await user.opensTab('Shareholders');
+    await steps.chooses(user, 'Show', 'Archived');
+    await user.tapsRow('Ärla O’Brien');
+    await steps.tapsMore(user, 'Unarchive');
+    await user.taps('Back');
+    await user.seesControl('Show: Archived');
+    await user.sees('No one under this filter');
   },
 
   async 'names sort as the phone’s language sorts them'(user) {
@@ -71,7 +82,7 @@ journeys({
     for (const [index, name] of names.entries()) {
       await steps.fillsHolder(user, name, `N${index}`);
       await user.taps('Save and add another');
-      await user.sees(new RegExp(`^Added .*N${index}\\)$`));
+      await user.sees(new RegExp(`^Saved: .*N${index}$`));
     }
     await user.restarts();
     await user.opensTab('Shareholders');
@@ -109,13 +120,13 @@ journeys({
   async 'a taken number names its archived owner, and a shared name gets a notice'(user) {
     await user.starts(company({ holders: [{ name: 'Ann Lee', archived: true }] }));
     await steps.addsHolder(user, 'ann  lee', 'ＲＮ－１');
-    await user.sees('This registration number already belongs to Ann Lee (RN-1), who is archived');
+    await user.sees('This registration number already belongs to Ann Lee · RN-1, who is archived');
     await user.sees('Another shareholder has this name (RN-1). You can still save.');
     await user.taps('Back');
     await user.taps('Keep editing');
     await user.types('Registration number', 'RN-2');
     await user.taps('Save');
-    await user.seesControl('All, 2');
+    await user.sees('2 shareholders');
   },
 
   async 'the form offers the next number'(user) {
@@ -124,7 +135,7 @@ journeys({
     await user.types('Name', 'B');
 
     await user.taps('Save and add another');
-    await user.sees('Added B (RN-009)');
+    await user.sees('Saved: B · RN-009');
     await user.seesValue('Name', '');
     await user.missesText('Name is required');
 
@@ -158,30 +169,34 @@ journeys({
         pool: '700',
       }),
     ];
-    await user.starts(company({ capital: { parValue: '0.0001' }, entries, distributions }));
+    await user.starts(
+      company({
+        capital: { parValue: '0.0001' },
+        entries,
+        distributions,
+        settlements: distributions.map((each) => paymentOf(each, each.recordDate)),
+      }),
+    );
     await user.tapsRow('A');
-    await user.seesFacts({
-      Shares: '300',
-      Ownership: '100.0000%',
-      'Nominal value': 'USD 0.03',
-      'First held': '2014-01-01',
-      'Holder since': '2020-01-01',
-    });
+    await user.seesFacts({ Shares: '300', Ownership: '100.0000%' });
+    await user.sees('RN-1 · Joined Jan 1, 2014, and again Jan 1, 2020');
     await user.seesRows([
-      'Transfer | from B | 2020-01-01 | +300 | Balance 300',
-      'Transfer | to B | 2016-01-01 | −600 | Balance 0',
-      'Issue | from the company | 2014-01-01 | +600 | Balance 600',
+      'Transfer from B | Jan 1, 2020 | +300 | 300 held',
+      'Transfer to B | Jan 1, 2016 | −600 | 0 held',
+      'Issue | Jan 1, 2014 | +600 | 600 held',
     ]);
-    await user.taps('Dividends, 3');
+    await user.taps('Details');
+    await user.seesFacts({ 'Nominal value': 'USD 0.03' });
+    await user.taps('Dividends');
     await user.seesFacts({ 'Total paid': 'JPY 700\nUSD 30.75' });
     await user.seesRows([
-      '2023-01-01 | 300 shares · 100.0000% | JPY 700',
-      '2022-01-01 | 300 shares · 100.0000% | USD 20.25',
-      '2015-01-01 | 600 shares · 100.0000% | USD 10.50',
+      'Jan 1, 2023 | 300 shares · 100.0000% | JPY 700',
+      'Jan 1, 2022 | 300 shares · 100.0000% | USD 20.25',
+      'Jan 1, 2015 | 600 shares · 100.0000% | USD 10.50',
     ]);
     await user.taps('Back');
     await steps.opensHolder(user, 'B');
-    await user.seesFacts({ 'First held': '2016-01-01', 'Ceased on': '2021-01-01' });
+    await user.sees('RN-2 · Joined Jan 1, 2016, left Jan 1, 2021');
   },
 
   async 'the detail starts each kind of entry with the holder filled in'(user) {
@@ -190,7 +205,7 @@ journeys({
     for (const [type, party] of Object.entries({ Issue: 'To', Transfer: 'From', Buyback: 'From' })) {
       await user.taps(type);
       await user.seesChosen(type);
-      await user.seesControl(`${party}: A (RN-1)`);
+      await user.seesControl(`${party}: A · RN-1`);
       await user.taps('Back');
     }
   },
@@ -199,22 +214,20 @@ journeys({
     const entries = [issue('2024-01-01', 'A', 10), transfer('2024-02-01', 'A', 'B', 10)];
     await user.starts(company({ holders: ['A', 'B', 'C'], entries }));
     await steps.opensHolder(user, 'B');
-    await user.taps('Edit');
-    await user.sees(/cannot be deleted. Once they hold no shares/);
-    await user.taps('Back');
-    await user.seesControl('Transfer');
-    await user.missesControl(/Archive|Delete/);
+    await steps.tapsMore(user, 'Archive');
+    await user.sees('B holds 10 shares, and so cannot be archived. Record a transfer or a buyback first.');
     await user.taps('Back');
     await user.tapsRow('C');
-    await user.taps('Delete shareholder');
+    await steps.tapsMore(user, 'Delete shareholder');
     await user.taps('Delete');
     await user.seesTitles(['A', 'B']);
     await user.tapsRow('A');
+    await user.taps('More');
     await user.missesControl('Delete shareholder');
     await user.taps('Archive');
-    await user.sees('Archived');
-    await user.taps('Unarchive');
-    await user.seesControl('Archive');
+    await user.sees(/· Archived$/);
+    await steps.tapsMore(user, 'Unarchive');
+    await user.missesText(/· Archived$/);
   },
 
   async 'an archived holder can be picked only for an entry that names them, and never ends up with shares'(
@@ -222,7 +235,7 @@ journeys({
   ) {
     const entries = [issue('2024-01-01', 'A', 10), transfer('2024-02-01', 'A', 'B', 10)];
     await user.starts(company({ holders: [{ name: 'A', archived: true }, 'B'], entries }));
-    await steps.editsEntry(user, 'to A');
+    await steps.editsEntry(user, 'Issue', 'A');
     await user.taps(/^To: /);
     await user.seesTitles(['A', 'B']);
     await user.tapsRow('A');
@@ -236,8 +249,8 @@ journeys({
     await steps.beginsEntry(user, 'Transfer', { date: '2024-03-01', quantity: '4' });
     await user.taps(/^From: /);
     await user.seesRows([
-      'bob Stone | RN-4 | 0 | shares',
-      'Jörg Müller | RN-2 | 0 | shares',
+      'bob Stone | RN-4 | No shares',
+      'Jörg Müller | RN-2 | No shares',
       'Zoë Adams | RN-1 | 10 | shares',
     ]);
     await user.types(SEARCH, 'adams zoe');
@@ -247,9 +260,9 @@ journeys({
     await user.taps('New shareholder');
     await steps.fillsHolder(user, 'Newcomer', 'RN-5');
     await user.taps('Save');
-    await user.seesControl('To: Newcomer (RN-5)');
+    await user.seesControl('To: Newcomer · RN-5');
     await user.taps('Save');
-    await user.sees('from Zoë Adams to Newcomer');
+    await user.sees('Transfer from Zoë Adams');
     user.expect((await user.stored('transactions'))[1]).toMatchObject({ date: '2024-03-01', quantity: 4 });
   },
 
@@ -266,9 +279,9 @@ journeys({
     await user.seesTitles(['B', 'Zed']);
     await steps.seesRegister(user, {}, ['Zed | RN-1 | 10 | 100.0000%']);
     await user.opensTab('Ledger');
-    await user.seesRows(['Issue | to Zed | 2024-01-01 | 10']);
+    await user.seesRows(['Zed | Issue | 10 | Jan 1, 2024']);
     await user.opensTab('Dividends');
-    await user.tapsRow('2024-05-01');
-    await user.seesTitles(['2024-05-01', 'A', 'Total']);
+    await user.tapsRow('May 1, 2024');
+    await user.seesTitles(['May 1, 2024', 'A', 'Total']);
   },
 });

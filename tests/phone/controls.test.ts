@@ -80,6 +80,15 @@ test('the date picker reaches from 1800 to the end of today', async () => {
   expect([minimumDate.getFullYear(), maximumDate.toISOString()]).toEqual([1800, '2026-01-15T14:59:59.000Z']);
 });
 
+if (Platform.OS === 'ios') {
+  test('the date picker sizes itself, inside a wrapper of a thumb’s height', async () => {
+    await user.starts(company());
+    await steps.beginsEntry(user, 'Issue');
+    const { props, parent } = screen.getByLabelText('Date');
+    expect([props.style, parent.props.style.minHeight]).toEqual([undefined, 44]);
+  });
+}
+
 if (Platform.OS === 'android') {
   test('the system’s back button asks before dropping input', async () => {
     await user.starts(company());
@@ -96,7 +105,7 @@ if (Platform.OS === 'android') {
     await user.pressesBack();
     await user.sees('Merge Into');
     await user.pressesBack();
-    await user.seesControl('Delete shareholder');
+    await user.seesControl('More');
   });
 
   test('the system’s back button leads from what survived to the damage, and goes on with nothing', async () => {
@@ -160,12 +169,12 @@ test('long lists draw only a screenful of rows', async () => {
   );
   const drawn = [];
   await user.opensTab('Dividends');
-  await user.tapsRow('2024-05-01');
+  await user.tapsRow('May 1, 2024');
   drawn.push(user.rows().length);
   await user.opensTab('Shareholders');
   drawn.push(user.rows().length);
   await user.tapsRow('H0');
   drawn.push(user.rows().length);
-  expect(user.rows()[0]).toContain('Balance 20,000');
+  expect(user.rows()[0]).toContain('20,000 held');
   expect(drawn.filter((rows) => rows < 5 || rows > 40)).toEqual([]);
 });

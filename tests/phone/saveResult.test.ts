@@ -8,7 +8,11 @@ import * as steps from '@/tests/steps';
 
 const ISSUED = company({ entries: [issue('2024-01-01', 'A', 10), issue('2024-01-01', 'B', 5)] });
 
-const announced = () => AccessibilityInfo.announceForAccessibility.mock.calls.flat();
+const announced = () =>
+  (Platform.OS === 'ios'
+    ? AccessibilityInfo.announceForAccessibilityWithOptions
+    : AccessibilityInfo.announceForAccessibility
+  ).mock.calls.map(([message]) => message);
 const ancestorsOf = (node) => (node ? [node, ...ancestorsOf(node.parent)] : []);
 
 async function touches(name, pageX, pageY) {
@@ -38,10 +42,7 @@ test('the footer rides on the keyboard, and the focused field keeps clear of bot
   await steps.opensHolderForm(user);
   const footer = screen.getByTestId('footer');
   expect(footer.props.offset).toEqual({ opened: 0 });
-  expect(within(footer).getAllByRole('button')).toEqual([
-    user.control('Save and add another'),
-    user.control('Save'),
-  ]);
+  expect(within(footer).getAllByRole('button')).toEqual([user.control('Save')]);
   await fireEvent(footer, 'layout', { nativeEvent: { layout: { height: 100 } } });
   expect(screen.getByTestId('form').props.bottomOffset).toBe(164);
 });
@@ -75,15 +76,26 @@ test('a saving form ignores taps and keys, but does nothing that would end editi
   );
   expect(deaf).toEqual([]);
   await finishSave();
-  await user.sees('Added C (RN-3)');
+  await user.sees('Saved: C · RN-3');
 });
+
+if (Platform.OS === 'ios') {
+  test('“Saved” is queued, so that VoiceOver says it though the screen changes', async () => {
+    await user.starts(ISSUED);
+    await steps.addsHolder(user, 'C', 'RN-3');
+    expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenLastCalledWith(
+      'Saved: C · RN-3',
+      { queue: true },
+    );
+  });
+}
 
 if (Platform.OS === 'android') {
   test('the system’s back button waits for a save', async () => {
     await user.starts(ISSUED);
-    await steps.opensEntry(user, 'to B');
+    await steps.opensEntry(user, 'Issue', 'B');
     const finishSave = await user.holdsSaves();
-    await user.taps('Move earlier');
+    await steps.tapsMore(user, 'Move earlier');
     await user.pressesBack();
     await finishSave();
     await user.seesFacts({ 'Order on this date': '1 of 2' });
@@ -92,13 +104,13 @@ if (Platform.OS === 'android') {
 
 test('a touch that was already on its way to the same spot is ignored, and a later one counts', async () => {
   await user.starts(ISSUED);
-  await steps.opensEntry(user, 'to B');
-  await touches('Move earlier', 100, 400);
-  await touches('Move later', 130, 410);
-  await user.seesFacts({ 'Order on this date': '1 of 2' });
+  await steps.opensEntry(user, 'Issue', 'B');
+  await touches('More', 100, 400);
+  await touches('Move earlier', 130, 410);
+  await user.seesControl('Move earlier');
   await act(() => jest.advanceTimersByTimeAsync(300));
-  await touches('Move later', 130, 410);
-  await user.seesFacts({ 'Order on this date': '2 of 2' });
+  await touches('Move earlier', 130, 410);
+  await user.seesFacts({ 'Order on this date': '1 of 2' });
 });
 
 test('a tapped save is stored though no timer fires, as in a paused Android app', async () => {
