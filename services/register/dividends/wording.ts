@@ -7,14 +7,15 @@ import {
   type Distribution,
   type Marks,
   type MinorUnit,
+  type SettledAmount,
   type SettlementKind,
 } from '@/services/rules';
 
 import type { RegisterState } from '../base/state';
 import { countOf, type Consequence } from '../base/wording';
 import { holderLabel } from '../holders/wording';
-import type { Account } from './accounts';
-import { poolOf } from './payouts';
+import { forEachAmount, recordsOn, settlementsAmong, type Account } from './accounts';
+import { amountIn, poolOf } from './payouts';
 import { totalsOf, type Review } from './review';
 import { amountFor, type AmountToSettle, type Undo } from './settlements';
 
@@ -102,7 +103,11 @@ export function describeDistributionDeletion(review: Review, marks: Marks): Cons
   };
 }
 
-const describeHolders = (state: RegisterState, accounts: readonly Account[], marks: Marks): string =>
+const describeHolders = (
+  state: RegisterState,
+  accounts: { shareholderId: string }[],
+  marks: Marks,
+): string =>
   accounts.length === 1
     ? holderLabel(state, accounts[0].shareholderId)
     : countOf(accounts.length, 'shareholder', marks);
@@ -135,3 +140,19 @@ export function describeUndo(state: RegisterState, undo: Undo, marks: Marks): Co
     notice: passedOver > 0 ? `This passes over ${others} with a later payment, return or waiver.` : undefined,
   };
 }
+
+/** Each payment, return or waiver as it was recorded, without the ledger. */
+export const describeSettlements = (
+  state: RegisterState,
+  distribution: Distribution,
+  marks: Marks,
+): { text: string }[] =>
+  settlementsAmong(recordsOn(state, distribution)).map((settlement) => {
+    const parts: SettledAmount[] = [];
+    forEachAmount(settlement, distribution, (part) => parts.push(part));
+    const total = formatMinor(Math.abs(sumOf(parts, amountIn)), distribution, marks);
+    const who = describeHolders(state, parts, marks);
+    return {
+      text: `${SETTLEMENT_NOUNS[settlement.kind]} of ${total} on ${formatDate(settlement.date, marks)}: ${who}`,
+    };
+  });

@@ -1,0 +1,1 @@
+export { SearchToggle } from '@/components/search/SearchToggle';
