@@ -12,7 +12,8 @@ import { recordsOf, type RegisterState } from '../base/state';
 import type { Notation } from '../base/wording';
 import { describePeriods } from '../capital/wording';
 import { describeCorrection } from '../corrections/words';
-import { accountsOf, payeeById, recordsOn } from '../dividends/accounts';
+import { recordsOn } from '../dividends/accounts';
+import { payeeOf } from '../dividends/payouts';
 import { SETTLEMENT_NOUNS } from '../dividends/wording';
 import { nameAndNumber } from '../holders/wording';
 import { describeEntry, describePrice } from '../ledger/wording';
@@ -36,18 +37,17 @@ function dividendRows(state: RegisterState, distribution: Distribution, marks: M
     lines: [note],
     figure: formatMoney(pool, currency, marks),
   }));
-  const records = recordsOn(state, distribution);
-  const accounts = accountsOf({ distribution, records, holders: state.shareholders, dues: new Map() });
+  const books = { distribution, records: recordsOn(state, distribution), holders: [], dues: new Map() };
   const money = (minor: number): string => formatMinor(Math.abs(minor), distribution, marks);
-  const rows = Array.from(accounts, ([id, account]): Survivor => ({
-    key: `${distribution.id}/${id}`,
+  const rows = distribution.lines.map((line): Survivor => ({
+    key: `${distribution.id}/${line.shareholderId}`,
     describe: () => ({
-      title: nameAndNumber(payeeById(state, id)),
-      lines: itemsOf(account).map(
+      title: nameAndNumber(payeeOf(line)),
+      lines: accountOf(books, line.shareholderId)!.items.map(
         ({ kind, amountMinor, settlement }) =>
           `${SETTLEMENT_NOUNS[kind]} of ${money(amountMinor)} on ${formatDate(settlement.date, marks)}`,
       ),
-      figure: money(account.saved),
+      figure: money(line.amountMinor),
     }),
   }));
   return head.concat(rows);
