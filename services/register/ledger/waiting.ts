@@ -51,9 +51,3 @@ export function withWaiting(ledger: Ledger, waiting: Ledger, authorized: number)
     entriesThatFail(placed, authorized).filter(({ id }) => ids.has(id)),
   );
 }
-
-// Until the paste, the batches and the entry form have stopped calling them.
-export const allSetAside = ({ waiting }: RegisterState): { entry: ShareTransaction }[] =>
-  waiting.map((entry) => ({ entry }));
-export const displacedIn = (..._unused: unknown[]): Ledger => [];
-export const describeDisplaced = (..._unused: unknown[]): undefined => undefined;

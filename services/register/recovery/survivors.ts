@@ -12,7 +12,7 @@ import { recordsOf, type RegisterState } from '../base/state';
 import type { Notation } from '../base/wording';
 import { describePeriods } from '../capital/wording';
 import { describeCorrection } from '../corrections/words';
-import { recordsOn } from '../dividends/accounts';
+import { accountsOf, recordsOn } from '../dividends/accounts';
 import { payeeOf } from '../dividends/payouts';
 import { SETTLEMENT_NOUNS } from '../dividends/wording';
 import { nameAndNumber } from '../holders/wording';
@@ -43,10 +43,12 @@ function dividendRows(state: RegisterState, distribution: Distribution, marks: M
     key: `${distribution.id}/${line.shareholderId}`,
     describe: () => ({
       title: nameAndNumber(payeeOf(line)),
-      lines: accountOf(books, line.shareholderId)!.items.map(
-        ({ kind, amountMinor, settlement }) =>
-          `${SETTLEMENT_NOUNS[kind]} of ${money(amountMinor)} on ${formatDate(settlement.date, marks)}`,
-      ),
+      lines: accountsOf(books, [line.shareholderId])
+        .get(line.shareholderId)!
+        .items.map(
+          ({ kind, amountMinor, settlement }) =>
+            `${SETTLEMENT_NOUNS[kind]} of ${money(amountMinor)} on ${formatDate(settlement.date, marks)}`,
+        ),
       figure: money(line.amountMinor),
     }),
   }));

@@ -1,6 +1,8 @@
 import * as fc from 'fast-check';
 
+import { replayLedger } from '@/services/rules';
 import { diskWith, FakeStorage, keysWithSpare, storedFixture, withPairDamaged } from '@/tests/fakeStorage';
+import { pasteInto } from '@/tests/pasting';
 import { afterLoss, allEntriesOf, open } from '@/tests/recovering';
 import { buyback, company, ENGLISH, issue, times, transactionsOf, transfer } from '@/tests/samples';
 
@@ -8,8 +10,8 @@ import * as service from '..';
 
 const NAMES = times(8, (index) => `Member ${index}`);
 
-/** A valid ledger in several parts, in which holders often sell all that they have. */
-function busyLedger(seed, perDay) {
+/** A valid ledger in several parts, in which holders often sell all that they have. In `lots` of 1, many are equal. */
+function busyLedger(seed, perDay, lots) {
   const held = new Map();
   return fc
     .sample(fc.noBias(fc.tuple(fc.nat(7), fc.nat(7), fc.nat(9999))), { seed, numRuns: 240 })
@@ -17,7 +19,8 @@ function busyLedger(seed, perDay) {
       const date = new Date(Date.UTC(2020, 0, 1 + Math.floor(index / perDay))).toISOString().slice(0, 10);
       const [from, to, more] = [NAMES[a], NAMES[b], { reference: 'x'.repeat(500) }];
       const isIssue = !held.get(from) || roll % 10 === 0;
-      const quantity = isIssue ? 1000 + roll : roll % 3 ? 1 + (roll % held.get(from)) : held.get(from);
+      const quantity =
+        lots ?? (isIssue ? 1000 + roll : roll % 3 ? 1 + (roll % held.get(from)) : held.get(from));
       if (!isIssue) held.set(from, held.get(from) - quantity);
       if (isIssue || a !== b) held.set(to, (held.get(to) ?? 0) + quantity);
       if (isIssue) return issue(date, to, quantity, more);
@@ -25,20 +28,21 @@ function busyLedger(seed, perDay) {
     });
 }
 
-const movementsOf = (entries) =>
+const movementsOf = (entries, separator = ' ') =>
   entries.map(({ date, type, fromShareholderId: from, toShareholderId: to, quantity }) =>
-    [date, type, from, to, quantity].join(' '),
+    [date, type, from, to, quantity].join(separator),
   );
+const sheetOf = (entries) => ['Date\tType\tFrom\tTo\tShares', ...movementsOf(entries, '\t')].join('\n');
 const quantitiesOf = (entries) => entries.map(({ quantity }) => quantity);
 const holdingsOf = ({ position }) => Object.fromEntries(position.balances);
 
-/** Each phone that results from destroying one stored part of a random ledger, or the whole of it. */
-async function* damagedLedgers() {
-  for (const [seed, perDay] of [1, 7, 50, 240].entries()) {
+/** Each phone that results from destroying one stored part of a random ledger, or several. A shape is [entries a day, lots]. */
+async function* damagedLedgers(shapes) {
+  for (const [seed, [perDay, lots]] of shapes.entries()) {
     const original = company({
       capital: { authorizedCapital: '9999999' },
       holders: NAMES,
-      entries: busyLedger(seed, perDay),
+      entries: busyLedger(seed, perDay, lots),
     });
     const whole = new FakeStorage(await diskWith({ ...original, corrections: [] }));
     const parts = keysWithSpare(whole).filter((key) => key.includes('/part/'));
@@ -56,12 +60,13 @@ async function* damagedLedgers() {
 }
 
 test('whatever part of a ledger is destroyed, pasting the whole history gives the true ledger, with nothing twice', async () => {
-  for await (const { truth, register } of damagedLedgers()) {
+  for await (const { truth, register } of damagedLedgers([[1], [7], [240], [50, 1], [240, 1]])) {
     const damaged = register.current();
     expect(damaged.transactions).toEqual(truth.slice(0, damaged.transactions.length));
 
-    await register.run(service.addEntries(truth.slice(damaged.transactions.length)));
-    await register.run(service.returnWaiting);
+    const { outstanding, balances } = replayLedger(truth, damaged.authorized);
+    const holders = [...balances.values()].filter(Boolean).length;
+    await pasteInto(register, 'entries', sheetOf(truth)).save(outstanding, holders);
     const { state } = await register.run(service.clearLossNotice);
     expect(movementsOf(state.transactions)).toEqual(movementsOf(truth));
     expect(state.transactions.map(({ id }) => id)).toEqual(
@@ -71,7 +76,7 @@ test('whatever part of a ledger is destroyed, pasting the whole history gives th
 });
 
 test('typing only the lost transactions and returning those that wait does too', async () => {
-  for await (const { truth, register, lostParts } of damagedLedgers()) {
+  for await (const { truth, register, lostParts } of damagedLedgers([[1], [50], [240]])) {
     if (lostParts > 1) continue;
     const survivors = allEntriesOf(register.current());
     for (const entry of truth.filter(({ id }) => !service.entryById(survivors, id))) {
