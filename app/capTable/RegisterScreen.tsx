@@ -17,6 +17,7 @@ import {
   describeFutureEntries,
   describeOverissue,
   entriesAfter,
+  hasLedgerGap,
   positionOn,
   recordsBeginOn,
 } from '@/services/register';
@@ -48,7 +49,13 @@ export function RegisterScreen({ navigation }: TabProps): ReactElement {
     otherAction: { label: 'Paste holders', onPress: () => navigation.navigate('Paste', { kind: 'holders' }) },
   };
   const title = position.issued === 0 ? 'No shares issued yet' : 'No shares outstanding';
-  const noHoldings = <EmptyState icon="pie-chart-outline" title={title} {...(!pastDate && waysToBegin)} />;
+  const noHoldings = (
+    <EmptyState
+      icon="pie-chart-outline"
+      title={title}
+      {...(!pastDate && !hasLedgerGap(state) && waysToBegin)}
+    />
+  );
 
   return (
     <Page

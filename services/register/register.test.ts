@@ -77,7 +77,7 @@ describe('commands', () => {
           ['A', 2, 1],
           ['B', 1, 0],
         ]),
-        declaredAs: 'pool',
+        basis: { kind: 'pool' },
         note: 'Interim',
         createdAt: expect.any(String),
       },
@@ -101,10 +101,18 @@ describe('refusals', () => {
       archivedB,
       () => addEntry(buybackOf(1, { fromShareholderId: 'B' })),
     ],
-    ['A has transactions, and so cannot be deleted.', ISSUED, () => service.deleteShareholder('A')],
-    ['A holds 10 shares, and so cannot be archived.', ISSUED, () => service.setArchived('A', true)],
     [
-      'This registration number already belongs to A (RN-1)',
+      'A has transactions, and so cannot be deleted. Archive them instead.',
+      ISSUED,
+      () => service.deleteShareholder('A'),
+    ],
+    [
+      'A holds 10 shares, and so cannot be archived. Record a transfer or a buyback first.',
+      ISSUED,
+      () => service.setArchived('A', true),
+    ],
+    [
+      'This registration number already belongs to A · RN-1',
       ISSUED,
       () => saveShareholder({ name: 'B', registrationNumber: 'rn-1' }, 'B'),
     ],
@@ -122,7 +130,7 @@ describe('refusals', () => {
     ],
     ['This record is no longer in the register.', ISSUED, () => service.deleteEntry('gone')],
     [
-      'No shares were outstanding on 2023-01-01, so there is no one to pay.',
+      'No shares were outstanding on 1 Jan 2023, so there is no one to pay.',
       ISSUED,
       (state) =>
         confirmDistribution(previewDistribution(state, { recordDate: '2023-01-01', poolMinor: 100 })),
@@ -145,7 +153,7 @@ describe('refusals', () => {
       ],
     });
     expect(await refusalOf(twins, () => addEntry(buybackOf(2000)))).toBe(
-      'This change leaves Shareholder Ann (RN-1) with −2,000 shares on 2024-02-01.',
+      'This change leaves Shareholder Ann · RN-1 with −2,000 shares on 2024-02-01.',
     );
   });
 

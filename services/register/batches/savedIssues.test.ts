@@ -20,7 +20,7 @@ test('correcting a holding from before an issue to all is announced, and its ent
   const [holding] = state.transactions;
   const corrected = { ...holding, quantity: 580 };
   expect(service.describeTouched(state, [holding], [corrected], ENGLISH)).toMatch(
-    /behind 1 issue to all holders, from 2024-01-01/,
+    /the issue to all holders of 1 Jan 2024/,
   );
   expect(
     service.describeTouched(state, [], [{ date: '2024-01-01', toShareholderId: 'A', quantity: 1 }], ENGLISH),

@@ -93,7 +93,8 @@ export function describeRefusal(refusal: Refusal, state: RegisterState, marks: M
 
 /** The field of a form that a refusal is about. */
 export function fieldToChange(refusal: Refusal): string | undefined {
-  if (refusal.rule === 'invalid-field') return refusal.field;
+  if ('field' in refusal) return refusal.field;
+  if (refusal.rule === 'below-issued') return 'authorizedCapital';
   if (refusal.rule === 'number-taken') return 'registrationNumber';
   return 'transaction' in refusal || refusal.rule === 'archived-with-shares' ? 'quantity' : undefined;
 }

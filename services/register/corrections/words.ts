@@ -19,7 +19,7 @@ import {
 import type { RegisterState } from '../base/state';
 import { countOf, type Notation } from '../base/wording';
 import { describeBatch } from '../batches/wording';
-import { describeCapitalChange } from '../capital/fields';
+import { describeCapitalChange } from '../capital/wording';
 import { describeDividendChange } from '../dividends/logWords';
 import { nameAndNumber } from '../holders/wording';
 import { ENTRY_FIELDS } from '../ledger/fields';

@@ -22,6 +22,7 @@ test.each([
   ['executor', ['Noor']],
   ['渋谷', ['Mai Ito']],
   ['No. 002', ['Noor']],
+  ['Noor · No. 002', ['Noor']],
   ['43', ['Susan Hill', 'Bo Lee']],
   ['RN-7', ['Mai Ito']],
   ['7', ['Mai Ito', 'Al Churchill']],
@@ -31,6 +32,41 @@ test.each([
 
 test('a long note is quoted from where it matched', () => {
   expect(service.describeMatch(HOLDERS[3], 'exec')).toEqual(['Notes: …Word Word executor of the estate']);
+});
+
+test('holders of one rank stay in the order of the list', () => {
+  const holders = [
+    { name: 'Zoe', registrationNumber: '007' },
+    { name: 'Yan', formerNumbers: ['7'] },
+    { name: 'Xi', registrationNumber: 'RN-7' },
+  ];
+  expect(namesFound(company({ holders }), '7')).toEqual(['Zoe', 'Yan', 'Xi']);
+});
+
+test('only the first 2,000 characters of a query count', () => {
+  const query = `${'exec '.repeat(400)}${'stray '.repeat(33_000)}`;
+  expect(namesFound(company({ holders: HOLDERS }), query)).toEqual(['Noor']);
+  expect(service.describeMatch(HOLDERS[3], query)).toEqual(service.describeMatch(HOLDERS[3], 'exec'));
+});
+
+test('a merge keeps each former number once, and never the present one', async () => {
+  const holders = [
+    { name: 'A', formerNumbers: ['M-1', 'rn-2'] },
+    { name: 'B', formerNumbers: ['m-1', 'RN-1'] },
+  ];
+  const { register } = await openSample(company({ holders }));
+  const { state } = await register.run(service.mergeHolders('B', 'A'));
+  expect(state.shareholders[0].formerNumbers).toEqual(['M-1', 'rn-2']);
+});
+
+test('the number offered follows the present numbers, and passes over a slip', async () => {
+  const holders = ['500', '501'].map((number) => ({
+    name: number,
+    registrationNumber: number,
+    formerNumbers: number === '501' ? ['5011', '503'] : undefined,
+  }));
+  const offered = service.numbersToOffer((await openSample(company({ holders }))).register.current());
+  expect([0, 1, 2].map(offered)).toEqual(['502', '504', '505']);
 });
 
 describe('a number that someone has had', () => {

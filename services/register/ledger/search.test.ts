@@ -3,8 +3,13 @@ import { buyback, company, ENGLISH, issue, transfer } from '@/tests/samples';
 
 import { entryHolds, filtering } from './search';
 
-const state = company({
-  holders: ['Marta', { name: 'Ben', registrationNumber: 'RN-10' }, { name: 'Cy', registrationNumber: '007' }],
+const register = company({
+  holders: [
+    'Marta',
+    { name: 'Ben', registrationNumber: 'RN-10' },
+    { name: 'Cy', registrationNumber: '007' },
+    'Tran',
+  ],
   entries: [
     issue('2020-03-05', 'Ben', 1),
     issue('2020-05-03', 'Ben', 1),
@@ -15,8 +20,11 @@ const state = company({
     transfer('2022-02-12', 'Cy', 'Marta', 10),
     buyback('2022-11-01', 'Cy', 2),
     issue('2022-12-02', 'Cy', 2),
+    issue('2023-09-14', 'Tran', 500),
   ],
 });
+
+const state = { ...register, batches: [] };
 
 test.each([
   ['2020-03', ['t0']],
@@ -31,7 +39,17 @@ test.each([
   ['03/2020', ['t0']],
   ['2012', []],
   ['March 2019', ['t2']],
-  ['mar', ['t2', 't6']],
+  ['mart', ['t2', 't6']],
+  ['March', ['t0', 't2']],
+  ['Tran', ['t9']],
+  ['transfers', ['t6']],
+  ['buy-backs', ['t7']],
+  ['500 shares', ['t9']],
+  ['14 Sep 2023', ['t9']],
+  ['Sep\u00a014,\u00a02023', ['t9']],
+  ['14 Sep', ['t9']],
+  ['sep', ['t9']],
+  ['Cy · No. 007 buyback', ['t7']],
   ['Marta 2022', ['t6']],
   ['1/1/2022', ['t4']],
   ['２０２２－１－１', ['t4']],
