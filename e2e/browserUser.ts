@@ -12,7 +12,7 @@ function readLines(elements) {
     node.ariaHidden === 'true'
       ? []
       : node.nodeType === Node.TEXT_NODE || node.dir === 'auto'
-        ? [node.textContent.replace(/(?<=\w|,)\u00a0(?=\w)/g, ' ')]
+        ? [node.textContent.replace(/\u00a0/g, ' ')]
         : [...node.childNodes].flatMap(textsIn);
   const topOf = (element) => element.getBoundingClientRect().top;
   return elements.sort((a, b) => topOf(a) - topOf(b)).map((element) => textsIn(element).join(' | '));

@@ -15,7 +15,7 @@ const textsIn = (node) =>
   node.props['aria-hidden']
     ? []
     : node.type === 'Text'
-      ? [wordsIn(node).replace(/(?<=\w|,)\u00a0(?=\w)/g, ' ')]
+      ? [wordsIn(node).replace(/\u00a0/g, ' ')]
       : node.children.flatMap(textsIn);
 
 /** Where FlashList has put the cell that holds a row. It recycles cells, so the tree's order says nothing. */
