@@ -95,7 +95,7 @@ export function LostRecordsScreen({ navigation }: ScreenProps<'LostRecords'>): R
             />
             {corrected.length > 0 && (
               <MissingRecords
-                title="You had corrected these. Use these values."
+                title="You had corrected these. The ledger should have:"
                 lines={corrected.map(inFull)}
               />
             )}

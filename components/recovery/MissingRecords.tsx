@@ -12,9 +12,7 @@ export function MissingRecords({ title, lines, hint }: Props): ReactElement {
         {title}
       </AppText>
       {lines.map((line, index) => (
-        <AppText key={index} selectable>
-          {line}
-        </AppText>
+        <AppText key={index}>{line}</AppText>
       ))}
       {hint && (
         <AppText kind="small" muted>

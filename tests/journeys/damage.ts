@@ -56,9 +56,9 @@ journeys({
     await user.sees('2 shareholders');
     await user.seesTitles(['A · RN-1', 'Unknown shareholder 1 · LOST-1']);
     await steps.chooses(user, 'Show', 'Transactions');
-    await user.seesTitles([
-      'Transfer of 4 shares from A to Unknown shareholder 1 on Feb 1, 2024',
-      'Issue of 10 shares to A on Jan 1, 2024',
+    await user.seesRows([
+      'Feb 1, 2024 | Transfer of 4 shares from A to Unknown shareholder 1 on Feb 1, 2024',
+      'Jan 1, 2024 | Issue of 10 shares to A on Jan 1, 2024',
     ]);
     await steps.chooses(user, 'Show', 'Dividends');
     await user.sees('Dividend of Jan 15, 2024');

@@ -71,10 +71,10 @@ export function listSurvivors(state: RegisterState, list: SurvivorList, notation
         ],
       }));
     case 'transactions':
-      return survivorsOf(state.transactions.concat(state.waiting).reverse(), (entry) => {
-        const [title, ...lines] = describeEntryInFull(state, entry, marks);
-        return { title, lines };
-      });
+      return survivorsOf(state.transactions.concat(state.waiting).reverse(), (entry) => ({
+        title: formatDate(entry.date, marks),
+        lines: describeEntryInFull(state, entry, marks),
+      }));
     case 'distributions':
       return [...state.distributions]
         .reverse()

@@ -1,1 +1,0 @@
-export { describeCapitalChange } from './wording';
