@@ -53,25 +53,21 @@ export function ShareholdersScreen({ navigation }: TabProps): ReactElement {
   const holdings = useMemo(() => sortedHoldings(state, sort), [state, sort]);
   const { found, query, pending } = useSearch(holdings, typed, holdingTermsOf);
   const groups = useMemo(() => groupByStanding(found), [found]);
+  const isEmpty = holdings.length === 0;
   const add = (): void => navigation.navigate('ShareholderForm');
   const paste = { label: 'Paste holders', onPress: () => navigation.navigate('Paste', { kind: 'holders' }) };
-  const addButton = <FloatingButton label="Add shareholder" onPress={add} />;
 
-  if (holdings.length === 0) {
-    return (
-      <Page inTab scrolls title="Shareholders" floating={addButton}>
+  function emptyList(): ReactElement {
+    if (isEmpty)
+      return (
         <EmptyState
           icon="people-outline"
           title="No shareholders yet"
-          text="Add the people and companies that hold shares, one at a time or pasted from a spreadsheet."
+          text="Add them one at a time, or paste a list from a spreadsheet."
           action={{ label: 'Add the first shareholder', onPress: add }}
           otherAction={paste}
         />
-      </Page>
-    );
-  }
-
-  function emptyList(): ReactElement {
+      );
     if (found.length > 0)
       return (
         <EmptyState icon="filter" title="No one under this filter" text="Choose All to see the others." />
@@ -91,18 +87,20 @@ export function ShareholdersScreen({ navigation }: TabProps): ReactElement {
     <Page
       inTab
       title="Shareholders"
-      action={<TextButton label="Paste" name={paste.label} onPress={paste.onPress} />}
-      floating={addButton}
+      action={!isEmpty && <TextButton label="Paste" name={paste.label} onPress={paste.onPress} />}
+      floating={<FloatingButton label="Add shareholder" onPress={add} />}
     >
-      <SearchBox label="Search name or number" value={typed} onChange={setTyped} />
+      {!isEmpty && <SearchBox label="Search name or number" value={typed} onChange={setTyped} />}
       <RecordList
         underFloatingButton
         view={`${filter} ${sort} ${query}`}
         header={
-          <Heading text={countOf(groups[filter].length, 'shareholder')}>
-            <Chooser label="Show" options={FILTERS} value={filter} onChange={setFilter} />
-            <Chooser label="Sort" options={SORTS} value={sort} onChange={setSort} />
-          </Heading>
+          !isEmpty && (
+            <Heading text={countOf(groups[filter].length, 'shareholder')}>
+              <Chooser label="Show" options={FILTERS} value={filter} onChange={setFilter} />
+              <Chooser label="Sort" options={SORTS} value={sort} onChange={setSort} />
+            </Heading>
+          )
         }
         items={groups[filter]}
         keyOf={({ holder }) => holder.id}

@@ -1,13 +1,12 @@
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
 
 import { TextButton } from '@/components/base/Button';
-import { EmptyState } from '@/components/base/EmptyState';
 import { Heading } from '@/components/base/Heading';
 import { Page } from '@/components/base/Page';
 import { RecordList } from '@/components/base/RecordList';
 import { SearchBox } from '@/components/base/SearchBox';
-import { Spinner } from '@/components/base/Spinner';
 import { HolderRow } from '@/components/holders/HolderRow';
+import { NoMatch } from '@/components/search/NoMatch';
 import { useRegisterState } from '@/contexts/RegisterContext';
 import { useFigures } from '@/hooks/base/useFigures';
 import { useSearch } from '@/hooks/search/useSearch';
@@ -79,15 +78,7 @@ export function HolderPickerScreen({ navigation, route }: ScreenProps<'HolderPic
         keyOf={({ id }) => id}
         rowFor={rowFor}
         empty={
-          pending ? (
-            <Spinner label="Searching…" />
-          ) : (
-            <EmptyState
-              icon="people-outline"
-              title={query ? 'No shareholder matches' : 'No shareholders to choose from'}
-              text="Tap New shareholder. The transaction keeps what you have entered."
-            />
-          )
+          <NoMatch pending={pending} noun="shareholder" advice="another spelling, or tap New shareholder" />
         }
       />
     </Page>

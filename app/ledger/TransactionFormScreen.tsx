@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { AppText } from '@/components/base/AppText';
+import { Caption } from '@/components/base/AppText';
 import { Button, TextButton } from '@/components/base/Button';
 import { Segments } from '@/components/base/Segments';
 import { Surface } from '@/components/base/Surface';
@@ -49,11 +49,7 @@ export function TransactionFormScreen(props: ScreenProps<'TransactionForm'>): Re
         <Segments label="Type" options={TYPE_OPTIONS} value={entry.type} onChange={entry.setType} />
       )}
       <Surface>
-        {!entry.isOpening && (
-          <AppText kind="small" muted>
-            {TYPE_HINTS[entry.type]}
-          </AppText>
-        )}
+        {!entry.isOpening && <Caption>{TYPE_HINTS[entry.type]}</Caption>}
         <DateField label="Date" field={field('date')} />
         {partyField('from', 'From', entry.supply)}
         {partyField('to', 'To', entry.type === 'issue' ? entry.supply : undefined)}

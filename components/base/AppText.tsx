@@ -18,22 +18,22 @@ const withFixedSpaces = (text: ReactNode): ReactNode =>
   typeof text === 'string' ? text.replace(DATE, (date) => date.replace(/ /g, '\u00a0')) : text;
 
 /** A date never breaks across lines, except in text that can be copied, which stays as it was typed. */
-export function AppText({
-  kind = 'body',
-  muted,
-  color,
-  figure,
-  style,
-  children,
-  ...props
-}: Props): ReactElement {
+export function AppText({ kind = 'body', style, children, ...rest }: Props): ReactElement {
+  const { muted, color, figure, ...props } = rest;
   const ink = { color: color ?? (muted ? palette.mutedInk : palette.ink) };
   return (
-    <Text {...props} style={[styles.text, typography[kind], ink, figure && styles.figure, style]}>
+    <Text
+      testID={props.numberOfLines ? 'folded' : undefined}
+      {...props}
+      style={[styles.text, typography[kind], ink, figure && styles.figure, style]}
+    >
       {props.selectable ? children : withUnbrokenDates(withFixedSpaces(children))}
     </Text>
   );
 }
+
+/** Small grey words that explain something. */
+export const Caption = (props: Props): ReactElement => <AppText kind="small" muted {...props} />;
 
 const styles = StyleSheet.create({
   text: { textAlign: 'left', maxWidth: '100%' },

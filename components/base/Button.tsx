@@ -36,15 +36,10 @@ export function ButtonRow({ children }: { children: ReactNode }): ReactElement {
   return <View style={styles.row}>{children}</View>;
 }
 
-export function IconButton({
-  label,
-  icon,
-  color,
-  onPress,
-}: Action & { icon: IconName; color?: string }): ReactElement {
+export function IconButton({ label, icon, onPress }: Action & { icon: IconName }): ReactElement {
   return (
     <Tappable aria-label={label} onPress={() => void onPress()} style={styles.icon}>
-      <Icon name={icon} color={color} />
+      <Icon name={icon} />
     </Tappable>
   );
 }

@@ -12,7 +12,7 @@ export function Checkbox({ label, checked, onPress }: Action & { checked: boolea
       aria-label={label}
       aria-checked={checked}
       onPress={() => onPress()}
-      style={{ alignItems: 'center' }}
+      style={styles.icon}
     >
       <Icon name={checked ? 'checkbox' : 'square-outline'} />
     </Tappable>

@@ -3,21 +3,15 @@ import { StyleSheet } from 'react-native';
 
 import { space } from '@/theme';
 
-import { Choice } from './Choice';
 import { Menu } from './Menu';
-import { Row } from './Row';
+import { Choice, Row } from './Row';
 import { Tappable } from './Tappable';
 
 /** With `asRow`, the chooser is a row of a card, titled by its label and with these lines beneath. */
 export type ChooserLook = { label: string; asRow?: boolean; lines?: readonly string[] };
 
-export function ChooserButton({
-  label,
-  asRow,
-  lines,
-  shown,
-  onPress,
-}: ChooserLook & { shown: string; onPress(): void }): ReactElement {
+export function ChooserButton(props: ChooserLook & { shown: string; onPress(): void }): ReactElement {
+  const { label, asRow, lines, shown, onPress } = props;
   return asRow ? (
     <Row title={label} lines={lines} choice={shown} onPress={onPress} />
   ) : (

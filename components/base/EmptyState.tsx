@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { space } from '@/theme';
 
-import { AppText } from './AppText';
+import { AppText, Caption } from './AppText';
 import { Badge } from './Badge';
 import { Button, type Action } from './Button';
 import type { IconName } from './Icon';
@@ -18,11 +18,7 @@ export function EmptyState({ icon, title, text, action, otherAction }: Props): R
       <AppText kind="strong" style={styles.centred}>
         {title}
       </AppText>
-      {text && (
-        <AppText kind="small" muted style={styles.centred}>
-          {text}
-        </AppText>
-      )}
+      {text && <Caption style={styles.centred}>{text}</Caption>}
       {action && <Button {...action} />}
       {otherAction && <Button look="quiet" {...otherAction} />}
     </Surface>

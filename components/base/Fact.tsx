@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { space } from '@/theme';
 
-import { AppText } from './AppText';
+import { AppText, Caption } from './AppText';
 import { divided } from './Card';
 
 type Props = {
@@ -25,9 +25,9 @@ export function Fact({ label, value, note, isTotal }: Props): ReactElement | nul
         {value}
       </AppText>
       {note && (
-        <AppText kind="small" figure muted style={styles.note}>
+        <Caption figure style={styles.note}>
           {note}
-        </AppText>
+        </Caption>
       )}
     </View>
   );

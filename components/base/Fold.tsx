@@ -4,21 +4,12 @@ import { CardSection } from './Card';
 import { Row } from './Row';
 
 /** A row of a card that opens to show workings or details. */
-export function Fold({
-  title,
-  figure,
-  children,
-}: {
-  title: string;
-  figure?: string;
-  children: ReactNode;
-}): ReactElement {
+export function Fold({ title, children }: { title: string; children: ReactNode }): ReactElement {
   const [isOpen, setOpen] = useState(false);
   return (
     <>
       <Row
         title={title}
-        figure={figure}
         icon={isOpen ? 'chevron-up' : 'chevron-down'}
         expanded={isOpen}
         onPress={() => setOpen(!isOpen)}

@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { palette, space } from '@/theme';
+import { space } from '@/theme';
 
-import { AppText } from './AppText';
-import { Tappable } from './Tappable';
+import { AppText, Caption } from './AppText';
+import { TextButton } from './Button';
 
 const LINES = 3;
 // A little more than those lines hold on a phone.
@@ -20,29 +20,22 @@ export function FoldedText({ label, text }: { label: string; text?: string }): R
   return (
     <View>
       <View testID="fact" style={styles.words}>
-        <AppText kind="small" muted>
-          {label}
-        </AppText>
+        <Caption>{label}</Caption>
         {/* Android lets selectable text scroll instead of folding. */}
-        <AppText
-          testID={isFolded ? 'folded' : undefined}
-          numberOfLines={isFolded ? LINES : undefined}
-          selectable={!isFolded}
-        >
+        <AppText numberOfLines={isFolded ? LINES : undefined} selectable={!isFolded}>
           {text}
         </AppText>
       </View>
       {isLong && (
-        <Tappable aria-label={`${toggle}: ${label}`} onPress={() => setOpen(!isOpen)}>
-          <AppText kind="label" color={palette.accent}>
-            {toggle}
-          </AppText>
-        </Tappable>
+        <View style={styles.toggle}>
+          <TextButton label={toggle} name={`${toggle}: ${label}`} onPress={() => setOpen(!isOpen)} />
+        </View>
       )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  toggle: { alignSelf: 'flex-start', marginHorizontal: -space.small },
   words: { gap: space.hair },
 });

@@ -7,18 +7,15 @@ import { announce } from '@/contexts/announce';
 import { corner, palette, size, space, tones } from '@/theme';
 
 import { AppText } from './AppText';
-import { Button } from './Button';
 import { Icon } from './Icon';
-import { Sheet } from './Sheet';
 import { Tappable } from './Tappable';
 
 type Props = { notice?: string; onHeight(height: number): void; children?: ReactNode };
 
-/** The foot of a page: its one button, under a notice of at most two lines. It rides on the keyboard. */
+/** The foot of a page: its one button, under a notice of two lines, which a tap unfolds. It rides on the keyboard. */
 export function Footer({ notice, onHeight, children }: Props): ReactElement {
   const { bottom } = useSafeAreaInsets();
   const [isOpen, setOpen] = useState(false);
-  const close = (): void => setOpen(false);
   useEffect(() => void (notice && announce(notice)), [notice]);
 
   return (
@@ -29,26 +26,20 @@ export function Footer({ notice, onHeight, children }: Props): ReactElement {
       style={styles.footer}
     >
       {notice && (
-        <Tappable onPress={() => setOpen(true)} style={styles.notice}>
+        <Tappable aria-expanded={isOpen} onPress={() => setOpen(!isOpen)} style={styles.notice}>
           <AppText
-            testID="folded"
             kind="small"
             color={tones.amber.ink}
-            numberOfLines={2}
+            numberOfLines={isOpen ? undefined : 2}
             maxFontSizeMultiplier={1.4}
             style={styles.words}
           >
             {notice}
           </AppText>
-          <Icon name="chevron-up" color={tones.amber.ink} size={size.smallIcon} />
+          <Icon name={isOpen ? 'chevron-down' : 'chevron-up'} color={tones.amber.ink} size={size.smallIcon} />
         </Tappable>
       )}
       {children}
-      {isOpen && (
-        <Sheet title="Before you save" onClose={close} footer={<Button label="OK" onPress={close} />}>
-          <AppText>{notice}</AppText>
-        </Sheet>
-      )}
     </KeyboardStickyView>
   );
 }

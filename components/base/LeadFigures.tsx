@@ -1,4 +1,3 @@
-// A bold digit's width, for each point of its size.
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -7,6 +6,7 @@ import { size, space, tones, typography, type Tone } from '@/theme';
 import { AppText } from './AppText';
 import { surface } from './Surface';
 
+// A bold digit's width, for each point of its size.
 const DIGIT_WIDTH = 0.6;
 const LEAST_SIZE = typography.label.fontSize;
 const GAP = space.small;

@@ -2,19 +2,12 @@ import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { announce } from '@/contexts/announce';
-import { corner, palette, size, space, tones, type Tone } from '@/theme';
+import { corner, space, tones, type Tone } from '@/theme';
 
 import { AppText } from './AppText';
-import type { Action } from './Button';
-import { Icon } from './Icon';
-import { Tappable } from './Tappable';
+import { TextButton, type Action } from './Button';
 
-type Props = {
-  tone: Tone;
-  text: string;
-  detail?: string;
-  action?: Action;
-};
+type Props = { tone: Tone; text: string; detail?: string; action?: Action };
 
 export function Notice({ tone, text, detail, action }: Props): ReactElement {
   const { ink, tint } = tones[tone];
@@ -31,12 +24,9 @@ export function Notice({ tone, text, detail, action }: Props): ReactElement {
         </AppText>
       )}
       {action && (
-        <Tappable onPress={() => void action.onPress()} style={styles.action}>
-          <AppText kind="label" color={palette.accent} style={styles.actionLabel}>
-            {action.label}
-          </AppText>
-          <Icon name="chevron-forward" size={size.smallIcon} />
-        </Tappable>
+        <View style={styles.action}>
+          <TextButton {...action} />
+        </View>
       )}
     </View>
   );
@@ -44,13 +34,6 @@ export function Notice({ tone, text, detail, action }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   notice: { borderRadius: corner.control, padding: space.medium, gap: space.tight },
-  action: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'flex-start',
-    gap: space.tight,
-    marginTop: -space.tight,
-    marginBottom: -space.medium,
-  },
-  actionLabel: { flexShrink: 1 },
+  // The button's touch area takes the place of the padding.
+  action: { alignSelf: 'flex-start', margin: -space.small },
 });

@@ -50,13 +50,7 @@ function SuccessNote({ isBesideButton }: { isBesideButton: boolean }): ReactNode
   return (
     message && (
       <View testID="saved" style={[styles.success, isBesideButton && styles.besideButton]}>
-        <AppText
-          testID="folded"
-          kind="label"
-          color={palette.onAccent}
-          numberOfLines={4}
-          maxFontSizeMultiplier={1.3}
-        >
+        <AppText kind="label" color={palette.onAccent} numberOfLines={4} maxFontSizeMultiplier={1.3}>
           {message}
         </AppText>
       </View>
@@ -65,18 +59,8 @@ function SuccessNote({ isBesideButton }: { isBesideButton: boolean }): ReactNode
 }
 
 /** The frame of every screen. */
-export function Page({
-  title,
-  onBack,
-  action,
-  inTab,
-  scrolls,
-  floating,
-  footer,
-  notice,
-  refusal,
-  children,
-}: PageProps): ReactElement {
+export function Page(props: PageProps): ReactElement {
+  const { title, onBack, action, inTab, scrolls, floating, footer, notice, refusal, children } = props;
   const [footerHeight, setFooterHeight] = useState(0);
   return (
     <SafeAreaView style={styles.page} edges={inTab ? ABOVE_TABS : undefined}>
@@ -84,7 +68,6 @@ export function Page({
         <View style={[surface, styles.titleCard]}>
           {onBack && <IconButton label="Back" icon="chevron-back" onPress={onBack} />}
           <AppText
-            testID="folded"
             numberOfLines={2}
             kind="title"
             role="heading"

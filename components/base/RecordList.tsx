@@ -95,7 +95,7 @@ const styles = StyleSheet.create({
   header: { paddingBottom: space.small, gap: space.small },
   footer: { paddingTop: space.small, gap: space.small },
   afterCard: { paddingTop: space.small },
-  heading: { paddingTop: space.hair, paddingBottom: space.tight + space.hair },
+  heading: { paddingBottom: space.tight },
   piece: { backgroundColor: palette.card, overflow: 'hidden' },
   top: { borderTopLeftRadius: corner.card, borderTopRightRadius: corner.card },
   bottom: { borderBottomLeftRadius: corner.card, borderBottomRightRadius: corner.card, boxShadow: lift.card },

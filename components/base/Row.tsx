@@ -1,15 +1,14 @@
-// Enough for a date on one line.
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { palette, size, space, tones, type Tone } from '@/theme';
 
-import { AppText } from './AppText';
+import { AppText, Caption } from './AppText';
 import { divided } from './Card';
-import { Choice } from './Choice';
 import { Icon, type IconName } from './Icon';
 import { Tappable } from './Tappable';
 
+// Enough for a date on one line.
 const LEAST_TITLE_WIDTH = 110;
 
 type Props = {
@@ -44,7 +43,7 @@ export function Row({ badge, control, checked, expanded, onPress, ...shown }: Pr
       {shown.icon && <Icon name={shown.icon} color={palette.mutedInk} size={size.smallIcon} />}
     </>
   );
-  const style = [styles.row, !!control && styles.afterControl];
+  const style = [styles.row, !!control && styles.control];
   return (
     <View style={[divided, styles.line]}>
       {control && <View style={styles.control}>{control}</View>}
@@ -68,33 +67,19 @@ export function Row({ badge, control, checked, expanded, onPress, ...shown }: Pr
   );
 }
 
-function RowText({
-  title,
-  lines = [],
-  note,
-  figure,
-  caption,
-  captionTone = 'grey',
-  choice,
-  muted,
-}: Props): ReactElement {
+function RowText(props: Props): ReactElement {
+  const { title, lines = [], note, figure, caption, captionTone = 'grey', choice, muted } = props;
   const flexBasis = LEAST_TITLE_WIDTH * useWindowDimensions().fontScale;
   return (
     <View style={styles.body}>
       <View style={[styles.words, { flexBasis }]}>
-        <AppText testID="folded" kind="strong" muted={muted} numberOfLines={3}>
+        <AppText kind="strong" muted={muted} numberOfLines={3}>
           {title}
         </AppText>
         {lines.filter(Boolean).map((line, index) => (
-          <AppText key={index} kind="small" muted>
-            {line}
-          </AppText>
+          <Caption key={index}>{line}</Caption>
         ))}
-        {note && (
-          <AppText testID="folded" kind="small" muted numberOfLines={1}>
-            {note}
-          </AppText>
-        )}
+        {note && <Caption numberOfLines={1}>{note}</Caption>}
       </View>
       <View style={styles.figures}>
         {figure !== undefined && (
@@ -113,6 +98,18 @@ function RowText({
   );
 }
 
+/** What is chosen, in blue, with the sign that it can be changed. */
+export function Choice({ text }: { text: string }): ReactElement {
+  return (
+    <View style={styles.choice}>
+      <AppText kind="label" color={palette.accent} style={styles.choiceText}>
+        {text}
+      </AppText>
+      <Icon name="chevron-down" size={size.smallIcon} />
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center' },
   row: {
@@ -125,9 +122,10 @@ const styles = StyleSheet.create({
     paddingVertical: space.tight + space.hair,
   },
   control: { paddingLeft: space.small },
-  afterControl: { paddingLeft: space.small },
   // A figure too long to stand beside the words wraps to a line of its own.
   body: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.small },
   words: { flexGrow: 1, flexShrink: 1, gap: space.hair },
   figures: { marginLeft: 'auto', maxWidth: '100%', gap: space.hair },
+  choice: { flexDirection: 'row', alignItems: 'center', gap: space.hair },
+  choiceText: { flexShrink: 1 },
 });

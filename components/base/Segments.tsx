@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { corner, palette, space } from '@/theme';
 
-import { AppText } from './AppText';
+import { AppText, Caption } from './AppText';
 import { surface } from './Surface';
 import { Tappable } from './Tappable';
 
@@ -16,19 +16,14 @@ type Props<Value> = {
   onChange(value: NoInfer<Value>): void;
 };
 
-export function Segments<Value extends string>({
-  label,
-  showsLabel,
-  options,
-  value,
-  onChange,
-}: Props<Value>): ReactElement {
+export function Segments<Value extends string>(props: Props<Value>): ReactElement {
+  const { label, showsLabel, options, value, onChange } = props;
   return (
     <View role="radiogroup" aria-label={label} style={[surface, styles.track]}>
       {showsLabel && (
-        <AppText aria-hidden kind="small" muted style={styles.label}>
+        <Caption aria-hidden style={styles.label}>
           {label}
-        </AppText>
+        </Caption>
       )}
       {options.map((option) => {
         const chosen = option.value === value;

@@ -33,7 +33,7 @@ export function IssueTermsFields({
         />
       </FieldPair>
       <FieldPair>
-        <DateField label="Record date" hint="Who held shares that day" field={field('recordDate')} />
+        <DateField label="Record date" hint="Holdings on that day" field={field('recordDate')} />
         <DateField label="Issue date" field={field('issueDate')} />
       </FieldPair>
       <FieldPair>

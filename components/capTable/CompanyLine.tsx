@@ -11,7 +11,7 @@ type Props = { name?: string; pastDate?: string; onDate(date: string): void };
 export function CompanyLine({ name, pastDate = '', onDate }: Props): ReactElement {
   return (
     <View style={styles.line}>
-      <AppText testID="folded" kind="strong" numberOfLines={1} style={styles.name}>
+      <AppText kind="strong" numberOfLines={1} style={styles.name}>
         {name}
       </AppText>
       <DateChooser label="Date" value={pastDate} shown={pastDate ? undefined : 'Today'} onChange={onDate} />

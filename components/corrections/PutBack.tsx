@@ -1,6 +1,6 @@
 import { useMemo, type ReactElement } from 'react';
 
-import { AppText } from '@/components/base/AppText';
+import { Caption } from '@/components/base/AppText';
 import { Button } from '@/components/base/Button';
 import { useRegisterState } from '@/contexts/RegisterContext';
 import { showSuccess } from '@/contexts/Toast';
@@ -17,12 +17,7 @@ export function PutBack({ item, run, onDone }: Props): ReactElement | null {
   const { marks } = useFigures();
   const plan = useMemo(() => planPutBack(state, item), [state, item]);
   if (!plan) return null;
-  if (!plan.ok)
-    return (
-      <AppText kind="small" muted>
-        {describeRefusal(plan.refusal, state, marks)}
-      </AppText>
-    );
+  if (!plan.ok) return <Caption>{describeRefusal(plan.refusal, state, marks)}</Caption>;
 
   const ask = (): Promise<void> =>
     run(() => putBack(item), {

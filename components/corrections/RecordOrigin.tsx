@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { AppText } from '@/components/base/AppText';
+import { Caption } from '@/components/base/AppText';
 import { useRegisterState } from '@/contexts/RegisterContext';
 import { useFigures } from '@/hooks/base/useFigures';
 import { useCorrections } from '@/hooks/corrections/useCorrections';
@@ -16,7 +16,7 @@ export function RecordOrigin({ record: { id, createdAt, batchId } }: Props): Rea
   const { moment, marks } = useFigures();
   const { length } = useCorrections(id);
   return (
-    <AppText kind="small" muted style={styles.words}>
+    <Caption style={styles.words}>
       {[
         `Entered ${moment(createdAt)}.`,
         batchId && describeBatchKind(state, batchId, marks),
@@ -24,7 +24,7 @@ export function RecordOrigin({ record: { id, createdAt, batchId } }: Props): Rea
       ]
         .filter(Boolean)
         .join(' ')}
-    </AppText>
+    </Caption>
   );
 }
 

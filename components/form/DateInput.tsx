@@ -28,15 +28,8 @@ type PickerProps = Pick<AndroidNativeProps, 'value' | 'minimumDate' | 'maximumDa
   mode: 'date';
 };
 
-export function DateInput({
-  label,
-  value,
-  today,
-  allowsFuture,
-  asCalendar,
-  error,
-  onChange,
-}: DateInputProps): ReactElement {
+export function DateInput(props: DateInputProps): ReactElement {
+  const { label, value, today, allowsFuture, asCalendar, error, onChange } = props;
   const { date } = useFigures();
   const picker = (): PickerProps => ({
     mode: 'date',

@@ -9,14 +9,8 @@ import { fieldBox } from './FieldFrame';
 // Without a maximum, the browser takes a year of six digits.
 const LAST_DATE = '9999-12-31';
 
-export function DateInput({
-  label,
-  value,
-  today,
-  allowsFuture,
-  error,
-  onChange,
-}: DateInputProps): ReactElement {
+export function DateInput(props: DateInputProps): ReactElement {
+  const { label, value, today, allowsFuture, error, onChange } = props;
   const { paddingHorizontal, ...box } = fieldBox(error);
   return (
     <input

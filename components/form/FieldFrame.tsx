@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { StyleSheet, View, type HostInstance } from 'react-native';
 
-import { AppText } from '@/components/base/AppText';
+import { AppText, Caption } from '@/components/base/AppText';
 import { Notice } from '@/components/base/Notice';
 import type { RefusalWords } from '@/hooks/base/useCommands';
 import { corner, palette, size, space, tones } from '@/theme';
@@ -37,9 +37,7 @@ export function FieldFrame(props: FrameProps & { children: ReactNode }): ReactEl
           {error}
         </AppText>
       ) : hint ? (
-        <AppText kind="small" muted>
-          {hint}
-        </AppText>
+        <Caption>{hint}</Caption>
       ) : null}
     </View>
   );

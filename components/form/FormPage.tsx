@@ -2,46 +2,30 @@ import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { Button } from '@/components/base/Button';
-import { Page, pageContent } from '@/components/base/Page';
+import { Page, pageContent, type PageProps } from '@/components/base/Page';
 import { Surface } from '@/components/base/Surface';
 import type { FormStatus } from '@/hooks/form/useRecordForm';
 
 import { FormScroller } from './FormScroller';
 import { TextField } from './TextField';
 
-type Props = FormStatus & {
-  title: string;
-  onBack?: () => void;
-  action?: ReactNode;
-  notice?: string;
-  /** The button's word, where it is not "Save". */
-  verb?: string;
-  onSave(): void;
-  onSaveAndAdd?: () => void;
-  children: ReactNode;
-};
+type Props = FormStatus &
+  Pick<PageProps, 'title' | 'onBack' | 'action' | 'notice'> & {
+    /** The button's word, where it is not "Save". */
+    verb?: string;
+    onSave(): void;
+    onSaveAndAdd?: () => void;
+    children: ReactNode;
+  };
 
-export function FormPage(props: Props): ReactElement {
-  const {
-    title,
-    onBack,
-    action,
-    notice,
-    verb = 'Save',
-    refusal,
-    added,
-    isAwaitingNext,
-    reason,
-    onSave,
-    onSaveAndAdd,
-    children,
-  } = props;
+export function FormPage({ verb = 'Save', onSave, onSaveAndAdd, children, ...rest }: Props): ReactElement {
+  const { added, isAwaitingNext, reason, ...page } = rest;
   const scroller = useRef<KeyboardAwareScrollViewRef>(null);
   useEffect(() => void (added > 0 && scroller.current?.scrollTo({ y: 0, animated: false })), [added]);
 
-  const button = <Button label={verb} onPress={isAwaitingNext && onBack ? onBack : onSave} />;
+  const button = <Button label={verb} onPress={(isAwaitingNext && page.onBack) || onSave} />;
   return (
-    <Page title={title} onBack={onBack} action={action} notice={notice} refusal={refusal} footer={button}>
+    <Page {...page} footer={button}>
       <FormScroller ref={scroller} testID="form" contentContainerStyle={pageContent}>
         {children}
         {reason && (

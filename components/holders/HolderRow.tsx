@@ -18,14 +18,8 @@ type Props = {
   onPress(): void;
 };
 
-export function HolderRow({
-  holder,
-  shares,
-  caption,
-  query,
-  showsFormerNames,
-  onPress,
-}: Props): ReactElement {
+export function HolderRow(props: Props): ReactElement {
+  const { holder, shares, caption, query, showsFormerNames, onPress } = props;
   const { count } = useFigures();
   const match = query ? describeMatch(holder, query) : [];
   const formerly =

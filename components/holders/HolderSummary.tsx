@@ -1,7 +1,7 @@
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/base/AppText';
+import { Caption } from '@/components/base/AppText';
 import { divided } from '@/components/base/Card';
 import { LeadFigures } from '@/components/base/LeadFigures';
 import { Surface } from '@/components/base/Surface';
@@ -57,13 +57,11 @@ export function HolderSummary({ holder, history, date: day }: Props): ReactEleme
       {past && stake(` on ${date(day!)}`, balanceOf(past, holder.id), past)}
       {stake(day ? ' today' : '', history.balances.at(-1) ?? 0, state.position)}
       <View style={[divided, styles.lines]}>
-        <AppText kind="small" muted style={styles.line}>
-          {lines[0]}
-        </AppText>
+        <Caption style={styles.line}>{lines[0]}</Caption>
         {lines[1] !== '' && (
-          <AppText testID="folded" kind="small" muted numberOfLines={2} style={styles.line}>
+          <Caption numberOfLines={2} style={styles.line}>
             {lines[1]}
-          </AppText>
+          </Caption>
         )}
       </View>
     </Surface>

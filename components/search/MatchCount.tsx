@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { AppText } from '@/components/base/AppText';
+import { Caption } from '@/components/base/AppText';
 import { useFigures } from '@/hooks/base/useFigures';
 import type { Search } from '@/hooks/search/useSearch';
 
@@ -13,9 +13,5 @@ export function MatchCount({
 }: Search<unknown> & { noun: string }): ReactElement | null {
   const { countOf } = useFigures();
   if (!pending && (query.trim() === '' || found.length === 0)) return null;
-  return (
-    <AppText role="status" kind="small" muted>
-      {pending ? 'Searching…' : `${countOf(found.length, noun)} found`}
-    </AppText>
-  );
+  return <Caption role="status">{pending ? 'Searching…' : `${countOf(found.length, noun)} found`}</Caption>;
 }
