@@ -12,7 +12,7 @@ export function Checkbox({ label, checked, onPress }: Action & { checked: boolea
       aria-label={label}
       aria-checked={checked}
       onPress={() => onPress()}
-      style={styles.icon}
+      style={{ alignItems: 'center' }}
     >
       <Icon name={checked ? 'checkbox' : 'square-outline'} />
     </Tappable>
