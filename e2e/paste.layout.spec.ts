@@ -1,4 +1,5 @@
 import { company, issue } from '@/tests/samples';
+import * as steps from '@/tests/steps';
 
 import { checksLayout } from './layout';
 
@@ -9,43 +10,32 @@ const COMPANY = company({
 });
 
 const MEMBERS = `Register of members
-Name of member\tMembership no\tPhone\tAddress\tNumber of shares held\tDate joined
-${LONG_NAME}\tM-001\t\t1 Quay St\t9,000,000,000\t03/04/2019
-Ben Ames\tM-002\t\t\t12.5\t05/06/2020
-Noor Haddad\t\t\t\t45\t`;
-
-const JOURNAL = `Date,Type,From,To,Quantity,Price,Reference
-2020-02-20,Transfer,Ada Okafor,Sam Lee,250,1.50,Deed 4
-2021-03-25,Allotment,,${LONG_NAME},50,,`;
+Name of member\tMembership no\tDate ceased\tAddress\tNumber of shares held\tDate joined
+${LONG_NAME}\tM-001\t\t1 Quay St\t9,000,000,000\t13/04/2019
+Ben Ames\tM-002\t1 Jul 2025\t\t12.5\t05/06/2020
+Sam Lee\t\t\t2 High St\t45\t05/06/2020`;
 
 checksLayout('paste', COMPANY, async (user, look) => {
   await user.opensTab('Shareholders');
   await user.taps('Paste holders');
-  await user.taps('Preview');
+  await user.taps('Next');
   await user.sees(/^There is nothing to read/);
   await look('box');
   await user.types('Your list', MEMBERS);
-  await user.seesControl('Day first');
-  await look('questions');
-  await user.taps('Day first');
-  await user.taps('Mend row 4');
-  await look('row');
-  await user.taps('Done');
-  await user.taps('Columns');
+  await user.sees('What is in each column?');
   await look('columns');
-  await user.tapsRow('Phone: Not used');
-  await look('meanings');
-  await user.tapsRow('Notes');
-  await user.taps('Back');
-  await user.taps('Discard');
-
-  await user.opensTab('Ledger');
-  await user.taps('Paste transactions');
-  await user.types('Your list', JOURNAL);
-  await user.taps('Choose or name someone…');
-  await look('party');
-  await user.tapsRow('RN-3');
-  await look('result');
-  await user.taps('Rows');
+  await user.taps('Next');
+  await user.sees(/^More than one/);
   await look('rows');
+  await steps.chooses(user, 'Sam Lee Row', 'Sam Lee · RN-3');
+  await user.scrollsToRow('Ben Ames');
+  await user.tapsRow('Ben Ames');
+  await look('row');
+  await user.types('Number of shares held', '12');
+  await user.taps('Done');
+  await user.taps('Next');
+  await user.types('Shares held', '9000001045');
+  await user.types('Shareholders', '3');
+  await user.seesControl('Untick that row');
+  await look('check');
 });

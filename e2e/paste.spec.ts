@@ -27,31 +27,34 @@ test('a co-operative of 600 moves in and is updated in ten taps each, pays a div
     await user.taps('Paste holders');
     await user.input('Your list').click();
     await page.keyboard.press('ControlOrMeta+V');
-    await user.taps('Yes, it is the last');
+    await user.taps('Next');
+    await user.sees(/rows ticked$/);
+    expect(await page.getByTestId('row').count()).toBeLessThan(30);
+    await user.taps('Next');
   }
 
-  for (const [label, text] of [
-    ['Authorized capital', '20000'],
-    ['Par value per share', '1'],
-  ]) {
-    await user.input(label).click();
-    await page.keyboard.type(text);
+  async function fills(fields) {
+    for (const [label, text] of Object.entries(fields)) {
+      await user.input(label).click();
+      await page.keyboard.type(text);
+    }
   }
+
+  await fills({ 'Authorized capital': '20000', 'Par value per share': '1' });
   await user.taps('Save');
   await pastes(MEMBERS);
-  await user.seesFacts({ 'Outstanding shares': '0 → 12,300' });
-  expect(await page.getByTestId('row').count()).toBeLessThan(30);
+  await fills({ 'Shares held': '12300', Shareholders: '600' });
   await user.taps('Confirm');
   await user.seesFacts({ 'Outstanding shares': '12,300' });
   // Three set up the company. On a phone, choosing Paste in the field's menu is one more.
-  expect(await page.evaluate(() => window.taps)).toBe(7);
+  expect(await page.evaluate(() => window.taps)).toBe(3 + 7);
 
   await user.opensTab('Shareholders');
   await pastes(['Name\tAddress', ...times(200, (i) => `Member ${i + 1}\t${i + 1} Mill Lane`)].join('\n'));
-  await user.taps('Update');
+  await user.tapsRow('Update address');
   await user.taps('Confirm');
   await user.sees('Saved: 200 updates');
-  expect(await page.evaluate(() => window.taps)).toBe(7 + 6);
+  expect(await page.evaluate(() => window.taps)).toBe(3 + 7 + 7);
 
   await steps.distributes(user, '1230');
   await expect.poll(async () => (await user.stored('distributions')).length).toBe(1);

@@ -16,6 +16,7 @@ import {
   checkLinesOf,
   describeAuthorizedNeeded,
   describeFiguresWanted,
+  describeTouched,
   describeUpdate,
   mismatchOf,
   type ControlFigures,
@@ -34,6 +35,11 @@ export function CheckStep({ texts, typed, onType, ...step }: Props): ReactElemen
   const { plan, paste, form } = step;
   const navigation = useNavigation<ScreenProps<'Paste'>['navigation']>();
   const lines = useMemo(() => checkLinesOf(plan).map((line, key) => ({ ...line, key })), [plan]);
+  const { state, replaced, entries, marks } = plan;
+  const touched = useMemo(
+    () => describeTouched(state, replaced?.entries ?? [], entries, marks),
+    [state, replaced, entries, marks],
+  );
   const mismatch = mismatchOf(plan, typed);
   const remedy = mismatch?.remedy;
   const mend = remedy && { label: remedy.action, onPress: () => form.change(remedy.mend) };
@@ -42,7 +48,7 @@ export function CheckStep({ texts, typed, onType, ...step }: Props): ReactElemen
   const raise = { label: 'Open Capital Settings', onPress: openCapital };
 
   function fieldFor(label: string, name: keyof Texts): ReactElement {
-    const reading = readCount(texts[name] || '0', plan.marks);
+    const reading = readCount(texts[name] || '0', marks);
     const error = reading.ok ? undefined : reading.message;
     const type = (text: string): void => onType({ ...texts, [name]: text });
     return <TextBox label={label} kind="count" value={texts[name]} error={error} onChangeText={type} />;
@@ -61,7 +67,7 @@ export function CheckStep({ texts, typed, onType, ...step }: Props): ReactElemen
 
   const header = (
     <>
-      {plan.entries.length > 0 && (
+      {entries.length > 0 && (
         <Surface>
           <AppText kind="strong">Check against your own records</AppText>
           <AppText kind="small" muted>
@@ -76,6 +82,7 @@ export function CheckStep({ texts, typed, onType, ...step }: Props): ReactElemen
       {mismatch && <Notice tone="amber" text={mismatch.text} detail={mismatch.detail} action={mend} />}
       {needed && <Notice tone="red" text={needed} action={raise} />}
       {(plan.list.rows.length > LONG_LIST || (mismatch && !remedy)) && <LastRow {...step} />}
+      {touched && !mismatch && <Notice tone="amber" text={touched} />}
       {ticks.length > 0 && <Card>{ticks}</Card>}
       {ticks.length + lines.length === 0 && <Notice tone="green" text="This list changes no holding." />}
     </>
@@ -86,9 +93,11 @@ export function CheckStep({ texts, typed, onType, ...step }: Props): ReactElemen
       items={lines}
       keyOf={({ key }) => `${key}`}
       startsCard={({ heading }, index) => heading !== lines[index - 1]?.heading && heading}
-      rowFor={({ title, line, figure }) => (
-        <Row badge={<HolderBadge holder={{ name: title }} />} title={title} lines={[line]} figure={figure} />
-      )}
+      rowFor={({ id, title, line, figure }) => {
+        const open = id ? () => navigation.push('ShareholderDetail', { id }) : undefined;
+        const badge = <HolderBadge holder={{ name: title }} />;
+        return <Row badge={badge} title={title} lines={[line]} figure={figure} onPress={open} />;
+      }}
     />
   );
 }

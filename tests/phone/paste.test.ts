@@ -17,7 +17,7 @@ test('the field does not grow with the list', async () => {
 });
 
 if (Platform.OS === 'android') {
-  test('the system’s back button closes what is open, keeps a mend, and asks before dropping the list', async () => {
+  test('the system’s back button closes what is open, keeps a mend, goes back a step, and asks before dropping the list', async () => {
     const listen = jest.spyOn(BackHandler, 'addEventListener');
     async function pressesBack() {
       const modal = screen.container.queryAll(({ props }) => props.onRequestClose).at(-1);
@@ -26,23 +26,14 @@ if (Platform.OS === 'android') {
       await user.settle();
     }
     await opensPaste();
-    await user.types('Your list', 'Name,Shares');
-    await pressesBack();
-    await user.taps('Keep editing');
-
-    await user.types('Your list', 'Name,Shares\nAda,five\nBen,six');
-    await user.taps('See them one by one');
-    await user.taps('Mend row 2');
+    await user.types('Your list', 'Name,Shares,Date\nAda,five,2020-01-01');
+    await user.taps('Next');
+    await user.tapsRow('Ada');
     await user.types('Shares', '5');
     await pressesBack();
-    await user.sees('One by one');
+    await user.seesRows(['Ada | Jan 1, 2020 | 5']);
     await pressesBack();
-    await user.seesFacts({ 'Outstanding shares': '0 → 5' });
-
-    await user.taps('Columns');
-    await user.tapsRow('Heading row');
-    await pressesBack();
-    await user.missesText('Discard changes?');
+    await user.sees('What is in each column?');
     await pressesBack();
     await user.taps('Discard');
     await user.seesControl('Add shareholder');

@@ -1,20 +1,28 @@
 import { registerToPasteInto } from '@/tests/pasting';
+import { ENGLISH } from '@/tests/samples';
 
-import { editEntry } from '../ledger/commands';
+import { describeBatchRemoval, removeBatch } from './batchRemoval';
 
-const HISTORY = 'Date,To,Shares\n2020-01-01,Ada,600\n2020-01-01,Ben,400';
+const NOTATION = { marks: ENGLISH, moment: () => 'today' };
 
-test('opening shares stay opening shares once one is given a reference', async () => {
-  const { register, holders, entries } = await registerToPasteInto();
-  await holders('Name,Shares\nAda,600\nBen,400').answer('On what date', 'Today').save();
-  const [entry] = register.current().transactions;
-  await register.run(editEntry(entry.id, { ...entry, reference: 'Minute 1' }));
-  expect(register.current().batches).toMatchObject([{ id: entry.batchId, kind: 'opening-balances' }]);
-  expect(entries(HISTORY).plan().canSave).toBe(false);
+test('removing a batch takes what it added, and says which updates stay', async () => {
+  const { register, holders, holdings } = await registerToPasteInto({ holders: ['Ada'] });
+  await holders('Name,Email,Shares,Date\nAda,ada@example.com,,\nBen,,5,2020-01-01')
+    .update('email')
+    .save(5, 1);
+  const [{ id }] = register.current().batches;
+  expect(describeBatchRemoval(register.current(), id, NOTATION).text).toContain(
+    'The details that this paste updated stay as they are now: Ada · RN-1.',
+  );
+  await register.run(removeBatch(id));
+  expect(holdings()).toEqual({ 'Ada RN-1': 0 });
+  expect(register.current()).toMatchObject({ batches: [], shareholders: [{ email: 'ada@example.com' }] });
 });
 
-test('a pasted list of allotments is not taken for opening shares', async () => {
-  const { entries } = await registerToPasteInto();
-  await entries(HISTORY).save();
-  expect(entries('Date,To,Shares\n2019-01-01,Ada,5').plan().canSave).toBe(true);
+test('removing a history says that the opening balances which it replaced do not come back', async () => {
+  const { register, holders, entries } = await registerToPasteInto();
+  await holders('Name,Shares,Date\nAda,5,2020-01-01').save(5, 1);
+  await entries('Date,To,Shares\n2019-01-01,Ada,5').answer('opening balances', 'Replace them').save(5, 1);
+  const { id } = register.current().batches[1];
+  expect(describeBatchRemoval(register.current(), id, NOTATION).text).toContain('do not come back');
 });

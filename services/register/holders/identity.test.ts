@@ -10,8 +10,8 @@ const shareholders = shareholdersOf([
   { id: 'sam2', name: 'Sam Lee' },
   { id: 'firm', name: 'Müller & Sons Ltd' },
 ]);
-const told = ({ kind, holder, doubt, candidates = [] }) =>
-  [holder?.id ?? doubt ?? kind, ...candidates.map(({ id }) => id)].join(' ');
+const told = ({ kind, candidates }) =>
+  [...(kind === 'certain' ? [] : [kind]), ...candidates.map(({ id }) => id)].join(' ');
 
 test.each([
   ['ada  OKAFOR', 'rn-1', 'ada'],
@@ -28,10 +28,23 @@ test.each([
   ['Sam Lee', 'RN-7', 'several sam sam2'],
   ['Mrs A Okafor', 'RN-1', 'other-name ada'],
   ['Ada Okafor', 'RN-7', 'other-number ada'],
-  ['Ada Okafor', 'RN-2', 'crossed sam ada'],
+  ['Ada Okafor', 'RN-2', 'crossed ada sam'],
   ['Okafor, Dr. Ada', '', 'similar-name ada'],
   ['Muller and Sons Limited', '', 'similar-name firm'],
+  ['Okafor, Ada', 'RN-7', 'similar-name ada'],
+  ...['Ada Okafro', 'Ada Okafo', 'Adda Okafor', 'Eda Okafor', 'AdaOkafor', 'Ada Belo'].map((name) => [
+    name,
+    '',
+    'similar-name ada',
+  ]),
+  ...['A. Okafor', 'Okafor, A.', 'Okafor A', 'Ada O.', 'Mrs Okafor', 'Ada N. Okafor', 'Ada Ngozi Okafor'].map(
+    (name) => [name, '', 'similar-name ada'],
+  ),
+  ['S Lee', '', 'several sam sam2'],
+  ['Ada Okafro', 'RN-7', 'new'],
+  ...['Ben Okafor', 'B. Okafor', 'Ada Young', 'Ida Okafur'].map((name) => [name, '', 'new']),
   ['RN-70', '', 'unknown-number'],
+  ['1001', '', 'unknown-number'],
 ])('the name %j with the number %j is %s', (name, number, expected) => {
   expect(told(holderMatcherOf({ shareholders, corrections: [] }).match(name, number))).toBe(expected);
 });
@@ -50,9 +63,15 @@ test('each of many namesakes is found by their number', () => {
   expect(matcher.match('Kim').doubt).toBe('several');
 });
 
-test('a matcher over another knows both, and leaves the other as it was', () => {
-  const base = holderMatcherOf({ shareholders, corrections: [] });
-  const matcher = new HolderMatcher(base);
-  matcher.add({ id: 'ada2', name: 'Ada Okafor', registrationNumber: 'RN-9' }, 'Ada Okafor', 'RN-9');
-  expect([matcher, base].map((each) => told(each.match('Ada Okafor')))).toEqual(['several ada ada2', 'ada']);
+test('every one-letter slip in a name is near it, and a name with other digits is not', () => {
+  const holder = { id: 'x', name: 'Christopher Lindqvist 2', registrationNumber: '1' };
+  const matcher = new HolderMatcher();
+  matcher.add(holder, holder.name);
+  const letters = 'ChristopherLindqvist';
+  for (let at = 0; at < letters.length; at++) {
+    const [before, rest] = [letters.slice(0, at), letters.slice(at)];
+    const slips = [rest.slice(1), `z${rest}`, `z${rest.slice(1)}`, (rest[1] ?? '') + rest[0] + rest.slice(2)];
+    for (const slip of slips) expect(told(matcher.match(`${before}${slip} 2`))).toBe('similar-name x');
+  }
+  expect(told(matcher.match('Christopher Lindqvist 3'))).toBe('new');
 });

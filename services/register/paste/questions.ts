@@ -92,7 +92,7 @@ export function questionsOf({ doubts }: PastePlan): PasteQuestion[] {
 /** One case, with the choices that it has on its own. */
 export function describeDoubt(plan: PastePlan, doubt: Doubt): DoubtWords {
   const { topic, party, rows, candidates = [], answer = '' } = doubt;
-  const names = candidates.map((each) => (plan.newHolders.has(each.id) ? each.name : nameAndNumber(each)));
+  const names = candidates.map(nameAndNumber);
   const choices: Record<string, string> = {};
   if (candidates.length > 1 || topic === 'several')
     candidates.forEach(({ id }, place) => (choices[`holder ${id}`] = names[place]));

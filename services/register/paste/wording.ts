@@ -77,7 +77,8 @@ export function describeFiguresWanted({ state, marks }: PastePlan): string {
   return 'Such as your last annual return or accounts. Leave out treasury shares.';
 }
 
-type CheckLine = { heading: string; title: string; line?: string; figure?: string };
+/** With an `id`, it opens that holder. */
+type CheckLine = { id?: string; heading: string; title: string; line?: string; figure?: string };
 
 /** The holdings that differ from the list's, the holdings before → after, and the ticked details old → new. */
 export function checkLinesOf(plan: PastePlan): CheckLine[] {
@@ -86,7 +87,7 @@ export function checkLinesOf(plan: PastePlan): CheckLine[] {
   let heading = replaced ? 'The history arrives at other balances' : 'These differ, and will not be changed';
   const lines: CheckLine[] = plan.differences.map(({ id, listed, held }) => {
     const line = `${count(held)} in the register, ${count(listed)} in the list`;
-    return { heading, title: plan.holder(id)?.name ?? 'Treasury', line };
+    return { id: newHolders.has(id) ? '' : id, heading, title: plan.holder(id)?.name ?? 'Treasury', line };
   });
 
   heading = `To be saved: ${describePaste(plan)}`;

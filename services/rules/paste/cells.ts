@@ -99,7 +99,9 @@ export class Cells {
 
   /** The holder's name and, where the row names both a company and a person, a note of the other. */
   holderName(): { name: string; note?: string } {
-    const person = this.name('name') || NAME_PARTS.flatMap((part) => this.name(part) || []).join(' ');
+    const join = (name: string, part: string): string =>
+      name.endsWith(` ${part}`) ? name : `${name} ${part}`.trim();
+    const person = this.name('name') || NAME_PARTS.map((part) => this.name(part)).reduce(join);
     const company = this.text('organization');
     if (!person || !company || likenessKey(person) === likenessKey(company))
       return { name: person || company };

@@ -5,13 +5,17 @@ import { ENGLISH, FRENCH, GERMAN, times } from '@/tests/samples';
 
 import * as rules from '..';
 import cases from './cases.json';
-import { readColumns } from './columns';
 
 const MARKS = { en: ENGLISH, de: GERMAN, fr: FRENCH };
 const OPTIONS = { marks: ENGLISH, today: '2027-01-01', currency: 'USD' };
 const resultOf = (reading) => (reading.ok ? reading.value : reading.message);
 const holders = (text, more) => resultOf(rules.readPastedHolders(text, { ...OPTIONS, ...more }));
 const entries = (text, more) => resultOf(rules.readPastedEntries(text, { ...OPTIONS, ...more }));
+
+function listOf(kind, text, source) {
+  const paste = { ...rules.newPaste(kind, text), ...source };
+  return rules.finished(rules.readList(rules.readSheet(kind, paste.parts).value, paste, OPTIONS));
+}
 
 describe.each([
   ['holders', holders, cases.pastedHolders],
@@ -25,28 +29,29 @@ describe.each([
 describe('headings', () => {
   const meaningsOf = (kind, headings) => {
     const text = `${headings.join('\t')}\n${headings.map(() => '1').join('\t')}`;
-    return readColumns(rules.openList(kind, text, ENGLISH).value, OPTIONS, new rules.Questions(new Map()));
+    return listOf(kind, text).columns.map(({ meaning }) => meaning);
   };
   const each = (table) =>
     Object.entries(table).flatMap(([meaning, all]) => all.split('|').map((heading) => [heading, meaning]));
-  const taken = (meaning) => (meaning === 'unused' ? undefined : meaning);
 
   test.each(
     each({
       name: 'Name of Member|Shareholder’s Full Name|Stakeholder Name|Holder|shareholder_name|Name (Last, First)|NAME(S)|Share holder|Registered holder',
       registrationNumber:
-        'Membership No|Member #|memberId|Reg. No.|Registration|Folio No.|Stakeholder ID|Account number|Ref|No.|Nº',
+        'Membership No|Member #|memberId|Reg. No.|Registration|Folio No.|Stakeholder ID|Ref|No.|Nº',
       shares:
         'No. of Shares Held|# Shares|Holding|Shareholding|Units|Qty|Number held|Ordinary Shares of £1 each|Common Stock|Shares (1)|Balance|Shares as at 31/12/2025|sharesHeld|Total shares|Shares Outstanding',
       date: 'Date of entry as a member|Member since|Date acquired|Issue Date|Joined|Date of allotment|Date (dd/mm/yyyy)|Date of becoming a member',
       price: 'Price/share|Issue price|Amount paid per share|Price ($)|Price per share (USD)',
       email: 'E-mail Address|Email ID',
       address: 'Address Line 1|Address2|Post Code|ZIP|State/Province|Registered address',
-      unused:
-        'Date of birth|Date ceased|Phone number|Certificate No.|Share numbers|% of shares|Share class|Class of shares|Amount paid|Nominal value|Options|Fully diluted shares|Tax ID|Bank account number|Contact name|S.No|#|Title|Father’s name|Share price paid in total',
+      unused: '% of shares|Percentage',
+      nominal: 'Share capital',
+      notes:
+        'Account no|Price (EUR)|Price (pence)|Date of birth|Date ceased|Phone number|Certificate No.|Share numbers|Share class|Class of shares|Amount paid|Nominal value|Options|Fully diluted shares|Tax ID|Bank account number|Contact name|S.No|#|Title|Father’s name|Share price paid in total',
     }),
   )('in a list of holders, %j is %s', (heading, meaning) => {
-    expect(meaningsOf('holders', [heading, 'Notes'])[0]).toBe(taken(meaning));
+    expect(meaningsOf('holders', [heading, 'Notes'])[0]).toBe(meaning);
   });
 
   test.each(
@@ -59,10 +64,10 @@ describe('headings', () => {
       shares: 'No. of shares transferred|Qty|Units',
       reference: 'Ref|Notes|Description',
       unused:
-        'Consideration|Total price|Balance|Certificate no. from|Distinctive numbers to|Share type|Transfer no.',
+        'Consideration|Total price|Balance|Certificate no. from|Distinctive numbers to|Share type|Transfer no.|From No|ID',
     }),
   )('in a list of transactions, %j is %s', (heading, meaning) => {
-    expect(meaningsOf('entries', [heading, 'Price'])[0]).toBe(taken(meaning));
+    expect(meaningsOf('entries', [heading, 'Price'])[0]).toBe(meaning);
   });
 });
 
@@ -99,7 +104,7 @@ describe('lists of holders', () => {
     ],
     [
       'footnotes',
-      'Name,Shares\nAda Okafor,1200\nBen Ames,300\n\n* Held jointly, with his wife\n(1) Fully paid\nExported on 2026-01-05',
+      'Name,Shares\nAda Okafor,1200\nBen Ames,300\n\n* Held jointly\n(1) Fully paid\nSource: the minute book',
     ],
     ['the heading on each page', 'Name\tShares\nAda Okafor\t1200\nPage 1 of 2\nName\tShares\nBen Ames\t300'],
     [
@@ -115,7 +120,7 @@ describe('lists of holders', () => {
     ['exponents that show every digit', 'Name,Shares\nAda Okafor,1.200E+03\nBen Ames,3.000E+02'],
     ['dashes for nothing', 'Name,Member no,Email,Date,Shares\nAda Okafor,-,n/a,–,1200\nBen Ames,,,,300'],
   ])('reads one with %s', (_what, text) => {
-    expect(holders(text)).toEqual(ADA_AND_BEN);
+    expect(holders(text)).toMatchObject(ADA_AND_BEN);
   });
 
   test('names that look like something else stay names', () => {
@@ -130,68 +135,30 @@ describe('lists of holders', () => {
   });
 
   test.each([
-    ['Name,Shares\nAda,1,200\nBen,300', /comma split.*\nRow 2: 1,200$/],
-    ['Name,Shares,Notes\nAda,1,200\nBen,300', /comma split.*\nRow 2: 1,200$/],
-    ['Shares,Name\n5,Okafor, Ada\n5,Ben', /more than the heading.\nRow 2: .*$/],
-    ['Name\tShares\nAda\t\t100', /more than the heading.\nRow 2/],
-    ['Name\tShares\nAda\t5\nBen Ames 300\nCy\t5', /not be split into cells.\nRow 3/],
+    ['Name,Shares\nAda,1,200\nBen,300', /^Row 2: The row has too many cells/],
+    ['Shares,Name\n5,Okafor, Ada\n5,Ben', /^Row 2: The row has too many cells/],
     ['Name,Shares\n"Ada,5\nBen,5', /Row 2 has a quotation mark/],
-    ['Name\tTown\tShares\nAda\t"\t5\nBen\t"\t6', /quotation marks or dittos.*\nRow 2/],
-    [
-      'Name,Class A shares,Class B shares\nAda,5,6',
-      /Which column is “Shares”\?\nClass A shares: 5\nClass B shares: 6/,
-    ],
-    ['Name,Shares acquired,Shares sold\nAda,5,2', /may not be what is held now/],
-    ['Name,Shares (000s)\nAda,5', /thousands/],
-    ['Name,Shares (£)\nAda,5', /may hold money/],
-    ['Name,Share capital\nAda,5', /“Share capital” the column for “Shares”/],
-    ['Name,Shares,Price (EUR)\nAda,5,2', /may not be in USD/],
-    ['Name,Shares,Price,Currency\nAda,5,2,EUR', /Row 2: .*\nCurrency “EUR”/],
-    ['Name,Shares,Preference shares\nAda,5,6', /“Preference shares” counts shares too/],
-    ['Name\tNumber\nAda\t1,200', /“Number” the column for “Shares”/],
-    ['Name,Number\nAda,5\nTotal,5', /“Number” the column for “Shares”/],
-    ['Member,Shares\n001,5', /the names are in another column/],
-    ['Shareholders\n\nAda,5', /not be split into cells.\nRow 3/],
-    ['Name,ID\nAda,1.23457E+11', /Row 2: .*\nID .* spreadsheet shortened/],
-    ['Name,Shares\nAda,5\nTotal Class A,6', /The total is 6, but the rows add up to 5/],
-    ['Name,Shares\nAda,5\nTotal: 6', /The total is 6/],
-    ['Name,Shares\nAda,5\nTotal,0', /The total is 0/],
-    ['Name,Shares\nAda,5\nAlder Ltd (treasury),6', /own treasury/],
-    ['Name,Shares\nAda,n/a', /Row 2: .*\nShares “n\/a”/],
-    ['Name,Shares\nAda,5\nTreasury shares,5', /own treasury[^]*Row 3/],
-    ['Name,Shares\nAda,5\nOption Pool (unallocated),5', /own nothing.\nRow 3/],
-    ['Name,Shares\nAda,5\nBen,5\nFamily total,10\nCy,1', /^Is this row a total.*\nRow 4.*$/],
-    ['Name,Shares\nAda,5\nBen,5\n,10', /a total.*\nRow 4/],
-    ['Name,Shares\nAda,5\nTotal,5\nVotes,5', /end at its total.*\nRow 3/],
-    ['Name,Shares\nAda,5\n\nKept at the office,', /or a title\?\nRow 4/],
-    ['Ada,M-1,5\nName,Number,Shares\nZoe,M-2,5', /above the heading.*\nRow 1/],
-    ['Name,Number,Shares\nAda,M-1,5\nada,m-1,6', /several rows\?\nRow 2.*\nRow 3/],
-    ['Ada,Member,100\nBen,Member,200', /Which column is “Name”/],
-    [
-      'Name,Date\nAda,25/12/2019\nBen,12/25/2019',
-      /month come first.*\nRow 2: 25\/12\/2019\nRow 3: 12\/25\/2019/,
-    ],
-    ['Name,Date\nAda,25/12/2019\nBen,31/02/2019', /Row 3: .*\n.* no such date/],
-    ['Name,Shares\nAda,1.2E+07', /Shares “1.2E\+07”: The spreadsheet shortened/],
+    ['Name\tTown\tShares\nAda\t"\t5\nBen\t"\t6', /^Row 2: .*ditto mark.*\nRow 3: /],
+    ['Name,Shares,Price,Currency\nAda,5,2,EUR', /^Row 2: Price “2”: Give it in USD, not EUR/],
+    ['Name,ID\nAda,1.23457E+11', /^Row 2: ID .* lost what this cell held/],
+    ['Name,Shares\nAda,5\nTotal Class A,6', /^Row 3: The rows do not add up/],
+    ['Name,Shares\nAda,5\nTotal,0', /^Row 3: The rows do not add up/],
+    ['Name,Shares\nAda,5\nSubtotal,5\nBen,2\nSubtotal,3', /^Row 5: The rows do not add up/],
+    ['Name,Shares\nAda,n/a', /^Row 2: Shares “n\/a”/],
+    ['Name,Shares\nAda,-5', /below 0/],
+    ['Name;Shares\nAda;1.200', /^Row 2: Shares “1.200”/],
+    ['Name,Number,Shares\nAda,M-1,5\nada,m-1,6', /^Row 3: The number m-1 is used twice/],
+    ['Name,Date\nAda,25/12/2019\nBen,12/25/2019', /day or the month may come first/],
+    ['Name,Date\nAda,25/12/2019\nBen,31/02/2019', /^Row 3: .* no such date/],
+    ['Name,Shares\nAda,1.2E+07', /Shares “1.2E\+07”/],
     ['Name,Shares\n#REF!,5', /lost what this cell held/],
-    ['Name,Shares,Price paid\nAda,5,50', /price of all the shares/],
-    ['Name,Date\nAda,04.13.2019', /month come first/],
-    ['Name,Shares,Email\nAda,5,ada@example.com\nBen,2', /looks cut short/],
+    ['Name,Shares,Price paid\nAda,5,50', /price of one share or of all/],
+    ['Name,Date\nAda,04.13.2019', /month may come first/],
     ['First name,Last name,Company,Shares\nAda,Okafor,Alder Ltd,5', /company or the person/],
-    ['Name,Shares,Date\n"Ada,5,2019-01-14\nBen",6,2019-01-14', /may have joined several/],
-    ['Name,Shares\nAda Okafor,6\nEhemalige,\nCy Young,5', /or a title\?\nRow 3/],
-    ['Name,Shares\nAda,6\nFormer members,\nCy,5', /or a title\?\nRow 3/],
-    ['Name,Shares\nAda,6\n\nName,Options\nCy,5', /or a title\?\nRow 4/],
-    ['Name,Shares,State\nAda,6,Active\nBen,4,Closed', /going by “State”/],
-    ['Name,Shares,Cert no,Replaced by cert\nAda,5,1,2\nBen,5,2,', /going by “Replaced by cert”/],
-    ['Name,Shares\nAda,6\nIn issue,11', /own nothing.\nRow 3/],
-    ['Name,Shares\nAda,6\nShares held in treasury,1', /own treasury/],
-    ['No.,Name,Shares\n1,Ada,6\n2,Ada,4', /name is on several rows/],
-    ['Name,Mitgliedsnr,Shares\nAda,M-1,6', /“Mitgliedsnr” the column for “Registration number”/],
-    ['Name,Held through,Shares\nAda,Harbour Trust,6', /“Held through” the column for “Company name”/],
     ['Name,Date\nAda,April 2019', /Write a full date/],
     ['Name,Date\nAda,43558', /count of days/],
-  ])('asks about %j', (text, message) => {
+    ['Name,Shares', /no rows beneath/],
+  ])('refuses %j', (text, message) => {
     expect(holders(text)).toMatch(message);
   });
 
@@ -201,7 +168,7 @@ describe('lists of holders', () => {
 
   test('every problem is named at once, with its row and cell', () => {
     expect(holders('Name\tEmail\tShares\n\nAda\tada@\tten\n\tb@example.com\t5')).toMatch(
-      /Row 3: .*\nEmail “ada@”: Enter one email.*\nShares “ten”: [^]*Row 4: .*\nName is empty: Name is required/,
+      /Row 3: Shares “ten”: .*\nRow 3: Email “ada@”: Enter one email.*\nRow 4: The row has no name/,
     );
   });
 
@@ -237,9 +204,9 @@ describe('lists of holders', () => {
   });
 
   test('the limits count rows without the heading, and characters', () => {
-    const listOf = (count) => `Name\n${times(count, (i) => `Member ${i}`).join('\n')}`;
-    expect(holders(listOf(10_000))).toHaveLength(10_000);
-    expect(holders(listOf(10_001))).toMatch(/at most 10,000 rows/);
+    const namesOf = (count) => `Name\n${times(count, (i) => `Member ${i}`).join('\n')}`;
+    expect(holders(namesOf(10_000))).toHaveLength(10_000);
+    expect(holders(namesOf(10_001))).toMatch(/at most 10,000 rows/);
     expect(holders('x'.repeat(2_000_001))).toMatch(/at most 2,000,000 characters/);
   });
 });
@@ -250,7 +217,7 @@ describe('lists of transactions', () => {
   test('the company is no party, under any of its names', () => {
     const text =
       'Date,From,To,Shares\n2020-01-01,Company,Ada,9\n2020-01-02,ALDER LTD,Ben,9\n2020-01-03,Ada,Treasury,1\n2020-01-04,—,Cy,1';
-    expect(moves(text, { companyName: 'Alder Ltd' })).toEqual([
+    expect(moves(text, { capital: { companyName: 'Alder Ltd' } })).toEqual([
       ['issue', undefined, 'Ada'],
       ['issue', undefined, 'Ben'],
       ['buyback', 'Ada', undefined],
@@ -260,7 +227,7 @@ describe('lists of transactions', () => {
 
   test('one column of shareholders serves issues and buybacks, with notes and a net total', () => {
     const text =
-      'Date,Transaction,Shareholder,Shares\n2020\n2020-01-01,Issue of shares,Ada,9\n2020-01-02,Share Repurchase,Ada,2\nTotal,,,7\nAll were paid in cash';
+      'Date,Transaction,Shareholder,Shares\nFirst year\n2020-01-01,Issue of shares,Ada,9\n2020-01-02,Share Repurchase,Ada,2\nTotal,,,7\nAll were paid in cash';
     expect(moves(text)).toEqual([
       ['issue', undefined, 'Ada'],
       ['buyback', 'Ada', undefined],
@@ -276,70 +243,50 @@ describe('lists of transactions', () => {
     ['Date,Type,From,To,Shares\n2020-01-01,Transfer,Ada,,5', /To is empty: A transfer needs a shareholder/],
     ['Date,Type,From,To,Shares\n2020-01-01,Issue,Ada,Ben,5', /From “Ada”: An issue has no shareholder/],
     ['Date,Type,From,To,Shares\n2020-01-01,Transfer,Ada,ADA,5', /two different shareholders/],
-    ['Date,Type,From,Shares\n2020-01-01,Cancellation,Ada,5', /What is a row of the type “Cancellation”/],
-    ['Date,Type,From,Shares\n2020-01-01,Buyback,Ada,-5', /minus sign/],
+    ['Date,Type,From,Shares\n2020-01-01,Cancellation,Ada,5', /Type “Cancellation”: It may be/],
+    ['Date,Type,From,To,Shares\n2020-01-01,Transfer,Ada,Ben,-5', /minus sign/],
     ['Date,Type,Shareholder,Shares\n2020-01-01,Transfer,Ada,5', /A transfer needs a shareholder/],
-    ['Date,From,Shares,Receiving holder\n2020-01-01,Ada,5,Ben', /“Receiving holder” the column for “To”/],
-    ['Date,To,Shares,Description\n2020-01-01,Ada,5,Option grant', /Is this an issue\? Its parties/],
-    ['Date,From,To,Shares,Reason\n2020-01-01,Ada,,5,Gift', /Is this a buyback\? Its parties/],
-    ['Date,From,To,Shares\n2020-01-01,Ada,Cancelled,5', /or does it mean no one/],
-    ['Date,To,From No,To No,Shares\n2020-01-01,Ada,1,5,5', /may number the shares/],
-    ['Date,Member,From,To,Shares\n2020-01-01,Ada,,Ben,5', /beside From and To/],
-    ['Date,Shareholder,Shares\n2020-01-01,Ada,5', /names one shareholder/],
-    ['Date,To,Shares\n2020-01-01,Ada,5\n,Ben,5', /Row 3: .*\nDate is empty/],
-    ['Date,To,Shares\n2020-01-01,Ada,5\n2020-01-02 Ben 5', /Row 3: .*\nDate/],
-    ['Date,To,Shares\n2020-01-01,Ada,5\nTotal,,6', /The total is 6, but the rows add up to 5/],
-  ])('asks about %j', (text, message) => {
+    ['Date,Member,From,To,Shares\n2020-01-01,Ada,,Ben,5', /under From or To/],
+    ['Date,Shareholder,Shares\n2020-01-01,Ada,5', /may be an issue/],
+    ['Date,From,To,Shares\n2020-01-01,Treasury,Ada,5', /never reissued/],
+    ['Date,To,Shares\n2020-01-01,Ada,5\n,Ben,5', /Row 3: Date is empty/],
+    ['Date,To,Shares\n2020-01-01,Ada,5\n2020-01-02 Ben 5', /Row 3: Date/],
+    ['Date,To,Shares\n2020-01-01,Ada,5\nTotal,,6', /Row 3: The rows do not add up/],
+    ['To,Shares\nAda,5', /which column has the dates/],
+  ])('refuses %j', (text, message) => {
     expect(entries(text)).toMatch(message);
   });
 });
 
-describe('the user’s choices', () => {
-  const open = (text) => rules.openList('holders', text, ENGLISH).value;
-  const read = (list) => rules.finished(rules.readHolderList(list, OPTIONS));
-  const records = (list) => read(list).records.map(({ value }) => value);
+describe('how rows start', () => {
+  const leftOut = (kind, text) =>
+    listOf(kind, text).rows.flatMap(({ number, leftOutAs }) => (leftOutAs ? `${number} ${leftOutAs}` : []));
 
-  test('a list in another language is read once its columns are named', () => {
-    const list = open('Mitgliederliste\nMitglied;Anteile\nJörg Müller;12\nSumme;12');
-    expect(records(rules.withMeaning(rules.withMeaning(list, 0, 'name'), 1, 'shares'))).toEqual([
-      { name: 'Jörg Müller', shares: 12 },
-    ]);
+  test('a title, a labelled total and a whole cell that says so are unticked', () => {
+    const text = 'Our members\nName,Shares,Status\nAda,5,\nBen,6,Cancelled\n\nCy Young,,\nTotal,5,';
+    expect(leftOut('holders', text)).toEqual(['1 title', '4 cancelled', '6 title', '7 total']);
   });
 
-  test.each([
-    ['Name;Vorname\nMüller;Jörg', ['firstName'], { name: 'Jörg Müller' }],
-    ['Name;Nachname\nJörg;Müller', ['lastName'], { name: 'Jörg Müller' }],
-    ['Name;Vorname\nJörg Müller;Jörg', ['firstName'], { name: 'Jörg Müller' }],
-    [
-      'Name;Phone;Occupation\nAda;555;Miller',
-      ['notes', 'notes'],
-      { name: 'Ada', notes: 'Phone: 555\nOccupation: Miller' },
-    ],
-  ])('in %j, columns taken for %j are stored', (text, meanings, holder) => {
-    const list = meanings.reduce((each, meaning, at) => rules.withMeaning(each, at + 1, meaning), open(text));
-    expect(records(list)).toEqual([holder]);
+  test('words within a note, and a sum with a name, untick nothing', () => {
+    const text = 'Name,Shares,Notes\nAda,5,Former chair\nBen,5,Cert 3 cancelled\nCy,10,Total\nDi,,';
+    expect(leftOut('holders', text)).toEqual([]);
   });
+});
 
-  test('a mended date can turn its column round', () => {
-    const list = open('Name,Date\nAda,03/04/2019\nBen,13/04/2019');
-    expect(records(list)[0].date).toBe('2019-04-03');
-    const edit = { lines: [read(list).lines[2]], column: 1, text: ' 04/13/2019 ' };
-    expect(records(rules.withCells(list, [edit]))[0].date).toBe('2019-03-04');
-  });
+test('a column with no meaning is kept in the notes under its heading, but a percentage is not', () => {
+  expect(holders('Name,Phone,Stake,Comments\nAda,555,40%,Chair')).toEqual([
+    { name: 'Ada', notes: 'Phone: 555\nChair' },
+  ]);
+});
 
-  test.each([
-    [rules.LEAVE_OUT, 1],
-    [rules.KEEP, 2],
-  ])('a total agrees whether a row is to %s or not', (answer, count) => {
-    const list = open('Name,Shares\nAda,5\nOption pool,2\nTotal,7');
-    const [
-      {
-        cases: [{ key }],
-      },
-    ] = read(list).context.questions.all();
-    const reading = read(rules.withAnswer(list, [key], answer));
-    expect([reading.records.length, reading.lines.flatMap(({ problems }) => problems)]).toEqual([count, []]);
-  });
+test('columns for several classes add up', () => {
+  expect(holders('Name,Class A shares,Class B shares\nAda,5,6')).toEqual([{ name: 'Ada', shares: 11 }]);
+});
+
+test('a list in another language is read once its columns are named', () => {
+  const text = 'Mitgliederliste\nVorname;Nachname;Anteile\nJörg;Müller;12\nSumme;;12';
+  const { rows } = listOf('holders', text, { meanings: ['firstName', 'lastName', 'shares'] });
+  expect(rows.filter((row) => !row.leftOutAs)).toMatchObject([{ to: { name: 'Jörg Müller' }, quantity: 12 }]);
 });
 
 test('no text makes a reader throw, and what is read is whole', () => {
@@ -375,7 +322,11 @@ test('no text makes a reader throw, and what is read is whole', () => {
   const property = fc.property(heading, fc.array(piece, { maxLength: 30, size: 'max' }), (start, pieces) => {
     const text = start + pieces.join('');
     for (const [result, isWhole] of [
-      [holders(text), ({ name, shares = 1, date }) => name && Number.isSafeInteger(shares) && date !== ''],
+      [
+        holders(text),
+        ({ name, registrationNumber, shares = 1, date }) =>
+          (name || registrationNumber) && Number.isSafeInteger(shares) && date !== '',
+      ],
       [
         entries(text),
         ({ type, quantity, from, to, date }) => date && !rules.flawOf(type, quantity, from, to),
