@@ -34,7 +34,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     gap: space.tight,
     paddingHorizontal: space.gutter,
-    paddingBottom: space.medium,
+    paddingBottom: space.small,
   },
   step: { flex: 1, borderTopWidth: 3, borderTopColor: palette.rule, paddingTop: space.tight },
   reached: { borderTopColor: palette.accent },

@@ -9,6 +9,7 @@ import { DateChooser } from '@/components/form/DateChooser';
 import type { StepProps } from '@/hooks/paste/usePaste';
 import { settingsOf, withMeaning } from '@/services/register';
 import { describeSheetRow, excerpt, isFor, MEANING_NAMES, type Meaning } from '@/services/rules';
+import { space } from '@/theme';
 
 export const optionsOf = <Value extends string>(
   labels: Record<Value, string>,
@@ -39,7 +40,7 @@ export function ColumnsStep(step: StepProps): ReactElement {
     return <Chooser key={place} {...look} options={options} value={meaning} onChange={onChange} />;
   });
   return (
-    <ScrollView tabIndex={0} contentContainerStyle={pageContent}>
+    <ScrollView tabIndex={0} contentContainerStyle={[pageContent, { paddingTop: space.small }]}>
       <Heading text="What is in each column?">
         <Chooser
           label="Heading row"

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
+import { AppText } from '@/components/base/AppText';
 import { Button } from '@/components/base/Button';
 import { Card, CardSection } from '@/components/base/Card';
 import { Chooser } from '@/components/base/Chooser';
@@ -39,7 +40,9 @@ export function QuestionCard({ text, choices, doubts, plan, form }: StepProps & 
   const more = doubts.length - shown;
   return (
     <Card>
-      <Row title={text} />
+      <CardSection>
+        <AppText kind="strong">{text}</AppText>
+      </CardSection>
       {cases}
       {more > 0 && <Row title={`${more} more`} icon="chevron-down" onPress={() => setShown(shown + 20)} />}
       {open.length > 0 && <CardSection>{buttons}</CardSection>}

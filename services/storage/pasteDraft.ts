@@ -26,10 +26,10 @@ async function write(draft?: object): Promise<void> {
 
 async function read(): Promise<unknown> {
   const first = (await AsyncStorage.getItem(KEY)) ?? '';
-  let json = first.slice(first.indexOf(' '));
+  const parts: (string | null)[] = [first.slice(first.indexOf(' '))];
   for (let place = 0; place < Number.parseInt(first, 10); place++)
-    json += await AsyncStorage.getItem(`${KEY}/${place}`);
-  return JSON.parse(json);
+    parts.push(await AsyncStorage.getItem(`${KEY}/${place}`));
+  return parts.includes(null) ? undefined : JSON.parse(parts.join(''));
 }
 
 /** Without a draft, it erases the one that is kept. */

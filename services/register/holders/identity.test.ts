@@ -57,10 +57,11 @@ test('a name that only the log has still finds its holder', async () => {
 
 test('each of many namesakes is found by their number', () => {
   const matcher = holderMatcherOf({
+    corrections: [],
     shareholders: shareholdersOf(times(30, (i) => ({ id: `k${i}`, name: 'Kim' }))),
   });
   expect(told(matcher.match('KIM', 'RN-30'))).toBe('k29');
-  expect(matcher.match('Kim').doubt).toBe('several');
+  expect(matcher.match('Kim').kind).toBe('several');
 });
 
 test('every one-letter slip in a name is near it, and a name with other digits is not', () => {

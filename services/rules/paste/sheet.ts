@@ -71,11 +71,15 @@ function splitPart(pasted: string, separator: string): Reading<SheetRow[]> {
   const text = pasted.slice(0, filledLength + pasted.slice(filledLength).search(/[\r\n]|$/));
   const { data, errors, meta } = parse(text, separator, MOST_LINES);
   if (meta.truncated) return reject(TOO_MANY_ROWS);
-  if (errors.length > 0) return reject(unclosedQuote((errors[0].row ?? 0) + 1));
-  // Two stray quotation marks would swallow the rows between them.
-  const spansRows = (cell: string): boolean => cell.includes('\t') && cell.includes('\n');
-  const swallowing = text.includes('"') ? data.findIndex((cells) => cells.some(spansRows)) : -1;
-  if (swallowing >= 0) return reject(unclosedQuote(swallowing + 1));
+  // Stray quotation marks swallow the rows after them. One that is open only in the last cell is a cut.
+  const spansRows = (cell: string, between = '\t'): boolean => cell.includes(between) && cell.includes('\n');
+  const isCut = ({ code, row = 0 }: Papa.ParseError): boolean =>
+    code === 'MissingQuotes' && !data[row].some((cell) => spansRows(cell, separator));
+  const swallowing = text.includes('"')
+    ? data.findIndex((cells) => cells.some((cell) => spansRows(cell)))
+    : -1;
+  const broken = errors.find((error) => !isCut(error))?.row ?? swallowing;
+  if (broken >= 0) return reject(unclosedQuote(broken + 1));
   const rows = data.map((cells, index) => ({ number: index + 1, cells: cells.map((cell) => cell.trim()) }));
   return accept(rows.filter(({ cells }) => cells.some(Boolean)));
 }
