@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import { palette, typography } from '@/theme';
@@ -14,8 +14,8 @@ type Props = TextProps & {
 
 const DATE = /\b(\d\d? [A-Z][a-z]{2}|[A-Z][a-z]{2} \d\d?,) \d{4}\b/g;
 
-const withFixedSpaces = (text: ReactNode): ReactNode =>
-  typeof text === 'string' ? text.replace(DATE, (date) => date.replace(/ /g, '\u00a0')) : text;
+export const withFixedSpaces = (text: string): string =>
+  text.replace(DATE, (date) => date.replace(/ /g, '\u00a0'));
 
 /** A date never breaks across lines, except in text that can be copied, which stays as it was typed. */
 export function AppText({ kind = 'body', style, children, ...rest }: Props): ReactElement {
@@ -27,7 +27,9 @@ export function AppText({ kind = 'body', style, children, ...rest }: Props): Rea
       {...props}
       style={[styles.text, typography[kind], ink, figure && styles.figure, style]}
     >
-      {props.selectable ? children : withUnbrokenDates(withFixedSpaces(children))}
+      {typeof children === 'string' && !props.selectable
+        ? withUnbrokenDates(withFixedSpaces(children))
+        : children}
     </Text>
   );
 }

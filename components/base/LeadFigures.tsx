@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { size, space, tones, typography, type Tone } from '@/theme';
 
-import { AppText } from './AppText';
+import { AppText, withFixedSpaces } from './AppText';
 import { surface } from './Surface';
 
 // A bold digit's width, for each point of its size.
@@ -28,8 +28,13 @@ export function LeadFigures({ figures, kind = 'title', asCards }: Props): ReactE
   const { width, fontScale } = useWindowDimensions();
   const line = Math.min(width, size.widestPage) - (asCards ? 2 : 4) * space.gutter;
   const longest = Math.max(...figures.map(({ value }) => value.length));
+  // A date counts as one word, since it does not break.
   const longestWord = Math.max(
-    ...figures.flatMap(({ label }) => label.split(' ').map((word) => word.length)),
+    ...figures.flatMap(({ label }) =>
+      withFixedSpaces(label)
+        .split(' ')
+        .map((word) => word.length),
+    ),
   );
   const widthIn = (columns: number): number => Math.floor((line - GAP * (columns - 1)) / columns);
   const sizeThatFits = (characters: number, columns: number): number =>

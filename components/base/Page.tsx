@@ -126,7 +126,7 @@ const styles = StyleSheet.create({
     marginVertical: space.small,
     padding: space.tight,
   },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
   saving: { position: 'absolute', right: space.tight, backgroundColor: palette.card },
   refusal: { flexGrow: 0, maxHeight: '40%', marginHorizontal: space.gutter, marginBottom: space.small },
   body: { flex: 1 },

@@ -5,6 +5,8 @@ import { times } from '@/tests/samples';
 
 import { useSearch } from './useSearch';
 
+jest.mock('@react-navigation/native', () => ({ useIsFocused: () => true }));
+
 function slowTermsOf(number) {
   jest.setSystemTime(Date.now() + 1);
   return searchTerms({ codes: [number] });
@@ -18,7 +20,7 @@ test('a long search keeps the last result until the next is ready', async () => 
   });
   await rerender('RN-4');
   expect(result.current).toEqual({ found: numbers, query: '', pending: true });
-  for (let slice = 0; slice < 6; slice++) await act(() => jest.runOnlyPendingTimersAsync());
+  await act(() => jest.advanceTimersByTimeAsync(1000));
   expect(result.current).toMatchObject({ query: 'RN-4', pending: false });
   expect(result.current.found.slice(0, 2)).toEqual(['RN-4', 'RN-499']);
 });
@@ -31,7 +33,7 @@ test('a search never shows items that have since been replaced', async () => {
     initialProps: holdingsOf(600),
   });
   const finishes = async () => {
-    for (let slice = 0; slice < 8; slice++) await act(() => jest.runOnlyPendingTimersAsync());
+    await act(() => jest.advanceTimersByTimeAsync(1000));
   };
 
   await finishes();

@@ -1,5 +1,5 @@
-/** A long computation that can pause, so that it never holds up a screen. It yields the part done, from 0 to 1. */
-export type Work<Result> = Generator<number, Result, void>;
+/** A long computation that can pause, so that it never holds up a screen. */
+export type Work<Result> = Generator<unknown, Result, void>;
 
 /** Does all of the work at once. */
 export function finished<Result>(work: Work<Result>): Result {
@@ -16,7 +16,7 @@ export function* inSteps<Item>(
   visit: (item: Item, index: number) => void,
 ): Work<void> {
   for (let index = 0; index < items.length; index++) {
-    if (index % ITEMS_PER_STEP === 0) yield index / items.length;
+    if (index % ITEMS_PER_STEP === 0) yield;
     visit(items[index], index);
   }
 }

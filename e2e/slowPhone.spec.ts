@@ -1,0 +1,36 @@
+import { company, times } from '@/tests/samples';
+
+import { test } from './browserUser';
+
+async function pastesIssues(user, names, shares, holders) {
+  await user.opensTab('Ledger');
+  await user.taps('Paste transactions');
+  const rows = names.map((name) => `2024-01-01\tIssue\t${name}\t10`);
+  await user.types('Your list', ['Date\tType\tTo\tShares', ...rows].join('\n'));
+  for (const step of ['Next', 'Next']) await user.taps(step);
+  await user.types('Shares held', shares);
+  await user.types('Shareholders', holders);
+}
+
+// A list on a tab behind once crashed the app, when React dropped a render in which its data had grown.
+test('a save that lengthens the lists behind does not crash a slow phone', async ({ user }) => {
+  await user.starts(company({ holders: [] }));
+  await user.opensTab('Shareholders');
+  await pastesIssues(user, ['Ann', 'Bo'], '20', '2');
+  await user.taps('Confirm');
+  await pastesIssues(
+    user,
+    times(12, (index) => 'abcdefghijkl'[index].repeat(6)),
+    '140',
+    '14',
+  );
+
+  const { page } = user;
+  await (await page.context().newCDPSession(page)).send('Emulation.setCPUThrottlingRate', { rate: 4 });
+  await user.taps('Confirm');
+  // A change of layout, such as the keyboard going, interrupts whatever React is drawing.
+  for (let step = 1; step <= 12; step++)
+    await page.setViewportSize({ width: 390 - step, height: 844 - step });
+  await user.opensTab('Register');
+  await user.sees('14 shareholders');
+});
