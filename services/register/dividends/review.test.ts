@@ -1,14 +1,13 @@
 import * as fc from 'fast-check';
 
-import { finished } from '@/services/rules';
 import * as replays from '@/services/rules/ledger/replay';
+import { accountsIn, reviewsOf, sum } from '@/tests/dividends';
 import { openSample } from '@/tests/openSample';
 import { slowReplay } from '@/tests/oracle';
 import { commandFor, STARTING_COMPANY, steps } from '@/tests/randomCommands';
 import { company, distributionOf, issue, times } from '@/tests/samples';
 
-import { distributionsTouched, reassess } from '..';
-import { reviewing } from './review';
+import { distributionsTouched, settle } from '..';
 
 const balancesOn = ({ transactions }, date) =>
   slowReplay(
@@ -28,28 +27,23 @@ function slowIsContradicted(state, { recordDate, lines }) {
   return everyone.some((id) => balance(id) !== saved(id));
 }
 
-test('a distribution is marked exactly when the oracle finds other balances, and its differences sum to zero', async () => {
+test('a distribution is marked exactly when the oracle finds other balances, and the same pool is due', async () => {
   const seen = { marked: 0, unmarked: 0, unmarkedAfterMerge: 0, unpaid: 0 };
   const property = fc.asyncProperty(steps, async (run) => {
     const { register } = await openSample(STARTING_COMPANY);
     for (const step of run) {
       if (!(await register.run(commandFor(register.current(), step))).ok) continue;
       const state = register.current();
-      const reviews = finished(reviewing(state));
-      for (const distribution of state.distributions) {
-        const { isContradicted, outstanding, statuses } = reviews.get(distribution);
-        expect(isContradicted).toBe(slowIsContradicted(state, distribution));
-        seen[isContradicted ? 'marked' : step.kind === 'merge' ? 'unmarkedAfterMerge' : 'unmarked']++;
-        if (!isContradicted) continue;
+      for (const review of reviewsOf(state)) {
+        const { distribution, contradiction } = review;
+        expect(!!contradiction).toBe(slowIsContradicted(state, distribution));
+        seen[contradiction ? 'marked' : step.kind === 'merge' ? 'unmarkedAfterMerge' : 'unmarked']++;
+        if (!contradiction?.outstanding) continue;
 
-        const discrepancies = [...statuses.values()];
-        const pool = distribution.lines.reduce((sum, line) => sum + line.amountMinor, 0);
-        expect(discrepancies.length).toBeGreaterThan(0);
-        expect(discrepancies.reduce((sum, { owed }) => sum + owed, 0)).toBe(outstanding > 0 ? 0 : -pool);
-        for (const { shares, due, lines } of outstanding > 0 ? discrepancies : []) {
-          expect(Math.abs(due * outstanding - pool * shares)).toBeLessThan(outstanding);
-          seen.unpaid += lines.length === 0;
-        }
+        const pool = sum(distribution.lines, (line) => line.amountMinor);
+        expect(review.dues.size).toBeGreaterThan(0);
+        expect(sum(accountsIn(review), ({ due }) => due)).toBe(pool);
+        seen.unpaid += accountsIn(review).some(({ lines }) => lines.length === 0);
       }
     }
   });
@@ -88,10 +82,10 @@ test('a new registration number moves no tie in what is due', async () => {
     ['B', 1, 1],
   ]);
   const state = (await openSample(company({ holders, entries, distributions: [paid] }))).register.current();
-  expect([...reassess(paid, state.position, state.shareholders).values()]).toMatchObject([
-    { shareholderId: 'B', due: 0, owed: -1 },
-    { shareholderId: 'C', due: 1, owed: 1 },
-  ]);
+  expect(Object.fromEntries(reviewsOf(state)[0].dues)).toEqual({
+    B: { shares: 1, due: 0 },
+    C: { shares: 2, due: 1 },
+  });
 });
 
 test('any number of distributions are checked in one replay', async () => {
@@ -101,7 +95,25 @@ test('any number of distributions are checked in one replay', async () => {
   const entries = [issue('2024-01-01', 'A', 1), issue('2024-08-01', 'B', 1)];
   const { register } = await openSample(company({ entries, distributions }));
   const started = jest.spyOn(replays, 'startReplay');
-  const reviews = [...finished(reviewing(register.current()))];
-  expect(reviews.flatMap(([{ id }, { isContradicted }]) => (isContradicted ? id : []))).toEqual(['d0', 'd1']);
+  const reviews = reviewsOf(register.current());
+  expect(
+    reviews.flatMap(({ distribution, contradiction }) => (contradiction ? distribution.id : [])),
+  ).toEqual(['d1', 'd0']);
   expect(started).toHaveBeenCalledTimes(1);
+
+  const { state } = await register.run(settle('d5', 'paid', { date: '2025-01-01' }));
+  expect(reviewsOf(state).filter((review) => !reviews.includes(review))).toMatchObject([
+    { distribution: { id: 'd5' } },
+  ]);
+});
+
+test('at a rate, holdings corrected past the limit on a pool give no amounts', async () => {
+  const distributions = [
+    distributionOf('d', '2024-05-01', [['A', 1, 100]], { basis: { kind: 'rate', rate: '1' } }),
+  ];
+  const entries = [issue('2024-01-01', 'A', 1e14)];
+  const { register } = await openSample(
+    company({ capital: { authorizedCapital: '100000000000000' }, entries, distributions }),
+  );
+  expect(reviewsOf(register.current())).toMatchObject([{ obstacle: 'past-limit', irregular: [] }]);
 });

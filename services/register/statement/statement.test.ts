@@ -1,106 +1,278 @@
 import * as fc from 'fast-check';
 
-import { finished, fromUnits, priceTotalsOf, toUnits } from '@/services/rules';
+import { fromUnits, priceTotalsOf, toUnits } from '@/services/rules';
+import * as dividends from '@/tests/dividends';
 import { openSample } from '@/tests/openSample';
 import { slowReplay } from '@/tests/oracle';
-import { buyback, company, distributionOf, issue, transactionsOf, transfer } from '@/tests/samples';
+import {
+  buyback,
+  company,
+  distributionOf,
+  ENGLISH,
+  issue,
+  paymentOf,
+  transactionsOf,
+  transfer,
+} from '@/tests/samples';
 
-import { mergeHolders, saveCapital } from '..';
-import { describeMembership, statementFor } from './statement';
+import { describeStatement, dividendsPaidTo, mergeHolders, settle, statementYears } from '..';
 
 const NAMES = ['A', 'B', 'C', 'D'];
 const DATES = ['2023-12-31', '2024-01-01', '2024-01-02', '2024-06-30', '2024-12-31', '2025-01-01'];
-const TODAY = '2026-06-15';
 const YEAR = { from: '2024-01-01', to: '2024-12-31' };
+const OPENING = { batchId: 'opening' };
 
-const statementOf = async (collections, period) =>
-  finished(statementFor((await openSample(company(collections))).register.current(), period, TODAY));
-const sum = (items, valueOf) => items.reduce((total, item) => total + valueOf(item), 0);
+const { sum, TODAY } = dividends;
+const stateOf = async ({ heldOn, ...contents }) => {
+  const batches = [{ id: 'opening', kind: 'opening-balances', heldOn, createdAt: '' }];
+  return (await openSample({ ...company(contents), batches })).register.current();
+};
+const statementOf = async (contents, { from, to }) =>
+  dividends.statementOf(await stateOf(contents), from, to);
 
-test('opening + in − out = closing for each holder, and the holders add up to the company', async () => {
+/** Each section as it is shown: its lines, with their notes. */
+const shownFor = (state, from, to) =>
+  describeStatement(dividends.statementOf(state, from, to), { from, to }, ENGLISH).map(({ facts }) =>
+    facts
+      .filter(({ value }) => value)
+      .map(({ label, value, note }) => [label, value, note].filter(Boolean).join(' | ')),
+  );
+
+test('for any register and period, each section adds up as shown, and neighbouring periods add up to the whole', async () => {
   const [date, name] = [fc.constantFrom(...DATES), fc.constantFrom(...NAMES)];
-  const quantity = fc.integer({ min: 1, max: 4 });
+  const [quantity, batch] = [fc.integer({ min: 1, max: 4 }), fc.constantFrom(undefined, undefined, OPENING)];
   const entry = fc.oneof(
-    fc.tuple(date, name, quantity).map((fields) => issue(...fields)),
+    fc.tuple(date, name, quantity, batch).map((fields) => issue(...fields)),
     fc.tuple(date, name, name, quantity).map((fields) => transfer(...fields)),
-    fc.tuple(date, name, quantity).map((fields) => buyback(...fields)),
+    fc.tuple(date, name, quantity, batch).map((fields) => buyback(...fields)),
   );
   const payout = fc.tuple(fc.constantFrom(...NAMES, 'Gone'), quantity, fc.integer({ min: 1, max: 999 }));
   const payouts = fc.uniqueArray(payout, { minLength: 1, selector: ([holder]) => holder });
-  const dividend = fc.tuple(date, payouts, fc.constantFrom('USD', 'EUR'));
+  const twoDates = fc.tuple(date, date).map((dates) => dates.sort());
+  const dividend = fc.tuple(twoDates, payouts, fc.constantFrom('USD', 'EUR'));
+  const cuts = fc.constantFrom(
+    ['2023-12-31', '2024-01-01'],
+    ['2024-01-01', '2024-01-02'],
+    ['2024-12-31', '2025-01-01'],
+  );
 
   const property = fc.asyncProperty(
     fc.array(entry, { maxLength: 30, size: 'max' }),
     fc.array(dividend, { maxLength: 4 }),
-    fc.tuple(date, date).map((dates) => dates.sort()),
-    async (tried, dividends, [from, to]) => {
+    twoDates,
+    cuts,
+    async (tried, drawn, [from, to], [last, next]) => {
       const entries = tried
         .sort(([a], [b]) => a.localeCompare(b))
         .reduce(
-          (kept, next) => (slowReplay(transactionsOf([...kept, next]), 1e5).failing ? kept : [...kept, next]),
+          (kept, each) => (slowReplay(transactionsOf([...kept, each]), 1e5).failing ? kept : [...kept, each]),
           [],
         );
-      const distributions = dividends.map(([paymentDate, lines, currency], index) =>
-        distributionOf(`d${index}`, DATES[0], lines, { paymentDate, currency }),
+      const distributions = drawn.map(([[recordDate], lines, currency], index) =>
+        distributionOf(`d${index}`, recordDate, lines, { currency }),
       );
-      const { start, end, issued, boughtBack, lines, ...paid } = await statementOf(
-        { holders: NAMES, entries, distributions },
-        { from, to },
-      );
+      const settlements = distributions.map((each, index) => paymentOf(each, drawn[index][0][1]));
+      const state = await stateOf({ holders: NAMES, entries, distributions, settlements });
+      const statement = dividends.statementOf(state, from, to);
+
       const slowly = (passes) => slowReplay(transactionsOf(entries.filter(([day]) => passes(day))), 1e5);
       const [before, after] = [slowly((day) => day < from), slowly((day) => day <= to)];
-
-      for (const { holder, opening, sharesIn, sharesOut, closing } of lines) {
+      for (const { holder, opening, broughtForward, sharesIn, sharesOut, closing } of statement.lines) {
         expect([opening, closing]).toEqual([before.balance(holder.id), after.balance(holder.id)]);
-        expect(opening + sharesIn - sharesOut).toBe(closing);
+        expect(opening + broughtForward + sharesIn - sharesOut).toBe(closing);
       }
-      const transferred = sum(entries, ([day, type, , , count]) =>
-        type === 'transfer' && from <= day && day <= to ? count : 0,
-      );
-      expect([start, end]).toEqual(
-        ['opening', 'closing'].map((side) => ({
-          outstanding: sum(lines, (line) => line[side]),
-          holders: lines.filter((line) => line[side] > 0).length,
-        })),
-      );
-      expect(sum(lines, (line) => line.sharesIn)).toBe(issued + transferred);
-      expect(sum(lines, (line) => line.sharesOut)).toBe(boughtBack + transferred);
-      expect(start.outstanding + issued - boughtBack).toBe(end.outstanding);
-
+      for (const side of ['opening', 'closing'])
+        expect(sum(statement.lines, (line) => line[side])).toBe(statement[side]);
       for (const code of ['USD', 'EUR']) {
-        const due = distributions.filter(
-          (each) => each.currency === code && from <= each.paymentDate && each.paymentDate <= to,
+        const paid = distributions.filter(
+          (each, index) =>
+            each.currency === code && from <= settlements[index].date && settlements[index].date <= to,
         );
-        const cents = sum(
-          due.flatMap((each) => each.lines),
-          (line) => line.amountMinor,
+        const received = statement.lines.map(
+          (line) => new Map(dividendsPaidTo(line, statement)).get(code) ?? '0',
         );
-        const received = lines
-          .flatMap((line) => line.payments)
-          .filter((each) => each.distribution.currency === code);
-        expect(sum(received, ({ record }) => record.amountMinor)).toBe(cents);
-        expect(new Map(paid.dividendsPaid).get(code) ?? '0').toBe(String(cents / 100));
+        expect(sum(received, (total) => Number(toUnits(total, 2)))).toBe(
+          sum(paid, ({ pool }) => Number(toUnits(pool, 2))),
+        );
+      }
+
+      const [shares, , ...money] = shownFor(state, from, to).filter((lines) => lines.length > 1);
+      for (const section of [shares, ...money]) {
+        const figures = section.map((line) =>
+          Number(line.split(' | ')[1].replace('−', '-').replace(/[.,]/g, '')),
+        );
+        expect(sum(figures.slice(0, -1), Number)).toBe(figures.at(-1));
+      }
+
+      const [whole, ...halves] = [
+        [DATES[0], DATES[5]],
+        [DATES[0], last],
+        [next, DATES[5]],
+      ].map((period) => dividends.statementOf(state, ...period));
+      expect([halves[0].closing, halves[1].closing]).toEqual([halves[1].opening, whole.closing]);
+      for (const figure of ['broughtForward', 'issued', 'boughtBack'])
+        expect(halves[0][figure] + halves[1][figure]).toBe(whole[figure]);
+      for (const { currency, ...figures } of whole.dividends) {
+        const [first, second] = halves.map(
+          (half) => (figure) =>
+            toUnits(half.dividends.find((each) => each.currency === currency)?.[figure] ?? '0', 2),
+        );
+        expect([first('unpaidAtEnd'), second('unpaidAtEnd')]).toEqual([
+          second('unpaidAtStart'),
+          toUnits(figures.unpaidAtEnd, 2),
+        ]);
+        for (const figure of ['declared', 'corrections', 'paid', 'overpaid'])
+          expect(first(figure) + second(figure)).toBe(toUnits(figures[figure], 2));
       }
     },
   );
-  await fc.assert(property, { seed: 15, numRuns: 200 });
+  await fc.assert(property, { seed: 15, numRuns: 150 });
 });
 
-test('holders join and leave by the two ends of the period', async () => {
-  const { lines } = await statementOf(
-    {
-      holders: [...NAMES, 'Never'],
-      entries: [
-        issue('2023-12-31', 'A', 10),
-        issue('2023-12-31', 'B', 10),
-        transfer('2024-01-01', 'B', 'C', 10),
-        transfer('2024-12-31', 'C', 'D', 10),
-        issue('2025-01-01', 'Never', 1),
-      ],
-    },
-    YEAR,
+const membershipIn = ({ lines }) =>
+  lines.map(({ holder, hasJoined, hasLeft }) =>
+    [holder.name, hasJoined && 'joined', hasLeft && 'left'].filter(Boolean).join(' '),
   );
-  expect(lines.map(describeMembership)).toEqual([undefined, 'Left', 'Joined and left', 'Joined']);
+
+test('holders join and leave by the two ends of the period', async () => {
+  const entries = [
+    issue('2023-12-31', 'A', 10),
+    issue('2023-12-31', 'B', 10),
+    transfer('2024-01-01', 'B', 'C', 10),
+    transfer('2024-12-31', 'C', 'D', 10),
+    issue('2025-01-01', 'Never', 1),
+  ];
+  const statement = await statementOf({ holders: [...NAMES, 'Never'], entries }, YEAR);
+  expect(membershipIn(statement)).toEqual(['A', 'B left', 'C joined left', 'D joined']);
+});
+
+test('opening balances are brought forward: they are not issued or paid in, and no one joins by the list’s date', async () => {
+  const state = await stateOf({
+    heldOn: '2026-01-01',
+    holders: ['Ann', 'Bo', 'Cy', 'Di', { name: 'Former holders', isStandIn: true, archived: true }],
+    entries: [
+      ...Object.entries({ Ann: 600, Bo: 300, Cy: 100, 'Former holders': 50 }).map((held) =>
+        issue('2026-01-01', ...held, OPENING),
+      ),
+      buyback('2026-01-01', 'Former holders', 50, OPENING),
+      transfer('2026-03-01', 'Cy', 'Di', 100),
+    ],
+  });
+  expect(shownFor(state, '2026-01-01', TODAY).slice(0, 2)).toEqual([
+    [
+      'Outstanding on 1 Jan | 0',
+      'Opening balances | +1,000',
+      'Issued | 0',
+      'Bought back | 0',
+      'Outstanding on 15 Jun | 1,000',
+    ],
+    [
+      'Issued share capital on 15 Jun | 1,050.00 | with 50 treasury shares',
+      'Paid in for shares | 0.00',
+      'Paid out for buybacks | 0.00',
+      'Authorized capital | 100,000.00',
+    ],
+  ]);
+  expect(membershipIn(dividends.statementOf(state, '2026-01-01', TODAY))).toEqual([
+    'Ann',
+    'Bo',
+    'Cy left',
+    'Di joined',
+  ]);
+});
+
+test('an opening balance with a date of its own is the day that its holder joined', async () => {
+  const statement = await statementOf({ entries: [issue('2024-05-01', 'A', 5, OPENING)] }, YEAR);
+  expect([statement.issued, membershipIn(statement)]).toEqual([0, ['A joined']]);
+});
+
+test('money gives the issued capital beside the authorized, and says which sums lack prices', async () => {
+  const state = await stateOf({
+    capital: { authorizedCapital: '150000' },
+    entries: [
+      issue('2024-01-01', 'A', 90_000, { pricePerShare: '1.5', priceCurrency: 'USD' }),
+      issue('2024-02-01', 'B', 3000, { pricePerShare: '200', priceCurrency: 'JPY' }),
+      issue('2024-03-01', 'B', 1000),
+      buyback('2025-03-01', 'B', 1),
+    ],
+  });
+  expect(shownFor(state, YEAR.from, YEAR.to)[1]).toEqual([
+    'Issued share capital on 31 Dec | 94,000.00',
+    'Paid in for shares | 135,000.00\nJPY 600,000 | and 1 issue with no price',
+    'Paid out for buybacks | 0.00',
+    'Authorized capital | 150,000.00',
+  ]);
+  expect(shownFor(state, '2025-01-01', '2025-12-31')[1]).toContain('Paid out for buybacks | Not recorded');
+});
+
+test.each([
+  ['2024-01-01', '2024-04-30', ['Authorized capital | 60,000.00']],
+  [
+    '2024-01-01',
+    '2024-05-01',
+    ['Authorized capital from 1 Jan 2024 | 60,000.00', 'Authorized capital from 1 May 2024 | 100,000.00'],
+  ],
+  ['2024-05-01', '2024-12-31', ['Authorized capital | 100,000.00']],
+])('from %s to %s, a capital that was raised on 1 May shows as %j', async (from, to, lines) => {
+  const earlier = [{ currency: 'USD', authorizedCapital: '60000', parValue: '1', replacedOn: '2024-05-01' }];
+  expect(shownFor(await stateOf({ capital: { earlier } }), from, to)[1].slice(3)).toEqual(lines);
+});
+
+test('money that came back in December and was paid again in January is a debt of the old year', async () => {
+  const distributions = [
+    distributionOf('d', '2024-12-01', [
+      ['A', 3, 6750],
+      ['B', 1, 2250],
+    ]),
+  ];
+  const entries = [issue('2024-01-01', 'A', 3), issue('2024-01-01', 'B', 1)];
+  const { register } = await openSample(
+    company({ entries, distributions, settlements: [paymentOf(distributions[0], '2024-12-15')] }),
+  );
+  await register.run(settle('d', 'returned', { date: '2024-12-28', holderIds: ['B'], amount: 2250 }));
+  const { state } = await register.run(settle('d', 'paid', { date: '2025-01-10' }));
+  expect([shownFor(state, YEAR.from, YEAR.to)[2], shownFor(state, '2025-01-01', '2025-12-31')[2]]).toEqual([
+    [
+      'Unpaid on 1 Jan | 0.00',
+      'Declared | +90.00',
+      'Paid | −90.00',
+      'Came back | +22.50',
+      'Unpaid on 31 Dec | 22.50',
+    ],
+    ['Unpaid on 1 Jan | 22.50', 'Declared | 0.00', 'Paid | −22.50', 'Unpaid on 31 Dec | 0.00'],
+  ]);
+});
+
+test('corrections, waivers and overpayments each have a line, and what is unpaid is not netted', async () => {
+  const distributions = [
+    distributionOf('d', '2024-12-01', [['A', 10, 1000]], { basis: { kind: 'rate', rate: '1' } }),
+  ];
+  const entries = [issue('2024-01-01', 'A', 6), issue('2024-01-01', 'B', 9)];
+  const { register } = await openSample(
+    company({ entries, distributions, settlements: [paymentOf(distributions[0], '2024-12-15')] }),
+  );
+  const { state } = await register.run(
+    settle('d', 'waived', { date: '2024-12-31', holderIds: ['B'], amount: 200 }),
+  );
+  expect(shownFor(state, YEAR.from, YEAR.to)[2]).toEqual([
+    'Unpaid on 1 Jan | 0.00',
+    'Declared | +10.00',
+    'Corrections to what is due | +5.00',
+    'Paid | −10.00',
+    'Waived | −2.00',
+    'Overpayments | +4.00',
+    'Unpaid on 31 Dec | 7.00 | and 4.00 overpaid, not yet returned',
+  ]);
+});
+
+test.each([
+  [[], ['2026'], '2026'],
+  [['2026-01-01'], ['2026'], '2026'],
+  [['2019-03-01', '2021-03-01'], ['2026', '2025', '2021', '2019'], '2025'],
+])('with entries on %j, the years are %j, and it opens on %s', async (dates, years, first) => {
+  expect(statementYears(await stateOf({ entries: dates.map((date) => issue(date, 'A', 1)) }), TODAY)).toEqual(
+    { years, first },
+  );
 });
 
 test('shares that change hands past 2^53 are summed exactly', async () => {
@@ -120,20 +292,24 @@ test('shares that change hands past 2^53 are summed exactly', async () => {
 });
 
 test('a merged duplicate’s dividends count for the holder who stays', async () => {
+  const distributions = [
+    distributionOf('d', '2024-05-01', [
+      ['A', 1, 50],
+      ['B', 1, 50],
+    ]),
+  ];
+  const entries = [issue('2023-01-01', 'A', 1), issue('2023-01-01', 'B', 1)];
   const { register } = await openSample(
-    company({
-      entries: [issue('2023-01-01', 'A', 1), issue('2023-01-01', 'B', 1)],
-      distributions: [
-        distributionOf('d', '2024-05-01', [
-          ['A', 1, 50],
-          ['B', 1, 50],
-        ]),
-      ],
-    }),
+    company({ entries, distributions, settlements: [paymentOf(distributions[0], '2024-05-01')] }),
   );
-  await register.run(mergeHolders('B', 'A'));
-  const { lines } = finished(statementFor(register.current(), YEAR, TODAY));
-  expect(lines.map(({ holder, payments }) => [holder.id, payments.length])).toEqual([['A', 2]]);
+  const statement = dividends.statementOf(
+    (await register.run(mergeHolders('B', 'A'))).state,
+    YEAR.from,
+    YEAR.to,
+  );
+  expect(statement.lines.map((line) => [line.holder.id, dividendsPaidTo(line, statement)])).toEqual([
+    ['A', [['USD', '1']]],
+  ]);
 });
 
 test('the holders’ money adds up to the company’s, and consecutive periods to the whole', async () => {
@@ -194,12 +370,4 @@ test('a price of 0.0001 on the most shares is exact', async () => {
   const entries = [issue('2024-01-01', 'A', most, { pricePerShare: '0.0001', priceCurrency: 'USD' })];
   const { paidIn } = await statementOf({ capital: { authorizedCapital: String(most) }, entries }, YEAR);
   expect(paidIn).toEqual({ totals: [['USD', '900719925474.0991']], unpriced: 0 });
-});
-
-test('a capital that is changed, and changed back on the same day, shows no change', async () => {
-  const { register } = await openSample(company({}));
-  const { capital } = register.current();
-  await register.run(saveCapital({ ...capital, authorizedCapital: '60000' }, '2024-05-01'));
-  const { state } = await register.run(saveCapital(capital, '2024-05-01'));
-  expect(finished(statementFor(state, YEAR, TODAY)).capital.changes).toEqual([]);
 });

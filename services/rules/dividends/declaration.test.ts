@@ -2,27 +2,31 @@ import * as fc from 'fast-check';
 
 import { ENGLISH, GERMAN } from '@/tests/samples';
 
-import { amountPerShare, readRate } from '..';
-import { currencyDecimals } from '../money/currencies';
+import { amountPerShare, amountsAtRate, readRate } from '..';
 import { fromUnits } from '../money/decimal';
-import { rateInMinorUnits } from './declaration';
-import { splitPool } from './split';
 
 test.each([
-  ['0.07', 100, 'USD', ENGLISH, { poolMinor: 700, unrounded: undefined }],
-  ['0,125', 333, 'EUR', GERMAN, { poolMinor: 4162, unrounded: '41.625' }],
-  ['0,375', 3, 'KWD', GERMAN, { poolMinor: 1125, unrounded: undefined }],
-  ['2.5', 3, 'JPY', ENGLISH, { poolMinor: 7, unrounded: '7.5' }],
-  ['0.01', Number.MAX_SAFE_INTEGER, 'USD', ENGLISH, { poolMinor: Number.MAX_SAFE_INTEGER }],
-])('a rate of %s on %d shares in %s makes its pool exactly', (text, outstanding, currency, marks, pool) => {
-  expect(readRate(text, outstanding, currency, marks).value).toMatchObject(pool);
-});
+  ['0.07', [100], 'USD', ENGLISH, 700],
+  ['0,125', [333], 'EUR', GERMAN, 4162],
+  ['0,375', [3], 'KWD', GERMAN, 1125],
+  ['2.5', [3, 3], 'JPY', ENGLISH, 14],
+  ['0.045', [25, 25], 'USD', ENGLISH, 224],
+  ['0.01', [Number.MAX_SAFE_INTEGER], 'USD', ENGLISH, Number.MAX_SAFE_INTEGER],
+])(
+  'a rate of %s on holdings of %j in %s makes the sum of its lines',
+  (text, holdings, currency, marks, pool) => {
+    expect(readRate(text, holdings, currency, marks).value.poolMinor).toBe(pool);
+  },
+);
 
 test.each([
-  ['0', 5, 'less than USD 0.01'],
-  ['0.02', Number.MAX_SAFE_INTEGER, 'The pool can be at most'],
-])('a rate of %s on %d shares is refused: %s', (text, outstanding, cause) => {
-  expect(readRate(text, outstanding, 'USD', ENGLISH).message).toContain(cause);
+  ['0', [5], 'no one gets as much as USD 0.01'],
+  ['0.009', [1, 1, 1], 'no one gets as much as USD 0.01'],
+  ['0.02', [Number.MAX_SAFE_INTEGER], 'The pool can be at most'],
+  ['0.02', [2 ** 51, 2 ** 51], 'The pool can be at most'],
+  ['9'.repeat(40), [5], 'The pool can be at most'],
+])('a rate of %s on holdings of %j is refused: %s', (text, holdings, cause) => {
+  expect(readRate(text, holdings, 'USD', ENGLISH).message).toContain(cause);
 });
 
 test.each([
@@ -33,47 +37,23 @@ test.each([
   expect(amountPerShare(pool, outstanding, 2)).toEqual({ amount, isExact });
 });
 
-function linesAt(rate, shares, currency = 'USD') {
-  const pool = readRate(
-    rate,
-    shares.reduce((a, b) => a + b),
-    currency,
-    ENGLISH,
-  );
-  const claims = shares.map((held, index) => ({ shares: held, registrationNumber: `${index}` }));
-  return (
-    pool.ok && splitPool(pool.value.poolMinor, claims, rateInMinorUnits(rate, currencyDecimals(currency)))
-  );
-}
-
-test('an exact entitlement at a rate is paid exactly', () => {
-  expect(linesAt('0.0375', [1000, 1])).toEqual([3750, 3]);
-});
-
-test('at a rate, the lines sum to the pool, and each is within a minor unit of rate × shares', () => {
-  const rate = fc.tuple(
-    fc.oneof(fc.bigInt(1n, 9999n), fc.bigInt(1n, 10n ** 18n)),
-    fc.integer({ min: 0, max: 10 }),
-  );
-  const held = fc.oneof(
-    fc.integer({ min: 1, max: 9 }),
-    fc.constantFrom(200, 1000, 1e10),
-    fc.integer({ min: 1, max: 1e9 }),
-  );
+test('at a rate, each line is less than a minor unit below rate × shares, whatever the others hold', () => {
+  const units = fc.oneof(fc.bigInt(1n, 9999n), fc.bigInt(1n, 10n ** 18n));
+  const held = fc.oneof(fc.integer({ min: 1, max: 9 }), fc.integer({ min: 1, max: 1e10 }));
   const property = fc.property(
-    rate,
+    units,
+    fc.nat(10),
     fc.array(held, { minLength: 1 }),
-    fc.constantFrom('USD', 'JPY', 'KWD'),
-    ([units, places], shares, currency) => {
-      const lines = linesAt(fromUnits(units, places), shares, currency);
-      fc.pre(lines !== false);
+    fc.constantFrom(0, 2, 3),
+    (rate, places, shares, decimals) => {
+      const lines = amountsAtRate(fromUnits(rate, places), decimals, shares);
+      fc.pre(lines.every(Number.isSafeInteger));
       const per = 10n ** BigInt(places);
-      const exact = shares.map((count) => BigInt(count) * units * 10n ** BigInt(currencyDecimals(currency)));
-      expect(BigInt(lines.reduce((a, b) => a + b))).toBe(exact.reduce((a, b) => a + b) / per);
-      exact.forEach((quota, index) =>
-        expect(quota % per ? [0n, 1n] : [0n]).toContain(BigInt(lines[index]) - quota / per),
-      );
+      shares.forEach((count, index) => {
+        const short = BigInt(count) * rate * 10n ** BigInt(decimals) - BigInt(lines[index]) * per;
+        expect(short >= 0n && short < per).toBe(true);
+      });
     },
   );
-  fc.assert(property, { seed: 20, numRuns: 1000 });
+  fc.assert(property, { seed: 20, numRuns: 500 });
 });

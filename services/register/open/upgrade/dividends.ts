@@ -19,7 +19,7 @@ import type { Environment } from '../../base/environment';
 import type { RegisterState } from '../../base/state';
 import { correctedDues, stakeOf } from '../../dividends/due';
 import { amountIn, byHolder, sharesIn } from '../../dividends/payouts';
-import { currentIdOf, holderById } from '../../holders/directory';
+import { holderById } from '../../holders/directory';
 import { positionOn } from '../../holders/holdings';
 
 type OlderBasis = { declaredAs?: 'pool' | 'rate'; isPoolConfirmed?: true; rate?: string };
@@ -57,26 +57,27 @@ function stakesOf(
 
 /**
  * A waiver took all that was still owed after the money so far and the earlier waivers in its direction, which
- * gives what was due then. Those of the earlier waivers that no longer count are taken over by it.
+ * gives what was due then. It takes over those earlier waivers that no longer count.
  */
-function waivedAmounts(saved: number, own: readonly OlderSettlement[]): Map<OlderSettlement, SettledAmount> {
-  const waivers = new Map<OlderSettlement, SettledAmount>();
-  let moved = 0;
-  for (const each of own) {
-    const { kind, shareholderId, amountMinor } = each;
-    if (kind !== 'waived') {
-      moved += amountMinor;
-      continue;
-    }
-    const earlier = [...waivers].filter(([older]) => older.amountMinor * amountMinor > 0);
-    const due = saved + moved + sumOf(earlier, ([older]) => older.amountMinor) + amountMinor;
-    const lapsed = earlier.filter(([, { whileDue = due }]) => whileDue !== due);
+function waiversOf(
+  saved: number,
+  own: readonly OlderSettlement[],
+  dueIfMerged: (waiver: OlderSettlement) => number | undefined,
+): Map<OlderSettlement, Pick<SettledAmount, 'amountMinor' | 'whileDue'>> {
+  const waivers: ReturnType<typeof waiversOf> = new Map();
+  own.forEach((each, index) => {
+    if (each.kind !== 'waived') return;
+    const before = own.slice(0, index);
+    const earlier = before.filter((other) => waivers.has(other) && other.amountMinor * each.amountMinor > 0);
+    const moved = before.filter((other) => !waivers.has(other));
+    const then = saved + sumOf([...moved, ...earlier, each], amountIn);
+    const due = then === saved ? saved : (dueIfMerged(each) ?? then);
+    const lapsed = earlier.filter((other) => (waivers.get(other)!.whileDue ?? due) !== due);
     waivers.set(each, {
-      shareholderId,
-      amountMinor: amountMinor + sumOf(lapsed, ([older]) => older.amountMinor),
+      amountMinor: sumOf([...lapsed, each], amountIn),
       whileDue: due === saved ? undefined : due,
     });
-  }
+  });
   return waivers;
 }
 
@@ -90,12 +91,18 @@ function upgradeSettlements(
   const [lines, settled] = [byHolder(distribution.lines, shareholders), byHolder(older, shareholders)];
   const position = positionOn(state, distribution.recordDate);
   const merges = new Map<string, AccountMerge>();
-  const waivers = new Map<OlderSettlement, SettledAmount>();
+  const amounts = new Map<OlderSettlement, SettledAmount>();
   settled.forEach((own, id) => {
-    const saved = lines.get(id) ?? [];
-    waivedAmounts(sumOf(saved, amountIn), own).forEach((amount, waiver) => waivers.set(waiver, amount));
+    for (const each of own) {
+      const registrationNumber = lines.has(id) ? undefined : each.registrationNumberAtTime;
+      amounts.set(each, {
+        shareholderId: each.shareholderId,
+        amountMinor: each.amountMinor,
+        registrationNumber,
+      });
+    }
     if (!holderById(shareholders, id)?.mergedIds) return;
-    const stakes = stakesOf(balanceOf(position, id), saved, own);
+    const stakes = stakesOf(balanceOf(position, id), lines.get(id) ?? [], own);
     const { distributionId, createdAt } = own[0];
     merges.set(id, {
       id: newId(),
@@ -107,36 +114,23 @@ function upgradeSettlements(
       createdAt,
     });
   });
-
-  const converted = (amountOf: (each: OlderSettlement) => SettledAmount | undefined): AccountRecord[] => [
-    ...merges.values(),
-    ...Array.from(
-      groupedBy(older, ({ groupId, kind }) => `${groupId} ${kind}`).values(),
-      (group): Settlement => {
-        const { id, distributionId, kind, date, note, createdAt } = group[0];
-        const amounts = group.map((each) => ({
-          ...(amountOf(each) ?? { shareholderId: each.shareholderId, amountMinor: each.amountMinor }),
-          registrationNumber: lines.has(currentIdOf(shareholders, each.shareholderId))
-            ? undefined
-            : each.registrationNumberAtTime,
-        }));
-        return { id, distributionId, kind, date, note, lines: [], amounts, createdAt };
-      },
-    ),
-  ];
-  const records = converted((each) => waivers.get(each));
-  if (merges.size === 0) return records;
-
-  // What was due to each of two merged holders was not stored. A waiver counts if its shares still stand.
-  const dues = correctedDues(distribution, position, shareholders, records);
-  return converted((each) => {
-    const { shareholderId, amountMinor, shares } = each;
-    const id = currentIdOf(shareholders, shareholderId);
-    const held = merges.get(id)?.stakes.map(sharesIn).concat(balanceOf(position, id));
-    return waivers.get(each)?.whileDue !== undefined && held?.includes(shares)
-      ? { shareholderId, amountMinor, whileDue: dues.get(id)?.due }
-      : waivers.get(each);
+  const steps = [...groupedBy(older, ({ groupId, kind }) => `${groupId} ${kind}`).values()].map((group) => {
+    const { id, distributionId, kind, date, note, createdAt } = group[0];
+    const parts = group.map((each) => amounts.get(each)!);
+    return { id, distributionId, kind, date, note, lines: [], amounts: parts, createdAt };
   });
+  const records = [...merges.values(), ...steps];
+
+  // What was due to each of two merged holders was not stored, so their waiver counts if its shares still stand.
+  const dues = merges.size > 0 ? correctedDues(distribution, position, shareholders, records) : undefined;
+  settled.forEach((own, id) => {
+    const held = merges.get(id)?.stakes.map(sharesIn).concat(balanceOf(position, id));
+    const saved = sumOf(lines.get(id) ?? [], amountIn);
+    const dueIfMerged = ({ shares }: OlderSettlement): number | undefined =>
+      held?.includes(shares) ? dues?.get(id)?.due : undefined;
+    waiversOf(saved, own, dueIfMerged).forEach((waiver, each) => Object.assign(amounts.get(each)!, waiver));
+  });
+  return records;
 }
 
 /** A dividend without a `basis` is an older one. It is paid in full on its day, if that day has come. */
