@@ -1,6 +1,6 @@
+import { DEMO, EXTREME } from '@/tests/demo';
+import { company, distributionOf, issue, paymentOf, times, transactionsOf, transfer } from '@/tests/samples';
 import * as steps from '@/tests/steps';
-import { DEMO } from '@/tests/demo';
-import { transactionsOf, transfer } from '@/tests/samples';
 
 import { expect, onScreen, test } from './browserUser';
 import { checksLayout } from './layout';
@@ -8,51 +8,73 @@ import { checksLayout } from './layout';
 const [lateEntry] = transactionsOf([
   transfer('2025-01-01', 'Ada Okafor', 'Noor Haddad', 700, { id: 'late' }),
 ]);
-const CONTRADICTED = { ...DEMO, transactions: [...DEMO.transactions, lateEntry] };
+const CONTRADICTED = { ...DEMO, transactions: [...DEMO.transactions, lateEntry], settlements: [] };
+const SMALL_PHONE = { width: 375, height: 667 };
 
 checksLayout('dividend', CONTRADICTED, async (user, look) => {
   await user.opensTab('Dividends');
-  await user.tapsRow('2025-12-31');
+  await user.tapsRow('4 recipients');
   await look('contradicted');
-  await user.tapsRow('Ada Okafor');
-  await look('payout');
-  await user.taps('Mark as returned');
-  await look('returned');
+  await steps.tapsMore(user, 'Declare again');
+  await look('again');
+  await user.taps('Back');
+  await user.taps('Mark all paid');
+  await user.tapsRow('As saved');
+  await look('all');
   await user.taps('Save');
-  await user.sees('Came back');
-  await look('settlements');
+  await user.scrollsToRow('Ada Okafor');
+  await user.tapsRow('Ada Okafor');
+  await user.tapsRow('How this was worked out');
+  await look('payout');
+  await user.tapsRow('Payment, return or waiver');
+  await look('return');
   await user.taps('Back');
-  await user.taps('See what is owed');
-  await look('owed');
-  await user.taps('Back');
-  await user.taps('Settle');
-  await look('settle');
-  await user.taps('Back');
-  await user.taps('Edit');
-  await look('edit');
-  await user.taps('Back');
-  await user.taps('Delete distribution');
-  await look('delete');
-  await user.taps('Cancel');
-  await steps.opensHolder(user, 'Ada Okafor');
-  await user.taps('Dividends, 1');
-  await user.scrollsToEnd();
+  await user.taps('Open Ada Okafor');
+  await user.taps('Dividends');
   await look('holder');
   await user.taps('Back');
+  await user.taps('Back');
   await steps.previews(user, '10,000', '2025-12-31');
-  await look('equal');
-  await user.taps('Add a payment date');
-  await user.picksDate('Payment date', '2025-01-01');
-  await user.taps('Use a rate per share');
-  await user.types('Rate per share', '0.1234567');
-  await look('rate');
+  await user.tapsRow('Already paid');
+  await look('past');
 });
 
+checksLayout(
+  'statement',
+  { ...EXTREME, settlements: [paymentOf(EXTREME.distributions[0], '2025-12-31')] },
+  async (user, look) => {
+    await user.taps('Statement');
+    await steps.chooses(user, 'Period', 'Other dates');
+    await look('figures');
+    await user.scrollsToRow('Ada Okafor');
+    await look('holders');
+  },
+);
+
 test('some lines of a preview are in view at 375 × 667', async ({ user }, { project }) => {
-  await user.starts(DEMO, { width: 375, height: 667 });
+  await user.starts(DEMO, SMALL_PHONE);
   await steps.previews(user, '10,000');
   for (const name of ['Ada Okafor', 'Jörg Müller']) {
     await expect(onScreen(user.page.getByText(name, { exact: true }))).toBeInViewport({ ratio: 1 });
   }
   await user.page.screenshot({ path: `${project.outputDir}/screens/dividend-375-preview.png` });
+});
+
+test('six lines of an expanded dividend are in view at 375 × 667', async ({ user }, { project }) => {
+  const holders = times(8, (index) => `Alder Marsh ${index + 1}`);
+  const saved = distributionOf(
+    'd',
+    '2025-12-31',
+    holders.map((name) => [name, 1500, 63_750]),
+    { note: 'Final 2025' },
+  );
+  const entries = holders.map((name) => issue('2024-01-01', name, 1500));
+  const settlements = [{ ...paymentOf(saved, '2026-01-08'), lines: [[0, 2]] }];
+  await user.starts(company({ holders, entries, distributions: [saved], settlements }), SMALL_PHONE);
+  await user.opensTab('Dividends');
+  await user.tapsRow('Final 2025');
+  await expect(user.page.getByTestId('row').filter({ hasText: 'Alder Marsh 6' }).last()).toBeInViewport({
+    ratio: 1,
+  });
+  await user.page.screenshot({ path: `${project.outputDir}/screens/dividend-375-list.png` });
 });

@@ -155,12 +155,12 @@ describe.each([
 });
 
 describe('a newer format', () => {
-  const newer = () => sealDocument('transactions', '{"pages":[]}', sha256, 4);
+  const newer = () => sealDocument('transactions', '{"pages":[]}', sha256, 5);
 
   test.each([
     ['in both copies', [OWN_KEY, SPARE_KEY], newer],
     ['in one copy', [SPARE_KEY], newer],
-    ['in an unknown envelope', [OWN_KEY, SPARE_KEY], () => '{ "format": 4 }'],
+    ['in an unknown envelope', [OWN_KEY, SPARE_KEY], () => '{ "format": 5 }'],
   ])('%s is refused untouched', async (_where, keys, make) => {
     const storage = await storageWith(LARGE);
     for (const key of keys) storage.disk.set(key, await make());
@@ -173,7 +173,7 @@ describe('a newer format', () => {
 
   test('that one changed digit claims is damage', async () => {
     const storage = await storageWith(SMALL);
-    storage.disk.set(OWN_KEY, storage.disk.get(OWN_KEY).replace('"format":3', '"format":4'));
+    storage.disk.set(OWN_KEY, storage.disk.get(OWN_KEY).replace('"format":4', '"format":5'));
     expect(await loadFrom(storage)).toBe(JSON.stringify(SMALL));
   });
 });

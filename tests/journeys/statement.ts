@@ -1,7 +1,13 @@
 import { journeys } from '#user';
 
-import { buyback, company, distributionOf, issue, transfer } from '../samples';
+import { buyback, company, distributionOf, issue, paymentOf, transfer } from '../samples';
+import * as steps from '../steps';
 
+const PAID = distributionOf('d1', '2024-12-31', [
+  ['Ann', 600, 6000],
+  ['Bob', 300, 3000],
+  ['Di', 100, 1000],
+]);
 const YEARS = company({
   holders: ['Ann', 'Bob', 'Cy', 'Di'],
   entries: [
@@ -9,89 +15,61 @@ const YEARS = company({
     issue('2020-01-01', 'Bob', 300),
     issue('2020-01-01', 'Di', 100),
     transfer('2025-01-01', 'Bob', 'Cy', 200),
-    issue('2025-07-01', 'Ann', 200),
+    issue('2025-07-01', 'Ann', 200, { pricePerShare: '2', priceCurrency: 'USD' }),
     buyback('2025-12-31', 'Bob', 100),
     issue('2026-01-01', 'Cy', 50),
   ],
-  distributions: [
-    distributionOf(
-      'd1',
-      '2024-12-31',
-      [
-        ['Ann', 600, 6000],
-        ['Bob', 300, 3000],
-        ['Di', 100, 1000],
-      ],
-      { paymentDate: '2025-01-15' },
-    ),
-    distributionOf(
-      'd2',
-      '2025-12-31',
-      [
-        ['Ann', 800, 800],
-        ['Cy', 200, 200],
-        ['Di', 100, 100],
-      ],
-      { currency: 'EUR' },
-    ),
-    distributionOf(
-      'd3',
-      '2025-12-31',
-      [
-        ['Ann', 800, 8],
-        ['Cy', 200, 2],
-        ['Di', 100, 1],
-      ],
-      { paymentDate: '2026-09-01' },
-    ),
-  ],
+  distributions: [PAID],
+  settlements: [paymentOf(PAID, '2025-01-15')],
 });
 
 journeys({
-  async 'last year’s statement is two taps from Register, and counts dividends when they were paid'(user) {
-    await user.starts(YEARS);
+  async 'the statement opens on the last full year, and counts dividends when they were paid'(user) {
+    await user.starts(YEARS, { height: 1100 });
     await user.taps('Statement');
-    await user.seesChosen('This year');
-    await user.seesFacts({ Issued: '50', 'Dividends paid': 'None' });
-    await user.taps('Last year');
     await user.seesFacts({
-      'Outstanding at the start': '1,000',
-      Issued: '200',
-      'Bought back': '100',
-      'Outstanding at the end': '1,100',
-      'Holders at the start': '3',
-      'Holders at the end': '3',
-      'Dividends paid': 'USD 100.00\nEUR 11.00',
+      'Outstanding on Jan 1': '1,000',
+      Issued: '+200',
+      'Bought back': '−100',
+      'Outstanding on Dec 31': '1,100',
+      'Issued share capital on Dec 31': '1,200.00',
+      'Paid in for shares': '400.00',
+      'Unpaid on Jan 1': '100.00',
+      Paid: '−100.00',
+      'Unpaid on Dec 31': '0.00',
     });
     await user.seesRows([
-      'Ann | RN-1 | Opening 600 | In 200 · Out 0 | Paid in: 1 issue with no price | Dividends USD 60.00 | Dividends EUR 8.00 | Closing 800 | 72.7273%',
-      'Bob | RN-2 · Left | Opening 300 | In 0 · Out 300 | Paid out: 1 buyback with no price | Dividends USD 30.00 | Closing 0 | 0.0000%',
-      'Cy | RN-3 · Joined | Opening 0 | In 200 · Out 0 | Dividends EUR 2.00 | Closing 200 | 18.1818%',
-      'Di | RN-4 | Opening 100 | In 0 · Out 0 | Dividends USD 10.00 | Dividends EUR 1.00 | Closing 100 | 9.0909%',
+      'Ann | RN-1 · Paid USD 60.00 | Bought new shares for USD 400.00 | 800 | from 600',
+      'Bob | RN-2 · Left · Paid USD 30.00 | 0 | from 300',
+      'Cy | RN-3 · Joined | 200',
+      'Di | RN-4 · Paid USD 10.00 | 100',
     ]);
   },
 
-  async 'a statement narrows to those who changed, and to a search'(user) {
+  async 'a statement narrows to a year, to those who changed, and to a search'(user) {
     await user.starts(YEARS);
     await user.taps('Statement');
-    await user.taps('Changed, 1');
-    await user.seesTitles(['Cy']);
-    await user.types('Search the statement', 'rn4');
-    await user.sees('No one matches');
-    await user.taps('All holders, 3');
+    await steps.chooses(user, 'Period', '2026');
+    await user.taps('Search');
+    await user.types('Search name or number', 'rn4');
     await user.seesTitles(['Di']);
-    await user.sees('From 2026-01-01 to 2026-06-15');
+    await user.taps('Close search');
+    await steps.chooses(user, 'Show', 'Changed');
+    await user.seesTitles(['Cy']);
   },
 
-  async 'a statement takes any two dates, in their order'(user) {
-    await user.starts(YEARS);
+  async 'a statement takes any two dates, in their order, and says when the records begin later'(user) {
+    const batches = [{ id: 'b', kind: 'opening-balances', heldOn: '2025-06-01', createdAt: '' }];
+    await user.starts({ ...company({ entries: [issue('2025-06-01', 'A', 5, { batchId: 'b' })] }), batches });
     await user.taps('Statement');
-    await user.picksDate('Last day', '2026-12-31');
-    await user.seesFacts({ 'Dividends paid': 'None', 'Dividends payable at the end': 'USD 0.11' });
-    await user.picksDate('Last day', '2019-12-31');
+    await user.seesFacts({ 'Opening balances': '+5', Issued: '0' });
+    await steps.chooses(user, 'Period', 'Other dates');
+    await steps.choosesDate(user, 'First day', '2024-04-01');
+    await steps.choosesDate(user, 'Last day', '2024-03-31');
     await user.sees('The period cannot end before it starts');
-    await user.seesRows([]);
-    await user.picksDate('First day', '2019-01-01');
-    await user.sees('No one held shares in this period');
+    await user.picksDate('Choose a date', '2025-03-31');
+    await user.taps('Done');
+    await user.sees(/^The records begin later, on Jun.1,.2025\.$/);
+    user.expect(await user.stored('capital')).toEqual(company().capital);
   },
 });

@@ -6,7 +6,7 @@ import { slowReplay } from '@/tests/oracle';
 import { buyback, company, issue, times, transactionsOf, transfer } from '@/tests/samples';
 
 import { confirmDistribution } from '../dividends/commands';
-import { paymentsTo } from '../dividends/payments';
+import { accountsOfHolder } from '../dividends/holderAccounts';
 import { previewDistribution } from '../dividends/payouts';
 import { reviewing } from '../dividends/review';
 import { mergeHolders, planMerge } from './merge';
@@ -110,12 +110,10 @@ test('merged holders are as one record had always been, and no one else and no s
         const lines = before.distributions
           .flatMap((each) => each.lines)
           .filter((line) => group.includes(line.shareholderId));
-        const payments = paymentsTo(after, holderById(after.shareholders, survivor));
-        expect(sum(payments.map(({ record }) => record.amountMinor))).toBe(
-          sum(lines.map((line) => line.amountMinor)),
-        );
+        const accounts = accountsOfHolder(finished(reviewing(after)), survivor);
+        expect(sum(accounts.map(({ owed }) => owed))).toBe(sum(lines.map((line) => line.amountMinor)));
         expect(JSON.stringify(await repository.load('distributions'))).toBe(snapshots);
-        expect([...finished(reviewing(after)).values()].filter((each) => each.isContradicted)).toEqual([]);
+        expect(finished(reviewing(after)).filter((each) => each.contradiction)).toEqual([]);
         expect(after.corrections.map(({ kind }) => kind)).toEqual(times(size - 1, () => 'holders-merged'));
         expect(await repository.load('transactions')).toEqual(after.transactions);
       },
@@ -196,4 +194,13 @@ test('the likely twins of a holder are offered first', async () => {
   const { shareholders } = (await openSample(company({ holders }))).register.current();
   const names = mergeCandidates(shareholders, holderById(shareholders, 'Eve')).map(({ name }) => name);
   expect(names).toEqual(['Dot', 'EVE', 'Fay', 'Gus', 'Abe']);
+});
+
+test('entries that wait after a loss pass to the holder who stays', async () => {
+  const waiting = transactionsOf([issue('2024-01-01', 'B', 5), transfer('2024-02-01', 'B', 'A', 5)]);
+  const gaps = [{ id: 'gap', losses: [], collections: ['transactions'] }];
+  const { register } = await openSample({ ...company(), waiting, gaps });
+  expect((await register.run(mergeHolders('B', 'A'))).state.waiting).toMatchObject([
+    { toShareholderId: 'A' },
+  ]);
 });

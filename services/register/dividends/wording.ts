@@ -7,15 +7,14 @@ import {
   type Distribution,
   type Marks,
   type MinorUnit,
-  type SettledAmount,
   type SettlementKind,
 } from '@/services/rules';
 
 import type { RegisterState } from '../base/state';
 import { countOf, type Consequence } from '../base/wording';
 import { holderLabel } from '../holders/wording';
-import { forEachAmount, recordsOn, settlementsAmong, type Account } from './accounts';
-import { amountIn, poolOf } from './payouts';
+import type { Account } from './accounts';
+import { poolOf } from './payouts';
 import { totalsOf, type Review } from './review';
 import { amountFor, type AmountToSettle, type Undo } from './settlements';
 
@@ -140,19 +139,3 @@ export function describeUndo(state: RegisterState, undo: Undo, marks: Marks): Co
     notice: passedOver > 0 ? `This passes over ${others} with a later payment, return or waiver.` : undefined,
   };
 }
-
-/** Each payment, return or waiver as it was recorded, without the ledger. */
-export const describeSettlements = (
-  state: RegisterState,
-  distribution: Distribution,
-  marks: Marks,
-): { text: string }[] =>
-  settlementsAmong(recordsOn(state, distribution)).map((settlement) => {
-    const parts: SettledAmount[] = [];
-    forEachAmount(settlement, distribution, (part) => parts.push(part));
-    const total = formatMinor(Math.abs(sumOf(parts, amountIn)), distribution, marks);
-    const who = describeHolders(state, parts, marks);
-    return {
-      text: `${SETTLEMENT_NOUNS[settlement.kind]} of ${total} on ${formatDate(settlement.date, marks)}: ${who}`,
-    };
-  });

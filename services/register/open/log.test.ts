@@ -146,7 +146,7 @@ describe('the log', () => {
       () => service.removeBatch('b'),
     );
     expect(['A', 'B'].map((id) => service.holderLabel(state, id))).toEqual([
-      'A (RN-1)',
+      'A · RN-1',
       'a deleted shareholder',
     ]);
   });
@@ -226,7 +226,7 @@ describe('putting back', () => {
       () => deleteEntry('t2'),
       () => service.addEntry(SAME_DAY.transactions[2]),
     );
-    expect(questionAbout(state, 0).notice).toMatch(/^An equal transaction is already recorded/);
+    expect(questionAbout(state, 0).notice).toMatch(/^The same transaction is already in the ledger/);
   });
 
   test('a deleted transfer takes the nearest valid place, after its funding issue was entered again', async () => {
@@ -291,7 +291,7 @@ describe('putting back', () => {
 
   test.each([
     ['leaves Shareholder A with −4 shares', [() => deleteEntry('t2'), edit('t0', { quantity: 1 })]],
-    ['has been put back', [() => deleteEntry('t2'), undo(0)]],
+    ['has already been put back', [() => deleteEntry('t2'), undo(0)]],
     [
       'has been deleted',
       [() => deleteEntry('t2'), () => deleteEntry('t1'), () => service.deleteShareholder('B')],

@@ -1,1 +1,0 @@
-export { SearchToggle } from '@/components/search/SearchToggle';
