@@ -17,6 +17,7 @@ import type { ScreenProps } from '@/navigation/routes';
 import {
   currenciesUsed,
   describeFutureEntries,
+  describePerShare,
   describeRefusal,
   entriesAfter,
   explainLine,
@@ -29,7 +30,7 @@ const SAVED_ALREADY = 'This pool is saved already for this record date. You can 
 
 export function NewDistributionScreen({ navigation }: ScreenProps<'NewDistribution'>): ReactElement {
   const state = useRegisterState();
-  const { marks, readsAs } = useFigures();
+  const { marks, minor, readsAs } = useFigures();
   const { form, preview, obstacle, confirm } = useDistributionForm(navigation.goBack);
   const { field, set, texts, understood } = form;
   const [asksPaymentDate, setAsksPaymentDate] = useState(false);
@@ -39,7 +40,9 @@ export function NewDistributionScreen({ navigation }: ScreenProps<'NewDistributi
     [state],
   );
   const [currency, isPaid, isByRate] = [understood('currency'), understood('isPaid'), texts.basis === 'rate'];
-  const figure = preview && (preview.rate ?? fromUnits(preview.poolMinor, preview.currencyDecimals));
+  const amountHint = preview?.rate
+    ? `${describePerShare(preview, marks)} a share makes a pool of ${minor(preview.poolMinor, preview)}`
+    : preview && readsAs(texts.amount, fromUnits(preview.poolMinor, preview.currencyDecimals), currency);
   const notice =
     preview && isSavedAlready(preview)
       ? SAVED_ALREADY
@@ -74,7 +77,7 @@ export function NewDistributionScreen({ navigation }: ScreenProps<'NewDistributi
         <TextField
           label={isByRate ? 'Rate per share' : 'Pool amount'}
           kind="amount"
-          hint={readsAs(texts.amount, figure, currency) ?? `In ${currency}`}
+          hint={amountHint ?? `In ${currency}`}
           option={
             <TextButton label={isByRate ? 'Use a pool' : 'Use a rate per share'} onPress={switchBasis} />
           }
@@ -105,7 +108,6 @@ export function NewDistributionScreen({ navigation }: ScreenProps<'NewDistributi
           />
         </CardSection>
       )}
-      {preview && <PayoutTotal terms={preview} />}
     </Card>
   );
 
@@ -122,6 +124,13 @@ export function NewDistributionScreen({ navigation }: ScreenProps<'NewDistributi
         items={preview?.holdings ?? []}
         keyOf={({ holder }) => holder.id}
         rowFor={rowFor}
+        footer={
+          preview && (
+            <Card>
+              <PayoutTotal terms={preview} />
+            </Card>
+          )
+        }
       />
     </Page>
   );

@@ -87,11 +87,12 @@ journeys({
     await user.taps('Confirm');
     await user.sees('At this rate no one gets as much as USD 0.01');
     await user.types('Rate per share', '0.045');
+    await user.sees('USD 0.045 a share makes a pool of USD 2.24');
     await user.types('Note', 'Interim');
     await user.seesRows([
-      'Total | USD 0.045 a share | USD 2.24',
       'A | 25 shares · 50.0000% | 1.12',
       'B | 25 shares · 50.0000% | 1.12',
+      'Total | USD 0.045 a share | USD 2.24',
     ]);
     await user.taps('Confirm');
     await user.seesRows(['Interim | Jun 15, 2026 · 2 recipients | USD 2.24 | 2.24 to pay']);
@@ -119,7 +120,7 @@ journeys({
     await user.starts(company({ entries: [issue('2024-01-01', 'A', 10), issue('2027-06-15', 'B', 10)] }));
     await steps.previews(user, '1');
     await user.sees(/^1 transaction is dated after today/);
-    await user.seesTitles(['Total', 'A']);
+    await user.seesTitles(['A', 'Total']);
   },
 
   async 'lines are ordered by name or by number'(user) {
