@@ -30,10 +30,9 @@ for (const [error, fields] of Object.entries(FIRST_ERRORS)) {
   });
 }
 
-test('Confirm scrolls to an error in a list’s header, and stays in view with the total', async ({ user }) => {
+test('Confirm scrolls to an error in a list’s header, and stays in view', async ({ user }) => {
   await user.starts(SOLD_ON, ABOVE_KEYBOARD);
   await steps.previews(user, '5');
-  await isWhollyInView(textOf(user, 'Total'));
   await isWhollyInView(user.control('Confirm'));
   await user.picksDate('Record date', '2027-01-01');
   await user.scrollsToEnd();

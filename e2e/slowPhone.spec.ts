@@ -27,10 +27,15 @@ test('a save that lengthens the lists behind does not crash a slow phone', async
 
   const { page } = user;
   await (await page.context().newCDPSession(page)).send('Emulation.setCPUThrottlingRate', { rate: 4 });
-  await user.taps('Confirm');
   // A change of layout, such as the keyboard going, interrupts whatever React is drawing.
-  for (let step = 1; step <= 12; step++)
-    await page.setViewportSize({ width: 390 - step, height: 844 - step });
+  const resizing = await page.evaluate(() => {
+    const { style } = document.getElementById('root');
+    return setInterval(() => (style.width = style.width === '99%' ? '100%' : '99%'), 20);
+  });
+  await user.control('Confirm').dispatchEvent('click');
+  await user.sees(/^Saved/);
+  await page.waitForTimeout(1500);
+  await page.evaluate((timer) => clearInterval(timer), resizing);
   await user.opensTab('Register');
   await user.sees('14 shareholders');
 });
