@@ -2,20 +2,22 @@ import type { ReactElement } from 'react';
 
 import { AppText } from '@/components/base/AppText';
 import { Card } from '@/components/base/Card';
+import { Fact } from '@/components/base/Fact';
 import { Heading } from '@/components/base/Heading';
 import { MoreMenu } from '@/components/base/Menu';
 import { Row } from '@/components/base/Row';
 import { Segments } from '@/components/base/Segments';
 import { Surface } from '@/components/base/Surface';
-import { CapitalFields } from '@/components/capital/CapitalFields';
-import { SpaceUsed } from '@/components/capital/SpaceUsed';
+import { ChoiceField } from '@/components/form/ChoiceField';
 import { DateField } from '@/components/form/DateField';
 import { FormPage } from '@/components/form/FormPage';
 import { TextField } from '@/components/form/TextField';
-import { SetAsideData } from '@/components/recovery/SetAsideData';
+import { StoredData } from '@/components/recovery/StoredData';
 import { useRegisterState } from '@/contexts/RegisterContext';
+import { useFigures } from '@/hooks/base/useFigures';
 import { useCapitalForm } from '@/hooks/capital/useCapitalForm';
 import type { ScreenProps } from '@/navigation/routes';
+import { findCurrency } from '@/services/rules';
 
 const ONLY_COPY = 'The register exists on this phone alone. Nothing is backed up or sent anywhere.';
 const NEW_PHONE =
@@ -28,9 +30,13 @@ const KINDS = [
 
 export function CapitalSettingsScreen(props: ScreenProps<'CapitalSettings'>): ReactElement {
   const { navigation, route } = props;
-  const { form, change, periods, isPreview, notice, save, remove } = useCapitalForm(props);
+  const { form, shares, change, periods, isPreview, notice, save, remove } = useCapitalForm(props);
   const { capital, gaps } = useRegisterState();
   const { field, texts } = form;
+  const { count, readsAs } = useFigures();
+  const currency = findCurrency(texts.currency);
+  const echo = (name: 'authorizedCapital' | 'parValue'): string | undefined =>
+    currency && readsAs(texts[name], form.understood(name), currency.code);
   const opened = route.params?.period;
   const isToday = opened === undefined;
   const open = (period: number | 'earlier'): void => navigation.push('CapitalSettings', { period });
@@ -70,10 +76,26 @@ export function CapitalSettingsScreen(props: ScreenProps<'CapitalSettings'>): Re
             next={field('authorizedCapital')}
           />
         )}
-        <CapitalFields
-          form={form}
-          onPickCurrency={() => navigation.navigate('CurrencyPicker', { current: texts.currency })}
+        <ChoiceField
+          label="Currency"
+          field={field('currency')}
+          shown={currency && `${currency.code} · ${currency.name}`}
+          onPress={() => navigation.navigate('CurrencyPicker', { current: texts.currency })}
         />
+        <TextField
+          label="Authorized capital"
+          kind="amount"
+          hint={echo('authorizedCapital') ?? 'An amount of money: the number of shares × par value'}
+          field={field('authorizedCapital')}
+          next={field('parValue')}
+        />
+        <TextField
+          label="Par value per share"
+          kind="amount"
+          hint={echo('parValue') ?? 'The face value of one share, such as 1'}
+          field={field('parValue')}
+        />
+        <Fact label="Authorized shares" value={shares ? count(shares) : '—'} />
         {isToday && change && (
           <Segments
             label="Why"
@@ -95,8 +117,7 @@ export function CapitalSettingsScreen(props: ScreenProps<'CapitalSettings'>): Re
           <Card>{rows.reverse()}</Card>
         </>
       )}
-      {capital && isToday && <SetAsideData />}
-      {capital && isToday && <SpaceUsed />}
+      {capital && isToday && <StoredData />}
       {isToday && (
         <AppText kind="small" muted>
           {capital ? `${ONLY_COPY}\n\n${NEW_PHONE}` : ONLY_COPY}

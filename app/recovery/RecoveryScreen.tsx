@@ -8,17 +8,9 @@ import { Page } from '@/components/base/Page';
 import { RecordList } from '@/components/base/RecordList';
 import { Row } from '@/components/base/Row';
 import { MissingRecords } from '@/components/recovery/MissingRecords';
-import { useConfirm } from '@/contexts/ConfirmContext';
-import { useTapGuard } from '@/contexts/TapGuard';
-import { showFailure } from '@/contexts/Toast';
 import { useFigures } from '@/hooks/base/useFigures';
-import {
-  describeAcceptance,
-  describeRefusal,
-  listSurvivors,
-  type Recovery,
-  type SurvivorList,
-} from '@/services/register';
+import { useConfirmedWrite } from '@/hooks/recovery/useConfirmedWrite';
+import { describeAcceptance, listSurvivors, type Recovery, type SurvivorList } from '@/services/register';
 
 const LISTS = [
   { value: 'shareholders', label: 'Shareholders' },
@@ -33,25 +25,13 @@ type Props = { recovery: Recovery; onReopen(): void };
 /** What is missing from a damaged register, and what survived. */
 export function RecoveryScreen({ recovery, onReopen }: Props): ReactElement {
   const { state, missing } = recovery;
-  const confirm = useConfirm();
-  const guard = useTapGuard();
+  const write = useConfirmedWrite();
   const notation = useFigures();
   const [list, setList] = useState<SurvivorList>('shareholders');
   const survivors = useMemo(() => listSurvivors(state, list, notation), [state, list, notation]);
 
-  async function accept(): Promise<void> {
-    const consequence = describeAcceptance(recovery, notation.marks);
-    const question = {
-      title: 'Continue with what is left?',
-      ...consequence,
-      yes: 'Continue',
-      dangerous: true,
-    };
-    if (!(await confirm(question))) return;
-    await guard
-      .whileSaving(recovery.acceptDataLoss, onReopen)
-      .catch(() => showFailure(describeRefusal({ rule: 'not-saved' }, state, notation.marks)));
-  }
+  const accept = (): Promise<void> =>
+    write(describeAcceptance(recovery, notation.marks), recovery.acceptDataLoss, onReopen);
 
   return (
     <Page

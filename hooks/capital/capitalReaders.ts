@@ -19,7 +19,7 @@ const ZERO_RULES = { authorizedCapital: 'capital-not-positive', parValue: 'par-n
 type Figure = keyof typeof ZERO_RULES;
 
 /** Each figure by itself, whether or not the two fit together. */
-export const readCapitalFigures = (
+const readCapitalFigures = (
   { authorizedCapital, parValue, currency }: Texts<CapitalTerms>,
   marks: Marks,
 ): Record<Figure, Reading<string>> => ({

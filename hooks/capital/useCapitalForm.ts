@@ -39,6 +39,8 @@ type Fields = CapitalDetails & { kind: string; date?: string };
 
 type CapitalForm = {
   form: RecordForm<Fields>;
+  /** Those that the typed figures authorize. */
+  shares?: number;
   /** What Save would do. There is none while the figures are today's, or the company has no past to keep. */
   change?: CapitalChange;
   /** As they are or, once the change can be read, as they would be. */
@@ -105,7 +107,8 @@ export function useCapitalForm({ navigation, route }: ScreenProps<'CapitalSettin
     after
       .map(({ overissue }) => overissue)
       .find((text) => text && stored.every(({ overissue }) => overissue !== text));
-  const isReadable = change && typed && authorizedBy(typed) && readChangeDate(periods, change, today()).ok;
+  const shares = typed && authorizedBy(typed);
+  const isReadable = change && typed && shares && readChangeDate(periods, change, today()).ok;
   const preview = inWords(isReadable ? changedHistory(periods, typed, change) : undefined);
   const firstDay = opened === 'earlier' ? '' : (change?.date ?? periods[index]?.from);
   const own = preview.findLast(({ from }) => from <= firstDay);
@@ -143,6 +146,7 @@ export function useCapitalForm({ navigation, route }: ScreenProps<'CapitalSettin
 
   return {
     form,
+    shares,
     change,
     periods: own ? preview : stored,
     isPreview: !!own,

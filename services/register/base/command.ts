@@ -17,8 +17,7 @@ export type Change = {
   logged?: { items: readonly Alteration[]; covers: readonly { id: string }[] };
 };
 
-/** `index` says which of several holders or entries to be added was refused. */
-export type Refused = { ok: false; refusal: Refusal; index?: number };
+export type Refused = { ok: false; refusal: Refusal };
 
 /** Works out the next state, or refuses. It stores and logs nothing. */
 export type Command = (state: RegisterState, environment: Environment) => Change | Refused;

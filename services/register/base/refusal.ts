@@ -4,7 +4,6 @@ import type { CapitalFault, DividendFault, LedgerFault, Party, Shareholder } fro
 export type Refusal =
   | CapitalFault
   | LedgerFault
-  | { rule: 'same-party' }
   | { rule: 'invalid-field'; field: string; message: string }
   | { rule: 'too-many'; records: 'shareholders' | 'transactions' | 'payoutLines' }
   | { rule: 'number-taken' | 'has-transactions' | 'archived-party'; holder: Shareholder }
@@ -13,8 +12,7 @@ export type Refusal =
   | DividendFault
   | { rule: 'no-capital' | 'not-found' | 'no-neighbour' | 'stale-preview' | 'same-holder' }
   | { rule: 'cannot-put-back'; obstacle: PutBackObstacle }
-  | { rule: 'ledger-incomplete' }
-  | { rule: 'too-large' | 'not-saved' };
+  | { rule: 'same-party' | 'ledger-incomplete' | 'too-large' | 'not-saved' };
 
 export type PutBackObstacle =
   | 'done-already'

@@ -20,9 +20,6 @@ export function subjectOf(item: Correction): string | undefined {
   return 'before' in item ? item.before.id : undefined;
 }
 
-const entryIdsOfMerge = (item: Correction & { kind: 'holders-merged' }): string[] =>
-  item.droppedEntries.map(({ id }) => id).concat(item.movedEntryIds);
-
 /** The ids of the entries in the ledger that have been corrected. */
 export function findCorrected(log: Log): ReadonlySet<string> {
   const ids = new Set<string>();
@@ -40,7 +37,8 @@ export function findCorrections(log: Log, holders: readonly Shareholder[], recor
   const ids: (string | undefined)[] = holder ? idsOf(holder) : [recordId];
   const isAbout = (item: Correction): boolean =>
     ids.includes(subjectOf(item)) ||
-    (item.kind === 'holders-merged' && entryIdsOfMerge(item).includes(recordId));
+    (item.kind === 'holders-merged' &&
+      (item.movedEntryIds.includes(recordId) || item.droppedEntries.some(({ id }) => id === recordId)));
   return log.filter(isAbout).reverse();
 }
 
@@ -57,10 +55,11 @@ export function recordOf(
   return { holder: holderById(shareholders, id && currentIdOf(shareholders, id)) };
 }
 
-export type MergedEntry = Readonly<{ entry: ShareTransaction; isDropped: boolean }>;
-
 /** The transfers that a merge dropped, then the entries that it moved as they are now, bar any deleted since. */
-export function entriesOfMerge({ transactions }: RegisterState, item: Correction): MergedEntry[] {
+export function entriesOfMerge(
+  { transactions }: RegisterState,
+  item: Correction,
+): { entry: ShareTransaction; isDropped: boolean }[] {
   if (item.kind !== 'holders-merged') return [];
   const movedIds = new Set(item.movedEntryIds);
   const moved = transactions.filter(({ id }) => movedIds.has(id));

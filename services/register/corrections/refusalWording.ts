@@ -6,6 +6,8 @@ import { countOf } from '../base/wording';
 import { describeDividendFault } from '../dividends/refusals';
 import { holderLabel, nameAndNumber } from '../holders/wording';
 
+export const NOT_SAVED = 'Could not save — try again';
+
 const RECORD_NAMES = {
   shareholders: 'shareholders',
   transactions: 'transactions',
@@ -85,7 +87,7 @@ export function describeRefusal(refusal: Refusal, state: RegisterState, marks: M
     case 'too-large':
       return `The register can hold at most ${count(LIMITS.totalBytes / 1_000_000)} MB of records. Delete old dividends to make room.`;
     case 'not-saved':
-      return 'Could not save — try again';
+      return NOT_SAVED;
     default:
       return describeDividendFault(refusal, state, marks);
   }

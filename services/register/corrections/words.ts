@@ -25,15 +25,8 @@ import { nameAndNumber } from '../holders/wording';
 import { ENTRY_FIELDS } from '../ledger/fields';
 import { describeEntry } from '../ledger/wording';
 
-export type CorrectionWords = Readonly<{
-  title: string;
-  /** The record that it was about. */
-  subject?: string;
-  /** What changed, a line each. */
-  lines: readonly string[];
-  /** All else that the item keeps, for its own screen. */
-  details: readonly Field[];
-}>;
+/** `lines` say what changed, and `details` have all else that the item keeps, for its own screen. */
+type CorrectionWords = Pick<LogEntryParts, 'title' | 'subject'> & { lines: string[]; details: Field[] };
 
 const DETAILS_ERASED = 'Their details were erased when the shareholder was deleted';
 const isErased = (holder: LoggedHolder): boolean => holder.createdAt === undefined;

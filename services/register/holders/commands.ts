@@ -13,7 +13,7 @@ import { changedFields } from '../base/difference';
 import { inNameOrder, type Environment } from '../base/environment';
 import type { Refusal } from '../base/refusal';
 import type { RegisterState } from '../base/state';
-import { holderById, holderWithNumberKey } from './directory';
+import { holderById, holderWithNumber } from './directory';
 
 /** Replaces holders by new versions, except those that are no different. */
 export function withHolders(
@@ -29,11 +29,8 @@ export function withHolders(
   if (changed.length === 0) return { ok: true, state, recordId };
   const ids = new Set(changed.map(({ id }) => id));
   const others = state.shareholders.filter(({ id }) => !ids.has(id));
-  return {
-    ok: true,
-    state: { ...state, shareholders: insertInOrder(others, changed, inNameOrder(environment)) },
-    recordId,
-  };
+  const shareholders = insertInOrder(others, changed, inNameOrder(environment));
+  return { ok: true, state: { ...state, shareholders }, recordId };
 }
 
 export function onHolder(id: string, command: (holder: Shareholder) => Command): Command {
@@ -55,12 +52,12 @@ export function addHolders(
     }
     const createdAt = environment.now().toISOString();
     const added = new Map<string, Shareholder>();
-    for (let index = 0; index < list.length; index++) {
-      const checked = readHolder(list[index]);
-      if (!checked.ok) return { ...refuseField(checked.field, checked), index };
+    for (const input of list) {
+      const checked = readHolder(input);
+      if (!checked.ok) return refuseField(checked.field, checked);
       const key = registrationKey(checked.value.registrationNumber);
-      const owner = added.get(key) ?? holderWithNumberKey(state.shareholders, key);
-      if (owner) return { ...refuse({ rule: 'number-taken', holder: owner }), index };
+      const owner = added.get(key) ?? holderWithNumber(state.shareholders, checked.value.registrationNumber);
+      if (owner) return refuse({ rule: 'number-taken', holder: owner });
       added.set(key, {
         id: environment.newId(),
         ...checked.value,
@@ -77,43 +74,26 @@ export function addHolders(
       holders.length > 0
         ? insertInOrder(state.shareholders, holders, inNameOrder(environment))
         : state.shareholders;
-    return {
-      ok: true,
-      state: { ...state, shareholders },
-      recordId: recordIds[recordIds.length - 1] ?? '',
-      recordIds,
-    };
+    return { ok: true, state: { ...state, shareholders }, recordId: recordIds.at(-1) ?? '', recordIds };
   };
 }
 
-/**
- * Edits holders, each once. A field that an edit leaves out stays as it is, and a replaced number is kept,
- * unless the edit gives the former numbers itself.
- */
-export function editHolders(edits: readonly (Partial<HolderInput> & { id: string })[]): Command {
-  return (state, environment) => {
-    const byNumber = new Map<string, Shareholder>();
-    for (let index = 0; index < edits.length; index++) {
-      const existing = holderById(state.shareholders, edits[index].id);
-      if (!existing) return { ...refuse({ rule: 'not-found' }), index };
-      const checked = readHolder(Object.assign({}, existing, edits[index]));
-      if (!checked.ok) return { ...refuseField(checked.field, checked), index };
-      const key = registrationKey(checked.value.registrationNumber);
-      const owner = byNumber.get(key) ?? holderWithNumberKey(state.shareholders, key);
-      if (owner && owner !== existing) return { ...refuse({ rule: 'number-taken', holder: owner }), index };
-      const edited = Object.assign({}, existing, checked.value);
-      byNumber.set(
-        key,
-        edits[index].formerNumbers ? edited : withFormerNumber(edited, existing.registrationNumber),
-      );
-    }
-    return withHolders(state, [...byNumber.values()], environment);
-  };
+/** A field that the input leaves out stays as it is. A replaced number is kept, unless it gives the former ones. */
+function editHolder(id: string, input: HolderInput): Command {
+  return onHolder(id, (existing) => (state, environment) => {
+    const checked = readHolder({ ...existing, ...input });
+    if (!checked.ok) return refuseField(checked.field, checked);
+    const owner = holderWithNumber(state.shareholders, checked.value.registrationNumber);
+    if (owner && owner !== existing) return refuse({ rule: 'number-taken', holder: owner });
+    const edited = { ...existing, ...checked.value };
+    const holder = input.formerNumbers ? edited : withFormerNumber(edited, existing.registrationNumber);
+    return withHolders(state, [holder], environment);
+  });
 }
 
 /** Adds a shareholder, or edits the one that `id` names. */
 export const saveShareholder = (input: HolderInput, id?: string): Command =>
-  id === undefined ? addHolders([input]) : editHolders([{ ...input, id }]);
+  id === undefined ? addHolders([input]) : editHolder(id, input);
 
 export function setArchived(id: string, archived: boolean): Command {
   return onHolder(id, (holder) => (state, environment) => {

@@ -9,13 +9,8 @@ import {
 import { cachedBy } from '../base/cached';
 import type { Holders, RegisterState } from '../base/state';
 
-function indexBy(keyOf: (holder: Shareholder) => string): (holders: Holders) => Map<string, Shareholder> {
-  return cachedBy((holders: Holders) => {
-    const index = new Map<string, Shareholder>();
-    holders.forEach((holder) => index.set(keyOf(holder), holder));
-    return index;
-  });
-}
+const indexBy = (keyOf: (holder: Shareholder) => string): ((holders: Holders) => Map<string, Shareholder>) =>
+  cachedBy((holders: Holders) => new Map(holders.map((holder) => [keyOf(holder), holder])));
 
 const holdersById = indexBy((holder) => holder.id);
 const holdersByNumber = indexBy((holder) => registrationKey(holder.registrationNumber));
@@ -29,11 +24,8 @@ export const survivorsByMergedId = cachedBy((holders: Holders) => {
 export const holderById = (holders: Holders, id?: string): Shareholder | undefined =>
   id === undefined ? undefined : holdersById(holders).get(id);
 
-export const holderWithNumberKey = (holders: Holders, key: string): Shareholder | undefined =>
-  holdersByNumber(holders).get(key);
-
 export const holderWithNumber = (holders: Holders, number: string): Shareholder | undefined =>
-  holderWithNumberKey(holders, registrationKey(number));
+  holdersByNumber(holders).get(registrationKey(number));
 
 /** Everyone who has this name. */
 export const namesakesOf = (holders: Holders, name: string): Holders =>

@@ -72,7 +72,7 @@ test('the number offered follows the present numbers, and passes over a slip', a
 describe('a number that someone has had', () => {
   test.each([
     ['a merge', service.mergeHolders('C', 'A'), ['A']],
-    ['a renumbering', service.editHolders([{ id: 'C', registrationNumber: 'RN-0' }]), ['C']],
+    ['a renumbering', service.saveShareholder({ name: 'C', registrationNumber: 'RN-0' }, 'C'), ['C']],
     ['a deletion', service.deleteShareholder('C'), []],
   ])('is not offered after %s, and finds whoever had it', async (_name, command, names) => {
     const { register } = await openSample(company({ holders: ['A', 'B', 'C'] }));

@@ -7,14 +7,13 @@ import {
   searchTerms,
   trimmedQuery,
   type SearchedAs,
+  type SearchedText,
   type SearchTerms,
   type Shareholder,
 } from '@/services/rules';
 
 import { cachedBy } from '../base/cached';
 import { isolated } from '../base/wording';
-
-type SearchedText = ReturnType<typeof searchedTextsOf>[number];
 
 function termsFrom(texts: readonly SearchedText[]): SearchTerms {
   const record: Record<SearchedAs, string[]> = { codes: [], names: [], others: [] };

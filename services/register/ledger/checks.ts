@@ -77,7 +77,7 @@ export function checkedEntry(
 
 /**
  * Accepts a ledger if it replays, and leaves no archived holder with shares. `changed` has every version of the
- * entries that differ, and a refusal's `index` points into it. Any of them that was waiting waits no more.
+ * entries that differ. Any of them that was waiting waits no more.
  */
 export function withLedger(
   state: RegisterState,
@@ -85,11 +85,7 @@ export function withLedger(
   changed: readonly Unplaced[],
   position: Replay = replay(transactions, state.authorized),
 ): Change | Refused {
-  if (!position.ok) {
-    const { fault } = position;
-    const index = changed.findIndex(({ id }) => id === fault.transactionId);
-    return { ...refuse(fault), index: index < 0 ? undefined : index };
-  }
+  if (!position.ok) return refuse(position.fault);
   const ids = new Set(changed.map(({ id }) => id));
   const returned = state.waiting.filter(({ id }) => ids.has(id));
   const next = { ...state, transactions, position, waiting: without(state.waiting, returned) };
@@ -115,14 +111,15 @@ export function replaceEntry(
 ): Change | Refused {
   const { transactions, authorized } = state;
   const existing = transactions[index];
-  if (entry.date === existing.date) {
-    return withLedger(state, splicedLedger(transactions, index, 1, [{ ...entry, seq: existing.seq }]), [
-      entry,
-      existing,
-    ]);
-  }
+  const changed = [entry, existing];
+  if (entry.date === existing.date)
+    return withLedger(
+      state,
+      splicedLedger(transactions, index, 1, [{ ...entry, seq: existing.seq }]),
+      changed,
+    );
   const { ledger, result } = placedNearestValid(splicedLedger(transactions, index, 1), entry, authorized);
-  return withLedger(state, ledger, [entry, existing], result);
+  return withLedger(state, ledger, changed, result);
 }
 
 export const pastEntryLimit = ({ transactions }: RegisterState, added: number): Refused | false =>

@@ -29,13 +29,13 @@ export function addEntries(list: readonly EntryDetails[], batchId?: string): Com
     const today = environment.today();
     const createdAt = environment.now().toISOString();
     const entries: Unplaced[] = [];
-    for (let index = 0; index < list.length; index++) {
+    for (const details of list) {
       const checked = checkedEntry(
-        list[index],
+        details,
         { id: environment.newId(), createdAt, batchId },
         { state, today },
       );
-      if (!checked.ok) return { ...checked, index };
+      if (!checked.ok) return checked;
       entries.push(checked.entry);
     }
     const added = matchWaiting(state, entries).map((waiting, index) => waiting ?? entries[index]);

@@ -13,7 +13,7 @@ export type Outcome = Change | Refused;
 
 /** The one door for the screens. */
 export type Register = Observable<RegisterState> &
-  Pick<Repository, 'hasSetAside' | 'eraseSetAside'> & {
+  Pick<Repository, 'hasSetAside' | 'eraseSetAside' | 'spaceUsed'> & {
     /**
      * Commands run one at a time. All that one changes is saved together with its items in the log, which
      * keep the `reason`. The state changes only once that save has resolved.
@@ -21,8 +21,6 @@ export type Register = Observable<RegisterState> &
     run(command: Command, reason?: string): Promise<Outcome>;
     /** Whether `run` would refuse a command now. Nothing is saved. */
     refusalOf(command: Command): Refusal | undefined;
-    /** In bytes, as `LIMITS.totalBytes` counts them. */
-    spaceUsed(): Promise<number>;
     /** The phone's order of names. */
     compareNames: Environment['compareNames'];
   };
@@ -47,11 +45,11 @@ export function createRegister(
   const [state, show] = observable(opened);
 
   return {
-    hasSetAside: () => repository.hasSetAside(),
-    eraseSetAside: () => repository.eraseSetAside(),
     ...state,
+    hasSetAside: repository.hasSetAside,
+    eraseSetAside: repository.eraseSetAside,
+    spaceUsed: repository.spaceUsed,
     compareNames: environment.compareNames,
-    spaceUsed: () => repository.spaceUsed(),
 
     refusalOf(command) {
       const outcome = command(state.current(), environment);

@@ -1,4 +1,3 @@
-export * from './failure';
 export * from './notice';
 export * from './recover';
 export * from './survivors';

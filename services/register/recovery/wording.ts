@@ -2,10 +2,11 @@ import { formatDate, type Marks } from '@/services/rules';
 import type { Collection } from '@/services/storage/repository';
 
 import { countOf, isolated, type Consequence, type Notation } from '../base/wording';
+import type { OpenFailure } from '../open/open';
 import type { Loss, RecoveredData } from './recoveredData';
 
 /** One record of each collection, in the user's words. */
-export const RECORD_NOUNS: Readonly<Record<Collection, string>> = {
+const RECORD_NOUNS: Readonly<Record<Collection, string>> = {
   capital: 'capital setting',
   shareholders: 'shareholder',
   transactions: 'transaction',
@@ -50,11 +51,11 @@ export function describeLosses({ losses, isLastChangeInDoubt }: RecoveredData, n
   return isLastChangeInDoubt ? [...lines, 'Perhaps the last change that you saved: check it'] : lines;
 }
 
-/** What accepting the loss does. */
+/** The question before accepting the loss. */
 export function describeAcceptance(
   { state, placeholders, overwritten }: RecoveredData,
   marks: Marks,
-): Consequence {
+): Consequence & { title: string; yes: string } {
   const paragraphs = [
     'You can then enter what is missing. Every screen warns you until you say that it is done.',
     state.waiting.length > 0 &&
@@ -63,10 +64,31 @@ export function describeAcceptance(
       `${countOf(placeholders, 'shareholder', marks)} will get a placeholder for you to complete.`,
   ];
   return {
+    title: 'Continue with what is left?',
+    yes: 'Continue',
     text: paragraphs.filter(Boolean).join('\n\n'),
     notice:
       overwritten.length > 0
         ? 'This erases data that cannot be read now but may be intact. Restart the phone and tap Retry first.'
         : undefined,
   };
+}
+
+export function describeOpenFailure({ problem, collection }: OpenFailure): { title: string; text: string } {
+  const what = collection ? `${RECORD_NOUNS[collection]}s` : 'register';
+  switch (problem) {
+    case 'too-large':
+    case 'unreadable':
+      return {
+        title: `The ${what} could not be read`,
+        text: 'Nothing has been changed. Try again, or restart the phone. Do not uninstall the app or clear its data: that would erase the register.',
+      };
+    case 'newer-format':
+      return {
+        title: 'Update the app to open this register',
+        text: `A newer version of the app saved the ${what}. Nothing has been changed.`,
+      };
+    case 'open-elsewhere':
+      return { title: 'The register is open in another tab', text: 'Close that tab, then try again here.' };
+  }
 }

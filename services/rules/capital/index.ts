@@ -1,4 +1,3 @@
 export * from './authorized';
 
 export * from './history';
-export * from './periods';

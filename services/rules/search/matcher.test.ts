@@ -98,9 +98,13 @@ test.each([
   ['2020', ['2020-01-03', '2020-03-15']],
   ['lee 2012', ['2012-02-01']],
   ['ann@example.com deed', ['2012-02-01', '2020-01-03', '2020-03-15']],
-])('an entry is found by its own terms and its party’s: %j', (query, found) => {
-  const party = searchTerms({ codes: ['RN-1'], names: ['Ann Lee'], others: ['ann@example.com', undefined] });
-  const entryTerms = (date) => searchTerms({ others: [date, 'Deed'] }).concat(party);
+])('a record is found by its texts together: %j', (query, found) => {
+  const entryTerms = (date) =>
+    searchTerms({
+      codes: ['RN-1'],
+      names: ['Ann Lee'],
+      others: [date, 'Deed', 'ann@example.com', undefined],
+    });
   expect(finished(searching(['2012-02-01', '2020-01-03', '2020-03-15'], query, entryTerms))).toEqual(found);
 });
 

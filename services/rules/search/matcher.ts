@@ -1,9 +1,10 @@
 // The one matcher and ranking behind every search box.
 import { LIMITS } from '../limits';
-import type { Work } from '../work';
+import { inSteps, type Work } from '../work';
 import { runTogether, spellingsOf, wordsOf } from './folding';
 
-type Folded = Readonly<{
+/** What a record is found by. Folding takes time, so keep the terms of records that are searched again. */
+export type SearchTerms = Readonly<{
   /** A line for each spelling of each code and name, and the same without spaces. */
   words: string;
   letters: string;
@@ -15,16 +16,12 @@ type Folded = Readonly<{
   names: readonly string[];
 }>;
 
-/** What a record is found by. Folding takes time, so keep the terms of records that are searched again. */
-export type SearchTerms = readonly Folded[];
-
 /** The `others` match only from the start of a word. */
 export type SearchedAs = 'codes' | 'names' | 'others';
 
 type Fields = readonly (string | undefined)[];
 type Word = { letters: string; anywhere: RegExp; fromStart: RegExp };
 
-const ITEMS_PER_STEP = 100;
 // Thai, Lao, Burmese, Khmer, Japanese and Chinese do not mark where a word starts.
 const UNSPACED_SCRIPT = /^[\u0e00-\u0eff\u1000-\u109f\u1780-\u17ff\u3040-\u9fff\ud840-\ud8bf]/;
 
@@ -53,16 +50,14 @@ const digitsOf = (code: string): string => code.replace(/\D+/g, ' ').trim();
 export function searchTerms(record: Partial<Record<SearchedAs, Fields>>): SearchTerms {
   const [codes, names, others] = [record.codes, record.names, record.others].map(foldAll);
   const words = codes.concat(names).join('\n');
-  return [
-    {
-      words,
-      letters: runTogether(words),
-      nameWords: names.join('\n'),
-      otherWords: others.join('\n'),
-      codes: codes.map(byValue).flatMap((code) => [code, digitsOf(code)]),
-      names: names.map(inFixedOrder).concat(names.map(runTogether)),
-    },
-  ];
+  return {
+    words,
+    letters: runTogether(words),
+    nameWords: names.join('\n'),
+    otherWords: others.join('\n'),
+    codes: codes.map(byValue).flatMap((code) => [code, digitsOf(code)]),
+    names: names.map(inFixedOrder).concat(names.map(runTogether)),
+  };
 }
 
 /** `Smith-Jones` is two words, in any order. `RN-4`, `2020-03`, `J.P.` and an email each hold together. */
@@ -93,14 +88,11 @@ function rankOfWord(terms: SearchTerms, spellings: readonly Word[]): number {
   let rank = NO_MATCH;
   for (let s = 0; s < spellings.length; s++) {
     const { letters, anywhere, fromStart } = spellings[s];
-    for (let t = 0; t < terms.length; t++) {
-      const part = terms[t];
-      if (part.letters.includes(letters) && anywhere.test(part.words)) {
-        if (fromStart.test(part.nameWords)) return START_OF_NAME;
-        rank = THE_REST;
-      } else if (rank === NO_MATCH && part.otherWords && fromStart.test(part.otherWords)) {
-        rank = IN_OTHER_TEXT;
-      }
+    if (terms.letters.includes(letters) && anywhere.test(terms.words)) {
+      if (fromStart.test(terms.nameWords)) return START_OF_NAME;
+      rank = THE_REST;
+    } else if (rank === NO_MATCH && terms.otherWords && fromStart.test(terms.otherWords)) {
+      rank = IN_OTHER_TEXT;
     }
   }
   return rank;
@@ -115,16 +107,15 @@ function rankingFor(typed: string): (terms: SearchTerms) => number {
   const asCode = new Set(foldAll([typed, query]).map(byValue));
   const wordsAsCodes = new Set(foldAll(words).map(byValue));
   const asName = new Set([...whole.map(inFixedOrder), ...whole.map(runTogether)]);
-  const has = (terms: SearchTerms, kind: 'codes' | 'names', forms: Set<string>): boolean =>
-    terms.some((part) => part[kind].some((form) => forms.has(form)));
+  const hasAny = (own: readonly string[], forms: Set<string>): boolean => own.some((form) => forms.has(form));
 
   return (terms) => {
-    if (has(terms, 'codes', asCode)) return SAME_CODE;
+    if (hasAny(terms.codes, asCode)) return SAME_CODE;
     let rank = START_OF_NAME;
     for (let w = 0; w < sought.length && rank < NO_MATCH; w++)
       rank = Math.max(rank, rankOfWord(terms, sought[w]));
     if (rank === NO_MATCH) return rank;
-    return has(terms, 'names', asName) || has(terms, 'codes', wordsAsCodes) ? SAME_NAME : rank;
+    return hasAny(terms.names, asName) || hasAny(terms.codes, wordsAsCodes) ? SAME_NAME : rank;
   };
 }
 
@@ -159,14 +150,8 @@ export function* ranking<Item>(
   if (!typed) return { found: items, byCode: [] };
   const rankOf = rankingFor(typed);
   const byRank = Array.from({ length: NO_MATCH }, (): Item[] => []);
-  for (let index = 0; index < items.length; index++) {
-    byRank[rankOf(termsOf(items[index]))]?.push(items[index]);
-    if (index % ITEMS_PER_STEP === ITEMS_PER_STEP - 1) yield index / items.length;
-  }
-  return {
-    found: byRank.reduce((found, next) => found.concat(next)),
-    byCode: byRank[SAME_CODE],
-  };
+  yield* inSteps(items, (item) => byRank[rankOf(termsOf(item))]?.push(item));
+  return { found: byRank.reduce((found, next) => found.concat(next)), byCode: byRank[SAME_CODE] };
 }
 
 export function* searching<Item>(
