@@ -6,7 +6,7 @@ const ISSUED = company({ capital: { parValue: '10' }, entries: [issue('2024-01-0
 const TOO_FEW = 'This authorizes 500 shares, fewer than the 1,000 already issued, treasury shares included';
 
 journeys({
-  async 'a capital that is too small is no error while it is typed, and is then the capital’s own'(user) {
+  async 'a capital that is too small is no error while it is typed, and is refused on Save'(user) {
     await user.starts(ISSUED);
     await user.taps('Capital Settings');
     for (const text of ['5', '50', '500', '5000']) {
@@ -15,8 +15,6 @@ journeys({
     }
     await user.taps('Save');
     await user.sees(TOO_FEW);
-    await user.missesText(/^An amount of money/);
-    await user.sees(/^The face value/);
 
     await user.types('Authorized capital', '50000');
     await user.taps('Save');

@@ -29,14 +29,13 @@ import {
   confirmDistribution,
   holderById,
   mergeHolders,
-  accountsOfHolder,
+  accountsOf,
   describeLossWarning,
   listSurvivors,
   previewDistribution,
   saveCapital,
   saveShareholder,
   lastKnownCapital,
-  totalOver,
   totalsOf,
 } from '..';
 import format1 from '../../storage/fixtures/format-1.json';
@@ -215,7 +214,7 @@ test('a placeholder keeps the former names and dividends of those who were merge
   const record = holderById(state.shareholders, 'B');
   expect(record).toMatchObject({ notes: expect.stringContaining('lost'), formerNames: ['A'] });
   const reviews = finished(reviewing(state));
-  expect(totalOver(accountsOfHolder(reviews, 'B'), ({ due }) => due)).toEqual([['USD', '180']]);
+  expect(reviews.map((review) => accountsOf(review).get('B').due)).toEqual([9000, 9000]);
   expect(reviews.filter((each) => each.isContradicted)).toEqual([]);
 });
 
