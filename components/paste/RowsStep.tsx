@@ -71,7 +71,9 @@ export function RowsStep({ query, ...step }: StepProps & { query: string }): Rea
     const label = `${rows.some(isOn) ? 'Untick' : 'Tick'} ${countOf(rows.length, 'row')} ${which}`;
     return { label, onPress: () => toggle(rows) };
   });
-  const items = [...found.filter((row) => problems.has(row)), ...found.filter((row) => !problems.has(row))];
+  // In a long list, no one would come across these.
+  const comesFirst = (row: ListRow): boolean => problems.has(row) || row.leftOutAs === 'cancelled';
+  const items = [...found.filter(comesFirst), ...found.filter((row) => !comesFirst(row))];
   return (
     <>
       <RecordList view={query} header={header} items={items} keyOf={keyOf} rowFor={rowFor} />

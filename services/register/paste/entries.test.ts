@@ -58,8 +58,9 @@ describe('parties', () => {
 
   test('a transfer to someone named Nil is no buyback, and a name whose rows are unticked adds no one', async () => {
     const { entries, holdings } = await registerToPasteInto();
-    await entries(list('2020-01-01,,Ada,9', '2020-01-02,Ada,Nil,4', '2020-01-03,,Ben,x'))
+    await entries(list('2020-01-01,None,Ada,9', '2020-01-02,Ada,Nil,4', '2020-01-03,,Ben,x'))
       .untick(4)
+      .answer('itself', 'A shareholder')
       .save(9, 2);
     expect(holdings()).toEqual({ 'Ada 1': 5, 'Nil 2': 4 });
   });

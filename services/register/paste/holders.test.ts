@@ -17,9 +17,9 @@ describe('new holders', () => {
     );
     expect(paste.asks()).toEqual(['These shares were held on']);
     expect(dated(paste).lines()).toEqual([
+      'Cy | No. 9 · new | 0',
       'Ada | No. 7 · new | 5',
       'Ben | No. 8 · new | 6',
-      'Cy | No. 9 · new | 0',
     ]);
     await paste.save(11, 2);
     const state = register.current();

@@ -1,13 +1,5 @@
 // A list of holders against the register: it adds the new ones, and updates and checks the others.
-import {
-  balanceOf,
-  groupedBy,
-  inSteps,
-  oldestFirst,
-  readNotes,
-  type ListRow,
-  type Work,
-} from '@/services/rules';
+import { groupedBy, inSteps, oldestFirst, readNotes, type ListRow, type Work } from '@/services/rules';
 
 import { holderById } from '../holders/directory';
 import { hasLedgerGap } from '../ledger/waiting';
@@ -26,7 +18,7 @@ function rowsByHolder(plan: PastePlan, rows: readonly ListRow[]): ListRow[][] {
   const groups = [...groupedBy(rows, ({ to }) => to!.key).values()];
   const numbered = groups.filter((group) => group[0].to!.number);
   groupedBy(numbered, (group) => group[0].to!.numberKey).forEach((sharing) => {
-    for (const row of sharing.slice(1).flat())
+    for (const row of sharing.length > 1 ? sharing.slice(1).flat() : [])
       plan.refuse(row, `Row ${sharing[0][0].number} has this registration number too`);
   });
   if (numbered.length === groups.length) return groups;
@@ -52,9 +44,10 @@ function holdersIn(plan: PastePlan, rows: ListRow[]): ListedHolder | ListedHolde
 
 /** A holder's last email and address, and the notes of all their rows if those fit. */
 function takeDetails({ state, newHolders, updates }: PastePlan, id: string, rows: readonly ListRow[]): void {
-  const [holder, added] = [holderById(state.shareholders, id), newHolders.get(id)];
+  const added = newHolders.get(id);
+  const holder = added ? undefined : holderById(state.shareholders, id);
   for (const detail of ['email', 'address', 'notes'] as const) {
-    let value = rows.findLast((row) => row[detail])?.[detail];
+    let value = (rows.length > 1 ? rows.findLast((row) => row[detail]) : rows[0])?.[detail];
     if (detail === 'notes' && rows.length > 1) {
       const notes = readNotes([...new Set(rows.flatMap((row) => row.notes?.split('\n') ?? []))].join('\n'));
       if (notes.ok) value = notes.value;
@@ -102,11 +95,9 @@ export function* planHolders(plan: PastePlan, rows: readonly ListRow[]): Work<vo
   if (!list.hasShares && (newHolders.size > 0 || listedShares.size === 0)) plan.settings.add('noShares');
   // A list of newcomers alone does not lack the others.
   if (!list.hasShares || listedShares.size === 0) return;
-  for (const id of [
-    ...state.shareholders.map((holder) => holder.id),
-    ...(listedShares.has('') ? [''] : []),
-  ]) {
-    const [shares, held] = [listedShares.get(id), id ? balanceOf(state.position, id) : treasury];
-    if ((shares ?? 0) !== held) differences.push({ id, listed: shares, held });
-  }
+  const held = new Map(listedShares.has('') ? [['', treasury], ...balances] : balances);
+  held.forEach((shares, id) => {
+    if ((listedShares.get(id) ?? 0) !== shares)
+      differences.push({ id, listed: listedShares.get(id), held: shares });
+  });
 }

@@ -85,7 +85,7 @@ export function* identify(plan: PastePlan, parties: readonly Listed[]): Work<voi
     // Names with numbers go first, so that a name alone can find their holders. Then comes the usual spelling.
     const isDistinct = !!listed.party.number || !isHistory;
     const turn = found.kind === 'other-name' ? 1 : isDistinct ? 0 : 2 + 1 / listed.rows.length;
-    const [claimed] = found.candidates;
+    const claimed = found.candidates[0];
     if (claimed && turn === 0) claims.set(claimed, (claims.get(claimed) ?? 0) + 1);
     matched.push({ listed, found, turn });
   });
@@ -95,7 +95,7 @@ export function* identify(plan: PastePlan, parties: readonly Listed[]): Work<voi
   const inTurn = inOrder(matched, (a, b) => a.turn - b.turn);
   yield* inSteps(inTurn, ({ listed, found, turn }) => {
     const { party } = listed;
-    const [first] = found.candidates;
+    const first = found.candidates[0];
     let identity = found;
     // Where the list gives the number's holder another number, this row is someone else.
     if (turn === 1 && (numberKeys.get(first) ?? party.numberKey) !== party.numberKey)

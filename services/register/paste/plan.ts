@@ -88,8 +88,9 @@ export class PastePlan {
 
   addEntry({ row, from, to, quantity }: RowMovement, date: string): void {
     const { state, marks } = this;
-    const holder = [from, to].map((id) => holderById(state.shareholders, id)).find((each) => each?.archived);
-    if (holder && !hasLedgerGap(state))
+    const giver = holderById(state.shareholders, from);
+    const holder = giver?.archived ? giver : holderById(state.shareholders, to);
+    if (holder?.archived && !hasLedgerGap(state))
       return this.refuse(row, describeRefusal({ rule: 'archived-party', holder }, state, marks));
     this.entries.push({
       id: String(row.number),

@@ -1,5 +1,4 @@
 // A random register, written in a random layout with made-up words, and with slips that change either figure.
-// Two slips that cancel each other out are beyond any control total.
 import * as fc from 'fast-check';
 
 import { registerToPasteInto } from '@/tests/pasting';
@@ -40,8 +39,11 @@ const layouts = fc.record({
   words: fc.uniqueArray(word, { minLength: 4, maxLength: 4 }),
   order: fc.array(fc.nat(), { minLength: 6, maxLength: 6 }),
 });
-const slipsOf = (kinds) =>
-  fc.array(fc.record({ kind: fc.constantFrom(...kinds), at: fc.nat() }), { maxLength: 2 });
+const slip = fc.record({ kind: fc.constantFrom('total', 'ended', 'repeat', 'typo', 'cut'), at: fc.nat() });
+// A cut comes alone: with a row too many it could change neither figure.
+const someSlips = fc
+  .array(slip, { maxLength: 2 })
+  .map((slips) => (slips.some(({ kind }) => kind === 'cut') ? slips.slice(0, 1) : slips));
 
 function write(fields, rows, { separator, lineEnd, writeDate, groupsDigits, title, words, order }) {
   const columns = [...fields, 'note']
@@ -87,43 +89,38 @@ async function holds(...parts) {
 
 test('a list of holders saves the right cap table, or waits', async () => {
   const holdings = fc.array(fc.integer({ min: 1, max: 50_000 }), { minLength: 3, maxLength: 12 });
-  await holds(
-    holdings,
-    layouts,
-    slipsOf(['total', 'ended', 'repeat', 'typo', 'cut']),
-    (shares, layout, slips) => {
-      const { words } = layout;
-      const rows = shares.map((count, i) => {
-        return {
-          name: nameOf(i),
-          number: `M-${i}`,
-          shares: count,
-          date: dayOf(i),
-          note: i % 3 ? '' : words[1],
-        };
-      });
-      slips.forEach(({ kind, at }, turn) => {
-        const place = 1 + (at % (shares.length - 1));
-        const row = rows[place];
-        const sum = rows.slice(0, place).reduce((total, each) => total + each.shares, 0);
-        if (kind === 'total')
-          rows.splice(place, 0, { name: `${words[2]} ${turn}`, shares: sum, date: row.date });
-        if (kind === 'ended')
-          rows.splice(place, 0, {
-            name: nameOf(50 + turn),
-            shares: 1 + (at % 900),
-            date: row.date,
-            note: words[3],
-          });
-        if (kind === 'repeat') rows.splice(place, 0, row);
-        if (kind === 'typo') rows[place] = { ...row, shares: row.shares * 10 + 1 };
-      });
-      const text = write(['name', 'shares', 'date', ...(layout.hasNumbers ? ['number'] : [])], rows, layout);
-      const cut = slips.find(({ kind }) => kind === 'cut');
-      const truth = shares.map((count, i) => [nameOf(i), count]);
-      return saveOrWait('holders', cut ? cutShort(text, layout, cut.at) : text, truth, slips.length);
-    },
-  );
+  await holds(holdings, layouts, someSlips, (shares, layout, slips) => {
+    const { words } = layout;
+    const rows = shares.map((count, i) => {
+      return {
+        name: nameOf(i),
+        number: `M-${i}`,
+        shares: count,
+        date: dayOf(i),
+        note: i % 3 ? '' : words[1],
+      };
+    });
+    slips.forEach(({ kind, at }, turn) => {
+      const place = 1 + (at % (shares.length - 1));
+      const row = rows[place];
+      const sum = rows.slice(0, place).reduce((total, each) => total + each.shares, 0);
+      if (kind === 'total')
+        rows.splice(place, 0, { name: `${words[2]} ${turn}`, shares: sum, date: row.date });
+      if (kind === 'ended')
+        rows.splice(place, 0, {
+          name: nameOf(50 + turn),
+          shares: 1 + (at % 900),
+          date: row.date,
+          note: words[3],
+        });
+      if (kind === 'repeat') rows.splice(place, 0, row);
+      if (kind === 'typo') rows[place] = { ...row, shares: row.shares * 10 + 1 };
+    });
+    const text = write(['name', 'shares', 'date', ...(layout.hasNumbers ? ['number'] : [])], rows, layout);
+    const cut = slips.find(({ kind }) => kind === 'cut');
+    const truth = shares.map((count, i) => [nameOf(i), count]);
+    return saveOrWait('holders', cut ? cutShort(text, layout, cut.at) : text, truth, slips.length);
+  });
 });
 
 test('a history saves the right cap table, or waits', async () => {
@@ -131,7 +128,7 @@ test('a history saves the right cap table, or waits', async () => {
     minLength: 2,
     maxLength: 14,
   });
-  await holds(moves, layouts, slipsOf(['total', 'ended', 'repeat', 'typo', 'cut']), (list, layout, slips) => {
+  await holds(moves, layouts, someSlips, (list, layout, slips) => {
     const { words } = layout;
     const held = new Map(times(6, (i) => [nameOf(i), 0]));
     // The history begins and ends with an issue, so that a cut loses shares.

@@ -58,7 +58,7 @@ export function* tryLedger(plan: PastePlan): Work<Position | undefined> {
     result = replay(ledger, LIMITS.count);
     if (!result.ok && result.fault.transaction.date <= fault.transaction.date) return blame(plan, fault);
     plan.entries = entries;
-    yield 0;
+    yield;
   }
   if (replaced) compareWithOpenings(plan, ledger, replaced.until);
   if (state.waiting.length === 0) return result;

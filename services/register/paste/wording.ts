@@ -93,6 +93,8 @@ export function checkLinesOf(plan: PastePlan): CheckLine[] {
   heading = `To be saved: ${describePaste(plan)}`;
   const isChanged = (id: string): boolean => balanceOf(state.position, id) !== balanceOf(position, id);
   const holders = [...state.shareholders.filter(({ id }) => isChanged(id)), ...newHolders.values()];
+  // The two figures cannot see a title that was taken for a holder, so those with no shares come first.
+  holders.sort((a, b) => Number(isChanged(a.id)) - Number(isChanged(b.id)));
   for (const { id, name, registrationNumber } of holders.filter((each) => each.id !== STAND_IN.id)) {
     const [number, after] = [isolated(numberLabel(registrationNumber)), count(balanceOf(position, id))];
     const figure = newHolders.has(id) ? after : `${count(balanceOf(state.position, id))} → ${after}`;

@@ -10,16 +10,12 @@ const SHORTEST_WITH_TYPO = 5;
 
 /** Without accents, punctuation, a title or a legal form. "Okafor, Ada" is turned round. */
 function wordsOfName(name: string): string[] {
-  const text = name.includes(',') ? name.split(',').reverse().join(' ') : name;
-  const words = isPlainAscii(text)
-    ? text
-        .toLowerCase()
-        .replace(/\.(?=\w\b)|'/g, '')
-        .split(/[^a-z\d]+/)
-    : comparable(text)
-        .normalize('NFD')
-        .replace(/\.(?=\w\b)|['’\u0300-\u036f]/g, '')
-        .split(/[\s\p{P}]+/u);
+  const even = comparable(name.includes(',') ? name.split(',').reverse().join(' ') : name);
+  const bare = (isPlainAscii(even) ? even : even.normalize('NFD')).replace(
+    /\.(?=\w\b)|['’\u0300-\u036f]/g,
+    '',
+  );
+  const words = bare.split(isPlainAscii(bare) ? /[^a-z\d]+/ : /[\s\p{P}]+/u);
   const telling = words.filter((word) => word && !IGNORED.has(word));
   return telling.length > 0 ? telling : [comparable(name)];
 }
@@ -43,7 +39,8 @@ export function likenessTest(name: string): (other: string) => boolean {
 function differByTypo(one: string, other: string): boolean {
   let start = 0;
   while (start < one.length && one[start] === other[start]) start++;
-  const [a, b] = [one.slice(start), other.slice(start)];
+  const a = one.slice(start);
+  const b = other.slice(start);
   const isSwap = a[0] === b[1] && a[1] === b[0] && a.slice(2) === b.slice(2);
   return isSwap || a.slice(1) === b.slice(1) || a.slice(1) === b || a === b.slice(1);
 }
@@ -60,73 +57,58 @@ function shortensTo(one: readonly string[], other: readonly string[]): boolean {
   });
 }
 
-type Spelling = Readonly<{
-  words: string[];
-  letters: string;
-  digits: string;
-  ends: string;
-  shortened: string[];
-}>;
+const pair = (a: string, b: string): string => (a < b ? a + ' ' + b : b + ' ' + a);
 
-function spellingOf(name: string): Spelling {
-  const words = wordsOfName(name);
-  const [first, last, joined] = [words[0], words[words.length - 1], words.join('')];
-  const pair = (a: string, b: string): string => (a < b ? `${a} ${b}` : `${b} ${a}`);
-  return {
-    words,
-    letters: joined.replace(/\d/g, ''),
-    digits: joined.replace(/\D/g, ''),
-    ends: words.length > 1 ? pair(first, last) : last,
-    shortened: words.length > 1 ? [pair(first[0], last), pair(first, last[0]), last] : [],
-  };
+/** The first and last words, and then what an initial or a title may leave of them. */
+function endsOf(words: readonly string[]): string[] {
+  const first = words[0];
+  const last = words[words.length - 1];
+  return words.length > 1 ? [pair(first, last), pair(first[0], last), pair(first, last[0]), last] : [last];
 }
 
-/** A typo leaves two thirds of a name as they are. These are the three such keys of a name of `length` letters. */
-function typoKeys({ letters, digits }: Spelling, length: number): string[] {
-  if (length < SHORTEST_WITH_TYPO) return [];
-  return [0, 1, 2].map((third) => {
-    const kept = Math.max(0, length - Math.floor(((third + 1) * length) / 3) - 1);
-    return `${length} ${digits} ${letters.slice(0, Math.floor((third * length) / 3))}*${letters.slice(letters.length - kept)}`;
-  });
+/** A typo leaves two thirds of a name, and its digits, as they are. These are the keys of a name of `length`. */
+function typoKeys(joined: string, length: number): string[] {
+  const start = length + joined.replace(/\D+/g, '') + '*';
+  const third = Math.floor(length / 3);
+  const end = (count: number): string => joined.slice(joined.length - count);
+  const middle = joined.slice(0, third) + '*' + end(length - 2 * third - 1);
+  const keys = [start + end(length - third - 1), start + middle, start + joined.slice(0, 2 * third) + '*'];
+  return length < SHORTEST_WITH_TYPO ? [] : keys;
 }
+
+type Entry<Owner> = Readonly<{ words: string[]; joined: string; owner: Owner }>;
 
 /** Finds the names that nearly fit one: by a typo, an initial, a title or a middle name. It never compares all pairs. */
 export class NearNames<Owner> {
-  private readonly known = new Map<string, { spelling: Spelling; owner: Owner }[]>();
+  private readonly known = new Map<string, Entry<Owner>[]>();
 
   add(name: string, owner: Owner): void {
-    const spelling = spellingOf(name);
-    const { words, ends, shortened, letters } = spelling;
-    const keys = [
-      `=${sorted(words)}`,
-      ends,
-      ...shortened.map((short) => `~${short}`),
-      ...typoKeys(spelling, letters.length),
-    ];
-    const entry = { spelling, owner };
-    for (const key of keys) if (!this.known.get(key)?.push(entry)) this.known.set(key, [entry]);
+    const words = wordsOfName(name);
+    const entry = { words, joined: words.join(''), owner };
+    const keys = endsOf(words).map((key, place) => (place > 0 ? '~' + key : key));
+    if (words.length > 2) keys.push(sorted(words));
+    keys
+      .concat(typoKeys(entry.joined, entry.joined.length))
+      .forEach((key) => this.known.get(key)?.push(entry) ?? this.known.set(key, [entry]));
   }
 
-  /** Those that differ only as `likenessKey` allows. */
-  alike(name: string, most: number): Owner[] {
-    const entries = this.known.get(`=${likenessKey(name)}`) ?? [];
-    return [...new Set(entries.slice(0, most).map(({ owner }) => owner))];
-  }
-
-  near(name: string, most: number): Owner[] {
-    const sought = spellingOf(name);
+  /** With `onlyAlike`, those that differ only as `likenessKey` allows. */
+  find(name: string, most: number, onlyAlike: boolean): Owner[] {
+    const words = wordsOfName(name);
+    const [key, joined, ends] = [sorted(words), words.join(''), endsOf(words)];
     const found = new Set<Owner>();
-    const search = (keys: readonly string[], fits: (spelling: Spelling) => boolean): void =>
-      keys.forEach((key) =>
-        this.known
-          .get(key)
-          ?.some(({ spelling, owner }) => found.size >= most || (fits(spelling) && !found.add(owner))),
+    const search = (keys: string[], fits: (entry: Entry<Owner>) => boolean): unknown =>
+      keys.some((each) =>
+        this.known.get(each)?.some((entry) => fits(entry) && found.add(entry.owner).size >= most),
       );
-
-    const { ends, shortened, words, letters } = sought;
-    search([`=${sorted(words)}`, ends, `~${ends}`, ...shortened], (other) => shortensTo(words, other.words));
-    for (const change of [0, -1, 1])
-      search(typoKeys(sought, letters.length + change), (other) => differByTypo(letters, other.letters));
+    search([key], (entry) => sorted(entry.words) === key);
+    if (onlyAlike) return [...found];
+    search([`~${ends[0]}`, ...ends], (entry) => shortensTo(words, entry.words));
+    const lengths = [joined.length, joined.length - 1, joined.length + 1];
+    search(
+      lengths.flatMap((length) => typoKeys(joined, length)),
+      (entry) => differByTypo(joined, entry.joined),
+    );
     return [...found];
   }
 }

@@ -10,18 +10,22 @@ import { ENGLISH_MARKS, type Marks } from '../money/numberFormat';
 import type { Column } from './columns';
 import { NAME_PARTS, type Meaning } from './meanings';
 import type { ListedParty, PasteOptions, PasteSource, RowProblem, SettingKey } from './paste';
-import { excerpt, isBlank } from './sheet';
+import { excerpt, isBlank, type SheetRow } from './sheet';
 
 /** What holds for every row. */
 export type Layout = Readonly<{
   source: PasteSource;
   options: PasteOptions;
+  heading?: SheetRow;
   columns: readonly Column[];
   placesOf: Readonly<Partial<Record<Meaning, readonly number[]>>>;
+  hasHolder: boolean;
   dateOrder?: string;
   /** Whether a name may be the company's or its treasury's. */
   mayBeCompany(name: string): boolean;
 }>;
+
+type FigureReader<T> = (cell: string, marks: Marks) => Reading<T>;
 
 /** By the decimal mark, which is what the setting holds. */
 const MARKS: Record<string, Marks> = { '.': ENGLISH_MARKS, ',': { decimal: ',', group: '.' } };
@@ -71,17 +75,21 @@ export class Cells {
     return reading.ok ? reading.value : this.refuse(meaning, reading.message);
   }
 
+  optional<T>(
+    meaning: Meaning,
+    read: (text: string) => Reading<T>,
+    text = this.text(meaning),
+  ): T | undefined {
+    return text ? this.take(meaning, read(text)) : undefined;
+  }
+
   /** A setting that the row cannot be read without. */
   setting(key: SettingKey, meaning: Meaning, doubt: string): string | undefined {
     return this.layout.source.settings[key] ?? this.refuse(meaning, doubt, key);
   }
 
   /** A figure that only other number marks can read waits for that setting. */
-  figure<T>(
-    meaning: Meaning,
-    place: number,
-    read: (cell: string, marks: Marks) => Reading<T>,
-  ): T | undefined {
+  figure<T>(meaning: Meaning, place: number, read: FigureReader<T>): T | undefined {
     const { source, options } = this.layout;
     const cell = this.cells[place] ?? '';
     const reading = read(cell, listMarks(source, options.marks));
@@ -92,7 +100,7 @@ export class Cells {
 
   date(): string | undefined {
     const cell = this.text('date');
-    const date = cell && readDateCell(cell, this.layout.dateOrder, this.layout.options.today);
+    const date = cell && readDateCell(cell, this.layout.options.today, this.layout.dateOrder);
     if (date === undefined) this.setting('dateOrder', 'date', 'The day or the month may come first');
     return date ? this.take('date', date) : undefined;
   }

@@ -53,6 +53,7 @@ function guessByValues(kind: ListKind, columns: readonly Guess[]): void {
   const set = (column?: Guess, meaning?: Meaning): unknown => column && (column.meaning = meaning);
 
   if (find('shares')) set(find('nominal'));
+  if (/^\p{Sc}/u.test(find('shares')?.samples[0] ?? '')) set(find('shares'), 'nominal');
   // Beside only a surname or only a first name, "Name" is the other part, unless it has both.
   const [name, first, last] = [find('name'), find('firstName'), find('lastName')];
   const isInName = (cell: string): unknown =>

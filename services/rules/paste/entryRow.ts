@@ -5,12 +5,13 @@ import type { TransactionType } from '../records/ledger';
 import { Cells } from './cells';
 import { priceIn, quantityIn } from './figures';
 import { COMPANY, TREASURY, typeWordOf } from './labels';
-import { HOLDER_COLUMNS, MEANING_NAMES } from './meanings';
+import { MEANING_NAMES } from './meanings';
 import type { ListedParty, RowValues } from './paste';
 
 /** `lone` is a holder whose side only the type can give. */
 type Sides = Partial<Record<Party | 'lone', ListedParty>>;
 
+const SIDES = ['from', 'to'] as const;
 const WITH_ARTICLE = { issue: 'An issue', transfer: 'A transfer', buyback: 'A buyback' } as const;
 
 const hasSide = (cells: Cells, side: Party): boolean => cells.has(side) || cells.has(`${side}Number`);
@@ -19,8 +20,7 @@ const hasSide = (cells: Cells, side: Party): boolean => cells.has(side) || cells
 function readSides(cells: Cells): Sides {
   const from = cells.party('from', 'fromNumber');
   const to = cells.party('to', 'toNumber');
-  const hasLone = HOLDER_COLUMNS.some((meaning) => cells.has(meaning));
-  const lone = hasLone && cells.party('name', 'registrationNumber', cells.holderName().name);
+  const lone = cells.layout.hasHolder && cells.party('name', 'registrationNumber', cells.holderName().name);
   if (!lone) return { from, to };
   const [hasFrom, hasTo] = [hasSide(cells, 'from'), hasSide(cells, 'to')];
   if (hasFrom && !hasTo && (from || !cells.text('type'))) return { from, to: lone };
@@ -50,7 +50,7 @@ function placeParties(cells: Cells, type: TransactionType, sides: Sides): Sides 
   const canMove = type !== 'transfer' && !sides[side] && !hasSide(cells, side);
   const only = sides.lone ?? (canMove && (sides.from ?? sides.to));
   const placed: Sides = only ? { [side]: only } : sides;
-  for (const party of ['from', 'to'] as const) {
+  for (const party of SIDES) {
     if (PARTIES[type][party] === !!placed[party]) continue;
     const need = placed[party] ? 'has no' : 'needs a';
     cells.refuse(party, `${WITH_ARTICLE[type]} ${need} shareholder under ${MEANING_NAMES[party]}`);
@@ -68,7 +68,7 @@ export function readEntryRow(cells: Cells): RowValues {
   const sides = readSides(cells);
   let word = typeWordOf(cells.text('type'));
   let treasury: ListedParty | undefined;
-  for (const side of ['from', 'to'] as const) {
+  for (const side of SIDES) {
     const party = sides[side];
     if (!party || !(source.treasury[party.key] || mayBeCompany(party.name))) continue;
     // Nothing is asked where the type, or "Company" under From, says that this side is no holder.
@@ -83,26 +83,14 @@ export function readEntryRow(cells: Cells): RowValues {
 
   const chosen = readType(cells, sides, word, signed < 0 ? '-' : '+');
   const leftOutAs = chosen === 'none' ? 'type' : undefined;
-  const type = leftOutAs
-    ? cells.refuse('type', 'Write Issue, Transfer or Buyback')
-    : (chosen as TransactionType);
+  if (leftOutAs) cells.refuse('type', 'Write Issue, Transfer or Buyback');
+  const type = leftOutAs ? undefined : (chosen as TransactionType | undefined);
   // A minus sign shows that shares leave their holder. On any other row it may undo an earlier one.
   if (signed < 0 && type && type !== 'buyback')
     cells.refuse('shares', 'Only a buyback can have a minus sign');
   const { from, lone, to = lone } = type ? placeParties(cells, type, sides) : sides;
   const quantity = Math.abs(signed);
-  const reference = cells.has('reference')
-    ? cells.take('reference', readNotes(cells.text('reference')))
-    : undefined;
-  return {
-    type,
-    from,
-    to,
-    treasury,
-    quantity,
-    date,
-    price: priceIn(cells, date, quantity),
-    reference,
-    leftOutAs,
-  };
+  const price = priceIn(cells, date, quantity);
+  const reference = cells.optional('reference', readNotes);
+  return { type, from, to, treasury, quantity, date, price, reference, leftOutAs };
 }

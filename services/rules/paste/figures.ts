@@ -56,7 +56,8 @@ export function priceIn(cells: Cells, date: string | undefined, quantity: number
   if (!cells.text('price')) return undefined;
   const { options, columns } = cells.layout;
   const { currencies = [options.currency] } = options;
-  const [code, place] = [currencyOfPrice(cells, date), cells.placeOf('price')];
+  const code = currencyOfPrice(cells, date);
+  const place = cells.placeOf('price');
   if (!currencies.includes(code)) return cells.refuse('price', `Give it in ${options.currency}, not ${code}`);
   const price = cells.figure('price', place, (cell, marks) => readPrice(cell, code, currencies, marks));
   if (!price || quantity < 1 || !MAY_BE_SUM.test(columns[place].heading)) return price;

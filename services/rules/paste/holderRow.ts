@@ -1,4 +1,6 @@
-import { shareholderReaders } from '../holders/fields';
+import type { Reading } from '../input/reading';
+import { readEmail, readNotes, readOptional } from '../input/textFields';
+import { LIMITS } from '../limits';
 import { Cells } from './cells';
 import { priceIn, quantityIn } from './figures';
 import type { RowValues } from './paste';
@@ -6,6 +8,9 @@ import { isBlank } from './sheet';
 
 export const NO_NAME = 'The row has no name';
 const PLAIN_NOTES = /^(notes?|comments?|remarks?|memo|)$/i;
+
+const readAddress = (text: string): Reading<string | undefined> =>
+  readOptional(text, 'Address', LIMITS.addressLength);
 
 export function readHolderRow(cells: Cells): RowValues {
   const { source, columns, placesOf, mayBeCompany } = cells.layout;
@@ -24,10 +29,10 @@ export function readHolderRow(cells: Cells): RowValues {
     if (!isBlank(cell))
       notes.push(PLAIN_NOTES.test(heading) ? cell : `${heading.replace(/:$/, '')}: ${cell}`);
   });
-  const detail = (meaning: 'email' | 'address' | 'notes', text = cells.text(meaning)): string | undefined =>
-    text ? cells.take(meaning, shareholderReaders[meaning](text, {} as never)) : undefined;
-  const [email, address] = [detail('email'), detail('address')];
+  const email = cells.optional('email', readEmail);
+  const address = cells.optional('address', readAddress);
   const to = treasury && answer !== 'no' ? undefined : party;
+  const kept = cells.optional('notes', readNotes, notes.join('\n'));
   const price = priceIn(cells, date, quantity);
-  return { to, treasury, quantity, date, price, email, address, notes: detail('notes', notes.join('\n')) };
+  return { to, treasury, quantity, date, price, email, address, notes: kept };
 }

@@ -23,7 +23,7 @@ export const ANY_LABEL = new RegExp(`${TOTAL_WORD}|${ENDED}`, 'i');
 export const TREASURY = /treasury|^own shares$/i;
 /** Under From, these say that the shares are new. */
 export const COMPANY =
-  /^\(?(the )?(company|society|co-?op(erative)?|corporation|issuer|allotment|(new|original) (issue|issuance|shares))\)?$/i;
+  /^\(?(the )?(none|nil|company|society|co-?op(erative)?|corporation|issuer|allotment|(new|original) (issue|issuance|shares))\)?$/i;
 
 // A cancellation, a conversion and a split are none of the three. The company sells and buys too, so a trade may be any.
 const TYPE_WORDS = Object.entries({

@@ -5,7 +5,7 @@ import { dateOrderOf } from '../input/writtenDates';
 import { LIMITS } from '../limits';
 import { inSteps, type Work } from '../work';
 import { Cells, type Layout } from './cells';
-import { columnsOf, findHeadingRow, type Column } from './columns';
+import { columnsOf, findHeadingRow } from './columns';
 import { readEntryRow } from './entryRow';
 import { readHolderRow } from './holderRow';
 import { ANY_LABEL, CANCELLED, COMPANY, TITLE, TOTAL, TREASURY } from './labels';
@@ -16,14 +16,8 @@ import { excerpt, hasSameCells, TOO_MANY_ROWS, type PastedSheet, type SheetRow }
 export type ListRow = SheetRow & RowValues & Readonly<{ problems: readonly RowProblem[] }>;
 
 /** `rows` are all but the heading. A `fault` keeps the list as a whole from being read. */
-export type PastedList = Pick<Layout, 'columns' | 'options'> &
-  Readonly<{
-    sheet: PastedSheet;
-    heading?: SheetRow;
-    rows: readonly ListRow[];
-    hasShares: boolean;
-    fault?: string;
-  }>;
+export type PastedList = Layout &
+  Readonly<{ sheet: PastedSheet; rows: readonly ListRow[]; hasShares: boolean; fault?: string }>;
 
 const DITTO = /^(["“”„〃]|''|-do-)$/;
 const PARTY_COLUMNS = [...HOLDER_COLUMNS, ...SIDE_COLUMNS];
@@ -39,12 +33,8 @@ function isTitle({ source, columns }: Layout, { number, cells }: SheetRow, above
   return !HOLDER_COLUMNS.includes(columns[place]?.meaning);
 }
 
-function leftOutAs(
-  layout: Layout,
-  row: SheetRow,
-  heading?: SheetRow,
-  above?: ListRow,
-): LeftOutAs | undefined {
+function leftOutAs(layout: Layout, row: SheetRow, above?: ListRow): LeftOutAs | undefined {
+  const { heading } = layout;
   const { number, cells } = row;
   if (heading && cells[0] === heading.cells[0] && hasSameCells(row, heading)) return 'title';
   // Few rows have a label at all, so one test spares the rest a closer look.
@@ -61,31 +51,33 @@ function leftOutAs(
   return number < (heading?.number ?? 0) || isTitle(layout, row, above) ? 'title' : labels.find(Boolean);
 }
 
-function layoutOf(source: PasteSource, options: PasteOptions, columns: Column[], rows: SheetRow[]): Layout {
+function layoutOf(sheet: PastedSheet, source: PasteSource, options: PasteOptions): Layout {
+  const { kind, headingRow = findHeadingRow(kind, sheet)?.number, mends } = source;
+  const heading = sheet.rows.find(({ number }) => number === headingRow);
+  const columns = columnsOf(sheet, source, heading, options.currency);
   const placesOf: Partial<Record<Meaning, number[]>> = {};
   columns.forEach(({ meaning }, place) => (placesOf[meaning] ??= []).push(place));
-  const dates = rows.map(({ cells }) => cells[placesOf.date?.[0] ?? -1] ?? '');
+  const dates = sheet.rows.map(
+    ({ number, cells }) => (mends[number] ?? cells)[placesOf.date?.[0] ?? -1] ?? '',
+  );
   const givenOrder = options.dayFirst === undefined ? undefined : options.dayFirst ? 'day' : 'month';
   const dateOrder = source.settings.dateOrder ?? dateOrderOf(dates) ?? givenOrder;
   const isLikeCompany = likenessTest(options.capital?.companyName ?? '');
   const mayBeCompany = (name: string): boolean =>
     TREASURY.test(name) || COMPANY.test(name) || isLikeCompany(name);
-  return { source, options, columns, placesOf, dateOrder, mayBeCompany };
+  const hasHolder = HOLDER_COLUMNS.some((meaning) => placesOf[meaning]);
+  return { source, options, heading, columns, placesOf, hasHolder, dateOrder, mayBeCompany };
 }
 
 export function* readList(sheet: PastedSheet, source: PasteSource, options: PasteOptions): Work<PastedList> {
-  const { kind, headingRow = findHeadingRow(kind, sheet)?.number, mends } = source;
-  const heading = sheet.rows.find(({ number }) => number === headingRow);
-  const columns = columnsOf(sheet, source, heading, options.currency);
+  const { kind, mends } = source;
+  const layout = layoutOf(sheet, source, options);
   const body = sheet.rows
-    .filter((row) => row !== heading)
+    .filter((row) => row !== layout.heading)
     .map((row) => (mends[row.number] ? { ...row, cells: mends[row.number]! } : row));
-  const layout = layoutOf(source, options, columns, body);
   const lengths = body.slice(0, 20).map(({ cells }) => cells.length);
-  const usual = Math.max(
-    heading?.cells.length ?? 0,
-    lengths.sort((a, b) => a - b)[(lengths.length - 1) >> 1],
-  );
+  const median = lengths.sort((a, b) => a - b)[(lengths.length - 1) >> 1];
+  const usual = Math.max(layout.heading?.cells.length ?? 0, median);
 
   const rows: ListRow[] = [];
   yield* inSteps(body, (row) => {
@@ -97,11 +89,11 @@ export function* readList(sheet: PastedSheet, source: PasteSource, options: Past
       problems = [{ cause: `The row has too many cells. A “${sheet.separator}” may have split one` }];
     if (row.cells.some((cell) => cell.length < 5 && DITTO.test(cell)))
       problems = [{ cause: 'Write out what the ditto mark stands for' }];
-    const reason = leftOutAs(layout, row, heading, rows[rows.length - 1]) ?? values.leftOutAs;
-    rows.push(Object.assign(values, row, { problems, leftOutAs: reason }));
+    const reason = leftOutAs(layout, row, rows[rows.length - 1]) ?? values.leftOutAs;
+    rows.push(Object.assign(values, { number: row.number, cells: row.cells, problems, leftOutAs: reason }));
   });
 
-  const hasShares = columns.some(({ meaning }) => isShares(meaning));
+  const hasShares = layout.columns.some(({ meaning }) => isShares(meaning));
   const fault = [
     rows.length === 0 && 'There are no rows beneath the heading.',
     rows.filter((row) => !row.leftOutAs).length > LIMITS.pasteRows && TOO_MANY_ROWS,
@@ -109,7 +101,7 @@ export function* readList(sheet: PastedSheet, source: PasteSource, options: Past
     kind === 'entries' && !layout.placesOf.date && 'Say which column has the dates.',
     kind === 'entries' && !hasShares && 'Say which column has the shares.',
   ].find((text) => text !== false);
-  return { sheet, options, heading, columns, rows, hasShares, fault };
+  return { ...layout, sheet, rows, hasShares, fault };
 }
 
 export const isTicked = (row: ListRow, ticks: Paste['ticks']): boolean => ticks[row.number] ?? !row.leftOutAs;

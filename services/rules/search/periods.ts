@@ -1,13 +1,8 @@
 // The day, month or year that a query names.
-import type { Month } from 'date-fns';
-import { enUS } from 'date-fns/locale/en-US';
+import { monthOf, MONTHS } from '../input/writtenDates';
 
 /** `dates` matches the YYYY-MM-DD dates in it: those of both readings, where day and month can swap. */
 export type SoughtPeriod = Readonly<{ text: string; dates: RegExp }>;
-
-const MONTHS = Array.from({ length: 12 }, (_, index) =>
-  enUS.localize.month(index as Month, { width: 'wide' }).toLowerCase(),
-);
 
 const YEAR = '((?:18|19|20)\\d\\d)';
 const NUMBER = '(\\d\\d?)';
@@ -56,6 +51,5 @@ export function periodIn(query: string): SoughtPeriod | undefined {
 
 /** That month of every year, where a word is a month's name, in full or as dates show it. */
 export function monthNamed(word: string): RegExp | undefined {
-  const isMonth = MONTHS.some((name) => word === name || word === name.slice(0, 3)) || word === 'sept';
-  return isMonth ? startingWith(datePattern([word], 'm')) : undefined;
+  return monthOf(word) > 0 ? startingWith(datePattern([word], 'm')) : undefined;
 }
