@@ -20,12 +20,6 @@ const withDetails = (collections) => ({
   ),
 });
 
-const scrollsTo = (user, text) =>
-  user
-    .list()
-    .getByText(text, { exact: true })
-    .evaluate((element) => element.scrollIntoView());
-
 async function tour(user, look) {
   await steps.choosesDate(user, 'Date', '2020-01-01');
   await user.tapsRow(ADA);
@@ -55,10 +49,8 @@ async function tour(user, look) {
   await look('merge-choice');
   await user.list().getByTestId('row').first().click();
   await look('merge');
-  await scrollsTo(user, 'The record afterwards');
+  await user.page.getByText('Former numbers').last().scrollIntoViewIfNeeded();
   await look('merge-record');
-  await scrollsTo(user, 'The duplicate’s transactions');
-  await look('merge-entries');
   await user.taps('Merge');
   await look('merge-question');
   await user.taps('Merge');

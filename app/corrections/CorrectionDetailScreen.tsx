@@ -1,56 +1,57 @@
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
+import { AppText } from '@/components/base/AppText';
 import { Button } from '@/components/base/Button';
+import { Fact } from '@/components/base/Fact';
+import { FoldedText } from '@/components/base/FoldedText';
 import { Page } from '@/components/base/Page';
-import { RecordList } from '@/components/base/RecordList';
-import { CorrectionFacts } from '@/components/corrections/CorrectionFacts';
+import { Surface } from '@/components/base/Surface';
 import { PutBack } from '@/components/corrections/PutBack';
-import { EntryRow } from '@/components/ledger/EntryRow';
 import { useRegisterState } from '@/contexts/RegisterContext';
 import { useCommands } from '@/hooks/base/useCommands';
+import { useFigures } from '@/hooks/base/useFigures';
 import type { ScreenProps } from '@/navigation/routes';
-import { correctionById, entriesOfMerge, recordOf } from '@/services/register';
+import { describeCorrection, recordOf } from '@/services/register';
 
 export function CorrectionDetailScreen({ navigation, route }: ScreenProps<'CorrectionDetail'>): ReactElement {
-  const { id } = route.params;
   const state = useRegisterState();
+  const notation = useFigures();
   const { run, refusal } = useCommands();
   // No item ever leaves the log.
-  const item = useMemo(() => correctionById(state.corrections, id)!, [state.corrections, id]);
-  const { entry, holder } = useMemo(() => recordOf(state, item), [state, item]);
-  const merged = useMemo(() => entriesOfMerge(state, item), [state, item]);
-  const openEntry = (entryId: string) => () => navigation.push('TransactionDetail', { id: entryId });
-
-  const header = (
-    <CorrectionFacts item={item}>
-      <PutBack item={item} run={run} onDone={navigation.goBack} />
-      {entry && <Button look="quiet" label="Open transaction" onPress={openEntry(entry.id)} />}
-      {holder && (
-        <Button
-          look="quiet"
-          label="Open shareholder"
-          onPress={() => navigation.push('ShareholderDetail', { id: holder.id })}
-        />
-      )}
-    </CorrectionFacts>
-  );
+  const item = state.corrections.findLast(({ id }) => id === route.params.id)!;
+  const { entry, holder } = recordOf(state, item);
+  const { title, subject, lines, details } = describeCorrection(item, state, notation);
+  const open = entry
+    ? { label: 'Open transaction', onPress: () => navigation.push('TransactionDetail', { id: entry.id }) }
+    : holder && {
+        label: 'Open shareholder',
+        onPress: () => navigation.push('ShareholderDetail', { id: holder.id }),
+      };
 
   return (
-    <Page title="Correction" onBack={navigation.goBack} refusal={refusal}>
-      <RecordList
-        header={header}
-        items={merged}
-        keyOf={(each) => each.entry.id}
-        startsCard={(_each, index) => index === 0 && 'The duplicate’s transactions'}
-        rowFor={(each) => (
-          <EntryRow
-            entry={each.entry}
-            state={state}
-            remark={each.isDropped ? 'dropped' : 'moved'}
-            onPress={each.isDropped ? undefined : openEntry(each.entry.id)}
-          />
+    <Page scrolls title="Correction" onBack={navigation.goBack} refusal={refusal}>
+      <Surface>
+        <AppText kind="heading" role="heading" aria-level={2}>
+          {title}
+        </AppText>
+        {subject && <AppText>{subject}</AppText>}
+        {lines.map((line, index) => (
+          <AppText key={index} kind="strong">
+            {line}
+          </AppText>
+        ))}
+        <Fact label="When" value={notation.moment(item.at)} />
+        <FoldedText label="Reason" text={item.reason} />
+        {details.map(({ label, value, isText }) =>
+          isText ? (
+            <FoldedText key={label} label={label} text={value} />
+          ) : (
+            <Fact key={label} label={label} value={value} />
+          ),
         )}
-      />
+      </Surface>
+      <PutBack item={item} run={run} onDone={navigation.goBack} />
+      {open && <Button look="quiet" {...open} />}
     </Page>
   );
 }

@@ -1,10 +1,12 @@
 import { useMemo, useState, type ReactElement } from 'react';
 
 import { Button } from '@/components/base/Button';
+import { FoldedText } from '@/components/base/FoldedText';
 import { Heading } from '@/components/base/Heading';
 import { Page } from '@/components/base/Page';
 import { RecordList } from '@/components/base/RecordList';
 import { SearchBox } from '@/components/base/SearchBox';
+import { Surface } from '@/components/base/Surface';
 import { HolderRow } from '@/components/holders/HolderRow';
 import { MergePreview } from '@/components/holders/MergePreview';
 import { NoMatch } from '@/components/search/NoMatch';
@@ -87,13 +89,23 @@ function ConfirmMerge({ navigation, route }: Props): ReactElement {
 
   return (
     <Page
+      scrolls
       title="Merge"
       onBack={navigation.goBack}
       notice={describeMerge(plan).notice}
       refusal={refusal}
       footer={<Button label="Merge" onPress={merge} />}
     >
-      <MergePreview plan={plan} state={state} onSwap={() => navigation.setParams({ id: into, into: id })} />
+      <Surface>
+        <FoldedText label="Stays" text={nameAndNumber(plan.survivor)} />
+        <FoldedText label="Duplicate" text={nameAndNumber(plan.duplicate)} />
+        <Button
+          look="quiet"
+          label="Swap who stays"
+          onPress={() => navigation.setParams({ id: into, into: id })}
+        />
+      </Surface>
+      <MergePreview plan={plan} />
     </Page>
   );
 }

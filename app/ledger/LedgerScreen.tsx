@@ -11,8 +11,9 @@ import { EntryRow, TYPE_OPTIONS } from '@/components/ledger/EntryRow';
 import { MatchCount } from '@/components/search/MatchCount';
 import { NoMatch } from '@/components/search/NoMatch';
 import { useRegisterState } from '@/contexts/RegisterContext';
-import { useLedgerList } from '@/hooks/ledger/useLedgerList';
+import { useFilter } from '@/hooks/search/useSearch';
 import type { TabProps } from '@/navigation/routes';
+import { entryHolds, kindOf } from '@/services/register';
 import { anyWordOf, type ShareTransaction, type TransactionType } from '@/services/rules';
 
 const FILTERS = [{ value: 'all', label: 'All' } as const, ...TYPE_OPTIONS];
@@ -26,7 +27,11 @@ export function LedgerScreen({ navigation }: TabProps): ReactElement {
   const [typed, setTyped] = useState('');
   const [filter, setFilter] = useState<TransactionType | 'all'>('all');
   const type = filter === 'all' || isEmpty ? undefined : filter;
-  const { corrected, ...search } = useLedgerList(typed, type);
+  const entries = useMemo(
+    () => state.transactions.filter((entry) => !type || kindOf(state, entry) === type).reverse(),
+    [state, type],
+  );
+  const search = useFilter(entries, typed, entryHolds);
   const { found, query, pending } = search;
   const hasWord = useMemo(() => anyWordOf(query), [query]);
   const noun = type ?? 'transaction';
@@ -82,8 +87,6 @@ export function LedgerScreen({ navigation }: TabProps): ReactElement {
         rowFor={(entry) => (
           <EntryRow
             entry={entry}
-            state={state}
-            remark={corrected.has(entry.id) ? 'corrected' : undefined}
             showsReference={!!entry.reference && hasWord(entry.reference)}
             onPress={() => navigation.navigate('TransactionDetail', { id: entry.id })}
           />

@@ -62,7 +62,7 @@ export function TransactionFormScreen(props: ScreenProps<'TransactionForm'>): Re
               <TextButton label="All" onPress={() => set('quantity', count(entry.available!))} />
             )
           }
-          hint={[entry.quantityHint, entry.effect].filter(Boolean).join('\n')}
+          hint={entry.quantityHint}
           field={field('quantity')}
           next={field('pricePerShare')}
         />

@@ -83,9 +83,7 @@ export function LostRecordsScreen({ navigation }: ScreenProps<'LostRecords'>): R
       <RecordList
         items={waiting}
         keyOf={({ id }) => id}
-        rowFor={(entry) => (
-          <EntryRow entry={entry} state={state} showsReference onPress={() => discard(entry)} />
-        )}
+        rowFor={(entry) => <EntryRow entry={entry} showsReference onPress={() => discard(entry)} />}
         header={
           <>
             <MissingRecords

@@ -12,9 +12,9 @@ import {
   deleteShareholder,
   describeHolderDeletion,
   describeOpenMoney,
+  hasTransactions,
   holderById,
   nameAndNumber,
-  obstacleToDeleting,
   setArchived,
 } from '@/services/register';
 import type { Shareholder } from '@/services/rules';
@@ -65,7 +65,7 @@ export function HolderMenu({ holder, run, navigation }: Props): ReactElement {
           onPress: () => navigation.navigate('MergeHolder', { id }),
         },
         { label: archived ? 'Unarchive' : 'Archive', onPress: archive },
-        !obstacleToDeleting(state, holder) && {
+        !hasTransactions(state, id) && {
           label: 'Delete shareholder',
           dangerous: true,
           onPress: remove,

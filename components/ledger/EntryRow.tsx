@@ -4,15 +4,9 @@ import { Text } from 'react-native';
 import { Badge } from '@/components/base/Badge';
 import type { IconName } from '@/components/base/Icon';
 import { Row } from '@/components/base/Row';
+import { useRegisterState } from '@/contexts/RegisterContext';
 import { useFigures } from '@/hooks/base/useFigures';
-import {
-  describePrice,
-  holderLabel,
-  kindOf,
-  TYPE_LABELS,
-  type EntryKind,
-  type RegisterState,
-} from '@/services/register';
+import { describePrice, holderLabel, kindOf, TYPE_LABELS, type EntryKind } from '@/services/register';
 import type { ShareTransaction } from '@/services/rules';
 import { tones, type Tone } from '@/theme';
 
@@ -30,26 +24,16 @@ export const TYPE_OPTIONS = (['issue', 'transfer', 'buyback'] as const).map((val
 
 export const EntryBadge = ({ kind }: { kind: EntryKind }): ReactElement => <Badge {...LOOKS[kind]} />;
 
-type Props = {
-  entry: ShareTransaction;
-  state: RegisterState;
-  /** A last word, such as "corrected". */
-  remark?: string;
-  showsReference?: boolean;
-  onPress?(): void;
-};
+type Props = { entry: ShareTransaction; showsReference?: boolean; onPress(): void };
 
 /** Titled by whoever gets the shares, or by whoever gives them up to the company. */
-export function EntryRow({ entry, state, remark, showsReference, onPress }: Props): ReactElement {
+export function EntryRow({ entry, showsReference, onPress }: Props): ReactElement {
+  const state = useRegisterState();
   const { count, date, marks } = useFigures();
   const { fromShareholderId: from, toShareholderId: to } = entry;
   const kind = kindOf(state, entry);
   const isTreasury = kind === 'opening' && !to;
-  const rest = [
-    from && to && `from ${holderLabel(state, from)}`,
-    describePrice(entry, marks),
-    remark && `· ${remark}`,
-  ];
+  const rest = [from && to && `from ${holderLabel(state, from)}`, describePrice(entry, marks)];
   const what = (
     <>
       <Text style={{ color: tones[LOOKS[kind].tone].ink }}>{TYPE_LABELS[kind]}</Text>

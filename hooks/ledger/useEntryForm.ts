@@ -36,6 +36,7 @@ import {
   readQuantity,
   reject,
   typeableAmount,
+  valueOfShares,
   type Party,
   type Price,
   type Reading,
@@ -56,7 +57,6 @@ type EntryForm = {
   pick(party: Party): void;
   available?: number;
   supply?: string;
-  effect?: string;
   quantityHint?: string;
   priceHint: string;
   currency: string;
@@ -73,7 +73,7 @@ export function useEntryForm({ navigation, route }: ScreenProps<'TransactionForm
   const { id, type: firstType = 'issue', holderId, picked } = route.params ?? {};
   const state = useRegisterState();
   const { transactions } = state;
-  const { marks, readsAs } = useFigures();
+  const { marks, money, readsAs } = useFigures();
   const currencies = useMemo(() => currenciesUsed(state), [state]);
   const edited = useMemo(() => entryById(transactions, id), [transactions, id]);
 
@@ -122,20 +122,17 @@ export function useEntryForm({ navigation, route }: ScreenProps<'TransactionForm
   const quantity = understood('quantity');
   const price = understood('pricePerShare');
   const currency = understood('priceCurrency') ?? currencyIn(texts);
+  const [fromShareholderId, toShareholderId] = [
+    understood('fromShareholderId'),
+    understood('toShareholderId'),
+  ];
   const { notices, ...notes } = useEntryNotes(
-    {
-      type,
-      date,
-      quantity,
-      pricePerShare: price,
-      priceCurrency: currency,
-      fromShareholderId: understood('fromShareholderId'),
-      toShareholderId: understood('toShareholderId'),
-    },
+    { type, date, quantity, fromShareholderId, toShareholderId },
     edited,
   );
+  const total = price && quantity && `total ${money(valueOfShares(quantity, price), currency)}`;
 
-  const archived = [understood('fromShareholderId'), understood('toShareholderId')]
+  const archived = [fromShareholderId, toShareholderId]
     .flatMap((party) => holderById(state.shareholders, party) ?? [])
     .filter((holder) => !isSelectable(holder, edited) && !hasLedgerGap(state));
   const commandFor = (details: EntryDetails): Command =>
@@ -175,7 +172,9 @@ export function useEntryForm({ navigation, route }: ScreenProps<'TransactionForm
     pick: (party) => navigation.navigate('HolderPicker', { party, date: date ?? today(), editedId: id }),
     ...notes,
     quantityHint: readsAs(texts.quantity, quantity),
-    priceHint: readsAs(texts.pricePerShare, price, currency) ?? `In ${currency}`,
+    priceHint: [readsAs(texts.pricePerShare, price, currency) ?? `In ${currency}`, total]
+      .filter(Boolean)
+      .join(', '),
     currency,
     currencies: texts.pricePerShare.trim() === '' ? [] : currencies,
     setCurrency(next) {

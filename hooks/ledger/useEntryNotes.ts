@@ -3,12 +3,10 @@ import { useMemo } from 'react';
 import { useRegisterState } from '@/contexts/RegisterContext';
 import { useFigures } from '@/hooks/base/useFigures';
 import {
-  describeEffect,
   describeTouched,
   entriesLike,
   EQUAL_ENTRY,
   matchWaiting,
-  positionOn,
   type EntryDetails,
 } from '@/services/register';
 import { availability, flawOf, formatDate, holderHistory, type ShareTransaction } from '@/services/rules';
@@ -23,8 +21,6 @@ type EntryNotes = {
   /** How many shares the entry can draw on, and that in words. */
   available?: number;
   supply?: string;
-  /** Its total price, and what it does to each party's percentage. */
-  effect?: string;
   notices: string[];
 };
 
@@ -39,7 +35,6 @@ export function useEntryNotes(typed: PartialEntry, edited?: ShareTransaction): E
     () => (from && date ? availability(holderHistory(transactions, from), date, edited) : undefined),
     [transactions, from, date, edited],
   );
-  const onItsDate = useMemo(() => (date ? positionOn(state, date) : undefined), [state, date]);
 
   function supplyOf(): Pick<EntryNotes, 'available' | 'supply'> {
     if (type === 'issue') {
@@ -61,9 +56,5 @@ export function useEntryNotes(typed: PartialEntry, edited?: ShareTransaction): E
     !edited && matchWaiting(state, [entry])[0] ? IS_WAITING : undefined,
     describeTouched(state, edited ? [edited] : [], [entry], marks),
   ];
-  return {
-    ...supplyOf(),
-    effect: describeEffect(state, onItsDate!, entry, edited, marks),
-    notices: notices.filter((each) => each !== undefined),
-  };
+  return { ...supplyOf(), notices: notices.filter((each) => each !== undefined) };
 }

@@ -75,7 +75,7 @@ journeys({
     await user.taps('Save');
     await user.seesFacts({ Reference: 'Minute 7', 'Order on this date': '1 of 2' });
     await user.taps('Back');
-    await user.seesRows([SAME_DAY_ROWS[0], 'A | Issue · corrected | 10 | Jan 1, 2024']);
+    await user.seesRows([SAME_DAY_ROWS[0], 'A | Issue | 10 | Jan 1, 2024']);
   },
 
   async 'an issue re-dated to the day of the transfer that it funds comes before it'(user) {
@@ -85,7 +85,7 @@ journeys({
     await user.taps('Save');
     await user.seesFacts({ Date: 'Jan 1, 2024' });
     await user.taps('Back');
-    await user.seesRows([SAME_DAY_ROWS[0], 'A | Issue · corrected | 10 | Jan 1, 2024']);
+    await user.seesRows([SAME_DAY_ROWS[0], 'A | Issue | 10 | Jan 1, 2024']);
   },
 
   async 'an entry moves within its date, unless that overdraws someone'(user) {
@@ -101,7 +101,7 @@ journeys({
     await user.taps('Back');
     await user.taps('Back');
     await user.seesRows([
-      'B | Transfer from A · corrected | 10 | Jan 1, 2024',
+      'B | Transfer from A | 10 | Jan 1, 2024',
       'B | Issue | 5 | Jan 1, 2024',
       SAME_DAY_ROWS[1],
     ]);
@@ -116,7 +116,7 @@ journeys({
   async 'a price of 12,50 on a German phone survives an edit'(user) {
     await user.starts(company({ capital: { currency: 'EUR' } }), { locale: 'de-DE' });
     await steps.beginsEntry(user, 'Issue', { to: 'A', quantity: '1.000', price: '12,50' });
-    await user.sees(/^Total EUR 12\.500,00\s/);
+    await user.sees('In EUR, total EUR 12.500,00');
     await user.taps('Save');
     await user.seesRows(['A | Issue at EUR 12,50 | 1.000 | 15 Jun 2026']);
     await steps.editsEntry(user, 'Issue', 'A');

@@ -20,16 +20,6 @@ export function subjectOf(item: Correction): string | undefined {
   return 'before' in item ? item.before.id : undefined;
 }
 
-/** The ids of the entries in the ledger that have been corrected. */
-export function findCorrected(log: Log): ReadonlySet<string> {
-  const ids = new Set<string>();
-  log.forEach((item) => {
-    if (item.kind === 'holders-merged') item.movedEntryIds.forEach((id) => ids.add(id));
-    else if ('after' in item) ids.add(item.after.id);
-  });
-  return ids;
-}
-
 /** Newest first: the whole log, or the corrections of an entry, or of a holder and those merged into them. */
 export function findCorrections(log: Log, holders: readonly Shareholder[], recordId?: string): Log {
   if (recordId === undefined) return log.slice().reverse();
@@ -42,9 +32,6 @@ export function findCorrections(log: Log, holders: readonly Shareholder[], recor
   return log.filter(isAbout).reverse();
 }
 
-export const correctionById = (log: Log, id: string): Correction | undefined =>
-  log.findLast((item) => item.id === id);
-
 /** The entry or holder that an item is about, if it is still in the register. */
 export function recordOf(
   { transactions, shareholders }: RegisterState,
@@ -53,20 +40,6 @@ export function recordOf(
   const id = subjectOf(item);
   if (item.kind.startsWith('entry-')) return { entry: entryById(transactions, id) };
   return { holder: holderById(shareholders, id && currentIdOf(shareholders, id)) };
-}
-
-/** The transfers that a merge dropped, then the entries that it moved as they are now, bar any deleted since. */
-export function entriesOfMerge(
-  { transactions }: RegisterState,
-  item: Correction,
-): { entry: ShareTransaction; isDropped: boolean }[] {
-  if (item.kind !== 'holders-merged') return [];
-  const movedIds = new Set(item.movedEntryIds);
-  const moved = transactions.filter(({ id }) => movedIds.has(id));
-  return [
-    ...item.droppedEntries.map((entry) => ({ entry, isDropped: true })),
-    ...moved.map((entry) => ({ entry, isDropped: false })),
-  ];
 }
 
 /** Each version of an entry that an item keeps. */

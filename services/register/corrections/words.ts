@@ -92,7 +92,15 @@ function partsOf(item: Correction, state: RegisterState, notation: Notation): Lo
           isErased(after) && DETAILS_ERASED,
         ],
         changes: changesBetween(HOLDER_FIELDS, item, context),
-        details: [...kept, { ...entered(duplicate.createdAt), label: 'Duplicate entered' }],
+        details: [
+          ...kept,
+          {
+            label: 'Dropped',
+            value: dropped.map((entry) => describeEntry(state, entry, marks)).join('\n'),
+            isText: true,
+          },
+          { ...entered(duplicate.createdAt), label: 'Duplicate entered' },
+        ],
       };
     }
     case 'capital-edited':

@@ -1,25 +1,8 @@
-import {
-  balanceOf,
-  changeFor,
-  formatDate,
-  formatDecimal,
-  formatMoney,
-  formatPercentage,
-  LIMITS,
-  partiesOf,
-  valueOfShares,
-  type Ledger,
-  type Marks,
-  type Movement,
-  type Position,
-  type ShareTransaction,
-  type Unplaced,
-} from '@/services/rules';
+import { formatDate, formatMoney, type Ledger, type Marks, type Unplaced } from '@/services/rules';
 
 import type { RegisterState } from '../base/state';
 import { countOf } from '../base/wording';
 import { holderLabel } from '../holders/wording';
-import type { EntryDetails } from './fields';
 import { isOpeningBalance } from './openingBalances';
 import { kindOf, type EntryKind } from './queries';
 
@@ -53,38 +36,6 @@ export function describeFutureEntries(entries: Ledger, marks: Marks): string | u
 }
 
 export const EQUAL_ENTRY = 'The same transaction is already in the ledger.';
-
-/** An entry's total price, and each party's percentage without it and with it, given the position on its date. */
-export function describeEffect(
-  state: RegisterState,
-  position: Position,
-  entry: EntryDetails,
-  edited: ShareTransaction | undefined,
-  marks: Marks,
-): string | undefined {
-  const { date, quantity, pricePerShare: price, priceCurrency = '' } = entry;
-  const growthBy = (movement: Movement): number =>
-    partiesOf(movement).reduce((sum, id) => sum + changeFor(id, movement), 0);
-  const replaced = edited && edited.date <= date ? edited : { date, quantity: 0 };
-  const outstanding = position.outstanding - growthBy(replaced);
-  const percent = (shares: number, all: number): string | false =>
-    shares >= 0 &&
-    shares <= all &&
-    all <= LIMITS.count &&
-    `${formatDecimal(formatPercentage(shares, all), marks)}%`;
-
-  const stakes = partiesOf(entry).map((id) => {
-    const held = balanceOf(position, id) - changeFor(id, replaced);
-    const [before, after] = [
-      percent(held, outstanding),
-      percent(held + changeFor(id, entry), outstanding + growthBy(entry)),
-    ];
-    return before && after && `${holderLabel(state, id)} ${before} → ${after}`;
-  });
-  const total = price && `Total ${formatMoney(valueOfShares(quantity, price), priceCurrency, marks)}`;
-  const when = position === state.position ? '' : ` on ${formatDate(date, marks)}`;
-  return [total, stakes.every(Boolean) && stakes.join(', ') + when].filter(Boolean).join('\n') || undefined;
-}
 
 export const describePrice = (
   { pricePerShare, priceCurrency = '' }: Unplaced,
