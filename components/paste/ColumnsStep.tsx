@@ -36,7 +36,11 @@ export function ColumnsStep(step: StepProps): ReactElement {
   const rows = columns.map(({ name, samples, meaning }, place) => {
     const onChange = (chosen: Meaning): void =>
       form.change((old) => withMeaning(old, plan.list, place, chosen));
-    const look = { asRow: true, label: name, lines: [excerpt(samples.slice(0, 3).join(' · '))] };
+    const look = {
+      asRow: true,
+      label: name,
+      lines: [excerpt([...new Set(samples)].slice(0, 3).join(' · '))],
+    };
     return <Chooser key={place} {...look} options={options} value={meaning} onChange={onChange} />;
   });
   return (

@@ -20,7 +20,8 @@ export function QuestionCard({ text, choices, doubts, plan, form }: StepProps & 
   const [naming, setNaming] = useState<Doubt>();
   const [name, setName] = useState('');
   const open = doubts.filter((doubt) => !doubt.answer);
-  const answer = (some: Doubt[], value: string): void => form.change((old) => withAnswer(old, some, value));
+  const answer = (some: readonly Doubt[], value: string): void =>
+    form.change((old) => withAnswer(old, some, value));
   function close(): void {
     if (name.trim()) answer([naming!], `named ${name.trim()}`);
     setNaming(undefined);
@@ -45,6 +46,15 @@ export function QuestionCard({ text, choices, doubts, plan, form }: StepProps & 
       </CardSection>
       {cases}
       {more > 0 && <Row title={`${more} more`} icon="chevron-down" onPress={() => setShown(shown + 20)} />}
+      {open.length === 0 && doubts.length > 1 && (
+        <Chooser
+          asRow
+          label="All of these"
+          shown="Change"
+          options={optionsOf(choices)}
+          onChange={(value) => answer(doubts, value)}
+        />
+      )}
       {open.length > 0 && <CardSection>{buttons}</CardSection>}
       {naming && (
         <Sheet title="Who is it?" onClose={close} footer={<Button label="Done" onPress={close} />}>

@@ -4,7 +4,7 @@ import { AppText } from '@/components/base/AppText';
 import { Button, TextButton } from '@/components/base/Button';
 import { Checkbox } from '@/components/base/Checkbox';
 import { Heading } from '@/components/base/Heading';
-import { Menu } from '@/components/base/Menu';
+import { Menu, type MenuItem } from '@/components/base/Menu';
 import { RecordList } from '@/components/base/RecordList';
 import { Row } from '@/components/base/Row';
 import { useFigures } from '@/hooks/base/useFigures';
@@ -18,6 +18,7 @@ import {
   questionsOf,
   titleOfRow,
   withTicks,
+  type RowGroup,
 } from '@/services/register';
 import { isTicked, searchTerms, type ListRow, type SearchTerms } from '@/services/rules';
 import { tones } from '@/theme';
@@ -27,6 +28,8 @@ import { LastRow } from './PasteField';
 import { QuestionCard } from './QuestionCard';
 import { RowSheet } from './RowSheet';
 
+const MOST_GROUPS = 50;
+
 const termsOf = ({ cells }: ListRow): SearchTerms => searchTerms({ names: cells });
 const keyOf = ({ number }: ListRow): string => `${number}`;
 
@@ -35,7 +38,7 @@ export function RowsStep({ query, ...step }: StepProps & { query: string }): Rea
   const { list, problems } = plan;
   const { count, countOf } = useFigures();
   const [opened, setOpened] = useState<ListRow>();
-  const [isChoosing, setChoosing] = useState(false);
+  const [menu, setMenu] = useState<MenuItem[]>();
   const { found } = useSearch(list.rows, query, termsOf);
   const isOn = (row: ListRow): boolean => isTicked(row, paste.ticks);
   const toggle = (rows: readonly ListRow[]): void =>
@@ -53,6 +56,14 @@ export function RowsStep({ query, ...step }: StepProps & { query: string }): Rea
     return <Row control={tick} {...shown} onPress={() => setOpened(row)} />;
   }
 
+  function itemFor({ which, rows }: RowGroup): MenuItem {
+    const label = `${rows.some(isOn) ? 'Untick' : 'Tick'} ${countOf(rows.length, 'row')} ${which}`;
+    return { label, onPress: () => toggle(rows) };
+  }
+  const columns = list.columns.map(({ name }, place) => {
+    const groups = (): RowGroup[] => groupsOf(list, list.rows, place).slice(0, MOST_GROUPS);
+    return { label: name, onPress: () => setMenu(groups().map(itemFor)) };
+  });
   const hasNameless = [...problems.keys()].some(hasNoName);
   const header = !query && (
     <>
@@ -63,14 +74,10 @@ export function RowsStep({ query, ...step }: StepProps & { query: string }): Rea
       {problems.has(list.rows[list.rows.length - 1]) && <LastRow {...step} />}
       {hasNameless && <Button look="quiet" label="Join rows with no name to the one above" onPress={join} />}
       <Heading text={`${count(list.rows.filter(isOn).length)} of ${countOf(list.rows.length, 'row')} ticked`}>
-        <TextButton label="Untick by column" onPress={() => setChoosing(true)} />
+        <TextButton label="Untick by column" onPress={() => setMenu(columns)} />
       </Heading>
     </>
   );
-  const groups = (isChoosing ? groupsOf(list, list.rows, 8) : []).map(({ which, rows }) => {
-    const label = `${rows.some(isOn) ? 'Untick' : 'Tick'} ${countOf(rows.length, 'row')} ${which}`;
-    return { label, onPress: () => toggle(rows) };
-  });
   // In a long list, no one would come across these.
   const comesFirst = (row: ListRow): boolean => problems.has(row) || row.leftOutAs === 'cancelled';
   const items = [...found.filter(comesFirst), ...found.filter((row) => !comesFirst(row))];
@@ -78,7 +85,7 @@ export function RowsStep({ query, ...step }: StepProps & { query: string }): Rea
     <>
       <RecordList view={query} header={header} items={items} keyOf={keyOf} rowFor={rowFor} />
       {opened && <RowSheet {...step} row={opened} onClose={() => setOpened(undefined)} />}
-      {isChoosing && <Menu title="Untick by column" items={groups} onClose={() => setChoosing(false)} />}
+      {menu && <Menu title="Untick by column" items={menu} onClose={() => setMenu(undefined)} />}
     </>
   );
 }

@@ -97,6 +97,7 @@ journeys({
     await user.types('Shares', '7');
     await user.taps('Done');
     await user.taps('Untick by column');
+    await user.taps('Class');
     await user.taps('Untick 1 row with a “Class”');
     await user.tapsRow('Di');
     await user.taps('Untick from this row down');

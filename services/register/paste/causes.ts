@@ -34,23 +34,24 @@ export type RowGroup = { which?: string; rows: readonly ListRow[] };
 const MOST_CAUSES = 5;
 
 /** The rows that have a column filled, have it empty, or share a value in it. */
-export function groupsOf(list: PastedList, rows: readonly ListRow[], mostValues = Infinity): RowGroup[] {
-  return list.columns.flatMap(({ name, meaning }, place) => {
-    const byValue = groupedBy(rows, ({ cells }) => (isBlank(cells[place]) ? '' : cells[place].toLowerCase()));
-    const empty = byValue.get('');
-    const groups: RowGroup[] = empty ? [{ which: `with a “${name}”`, rows: without(rows, empty) }] : [];
-    if (empty) groups.push({ which: `with no “${name}”`, rows: empty });
-    for (const [value, some] of byValue)
-      if (value && (some.length > 1 || byValue.size <= mostValues) && groups.length < mostValues + 2)
-        groups.push({ which: `whose “${name}” is “${excerpt(some[0].cells[place])}”`, rows: some });
-    return isShares(meaning) || groups[0]?.rows.length === 0 ? [] : groups;
-  });
+export function groupsOf({ columns }: PastedList, rows: readonly ListRow[], place: number): RowGroup[] {
+  const { name } = columns[place];
+  const byValue = groupedBy(rows, ({ cells }) => (isBlank(cells[place]) ? '' : cells[place].toLowerCase()));
+  const empty = byValue.get('') ?? [];
+  const groups: RowGroup[] = [];
+  if (empty.length > 0) groups.push({ which: `with a “${name}”`, rows: without(rows, empty) });
+  groups.push({ which: `with no “${name}”`, rows: empty });
+  for (const [value, some] of byValue)
+    if (value) groups.push({ which: `whose “${name}” is “${excerpt(some[0].cells[place])}”`, rows: some });
+  return groups.filter((group) => group.rows.length > 0);
 }
 
 function rowSuspects({ list, marks }: PastePlan, isOn: boolean, movements: RowMovement[]): Suspect[] {
   const changes = new Map(movements.map((each) => [each.row, each]));
   const all = [...changes.keys()];
-  const groups = groupsOf(list, all).filter(({ rows, which }) => rows[1] || which!.startsWith('with a'));
+  const groups = list.columns
+    .flatMap(({ meaning }, place) => (isShares(meaning) ? [] : groupsOf(list, all, place)))
+    .filter(({ rows, which }) => rows.length > 1 || which!.startsWith('with a'));
   function causeFor({ rows, which }: RowGroup): Cause {
     const [noun, isOne] = [isOn ? 'unticked row' : 'row', rows.length === 1];
     const names = rows.slice(0, 3).map(titleOfRow).join(', ') + (rows.length > 3 ? '…' : '');

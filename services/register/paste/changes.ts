@@ -29,7 +29,8 @@ export function withMeaning(paste: Paste, { columns }: PastedList, place: number
 
 /** To `renumber` also ticks the list's numbers, and to `untick` answers nothing. */
 export function withAnswer(paste: Paste, doubts: readonly Doubt[], answer: string): Paste {
-  if (answer === 'untick') return doubts.reduce((each, { rows }) => withTicks(each, rows, false), paste);
+  const rowsOf = (doubt: Doubt): readonly ListRow[] => doubt.rows;
+  if (answer === 'untick') return withTicks(paste, doubts.flatMap(rowsOf), false);
   const [{ kind, topic }] = doubts;
   const answers = { ...paste[kind], ...Object.fromEntries(doubts.map(({ key }) => [key, answer])) };
   const isAboutNumbers = /other-number|crossed/.test(topic) && /^(same|renumber)$/.test(answer);
