@@ -11,7 +11,15 @@ import { showSuccess } from '@/contexts/Toast';
 import { useCommands } from '@/hooks/base/useCommands';
 import { useFigures } from '@/hooks/base/useFigures';
 import type { ScreenProps } from '@/navigation/routes';
-import { declareAgain, describeChangedLines, distributionById, previewAgain } from '@/services/register';
+import {
+  declareAgain,
+  describeChangedLines,
+  describeRefusal,
+  distributionById,
+  obstacleToDeclaringAgain,
+  previewAgain,
+  reviewOf,
+} from '@/services/register';
 
 const QUESTION = {
   title: 'Has none of it gone out?',
@@ -29,6 +37,7 @@ export function DeclareAgainScreen({ navigation, route }: ScreenProps<'DeclareAg
   const saved = distributionById(state, id)!;
   const preview = useMemo(() => previewAgain(state, saved), [state, saved]);
   const changes = useMemo(() => describeChangedLines(saved, preview, marks), [saved, preview, marks]);
+  const obstacle = obstacleToDeclaringAgain(reviewOf(state, saved));
   const pool = minor(preview.poolMinor, saved);
 
   function onDone(): void {
@@ -41,8 +50,8 @@ export function DeclareAgainScreen({ navigation, route }: ScreenProps<'DeclareAg
     <Page
       title="Declare again"
       onBack={navigation.goBack}
-      refusal={refusal}
-      footer={changes.length > 0 && <Button label="Declare again" onPress={declare} />}
+      refusal={obstacle ? { text: describeRefusal(obstacle, state, marks) } : refusal}
+      footer={changes.length > 0 && !obstacle && <Button label="Declare again" onPress={declare} />}
     >
       <RecordList
         header={<Heading text="Lines that would change" aside={`New pool ${pool}`} />}

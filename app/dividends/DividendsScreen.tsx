@@ -63,12 +63,14 @@ export function DividendsScreen({ navigation }: TabProps): ReactElement {
     }
     const { distribution, review, isExpanded } = item;
     const status = review && statusOfDividend(review, marks);
-    const recipients = countOf(distribution.lines.length, 'recipient');
     return (
       <Row
         badge={<Badge tone="blue" icon={isExpanded ? 'chevron-up' : 'chevron-down'} />}
         title={dividendTitle(distribution, marks)}
-        lines={[distribution.note ? `${date(distribution.recordDate)} · ${recipients}` : recipients]}
+        lines={[
+          distribution.note && date(distribution.recordDate),
+          countOf(distribution.lines.length, 'recipient'),
+        ]}
         figure={minor(poolOf(distribution), distribution)}
         caption={status?.text ?? 'Checking…'}
         captionTone={status && (status.isOpen ? 'amber' : 'green')}

@@ -1,11 +1,12 @@
 import { useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { AppText } from '@/components/base/AppText';
+import { AppText, Caption } from '@/components/base/AppText';
 import { Button } from '@/components/base/Button';
 import { Card } from '@/components/base/Card';
 import { EmptyState } from '@/components/base/EmptyState';
 import { Fold } from '@/components/base/Fold';
-import { LeadFigures } from '@/components/base/LeadFigures';
+import { LeadFigures, type LeadFigure } from '@/components/base/LeadFigures';
 import { Notice } from '@/components/base/Notice';
 import { Page } from '@/components/base/Page';
 import { Row } from '@/components/base/Row';
@@ -35,7 +36,7 @@ import {
   type Account,
   type AmountToSettle,
 } from '@/services/register';
-import { space } from '@/theme';
+import { space, type Tone } from '@/theme';
 
 /** One holder's account on a dividend, and the way through its unpaid lines. */
 export function PayoutScreen({ navigation, route }: ScreenProps<'Payout'>): ReactElement {
@@ -78,7 +79,7 @@ export function PayoutScreen({ navigation, route }: ScreenProps<'Payout'>): Reac
       key={id}
       action={
         place >= 0 && (
-          <AppText kind="small" muted>{`${count(place + 1)} of ${count(among.length)}\u2002`}</AppText>
+          <Caption style={styles.place}>{`${count(place + 1)} of ${count(among.length)}`}</Caption>
         )
       }
       refusal={actions.refusal}
@@ -108,23 +109,24 @@ function AmountToPay({ account, amount }: { account: Account; amount?: AmountToS
   const { marks, countOf, date } = useFigures();
   const { distribution, owed, paid, shares, due, saved } = account;
   const toPay = amountFor(account, 'paid', amount);
-  const [word, minor, tone] =
-    owed < 0
-      ? (['Overpaid', -owed, 'amber'] as const)
-      : owed === 0 && paid > 0
-        ? (['Paid', paid, 'green'] as const)
-        : (['To pay', toPay, 'blue'] as const);
-  const figure = {
+  const lead = (word: string, minor: number, tone: Tone): LeadFigure => ({
     label: `${word}, in ${distribution.currency}`,
     value: bareAmount(minor, distribution, marks),
     tone,
-  };
+  });
+  const settled = owed < 0 ? lead('Overpaid', -owed, 'amber') : lead('Paid', paid, 'green');
+  const figure = toPay > 0 || paid === 0 ? lead('To pay', toPay, 'blue') : settled;
   const perShare = due === saved ? ` × ${describePerShare(termsOf(distribution), marks)}` : ', as corrected';
   const dueOn = toPay > 0 && distribution.paymentDate ? ` · due ${date(distribution.paymentDate)}` : '';
   return (
-    <Surface style={{ gap: space.tight, alignItems: 'center' }}>
+    <Surface style={styles.lead}>
       <LeadFigures kind="lead" figures={[figure]} />
-      <AppText kind="small" muted>{`${countOf(shares, 'share')}${perShare}${dueOn}`}</AppText>
+      <Caption>{`${countOf(shares, 'share')}${perShare}${dueOn}`}</Caption>
     </Surface>
   );
 }
+
+const styles = StyleSheet.create({
+  place: { marginHorizontal: space.medium },
+  lead: { gap: space.tight, alignItems: 'center' },
+});

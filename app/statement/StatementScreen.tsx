@@ -23,13 +23,15 @@ import type { ScreenProps } from '@/navigation/routes';
 import {
   describeStatement,
   describeUnknownDues,
+  periodOfYear,
+  readPeriodEnd,
   recordsBeginOn,
   statementFor,
   statementTermsOf,
   statementYears,
   type StatementLine,
 } from '@/services/register';
-import { periodOfYear, readAnyDate, readPeriodEnd } from '@/services/rules';
+import { readAnyDate } from '@/services/rules';
 import { space } from '@/theme';
 
 const OTHER_DATES = 'Other dates';
@@ -69,6 +71,7 @@ export function StatementScreen({ navigation }: ScreenProps<'Statement'>): React
     begins && to < begins
       ? `The records begin later, on ${date(begins)}.`
       : describeUnknownDues(reviews ?? [], marks);
+  const searchToggle = <SearchToggle typed={typed} onChange={setTyped} />;
   const company = statement && (
     <>
       {year === OTHER_DATES && (
@@ -117,24 +120,22 @@ export function StatementScreen({ navigation }: ScreenProps<'Statement'>): React
           }
           onChange={setFilter}
         />
+        {searchToggle}
       </Heading>
     </>
   );
 
-  const buttons = (
-    <>
-      <Chooser
-        label="Period"
-        options={[...years, OTHER_DATES].map(asOption)}
-        value={year}
-        shown={year === OTHER_DATES ? 'Dates' : year}
-        onChange={chooseYear}
-      />
-      <SearchToggle typed={typed} onChange={setTyped} />
-    </>
+  const periods = (
+    <Chooser
+      label="Period"
+      options={[...years, OTHER_DATES].map(asOption)}
+      value={year}
+      shown={year === OTHER_DATES ? 'Dates' : year}
+      onChange={chooseYear}
+    />
   );
   return (
-    <Page title="Statement" onBack={navigation.goBack} action={buttons}>
+    <Page title="Statement" onBack={navigation.goBack} action={typed === undefined ? periods : searchToggle}>
       {typed !== undefined && (
         <SearchBox autoFocus label="Search name or number" value={typed} onChange={setTyped} />
       )}

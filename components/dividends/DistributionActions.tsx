@@ -40,7 +40,9 @@ export function DistributionActions({ open, actions, onView, navigation }: Props
   const { distribution, contradiction, obstacle } = review;
   const { id } = distribution;
   const bulk = useMemo(() => lastBulkSettlement(review, accounts), [review, accounts]);
-  const isUnpaid = shown.some((account) => account.owed > 0 || needsChoice(account));
+  const isUnpaid = shown.some(
+    (account) => account.owed > 0 || (review.moved.length === 0 && needsChoice(account)),
+  );
   const isOverpaid = shown.some(({ owed }) => owed < 0);
 
   const edit = (): void => navigation.navigate('DistributionForm', { id });

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/base/AppText';
+import { AppText, Caption } from '@/components/base/AppText';
 import { IconButton } from '@/components/base/Button';
 import { Card, CardSection } from '@/components/base/Card';
 import { HolderBadge } from '@/components/holders/HolderBadge';
@@ -25,18 +25,13 @@ export function PayeeCard({ id, onOpen }: { id: string; onOpen(): void }): React
           <AppText kind="strong" selectable onPress={holder && onOpen} onLongPress={leaveToSelection}>
             {name}
           </AppText>
-          <AppText
-            kind="small"
-            muted
-          >{`${numberLabel(registrationNumber)}${holder ? '' : ' · Deleted'}`}</AppText>
+          <Caption>{`${numberLabel(registrationNumber)}${holder ? '' : ' · Deleted'}`}</Caption>
         </View>
         {holder && <IconButton label={`Open ${name}`} icon="chevron-forward" onPress={onOpen} />}
       </CardSection>
       {holder?.notes && (
         <CardSection style={styles.notes}>
-          <AppText kind="small" muted>
-            Notes
-          </AppText>
+          <Caption>Notes</Caption>
           <AppText selectable>{holder.notes}</AppText>
         </CardSection>
       )}

@@ -30,13 +30,9 @@ export function PayoutRow({ line, unit, lines = [], ...row }: Props): ReactEleme
   );
 }
 
-export function PayoutTotal({
-  terms,
-  isNarrowed,
-}: {
-  terms: PayoutTerms;
-  isNarrowed?: boolean;
-}): ReactElement {
+type TotalProps = { terms: PayoutTerms; isNarrowed?: boolean };
+
+export function PayoutTotal({ terms, isNarrowed }: TotalProps): ReactElement {
   const { minor, marks } = useFigures();
   return (
     <Row

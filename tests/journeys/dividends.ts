@@ -95,7 +95,7 @@ journeys({
       'Total | USD 0.045 a share | USD 2.24',
     ]);
     await user.taps('Confirm');
-    await user.seesRows(['Interim | Jun 15, 2026 · 2 recipients | USD 2.24 | 2.24 to pay']);
+    await user.seesRows(['Interim | Jun 15, 2026 | 2 recipients | USD 2.24 | 2.24 to pay']);
     await user.taps('New distribution');
     await user.seesValue('Rate per share', '');
   },

@@ -4,8 +4,9 @@ import { refuse, type Command } from '../base/command';
 import type { Refusal } from '../base/refusal';
 import type { RegisterState } from '../base/state';
 import { countOf, type Consequence } from '../base/wording';
-import { accountsOfHolder, countDividendsOf, describeOpenMoney } from '../dividends/holderAccounts';
+import { accountsOfHolder, countDividendsOf } from '../dividends/accounts';
 import { reviewing } from '../dividends/review';
+import { describeTotal } from '../dividends/wording';
 import { onHolder } from '../holders/commands';
 import { hasTransactions } from '../holders/holdings';
 import { nameAndNumber } from '../holders/wording';
@@ -26,6 +27,21 @@ export function deleteShareholder(id: string): Command {
     const shareholders = state.shareholders.filter((each) => each !== holder);
     return { ok: true, state: { ...state, shareholders }, recordId: id };
   });
+}
+
+/** For the question before archiving or deleting a holder. */
+export function describeOpenMoney(
+  state: RegisterState,
+  holder: Shareholder,
+  marks: Marks,
+): string | undefined {
+  const accounts = accountsOfHolder(finished(reviewing(state)), holder.id);
+  const [unpaid, overpaid] = [1, -1].map((sign) => describeTotal(accounts, ({ owed }) => sign * owed, marks));
+  const sentences = [
+    unpaid && `${unpaid} of dividends is still to pay to them.`,
+    overpaid && `They were overpaid ${overpaid} of dividends.`,
+  ];
+  return sentences.filter(Boolean).join(' ') || undefined;
 }
 
 export function describeHolderDeletion(

@@ -6,7 +6,7 @@ import { slowReplay } from '@/tests/oracle';
 import { buyback, company, issue, times, transactionsOf, transfer } from '@/tests/samples';
 
 import { confirmDistribution } from '../dividends/commands';
-import { accountsOfHolder } from '../dividends/holderAccounts';
+import { accountsOfHolder } from '../dividends/accounts';
 import { previewDistribution } from '../dividends/payouts';
 import { reviewing } from '../dividends/review';
 import { mergeHolders, planMerge } from './merge';

@@ -58,10 +58,12 @@ function moneyStep(state, items, { kind, pick, other, quantity, date }, dayIndex
 
   const day = DAYS[Math.max(0, dayIndex - (pick % 5 ? 0 : 1))];
   const amount = quantity === 2 ? 1 + (other % 150) : oneOf(['saved', 'due'], other >> 4);
-  const added = accounts.flatMap(({ shareholderId: holder, owed, saved, due }) => {
-    const asSaved = amount === 'saved' && itemsOf(holder).length === 0;
+  const added = accounts.flatMap(({ shareholderId: holder, owed, saved, due, waived }) => {
+    // The saved amounts go to those who are still owed something, or have nothing recorded.
+    const asSaved = amount === 'saved' && kind === 'paid' && (owed > 0 || itemsOf(holder).length === 0);
+    const restOfLine = saved - moneyIn(itemsOf(holder)) - Math.max(waived, 0);
     const open = {
-      paid: asSaved ? saved : Math.max(owed, 0),
+      paid: Math.max(asSaved ? restOfLine : owed, 0),
       returned: Math.max(-owed, 0),
       waived: Math.abs(owed),
     };

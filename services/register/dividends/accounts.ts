@@ -11,11 +11,12 @@ import {
   type PayoutLine,
   type SettledAmount,
   type Settlement,
+  type Shareholder,
 } from '@/services/rules';
 
 import { cachedBy } from '../base/cached';
 import type { Holders, RegisterState } from '../base/state';
-import { holderById, identitiesIn, survivorsByMergedId } from '../holders/directory';
+import { holderById, identitiesIn, idsOf, survivorsByMergedId } from '../holders/directory';
 import type { Due } from './due';
 import { amountIn, payeeOf, sharesIn } from './payouts';
 
@@ -82,9 +83,11 @@ export function accountsOf(books: Books, holderIds?: Iterable<string>): Map<stri
   dues.forEach((_, id) => draftOf(id));
   records.forEach((record) => {
     if (record.kind === 'merged') return draftOf(record.shareholderId)?.history.push(record);
-    return forEachAmount(record, distribution, ({ shareholderId, amountMinor, whileDue }, index) => {
-      const draft = index === undefined ? draftOf(shareholderId) : owners[index];
-      draft?.history.push({ kind: record.kind, settlement: record, shareholderId, amountMinor, whileDue });
+    return forEachAmount(record, distribution, (amount, index) => {
+      const draft = index === undefined ? draftOf(amount.shareholderId) : owners[index];
+      if (!draft) return;
+      const { shareholderId, amountMinor, whileDue } = amount;
+      draft.history.push({ kind: record.kind, settlement: record, shareholderId, amountMinor, whileDue });
     });
   });
 
@@ -100,7 +103,11 @@ export function accountsOf(books: Books, holderIds?: Iterable<string>): Map<stri
   return accounts;
 }
 
-export const savedPayees = cachedBy((distributions: RegisterState['distributions']) => {
+/** With the duplicates merged into them, in the order of the `reviews`. */
+export const accountsOfHolder = (reviews: readonly Books[], holderId: string): Account[] =>
+  reviews.flatMap((review) => [...accountsOf(review, [holderId]).values()]);
+
+const savedPayees = cachedBy((distributions: RegisterState['distributions']) => {
   const payees = new Map<string, PayoutLine>();
   distributions.forEach(({ lines }) => lines.forEach((line) => payees.set(line.shareholderId, line)));
   return payees;
@@ -113,4 +120,17 @@ export function payeeById(state: RegisterState, id: string): HolderIdentity {
   const line = savedPayees(state.distributions).get(id);
   const saved = line ? payeeOf(line) : identitiesIn(state.corrections).findLast((each) => each.id === id);
   return saved ?? { id, name: 'A deleted shareholder', registrationNumber: '?' };
+}
+
+/** Everyone whom a line or a payment, return or waiver names, by the id that they had then. */
+export const payeeIdsOf = ({ distributions, settlements }: RegisterState): Set<string> =>
+  new Set([
+    ...savedPayees(distributions).keys(),
+    ...settlementsAmong(settlements).flatMap(({ amounts }) => amounts.map((each) => each.shareholderId)),
+  ]);
+
+/** How many dividends have a line for a holder. */
+export function countDividendsOf({ distributions }: RegisterState, holder: Shareholder): number {
+  const ids = idsOf(holder);
+  return distributions.filter(({ lines }) => lines.some((line) => ids.includes(line.shareholderId))).length;
 }

@@ -1,25 +1,34 @@
-// Declaring and deleting a dividend.
+// Declaring, editing and deleting a dividend.
 import {
+  accept,
   ENGLISH_MARKS,
+  formatMinor,
   fromUnits,
   LIMITS,
   readDate,
+  readFields,
   readNotes,
   readPaymentDate,
   readPool,
+  readRate,
+  reject,
   sumOf,
   without,
   type Alteration,
   type Distribution,
+  type DividendBasis,
+  type Marks,
+  type Readers,
 } from '@/services/rules';
 
 import { refuse, refuseField, type Command } from '../base/command';
+import { changedFields } from '../base/difference';
 import type { Refusal } from '../base/refusal';
 import type { RegisterState } from '../base/state';
 import { hasLedgerGap } from '../ledger/waiting';
 import { recordsOn, settlementsAmong } from './accounts';
-import { distributionById, previewAgain, previewLine, withoutLines, type Preview } from './payouts';
-import { reviewOf } from './review';
+import { distributionById, previewAgain, previewLine, termsOf, withoutLines, type Preview } from './payouts';
+import { reviewOf, type Review } from './review';
 
 export function obstacleToDeclaring(
   state: RegisterState,
@@ -87,12 +96,14 @@ export const deleteDistribution = (id: string): Command =>
     recordId: id,
   }));
 
+export const obstacleToDeclaringAgain = ({ records, obstacle }: Review): Refusal | undefined =>
+  settlementsAmong(records).length > 0 ? { rule: 'paid-already' } : obstacle && { rule: 'due-unknown' };
+
 /** Replaces the lines of a dividend that has no payment, return or waiver by what `previewAgain` gives. */
 export function declareAgain(id: string): Command {
   return onDistribution(id, (before) => (state, environment) => {
-    const { records, obstacle } = reviewOf(state, before);
-    if (settlementsAmong(records).length > 0) return refuse({ rule: 'paid-already' });
-    if (obstacle) return refuse({ rule: 'due-unknown' });
+    const obstacle = obstacleToDeclaringAgain(reviewOf(state, before));
+    if (obstacle) return refuse(obstacle);
     const rest = withoutDistribution(state, before);
     const declare = confirmDistribution(previewAgain(rest, before), before.note, before.paymentDate);
     const added = declare(rest, environment);
@@ -108,5 +119,49 @@ export function declareAgain(id: string): Command {
     };
     const next = { ...rest, distributions: rest.distributions.concat(after) };
     return { ok: true, state: next, recordId: id, logged: { items: [item], covers: [before] } };
+  });
+}
+
+/** `kind` and `rate` count only where `canEditBasis`. */
+export type DistributionEdit = { paymentDate?: string; note?: string; kind?: string; rate?: string };
+
+export const canEditBasis = ({ basis }: Distribution): boolean =>
+  basis.kind === 'unknown' || !!basis.isAddedLater;
+
+export const distributionReaders = (saved: Distribution, marks: Marks): Readers<DistributionEdit> => ({
+  paymentDate: (text) => readPaymentDate(text, saved.recordDate),
+  note: readNotes,
+  kind: accept,
+  rate(text, { kind }) {
+    if (kind !== 'rate' || !canEditBasis(saved)) return accept(undefined);
+    // The versions that stored no rate made the pool from all of the shares at once.
+    const { outstanding, poolMinor } = termsOf(saved);
+    const read = readRate(text, [outstanding], saved.currency, marks);
+    if (!read.ok) return read;
+    const [made, stored] = [read.value.poolMinor, poolMinor].map((pool) => formatMinor(pool, saved, marks));
+    return made === stored
+      ? accept(read.value.rate)
+      : reject(`This rate makes a pool of ${made}, but the dividend was ${stored}`);
+  },
+});
+
+function basisAfter(saved: Distribution, { kind, rate }: DistributionEdit): DividendBasis {
+  if (rate) return { kind: 'rate', rate, isAddedLater: true };
+  return kind === 'pool' && canEditBasis(saved) ? { kind, isAddedLater: true } : saved.basis;
+}
+
+export function editDistribution(
+  id: string,
+  { paymentDate = '', note = '', kind = '', rate = '' }: DistributionEdit,
+): Command {
+  return onDistribution(id, (before) => (state) => {
+    const edit = readFields(distributionReaders(before, ENGLISH_MARKS), { paymentDate, note, kind, rate });
+    if (!edit.ok) return refuseField(edit.field, edit);
+    const { value } = edit;
+    const basis = basisAfter(before, value);
+    const after = { ...before, paymentDate: value.paymentDate, note: value.note, basis };
+    if (changedFields(before, after).length === 0) return { ok: true, state, recordId: id };
+    const distributions = state.distributions.map((each) => (each === before ? after : each));
+    return { ok: true, state: { ...state, distributions }, recordId: id };
   });
 }

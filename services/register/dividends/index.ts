@@ -1,7 +1,5 @@
 export * from './accounts';
 export * from './commands';
-export * from './editing';
-export * from './holderAccounts';
 export * from './lists';
 export * from './payouts';
 export * from './review';

@@ -30,10 +30,9 @@ export function linesInOrder(
   order: LineOrder,
   compareNames: Compare<string>,
 ): readonly PayoutLine[] {
-  if (order === 'shares') return lines;
-  if (order === 'name') return inOrder(lines, (a, b) => compareNames(a.nameAtTime, b.nameAtTime));
-  const keyed = lines.map((line) => ({ line, key: registrationSortKey(line.registrationNumberAtTime) }));
-  return inOrder(keyed, (a, b) => compareText(a.key, b.key)).map(({ line }) => line);
+  const numberOf = (line: PayoutLine): string => registrationSortKey(line.registrationNumberAtTime);
+  if (order === 'number') return inOrder(lines, (a, b) => compareText(numberOf(a), numberOf(b)));
+  return order === 'name' ? inOrder(lines, (a, b) => compareNames(a.nameAtTime, b.nameAtTime)) : lines;
 }
 
 /** Every holder, and each name and number on these dividends' lines that its holder no longer has. */
@@ -53,13 +52,7 @@ export const payeeTermsOf = (payee: HolderIdentity): SearchTerms =>
     ? holderTermsOf(payee)
     : searchTerms({ codes: [payee.registrationNumber], names: [payee.name] });
 
-export type ChangedLine = Readonly<{
-  id: string;
-  title: string;
-  lines: string[];
-  figure: string;
-  caption: string;
-}>;
+type ChangedLine = Record<'id' | 'title' | 'figure' | 'caption', string> & { lines: string[] };
 
 /** Every line that declaring a dividend again would add, alter or drop. */
 export function describeChangedLines(saved: Distribution, preview: Preview, marks: Marks): ChangedLine[] {
@@ -71,6 +64,12 @@ export function describeChangedLines(saved: Distribution, preview: Preview, mark
     const [was, figure] = sides.map((lines) => bareAmount(sumOf(lines, amountIn), saved, marks));
     if (held === holds && was === figure && sides[0].length === 1) return [];
     const title = nameAndNumber(payeeOf(sides.flat().at(-1)!));
-    return { id, title, lines: [`Shares ${held} → ${holds}`], figure, caption: `was ${was}` };
+    return {
+      id,
+      title,
+      lines: [`Shares ${held === holds ? held : `${held} → ${holds}`}`],
+      figure,
+      caption: `was ${was}`,
+    };
   });
 }

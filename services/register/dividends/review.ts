@@ -23,6 +23,7 @@ import { earliestDistributionsFirst, poolOf, sharesIn } from './payouts';
 
 export type Review = Books &
   Readonly<{
+    ledger?: Ledger;
     /** The ledger's figure for the record date, where it now gives other balances than the lines. */
     contradiction?: { outstanding: number };
     /** Why what is due cannot be worked out. The lines stand in for it. */
@@ -44,12 +45,42 @@ function obstacleTo(distribution: Distribution, outstanding: number): Review['ob
   return basis.kind === 'unknown' && !isSameSum ? 'unknown-basis' : undefined;
 }
 
-/** Without a `position`, as while transactions are missing, the lines are taken to be right. */
-function reviewAgainst(books: Omit<Books, 'dues'>, position?: Position): Review {
-  const { distribution, records, holders } = books;
-  const differs = position !== undefined && !agreesWith(position, distribution, holders);
-  const obstacle = differs ? obstacleTo(distribution, position.outstanding) : undefined;
-  const dues = differs && !obstacle ? correctedDues(distribution, position, holders, records) : new Map();
+// A tick changes one dividend. With 6,000 holders on Hermes, checking all 20 again would take FIGURE.
+const lastReviews = new WeakMap<Distribution, Review>();
+
+/** While transactions are missing there is no ledger to check against, and the lines are taken to be right. */
+const soundLedger = (state: RegisterState): Ledger | undefined =>
+  hasLedgerGap(state) ? undefined : state.transactions;
+
+function keptReview(
+  state: RegisterState,
+  distribution: Distribution,
+  records: AccountRecord[],
+): Review | undefined {
+  const last = lastReviews.get(distribution);
+  const isCurrent =
+    last?.holders === state.shareholders &&
+    last.ledger === soundLedger(state) &&
+    last.records.length === records.length &&
+    last.records.every((record, index) => record === records[index]);
+  return isCurrent ? last : undefined;
+}
+
+function newReview(
+  state: RegisterState,
+  distribution: Distribution,
+  records: AccountRecord[],
+  position: Position,
+): Review {
+  const [holders, ledger] = [state.shareholders, soundLedger(state)];
+  const contradiction =
+    ledger && !agreesWith(position, distribution, holders)
+      ? { outstanding: position.outstanding }
+      : undefined;
+  const obstacle = contradiction && obstacleTo(distribution, position.outstanding);
+  const dues =
+    contradiction && !obstacle ? correctedDues(distribution, position, holders, records) : new Map();
+  const books = { distribution, records, holders, dues };
 
   const irregularIds = new Set(dues.keys());
   const moved = settlementsAmong(records).flatMap((settlement) => {
@@ -58,57 +89,32 @@ function reviewAgainst(books: Omit<Books, 'dues'>, position?: Position): Review 
     forEachAmount(settlement, distribution, (amount) => (amountMinor += amount.amountMinor));
     return settlement.kind === 'waived' ? [] : { date: settlement.date, amountMinor };
   });
-  return {
-    ...books,
-    dues,
-    contradiction: differs ? { outstanding: position.outstanding } : undefined,
-    obstacle,
-    irregular: irregularIds.size > 0 ? [...accountsOf({ ...books, dues }, irregularIds).values()] : [],
-    moved,
-  };
-}
-
-// A tick changes one dividend. Checking them all again after each would take FIGURE.
-const lastReviews = new WeakMap<Distribution, { review: Review; ledger?: Ledger }>();
-
-function cachedReview(
-  state: RegisterState,
-  distribution: Distribution,
-  records: readonly AccountRecord[],
-  positionAt: (date: string) => Position,
-): Review {
-  const ledger = hasLedgerGap(state) ? undefined : state.transactions;
-  const holders = state.shareholders;
-  const last = lastReviews.get(distribution);
-  const isCurrent =
-    last?.review.holders === holders &&
-    last.ledger === ledger &&
-    last.review.records.length === records.length &&
-    last.review.records.every((record, index) => record === records[index]);
-  if (isCurrent) return last.review;
-  const position = ledger && positionAt(distribution.recordDate);
-  const review = reviewAgainst({ distribution, records, holders }, position);
-  lastReviews.set(distribution, { review, ledger });
+  const irregular = irregularIds.size > 0 ? [...accountsOf(books, irregularIds).values()] : [];
+  const review = { ...books, ledger, contradiction, obstacle, irregular, moved };
+  lastReviews.set(distribution, review);
   return review;
 }
 
-export const reviewOf = (state: RegisterState, distribution: Distribution): Review =>
-  cachedReview(state, distribution, recordsOn(state, distribution), (date) => positionOn(state, date));
+export function reviewOf(state: RegisterState, distribution: Distribution): Review {
+  const records = recordsOn(state, distribution);
+  const kept = keptReview(state, distribution, records);
+  return kept ?? newReview(state, distribution, records, positionOn(state, distribution.recordDate));
+}
 
 /** Checks every distribution in one pass over the ledger, the earliest first. */
 export function* reviewing(state: RegisterState): Work<readonly Review[]> {
-  const records = groupedBy(state.settlements, ({ distributionId }) => distributionId);
+  const recordsById = groupedBy(state.settlements, ({ distributionId }) => distributionId);
   const replayTo = startReplay(state.transactions, state.authorized);
   const reviews: Review[] = [];
-  let replays = 0;
-  function positionAt(date: string): Position {
-    replays++;
-    return validPosition(replayTo(date));
-  }
+  let checked = 0;
   for (const distribution of earliestDistributionsFirst(state.distributions)) {
+    const records = recordsById.get(distribution.id) ?? [];
+    const kept = keptReview(state, distribution, records);
     // One changed dividend, as after a tick, is done without a pause, so that the screen keeps its figures.
-    if (replays > 1) yield reviews.length / state.distributions.length;
-    reviews.push(cachedReview(state, distribution, records.get(distribution.id) ?? [], positionAt));
+    if (!kept && checked++ > 0) yield;
+    reviews.push(
+      kept ?? newReview(state, distribution, records, validPosition(replayTo(distribution.recordDate))),
+    );
   }
   return reviews;
 }

@@ -152,6 +152,15 @@ test.each([
   expect(service.totalsOf(review())).toMatchObject({ paid: 100_000, unpaid: open, overpaid: open });
 });
 
+test('marking the saved amounts paid adds no difference to a line that was paid, and completes a part payment', async () => {
+  const { run, settle, paid: paidTo } = await declared({ rate: '1' }, { Ann: 100, Bob: 100 });
+  await run(settle('paid', 'Ann'));
+  await run(settle('paid', 'Bob', 4000));
+  for (const holder of ['Ann', 'Bob']) await run(issueTo(holder, 50));
+  await run(settle('paid', undefined, 'saved'));
+  expect(paidTo()).toEqual({ Ann: 10_000, Bob: 10_000 });
+});
+
 test('undoing Mark all paid passes over accounts with later items, and is logged once', async () => {
   const { run, settle, owed, state, review, refusal } = await paid({ rate: '1' }, { A: 3, B: 2, C: 1 });
   await run(settle('returned', 'B', 50));

@@ -32,19 +32,20 @@ export type SettlementTerms = {
   amount?: AmountToSettle;
 };
 
-/** After a correction, only the user knows whether the saved line went out, or what is now due. */
-export const needsChoice = ({ lines, saved, due, items }: Account): boolean =>
-  lines.length > 0 && saved !== due && items.length === 0;
-
 /** What a settlement takes off the sum owed on an account. It is 0 if nothing is open. */
 export function amountFor(account: Account, kind: SettlementKind, amount?: AmountToSettle): number {
-  const { owed, saved, items } = account;
+  const { owed, saved, paid, waived, items } = account;
   if (typeof amount === 'number')
     return kind === 'returned' || (kind === 'waived' && owed < 0) ? -amount : amount;
   if (kind === 'waived') return owed;
   if (kind === 'returned') return Math.min(owed, 0);
-  return amount === 'saved' && items.length === 0 ? saved : Math.max(owed, 0);
+  if (owed <= 0 && items.length > 0) return 0;
+  return amount === 'saved' ? Math.max(saved - paid - Math.max(waived, 0), 0) : owed;
 }
+
+/** After a correction, only the user knows whether the rest of the saved line went out, or what is now due. */
+export const needsChoice = (account: Account): boolean =>
+  account.saved !== account.due && amountFor(account, 'paid', 'saved') > 0;
 
 function faultOf(
   review: Review,
@@ -55,11 +56,10 @@ function faultOf(
   const { distribution: unit } = review;
   const { date, amount } = terms;
   if (accounts.length === 0) return { rule: 'nothing-to-record' };
-  if (date < unit.recordDate) return { rule: 'before-record-date', field: 'date', date: unit.recordDate };
-  const later = accounts
-    .flatMap(({ items }) => items.map((item) => item.settlement.date))
-    .filter((each) => each > date);
-  if (later.length > 0) return { rule: 'before-last-item', field: 'date', date: later.sort().at(-1)! };
+  const dates = accounts.flatMap(({ items }) => items.map((item) => item.settlement.date));
+  const earliest = dates.reduce((latest, each) => (each > latest ? each : latest), unit.recordDate);
+  const rule = earliest === unit.recordDate ? 'before-record-date' : 'before-last-item';
+  if (date < earliest) return { rule, field: 'date', date: earliest };
   // No more comes back than was paid, and no more is waived than is open.
   const most =
     kind === 'paid'

@@ -1,9 +1,12 @@
 import {
+  formatCount,
   formatDate,
   formatDecimal,
   formatMinor,
+  formatMoney,
   fromUnits,
   sumOf,
+  totalsByCurrency,
   type Distribution,
   type Marks,
   type MinorUnit,
@@ -14,7 +17,7 @@ import type { RegisterState } from '../base/state';
 import { countOf, type Consequence } from '../base/wording';
 import { holderLabel } from '../holders/wording';
 import type { Account } from './accounts';
-import { poolOf } from './payouts';
+import { inCurrency, poolOf } from './payouts';
 import { totalsOf, type Review } from './review';
 import { amountFor, type AmountToSettle, type Undo } from './settlements';
 
@@ -43,6 +46,20 @@ export function dividendTitle({ note, recordDate }: Distribution, marks: Marks):
 export const bareAmount = (minor: number, { currencyDecimals }: MinorUnit, marks: Marks): string =>
   formatDecimal(fromUnits(minor, currencyDecimals), marks, currencyDecimals);
 
+/** The sum of the amounts above 0, in each currency that has any. */
+export function describeTotal(
+  accounts: readonly Account[],
+  amountOf: (account: Account) => number,
+  marks: Marks,
+): string {
+  const amounts = accounts
+    .filter((account) => amountOf(account) > 0)
+    .map((account) => inCurrency(account.distribution, amountOf(account)));
+  return totalsByCurrency(amounts)
+    .map(([currency, total]) => formatMoney(total, currency, marks))
+    .join(' and ');
+}
+
 /** `isOpen` where something is left to do. */
 export type PaymentStatus = Readonly<{ text: string; isOpen: boolean }>;
 
@@ -69,7 +86,7 @@ export function statusOfAccount(
 export function describeProgress(accounts: readonly Account[], marks: Marks): string {
   const unpaid = sumOf(accounts, ({ owed }) => Number(owed > 0));
   const paid = sumOf(accounts, (account) => Number(account.owed <= 0 && account.paid > 0));
-  return `${formatDecimal(`${paid}`, marks)} of ${formatDecimal(`${paid + unpaid}`, marks)} paid`;
+  return `${formatCount(paid, marks)} of ${formatCount(paid + unpaid, marks)} paid`;
 }
 
 /** What has changed in the ledger since a dividend was saved, and what follows from it. */
@@ -102,11 +119,7 @@ export function describeDistributionDeletion(review: Review, marks: Marks): Cons
   };
 }
 
-const describeHolders = (
-  state: RegisterState,
-  accounts: { shareholderId: string }[],
-  marks: Marks,
-): string =>
+const describeHolders = (state: RegisterState, accounts: Account[], marks: Marks): string =>
   accounts.length === 1
     ? holderLabel(state, accounts[0].shareholderId)
     : countOf(accounts.length, 'shareholder', marks);

@@ -1,4 +1,4 @@
 export * from './dividends';
+export * from './periods';
 export * from './statement';
 export * from './wording';
-export * from './years';

@@ -35,7 +35,9 @@ const shownFor = (state, from, to) =>
   describeStatement(dividends.statementOf(state, from, to), { from, to }, ENGLISH).map(({ facts }) =>
     facts
       .filter(({ value }) => value)
-      .map(({ label, value, note }) => [label, value, note].filter(Boolean).join(' | ')),
+      .map(({ label, value, note }) =>
+        [label, value, note].filter(Boolean).join(' | ').replaceAll('\u00a0', ' '),
+      ),
   );
 
 test('for any register and period, each section adds up as shown, and neighbouring periods add up to the whole', async () => {

@@ -2,7 +2,8 @@
 import {
   balanceOf,
   capitalIn,
-  entriesInPeriod,
+  countThrough,
+  countUntil,
   flowsIn,
   lastEntryDateBefore,
   noFlow,
@@ -11,6 +12,7 @@ import {
   sumOf,
   totalsByCurrency,
   valueOfShares,
+  without,
   type CapitalInPeriod,
   type CurrencyAmount,
   type Flow,
@@ -28,7 +30,7 @@ import { payeeTermsOf } from '../dividends/lists';
 import { inCurrency } from '../dividends/payouts';
 import type { Review } from '../dividends/review';
 import { validPosition } from '../holders/holdings';
-import { isJoiningDateKnown, isOpeningBalance } from '../ledger/openingBalances';
+import { isJoiningDateKnown, openingBalancesOf } from '../ledger/openingBalances';
 import { dividendFigures, receiptsByHolder, type DividendFigures, type Receipts } from './dividends';
 
 /** Opening + broughtForward + sharesIn − sharesOut = closing. */
@@ -76,36 +78,27 @@ export function statementFor(state: RegisterState, period: Period, reviews: read
   const replayTo = startReplay(transactions, state.authorized);
   const start = validPosition(replayTo(lastEntryDateBefore(transactions, period.from)));
   const end = validPosition(replayTo(period.to));
-  const entries = entriesInPeriod(transactions, period);
-  const balances = entries.filter((entry) => isOpeningBalance(state, entry));
-  const dealings = balances.length > 0 ? entries.filter((entry) => !isOpeningBalance(state, entry)) : entries;
+  const entries = transactions.slice(
+    countUntil(transactions, period.from),
+    countThrough(transactions, period.to),
+  );
+  const balances = openingBalancesOf(state).filter(({ date }) => period.from <= date && date <= period.to);
+  const dealings = without(entries, balances);
   const [forwarded, flows] = [flowsIn(balances), flowsIn(dealings)];
   const receiptsById = receiptsByHolder(reviews, period);
   const none = noFlow();
 
   function lineOf(holder: StatementLine['holder']): StatementLine {
-    const { sharesIn, sharesOut, issues, buybacks } = flows.get(holder.id) ?? none;
+    const flow = flows.get(holder.id) ?? none;
     const own = forwarded.get(holder.id) ?? none;
     const [opening, closing] = [balanceOf(start, holder.id), balanceOf(end, holder.id)];
     const broughtForward = Number(own.sharesIn) - Number(own.sharesOut);
     const heldBefore = opening > 0 || own.issues.some((entry) => !isJoiningDateKnown(state, entry));
-    const hasJoined = !heldBefore && (sharesIn > 0 || broughtForward > 0);
-    const hasLeft = closing === 0 && sharesOut > 0;
+    const hasJoined = !heldBefore && (flow.sharesIn > 0 || broughtForward > 0);
+    const hasLeft = closing === 0 && flow.sharesOut > 0;
     const receipts = receiptsById.get(holder.id);
     receiptsById.delete(holder.id);
-    return {
-      holder,
-      opening,
-      broughtForward,
-      sharesIn,
-      sharesOut,
-      issues,
-      buybacks,
-      closing,
-      hasJoined,
-      hasLeft,
-      receipts,
-    };
+    return { ...flow, holder, opening, broughtForward, closing, hasJoined, hasLeft, receipts };
   }
   const lines = shareholders
     .map(lineOf)

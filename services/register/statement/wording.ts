@@ -30,7 +30,10 @@ export function describeStatement(
   const { capital, treasury } = statement;
   const { currency } = capital.end;
   const [start, end] = [from, to].map((day) =>
-    (from.slice(0, 4) === to.slice(0, 4) ? formatDayAndMonth : formatDate)(day, marks),
+    (from.slice(0, 4) === to.slice(0, 4) ? formatDayAndMonth : formatDate)(day, marks).replace(
+      / /g,
+      '\u00a0',
+    ),
   );
   const count = (shares: number): string => formatCount(shares, marks);
   const bare = (sum: string, code = currency): string => formatDecimal(sum, marks, currencyDecimals(code));

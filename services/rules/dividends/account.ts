@@ -34,7 +34,9 @@ export function accountBalance(history: AccountHistory, due: number): AccountBal
     (item) => item.kind === 'merged' && sumOf(item.sides, (side) => side.due) === due,
   );
   // Waivers cover any difference from `least` to `most`.
-  let [paid, least, most] = [0, 0, 0];
+  let least = 0;
+  let most = 0;
+  let paid = 0;
   let waivers: AccountItem[] = [];
   if (mergedAt >= 0) {
     const sides = sidesOfMerge(history, mergedAt);

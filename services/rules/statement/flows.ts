@@ -1,6 +1,5 @@
-import { countThrough, countUntil } from '../ledger/order';
+import { countUntil } from '../ledger/order';
 import { totalsByCurrency, valueOfShares, type CurrencyAmount } from '../money/decimal';
-import type { Period } from '../records/capital';
 import type { Ledger, ShareTransaction } from '../records/ledger';
 
 /** The same shares can change hands many times, so a sum of movements can pass 2^53. */
@@ -23,9 +22,6 @@ const plus = (sum: Turnover, quantity: number): Turnover =>
 /** A date at whose close the ledger stands as it does when a day starts. */
 export const lastEntryDateBefore = (ledger: Ledger, day: string): string =>
   ledger[countUntil(ledger, day) - 1]?.date ?? '';
-
-export const entriesInPeriod = (ledger: Ledger, { from, to }: Period): Ledger =>
-  ledger.slice(countUntil(ledger, from), countThrough(ledger, to));
 
 /** The shares that each party of these entries got and gave. */
 export function flowsIn(entries: Ledger): ReadonlyMap<string, Readonly<Flow>> {

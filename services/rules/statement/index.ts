@@ -1,2 +1,1 @@
 export * from './flows';
-export * from './period';

@@ -1,3 +1,5 @@
+import { readAnyDate, reject, type Period, type Reading } from '@/services/rules';
+
 import type { RegisterState } from '../base/state';
 import { settlementsAmong } from '../dividends/accounts';
 
@@ -10,4 +12,15 @@ export function statementYears(state: RegisterState, today: string): { years: st
   const thisYear = today.slice(0, 4);
   const first = years.some((year) => year < thisYear) ? String(Number(thisYear) - 1) : thisYear;
   return { years: [...new Set([thisYear, first, ...years])].sort().reverse(), first };
+}
+
+/** This year ends today. */
+export const periodOfYear = (year: string, today: string): Period => ({
+  from: `${year}-01-01`,
+  to: today.startsWith(year) ? today : `${year}-12-31`,
+});
+
+export function readPeriodEnd({ from, to }: Period): Reading<string> {
+  const end = readAnyDate(to);
+  return end.ok && to < from ? reject('The period cannot end before it starts') : end;
 }
