@@ -67,11 +67,12 @@ export function accountsOf(books: Books, holderIds?: Iterable<string>): Map<stri
   const { distribution, records, holders, dues } = books;
   const survivors = survivorsByMergedId(holders);
   const wanted = holderIds && new Set(holderIds);
+  survivors.forEach((id, mergedId) => wanted?.has(id) && wanted.add(mergedId));
   type Draft = { lines: PayoutLine[]; history: AccountHistory[number][] };
   const drafts = new Map<string, Draft>();
   function draftOf(savedId: string): Draft | undefined {
+    if (wanted && !wanted.has(savedId)) return undefined;
     const id = survivors.get(savedId) ?? savedId;
-    if (wanted && !wanted.has(id)) return undefined;
     return drafts.get(id) ?? drafts.set(id, { lines: [], history: [] }).get(id);
   }
 

@@ -4,7 +4,6 @@ import { fromUnits, groupedBy, totalsByCurrency, type Period } from '@/services/
 import { forEachAmount, settlementsAmong } from '../dividends/accounts';
 import { poolOf } from '../dividends/payouts';
 import { totalsOf, type DividendTotals, type Review } from '../dividends/review';
-import { survivorsByMergedId } from '../holders/directory';
 
 /** Each has the sign with which it leads from `unpaidAtStart` to `unpaidAtEnd`. */
 type Movement = 'declared' | 'corrections' | 'paid' | 'returned' | 'waived' | 'overpaid';
@@ -57,20 +56,17 @@ export function dividendFigures(reviews: readonly Review[], period: Period): Div
 /** What one holder was paid less what came back, in minor units, by the index of the dividend. */
 export type Receipts = readonly number[];
 
-export function receiptsByHolder(reviews: readonly Review[], { from, to }: Period): Map<string, Receipts> {
+/** By the id that each holder had when they were paid. */
+export function receiptsByPayee(reviews: readonly Review[], { from, to }: Period): Map<string, Receipts> {
   const receipts = new Map<string, number[]>();
-  reviews.forEach(({ distribution, records, holders }, index) => {
-    const survivors = survivorsByMergedId(holders);
-    settlementsAmong(records)
-      .filter(({ kind, date }) => kind !== 'waived' && from <= date && date <= to)
-      .forEach((settlement) =>
-        forEachAmount(settlement, distribution, ({ shareholderId, amountMinor }) => {
-          const id = survivors.get(shareholderId) ?? shareholderId;
-          const own =
-            receipts.get(id) ?? receipts.set(id, new Array<number>(reviews.length).fill(0)).get(id)!;
-          own[index] += amountMinor;
-        }),
-      );
+  const begin = (id: string): number[] => receipts.set(id, new Array(reviews.length).fill(0)).get(id)!;
+  reviews.forEach(({ distribution, records }, index) => {
+    for (const settlement of settlementsAmong(records)) {
+      if (settlement.kind === 'waived' || settlement.date < from || settlement.date > to) continue;
+      forEachAmount(settlement, distribution, ({ shareholderId: id, amountMinor }) => {
+        (receipts.get(id) ?? begin(id))[index] += amountMinor;
+      });
+    }
   });
   return receipts;
 }

@@ -26,12 +26,13 @@ import {
 
 import type { RegisterState } from '../base/state';
 import { payeeById } from '../dividends/accounts';
-import { payeeTermsOf } from '../dividends/lists';
+import { isInRegister, payeeTermsOf } from '../dividends/lists';
 import { inCurrency } from '../dividends/payouts';
 import type { Review } from '../dividends/review';
+import { idsOf } from '../holders/directory';
 import { validPosition } from '../holders/holdings';
 import { isJoiningDateKnown, openingBalancesOf } from '../ledger/openingBalances';
-import { dividendFigures, receiptsByHolder, type DividendFigures, type Receipts } from './dividends';
+import { dividendFigures, receiptsByPayee, type DividendFigures, type Receipts } from './dividends';
 
 /** Opening + broughtForward + sharesIn − sharesOut = closing. */
 export type StatementLine = Readonly<
@@ -45,7 +46,8 @@ export type StatementLine = Readonly<
     /** Someone who came and went within the period has done both. */
     hasJoined: boolean;
     hasLeft: boolean;
-    receipts?: Receipts;
+    /** Their own, and those of duplicates merged into them. */
+    receipts: readonly Receipts[];
   }
 >;
 
@@ -85,7 +87,7 @@ export function statementFor(state: RegisterState, period: Period, reviews: read
   const balances = openingBalancesOf(state).filter(({ date }) => period.from <= date && date <= period.to);
   const dealings = without(entries, balances);
   const [forwarded, flows] = [flowsIn(balances), flowsIn(dealings)];
-  const receiptsById = receiptsByHolder(reviews, period);
+  const receiptsById = receiptsByPayee(reviews, period);
   const none = noFlow();
 
   function lineOf(holder: StatementLine['holder']): StatementLine {
@@ -96,13 +98,16 @@ export function statementFor(state: RegisterState, period: Period, reviews: read
     const heldBefore = opening > 0 || own.issues.some((entry) => !isJoiningDateKnown(state, entry));
     const hasJoined = !heldBefore && (flow.sharesIn > 0 || broughtForward > 0);
     const hasLeft = closing === 0 && flow.sharesOut > 0;
-    const receipts = receiptsById.get(holder.id);
-    receiptsById.delete(holder.id);
+    const ids = (isInRegister(holder) ? idsOf(holder) : [holder.id]).filter((id) => receiptsById.has(id));
+    const receipts = ids.map((id) => receiptsById.get(id)!);
+    ids.forEach((id) => receiptsById.delete(id));
     return { ...flow, holder, opening, broughtForward, closing, hasJoined, hasLeft, receipts };
   }
   const lines = shareholders
     .map(lineOf)
-    .filter((line) => line.opening > 0 || line.broughtForward > 0 || line.sharesIn > 0 || line.receipts);
+    .filter(
+      (line) => line.opening > 0 || line.broughtForward > 0 || line.sharesIn > 0 || line.receipts.length > 0,
+    );
 
   const [issues, buybacks] = [ofType(dealings, 'issue'), ofType(dealings, 'buyback')];
   const capital = capitalIn(state.capital!, period);
@@ -124,9 +129,11 @@ export function statementFor(state: RegisterState, period: Period, reviews: read
 }
 
 /** What a holder was paid in the period, less what came back. */
-export const dividendsPaidTo = ({ receipts = [] }: StatementLine, { reviews }: Statement): CurrencyAmount[] =>
-  totalsByCurrency(
-    receipts.flatMap((minor, index) => (minor ? [inCurrency(reviews[index].distribution, minor)] : [])),
+export function dividendsPaidTo({ receipts }: StatementLine, { reviews }: Statement): CurrencyAmount[] {
+  const amounts = receipts.flatMap((own) =>
+    own.map((minor, index) => inCurrency(reviews[index].distribution, minor)),
   );
+  return totalsByCurrency(amounts).filter(([, total]) => total !== '0');
+}
 
 export const statementTermsOf = ({ holder }: StatementLine): SearchTerms => payeeTermsOf(holder);
