@@ -15,7 +15,6 @@ import {
   declareAgain,
   describeChangedLines,
   describeRefusal,
-  distributionById,
   obstacleToDeclaringAgain,
   previewAgain,
   reviewOf,
@@ -34,10 +33,11 @@ export function DeclareAgainScreen({ navigation, route }: ScreenProps<'DeclareAg
   const state = useRegisterState();
   const { marks, minor } = useFigures();
   const { run, refusal } = useCommands();
-  const saved = distributionById(state, id)!;
+  const review = reviewOf(state, id);
+  const saved = review.distribution;
   const preview = useMemo(() => previewAgain(state, saved), [state, saved]);
   const changes = useMemo(() => describeChangedLines(saved, preview, marks), [saved, preview, marks]);
-  const obstacle = obstacleToDeclaringAgain(reviewOf(state, saved));
+  const obstacle = obstacleToDeclaringAgain(review);
   const pool = minor(preview.poolMinor, saved);
 
   function onDone(): void {

@@ -54,9 +54,7 @@ export function DividendsScreen({ navigation }: TabProps): ReactElement {
   function rowFor(item: DividendItem): ReactElement {
     if (item.type === 'payout') return <AccountRow {...item} actions={actions} navigation={navigation} />;
     if (item.type === 'actions')
-      return (
-        <DistributionActions open={item.open} onView={setView} actions={actions} navigation={navigation} />
-      );
+      return <DistributionActions {...item} onView={setView} actions={actions} navigation={navigation} />;
     if (item.type !== 'head') {
       const { review, accounts, shown } = item.open;
       return <PayoutTotal terms={termsOf(review.distribution)} isNarrowed={shown.length < accounts.length} />;

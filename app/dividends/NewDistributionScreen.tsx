@@ -33,7 +33,6 @@ export function NewDistributionScreen({ navigation }: ScreenProps<'NewDistributi
   const { marks, minor, readsAs } = useFigures();
   const { form, preview, obstacle, confirm } = useDistributionForm(navigation.goBack);
   const { field, set, texts, understood } = form;
-  const [asksPaymentDate, setAsksPaymentDate] = useState(false);
   const [explained, setExplained] = useState<number>();
   const currencies = useMemo(
     () => currenciesUsed(state).map((code) => ({ value: code, label: code })),
@@ -60,18 +59,12 @@ export function NewDistributionScreen({ navigation }: ScreenProps<'NewDistributi
     return <PayoutRow line={line} unit={preview!} lines={working} expanded={isOpen} onPress={toggle} />;
   }
 
-  const hasPaymentDate = asksPaymentDate || isPaid || texts.paymentDate !== '';
   const fields = (
     <Card>
       <CardSection>
         <DateField
           label="Record date"
           hint="Whoever holds shares on this day is paid"
-          option={
-            !hasPaymentDate && (
-              <TextButton label="Add payment date" onPress={() => setAsksPaymentDate(true)} />
-            )
-          }
           field={field('recordDate')}
         />
         <TextField
@@ -82,6 +75,13 @@ export function NewDistributionScreen({ navigation }: ScreenProps<'NewDistributi
             <TextButton label={isByRate ? 'Use a pool' : 'Use a rate per share'} onPress={switchBasis} />
           }
           field={field('amount')}
+        />
+        <DateField
+          label="Payment date"
+          optional
+          allowsFuture={!isPaid}
+          hint={isPaid ? 'When it was paid, if after the record date' : undefined}
+          field={field('paymentDate')}
         />
         <TextField label="Note" optional kind="phrase" field={field('note')} />
       </CardSection>
@@ -96,17 +96,6 @@ export function NewDistributionScreen({ navigation }: ScreenProps<'NewDistributi
       )}
       {isPaid !== undefined && (
         <Row title="Already paid" checked={isPaid} onPress={() => set('isPaid', isPaid ? '' : 'yes')} />
-      )}
-      {hasPaymentDate && (
-        <CardSection>
-          <DateField
-            label="Payment date"
-            optional
-            allowsFuture={!isPaid}
-            hint={isPaid ? 'When it was paid, if after the record date' : 'When it falls due'}
-            field={field('paymentDate')}
-          />
-        </CardSection>
       )}
     </Card>
   );

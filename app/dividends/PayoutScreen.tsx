@@ -20,7 +20,6 @@ import { showSuccess } from '@/contexts/Toast';
 import { useFigures } from '@/hooks/base/useFigures';
 import { today } from '@/hooks/base/useToday';
 import { useAccountActions } from '@/hooks/dividends/useAccountActions';
-import { useReview } from '@/hooks/dividends/useReviews';
 import type { ScreenProps } from '@/navigation/routes';
 import {
   accountsOf,
@@ -32,6 +31,7 @@ import {
   dividendTitle,
   explainAccount,
   needsChoice,
+  reviewOf,
   termsOf,
   type Account,
   type AmountToSettle,
@@ -41,10 +41,11 @@ import { space, type Tone } from '@/theme';
 /** One holder's account on a dividend, and the way through its unpaid lines. */
 export function PayoutScreen({ navigation, route }: ScreenProps<'Payout'>): ReactElement {
   const { distributionId, among = [] } = route.params;
-  const id = currentIdOf(useRegisterState().shareholders, route.params.shareholderId);
+  const state = useRegisterState();
+  const id = currentIdOf(state.shareholders, route.params.shareholderId);
   const { marks, count } = useFigures();
   const actions = useAccountActions();
-  const review = useReview(distributionId);
+  const review = reviewOf(state, distributionId);
   const accounts = useMemo(() => accountsOf(review), [review]);
   // The date and the choice of amount stay from one holder to the next.
   const [date, setDate] = useState(today);

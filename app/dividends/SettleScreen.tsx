@@ -12,7 +12,6 @@ import { useRegisterState } from '@/contexts/RegisterContext';
 import { showSuccess } from '@/contexts/Toast';
 import { useFigures } from '@/hooks/base/useFigures';
 import { today } from '@/hooks/base/useToday';
-import { useReview } from '@/hooks/dividends/useReviews';
 import { useRecordForm } from '@/hooks/form/useRecordForm';
 import type { ScreenProps } from '@/navigation/routes';
 import {
@@ -21,6 +20,7 @@ import {
   dividendTitle,
   holderLabel,
   needsChoice,
+  reviewOf,
   settle,
   SETTLE_ALL_TITLES,
   SETTLEMENT_NOUNS,
@@ -46,15 +46,16 @@ export function SettleScreen({ navigation, route }: ScreenProps<'Settle'>): Reac
   const { distributionId, holderIds, all } = route.params;
   const state = useRegisterState();
   const { marks, minor, readsAs } = useFigures();
-  const review = useReview(distributionId);
+  const review = reviewOf(state, distributionId);
   const { distribution } = review;
-  const { currency, currencyDecimals } = distribution;
+  const { currency } = distribution;
   const accounts = useMemo(() => [...accountsOf(review, holderIds).values()], [review, holderIds]);
 
   const [{ owed, paid, shareholderId }] = accounts;
   const likely = { paid: Math.max(owed, 0), returned: owed < 0 ? -owed : paid, waived: Math.abs(owed) };
+  const decimal = (units: number): string => fromUnits(units, distribution.currencyDecimals);
   const textFor = (kind: SettlementKind): string =>
-    all || !likely[kind] ? '' : typeableAmount(fromUnits(likely[kind], currencyDecimals), currency, marks);
+    all || !likely[kind] ? '' : typeableAmount(decimal(likely[kind]), currency, marks);
   const first = all ?? (owed <= 0 && paid > 0 ? 'returned' : 'paid');
   const form = useRecordForm<Fields>(
     { kind: first, amount: textFor(first), date: today(), note: '' },
@@ -116,8 +117,7 @@ export function SettleScreen({ navigation, route }: ScreenProps<'Settle'>): Reac
             label="Amount"
             kind="amount"
             hint={
-              readsAs(form.texts.amount, typed ? fromUnits(typed, currencyDecimals) : undefined, currency) ??
-              `In ${currency}`
+              readsAs(form.texts.amount, typed ? decimal(typed) : undefined, currency) ?? `In ${currency}`
             }
             field={form.field('amount')}
           />

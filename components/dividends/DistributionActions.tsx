@@ -46,12 +46,9 @@ export function DistributionActions({ open, actions, onView, navigation }: Props
   const isOverpaid = shown.some(({ owed }) => owed < 0);
 
   const edit = (): void => navigation.navigate('DistributionForm', { id });
+  const holderIds = shown.map(({ shareholderId }) => shareholderId);
   const settleAll = (all: SettlementKind) => (): void =>
-    navigation.navigate('Settle', {
-      distributionId: id,
-      all,
-      holderIds: shown.map((each) => each.shareholderId),
-    });
+    navigation.navigate('Settle', { distributionId: id, all, holderIds });
   const remove = (): Promise<void> =>
     actions.run(() => deleteDistribution(id), {
       ask: askTo('Delete', 'this dividend', describeDistributionDeletion(review, marks)),

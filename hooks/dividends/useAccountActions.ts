@@ -6,7 +6,6 @@ import { useFigures } from '@/hooks/base/useFigures';
 import {
   describeSettling,
   describeUndo,
-  planUndo,
   settle,
   SETTLEMENT_NOUNS,
   undoSettlement,
@@ -19,7 +18,7 @@ export type AccountActions = Commands & {
   /** Records all that is owed to one holder. `onPaid` is given the words for it. */
   pay(account: Account, terms: SettlementTerms, onPaid: (message: string) => void): void;
   /** Asks, then takes a settlement off those of the accounts that end with it. */
-  undo(settlement: Settlement, accounts: readonly Account[]): void;
+  undo(settlement: Settlement, accounts: Account[]): void;
 };
 
 export function useAccountActions(): AccountActions {
@@ -37,14 +36,13 @@ export function useAccountActions(): AccountActions {
     undo(settlement, accounts) {
       const noun = SETTLEMENT_NOUNS[settlement.kind];
       const holderIds = accounts.map(({ shareholderId }) => shareholderId);
-      void commands.run(() => undoSettlement(settlement, holderIds), {
-        ask: askTo(
-          'Undo',
-          `this ${noun.toLowerCase()}`,
-          describeUndo(state, planUndo(settlement, accounts), marks),
-        ),
-        onDone: () => showSuccess(`${noun} undone`),
-      });
+      const ask = askTo(
+        'Undo',
+        `this ${noun.toLowerCase()}`,
+        describeUndo(state, settlement, accounts, marks),
+      );
+      const onDone = (): void => showSuccess(`${noun} undone`);
+      void commands.run(() => undoSettlement(settlement, holderIds), { ask, onDone });
     },
   };
 }

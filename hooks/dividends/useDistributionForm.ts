@@ -83,7 +83,8 @@ export function useDistributionForm(onSaved: () => void): DistributionForm {
 
   const [recordDate, currency] = [form.understood('recordDate'), form.understood('currency')];
   const { poolMinor, rate } = form.understood('amount') ?? {};
-  const obstacle = recordDate ? obstacleToDeclaring(state, recordDate, positionAt(recordDate)) : undefined;
+  const { outstanding } = positionAt(form.texts.recordDate);
+  const obstacle = recordDate ? obstacleToDeclaring(state, recordDate, outstanding) : undefined;
   const isReady = !!recordDate && !!poolMinor && !obstacle;
   const preview = useMemo(
     () =>

@@ -73,7 +73,7 @@ export function useDividendList(views: Partial<Record<string, DividendView>>, ty
     return latestFirst.flatMap((distribution): DividendItem[] => {
       const view = views[distribution.id];
       if (view)
-        return itemsOfExpanded(reviewOf(state, distribution), view, lines.get(distribution)!, foundIds);
+        return itemsOfExpanded(reviewOf(state, distribution.id), view, lines.get(distribution)!, foundIds);
       const review = reviews?.find((each) => each.distribution === distribution);
       return foundIds && lines.size > 0 ? [] : [{ type: 'head', distribution, review, isExpanded: false }];
     });

@@ -30,20 +30,16 @@ import { recordsOn, settlementsAmong } from './accounts';
 import { distributionById, previewAgain, previewLine, termsOf, withoutLines, type Preview } from './payouts';
 import { reviewOf, type Review } from './review';
 
-export function obstacleToDeclaring(
-  state: RegisterState,
-  date: string,
-  { outstanding }: { outstanding: number },
-): Refusal | undefined {
+export function obstacleToDeclaring(state: RegisterState, date: string, held: number): Refusal | undefined {
   if (hasLedgerGap(state)) return { rule: 'ledger-incomplete' };
-  return outstanding === 0 ? { rule: 'nothing-outstanding', date } : undefined;
+  return held === 0 ? { rule: 'nothing-outstanding', date } : undefined;
 }
 
 /** Freezes exactly the payouts that were previewed. None of them is paid yet. */
 export function confirmDistribution(preview: Preview, noteText = '', paymentDateText = ''): Command {
   return (state, environment) => {
     const { recordDate, currency, currencyDecimals, poolMinor, rate, holdings } = preview;
-    const obstacle = obstacleToDeclaring(state, recordDate, preview);
+    const obstacle = obstacleToDeclaring(state, recordDate, preview.outstanding);
     if (obstacle) return refuse(obstacle);
     if (preview.state !== state) return refuse({ rule: 'stale-preview' });
     const date = readDate(recordDate, environment.today());
@@ -102,7 +98,7 @@ export const obstacleToDeclaringAgain = ({ records, obstacle }: Review): Refusal
 /** Replaces the lines of a dividend that has no payment, return or waiver by what `previewAgain` gives. */
 export function declareAgain(id: string): Command {
   return onDistribution(id, (before) => (state, environment) => {
-    const obstacle = obstacleToDeclaringAgain(reviewOf(state, before));
+    const obstacle = obstacleToDeclaringAgain(reviewOf(state, id));
     if (obstacle) return refuse(obstacle);
     const rest = withoutDistribution(state, before);
     const declare = confirmDistribution(previewAgain(rest, before), before.note, before.paymentDate);

@@ -43,12 +43,8 @@ export function stakeFinder(
     records.filter((record) => record.kind === 'merged'),
     holders,
   );
-  const numbered = byHolder(
-    records.flatMap((record) =>
-      record.kind === 'merged' ? [] : record.amounts.filter((amount) => amount.registrationNumber),
-    ),
-    holders,
-  );
+  const amounts = records.flatMap((record) => (record.kind === 'merged' ? [] : record.amounts));
+  const settled = byHolder(amounts, holders);
   return (id, lines, shares) => {
     if (sumOf(lines, sharesIn) === shares)
       return lines.map((line) => stakeOf([line], line.registrationNumberAtTime, line.shares));
@@ -56,7 +52,7 @@ export function stakeFinder(
     if (merge) return merge.stakes;
     const number =
       (lines.find((line) => line.shareholderId === id) ?? lines.at(0))?.registrationNumberAtTime ??
-      numbered.get(id)?.[0].registrationNumber ??
+      settled.get(id)?.[0].registrationNumber ??
       holderById(holders, id)!.registrationNumber;
     return [stakeOf(lines, number, shares)];
   };

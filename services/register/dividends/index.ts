@@ -5,4 +5,3 @@ export * from './payouts';
 export * from './review';
 export * from './settlements';
 export * from './wording';
-export * from './working';

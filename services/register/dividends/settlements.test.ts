@@ -165,7 +165,7 @@ test('undoing Mark all paid passes over accounts with later items, and is logged
   const { run, settle, owed, state, review, refusal } = await paid({ rate: '1' }, { A: 3, B: 2, C: 1 });
   await run(settle('returned', 'B', 50));
   const bulk = service.lastBulkSettlement(review(), accountsIn(review()));
-  expect(service.describeUndo(state(), service.planUndo(bulk, accountsIn(review())), ENGLISH)).toEqual({
+  expect(service.describeUndo(state(), bulk, accountsIn(review()), ENGLISH)).toEqual({
     text: 'USD 4.00 on 15 Jan 2025: 2 shareholders.',
     notice: 'This passes over 1 shareholder with a later payment, return or waiver.',
   });

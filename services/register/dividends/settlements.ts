@@ -83,7 +83,7 @@ function rangesOf({ lines }: Distribution, passes: (line: PayoutLine) => boolean
 export function settle(distributionId: string, kind: SettlementKind, terms: SettlementTerms): Command {
   return onDistribution(distributionId, (distribution) => (state, environment) => {
     const { holderIds, amount } = terms;
-    const review = reviewOf(state, distribution);
+    const review = reviewOf(state, distribution.id);
     // A waiver stores what is due, so that must be known.
     if (kind === 'waived' && hasLedgerGap(state)) return refuse({ rule: 'ledger-incomplete' });
     if (kind === 'waived' && review.obstacle) return refuse({ rule: 'due-unknown' });
@@ -124,7 +124,7 @@ export function settle(distributionId: string, kind: SettlementKind, terms: Sett
   });
 }
 
-export type Undo = { settlement: Settlement; accounts: Account[]; amountMinor: number; passedOver: number };
+type Undo = { accounts: Account[]; amountMinor: number; passedOver: number };
 
 /** Only an account's last item can be undone, so accounts with later items are passed over. */
 export function planUndo(settlement: Settlement, candidates: readonly Account[]): Undo {
@@ -132,14 +132,11 @@ export function planUndo(settlement: Settlement, candidates: readonly Account[])
   const named = candidates.filter(({ items }) => items.some(isPart));
   const accounts = named.filter(({ items }) => isPart(items.at(-1)!));
   const amountMinor = sumOf(accounts, ({ items }) => Math.abs(sumOf(items.filter(isPart), amountIn)));
-  return { settlement, accounts, amountMinor, passedOver: named.length - accounts.length };
+  return { accounts, amountMinor, passedOver: named.length - accounts.length };
 }
 
 /** The latest settlement that was recorded for several holders at once, and that any account still ends with. */
-export function lastBulkSettlement(
-  { records }: Review,
-  accounts: readonly Account[],
-): Settlement | undefined {
+export function lastBulkSettlement({ records }: Review, accounts: Account[]): Settlement | undefined {
   const last = new Set(accounts.map(({ items }) => items.at(-1)?.settlement));
   return settlementsAmong(records).findLast(
     (each) => last.has(each) && each.amounts.length + sumOf(each.lines, ([start, end]) => end - start) > 1,
@@ -149,7 +146,7 @@ export function lastBulkSettlement(
 /** Takes a settlement off every account that ends with it, or off those of `onlyIds`. */
 export function undoSettlement(settlement: Settlement, onlyIds?: readonly string[]): Command {
   return onDistribution(settlement.distributionId, (distribution) => (state) => {
-    const candidates = accountsOf(reviewOf(state, distribution), onlyIds);
+    const candidates = accountsOf(reviewOf(state, distribution.id), onlyIds);
     const { accounts, amountMinor } = planUndo(settlement, [...candidates.values()]);
     if (accounts.length === 0) return refuse({ rule: 'not-found' });
 

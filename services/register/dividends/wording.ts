@@ -1,15 +1,22 @@
+// Dividends and their accounts in words.
 import {
+  amountPerShare,
+  amountsAtRate,
   formatCount,
   formatDate,
   formatDecimal,
   formatMinor,
   formatMoney,
   fromUnits,
+  quotas,
   sumOf,
   totalsByCurrency,
+  valueOfShares,
   type Distribution,
   type Marks,
   type MinorUnit,
+  type PayoutLine,
+  type Settlement,
   type SettlementKind,
 } from '@/services/rules';
 
@@ -17,9 +24,9 @@ import type { RegisterState } from '../base/state';
 import { countOf, type Consequence } from '../base/wording';
 import { holderLabel } from '../holders/wording';
 import type { Account } from './accounts';
-import { inCurrency, poolOf } from './payouts';
+import { inCurrency, poolOf, termsOf, type PayoutTerms } from './payouts';
 import { totalsOf, type Review } from './review';
-import { amountFor, type AmountToSettle, type Undo } from './settlements';
+import { amountFor, planUndo, type AmountToSettle } from './settlements';
 
 export const SETTLEMENT_NOUNS: Readonly<Record<SettlementKind, string>> = {
   paid: 'Payment',
@@ -143,12 +150,66 @@ export function describeSettling(
   return `${SETTLEMENT_NOUNS[kind]}: ${sums.join(', and ') || 'nothing'}`;
 }
 
-export function describeUndo(state: RegisterState, undo: Undo, marks: Marks): Consequence {
-  const { settlement, accounts, amountMinor, passedOver } = undo;
+export function describeUndo(
+  state: RegisterState,
+  settlement: Settlement,
+  all: Account[],
+  marks: Marks,
+): Consequence {
+  const { accounts, amountMinor, passedOver } = planUndo(settlement, all);
   const total = formatMinor(amountMinor, accounts[0].distribution, marks);
   const others = countOf(passedOver, 'shareholder', marks);
   return {
     text: `${total} on ${formatDate(settlement.date, marks)}: ${describeHolders(state, accounts, marks)}.`,
     notice: passedOver > 0 ? `This passes over ${others} with a later payment, return or waiver.` : undefined,
   };
+}
+
+/** "USD 0.425", or "about USD 1.666667". */
+export function describePerShare(terms: PayoutTerms, marks: Marks): string {
+  const { rate, poolMinor, outstanding, currency, currencyDecimals } = terms;
+  const { amount, isExact } = amountPerShare(poolMinor, outstanding, currencyDecimals);
+  return `${rate || isExact ? '' : 'about '}${formatMoney(rate ?? amount, currency, marks, currencyDecimals)}`;
+}
+
+export function explainLine(terms: PayoutTerms, { shares, amountMinor }: PayoutLine, marks: Marks): string {
+  const { rate, poolMinor, outstanding, currency, currencyDecimals } = terms;
+  const money = (minor: number): string => formatMinor(minor, terms, marks);
+  const count = (value: number): string => formatCount(value, marks);
+  if (rate) {
+    const exact = formatMoney(valueOfShares(shares, rate), currency, marks, currencyDecimals);
+    const product = `${countOf(shares, 'share', marks)} × ${formatMoney(rate, currency, marks)} = ${exact}`;
+    // Earlier versions rounded some lines up.
+    const direction = amountMinor > amountsAtRate(rate, currencyDecimals, [shares])[0] ? 'up' : 'down';
+    return exact === money(amountMinor)
+      ? `${product}.`
+      : `${product}, rounded ${direction} to ${money(amountMinor)}.`;
+  }
+  const { floors, remainders } = quotas(poolMinor, [shares], outstanding);
+  const part = `${count(shares)} of ${countOf(outstanding, 'share', marks)} get ${money(floors[0])} of the pool of ${money(poolMinor)}`;
+  if (remainders[0] === 0) return `${part}, exactly.`;
+  const fraction = `${count(remainders[0])}/${count(outstanding)} of ${money(1)}`;
+  const direction = amountMinor > floors[0] ? 'up' : 'down';
+  return `${part}, and ${fraction}. To use up the pool, the lines with the largest fractions are rounded up. A tie goes to the larger holding, then to the lower number. This line was rounded ${direction}, to ${money(amountMinor)}.`;
+}
+
+/** A holder's saved lines, then what is due after a correction. */
+export function explainAccount(
+  { distribution, contradiction, dues }: Review,
+  account: Account,
+  marks: Marks,
+): string {
+  const terms = termsOf(distribution);
+  const paragraphs = account.lines.map((line) => explainLine(terms, line, marks));
+  if (contradiction && dues.has(account.shareholderId)) {
+    const held = `${formatCount(account.shares, marks)} of ${countOf(contradiction.outstanding, 'share', marks)}`;
+    const { rate } = distribution.basis;
+    const how = rate
+      ? `At ${formatMoney(rate, terms.currency, marks)} a share`
+      : `With the pool of ${formatMinor(terms.poolMinor, terms, marks)} split again`;
+    paragraphs.push(
+      `The ledger has been corrected since, and gives them ${held} on ${formatDate(terms.recordDate, marks)}. ${how}, ${formatMinor(account.due, terms, marks)} is now due.`,
+    );
+  }
+  return paragraphs.join('\n\n');
 }
