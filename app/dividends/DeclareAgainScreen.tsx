@@ -33,7 +33,7 @@ export function DeclareAgainScreen({ navigation, route }: ScreenProps<'DeclareAg
   const state = useRegisterState();
   const { marks, minor } = useFigures();
   const { run, refusal } = useCommands();
-  const review = reviewOf(state, id);
+  const review = useMemo(() => reviewOf(state, id), [state, id]);
   const saved = review.distribution;
   const preview = useMemo(() => previewAgain(state, saved), [state, saved]);
   const changes = useMemo(() => describeChangedLines(saved, preview, marks), [saved, preview, marks]);

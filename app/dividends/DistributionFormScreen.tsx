@@ -32,13 +32,9 @@ export function DistributionFormScreen({ navigation, route }: ScreenProps<'Distr
   const { marks, date } = useFigures();
   const saved = distributionById(state, route.params.id)!;
   const { id, recordDate, paymentDate = '', note = '', basis, currency } = saved;
+  const rate = basis.rate ? typeableAmount(basis.rate, currency, marks) : '';
   const form = useRecordForm<DistributionEdit>(
-    {
-      paymentDate,
-      note,
-      kind: basis.kind,
-      rate: basis.rate ? typeableAmount(basis.rate, currency, marks) : '',
-    },
+    { paymentDate, note, kind: basis.kind, rate },
     distributionReaders(saved, marks),
     { takesReason: true },
   );
@@ -68,12 +64,7 @@ export function DistributionFormScreen({ navigation, route }: ScreenProps<'Distr
       )}
       <Surface>
         {canEditBasis(saved) && form.texts.kind === 'rate' && (
-          <TextField
-            label="Rate per share"
-            kind="amount"
-            hint={`In ${currency}`}
-            field={form.field('rate')}
-          />
+          <TextField label={`Rate per share, in ${currency}`} kind="amount" field={form.field('rate')} />
         )}
         <DateField
           label="Payment date"

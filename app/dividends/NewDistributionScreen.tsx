@@ -34,10 +34,7 @@ export function NewDistributionScreen({ navigation }: ScreenProps<'NewDistributi
   const { form, preview, obstacle, confirm } = useDistributionForm(navigation.goBack);
   const { field, set, texts, understood } = form;
   const [explained, setExplained] = useState<number>();
-  const currencies = useMemo(
-    () => currenciesUsed(state).map((code) => ({ value: code, label: code })),
-    [state],
-  );
+  const currencies = useMemo(() => currenciesUsed(state), [state]);
   const [currency, isPaid, isByRate] = [understood('currency'), understood('isPaid'), texts.basis === 'rate'];
   const amountHint = preview?.rate
     ? `${describePerShare(preview, marks)} a share makes a pool of ${minor(preview.poolMinor, preview)}`
@@ -89,7 +86,7 @@ export function NewDistributionScreen({ navigation }: ScreenProps<'NewDistributi
         <Chooser
           asRow
           label="Currency"
-          options={currencies}
+          options={currencies.map((code) => ({ value: code, label: code }))}
           value={currency}
           onChange={(code) => set('currency', code)}
         />

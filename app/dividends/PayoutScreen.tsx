@@ -45,7 +45,7 @@ export function PayoutScreen({ navigation, route }: ScreenProps<'Payout'>): Reac
   const id = currentIdOf(state.shareholders, route.params.shareholderId);
   const { marks, count } = useFigures();
   const actions = useAccountActions();
-  const review = reviewOf(state, distributionId);
+  const review = useMemo(() => reviewOf(state, distributionId), [state, distributionId]);
   const accounts = useMemo(() => accountsOf(review), [review]);
   // The date and the choice of amount stay from one holder to the next.
   const [date, setDate] = useState(today);

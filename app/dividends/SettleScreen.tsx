@@ -46,7 +46,7 @@ export function SettleScreen({ navigation, route }: ScreenProps<'Settle'>): Reac
   const { distributionId, holderIds, all } = route.params;
   const state = useRegisterState();
   const { marks, minor, readsAs } = useFigures();
-  const review = reviewOf(state, distributionId);
+  const review = useMemo(() => reviewOf(state, distributionId), [state, distributionId]);
   const { distribution } = review;
   const { currency } = distribution;
   const accounts = useMemo(() => [...accountsOf(review, holderIds).values()], [review, holderIds]);

@@ -37,7 +37,7 @@ import { space } from '@/theme';
 const OTHER_DATES = 'Other dates';
 const FILTERS: Record<string, (line: StatementLine) => boolean> = {
   Everyone: () => true,
-  Changed: ({ sharesIn, sharesOut }) => sharesIn > 0 || sharesOut > 0,
+  Changed: ({ flow }) => flow.sharesIn > 0 || flow.sharesOut > 0,
   Joined: ({ hasJoined }) => hasJoined,
   Left: ({ hasLeft }) => hasLeft,
 };

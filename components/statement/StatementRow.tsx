@@ -17,7 +17,8 @@ type Props = { line: StatementLine; statement: Statement; onOpen(id: string): vo
 
 export function StatementRow({ line, statement, onOpen }: Props): ReactElement {
   const { count, totals, countOf } = useFigures();
-  const { holder, opening, broughtForward, sharesIn, sharesOut, closing, hasJoined, hasLeft } = line;
+  const { holder, opening, broughtForward, closing, hasJoined, hasLeft } = line;
+  const { sharesIn, sharesOut, issues, buybacks } = line.flow;
   const sums = (amounts: readonly CurrencyAmount[]): string => totals(amounts).replace(/\n/g, ', ');
   function priced(label: string, entries: Ledger): string | false {
     const { totals: amounts, unpriced } = priceTotalsOf(entries);
@@ -41,8 +42,8 @@ export function StatementRow({ line, statement, onOpen }: Props): ReactElement {
           .filter(Boolean)
           .join(' · '),
         sharesIn > 0 && sharesOut > 0 && `${count(sharesIn)} shares in, ${count(sharesOut)} out`,
-        priced('Bought new shares for', line.issues),
-        priced('Sold shares back for', line.buybacks),
+        priced('Bought new shares for', issues),
+        priced('Sold shares back for', buybacks),
       ]}
       figure={count(closing)}
       caption={before === closing ? undefined : `from ${count(before)}`}

@@ -161,7 +161,7 @@ journeys({
     await user.missesText(/to pay|overpaid/);
     await user.taps('Say which it was');
     await user.taps('A rate');
-    await user.types('Rate per share', '0.1');
+    await user.types('Rate per share, in USD', '0.1');
     await user.picksDate('Payment date', '2025-01-15');
     await user.types('Note', 'Final');
     await user.taps('Save');

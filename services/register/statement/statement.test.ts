@@ -79,9 +79,9 @@ test('for any register and period, each section adds up as shown, and neighbouri
 
       const slowly = (passes) => slowReplay(transactionsOf(entries.filter(([day]) => passes(day))), 1e5);
       const [before, after] = [slowly((day) => day < from), slowly((day) => day <= to)];
-      for (const { holder, opening, broughtForward, sharesIn, sharesOut, closing } of statement.lines) {
+      for (const { holder, opening, broughtForward, flow, closing } of statement.lines) {
         expect([opening, closing]).toEqual([before.balance(holder.id), after.balance(holder.id)]);
-        expect(opening + broughtForward + sharesIn - sharesOut).toBe(closing);
+        expect(opening + broughtForward + flow.sharesIn - flow.sharesOut).toBe(closing);
       }
       for (const side of ['opening', 'closing'])
         expect(sum(statement.lines, (line) => line[side])).toBe(statement[side]);
@@ -290,7 +290,7 @@ test('shares that change hands past 2^53 are summed exactly', async () => {
     },
     YEAR,
   );
-  expect(String(lines[0].sharesIn)).toBe('9007199254740993');
+  expect(String(lines[0].flow.sharesIn)).toBe('9007199254740993');
 });
 
 test('a merged duplicate’s dividends count for the holder who stays', async () => {
@@ -352,7 +352,7 @@ test('the holders’ money adds up to the company’s, and consecutive periods t
       [buyback, 'paidOut', 'buybacks'],
     ]) {
       const own = drawn.filter(([each]) => each === make);
-      const ofHolders = whole.lines.map((line) => priceTotalsOf(line[list]));
+      const ofHolders = whole.lines.map((line) => priceTotalsOf(line.flow[list]));
       for (const parts of [[whole[side]], ofHolders, halves.map((half) => half[side])]) {
         expect(sum(parts, ({ unpriced }) => unpriced)).toBe(own.filter(([, , , , at]) => !at).length);
         for (const code of ['USD', 'JPY']) {

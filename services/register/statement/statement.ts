@@ -35,21 +35,20 @@ import { isJoiningDateKnown, openingBalancesOf } from '../ledger/openingBalances
 import { dividendFigures, receiptsByPayee, type DividendFigures, type Receipts } from './dividends';
 
 /** Opening + broughtForward + sharesIn − sharesOut = closing. */
-export type StatementLine = Readonly<
-  Flow & {
-    /** Someone who was paid and has been deleted since is known by name and number alone. */
-    holder: HolderIdentity;
-    opening: number;
-    /** Their opening balances within the period. */
-    broughtForward: number;
-    closing: number;
-    /** Someone who came and went within the period has done both. */
-    hasJoined: boolean;
-    hasLeft: boolean;
-    /** Their own, and those of duplicates merged into them. */
-    receipts: readonly Receipts[];
-  }
->;
+export type StatementLine = Readonly<{
+  /** Someone who was paid and has been deleted since is known by name and number alone. */
+  holder: HolderIdentity;
+  opening: number;
+  /** Their opening balances within the period. */
+  broughtForward: number;
+  flow: Flow;
+  closing: number;
+  /** Someone who came and went within the period has done both. */
+  hasJoined: boolean;
+  hasLeft: boolean;
+  /** Their own, and those of duplicates merged into them. */
+  receipts: readonly Receipts[];
+}>;
 
 export type Statement = Readonly<{
   /** The shares outstanding. */
@@ -93,7 +92,8 @@ export function statementFor(state: RegisterState, period: Period, reviews: read
   function lineOf(holder: StatementLine['holder']): StatementLine {
     const flow = flows.get(holder.id) ?? none;
     const own = forwarded.get(holder.id) ?? none;
-    const [opening, closing] = [balanceOf(start, holder.id), balanceOf(end, holder.id)];
+    const opening = balanceOf(start, holder.id);
+    const closing = balanceOf(end, holder.id);
     const broughtForward = Number(own.sharesIn) - Number(own.sharesOut);
     const heldBefore = opening > 0 || own.issues.some((entry) => !isJoiningDateKnown(state, entry));
     const hasJoined = !heldBefore && (flow.sharesIn > 0 || broughtForward > 0);
@@ -101,12 +101,13 @@ export function statementFor(state: RegisterState, period: Period, reviews: read
     const ids = (isInRegister(holder) ? idsOf(holder) : [holder.id]).filter((id) => receiptsById.has(id));
     const receipts = ids.map((id) => receiptsById.get(id)!);
     ids.forEach((id) => receiptsById.delete(id));
-    return { ...flow, holder, opening, broughtForward, closing, hasJoined, hasLeft, receipts };
+    return { holder, opening, broughtForward, flow, closing, hasJoined, hasLeft, receipts };
   }
   const lines = shareholders
     .map(lineOf)
     .filter(
-      (line) => line.opening > 0 || line.broughtForward > 0 || line.sharesIn > 0 || line.receipts.length > 0,
+      (line) =>
+        line.opening > 0 || line.broughtForward > 0 || line.flow.sharesIn > 0 || line.receipts.length > 0,
     );
 
   const [issues, buybacks] = [ofType(dealings, 'issue'), ofType(dealings, 'buyback')];
