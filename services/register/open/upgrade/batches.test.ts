@@ -1,3 +1,5 @@
+import { FakeStorage, storedFixture } from '@/tests/fakeStorage';
+import { open } from '@/tests/recovering';
 import { buyback, company, issue } from '@/tests/samples';
 
 import { isJoiningDateKnown, isOpeningBalance, recordsBeginOn } from '../../ledger/openingBalances';
@@ -65,4 +67,14 @@ test('the stand-in for treasury is known by its buyback, and not by its name', (
   const entries = [issue('2024-12-31', 'Renamed', 5, PASTED), buyback('2024-12-31', 'Renamed', 5, PASTED)];
   const { shareholders } = upgradeBatches(format3(entries, [], holders));
   expect(shareholders.map(({ isStandIn }) => isStandIn)).toEqual([undefined, true]);
+});
+
+test('a store of format 3 with two pasted lists opens whole, and only the first is opening balances', async () => {
+  const state = (await open(new FakeStorage(storedFixture('format-3-pastes')))).register.current();
+  expect(state.batches).toMatchObject([
+    { kind: 'opening-balances', heldOn: '2025-12-31' },
+    { kind: 'pasted-issues' },
+  ]);
+  expect(state.shareholders.filter(({ isStandIn }) => isStandIn)).toMatchObject([{ name: 'Former holders' }]);
+  expect(state.position).toMatchObject({ outstanding: 95, treasury: 7 });
 });
