@@ -46,7 +46,7 @@ function obstacleTo(distribution: Distribution, outstanding: number): Review['ob
 }
 
 // A tick changes one dividend. With 6,000 holders on Hermes, checking that one takes 10 ms, and all 20 of them
-// take 200 ms, or 2 s if all are contradicted.
+// take 180 ms, or 3 s if all are contradicted.
 const lastReviews = new WeakMap<Distribution, Review>();
 
 /** While transactions are missing there is no ledger to check against, and the lines are taken to be right. */
