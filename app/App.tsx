@@ -9,7 +9,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ConfirmHost } from '@/components/base/ConfirmHost';
 import { Page } from '@/components/base/Page';
 import { Spinner } from '@/components/base/Spinner';
-import { TapGuardHost } from '@/components/base/TapShield';
+import { TapGuardHost } from '@/components/base/Tappable';
 import { MarksHost } from '@/contexts/MarksContext';
 import { RegisterContext } from '@/contexts/RegisterContext';
 import { ToastHost } from '@/contexts/Toast';

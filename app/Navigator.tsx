@@ -1,6 +1,6 @@
 import { DefaultTheme, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useSyncExternalStore, type ComponentType, type ReactElement } from 'react';
+import { useSyncExternalStore, type ReactElement } from 'react';
 
 import { LossBanner } from '@/components/recovery/LossBanner';
 import { useRegister } from '@/contexts/RegisterContext';
@@ -13,7 +13,11 @@ import { CapitalSettingsScreen } from './capital/CapitalSettingsScreen';
 import { CurrencyPickerScreen } from './capital/CurrencyPickerScreen';
 import { CorrectionDetailScreen } from './corrections/CorrectionDetailScreen';
 import { CorrectionsScreen } from './corrections/CorrectionsScreen';
-import { DIVIDEND_SCREENS } from './dividends/screens';
+import { DeclareAgainScreen } from './dividends/DeclareAgainScreen';
+import { DistributionFormScreen } from './dividends/DistributionFormScreen';
+import { NewDistributionScreen } from './dividends/NewDistributionScreen';
+import { PayoutScreen } from './dividends/PayoutScreen';
+import { SettleScreen } from './dividends/SettleScreen';
 import { MergeHolderScreen } from './holders/MergeHolderScreen';
 import { ShareholderDetailScreen } from './holders/ShareholderDetailScreen';
 import { ShareholderFormScreen } from './holders/ShareholderFormScreen';
@@ -57,9 +61,11 @@ export function Navigator(): ReactElement {
               <Stack.Screen name="HolderPicker" component={HolderPickerScreen} />
               <Stack.Screen name="TransactionDetail" component={TransactionDetailScreen} />
               <Stack.Screen name="TransactionForm" component={TransactionFormScreen} />
-              {DIVIDEND_SCREENS.map(([name, screen]) => (
-                <Stack.Screen key={name} name={name} component={screen as ComponentType} />
-              ))}
+              <Stack.Screen name="NewDistribution" component={NewDistributionScreen} />
+              <Stack.Screen name="DistributionForm" component={DistributionFormScreen} />
+              <Stack.Screen name="DeclareAgain" component={DeclareAgainScreen} />
+              <Stack.Screen name="Payout" component={PayoutScreen} />
+              <Stack.Screen name="Settle" component={SettleScreen} />
               <Stack.Screen name="Corrections" component={CorrectionsScreen} />
               <Stack.Screen name="CorrectionDetail" component={CorrectionDetailScreen} />
               <Stack.Screen name="IssueToAll" component={IssueToAllScreen} />

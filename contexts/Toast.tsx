@@ -1,12 +1,10 @@
 import { useSyncExternalStore, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
 import FlashMessage, { hideMessage, showMessage } from 'react-native-flash-message';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { observable } from '@/services/observable';
 import { corner, lift, palette, size, space, tones, typography } from '@/theme';
-
-import { announce } from './announce';
 
 export const NOTHING_CHANGED = 'Nothing was changed';
 
@@ -55,6 +53,12 @@ export function ToastHost(): ReactElement {
       titleStyle={styles.words}
     />
   );
+}
+
+/** Has a screen reader say something. VoiceOver drops it when the screen changes, unless it is queued. */
+export function announce(message: string): void {
+  if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true });
+  else AccessibilityInfo.announceForAccessibility(message);
 }
 
 const styles = StyleSheet.create({

@@ -1,11 +1,9 @@
 import type { NavigationProp } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-import type { Party, TransactionType } from '@/services/rules';
+import type { Party, SettlementKind, TransactionType } from '@/services/rules';
 
-import type { DividendRoutes } from './dividendRoutes';
-
-export type Routes = DividendRoutes & {
+export type Routes = {
   Tabs: undefined;
   /**
    * `period` opens one period of the history by its index, or a new one before the first. `asCorrection`: the
@@ -22,6 +20,13 @@ export type Routes = DividendRoutes & {
   TransactionForm:
     | { id?: string; type?: TransactionType; holderId?: string; picked?: { party: Party; holderId: string } }
     | undefined;
+  NewDistribution: undefined;
+  DistributionForm: { id: string };
+  DeclareAgain: { id: string };
+  /** `among`: the holders that the list showed, in its order, for going on to the next. */
+  Payout: { distributionId: string; shareholderId: string; among?: readonly string[] };
+  /** With `all`, for all that is open to these holders. Otherwise for one holder. */
+  Settle: { distributionId: string; holderIds: readonly string[]; all?: SettlementKind };
   /** `id` is the duplicate, and `into` the holder who stays. */
   MergeHolder: { id: string; into?: string };
   /** `recordId` narrows the log to one record, and `pasteId` to one paste. */

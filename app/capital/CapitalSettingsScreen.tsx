@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 
-import { AppText } from '@/components/base/AppText';
-import { Card } from '@/components/base/Card';
+import { AppText, Caption } from '@/components/base/AppText';
+import { Card, Surface } from '@/components/base/Card';
 import { Fact } from '@/components/base/Fact';
 import { Heading } from '@/components/base/Heading';
 import { MoreMenu } from '@/components/base/Menu';
 import { Row } from '@/components/base/Row';
 import { Segments } from '@/components/base/Segments';
-import { Surface } from '@/components/base/Surface';
 import { ChoiceField } from '@/components/form/ChoiceField';
 import { DateField } from '@/components/form/DateField';
 import { FormPage } from '@/components/form/FormPage';
@@ -118,11 +117,7 @@ export function CapitalSettingsScreen(props: ScreenProps<'CapitalSettings'>): Re
         </>
       )}
       {capital && isToday && <StoredData />}
-      {isToday && (
-        <AppText kind="small" muted>
-          {capital ? `${ONLY_COPY}\n\n${NEW_PHONE}` : ONLY_COPY}
-        </AppText>
-      )}
+      {isToday && <Caption>{capital ? `${ONLY_COPY}\n\n${NEW_PHONE}` : ONLY_COPY}</Caption>}
     </FormPage>
   );
 }

@@ -3,8 +3,8 @@ import { useState, type ReactElement } from 'react';
 import { Page } from '@/components/base/Page';
 import { RecordList } from '@/components/base/RecordList';
 import { Row } from '@/components/base/Row';
-import { SearchBox } from '@/components/base/SearchBox';
-import { NoMatch } from '@/components/search/NoMatch';
+import { SearchBox } from '@/components/search/SearchBox';
+import { NoMatch } from '@/components/search/SearchResult';
 import type { ScreenProps } from '@/navigation/routes';
 import { searchCurrencies } from '@/services/rules';
 

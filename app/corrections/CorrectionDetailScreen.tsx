@@ -2,10 +2,9 @@ import type { ReactElement } from 'react';
 
 import { AppText } from '@/components/base/AppText';
 import { Button } from '@/components/base/Button';
-import { Fact } from '@/components/base/Fact';
-import { FoldedText } from '@/components/base/FoldedText';
+import { Surface } from '@/components/base/Card';
+import { Fact, FoldedText } from '@/components/base/Fact';
 import { Page } from '@/components/base/Page';
-import { Surface } from '@/components/base/Surface';
 import { PutBack } from '@/components/corrections/PutBack';
 import { useRegisterState } from '@/contexts/RegisterContext';
 import { useCommands } from '@/hooks/base/useCommands';

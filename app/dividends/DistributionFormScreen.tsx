@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
+import { Surface } from '@/components/base/Card';
 import { Heading } from '@/components/base/Heading';
 import { Segments } from '@/components/base/Segments';
-import { Surface } from '@/components/base/Surface';
 import { DateField } from '@/components/form/DateField';
 import { FormPage } from '@/components/form/FormPage';
 import { TextField } from '@/components/form/TextField';

@@ -1,16 +1,15 @@
 import { useState, type ReactElement } from 'react';
 
-import { Badge } from '@/components/base/Badge';
 import { TextButton } from '@/components/base/Button';
 import { EmptyState } from '@/components/base/EmptyState';
+import { Badge } from '@/components/base/Icon';
 import { Page } from '@/components/base/Page';
 import { RecordList } from '@/components/base/RecordList';
 import { Row } from '@/components/base/Row';
-import { SearchBox } from '@/components/base/SearchBox';
 import { AccountRow } from '@/components/dividends/AccountRow';
 import { DistributionActions } from '@/components/dividends/DistributionActions';
 import { PayoutTotal } from '@/components/dividends/PayoutRow';
-import { SearchToggle } from '@/components/search/SearchToggle';
+import { SearchBox, SearchToggle } from '@/components/search/SearchBox';
 import { useRegisterState } from '@/contexts/RegisterContext';
 import { useFigures } from '@/hooks/base/useFigures';
 import { useAccountActions } from '@/hooks/dividends/useAccountActions';

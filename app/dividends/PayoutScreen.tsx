@@ -3,14 +3,13 @@ import { StyleSheet } from 'react-native';
 
 import { AppText, Caption } from '@/components/base/AppText';
 import { Button } from '@/components/base/Button';
-import { Card } from '@/components/base/Card';
+import { Card, Surface } from '@/components/base/Card';
 import { EmptyState } from '@/components/base/EmptyState';
 import { Fold } from '@/components/base/Fold';
 import { LeadFigures, type LeadFigure } from '@/components/base/LeadFigures';
 import { Notice } from '@/components/base/Notice';
 import { Page } from '@/components/base/Page';
 import { Row } from '@/components/base/Row';
-import { Surface } from '@/components/base/Surface';
 import { AccountItems } from '@/components/dividends/AccountItems';
 import { AmountChooser } from '@/components/dividends/AmountChooser';
 import { PayeeCard } from '@/components/dividends/PayeeCard';

@@ -1,9 +1,9 @@
 import { useMemo, type ReactElement } from 'react';
 
 import { AppText } from '@/components/base/AppText';
+import { Surface } from '@/components/base/Card';
 import { Heading } from '@/components/base/Heading';
 import { Segments } from '@/components/base/Segments';
-import { Surface } from '@/components/base/Surface';
 import { AmountChooser } from '@/components/dividends/AmountChooser';
 import { DateField } from '@/components/form/DateField';
 import { FormPage } from '@/components/form/FormPage';

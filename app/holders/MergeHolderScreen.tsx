@@ -1,15 +1,15 @@
 import { useMemo, useState, type ReactElement } from 'react';
 
 import { Button } from '@/components/base/Button';
-import { FoldedText } from '@/components/base/FoldedText';
+import { Surface } from '@/components/base/Card';
+import { FoldedText } from '@/components/base/Fact';
 import { Heading } from '@/components/base/Heading';
 import { Page } from '@/components/base/Page';
 import { RecordList } from '@/components/base/RecordList';
-import { SearchBox } from '@/components/base/SearchBox';
-import { Surface } from '@/components/base/Surface';
 import { HolderRow } from '@/components/holders/HolderRow';
 import { MergePreview } from '@/components/holders/MergePreview';
-import { NoMatch } from '@/components/search/NoMatch';
+import { SearchBox } from '@/components/search/SearchBox';
+import { NoMatch } from '@/components/search/SearchResult';
 import { askTo } from '@/contexts/ConfirmContext';
 import { useRegisterState } from '@/contexts/RegisterContext';
 import { showSuccess } from '@/contexts/Toast';

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 
+import { Surface } from '@/components/base/Card';
 import { Segments } from '@/components/base/Segments';
-import { Surface } from '@/components/base/Surface';
 import { FieldFrame } from '@/components/form/FieldFrame';
 import { FormPage } from '@/components/form/FormPage';
 import { TextField } from '@/components/form/TextField';

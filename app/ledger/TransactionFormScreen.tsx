@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 
 import { Caption } from '@/components/base/AppText';
 import { Button, TextButton } from '@/components/base/Button';
+import { Surface } from '@/components/base/Card';
 import { Segments } from '@/components/base/Segments';
-import { Surface } from '@/components/base/Surface';
 import { ChoiceField } from '@/components/form/ChoiceField';
 import { DateField } from '@/components/form/DateField';
 import { FormPage } from '@/components/form/FormPage';

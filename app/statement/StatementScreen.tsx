@@ -1,18 +1,16 @@
 import { Fragment, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Card } from '@/components/base/Card';
+import { Card, Surface } from '@/components/base/Card';
 import { Chooser } from '@/components/base/Chooser';
 import { Fact } from '@/components/base/Fact';
 import { Heading } from '@/components/base/Heading';
 import { Notice } from '@/components/base/Notice';
 import { Page } from '@/components/base/Page';
 import { RecordList } from '@/components/base/RecordList';
-import { SearchBox } from '@/components/base/SearchBox';
-import { Surface } from '@/components/base/Surface';
 import { DateChooser } from '@/components/form/DateChooser';
-import { NoMatch } from '@/components/search/NoMatch';
-import { SearchToggle } from '@/components/search/SearchToggle';
+import { SearchBox, SearchToggle } from '@/components/search/SearchBox';
+import { NoMatch } from '@/components/search/SearchResult';
 import { StatementRow } from '@/components/statement/StatementRow';
 import { useRegisterState } from '@/contexts/RegisterContext';
 import { useFigures } from '@/hooks/base/useFigures';

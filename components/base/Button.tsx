@@ -63,6 +63,21 @@ export function FloatingButton({ label, onPress }: Action): ReactElement {
   );
 }
 
+/** A tick that is tapped apart from its row. */
+export function Checkbox({ label, checked, onPress }: Action & { checked: boolean }): ReactElement {
+  return (
+    <Tappable
+      role="checkbox"
+      aria-label={label}
+      aria-checked={checked}
+      onPress={() => onPress()}
+      style={styles.icon}
+    >
+      <Icon name={checked ? 'checkbox' : 'square-outline'} />
+    </Tappable>
+  );
+}
+
 const styles = StyleSheet.create({
   button: {
     flexGrow: 1,

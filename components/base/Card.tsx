@@ -1,9 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
-import { palette, space } from '@/theme';
+import { corner, lift, palette, space } from '@/theme';
 
-import { surface } from './Surface';
+export function Surface({ style, ...props }: ViewProps): ReactElement {
+  return <View {...props} style={[surface, styles.padded, style]} />;
+}
+
+export const surface = { backgroundColor: palette.card, borderRadius: corner.card, boxShadow: lift.card };
 
 /** Rows in one card, with a divider between them. A long list is a `RecordList`. */
 export function Card({ children }: { children: ReactNode }): ReactElement {
@@ -25,6 +29,7 @@ export function CardSection({ style, ...props }: ViewProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  padded: { padding: space.gutter, gap: space.medium },
   card: { overflow: 'hidden' },
   section: { padding: space.medium, gap: space.small },
 });

@@ -1,6 +1,6 @@
 import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
 
-import { TextBox } from '@/components/form/TextBox';
+import { TextBox } from '@/components/form/TextField';
 import { ConfirmContext, type Confirm, type Consent, type Question } from '@/contexts/ConfirmContext';
 import { readNotes } from '@/services/rules';
 

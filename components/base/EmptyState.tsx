@@ -4,10 +4,9 @@ import { StyleSheet } from 'react-native';
 import { space } from '@/theme';
 
 import { AppText, Caption } from './AppText';
-import { Badge } from './Badge';
 import { Button, type Action } from './Button';
-import type { IconName } from './Icon';
-import { Surface } from './Surface';
+import { Surface } from './Card';
+import { Badge, type IconName } from './Icon';
 
 type Props = { icon: IconName; title: string; text?: string; action?: Action; otherAction?: Action };
 

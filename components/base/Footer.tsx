@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { announce } from '@/contexts/announce';
+import { announce } from '@/contexts/Toast';
 import { corner, palette, size, space, tones } from '@/theme';
 
 import { AppText } from './AppText';

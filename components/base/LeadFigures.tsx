@@ -4,7 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { size, space, tones, typography, type Tone } from '@/theme';
 
 import { AppText, withFixedSpaces } from './AppText';
-import { surface } from './Surface';
+import { surface } from './Card';
 
 // A bold digit's width, for each point of its size.
 const DIGIT_WIDTH = 0.6;

@@ -1,7 +1,7 @@
 import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { announce } from '@/contexts/announce';
+import { announce } from '@/contexts/Toast';
 import { corner, space, tones, type Tone } from '@/theme';
 
 import { AppText } from './AppText';

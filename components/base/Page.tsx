@@ -2,7 +2,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView, type Edge } from 'react-native-safe-area-context';
 
-import { FooterContext } from '@/contexts/FooterContext';
+import { FooterContext } from '@/contexts/FormContexts';
 import { useGuarded } from '@/contexts/TapGuard';
 import { useSuccess } from '@/contexts/Toast';
 import type { RefusalWords } from '@/hooks/base/useCommands';
@@ -10,10 +10,10 @@ import { corner, palette, size, space, tones } from '@/theme';
 
 import { AppText } from './AppText';
 import { IconButton } from './Button';
+import { surface } from './Card';
 import { Footer } from './Footer';
 import { Notice } from './Notice';
 import { Spinner } from './Spinner';
-import { surface } from './Surface';
 
 export type PageProps = {
   title: string;

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { corner, palette, space } from '@/theme';
 
 import { AppText, Caption } from './AppText';
-import { surface } from './Surface';
+import { surface } from './Card';
 import { Tappable } from './Tappable';
 
 type Props<Value> = {

@@ -6,9 +6,8 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { palette, size, space } from '@/theme';
 
 import { AppText } from './AppText';
-import { Surface } from './Surface';
-import { Tappable } from './Tappable';
-import { TapShield } from './TapShield';
+import { Surface } from './Card';
+import { Tappable, TapShield } from './Tappable';
 
 type Props = {
   title: string;

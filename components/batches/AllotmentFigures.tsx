@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
+import { Surface } from '@/components/base/Card';
 import { Fact } from '@/components/base/Fact';
-import { Surface } from '@/components/base/Surface';
 import { useRegisterState } from '@/contexts/RegisterContext';
 import { useFigures } from '@/hooks/base/useFigures';
 import { describeShareAmount, type Allotment } from '@/services/register';

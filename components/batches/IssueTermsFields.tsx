@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { Surface } from '@/components/base/Surface';
+import { Surface } from '@/components/base/Card';
 import { DateField } from '@/components/form/DateField';
-import { FieldPair } from '@/components/form/FieldPair';
+import { FieldPair } from '@/components/form/FieldFrame';
 import { TextField } from '@/components/form/TextField';
 import { useFigures } from '@/hooks/base/useFigures';
 import type { IssueToAllForm } from '@/hooks/batches/useIssueToAllForm';

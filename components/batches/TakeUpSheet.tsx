@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 
 import { Button, ButtonRow, TextButton } from '@/components/base/Button';
 import { Sheet } from '@/components/base/Sheet';
-import { TextBox } from '@/components/form/TextBox';
+import { TextBox } from '@/components/form/TextField';
 import { useFigures } from '@/hooks/base/useFigures';
 import type { AllotmentLine } from '@/services/register';
 import { readTakenUp } from '@/services/rules';

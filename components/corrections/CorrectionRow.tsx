@@ -1,8 +1,7 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { Badge } from '@/components/base/Badge';
-import type { IconName } from '@/components/base/Icon';
+import { Badge, type IconName } from '@/components/base/Icon';
 import { Row } from '@/components/base/Row';
 import { useRegisterState } from '@/contexts/RegisterContext';
 import {

@@ -1,12 +1,12 @@
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 
+import { Surface } from '@/components/base/Card';
 import { EmptyState } from '@/components/base/EmptyState';
 import { Fact } from '@/components/base/Fact';
 import { Notice } from '@/components/base/Notice';
 import { RecordList } from '@/components/base/RecordList';
 import { Row } from '@/components/base/Row';
 import { Spinner } from '@/components/base/Spinner';
-import { Surface } from '@/components/base/Surface';
 import { useFigures } from '@/hooks/base/useFigures';
 import { useReviews } from '@/hooks/dividends/useReviews';
 import type { Routes } from '@/navigation/routes';

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText, Caption } from '@/components/base/AppText';
 import { IconButton } from '@/components/base/Button';
 import { Card, CardSection } from '@/components/base/Card';
-import { HolderBadge } from '@/components/holders/HolderBadge';
+import { HolderBadge } from '@/components/holders/HolderRow';
 import { useRegisterState } from '@/contexts/RegisterContext';
 import { holderById, numberLabel, payeeById } from '@/services/register';
 import { space } from '@/theme';

@@ -1,13 +1,36 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
+import { AppText } from '@/components/base/AppText';
+import { Icon, type IconName } from '@/components/base/Icon';
+import { Tappable } from '@/components/base/Tappable';
 import { useField, type FieldHandle } from '@/hooks/form/useField';
+import { space } from '@/theme';
 
-import { ChoiceBox } from './ChoiceBox';
-import { FieldFrame } from './FieldFrame';
+import { fieldBox, FieldFrame } from './FieldFrame';
 
-type Props = { field: FieldHandle; label: string; shown?: string; hint?: string; onPress(): void };
+type Props = { label: string; shown?: string; error?: string; icon: IconName; onPress(): void };
 
-export function ChoiceField({ field, label, shown, hint, onPress }: Props): ReactElement {
+/** Looks like a text field, and opens a picker. */
+export function ChoiceBox({ label, shown, error, icon, onPress }: Props): ReactElement {
+  const text = shown ?? 'Choose…';
+  return (
+    <Tappable
+      aria-label={`${label}: ${text}`}
+      onPress={() => onPress()}
+      style={[fieldBox(error), styles.box]}
+    >
+      <AppText muted={!shown} style={styles.text}>
+        {text}
+      </AppText>
+      <Icon name={icon} size={20} />
+    </Tappable>
+  );
+}
+
+type ChoiceFieldProps = { field: FieldHandle; label: string; shown?: string; hint?: string; onPress(): void };
+
+export function ChoiceField({ field, label, shown, hint, onPress }: ChoiceFieldProps): ReactElement {
   const { error, refusal, frameRef } = useField(field, label);
   return (
     <FieldFrame frameRef={frameRef} refusal={refusal} label={label} hint={hint} error={error}>
@@ -15,3 +38,8 @@ export function ChoiceField({ field, label, shown, hint, onPress }: Props): Reac
     </FieldFrame>
   );
 }
+
+const styles = StyleSheet.create({
+  box: { flexDirection: 'row', alignItems: 'center', gap: space.small, paddingVertical: space.small },
+  text: { flex: 1 },
+});

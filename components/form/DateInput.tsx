@@ -10,7 +10,7 @@ import { useFigures } from '@/hooks/base/useFigures';
 import { LIMITS } from '@/services/rules';
 import { palette, size } from '@/theme';
 
-import { ChoiceBox } from './ChoiceBox';
+import { ChoiceBox } from './ChoiceField';
 
 /** Dates are YYYY-MM-DD, and the value is '' while there is none. */
 export type DateInputProps = {

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode, Ref } from 'react';
-import { StyleSheet, View, type HostInstance } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type HostInstance } from 'react-native';
 
 import { AppText, Caption } from '@/components/base/AppText';
 import { Notice } from '@/components/base/Notice';
@@ -55,8 +55,23 @@ export const fieldBox = (error?: string): FieldBox => ({
   paddingHorizontal: space.medium,
 });
 
+// Room for a date and its picker's icon.
+const LEAST_WIDTH = 148;
+
+/** Two short fields side by side, or one above the other where they do not fit. */
+export function FieldPair({ children }: { children: [ReactElement, ReactElement] }): ReactElement {
+  const half = { flexGrow: 1, flexShrink: 1, flexBasis: LEAST_WIDTH * useWindowDimensions().fontScale };
+  return (
+    <View style={styles.pair}>
+      <View style={half}>{children[0]}</View>
+      <View style={half}>{children[1]}</View>
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center' },
   input: { flex: 1 },
   field: { gap: space.tight },
+  pair: { flexDirection: 'row', flexWrap: 'wrap', gap: space.small },
 });

@@ -2,8 +2,8 @@ import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { Button } from '@/components/base/Button';
+import { Surface } from '@/components/base/Card';
 import { Page, pageContent, type PageProps } from '@/components/base/Page';
-import { Surface } from '@/components/base/Surface';
 import type { FormStatus } from '@/hooks/form/useRecordForm';
 
 import { FormScroller } from './FormScroller';

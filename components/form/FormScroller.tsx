@@ -2,8 +2,7 @@ import { forwardRef, useCallback, useContext, useImperativeHandle, useRef } from
 import type { HostInstance, ScrollViewProps } from 'react-native';
 import { KeyboardAwareScrollView, type KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
-import { FooterContext } from '@/contexts/FooterContext';
-import { RevealContext } from '@/contexts/RevealContext';
+import { FooterContext, RevealContext } from '@/contexts/FormContexts';
 import { space } from '@/theme';
 
 // Room for what stands beneath the focused field.

@@ -2,9 +2,8 @@ import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Caption } from '@/components/base/AppText';
-import { divided } from '@/components/base/Card';
+import { divided, Surface } from '@/components/base/Card';
 import { LeadFigures } from '@/components/base/LeadFigures';
-import { Surface } from '@/components/base/Surface';
 import { useRegisterState } from '@/contexts/RegisterContext';
 import { useFigures } from '@/hooks/base/useFigures';
 import { describeTenure, isolated, numberLabel, positionOn } from '@/services/register';

@@ -1,15 +1,14 @@
 import type { ReactElement } from 'react';
 
-import { Fact } from '@/components/base/Fact';
-import { FoldedText } from '@/components/base/FoldedText';
+import { Surface } from '@/components/base/Card';
+import { Fact, FoldedText } from '@/components/base/Fact';
 import { Heading } from '@/components/base/Heading';
-import { Surface } from '@/components/base/Surface';
 import { useRegisterState } from '@/contexts/RegisterContext';
 import { useFigures } from '@/hooks/base/useFigures';
 import { countDividendsOf, type MergePlan } from '@/services/register';
 import { balanceOf } from '@/services/rules';
 
-import { HolderParticulars } from './HolderParticulars';
+import { HolderParticulars } from './HolderDetails';
 import { HolderSummary } from './HolderSummary';
 
 /** What a merge moves, drops and keeps. */

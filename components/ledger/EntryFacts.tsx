@@ -1,13 +1,11 @@
 import type { ReactElement } from 'react';
 
-import { Card } from '@/components/base/Card';
-import { Fact } from '@/components/base/Fact';
-import { FoldedText } from '@/components/base/FoldedText';
+import { Card, Surface } from '@/components/base/Card';
+import { Fact, FoldedText } from '@/components/base/Fact';
 import { LeadFigures } from '@/components/base/LeadFigures';
 import { Notice } from '@/components/base/Notice';
 import { Row } from '@/components/base/Row';
-import { Surface } from '@/components/base/Surface';
-import { HolderBadge } from '@/components/holders/HolderBadge';
+import { HolderBadge } from '@/components/holders/HolderRow';
 import { useRegisterState } from '@/contexts/RegisterContext';
 import { useFigures } from '@/hooks/base/useFigures';
 import { describeRatioNow, holderById, isOpeningBalance, nameAndNumber } from '@/services/register';

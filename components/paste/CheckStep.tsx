@@ -1,15 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, type ReactElement } from 'react';
 
-import { AppText } from '@/components/base/AppText';
-import { Card } from '@/components/base/Card';
+import { AppText, Caption } from '@/components/base/AppText';
+import { Card, Surface } from '@/components/base/Card';
 import { Notice } from '@/components/base/Notice';
 import { RecordList } from '@/components/base/RecordList';
 import { Row } from '@/components/base/Row';
-import { Surface } from '@/components/base/Surface';
-import { FieldPair } from '@/components/form/FieldPair';
-import { TextBox } from '@/components/form/TextBox';
-import { HolderBadge } from '@/components/holders/HolderBadge';
+import { FieldPair } from '@/components/form/FieldFrame';
+import { TextBox } from '@/components/form/TextField';
+import { HolderBadge } from '@/components/holders/HolderRow';
 import type { StepProps } from '@/hooks/paste/usePaste';
 import type { ScreenProps } from '@/navigation/routes';
 import {
@@ -70,9 +69,7 @@ export function CheckStep({ texts, typed, onType, ...step }: Props): ReactElemen
       {entries.length > 0 && (
         <Surface>
           <AppText kind="strong">Check against your own records</AppText>
-          <AppText kind="small" muted>
-            {describeFiguresWanted(plan)}
-          </AppText>
+          <Caption>{describeFiguresWanted(plan)}</Caption>
           <FieldPair>
             {fieldFor('Shares held', 'shares')}
             {fieldFor('Shareholders', 'holders')}

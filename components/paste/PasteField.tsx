@@ -4,7 +4,7 @@ import { AppText } from '@/components/base/AppText';
 import { Card } from '@/components/base/Card';
 import { Row } from '@/components/base/Row';
 import { Sheet } from '@/components/base/Sheet';
-import { TextBox } from '@/components/form/TextBox';
+import { TextBox } from '@/components/form/TextField';
 import type { StepProps } from '@/hooks/paste/usePaste';
 import { withRest } from '@/services/register';
 import { describeSheetRow, lastWholeRow } from '@/services/rules';

@@ -6,7 +6,7 @@ import { Card, CardSection } from '@/components/base/Card';
 import { Chooser } from '@/components/base/Chooser';
 import { Row } from '@/components/base/Row';
 import { Sheet } from '@/components/base/Sheet';
-import { TextBox } from '@/components/form/TextBox';
+import { TextBox } from '@/components/form/TextField';
 import type { StepProps } from '@/hooks/paste/usePaste';
 import { describeDoubt, withAnswer, type Doubt, type PasteQuestion } from '@/services/register';
 

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/base/Button';
 import { Notice } from '@/components/base/Notice';
 import { Sheet } from '@/components/base/Sheet';
-import { TextBox } from '@/components/form/TextBox';
+import { TextBox } from '@/components/form/TextField';
 import type { StepProps } from '@/hooks/paste/usePaste';
 import { withMend, withTicks } from '@/services/register';
 import { excerpt, type ListRow, type Paste } from '@/services/rules';

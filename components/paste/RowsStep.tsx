@@ -1,8 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
 import { AppText } from '@/components/base/AppText';
-import { Button, TextButton } from '@/components/base/Button';
-import { Checkbox } from '@/components/base/Checkbox';
+import { Button, Checkbox, TextButton } from '@/components/base/Button';
 import { Heading } from '@/components/base/Heading';
 import { Menu, type MenuItem } from '@/components/base/Menu';
 import { RecordList } from '@/components/base/RecordList';

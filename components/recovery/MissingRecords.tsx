@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { AppText } from '@/components/base/AppText';
-import { Surface } from '@/components/base/Surface';
+import { AppText, Caption } from '@/components/base/AppText';
+import { Surface } from '@/components/base/Card';
 
 type Props = { title: string; lines: readonly string[]; hint?: string | false };
 
@@ -14,11 +14,7 @@ export function MissingRecords({ title, lines, hint }: Props): ReactElement {
       {lines.map((line, index) => (
         <AppText key={index}>{line}</AppText>
       ))}
-      {hint && (
-        <AppText kind="small" muted>
-          {hint}
-        </AppText>
-      )}
+      {hint && <Caption>{hint}</Caption>}
     </Surface>
   );
 }

@@ -1,9 +1,9 @@
 import { useEffect, useState, type ReactElement } from 'react';
 
-import { AppText } from '@/components/base/AppText';
+import { Caption } from '@/components/base/AppText';
 import { Button } from '@/components/base/Button';
+import { Surface } from '@/components/base/Card';
 import { Fact } from '@/components/base/Fact';
-import { Surface } from '@/components/base/Surface';
 import { useRegister, useRegisterState } from '@/contexts/RegisterContext';
 import { useConfirmedWrite } from '@/hooks/recovery/useConfirmedWrite';
 import { LIMITS } from '@/services/rules';
@@ -39,10 +39,10 @@ export function StoredData(): ReactElement {
       )}
       {hasDamaged && (
         <Surface>
-          <AppText kind="small" muted>
+          <Caption>
             Damaged data is kept on this phone. It may hold the details of shareholders, also of deleted ones.
             You can erase it once the warning about lost records is cleared.
-          </AppText>
+          </Caption>
           <Button look="danger" label="Erase the damaged data" disabled={gaps.length > 0} onPress={erase} />
         </Surface>
       )}

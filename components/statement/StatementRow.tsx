@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Row } from '@/components/base/Row';
-import { HolderBadge } from '@/components/holders/HolderBadge';
+import { HolderBadge } from '@/components/holders/HolderRow';
 import { useFigures } from '@/hooks/base/useFigures';
 import {
   dividendsPaidTo,

@@ -2,9 +2,9 @@ import { useContext, useEffect, useEffectEvent, useRef, type Ref } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import type { HostInstance } from 'react-native';
 
-import { announce } from '@/contexts/announce';
-import { RevealContext } from '@/contexts/RevealContext';
+import { RevealContext } from '@/contexts/FormContexts';
 import { useTapGuard } from '@/contexts/TapGuard';
+import { announce } from '@/contexts/Toast';
 import type { RefusalWords } from '@/hooks/base/useCommands';
 
 export type FormTexts = Record<string, string>;

@@ -1,8 +1,13 @@
-import type { Alteration } from '@/services/rules';
+import type {
+  Alteration,
+  CapitalFault,
+  DividendFault,
+  LedgerFault,
+  Party,
+  Shareholder,
+} from '@/services/rules';
 
-import type { Environment } from './environment';
-import type { Refusal } from './refusal';
-import type { RegisterState } from './state';
+import type { Environment, RegisterState } from './state';
 
 export type Change = {
   ok: true;
@@ -39,3 +44,26 @@ export function andThen<First extends Change>(
     return outcome.ok ? { ...change, ...outcome } : outcome;
   };
 }
+
+/** Why a command changed nothing. `refusalWording.ts` puts it in words. */
+export type Refusal =
+  | CapitalFault
+  | LedgerFault
+  | { rule: 'invalid-field'; field: string; message: string }
+  | { rule: 'too-many'; records: 'shareholders' | 'transactions' | 'payoutLines' }
+  | { rule: 'number-taken' | 'has-transactions' | 'archived-party'; holder: Shareholder }
+  | { rule: 'holds-shares' | 'archived-with-shares'; holder: Shareholder; shares: number }
+  | { rule: 'unknown-party'; party: Party }
+  | DividendFault
+  | { rule: 'no-capital' | 'not-found' | 'no-neighbour' | 'stale-preview' | 'same-holder' }
+  | { rule: 'cannot-put-back'; obstacle: PutBackObstacle }
+  | { rule: 'same-party' | 'ledger-incomplete' | 'too-large' | 'not-saved' };
+
+export type PutBackObstacle =
+  | 'done-already'
+  | 'entry-gone'
+  | 'as-it-was'
+  | 'order-changed'
+  | 'type-changed'
+  | 'party-deleted'
+  | 'parties-merged';

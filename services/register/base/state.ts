@@ -1,13 +1,16 @@
-import type {
-  AccountRecord,
-  Batch,
-  CapitalProfile,
-  Correction,
-  Distribution,
-  Ledger,
-  LossNotice,
-  Position,
-  Shareholder,
+import {
+  compareText,
+  registrationSortKey,
+  type AccountRecord,
+  type Batch,
+  type CapitalProfile,
+  type Compare,
+  type Correction,
+  type Distribution,
+  type Ledger,
+  type LossNotice,
+  type Position,
+  type Shareholder,
 } from '@/services/rules';
 import type { Collection, RecordOf } from '@/services/storage/repository';
 
@@ -35,4 +38,13 @@ export type RegisterState = Readonly<{
 export function recordsOf<C extends Collection>(state: RegisterState, collection: C): readonly RecordOf[C][] {
   const records: unknown = state[collection] ?? [];
   return (Array.isArray(records) ? records : [records]) as RecordOf[C][];
+}
+
+/** What the register needs from the device. `today` is YYYY-MM-DD in its current zone. */
+export type Environment = { now(): Date; today(): string; newId(): string; compareNames: Compare<string> };
+
+export function inNameOrder({ compareNames }: Environment): Compare<Shareholder> {
+  return (a, b) =>
+    compareNames(a.name, b.name) ||
+    compareText(registrationSortKey(a.registrationNumber), registrationSortKey(b.registrationNumber));
 }

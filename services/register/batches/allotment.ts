@@ -5,7 +5,7 @@ import { refuse, type Command } from '../base/command';
 import type { Holding } from '../holders/holdings';
 import { addEntries } from '../ledger/commands';
 import { hasLedgerGap } from '../ledger/waiting';
-import { asBatch } from './commands';
+import { asBatch } from './batch';
 
 /** `lowerings` has the shares of each holder who takes fewer than they could, by their id. */
 export type Offer = Readonly<{ ratio: Ratio; lowerings: ReadonlyMap<string, number> }>;

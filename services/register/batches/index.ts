@@ -1,6 +1,5 @@
 export * from './allotment';
 export * from './allotmentWording';
-export * from './commands';
-export * from './queries';
+export * from './batch';
 export * from './savedIssues';
 export * from './wording';

@@ -2,7 +2,7 @@ import { formatCount, formatDate, formatDecimal, type Marks } from '@/services/r
 
 import type { RegisterState } from '../base/state';
 import { countOf } from '../base/wording';
-import type { BatchTotals } from './queries';
+import type { BatchTotals } from './batch';
 
 /** "600 transactions (12,000 shares) and 598 shareholders". */
 export function describeBatch({ entries, shares, holders }: BatchTotals, marks: Marks): string {

@@ -3,7 +3,7 @@ import { partiesOf, without, type HolderIdentity, type Marks } from '@/services/
 import { refuse, type Command } from '../base/command';
 import type { RegisterState } from '../base/state';
 import { countOf, type Consequence, type Notation } from '../base/wording';
-import { batchById, totalsOfBatch } from '../batches/queries';
+import { batchById, totalsOfBatch } from '../batches/batch';
 import { describeBatch } from '../batches/wording';
 import { identityOf } from '../holders/directory';
 import { nameAndNumber } from '../holders/wording';

@@ -1,7 +1,6 @@
 import { finished, partiesOf, type Marks, type Shareholder } from '@/services/rules';
 
-import { refuse, type Command } from '../base/command';
-import type { Refusal } from '../base/refusal';
+import { refuse, type Command, type Refusal } from '../base/command';
 import type { RegisterState } from '../base/state';
 import { countOf, type Consequence } from '../base/wording';
 import { accountsOfHolder, countDividendsOf } from '../dividends/accounts';

@@ -15,8 +15,7 @@ import {
 } from '@/services/rules';
 
 import { refuse, refuseField, type Command, type Refused } from '../base/command';
-import type { Environment } from '../base/environment';
-import type { RegisterState } from '../base/state';
+import type { Environment, RegisterState } from '../base/state';
 import type { Consequence } from '../base/wording';
 import { accountsOf } from '../dividends/accounts';
 import { stakeFinder } from '../dividends/due';

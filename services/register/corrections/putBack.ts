@@ -10,9 +10,8 @@ import {
   type ShareTransaction,
 } from '@/services/rules';
 
-import { refuse, type Change, type Command, type Refused } from '../base/command';
+import { refuse, type Change, type Command, type PutBackObstacle, type Refused } from '../base/command';
 import { changedFields } from '../base/difference';
-import type { PutBackObstacle } from '../base/refusal';
 import type { RegisterState } from '../base/state';
 import { holderById } from '../holders/directory';
 import { pastEntryLimit, replaceEntry, withLedger } from '../ledger/checks';

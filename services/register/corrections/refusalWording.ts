@@ -1,9 +1,9 @@
 import { formatCount, LIMITS, SAME_PARTY, type Marks, type Shareholder } from '@/services/rules';
 
-import type { PutBackObstacle, Refusal } from '../base/refusal';
+import type { PutBackObstacle, Refusal } from '../base/command';
 import type { RegisterState } from '../base/state';
 import { countOf } from '../base/wording';
-import { describeDividendFault } from '../dividends/refusals';
+import { describeDividendFault } from '../dividends/wording';
 import { holderLabel, nameAndNumber } from '../holders/wording';
 
 export const NOT_SAVED = 'Could not save — try again';

@@ -21,9 +21,8 @@ import {
   type Readers,
 } from '@/services/rules';
 
-import { refuse, refuseField, type Command } from '../base/command';
+import { refuse, refuseField, type Command, type Refusal } from '../base/command';
 import { changedFields } from '../base/difference';
-import type { Refusal } from '../base/refusal';
 import type { RegisterState } from '../base/state';
 import { hasLedgerGap } from '../ledger/waiting';
 import { recordsOn, settlementsAmong } from './accounts';

@@ -8,11 +8,9 @@ import {
   type Shareholder,
 } from '@/services/rules';
 
-import { refuse, refuseField, type Change, type Command, type Refused } from '../base/command';
+import { refuse, refuseField, type Change, type Command, type Refusal, type Refused } from '../base/command';
 import { changedFields } from '../base/difference';
-import { inNameOrder, type Environment } from '../base/environment';
-import type { Refusal } from '../base/refusal';
-import type { RegisterState } from '../base/state';
+import { inNameOrder, type Environment, type RegisterState } from '../base/state';
 import { holderById, holderWithNumber } from './directory';
 
 /** Replaces holders by new versions, except those that are no different. */

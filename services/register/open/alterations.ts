@@ -13,8 +13,7 @@ import type { Collection, RecordOf } from '@/services/storage/repository';
 
 import type { Change } from '../base/command';
 import { changedFields, differenceBetween, type Difference, type Edit } from '../base/difference';
-import { inNameOrder, type Environment } from '../base/environment';
-import { recordsOf, type RegisterState } from '../base/state';
+import { inNameOrder, recordsOf, type Environment, type RegisterState } from '../base/state';
 import { recordsOn, settlementsAmong } from '../dividends/accounts';
 import { withoutLines } from '../dividends/payouts';
 import { identityOf } from '../holders/directory';

@@ -2,8 +2,7 @@ import type { Correction, Shareholder } from '@/services/rules';
 
 import type { Change } from '../base/command';
 import { differenceBetween } from '../base/difference';
-import { inNameOrder, type Environment } from '../base/environment';
-import type { RegisterState } from '../base/state';
+import { inNameOrder, type Environment, type RegisterState } from '../base/state';
 import { currentIdOf, identityOf, idsOf } from '../holders/directory';
 import { alterationsOf } from './alterations';
 

@@ -7,8 +7,7 @@ import {
   type StorageProblem,
 } from '@/services/storage/repository';
 
-import { inNameOrder, type Environment } from '../base/environment';
-import type { RegisterState } from '../base/state';
+import { inNameOrder, type Environment, type RegisterState } from '../base/state';
 import { holderById } from '../holders/directory';
 import { createRegister, type Register } from './register';
 import { upgraded } from './upgrade';

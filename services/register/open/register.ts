@@ -3,10 +3,8 @@ import { createQueue } from '@/services/queue';
 import { readNotes } from '@/services/rules';
 import { COLLECTIONS, StorageError, type Repository } from '@/services/storage/repository';
 
-import { refuse, refuseField, type Change, type Command, type Refused } from '../base/command';
-import type { Environment } from '../base/environment';
-import type { Refusal } from '../base/refusal';
-import { recordsOf, type RegisterState } from '../base/state';
+import { refuse, refuseField, type Change, type Command, type Refusal, type Refused } from '../base/command';
+import { recordsOf, type Environment, type RegisterState } from '../base/state';
 import { withLog } from './log';
 
 export type Outcome = Change | Refused;

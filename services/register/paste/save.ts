@@ -1,7 +1,7 @@
 import { registrationKey, without, type BatchTerms, type Position, type Shareholder } from '@/services/rules';
 
 import { andThen, refuse, type Command } from '../base/command';
-import { asBatch } from '../batches/commands';
+import { asBatch } from '../batches/batch';
 import { addHolders, withHolders } from '../holders/commands';
 import { addEntries, returnWaiting } from '../ledger/commands';
 import { sharesAre } from './holders';

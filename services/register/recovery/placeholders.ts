@@ -8,8 +8,7 @@ import {
   type Shareholder,
 } from '@/services/rules';
 
-import { inNameOrder, type Environment } from '../base/environment';
-import type { RegisterState } from '../base/state';
+import { inNameOrder, type Environment, type RegisterState } from '../base/state';
 import { payeeOf } from '../dividends/payouts';
 import { holderById } from '../holders/directory';
 

@@ -1,7 +1,6 @@
 import { COLLECTIONS, type Changes, type Repository } from '@/services/storage/repository';
 
-import type { Environment } from '../base/environment';
-import { recordsOf, type RegisterState } from '../base/state';
+import { recordsOf, type Environment, type RegisterState } from '../base/state';
 import type { Notation } from '../base/wording';
 import { failureOf, type OpenFailure } from '../open/open';
 import { recoveredDataOf, type RecoveredData } from './recoveredData';

@@ -12,8 +12,7 @@ import {
 } from '@/services/rules';
 import { COLLECTIONS, type Collection, type RecordOf, type Salvage } from '@/services/storage/repository';
 
-import { inNameOrder, type Environment } from '../base/environment';
-import type { RegisterState } from '../base/state';
+import { inNameOrder, type Environment, type RegisterState } from '../base/state';
 import { validPosition } from '../holders/holdings';
 import { upgraded } from '../open/upgrade';
 import { withPlaceholders } from './placeholders';

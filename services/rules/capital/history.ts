@@ -1,5 +1,5 @@
 // Which capital was in force when, and the changes that can be made to that history.
-import type { CapitalProfile, CapitalTerms, Period } from '../records/capital';
+import type { CapitalProfile, CapitalTerms, Period } from '../records';
 
 /** The capital at the close of a date. Before the first change on record, that is the earliest capital. */
 export const capitalOn = (profile: CapitalProfile, date: string): CapitalTerms =>

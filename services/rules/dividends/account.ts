@@ -1,6 +1,6 @@
 // What is owed on one holder's account. Amounts are in minor units.
-import type { AccountMerge, SettledAmount, Settlement, SettlementKind } from '../records/dividends';
-import { sumOf } from './sum';
+import { sumOf } from '../lists';
+import type { AccountMerge, SettledAmount, Settlement, SettlementKind } from '../records';
 
 export type AccountItem = Omit<SettledAmount, 'registrationNumber'> &
   Readonly<{ kind: SettlementKind; settlement: Settlement }>;

@@ -3,11 +3,11 @@ import { readAnyDate } from '../input/calendar';
 import { readDecimal } from '../input/numberFields';
 import { accept, reject, rejectAtOnce, type Reading } from '../input/reading';
 import { LIMITS } from '../limits';
+import { sumOf } from '../lists';
 import { currencyDecimals } from '../money/currencies';
 import { decimalPlaces, fromUnits, toUnits } from '../money/decimal';
-import { formatMinor, type Marks } from '../money/numberFormat';
+import { formatMinor, type Marks } from '../money/format';
 import { quotas } from './proportion';
-import { sumOf } from './sum';
 
 const SHOWN_DIGITS = 4;
 

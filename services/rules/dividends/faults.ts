@@ -1,5 +1,5 @@
-import type { MinorUnit } from '../money/numberFormat';
-import type { SettlementKind } from '../records/dividends';
+import type { MinorUnit } from '../money/format';
+import type { SettlementKind } from '../records';
 
 /** Why a change to a dividend is refused. */
 export type DividendFault =

@@ -3,4 +3,3 @@ export * from './declaration';
 export type * from './faults';
 export { formatPercentage, quotas } from './proportion';
 export { splitPool } from './split';
-export * from './sum';

@@ -2,7 +2,7 @@
 import { readFields, type FieldsReading, type Readers, type Texts } from '../input/reading';
 import { readEmail, readNotes, readOptional, readRequired } from '../input/textFields';
 import { LIMITS } from '../limits';
-import type { LoggedHolder, Shareholder } from '../records/holders';
+import type { LoggedHolder, Shareholder } from '../records';
 import type { SearchedAs } from '../search/matcher';
 import { readFormerNames, readFormerNumbers } from './formerNames';
 

@@ -1,7 +1,7 @@
 import { LIMITS } from '../limits';
 import { findCurrency } from '../money/currencies';
 import { plainDecimal } from '../money/decimal';
-import { formatDecimal, type Marks } from '../money/numberFormat';
+import { formatDecimal, type Marks } from '../money/format';
 import { accept, reject, rejectAtOnce, type Reading } from './reading';
 import { isPlainAscii, withAsciiDigits, withoutInvisible } from './text';
 

@@ -1,6 +1,5 @@
 export * from './calendar';
 export * from './numberFields';
-export * from './price';
 export * from './reading';
 export { comparable } from './text';
 export * from './textFields';

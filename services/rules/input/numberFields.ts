@@ -1,7 +1,7 @@
 import { LIMITS } from '../limits';
 import { currencyDecimals, findCurrency } from '../money/currencies';
 import { decimalPlaces, fromUnits, toUnits } from '../money/decimal';
-import { formatCount, formatDecimal, formatMoney, type Marks } from '../money/numberFormat';
+import { formatCount, formatDecimal, formatMoney, type Marks } from '../money/format';
 import { readFigure, THOUSAND_SHAPE, type Figure } from './figure';
 import { accept, reject, rejectAtOnce, type Misreading, type Reading } from './reading';
 
@@ -121,4 +121,22 @@ export function isWorthEchoing(typed: string, decimal: string, marks: Marks, cur
     (each) => text === formatDecimal(decimal, each, decimals),
   );
   return !isPlain || (!!currency && THOUSAND_SHAPE.test(text));
+}
+
+export type Price = { amount: string; currency: string };
+
+/** A price in the chosen currency, unless its code or sign names just one of the others on offer. */
+export function readPrice(
+  text: string,
+  chosen: string,
+  offered: readonly string[],
+  marks: Marks,
+): Reading<Price> {
+  const asChosen = readDecimal(text, marks, chosen);
+  if (asChosen.ok) return accept({ amount: asChosen.value, currency: chosen });
+  const named = offered.flatMap((currency) => {
+    const amount = readDecimal(text, marks, currency);
+    return amount.ok ? [{ amount: amount.value, currency }] : [];
+  });
+  return named.length === 1 ? accept(named[0]) : asChosen;
 }

@@ -1,6 +1,6 @@
 import { ENGLISH } from '@/tests/samples';
 
-import { readPrice } from './price';
+import { readPrice } from './numberFields';
 
 const read = (text, chosen) => readPrice(text, chosen, ['JPY', 'USD', 'CAD', 'EUR'], ENGLISH);
 

@@ -1,6 +1,6 @@
 import { LIMITS } from '../limits';
 import { findCurrency } from '../money/currencies';
-import { ENGLISH_MARKS, formatCount } from '../money/numberFormat';
+import { ENGLISH_MARKS, formatCount } from '../money/format';
 import { accept, reject, rejectAtOnce, type Reading } from './reading';
 import { hasVisibleCharacter, withoutInvisible } from './text';
 

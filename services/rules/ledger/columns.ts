@@ -1,6 +1,6 @@
 // A ledger's figures as columns of numbers. On Hermes, with 100,000 entries, they take a save from 177 ms to 47,
 // and a past date from 128 to 25. They stay in this folder: everywhere else a ledger is its entries and no more.
-import type { Ledger } from '../records/ledger';
+import type { Ledger } from '../records';
 import { flawOf, partiesOf } from './entry';
 
 export const ISSUE = 1;

@@ -1,6 +1,6 @@
 // Where an entry goes among the others of its date.
 import { compareText, countWhile, inOrder } from '../ordering';
-import type { Ledger, ShareTransaction } from '../records/ledger';
+import type { Ledger, ShareTransaction } from '../records';
 import { splicedLedger } from './columns';
 import { changeFor } from './entry';
 import { countBefore, countThrough, countUntil } from './order';

@@ -7,6 +7,4 @@ export {
   valueOfShares,
   type CurrencyAmount,
 } from './decimal';
-export * from './numberFormat';
-
-export * from './dateFormat';
+export * from './format';

@@ -6,7 +6,7 @@ import { comparable } from '../input/text';
 import { readRequired } from '../input/textFields';
 import { readDateCell } from '../input/writtenDates';
 import { LIMITS } from '../limits';
-import { ENGLISH_MARKS, type Marks } from '../money/numberFormat';
+import { ENGLISH_MARKS, type Marks } from '../money/format';
 import type { Column } from './columns';
 import { NAME_PARTS, type Meaning } from './meanings';
 import type { ListedParty, PasteOptions, PasteSource, RowProblem, SettingKey } from './paste';

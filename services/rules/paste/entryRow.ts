@@ -1,7 +1,7 @@
 import { comparable } from '../input/text';
 import { readNotes } from '../input/textFields';
 import { PARTIES, SAME_PARTY, type Party } from '../ledger/entry';
-import type { TransactionType } from '../records/ledger';
+import type { TransactionType } from '../records';
 import { Cells } from './cells';
 import { priceIn, quantityIn } from './figures';
 import { COMPANY, TREASURY, typeWordOf } from './labels';

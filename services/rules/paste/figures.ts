@@ -1,13 +1,12 @@
 // A row's shares and price.
 import { authorizedShares } from '../capital/authorized';
 import { capitalOn } from '../capital/history';
-import { readCount, readDecimal } from '../input/numberFields';
-import { readPrice, type Price } from '../input/price';
+import { readCount, readDecimal, readPrice, type Price } from '../input/numberFields';
 import { accept, reject, type Reading } from '../input/reading';
 import { LIMITS } from '../limits';
 import { findCurrency } from '../money/currencies';
 import { fromUnits, toUnits } from '../money/decimal';
-import { ENGLISH_MARKS, type Marks } from '../money/numberFormat';
+import { ENGLISH_MARKS, type Marks } from '../money/format';
 import { Cells } from './cells';
 
 const NO_SHARES = /^([-–—−]*|nil|none)$/i;

@@ -1,8 +1,8 @@
 // A whole list, read row by row. Ticks and most answers come later, so they never have it read again.
-import { groupedBy } from '../groups';
 import { likenessTest } from '../holders/nearNames';
 import { dateOrderOf } from '../input/writtenDates';
 import { LIMITS } from '../limits';
+import { groupedBy } from '../lists';
 import { inSteps, type Work } from '../work';
 import { Cells, type Layout } from './cells';
 import { columnsOf, findHeadingRow } from './columns';

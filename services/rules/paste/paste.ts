@@ -1,9 +1,8 @@
 // A paste is plain data: the text, and all that the user has said about it.
 import type { ShareholderDetails } from '../holders/fields';
-import type { Price } from '../input/price';
-import type { Marks } from '../money/numberFormat';
-import type { CapitalProfile } from '../records/capital';
-import type { TransactionType } from '../records/ledger';
+import type { Price } from '../input/numberFields';
+import type { Marks } from '../money/format';
+import type { CapitalProfile, TransactionType } from '../records';
 import type { ListKind, Meaning } from './meanings';
 
 type By<Key extends string | number, Value> = Readonly<Partial<Record<Key, Value>>>;

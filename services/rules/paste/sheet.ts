@@ -3,7 +3,7 @@ import Papa from 'papaparse';
 
 import { accept, reject, type Reading } from '../input/reading';
 import { LIMITS } from '../limits';
-import { ENGLISH_MARKS, formatCount } from '../money/numberFormat';
+import { ENGLISH_MARKS, formatCount } from '../money/format';
 import { headingScore } from './headings';
 import type { ListKind } from './meanings';
 

@@ -1,6 +1,6 @@
 import { countUntil } from '../ledger/order';
 import { totalsByCurrency, valueOfShares, type CurrencyAmount } from '../money/decimal';
-import type { Ledger, ShareTransaction } from '../records/ledger';
+import type { Ledger, ShareTransaction } from '../records';
 
 /** The same shares can change hands many times, so a sum of movements can pass 2^53. */
 export type Turnover = number | bigint;

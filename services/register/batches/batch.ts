@@ -1,7 +1,8 @@
-import type { Ledger } from '@/services/rules';
+import type { BatchTerms, Ledger } from '@/services/rules';
 
+import type { Command } from '../base/command';
 import type { Holders, RegisterState } from '../base/state';
-import { payeeIdsOf } from '../dividends/holderAccounts';
+import { payeeIdsOf } from '../dividends/accounts';
 
 /** `shares` is the sum of the entries' quantities, as text since it can pass 2^53. */
 export type BatchTotals = Readonly<{ enteredAt: string; holders: number; entries: number; shares: string }>;
@@ -35,5 +36,13 @@ export function totalsOfBatch(holders: Holders, entries: Ledger): BatchTotals {
     holders: holders.length,
     entries: entries.length,
     shares: String(entries.reduce((sum, { quantity }) => sum + BigInt(quantity), BigInt(0))),
+  };
+}
+
+/** A command whose records are marked as one batch, which is stored with what it is. */
+export function asBatch(terms: BatchTerms, commandFor: (batchId: string) => Command): Command {
+  return (state, environment) => {
+    const batch = { id: environment.newId(), ...terms, createdAt: environment.now().toISOString() };
+    return commandFor(batch.id)({ ...state, batches: [...state.batches, batch] }, environment);
   };
 }

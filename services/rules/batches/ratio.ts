@@ -3,7 +3,7 @@ import { quotas } from '../dividends/proportion';
 import { readDate } from '../input/calendar';
 import { readCount } from '../input/numberFields';
 import { rejectAtOnce, type Reading } from '../input/reading';
-import { formatCount, type Marks } from '../money/numberFormat';
+import { formatCount, type Marks } from '../money/format';
 
 export type Ratio = Readonly<{ newShares: number; perHeld: number }>;
 

@@ -1,10 +1,31 @@
 import type { ReactElement } from 'react';
 
-import { Fact } from '@/components/base/Fact';
-import { Surface } from '@/components/base/Surface';
+import { Surface } from '@/components/base/Card';
+import { Fact, FoldedText } from '@/components/base/Fact';
 import { useRegisterState } from '@/contexts/RegisterContext';
 import { useFigures } from '@/hooks/base/useFigures';
-import { priceTotalsOf, valueOfShares, type HolderHistory, type Party } from '@/services/rules';
+import {
+  priceTotalsOf,
+  valueOfShares,
+  type HolderHistory,
+  type Party,
+  type Shareholder,
+} from '@/services/rules';
+
+/** All that was entered about a holder. */
+export function HolderParticulars({ holder }: { holder: Shareholder }): ReactElement {
+  return (
+    <Surface>
+      <FoldedText label="Name" text={holder.name} />
+      <FoldedText label="Registration number" text={holder.registrationNumber} />
+      <FoldedText label="Email" text={holder.email} />
+      <FoldedText label="Address" text={holder.address} />
+      <FoldedText label="Former names" text={holder.formerNames?.join('\n')} />
+      <FoldedText label="Former numbers" text={holder.formerNumbers?.join('\n')} />
+      <FoldedText label="Notes" text={holder.notes} />
+    </Surface>
+  );
+}
 
 /** What a holder's shares are worth at par, and what they paid and received for shares, transfers included. */
 export function HolderMoney({ history }: { history: HolderHistory }): ReactElement {

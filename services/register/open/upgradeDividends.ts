@@ -15,12 +15,11 @@ import {
   type Settlement,
 } from '@/services/rules';
 
-import type { Environment } from '../../base/environment';
-import type { RegisterState } from '../../base/state';
-import { correctedDues, stakeOf } from '../../dividends/due';
-import { amountIn, byHolder, sharesIn } from '../../dividends/payouts';
-import { holderById } from '../../holders/directory';
-import { positionOn } from '../../holders/holdings';
+import type { Environment, RegisterState } from '../base/state';
+import { correctedDues, stakeOf } from '../dividends/due';
+import { amountIn, byHolder, sharesIn } from '../dividends/payouts';
+import { holderById } from '../holders/directory';
+import { positionOn } from '../holders/holdings';
 
 type OlderBasis = { declaredAs?: 'pool' | 'rate'; isPoolConfirmed?: true; rate?: string };
 

@@ -2,8 +2,8 @@ import { FakeStorage, storedFixture } from '@/tests/fakeStorage';
 import { open } from '@/tests/recovering';
 import { buyback, company, issue } from '@/tests/samples';
 
-import { isJoiningDateKnown, isOpeningBalance, recordsBeginOn } from '../../ledger/openingBalances';
-import { upgradeBatches } from './batches';
+import { isJoiningDateKnown, isOpeningBalance, recordsBeginOn } from '../ledger/openingBalances';
+import { upgradeBatches } from './upgrade';
 
 const PASTED_AT = '2025-03-01T10:00:00.000Z';
 const PASTED = { batchId: 'list', createdAt: PASTED_AT };

@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 
+import { IconButton } from '@/components/base/Button';
+import { surface } from '@/components/base/Card';
+import { Icon } from '@/components/base/Icon';
+import { Toolbar } from '@/components/base/Page';
 import { palette, size, space, typography } from '@/theme';
-
-import { IconButton } from './Button';
-import { Icon } from './Icon';
-import { Toolbar } from './Page';
-import { surface } from './Surface';
 
 type Props = { label: string; value: string; autoFocus?: boolean; onChange(text: string): void };
 
@@ -30,6 +29,17 @@ export function SearchBox({ label, value, autoFocus, onChange }: Props): ReactEl
         {value !== '' && <IconButton label="Clear search" icon="close-circle" onPress={() => onChange('')} />}
       </View>
     </Toolbar>
+  );
+}
+
+/** `typed` is absent while the search is closed. */
+type SearchToggleProps = { typed?: string; onChange(typed?: string): void };
+
+export function SearchToggle({ typed, onChange }: SearchToggleProps): ReactElement {
+  return typed === undefined ? (
+    <IconButton label="Search" icon="search" onPress={() => onChange('')} />
+  ) : (
+    <IconButton label="Close search" icon="close" onPress={() => onChange(undefined)} />
   );
 }
 

@@ -1,6 +1,9 @@
 import type { ReactElement } from 'react';
 
 import { Caption } from '@/components/base/AppText';
+import type { Action } from '@/components/base/Button';
+import { EmptyState } from '@/components/base/EmptyState';
+import { Spinner } from '@/components/base/Spinner';
 import { useFigures } from '@/hooks/base/useFigures';
 import type { Search } from '@/hooks/search/useSearch';
 
@@ -14,4 +17,17 @@ export function MatchCount({
   const { countOf } = useFigures();
   if (!pending && (query.trim() === '' || found.length === 0)) return null;
   return <Caption role="status">{pending ? 'Searching…' : `${countOf(found.length, noun)} found`}</Caption>;
+}
+
+type Props = { pending?: boolean; noun: string; advice?: string; action?: Action };
+
+/** What an empty list shows during a search. */
+export function NoMatch({
+  pending,
+  noun,
+  advice = 'part of a name or registration number',
+  action,
+}: Props): ReactElement {
+  if (pending) return <Spinner label="Searching…" />;
+  return <EmptyState icon="search" title={`No ${noun} matches`} text={`Try ${advice}.`} action={action} />;
 }

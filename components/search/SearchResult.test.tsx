@@ -1,6 +1,6 @@
 import { render, screen } from '@testing-library/react-native';
 
-import { MatchCount } from './MatchCount';
+import { MatchCount } from './SearchResult';
 
 jest.mock('@/contexts/MarksContext', () => ({ useMarks: () => ({ decimal: '.', group: ',' }) }));
 

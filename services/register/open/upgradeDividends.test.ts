@@ -6,8 +6,8 @@ import { FakeStorage, repositoryOn, storedFixture } from '@/tests/fakeStorage';
 import { openSample, sampleEnvironment } from '@/tests/openSample';
 import { company, distributionOf, ENGLISH, issue, times } from '@/tests/samples';
 
-import * as service from '../..';
-import { describeDividendChange } from '../../dividends/logWords';
+import * as service from '..';
+import { describeDividendChange } from '../dividends/logWords';
 
 const stored = () => new FakeStorage(storedFixture('format-3-dividends'));
 const open = async (storage, today = TODAY) =>

@@ -1,1 +1,0 @@
-export { payeeIdsOf } from './accounts';
