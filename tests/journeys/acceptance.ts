@@ -157,8 +157,8 @@ journeys({
     await user.tapsRow('Jan 1, 2025');
     await user.seesRows([
       'Jan 1, 2025 | 2 recipients | USD 50.00 | 50.00 to pay',
-      'A | 600 shares · 60.0000% | 30.00',
-      'B | 400 shares · 40.0000% | 20.00',
+      'A | 600 shares · 60.0000% | Now due 25.00 on 500 shares | 30.00 | 25.00 to pay',
+      'B | 400 shares · 40.0000% | Now due 25.00 on 500 shares | 20.00 | 25.00 to pay',
       'Total | USD 0.05 a share | USD 50.00',
     ]);
   },

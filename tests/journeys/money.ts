@@ -83,7 +83,7 @@ journeys({
     await steps.previews(user, '5', '2024-12-31');
     await user.types('Note', 'Final 2024');
     await user.taps('Confirm');
-    await user.seesRows(['Final 2024 | Dec 31, 2024 · 1 recipient | USD 5.00 | 5.00 to pay']);
+    await user.seesRows(['Final 2024 | Dec 31, 2024 | 1 recipient | USD 5.00 | 5.00 to pay']);
     user
       .expect(await user.stored('distributions'))
       .toMatchObject([{ lines: [{ shareholderId: 'A', amountMinor: 500 }] }]);

@@ -173,8 +173,8 @@ journeys({
 
   async 'records without a capital profile are damage, not a first run'(user) {
     await user.starts({ ...COMPANY, capital: [] });
-    await user.sees('The capital profile could not be read');
+    await user.sees('The capital settings could not be read');
     await user.taps('Retry');
-    await user.sees('The capital profile could not be read');
+    await user.sees('The capital settings could not be read');
   },
 });

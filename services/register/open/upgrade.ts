@@ -123,7 +123,7 @@ function sharedDateOf({ createdAt }: Batch, entries: readonly ShareTransaction[]
     : undefined;
 }
 
-function upgradeBatches(state: RegisterState): RegisterState {
+export function upgradeBatches(state: RegisterState): RegisterState {
   if (!state.batches.some(isOlder)) return state;
   const entriesByBatch = groupedBy(entriesAsEntered(state), ({ batchId = '' }) => batchId);
   // A list of holders made a buyback only to store treasury shares, and only from the stand-in.
