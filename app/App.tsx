@@ -25,7 +25,7 @@ import { RecoveryScreen } from './recovery/RecoveryScreen';
 type Props = { repository: Repository };
 
 function OpenedRegister({ repository }: Props): ReactElement {
-  const { opening, recovery, retries, retry, recover } = useOpening(repository);
+  const { opening, recovery, retry, recover } = useOpening(repository);
   if (recovery) return <RecoveryScreen recovery={recovery} onReopen={retry} />;
   if (!opening)
     return (
@@ -37,7 +37,6 @@ function OpenedRegister({ repository }: Props): ReactElement {
     return (
       <FailureScreen
         {...describeOpenFailure(opening)}
-        retries={retries}
         onRetry={retry}
         onRecover={opening.problem === 'unreadable' ? recover : undefined}
       />

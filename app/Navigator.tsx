@@ -1,4 +1,4 @@
-import { DefaultTheme, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
+import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useSyncExternalStore, type ReactElement } from 'react';
 
@@ -6,7 +6,6 @@ import { LossBanner } from '@/components/recovery/LossBanner';
 import { useRegister } from '@/contexts/RegisterContext';
 import type { Routes } from '@/navigation/routes';
 import { describeLossWarning } from '@/services/register';
-import { palette } from '@/theme';
 
 import { IssueToAllScreen } from './batches/IssueToAllScreen';
 import { CapitalSettingsScreen } from './capital/CapitalSettingsScreen';
@@ -32,17 +31,6 @@ import { Tabs } from './Tabs';
 
 const Stack = createNativeStackNavigator<Routes>();
 
-const THEME = {
-  ...DefaultTheme,
-  colors: {
-    ...DefaultTheme.colors,
-    primary: palette.accent,
-    background: palette.page,
-    card: palette.card,
-    border: palette.rule,
-  },
-};
-
 export function Navigator(): ReactElement {
   const { subscribe, current } = useRegister();
   const hasCapital = useSyncExternalStore(subscribe, () => current().capital !== undefined);
@@ -51,7 +39,7 @@ export function Navigator(): ReactElement {
 
   return (
     <LossBanner text={hasCapital ? warning : ''} onReview={() => container.navigate('LostRecords')}>
-      <NavigationContainer ref={container} theme={THEME} documentTitle={{ enabled: false }}>
+      <NavigationContainer ref={container} documentTitle={{ enabled: false }}>
         <Stack.Navigator screenLayout={withScreenState} screenOptions={{ headerShown: false }}>
           {hasCapital && (
             <>

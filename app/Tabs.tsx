@@ -34,6 +34,7 @@ export function Tabs(): ReactElement {
       screenLayout={withScreenState}
       screenOptions={{
         headerShown: false,
+        tabBarActiveTintColor: palette.accent,
         tabBarInactiveTintColor: palette.mutedInk,
         tabBarStyle: { height: size.bar + bottom },
         tabBarButton: tabButton,

@@ -6,8 +6,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { observable } from '@/services/observable';
 import { corner, lift, palette, size, space, tones, typography } from '@/theme';
 
-export const NOTHING_CHANGED = 'Nothing was changed';
-
 const SHOWN_MS = 5000;
 const UNDER_TITLE_CARD = space.small + size.titleCard + space.tight;
 

@@ -11,8 +11,7 @@ export type Routes = {
    */
   CapitalSettings: { period?: number | 'earlier'; asCorrection?: boolean; currency?: string } | undefined;
   CurrencyPicker: { current: string };
-  /** `date`: the past date that Register was showing. */
-  ShareholderDetail: { id: string; date?: string };
+  ShareholderDetail: { id: string };
   /** `forParty`: the new holder goes back into the transaction being entered. `sought` is a search that found no one. */
   ShareholderForm: { id?: string; forParty?: Party; sought?: string } | undefined;
   HolderPicker: { party: Party; date: string; editedId?: string };
@@ -27,8 +26,8 @@ export type Routes = {
   Payout: { distributionId: string; shareholderId: string; among?: readonly string[] };
   /** With `all`, for all that is open to these holders. Otherwise for one holder. */
   Settle: { distributionId: string; holderIds: readonly string[]; all?: SettlementKind };
-  /** `id` is the duplicate, and `into` the holder who stays. */
-  MergeHolder: { id: string; into?: string };
+  /** `id` is the duplicate. */
+  MergeHolder: { id: string };
   /** `recordId` narrows the log to one record, and `pasteId` to one paste. */
   Corrections: { recordId?: string; pasteId?: string } | undefined;
   CorrectionDetail: { id: string };

@@ -56,3 +56,5 @@ export const lift = {
 } as const;
 
 export const dimmed = { opacity: 0.55 } as const;
+
+export const across = { flexDirection: 'row', alignItems: 'center', gap: space.small } as const;

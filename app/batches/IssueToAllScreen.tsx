@@ -15,10 +15,7 @@ import { useSearch } from '@/hooks/search/useSearch';
 import type { ScreenProps } from '@/navigation/routes';
 import { allotmentLine, holdingTermsOf, type Holding } from '@/services/register';
 
-const MOST_WITHOUT_SEARCH = 10;
-
 export function IssueToAllScreen(props: ScreenProps<'IssueToAll'>): ReactElement {
-  const { navigation } = props;
   const issue = useIssueToAllForm(props);
   const { form, currency, holdings, allotment, obstacle } = issue;
   // There is no query while the search box is closed.
@@ -26,7 +23,6 @@ export function IssueToAllScreen(props: ScreenProps<'IssueToAll'>): ReactElement
   const [asked, setAsked] = useState<Holding>();
   const search = useSearch(holdings, query ?? '', holdingTermsOf);
   const isSearching = allotment !== undefined && search.query.trim() !== '';
-  const toCapital = { label: 'Capital Settings', onPress: () => navigation.navigate('CapitalSettings') };
 
   function confirm(): void {
     // A field with an error may be behind the search.
@@ -37,7 +33,6 @@ export function IssueToAllScreen(props: ScreenProps<'IssueToAll'>): ReactElement
   const header = (
     <>
       <IssueTermsFields form={form} currency={currency} />
-      {obstacle?.needsCapital && <Button look="quiet" {...toCapital} />}
       {issue.notices.map((text) => (
         <Notice key={text} tone="amber" text={text} />
       ))}
@@ -48,13 +43,9 @@ export function IssueToAllScreen(props: ScreenProps<'IssueToAll'>): ReactElement
   return (
     <Page
       title="Issue to All"
-      onBack={navigation.goBack}
-      action={
-        allotment &&
-        holdings.length > MOST_WITHOUT_SEARCH && <SearchToggle typed={query} onChange={setQuery} />
-      }
+      action={allotment && <SearchToggle typed={query} onChange={setQuery} />}
       refusal={form.status.refusal}
-      notice={obstacle?.text}
+      notice={obstacle}
       footer={<Button label="Confirm" disabled={obstacle !== undefined} onPress={confirm} />}
     >
       {query !== undefined && (

@@ -16,7 +16,6 @@ import {
   capTable,
   describeFutureEntries,
   describeOverissue,
-  entriesAfter,
   hasLedgerGap,
   positionOn,
   recordsBeginOn,
@@ -42,7 +41,7 @@ export function RegisterScreen({ navigation }: TabProps): ReactElement {
     ? `The records begin later, on ${date(beginning)}. Holdings before then may be missing.`
     : pastDate
       ? describeOverissue(capital, position.issued, 'by this day', marks)
-      : describeFutureEntries(entriesAfter(state.transactions, today), marks);
+      : describeFutureEntries(state.transactions, today, marks);
 
   const waysToBegin = {
     action: { label: 'New issue', onPress: () => navigation.navigate('TransactionForm', { type: 'issue' }) },
@@ -59,7 +58,6 @@ export function RegisterScreen({ navigation }: TabProps): ReactElement {
 
   return (
     <Page
-      inTab
       title="Register"
       action={
         <>
@@ -94,7 +92,7 @@ export function RegisterScreen({ navigation }: TabProps): ReactElement {
             shares={shares}
             showsFormerNames={!!pastDate}
             caption={percent(formatPercentage(shares, position.outstanding))}
-            onPress={() => navigation.navigate('ShareholderDetail', { id: holder.id, date: pastDate })}
+            onPress={() => navigation.navigate('ShareholderDetail', { id: holder.id })}
           />
         )}
         empty={isBeforeRecords ? undefined : noHoldings}

@@ -22,10 +22,7 @@ const ONLY_COPY = 'The register exists on this phone alone. Nothing is backed up
 const NEW_PHONE =
   'A new phone: from Android 12, the system’s own phone-to-phone transfer may carry the register. On an iPhone it is left out of iCloud and of backups, so do not count on it moving. Check the register on the new phone before you wipe the old one.';
 
-const KINDS = [
-  { value: 'change', label: 'Capital changed' },
-  { value: 'fix', label: 'Fix a mistake' },
-];
+const KINDS = { change: 'Capital changed', fix: 'Fix a mistake' };
 
 export function CapitalSettingsScreen(props: ScreenProps<'CapitalSettings'>): ReactElement {
   const { navigation, route } = props;
@@ -59,7 +56,6 @@ export function CapitalSettingsScreen(props: ScreenProps<'CapitalSettings'>): Re
     <FormPage
       {...form.status}
       title={isToday ? 'Capital Settings' : opened === 'earlier' ? 'Earlier capital' : 'Fix a mistake'}
-      onBack={capital && navigation.goBack}
       action={capital && action && <MoreMenu items={[action]} />}
       onSave={save}
       notice={notice}

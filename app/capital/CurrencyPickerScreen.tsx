@@ -14,7 +14,7 @@ export function CurrencyPickerScreen({ navigation, route }: ScreenProps<'Currenc
   const currencies = searchCurrencies(query, current);
 
   return (
-    <Page title="Currency" onBack={navigation.goBack}>
+    <Page title="Currency">
       <SearchBox label="Search by code or name" value={query} onChange={setQuery} />
       <RecordList
         view={query}

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { AppText } from '@/components/base/AppText';
 import { Button } from '@/components/base/Button';
 import { Surface } from '@/components/base/Card';
-import { Fact, FoldedText } from '@/components/base/Fact';
+import { Fact, TextFact } from '@/components/base/Fact';
 import { Page } from '@/components/base/Page';
 import { PutBack } from '@/components/corrections/PutBack';
 import { useRegisterState } from '@/contexts/RegisterContext';
@@ -28,7 +28,7 @@ export function CorrectionDetailScreen({ navigation, route }: ScreenProps<'Corre
       };
 
   return (
-    <Page scrolls title="Correction" onBack={navigation.goBack} refusal={refusal}>
+    <Page scrolls title="Correction" refusal={refusal}>
       <Surface>
         <AppText kind="heading" role="heading" aria-level={2}>
           {title}
@@ -40,10 +40,10 @@ export function CorrectionDetailScreen({ navigation, route }: ScreenProps<'Corre
           </AppText>
         ))}
         <Fact label="When" value={notation.moment(item.at)} />
-        <FoldedText label="Reason" text={item.reason} />
+        <TextFact label="Reason" text={item.reason} />
         {details.map(({ label, value, isText }) =>
           isText ? (
-            <FoldedText key={label} label={label} text={value} />
+            <TextFact key={label} label={label} text={value} />
           ) : (
             <Fact key={label} label={label} value={value} />
           ),

@@ -8,18 +8,21 @@ import { SearchBox } from '@/components/search/SearchBox';
 import { MatchCount, NoMatch } from '@/components/search/SearchResult';
 import { useRegisterState } from '@/contexts/RegisterContext';
 import { useFigures } from '@/hooks/base/useFigures';
-import { useCorrections } from '@/hooks/corrections/useCorrections';
 import { useFilter } from '@/hooks/search/useSearch';
 import type { ScreenProps } from '@/navigation/routes';
-import { correctionHoldsIn, correctionsByPaste, withPastesAsOne } from '@/services/register';
+import { correctionHoldsIn, correctionsByPaste, findCorrections, withPastesAsOne } from '@/services/register';
 
+const PURPOSE = 'Every edit and deletion is kept here, with its time and reason.';
 const ADVICE = 'a name, a figure, a reason, a word such as deleted, or a date such as March 2024';
-export function CorrectionsScreen({ navigation, route }: ScreenProps<'Corrections'>): ReactElement {
+export function CorrectionsScreen({ route }: ScreenProps<'Corrections'>): ReactElement {
   const state = useRegisterState();
   const notation = useFigures();
   const [typed, setTyped] = useState('');
   const { recordId, pasteId } = route.params ?? {};
-  const logged = useCorrections(recordId);
+  const logged = useMemo(
+    () => findCorrections(state.corrections, state.shareholders, recordId),
+    [state, recordId],
+  );
   const corrections = (pasteId && correctionsByPaste(state.corrections).get(pasteId)) || logged;
   const holds = useMemo(() => correctionHoldsIn(state, notation), [state, notation]);
   const search = useFilter(corrections, typed, holds);
@@ -30,21 +33,16 @@ export function CorrectionsScreen({ navigation, route }: ScreenProps<'Correction
     [foldsPastes, search.found],
   );
 
-  if (corrections.length === 0) {
-    return (
-      <Page scrolls title="Corrections" onBack={navigation.goBack}>
-        <EmptyState
-          icon="time-outline"
-          title="No corrections yet"
-          text="Every edit and deletion is kept here, with its time and reason."
-        />
-      </Page>
+  const empty =
+    corrections.length === 0 ? (
+      <EmptyState icon="time-outline" title="No corrections yet" text={PURPOSE} />
+    ) : (
+      <NoMatch noun="correction" advice={ADVICE} />
     );
-  }
 
   return (
-    <Page title="Corrections" onBack={navigation.goBack}>
-      <SearchBox label="Search corrections" value={typed} onChange={setTyped} />
+    <Page title="Corrections">
+      {corrections.length > 0 && <SearchBox label="Search corrections" value={typed} onChange={setTyped} />}
       <RecordList
         view={search.query}
         header={typed.trim() !== '' && <MatchCount {...search} noun="correction" />}
@@ -57,7 +55,7 @@ export function CorrectionsScreen({ navigation, route }: ScreenProps<'Correction
             <CorrectionRow item={item} notation={notation} />
           )
         }
-        empty={search.pending ? undefined : <NoMatch noun="correction" advice={ADVICE} />}
+        empty={search.pending ? undefined : empty}
       />
     </Page>
   );

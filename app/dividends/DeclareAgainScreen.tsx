@@ -7,7 +7,6 @@ import { Page } from '@/components/base/Page';
 import { RecordList } from '@/components/base/RecordList';
 import { Row } from '@/components/base/Row';
 import { useRegisterState } from '@/contexts/RegisterContext';
-import { showSuccess } from '@/contexts/Toast';
 import { useCommands } from '@/hooks/base/useCommands';
 import { useFigures } from '@/hooks/base/useFigures';
 import type { ScreenProps } from '@/navigation/routes';
@@ -40,16 +39,16 @@ export function DeclareAgainScreen({ navigation, route }: ScreenProps<'DeclareAg
   const obstacle = obstacleToDeclaringAgain(review);
   const pool = minor(preview.poolMinor, saved);
 
-  function onDone(): void {
-    showSuccess(`Declared again: ${pool}`);
-    navigation.goBack();
-  }
-  const declare = (): Promise<void> => run(() => declareAgain(id), { ask: QUESTION, onDone });
+  const declare = (): Promise<void> =>
+    run(() => declareAgain(id), {
+      ask: QUESTION,
+      success: `Declared again: ${pool}`,
+      onDone: navigation.goBack,
+    });
 
   return (
     <Page
       title="Declare again"
-      onBack={navigation.goBack}
       refusal={obstacle ? { text: describeRefusal(obstacle, state, marks) } : refusal}
       footer={changes.length > 0 && !obstacle && <Button label="Declare again" onPress={declare} />}
     >

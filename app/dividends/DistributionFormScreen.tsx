@@ -7,7 +7,6 @@ import { DateField } from '@/components/form/DateField';
 import { FormPage } from '@/components/form/FormPage';
 import { TextField } from '@/components/form/TextField';
 import { useRegisterState } from '@/contexts/RegisterContext';
-import { NOTHING_CHANGED, showSuccess } from '@/contexts/Toast';
 import { useFigures } from '@/hooks/base/useFigures';
 import { useRecordForm } from '@/hooks/form/useRecordForm';
 import type { ScreenProps } from '@/navigation/routes';
@@ -16,18 +15,14 @@ import {
   distributionById,
   distributionReaders,
   editDistribution,
-  type Change,
   type DistributionEdit,
 } from '@/services/register';
 import { typeableAmount } from '@/services/rules';
 
-const BASES = [
-  { value: 'pool', label: 'A pool' },
-  { value: 'rate', label: 'A rate' },
-];
+const BASES = { pool: 'A pool', rate: 'A rate' };
 
 /** Corrects what can be corrected on a saved distribution. */
-export function DistributionFormScreen({ navigation, route }: ScreenProps<'DistributionForm'>): ReactElement {
+export function DistributionFormScreen({ route }: ScreenProps<'DistributionForm'>): ReactElement {
   const state = useRegisterState();
   const { marks, date } = useFigures();
   const saved = distributionById(state, route.params.id)!;
@@ -39,17 +34,12 @@ export function DistributionFormScreen({ navigation, route }: ScreenProps<'Distr
     { takesReason: true },
   );
 
-  function onDone(change: Change): void {
-    const isSame = change.state.distributions === state.distributions;
-    showSuccess(isSame ? NOTHING_CHANGED : `Saved: the dividend of ${date(recordDate)}`);
-    form.leave(navigation.goBack);
-  }
+  const success = `Saved: the dividend of ${date(recordDate)}`;
 
   return (
     <FormPage
       title="Edit Distribution"
-      onBack={navigation.goBack}
-      onSave={() => form.submit((edit) => editDistribution(id, edit), { onDone })}
+      onSave={() => form.submit((edit) => editDistribution(id, edit), { success })}
       {...form.status}
     >
       <Heading text={`Record date ${date(recordDate)}`} />

@@ -88,7 +88,7 @@ export function DividendsScreen({ navigation }: TabProps): ReactElement {
       ? 'Tap New to split an amount among the shareholders.'
       : 'A distribution needs outstanding shares. Issue some first.';
   return (
-    <Page inTab title="Dividends" action={buttons} refusal={actions.refusal}>
+    <Page title="Dividends" action={buttons} refusal={actions.refusal}>
       {typed !== undefined && (
         <SearchBox autoFocus label="Search name, number or notes" value={typed} onChange={setTyped} />
       )}

@@ -13,13 +13,11 @@ import { useRegisterState } from '@/contexts/RegisterContext';
 import { useFigures } from '@/hooks/base/useFigures';
 import { today } from '@/hooks/base/useToday';
 import { useDistributionForm } from '@/hooks/dividends/useDistributionForm';
-import type { ScreenProps } from '@/navigation/routes';
 import {
   currenciesUsed,
   describeFutureEntries,
   describePerShare,
   describeRefusal,
-  entriesAfter,
   explainLine,
   isSavedAlready,
   previewLine,
@@ -28,10 +26,10 @@ import { fromUnits } from '@/services/rules';
 
 const SAVED_ALREADY = 'This pool is saved already for this record date. You can still confirm.';
 
-export function NewDistributionScreen({ navigation }: ScreenProps<'NewDistribution'>): ReactElement {
+export function NewDistributionScreen(): ReactElement {
   const state = useRegisterState();
   const { marks, minor, readsAs } = useFigures();
-  const { form, preview, obstacle, confirm } = useDistributionForm(navigation.goBack);
+  const { form, preview, obstacle, confirm } = useDistributionForm();
   const { field, set, texts, understood } = form;
   const [explained, setExplained] = useState<number>();
   const currencies = useMemo(() => currenciesUsed(state), [state]);
@@ -42,7 +40,7 @@ export function NewDistributionScreen({ navigation }: ScreenProps<'NewDistributi
   const notice =
     preview && isSavedAlready(preview)
       ? SAVED_ALREADY
-      : describeFutureEntries(entriesAfter(state.transactions, today()), marks);
+      : describeFutureEntries(state.transactions, today(), marks);
 
   function switchBasis(): void {
     set('basis', isByRate ? 'pool' : 'rate');
@@ -86,7 +84,7 @@ export function NewDistributionScreen({ navigation }: ScreenProps<'NewDistributi
         <Chooser
           asRow
           label="Currency"
-          options={currencies.map((code) => ({ value: code, label: code }))}
+          options={currencies}
           value={currency}
           onChange={(code) => set('currency', code)}
         />
@@ -100,7 +98,6 @@ export function NewDistributionScreen({ navigation }: ScreenProps<'NewDistributi
   return (
     <Page
       title="New Distribution"
-      onBack={navigation.goBack}
       refusal={form.status.refusal}
       notice={obstacle ? describeRefusal(obstacle, state, marks) : notice}
       footer={<Button label="Confirm" disabled={!!obstacle} onPress={confirm} />}

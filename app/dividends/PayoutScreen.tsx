@@ -15,7 +15,6 @@ import { AmountChooser } from '@/components/dividends/AmountChooser';
 import { PayeeCard } from '@/components/dividends/PayeeCard';
 import { DateChooser } from '@/components/form/DateChooser';
 import { useRegisterState } from '@/contexts/RegisterContext';
-import { showSuccess } from '@/contexts/Toast';
 import { useFigures } from '@/hooks/base/useFigures';
 import { today } from '@/hooks/base/useToday';
 import { useAccountActions } from '@/hooks/dividends/useAccountActions';
@@ -50,7 +49,7 @@ export function PayoutScreen({ navigation, route }: ScreenProps<'Payout'>): Reac
   const [date, setDate] = useState(today);
   const [amount, setAmount] = useState<AmountToSettle>();
 
-  const page = { title: dividendTitle(review.distribution, marks), onBack: navigation.goBack, scrolls: true };
+  const page = { title: dividendTitle(review.distribution, marks), scrolls: true };
   const account = accounts.get(id);
   if (!account)
     return (
@@ -66,12 +65,8 @@ export function PayoutScreen({ navigation, route }: ScreenProps<'Payout'>): Reac
   );
   const isPayable = account.owed > 0 || needsChoice(account);
 
-  function onPaid(message: string): void {
-    showSuccess(message);
-    if (next) navigation.setParams({ shareholderId: next });
-    else navigation.goBack();
-  }
-  const pay = (): void => actions.pay(account, { date, amount }, onPaid);
+  const goOn = (): void => (next ? navigation.setParams({ shareholderId: next }) : navigation.goBack());
+  const pay = (): void => actions.pay(account, { date, amount }, goOn);
 
   return (
     <Page

@@ -9,7 +9,6 @@ import { DateField } from '@/components/form/DateField';
 import { FormPage } from '@/components/form/FormPage';
 import { TextField } from '@/components/form/TextField';
 import { useRegisterState } from '@/contexts/RegisterContext';
-import { showSuccess } from '@/contexts/Toast';
 import { useFigures } from '@/hooks/base/useFigures';
 import { today } from '@/hooks/base/useToday';
 import { useRecordForm } from '@/hooks/form/useRecordForm';
@@ -37,12 +36,10 @@ import {
   type SettlementKind,
 } from '@/services/rules';
 
-const KINDS = ['paid', 'returned', 'waived'] as const;
-
 type Fields = Omit<SettlementTerms, 'holderIds'> & { kind: string };
 
 /** Records all that is open on many accounts as `all`, or else one item of any kind and amount on one account. */
-export function SettleScreen({ navigation, route }: ScreenProps<'Settle'>): ReactElement {
+export function SettleScreen({ route }: ScreenProps<'Settle'>): ReactElement {
   const { distributionId, holderIds, all } = route.params;
   const state = useRegisterState();
   const { marks, minor, readsAs } = useFigures();
@@ -82,10 +79,7 @@ export function SettleScreen({ navigation, route }: ScreenProps<'Settle'>): Reac
     const isExcess = kind === 'paid' && typed > likely.paid;
     form.submit((terms) => settle(distributionId, kind, { ...terms, holderIds }), {
       ask: isExcess ? { title: 'Record an overpayment?', text, yes: 'Record' } : undefined,
-      onDone() {
-        showSuccess(summary);
-        form.leave(navigation.goBack);
-      },
+      success: summary,
     });
   }
 
@@ -95,20 +89,12 @@ export function SettleScreen({ navigation, route }: ScreenProps<'Settle'>): Reac
     <FormPage
       title={all ? SETTLE_ALL_TITLES[all] : SETTLEMENT_NOUNS[kind]}
       notice={cameBack ? 'This includes money that came back.' : undefined}
-      onBack={navigation.goBack}
       onSave={save}
       {...form.status}
     >
       <Heading text={all ? dividendTitle(distribution, marks) : holderLabel(state, shareholderId)} />
       {asks && <AmountChooser accounts={accounts} value={amount} onChange={(to) => form.set('amount', to)} />}
-      {!all && (
-        <Segments
-          label="Record a"
-          options={KINDS.map((value) => ({ value, label: SETTLEMENT_NOUNS[value] }))}
-          value={kind}
-          onChange={choose}
-        />
-      )}
+      {!all && <Segments label="Record a" options={SETTLEMENT_NOUNS} value={kind} onChange={choose} />}
       <Surface>
         {all ? (
           (amount || !asks) && <AppText kind="strong">{summary}</AppText>

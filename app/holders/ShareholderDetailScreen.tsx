@@ -3,25 +3,20 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { Button, ButtonRow, TextButton } from '@/components/base/Button';
 import { EmptyState } from '@/components/base/EmptyState';
 import { Page } from '@/components/base/Page';
-import { Segments } from '@/components/base/Segments';
+import { listOptions, Segments } from '@/components/base/Segments';
 import { RecordOrigin } from '@/components/corrections/RecordOrigin';
 import { HolderDividends } from '@/components/dividends/HolderDividends';
 import { HolderMoney, HolderParticulars } from '@/components/holders/HolderDetails';
 import { HolderEntries } from '@/components/holders/HolderEntries';
 import { HolderMenu } from '@/components/holders/HolderMenu';
 import { HolderSummary } from '@/components/holders/HolderSummary';
-import { TYPE_OPTIONS } from '@/components/ledger/EntryRow';
 import { useRegisterState } from '@/contexts/RegisterContext';
 import { useCommands } from '@/hooks/base/useCommands';
 import type { ScreenProps } from '@/navigation/routes';
-import { currentIdOf, holderById } from '@/services/register';
+import { currentIdOf, holderById, TYPE_LABELS } from '@/services/register';
 import { holderHistory } from '@/services/rules';
 
-const SECTIONS = [
-  { value: 'transactions', label: 'Transactions' },
-  { value: 'dividends', label: 'Dividends' },
-  { value: 'details', label: 'Details' },
-] as const;
+const SECTIONS = { transactions: 'Transactions', dividends: 'Dividends', details: 'Details' };
 
 export function ShareholderDetailScreen({
   navigation,
@@ -29,7 +24,7 @@ export function ShareholderDetailScreen({
 }: ScreenProps<'ShareholderDetail'>): ReactElement {
   const state = useRegisterState();
   const { run, refusal } = useCommands();
-  const [section, setSection] = useState<(typeof SECTIONS)[number]['value']>('transactions');
+  const [section, setSection] = useState<keyof typeof SECTIONS>('transactions');
   // Once a duplicate is merged, their screen is that of the holder who stays.
   const id = currentIdOf(state.shareholders, route.params.id);
   const holder = holderById(state.shareholders, id);
@@ -37,7 +32,7 @@ export function ShareholderDetailScreen({
 
   if (!holder) {
     return (
-      <Page scrolls title="Shareholder" onBack={navigation.goBack}>
+      <Page scrolls title="Shareholder">
         <EmptyState
           icon="person-outline"
           title="This shareholder is no longer in the register"
@@ -49,10 +44,10 @@ export function ShareholderDetailScreen({
 
   const header = (
     <>
-      <HolderSummary holder={holder} history={history} date={route.params.date} />
+      <HolderSummary holder={holder} history={history} />
       {!holder.archived && (
         <ButtonRow>
-          {TYPE_OPTIONS.map(({ value: type, label }) => (
+          {listOptions(TYPE_LABELS).map(([type, label]) => (
             <Button
               key={type}
               look="quiet"
@@ -69,7 +64,6 @@ export function ShareholderDetailScreen({
   return (
     <Page
       title={holder.name}
-      onBack={navigation.goBack}
       action={
         <>
           <TextButton label="Edit" onPress={() => navigation.navigate('ShareholderForm', { id })} />

@@ -8,31 +8,20 @@ import { TextField } from '@/components/form/TextField';
 import { useShareholderForm } from '@/hooks/holders/useShareholderForm';
 import type { ScreenProps } from '@/navigation/routes';
 import { isolated } from '@/services/register';
+import { isRename } from '@/services/rules';
 
 export function ShareholderFormScreen(props: ScreenProps<'ShareholderForm'>): ReactElement {
-  const {
-    form,
-    isNew,
-    replacedName,
-    replacedNumber,
-    hasFormerNumbers,
-    nameNotice,
-    numberNotice,
-    save,
-    saveAndAdd,
-  } = useShareholderForm(props);
-  const { field } = form;
+  const { form, original, nameNotice, numberNotice, save, saveAndAdd } = useShareholderForm(props);
+  const { field, texts } = form;
+  const isNew = !original;
 
-  const keepOrDrop = (name: 'oldName' | 'oldNumber', noun: string, old?: string): ReactNode =>
-    old && (
+  const keepOrDrop = (name: 'oldName' | 'oldNumber', noun: string, now: string, old = now): ReactNode =>
+    isRename(old, now) && (
       <FieldFrame label={`Old ${noun}: ${isolated(old)}`}>
         <Segments
           label={`Old ${noun}`}
-          options={[
-            { value: 'keep', label: `Keep as former ${noun}` },
-            { value: 'drop', label: 'Don’t keep' },
-          ]}
-          value={form.texts[name]}
+          options={{ keep: `Keep as former ${noun}`, drop: 'Don’t keep' }}
+          value={texts[name]}
           onChange={(choice) => form.set(name, choice)}
         />
       </FieldFrame>
@@ -41,7 +30,6 @@ export function ShareholderFormScreen(props: ScreenProps<'ShareholderForm'>): Re
   return (
     <FormPage
       title={isNew ? 'New Shareholder' : 'Edit Shareholder'}
-      onBack={props.navigation.goBack}
       onSave={save}
       onSaveAndAdd={saveAndAdd}
       {...form.status}
@@ -55,7 +43,7 @@ export function ShareholderFormScreen(props: ScreenProps<'ShareholderForm'>): Re
           field={field('name')}
           next={field('registrationNumber')}
         />
-        {keepOrDrop('oldName', 'name', replacedName)}
+        {keepOrDrop('oldName', 'name', texts.name, original?.name)}
         <TextField
           label="Registration number"
           kind="code"
@@ -64,7 +52,7 @@ export function ShareholderFormScreen(props: ScreenProps<'ShareholderForm'>): Re
           field={field('registrationNumber')}
           next={field('email')}
         />
-        {keepOrDrop('oldNumber', 'number', replacedNumber)}
+        {keepOrDrop('oldNumber', 'number', texts.registrationNumber, original?.registrationNumber)}
         <TextField label="Email" optional kind="email" field={field('email')} next={field('address')} />
         <TextField label="Address" optional kind="lines" field={field('address')} />
         {!isNew && (
@@ -76,7 +64,7 @@ export function ShareholderFormScreen(props: ScreenProps<'ShareholderForm'>): Re
             field={field('formerNames')}
           />
         )}
-        {hasFormerNumbers && (
+        {!!original?.formerNumbers?.length && (
           <TextField
             label="Former numbers"
             optional

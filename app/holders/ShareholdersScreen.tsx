@@ -14,26 +14,16 @@ import { useFigures } from '@/hooks/base/useFigures';
 import { useSearch } from '@/hooks/search/useSearch';
 import type { TabProps } from '@/navigation/routes';
 import {
-  groupByStanding,
   holdingTermsOf,
+  isUnder,
   sortedHoldings,
   type HolderFilter,
   type HolderSort,
 } from '@/services/register';
 
-const FILTERS = [
-  { value: 'all', label: 'All' },
-  { value: 'current', label: 'With shares' },
-  { value: 'withoutShares', label: 'No shares' },
-  { value: 'archived', label: 'Archived' },
-] as const;
+const FILTERS = { all: 'All', current: 'With shares', withoutShares: 'No shares', archived: 'Archived' };
 
-const SORTS = [
-  { value: 'name', label: 'By name' },
-  { value: 'number', label: 'By number' },
-  { value: 'balance', label: 'By balance' },
-  { value: 'created', label: 'By date created' },
-] as const;
+const SORTS = { name: 'By name', number: 'By number', balance: 'By balance', created: 'By date created' };
 
 export function ShareholdersScreen({ navigation }: TabProps): ReactElement {
   const state = useRegisterState();
@@ -52,7 +42,7 @@ export function ShareholdersScreen({ navigation }: TabProps): ReactElement {
   }
   const holdings = useMemo(() => sortedHoldings(state, sort), [state, sort]);
   const { found, query, pending } = useSearch(holdings, typed, holdingTermsOf);
-  const groups = useMemo(() => groupByStanding(found), [found]);
+  const shown = useMemo(() => found.filter((holding) => isUnder(filter, holding)), [found, filter]);
   const isEmpty = holdings.length === 0;
   const add = (): void => navigation.navigate('ShareholderForm');
   const paste = { label: 'Paste holders', onPress: () => navigation.navigate('Paste', { kind: 'holders' }) };
@@ -85,7 +75,6 @@ export function ShareholdersScreen({ navigation }: TabProps): ReactElement {
 
   return (
     <Page
-      inTab
       title="Shareholders"
       action={!isEmpty && <TextButton label="Paste" name={paste.label} onPress={paste.onPress} />}
       floating={<FloatingButton label="Add shareholder" onPress={add} />}
@@ -96,13 +85,13 @@ export function ShareholdersScreen({ navigation }: TabProps): ReactElement {
         view={`${filter} ${sort} ${query}`}
         header={
           !isEmpty && (
-            <Heading text={countOf(groups[filter].length, 'shareholder')}>
+            <Heading text={countOf(shown.length, 'shareholder')}>
               <Chooser label="Show" options={FILTERS} value={filter} onChange={setFilter} />
               <Chooser label="Sort" options={SORTS} value={sort} onChange={setSort} />
             </Heading>
           )
         }
-        items={groups[filter]}
+        items={shown}
         keyOf={({ holder }) => holder.id}
         rowFor={({ holder, shares }) => {
           const open = (): void => navigation.navigate('ShareholderDetail', { id: holder.id });

@@ -62,7 +62,7 @@ export function HolderPickerScreen({ navigation, route }: ScreenProps<'HolderPic
   }
 
   return (
-    <Page title={party === 'from' ? 'From whom?' : 'To whom?'} onBack={navigation.goBack}>
+    <Page title={party === 'from' ? 'From whom?' : 'To whom?'}>
       <SearchBox label="Search name or number" value={typed} onChange={setTyped} />
       <RecordList
         view={query}

@@ -6,16 +6,16 @@ import { MoreMenu } from '@/components/base/Menu';
 import { Page } from '@/components/base/Page';
 import { RecordList } from '@/components/base/RecordList';
 import { Segments } from '@/components/base/Segments';
-import { EntryRow, TYPE_OPTIONS } from '@/components/ledger/EntryRow';
+import { EntryRow } from '@/components/ledger/EntryRow';
 import { SearchBox } from '@/components/search/SearchBox';
 import { MatchCount, NoMatch } from '@/components/search/SearchResult';
 import { useRegisterState } from '@/contexts/RegisterContext';
 import { useFilter } from '@/hooks/search/useSearch';
 import type { TabProps } from '@/navigation/routes';
-import { entryHolds, kindOf } from '@/services/register';
+import { entryHolds, kindOf, TYPE_LABELS } from '@/services/register';
 import { anyWordOf, type ShareTransaction, type TransactionType } from '@/services/rules';
 
-const FILTERS = [{ value: 'all', label: 'All' } as const, ...TYPE_OPTIONS];
+const FILTERS = { all: 'All', ...TYPE_LABELS };
 const ADVICE = 'a name, a registration number, a reference, a quantity, or a date such as March 2024';
 
 const yearOf = (entry?: ShareTransaction): string | undefined => entry?.date.slice(0, 4);
@@ -53,7 +53,6 @@ export function LedgerScreen({ navigation }: TabProps): ReactElement {
 
   return (
     <Page
-      inTab
       title="Ledger"
       action={
         <>

@@ -8,7 +8,6 @@ import { RecordOrigin } from '@/components/corrections/RecordOrigin';
 import { EntryFacts } from '@/components/ledger/EntryFacts';
 import { askTo } from '@/contexts/ConfirmContext';
 import { useRegisterState } from '@/contexts/RegisterContext';
-import { showSuccess } from '@/contexts/Toast';
 import { useCommands } from '@/hooks/base/useCommands';
 import { useFigures } from '@/hooks/base/useFigures';
 import { useBatchRemoval } from '@/hooks/batches/useBatchRemoval';
@@ -18,9 +17,9 @@ import {
   describeDeletion,
   describeEntry,
   indexOfEntry,
+  KIND_LABELS,
   kindOf,
   moveEntry,
-  TYPE_LABELS,
 } from '@/services/register';
 import { canMove, placeOnDate, type Direction } from '@/services/rules';
 
@@ -38,7 +37,7 @@ export function TransactionDetailScreen({
 
   if (index < 0) {
     return (
-      <Page scrolls title="Transaction" onBack={navigation.goBack}>
+      <Page scrolls title="Transaction">
         <EmptyState
           icon="trash-outline"
           title="This transaction is no longer in the ledger"
@@ -52,19 +51,15 @@ export function TransactionDetailScreen({
   const remove = (): Promise<void> =>
     run(() => deleteEntry(id), {
       ask: askTo('Delete', 'this transaction', describeDeletion(state, entry, marks)),
-      onDone() {
-        showSuccess(`Deleted: ${describeEntry(state, entry, marks)}`);
-        navigation.goBack();
-      },
+      success: `Deleted: ${describeEntry(state, entry, marks)}`,
+      onDone: navigation.goBack,
     });
 
   const move = (direction: Direction): MenuItem | false =>
     canMove(ledger, index, direction) && {
       label: `Move ${direction}`,
       onPress: () =>
-        run(() => moveEntry(id, direction), {
-          onDone: () => showSuccess(`Moved one place ${direction} on its date`),
-        }),
+        run(() => moveEntry(id, direction), { success: `Moved one place ${direction} on its date` }),
     };
 
   const actions = (
@@ -83,13 +78,7 @@ export function TransactionDetailScreen({
   );
 
   return (
-    <Page
-      scrolls
-      title={TYPE_LABELS[kindOf(state, entry)]}
-      onBack={navigation.goBack}
-      action={actions}
-      refusal={refusal}
-    >
+    <Page scrolls title={KIND_LABELS[kindOf(state, entry)]} action={actions} refusal={refusal}>
       <EntryFacts
         entry={entry}
         order={placeOnDate(ledger, index)}

@@ -8,11 +8,13 @@ import { ChoiceField } from '@/components/form/ChoiceField';
 import { DateField } from '@/components/form/DateField';
 import { FormPage } from '@/components/form/FormPage';
 import { TextField } from '@/components/form/TextField';
-import { TYPE_OPTIONS } from '@/components/ledger/EntryRow';
+import { useRegisterState } from '@/contexts/RegisterContext';
 import { useFigures } from '@/hooks/base/useFigures';
+import { today } from '@/hooks/base/useToday';
 import { useEntryForm } from '@/hooks/ledger/useEntryForm';
 import type { ScreenProps } from '@/navigation/routes';
-import { PARTIES, type Party, type TransactionType } from '@/services/rules';
+import { describeParty, TYPE_LABELS } from '@/services/register';
+import { PARTIES, valueOfShares, type Party, type TransactionType } from '@/services/rules';
 
 const TYPE_HINTS: Record<TransactionType, string> = {
   issue: 'The company gives out new shares.',
@@ -22,8 +24,16 @@ const TYPE_HINTS: Record<TransactionType, string> = {
 
 export function TransactionFormScreen(props: ScreenProps<'TransactionForm'>): ReactElement {
   const entry = useEntryForm(props);
-  const { field, set, status } = entry.form;
-  const { count } = useFigures();
+  const { field, set, status, texts, understood } = entry.form;
+  const state = useRegisterState();
+  const { count, money, readsAs } = useFigures();
+  const editedId = props.route.params?.id;
+  const [date = today(), quantity, price] = [
+    understood('date'),
+    understood('quantity'),
+    understood('pricePerShare'),
+  ];
+  const total = price && quantity ? `, total ${money(valueOfShares(quantity, price), entry.currency)}` : '';
 
   const partyField = (party: Party, label: string, hint?: string): ReactElement | false =>
     PARTIES[entry.type][party] && (
@@ -31,22 +41,26 @@ export function TransactionFormScreen(props: ScreenProps<'TransactionForm'>): Re
         label={label}
         hint={hint}
         field={field(`${party}ShareholderId`)}
-        shown={entry.partyShown(party)}
-        onPress={() => entry.pick(party)}
+        shown={describeParty(state, texts[`${party}ShareholderId`])}
+        onPress={() => props.navigation.navigate('HolderPicker', { party, date, editedId })}
       />
     );
 
   return (
     <FormPage
-      title={entry.isNew ? 'New Transaction' : entry.isOpening ? 'Edit Opening Balance' : 'Edit Transaction'}
-      onBack={props.navigation.goBack}
+      title={!editedId ? 'New Transaction' : entry.isOpening ? 'Edit Opening Balance' : 'Edit Transaction'}
       notice={entry.notice}
       onSave={entry.save}
       onSaveAndAdd={entry.saveAndAdd}
       {...status}
     >
       {!entry.isOpening && (
-        <Segments label="Type" options={TYPE_OPTIONS} value={entry.type} onChange={entry.setType} />
+        <Segments
+          label="Type"
+          options={TYPE_LABELS}
+          value={entry.type}
+          onChange={(type) => set('type', type)}
+        />
       )}
       <Surface>
         {!entry.isOpening && <Caption>{TYPE_HINTS[entry.type]}</Caption>}
@@ -62,7 +76,7 @@ export function TransactionFormScreen(props: ScreenProps<'TransactionForm'>): Re
               <TextButton label="All" onPress={() => set('quantity', count(entry.available!))} />
             )
           }
-          hint={entry.quantityHint}
+          hint={readsAs(texts.quantity, quantity)}
           field={field('quantity')}
           next={field('pricePerShare')}
         />
@@ -70,7 +84,7 @@ export function TransactionFormScreen(props: ScreenProps<'TransactionForm'>): Re
           label="Price per share"
           optional
           kind="amount"
-          hint={entry.priceHint}
+          hint={(readsAs(texts.pricePerShare, price, entry.currency) ?? `In ${entry.currency}`) + total}
           field={field('pricePerShare')}
           next={field('reference')}
         />
@@ -78,7 +92,7 @@ export function TransactionFormScreen(props: ScreenProps<'TransactionForm'>): Re
           <Segments
             label="Price in"
             showsLabel
-            options={entry.currencies.map((code) => ({ value: code, label: code }))}
+            options={entry.currencies}
             value={entry.currency}
             onChange={entry.setCurrency}
           />

@@ -18,7 +18,7 @@ import type { ScreenProps } from '@/navigation/routes';
 import { canSave, hasAnythingToSave, obstacleAt } from '@/services/register';
 import { excerpt, newPaste, readCount } from '@/services/rules';
 
-export function PasteScreen({ navigation, route }: ScreenProps<'Paste'>): ReactElement {
+export function PasteScreen({ route }: ScreenProps<'Paste'>): ReactElement {
   const form = usePaste();
   const { paste, plan, step = 0, kept } = form;
   const marks = useMarks();
@@ -28,7 +28,7 @@ export function PasteScreen({ navigation, route }: ScreenProps<'Paste'>): ReactE
   const [texts, setTexts] = useState({ shares: '', holders: '' });
   const { kind } = paste ?? route.params;
   const title = kind === 'holders' ? 'Paste holders' : 'Paste transactions';
-  const page = { title, onBack: navigation.goBack, refusal: form.refusal };
+  const page = { title, refusal: form.refusal };
 
   if (!paste) {
     const read = (pasted: string): void => setError(form.open(newPaste(kind, pasted)));

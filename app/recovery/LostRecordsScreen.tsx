@@ -8,7 +8,6 @@ import { EntryRow } from '@/components/ledger/EntryRow';
 import { MissingRecords } from '@/components/recovery/MissingRecords';
 import { askTo, type Question } from '@/contexts/ConfirmContext';
 import { useRegisterState } from '@/contexts/RegisterContext';
-import { showSuccess } from '@/contexts/Toast';
 import { useCommands } from '@/hooks/base/useCommands';
 import { useFigures } from '@/hooks/base/useFigures';
 import type { ScreenProps } from '@/navigation/routes';
@@ -45,10 +44,10 @@ export function LostRecordsScreen({ navigation }: ScreenProps<'LostRecords'>): R
   const returnAll = (): Promise<void> =>
     run(() => returnWaiting, {
       ask: RETURN,
-      onDone({ state: next }) {
+      success({ state: next }) {
         const left = next.waiting.length;
         const returned = `Returned ${countOf(waiting.length - left, 'transaction')}`;
-        showSuccess(left > 0 ? `${returned}. ${count(left)} cannot return until more is entered.` : returned);
+        return left > 0 ? `${returned}. ${count(left)} cannot return until more is entered.` : returned;
       },
     });
   const discard = (entry: ShareTransaction): Promise<void> =>
@@ -70,7 +69,6 @@ export function LostRecordsScreen({ navigation }: ScreenProps<'LostRecords'>): R
   return (
     <Page
       title="Lost records"
-      onBack={navigation.goBack}
       refusal={refusal}
       footer={
         waiting.length > 0 ? (

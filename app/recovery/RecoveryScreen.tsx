@@ -12,13 +12,13 @@ import { useFigures } from '@/hooks/base/useFigures';
 import { useConfirmedWrite } from '@/hooks/recovery/useConfirmedWrite';
 import { describeAcceptance, listSurvivors, type Recovery, type SurvivorList } from '@/services/register';
 
-const LISTS = [
-  { value: 'shareholders', label: 'Shareholders' },
-  { value: 'transactions', label: 'Transactions' },
-  { value: 'distributions', label: 'Dividends' },
-  { value: 'capital', label: 'Capital' },
-  { value: 'corrections', label: 'Corrections' },
-] as const;
+const LISTS = {
+  shareholders: 'Shareholders',
+  transactions: 'Transactions',
+  distributions: 'Dividends',
+  capital: 'Capital',
+  corrections: 'Corrections',
+};
 
 type Props = { recovery: Recovery; onReopen(): void };
 

@@ -22,14 +22,12 @@ import {
   describeStatement,
   describeUnknownDues,
   periodOfYear,
-  readPeriodEnd,
   recordsBeginOn,
   statementFor,
   statementTermsOf,
   statementYears,
   type StatementLine,
 } from '@/services/register';
-import { readAnyDate } from '@/services/rules';
 import { space } from '@/theme';
 
 const OTHER_DATES = 'Other dates';
@@ -39,8 +37,6 @@ const FILTERS: Record<string, (line: StatementLine) => boolean> = {
   Joined: ({ hasJoined }) => hasJoined,
   Left: ({ hasLeft }) => hasLeft,
 };
-const asOption = (value: string): { value: string; label: string } => ({ value, label: value });
-
 export function StatementScreen({ navigation }: ScreenProps<'Statement'>): ReactElement {
   const state = useRegisterState();
   const { marks, count, countOf, date } = useFigures();
@@ -59,8 +55,9 @@ export function StatementScreen({ navigation }: ScreenProps<'Statement'>): React
     setYear(next);
     if (next !== OTHER_DATES) setPeriod(periodOfYear(next, today()));
   }
-  const open = (id: string): void =>
-    navigation.navigate('ShareholderDetail', { id, date: to < today() ? to : undefined });
+  const setFrom = (day: string): void => setPeriod({ from: day, to: day > to ? day : to });
+  const setTo = (day: string): void => setPeriod({ from: day < from ? day : from, to: day });
+  const open = (id: string): void => navigation.navigate('ShareholderDetail', { id });
   const countOfLines = (keeps: (line: StatementLine) => boolean): number =>
     statement!.lines.filter(keeps).length;
 
@@ -74,20 +71,8 @@ export function StatementScreen({ navigation }: ScreenProps<'Statement'>): React
     <>
       {year === OTHER_DATES && (
         <Card>
-          <DateChooser
-            asRow
-            label="First day"
-            value={from}
-            read={readAnyDate}
-            onChange={(day) => setPeriod({ from: day, to: day > to ? day : to })}
-          />
-          <DateChooser
-            asRow
-            label="Last day"
-            value={to}
-            read={(day) => readPeriodEnd({ from, to: day })}
-            onChange={(day) => setPeriod({ from, to: day })}
-          />
+          <DateChooser asRow allowsFuture label="First day" value={from} onChange={setFrom} />
+          <DateChooser asRow allowsFuture label="Last day" value={to} onChange={setTo} />
         </Card>
       )}
       {notice && <Notice tone="amber" text={notice} />}
@@ -109,7 +94,7 @@ export function StatementScreen({ navigation }: ScreenProps<'Statement'>): React
       >
         <Chooser
           label="Show"
-          options={Object.keys(FILTERS).map(asOption)}
+          options={Object.keys(FILTERS)}
           value={filter}
           shown={
             filter === 'Everyone'
@@ -126,14 +111,14 @@ export function StatementScreen({ navigation }: ScreenProps<'Statement'>): React
   const periods = (
     <Chooser
       label="Period"
-      options={[...years, OTHER_DATES].map(asOption)}
+      options={[...years, OTHER_DATES]}
       value={year}
       shown={year === OTHER_DATES ? 'Dates' : year}
       onChange={chooseYear}
     />
   );
   return (
-    <Page title="Statement" onBack={navigation.goBack} action={typed === undefined ? periods : searchToggle}>
+    <Page title="Statement" action={typed === undefined ? periods : searchToggle}>
       {typed !== undefined && (
         <SearchBox autoFocus label="Search name or number" value={typed} onChange={setTyped} />
       )}

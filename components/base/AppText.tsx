@@ -3,8 +3,6 @@ import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import { palette, typography } from '@/theme';
 
-import { withUnbrokenDates } from './unbrokenDates';
-
 type Props = TextProps & {
   kind?: keyof typeof typography;
   color?: string;
@@ -27,9 +25,7 @@ export function AppText({ kind = 'body', style, children, ...rest }: Props): Rea
       {...props}
       style={[styles.text, typography[kind], ink, figure && styles.figure, style]}
     >
-      {typeof children === 'string' && !props.selectable
-        ? withUnbrokenDates(withFixedSpaces(children))
-        : children}
+      {typeof children === 'string' && !props.selectable ? withFixedSpaces(children) : children}
     </Text>
   );
 }

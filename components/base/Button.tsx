@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ComponentProps, ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { corner, lift, palette, size, space, tones } from '@/theme';
@@ -63,17 +63,13 @@ export function FloatingButton({ label, onPress }: Action): ReactElement {
   );
 }
 
+type CheckboxProps = Action & { checked: boolean; look?: ComponentProps<typeof Icon> };
+
 /** A tick that is tapped apart from its row. */
-export function Checkbox({ label, checked, onPress }: Action & { checked: boolean }): ReactElement {
+export function Checkbox({ label, checked, look, onPress }: CheckboxProps): ReactElement {
   return (
-    <Tappable
-      role="checkbox"
-      aria-label={label}
-      aria-checked={checked}
-      onPress={() => onPress()}
-      style={styles.icon}
-    >
-      <Icon name={checked ? 'checkbox' : 'square-outline'} />
+    <Tappable role="checkbox" aria-label={label} aria-checked={checked} onPress={onPress} style={styles.icon}>
+      <Icon name={checked ? 'checkbox' : 'square-outline'} {...look} />
     </Tappable>
   );
 }

@@ -5,6 +5,7 @@ import { space } from '@/theme';
 
 import { Menu } from './Menu';
 import { Choice, Row } from './Row';
+import { listOptions, type Options } from './Segments';
 import { Tappable } from './Tappable';
 
 /** With `asRow`, the chooser is a row of a card, titled by its label and with these lines beneath. */
@@ -21,8 +22,8 @@ export function ChooserButton(props: ChooserLook & { shown: string; onPress(): v
   );
 }
 
-type Props<Value> = ChooserLook & {
-  options: readonly { value: Value; label: string }[];
+type Props<Value extends string> = ChooserLook & {
+  options: Options<Value>;
   value?: Value;
   /** What the chooser says, where that is not the chosen option's label. */
   shown?: string;
@@ -30,12 +31,18 @@ type Props<Value> = ChooserLook & {
 };
 
 /** A small choice, such as a sort or a filter. Its options open in a menu. */
-export function Chooser<Value>({ options, value, shown, onChange, ...look }: Props<Value>): ReactElement {
+export function Chooser<Value extends string>({
+  options,
+  value,
+  shown,
+  onChange,
+  ...look
+}: Props<Value>): ReactElement {
   const [isOpen, setOpen] = useState(false);
-  const items = options.map((option) => ({
-    label: option.label,
-    chosen: option.value === value,
-    onPress: () => onChange(option.value),
+  const items = listOptions(options).map(([option, label]) => ({
+    label,
+    chosen: option === value,
+    onPress: () => onChange(option),
   }));
   return (
     <>

@@ -4,27 +4,22 @@ import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { announce } from '@/contexts/Toast';
-import { corner, palette, size, space, tones } from '@/theme';
+import { across, corner, palette, size, space, tones } from '@/theme';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Tappable } from './Tappable';
 
-type Props = { notice?: string; onHeight(height: number): void; children?: ReactNode };
+type Props = { notice?: string; children?: ReactNode };
 
 /** The foot of a page: its one button, under a notice of two lines, which a tap unfolds. It rides on the keyboard. */
-export function Footer({ notice, onHeight, children }: Props): ReactElement {
+export function Footer({ notice, children }: Props): ReactElement {
   const { bottom } = useSafeAreaInsets();
   const [isOpen, setOpen] = useState(false);
   useEffect(() => void (notice && announce(notice)), [notice]);
 
   return (
-    <KeyboardStickyView
-      testID="footer"
-      offset={{ opened: bottom }}
-      onLayout={({ nativeEvent }) => onHeight(nativeEvent.layout.height)}
-      style={styles.footer}
-    >
+    <KeyboardStickyView testID="footer" offset={{ opened: bottom }} style={styles.footer}>
       {notice && (
         <Tappable aria-expanded={isOpen} onPress={() => setOpen(!isOpen)} style={styles.notice}>
           <AppText
@@ -54,9 +49,7 @@ const styles = StyleSheet.create({
     backgroundColor: palette.page,
   },
   notice: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.small,
+    ...across,
     paddingHorizontal: space.medium,
     borderRadius: corner.control,
     backgroundColor: tones.amber.tint,

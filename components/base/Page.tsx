@@ -1,8 +1,9 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { NavigationContext } from '@react-navigation/native';
+import { useContext, useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView, type Edge } from 'react-native-safe-area-context';
 
-import { FooterContext } from '@/contexts/FormContexts';
 import { useGuarded } from '@/contexts/TapGuard';
 import { useSuccess } from '@/contexts/Toast';
 import type { RefusalWords } from '@/hooks/base/useCommands';
@@ -17,10 +18,7 @@ import { Spinner } from './Spinner';
 
 export type PageProps = {
   title: string;
-  onBack?: () => void;
   action?: ReactNode;
-  /** The tab bar keeps clear of the home bar itself. */
-  inTab?: boolean;
   /** Without it, the content is a list or a form that scrolls itself. */
   scrolls?: boolean;
   floating?: ReactNode;
@@ -33,6 +31,7 @@ export type PageProps = {
   children?: ReactNode;
 };
 
+// The tab bar keeps clear of the home bar itself.
 const ABOVE_TABS: Edge[] = ['top', 'left', 'right'];
 
 function SavingSign(): ReactElement | false {
@@ -60,20 +59,22 @@ function SuccessNote({ isBesideButton }: { isBesideButton: boolean }): ReactNode
 
 /** The frame of every screen. */
 export function Page(props: PageProps): ReactElement {
-  const { title, onBack, action, inTab, scrolls, floating, footer, notice, refusal, children } = props;
-  const [footerHeight, setFooterHeight] = useState(0);
+  const { title, action, scrolls, floating, footer, notice, refusal, children } = props;
+  const navigation = useContext(NavigationContext);
+  const inTab = useContext(BottomTabBarHeightContext) !== undefined;
+  const [hasBack] = useState(() => !inTab && navigation?.canGoBack());
   return (
     <SafeAreaView style={styles.page} edges={inTab ? ABOVE_TABS : undefined}>
       <View style={styles.column}>
         <View style={[surface, styles.titleCard]}>
-          {onBack && <IconButton label="Back" icon="chevron-back" onPress={onBack} />}
+          {hasBack && <IconButton label="Back" icon="chevron-back" onPress={navigation!.goBack} />}
           <AppText
             numberOfLines={2}
             kind="title"
             role="heading"
             aria-level={1}
             maxFontSizeMultiplier={1.4}
-            style={[styles.title, !onBack && styles.inset]}
+            style={[styles.title, !hasBack && styles.inset]}
           >
             {title}
           </AppText>
@@ -86,31 +87,21 @@ export function Page(props: PageProps): ReactElement {
           </ScrollView>
         )}
         <View style={styles.body}>
-          <FooterContext value={footerHeight}>
-            {scrolls ? (
-              <ScrollView tabIndex={0} contentContainerStyle={pageContent}>
-                {children}
-              </ScrollView>
-            ) : (
-              children
-            )}
-          </FooterContext>
+          {scrolls ? (
+            <ScrollView tabIndex={0} contentContainerStyle={pageContent}>
+              {children}
+            </ScrollView>
+          ) : (
+            children
+          )}
+
           <SuccessNote isBesideButton={!!floating} />
           {floating}
         </View>
-        {(footer || notice) && (
-          <Footer notice={notice} onHeight={setFooterHeight}>
-            {footer}
-          </Footer>
-        )}
+        {(footer || notice) && <Footer notice={notice}>{footer}</Footer>}
       </View>
     </SafeAreaView>
   );
-}
-
-/** For what stays in place under the title card while a list scrolls. */
-export function Toolbar({ children }: { children: ReactNode }): ReactElement {
-  return <View style={styles.toolbar}>{children}</View>;
 }
 
 export const pageContent = { padding: space.gutter, paddingTop: 0, gap: space.small };
@@ -139,5 +130,4 @@ const styles = StyleSheet.create({
   },
   besideButton: { marginRight: space.gutter + size.floating + space.small },
   inset: { marginLeft: space.medium },
-  toolbar: { paddingHorizontal: space.gutter, paddingBottom: space.small, gap: space.small },
 });

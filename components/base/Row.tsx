@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { palette, size, space, tones, type Tone } from '@/theme';
+import { across, palette, size, space, tones, type Tone } from '@/theme';
 
 import { AppText, Caption } from './AppText';
 import { divided } from './Card';
@@ -115,8 +115,7 @@ const styles = StyleSheet.create({
   row: {
     flex: 1,
     minHeight: size.row - divided.borderTopWidth,
-    flexDirection: 'row',
-    alignItems: 'center',
+    ...across,
     gap: space.medium,
     paddingHorizontal: space.medium,
     paddingVertical: space.tight + space.hair,

@@ -7,11 +7,19 @@ import { AppText, Caption } from './AppText';
 import { surface } from './Card';
 import { Tappable } from './Tappable';
 
-type Props<Value> = {
+/** The label of each value, or values that are their own labels. */
+export type Options<Value extends string> = Readonly<Partial<Record<Value, string>>> | readonly Value[];
+
+export const listOptions = <Value extends string>(options: Options<Value>): [Value, string][] =>
+  Array.isArray(options)
+    ? options.map((value) => [value, value])
+    : (Object.entries(options) as [Value, string][]);
+
+type Props<Value extends string> = {
   label: string;
   /** Where the options alone do not say what is being chosen. */
   showsLabel?: boolean;
-  options: readonly { value: Value; label: string }[];
+  options: Options<Value>;
   value: Value;
   onChange(value: NoInfer<Value>): void;
 };
@@ -25,19 +33,19 @@ export function Segments<Value extends string>(props: Props<Value>): ReactElemen
           {label}
         </Caption>
       )}
-      {options.map((option) => {
-        const chosen = option.value === value;
+      {listOptions(options).map(([option, words]) => {
+        const chosen = option === value;
         const color = chosen ? palette.onAccent : palette.mutedInk;
         return (
           <Tappable
-            key={option.value}
+            key={option}
             role="radio"
             aria-checked={chosen}
-            onPress={() => onChange(option.value)}
+            onPress={() => onChange(option)}
             style={[styles.segment, chosen && styles.chosen]}
           >
             <AppText kind="label" color={color}>
-              {option.label}
+              {words}
             </AppText>
           </Tappable>
         );

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { palette, space } from '@/theme';
+import { across, palette, space } from '@/theme';
 
 import { Caption } from './AppText';
 
@@ -16,12 +16,6 @@ export function Spinner({ label }: { label: string }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  spinner: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: space.small,
-    padding: space.small,
-  },
+  spinner: { ...across, justifyContent: 'center', padding: space.small },
   label: { flexShrink: 1 },
 });

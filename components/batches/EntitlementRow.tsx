@@ -2,28 +2,20 @@ import type { ReactElement } from 'react';
 
 import { Row } from '@/components/base/Row';
 import { useFigures } from '@/hooks/base/useFigures';
-import {
-  allotmentLine,
-  describeShareAmount,
-  isolated,
-  numberLabel,
-  type Allotment,
-  type Holding,
-} from '@/services/register';
+import { allotmentLine, isolated, numberLabel, type Allotment, type Holding } from '@/services/register';
 
 type Props = { allotment: Allotment; holding: Holding; onPress(): void };
 
 export function EntitlementRow({ allotment, holding, onPress }: Props): ReactElement {
-  const { count, marks } = useFigures();
+  const { count } = useFigures();
   const { holder, shares } = holding;
-  const { entitled, dropped, taken } = allotmentLine(allotment, holding);
+  const { entitled, taken } = allotmentLine(allotment, holding);
   return (
     <Row
       title={holder.name}
       lines={[
         `${isolated(numberLabel(holder.registrationNumber))} · held ${count(shares)}`,
         taken < entitled && `Entitled to ${count(entitled)}`,
-        dropped.part > 0 && `${describeShareAmount(dropped, allotment.offer.ratio, marks)} dropped`,
         holder.archived && 'Archived',
       ]}
       figure={count(taken)}

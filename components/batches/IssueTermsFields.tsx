@@ -34,7 +34,7 @@ export function IssueTermsFields({
       </FieldPair>
       <FieldPair>
         <DateField label="Record date" hint="Holdings on that day" field={field('recordDate')} />
-        <DateField label="Issue date" field={field('issueDate')} />
+        <DateField label="Issue date" optional hint="If it is later" field={field('issueDate')} />
       </FieldPair>
       <FieldPair>
         <TextField

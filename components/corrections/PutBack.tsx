@@ -3,7 +3,6 @@ import { useMemo, type ReactElement } from 'react';
 import { Caption } from '@/components/base/AppText';
 import { Button } from '@/components/base/Button';
 import { useRegisterState } from '@/contexts/RegisterContext';
-import { showSuccess } from '@/contexts/Toast';
 import type { Commands } from '@/hooks/base/useCommands';
 import { useFigures } from '@/hooks/base/useFigures';
 import { describeEntry, describePutBack, describeRefusal, planPutBack, putBack } from '@/services/register';
@@ -27,10 +26,8 @@ export function PutBack({ item, run, onDone }: Props): ReactElement | null {
         takesReason: true,
         yes: 'Put back',
       },
-      onDone() {
-        showSuccess(`Put back: ${describeEntry(state, plan.restored, marks)}`);
-        onDone();
-      },
+      success: `Put back: ${describeEntry(state, plan.restored, marks)}`,
+      onDone,
     });
   return <Button label="Put back" onPress={ask} />;
 }

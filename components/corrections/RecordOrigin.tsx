@@ -1,33 +1,16 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { Caption } from '@/components/base/AppText';
 import { useRegisterState } from '@/contexts/RegisterContext';
 import { useFigures } from '@/hooks/base/useFigures';
-import { useCorrections } from '@/hooks/corrections/useCorrections';
-import { countOf, describeBatchKind } from '@/services/register';
-import { space } from '@/theme';
+import { describeBatchKind } from '@/services/register';
 
-type Props = { record: { id: string; createdAt: string; batchId?: string } };
+type Props = { record: { createdAt: string; batchId?: string } };
 
-/** When and how a transaction or a holder was entered, and whether it has been corrected since. */
-export function RecordOrigin({ record: { id, createdAt, batchId } }: Props): ReactElement {
+/** When and how a transaction or a holder was entered. */
+export function RecordOrigin({ record: { createdAt, batchId } }: Props): ReactElement {
   const state = useRegisterState();
   const { moment, marks } = useFigures();
-  const { length } = useCorrections(id);
-  return (
-    <Caption style={styles.words}>
-      {[
-        `Entered ${moment(createdAt)}.`,
-        batchId && describeBatchKind(state, batchId, marks),
-        length > 0 && `It has ${countOf(length, 'correction', marks)}: see the ⋯ menu.`,
-      ]
-        .filter(Boolean)
-        .join(' ')}
-    </Caption>
-  );
+  const how = batchId ? ` ${describeBatchKind(state, batchId, marks)}` : '';
+  return <Caption>{`Entered ${moment(createdAt)}.${how}`}</Caption>;
 }
-
-const styles = StyleSheet.create({
-  words: { paddingHorizontal: space.tight },
-});

@@ -1,11 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
-import { Icon } from '@/components/base/Icon';
+import { Checkbox } from '@/components/base/Button';
 import { Row } from '@/components/base/Row';
-import { Tappable } from '@/components/base/Tappable';
 import { useRegisterState } from '@/contexts/RegisterContext';
-import { announce, showSuccess } from '@/contexts/Toast';
 import { useFigures } from '@/hooks/base/useFigures';
 import { today } from '@/hooks/base/useToday';
 import type { AccountActions } from '@/hooks/dividends/useAccountActions';
@@ -26,6 +23,10 @@ import { palette, tones } from '@/theme';
 
 import { PayoutRow } from './PayoutRow';
 
+const PAID = { name: 'checkmark-circle', color: tones.green.ink } as const;
+const UNPAID = { name: 'ellipse-outline', color: palette.fieldEdge } as const;
+const NOTHING_TO_PAY = { ...UNPAID, name: 'remove-circle-outline' } as const;
+
 type Props = TabProps & { open: OpenDividend; account: Account; line?: PayoutLine; actions: AccountActions };
 
 /** A saved line, or a holder whom the dividend left out, with its tick and what is open on it. */
@@ -45,23 +46,13 @@ export function AccountRow({ open, account, line, actions, navigation }: Props):
   // Anything but a plain payment, or its undoing, needs the whole account in view.
   function tick(): void {
     if (owed > 0 && !needsChoice(account))
-      actions.pay(account, { date: today() }, open.view.isUnpaidOnly ? showSuccess : announce);
+      actions.pay(account, { date: today() }, open.view.isUnpaidOnly ? () => {} : undefined);
     else if (isPaid && last?.kind === 'paid') actions.undo(last.settlement, [account]);
     else show();
   }
+  const look = isPaid ? PAID : owed > 0 ? UNPAID : NOTHING_TO_PAY;
   const control = (
-    <Tappable
-      role="checkbox"
-      aria-checked={isPaid}
-      aria-label={`Paid: ${nameAndNumber(holder)}`}
-      onPress={tick}
-      style={styles.tick}
-    >
-      <Icon
-        name={isPaid ? 'checkmark-circle' : owed > 0 ? 'ellipse-outline' : 'remove-circle-outline'}
-        color={isPaid ? tones.green.ink : palette.fieldEdge}
-      />
-    </Tappable>
+    <Checkbox label={`Paid: ${nameAndNumber(holder)}`} checked={isPaid} look={look} onPress={tick} />
   );
 
   // A holder with several lines has their account beside the first alone.
@@ -86,7 +77,3 @@ export function AccountRow({ open, account, line, actions, navigation }: Props):
     <Row {...row} title={holderLabel(state, shareholderId)} lines={['Had no line', ...row.lines]} />
   );
 }
-
-const styles = StyleSheet.create({
-  tick: { alignItems: 'center' },
-});

@@ -7,7 +7,6 @@ import { Heading } from '@/components/base/Heading';
 import { MoreMenu } from '@/components/base/Menu';
 import { Notice } from '@/components/base/Notice';
 import { askTo } from '@/contexts/ConfirmContext';
-import { showSuccess } from '@/contexts/Toast';
 import { useFigures } from '@/hooks/base/useFigures';
 import type { AccountActions } from '@/hooks/dividends/useAccountActions';
 import type { DividendView, OpenDividend } from '@/hooks/dividends/useDividendList';
@@ -52,7 +51,7 @@ export function DistributionActions({ open, actions, onView, navigation }: Props
   const remove = (): Promise<void> =>
     actions.run(() => deleteDistribution(id), {
       ask: askTo('Delete', 'this dividend', describeDistributionDeletion(review, marks)),
-      onDone: () => showSuccess(`Deleted: ${dividendTitle(distribution, marks)}`),
+      success: `Deleted: ${dividendTitle(distribution, marks)}`,
     });
   const menu = [
     {

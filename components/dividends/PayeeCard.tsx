@@ -7,7 +7,7 @@ import { Card, CardSection } from '@/components/base/Card';
 import { HolderBadge } from '@/components/holders/HolderRow';
 import { useRegisterState } from '@/contexts/RegisterContext';
 import { holderById, numberLabel, payeeById } from '@/services/register';
-import { space } from '@/theme';
+import { across, space } from '@/theme';
 
 // Without a handler of its own, a long press would count as a tap, and leave the screen instead of copying.
 const leaveToSelection = (): void => undefined;
@@ -40,13 +40,7 @@ export function PayeeCard({ id, onOpen }: { id: string; onOpen(): void }): React
 }
 
 const styles = StyleSheet.create({
-  holder: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.medium,
-    paddingVertical: space.small,
-    paddingRight: 0,
-  },
+  holder: { ...across, gap: space.medium, paddingVertical: space.small, paddingRight: 0 },
   words: { flex: 1, gap: space.hair },
   notes: { gap: space.hair },
 });

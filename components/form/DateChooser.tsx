@@ -5,7 +5,7 @@ import { ChooserButton, type ChooserLook } from '@/components/base/Chooser';
 import { Sheet } from '@/components/base/Sheet';
 import { useFigures } from '@/hooks/base/useFigures';
 import { useToday } from '@/hooks/base/useToday';
-import { readDate, type Reading } from '@/services/rules';
+import { readAnyDate, readDate, type Reading } from '@/services/rules';
 
 import { DateInput } from './DateInput';
 import { FieldFrame } from './FieldFrame';
@@ -15,65 +15,52 @@ type Props = ChooserLook & {
   value: string;
   /** What the chooser says, where that is not the date. */
   shown?: string;
-  /** Judges a date. By default, any that is not in the future will do. */
-  read?(date: string): Reading<string>;
+  allowsFuture?: boolean;
   onChange(date: string): void;
 };
 
-/** Asks for a date over the screen, and gives it once it is one that can be used. */
-export function DateSheet({
-  label,
-  value,
-  read,
-  onChange,
-  onClose,
-}: Props & { onClose(): void }): ReactElement {
+/** A date as a small chooser, outside a form. It gives the date once it is one that can be used. */
+export function DateChooser({ value, shown, allowsFuture, onChange, ...look }: Props): ReactElement {
+  const { date } = useFigures();
   const today = useToday();
-  const [picked, setPicked] = useState(value || today);
-  const judge = read ?? ((date: string) => readDate(date, today));
-  const reading = judge(picked);
-  const error = reading.ok ? undefined : reading.message;
+  // There is none while the sheet is closed.
+  const [picked, setPicked] = useState<string>();
+  const read = (day: string): Reading<string> => (allowsFuture ? readAnyDate(day) : readDate(day, today));
+  const reading = read(picked ?? today);
+  const words = { label: 'Choose a date', error: reading.ok ? undefined : reading.message };
 
-  function choose(date: string): void {
-    if (!judge(date).ok) return setPicked(date);
-    onClose();
-    onChange(date);
+  function choose(day: string): void {
+    if (!read(day).ok) return;
+    setPicked(undefined);
+    onChange(day);
   }
 
   const buttons = (
     <ButtonRow>
       <Button look="quiet" label="Today" onPress={() => choose(today)} />
-      <Button label="Done" onPress={() => choose(picked)} />
+      <Button label="Done" onPress={() => choose(picked!)} />
     </ButtonRow>
   );
   return (
-    <Sheet title={label} onClose={onClose} footer={buttons}>
-      <FieldFrame label="Choose a date" error={error}>
-        <DateInput
-          asCalendar
-          label="Choose a date"
-          value={picked}
-          today={today}
-          error={error}
-          onChange={setPicked}
-        />
-      </FieldFrame>
-    </Sheet>
-  );
-}
-
-/** A date as a small chooser, outside a form. */
-export function DateChooser(props: Props): ReactElement {
-  const { date } = useFigures();
-  const [isOpen, setOpen] = useState(false);
-  return (
     <>
       <ChooserButton
-        {...props}
-        shown={props.shown ?? (props.value ? date(props.value) : 'Choose')}
-        onPress={() => setOpen(true)}
+        {...look}
+        shown={shown ?? (value ? date(value) : 'Choose')}
+        onPress={() => setPicked(value || today)}
       />
-      {isOpen && <DateSheet {...props} onClose={() => setOpen(false)} />}
+      {picked !== undefined && (
+        <Sheet title={look.label} onClose={() => setPicked(undefined)} footer={buttons}>
+          <FieldFrame {...words}>
+            <DateInput
+              {...words}
+              asCalendar
+              value={picked}
+              allowsFuture={allowsFuture}
+              onChange={setPicked}
+            />
+          </FieldFrame>
+        </Sheet>
+      )}
     </>
   );
 }

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 
 import { IconButton } from '@/components/base/Button';
-import { useToday } from '@/hooks/base/useToday';
 import { useField, type FieldHandle } from '@/hooks/form/useField';
 
 import { DateInput } from './DateInput';
@@ -18,14 +17,7 @@ export function DateField({ field, allowsFuture, ...words }: Props): ReactElemen
   );
   return (
     <FieldFrame option={clear} {...words} frameRef={frameRef} refusal={refusal} error={error}>
-      <DateInput
-        label={label}
-        value={value}
-        today={useToday()}
-        allowsFuture={allowsFuture}
-        error={error}
-        onChange={onChange}
-      />
+      <DateInput label={label} value={value} allowsFuture={allowsFuture} error={error} onChange={onChange} />
     </FieldFrame>
   );
 }

@@ -5,8 +5,9 @@ import DateTimePicker, {
 import type { ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
-import { localTime, momentOn } from '@/hooks/base/phoneZone';
+import { localDate, momentOn } from '@/hooks/base/phoneZone';
 import { useFigures } from '@/hooks/base/useFigures';
+import { useToday } from '@/hooks/base/useToday';
 import { LIMITS } from '@/services/rules';
 import { palette, size } from '@/theme';
 
@@ -16,7 +17,6 @@ import { ChoiceBox } from './ChoiceField';
 export type DateInputProps = {
   label: string;
   value: string;
-  today: string;
   allowsFuture?: boolean;
   /** On iOS, shows the whole month at once. */
   asCalendar?: boolean;
@@ -29,7 +29,8 @@ type PickerProps = Pick<AndroidNativeProps, 'value' | 'minimumDate' | 'maximumDa
 };
 
 export function DateInput(props: DateInputProps): ReactElement {
-  const { label, value, today, allowsFuture, asCalendar, error, onChange } = props;
+  const { label, value, allowsFuture, asCalendar, error, onChange } = props;
+  const today = useToday();
   const { date } = useFigures();
   const picker = (): PickerProps => ({
     mode: 'date',
@@ -38,7 +39,7 @@ export function DateInput(props: DateInputProps): ReactElement {
     minimumDate: momentOn(LIMITS.earliestDate, 'start'),
     // A stored date can be ahead of today after a flight west, and must not be pulled back.
     maximumDate: allowsFuture ? undefined : momentOn(value > today ? value : today, 'end'),
-    onValueChange: (_event, picked) => onChange(localTime(picked).date),
+    onValueChange: (_event, picked) => onChange(localDate(picked)),
   });
 
   const box = (onPress: () => void): ReactElement => (

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { useToday } from '@/hooks/base/useToday';
 import { LIMITS } from '@/services/rules';
 import { palette, typography } from '@/theme';
 
@@ -10,7 +11,8 @@ import { fieldBox } from './FieldFrame';
 const LAST_DATE = '9999-12-31';
 
 export function DateInput(props: DateInputProps): ReactElement {
-  const { label, value, today, allowsFuture, error, onChange } = props;
+  const { label, value, allowsFuture, error, onChange } = props;
+  const today = useToday();
   const { paddingHorizontal, ...box } = fieldBox(error);
   return (
     <input

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
@@ -10,20 +11,19 @@ import { FormScroller } from './FormScroller';
 import { TextField } from './TextField';
 
 type Props = FormStatus &
-  Pick<PageProps, 'title' | 'onBack' | 'action' | 'notice'> & {
-    /** The button's word, where it is not "Save". */
-    verb?: string;
+  Pick<PageProps, 'title' | 'action' | 'notice'> & {
     onSave(): void;
     onSaveAndAdd?: () => void;
     children: ReactNode;
   };
 
-export function FormPage({ verb = 'Save', onSave, onSaveAndAdd, children, ...rest }: Props): ReactElement {
+export function FormPage({ onSave, onSaveAndAdd, children, ...rest }: Props): ReactElement {
   const { added, isAwaitingNext, reason, ...page } = rest;
+  const { goBack } = useNavigation();
   const scroller = useRef<KeyboardAwareScrollViewRef>(null);
   useEffect(() => void (added > 0 && scroller.current?.scrollTo({ y: 0, animated: false })), [added]);
 
-  const button = <Button label={verb} onPress={(isAwaitingNext && page.onBack) || onSave} />;
+  const button = <Button label="Save" onPress={isAwaitingNext ? goBack : onSave} />;
   return (
     <Page {...page} footer={button}>
       <FormScroller ref={scroller} testID="form" contentContainerStyle={pageContent}>

@@ -1,12 +1,12 @@
-import { forwardRef, useCallback, useContext, useImperativeHandle, useRef } from 'react';
+import { forwardRef, useCallback, useImperativeHandle, useRef } from 'react';
 import type { HostInstance, ScrollViewProps } from 'react-native';
 import { KeyboardAwareScrollView, type KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
-import { FooterContext, RevealContext } from '@/contexts/FormContexts';
+import { RevealContext } from '@/contexts/RevealContext';
 import { space } from '@/theme';
 
-// Room for what stands beneath the focused field.
-const CLEARANCE = 64;
+// Room for the focused field's hint, and for the page's footer, which rides on the keyboard.
+const CLEARANCE = 170;
 
 /**
  * Keeps its end and its focused field clear of the keyboard. It is a `forwardRef` because FlashList takes a plain
@@ -14,7 +14,6 @@ const CLEARANCE = 64;
  */
 export const FormScroller = forwardRef<KeyboardAwareScrollViewRef, ScrollViewProps>(
   function FormScroller(props, ref) {
-    const footerHeight = useContext(FooterContext);
     const scroller = useRef<KeyboardAwareScrollViewRef>(null);
     useImperativeHandle(ref, () => scroller.current!, []);
 
@@ -29,7 +28,7 @@ export const FormScroller = forwardRef<KeyboardAwareScrollViewRef, ScrollViewPro
         <KeyboardAwareScrollView
           {...props}
           ref={scroller}
-          bottomOffset={footerHeight + CLEARANCE}
+          bottomOffset={CLEARANCE}
           keyboardShouldPersistTaps="handled"
         />
       </RevealContext>

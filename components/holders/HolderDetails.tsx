@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Surface } from '@/components/base/Card';
-import { Fact, FoldedText } from '@/components/base/Fact';
+import { Fact, TextFact } from '@/components/base/Fact';
 import { useRegisterState } from '@/contexts/RegisterContext';
 import { useFigures } from '@/hooks/base/useFigures';
 import {
@@ -16,13 +16,13 @@ import {
 export function HolderParticulars({ holder }: { holder: Shareholder }): ReactElement {
   return (
     <Surface>
-      <FoldedText label="Name" text={holder.name} />
-      <FoldedText label="Registration number" text={holder.registrationNumber} />
-      <FoldedText label="Email" text={holder.email} />
-      <FoldedText label="Address" text={holder.address} />
-      <FoldedText label="Former names" text={holder.formerNames?.join('\n')} />
-      <FoldedText label="Former numbers" text={holder.formerNumbers?.join('\n')} />
-      <FoldedText label="Notes" text={holder.notes} />
+      <TextFact label="Name" text={holder.name} />
+      <TextFact label="Registration number" text={holder.registrationNumber} />
+      <TextFact label="Email" text={holder.email} />
+      <TextFact label="Address" text={holder.address} />
+      <TextFact label="Former names" text={holder.formerNames?.join('\n')} />
+      <TextFact label="Former numbers" text={holder.formerNumbers?.join('\n')} />
+      <TextFact label="Notes" text={holder.notes} />
     </Surface>
   );
 }

@@ -6,7 +6,7 @@ import { Row } from '@/components/base/Row';
 import { EntryBadge } from '@/components/ledger/EntryRow';
 import { useRegisterState } from '@/contexts/RegisterContext';
 import { useFigures } from '@/hooks/base/useFigures';
-import { describePrice, holderLabel, kindOf, TYPE_LABELS } from '@/services/register';
+import { describePrice, holderLabel, KIND_LABELS, kindOf } from '@/services/register';
 import { changeFor, type HolderHistory, type ShareTransaction } from '@/services/rules';
 
 type Props = { history: HolderHistory; header: ReactNode; onOpen(id: string): void };
@@ -27,7 +27,7 @@ export function HolderEntries({ history, header, onOpen }: Props): ReactElement 
     return (
       <Row
         badge={<EntryBadge kind={kind} />}
-        title={[TYPE_LABELS[kind], other, describePrice(entry, marks)].filter(Boolean).join(' ')}
+        title={[KIND_LABELS[kind], other, describePrice(entry, marks)].filter(Boolean).join(' ')}
         lines={[date(entry.date)]}
         figure={(change > 0 ? '+' : '') + count(change)}
         caption={`${count(balances[entries.length - 1 - index])} held`}

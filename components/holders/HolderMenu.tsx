@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { MoreMenu } from '@/components/base/Menu';
 import { askTo } from '@/contexts/ConfirmContext';
 import { useRegister, useRegisterState } from '@/contexts/RegisterContext';
-import { showSuccess } from '@/contexts/Toast';
 import type { Commands } from '@/hooks/base/useCommands';
 import { useFigures } from '@/hooks/base/useFigures';
 import { useBatchRemoval } from '@/hooks/batches/useBatchRemoval';
@@ -33,15 +32,14 @@ export function HolderMenu({ holder, run, navigation }: Props): ReactElement {
   const removeBatch = useBatchRemoval(
     holder.batchId,
     run,
-    ({ shareholders }) => holderById(shareholders, id) ?? navigation.goBack(),
+    ({ state: next }) => holderById(next.shareholders, id) ?? navigation.goBack(),
   );
-  const say = (what: string): void => showSuccess(`${what}: ${nameAndNumber(holder)}`);
 
   function archive(): Promise<void> {
     const openMoney = !archived && describeOpenMoney(state, holder, marks);
     return run(() => setArchived(id, !archived), {
       ask: openMoney ? { title: 'Archive this shareholder?', text: openMoney, yes: 'Archive' } : undefined,
-      onDone: () => say(archived ? 'Unarchived' : 'Archived'),
+      success: `${archived ? 'Unarchived' : 'Archived'}: ${nameAndNumber(holder)}`,
     });
   }
 
@@ -49,10 +47,8 @@ export function HolderMenu({ holder, run, navigation }: Props): ReactElement {
     const hasDamagedData = await register.hasSetAside().catch(() => true);
     await run(() => deleteShareholder(id), {
       ask: askTo('Delete', 'this shareholder', describeHolderDeletion(state, holder, marks, hasDamagedData)),
-      onDone() {
-        say('Deleted');
-        navigation.goBack();
-      },
+      success: `Deleted: ${nameAndNumber(holder)}`,
+      onDone: navigation.goBack,
     });
   }
 

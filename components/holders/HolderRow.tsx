@@ -45,14 +45,14 @@ type HolderRowProps = {
 export function HolderRow(props: HolderRowProps): ReactElement {
   const { holder, shares, caption, query, showsFormerNames, onPress } = props;
   const { count } = useFigures();
-  const match = query ? describeMatch(holder, query) : [];
   const formerly =
     showsFormerNames && holder.formerNames && `Formerly ${holder.formerNames.map(isolated).join(', ')}`;
   return (
     <Row
       badge={<HolderBadge holder={holder} isFormer={shares === 0} />}
       title={holder.name}
-      lines={[numberLabel(holder.registrationNumber), ...match, formerly, holder.archived && 'Archived']}
+      lines={[numberLabel(holder.registrationNumber), formerly, holder.archived && 'Archived']}
+      note={query && describeMatch(holder, query)}
       figure={shares > 0 ? count(shares) : undefined}
       caption={caption ?? (shares === 0 ? 'No shares' : shares === 1 ? 'share' : 'shares')}
       onPress={onPress}

@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Caption } from '@/components/base/AppText';
@@ -6,37 +6,21 @@ import { divided, Surface } from '@/components/base/Card';
 import { LeadFigures } from '@/components/base/LeadFigures';
 import { useRegisterState } from '@/contexts/RegisterContext';
 import { useFigures } from '@/hooks/base/useFigures';
-import { describeTenure, isolated, numberLabel, positionOn } from '@/services/register';
-import {
-  balanceOf,
-  formatPercentage,
-  type HolderHistory,
-  type Position,
-  type Shareholder,
-} from '@/services/rules';
+import { describeTenure, isolated, numberLabel } from '@/services/register';
+import { formatPercentage, type HolderHistory, type Shareholder } from '@/services/rules';
 import { space } from '@/theme';
 
-type Props = {
-  holder: Shareholder;
-  history: HolderHistory;
-  /** A past date, whose holding is shown above today's. */
-  date?: string;
-};
+type Props = { holder: Shareholder; history: HolderHistory };
 
-/** What a holder holds, who they are, and since when. */
-export function HolderSummary({ holder, history, date: day }: Props): ReactElement {
+/** What a holder holds today, who they are, and since when. */
+export function HolderSummary({ holder, history }: Props): ReactElement {
   const state = useRegisterState();
-  const { count, date, percent, marks } = useFigures();
-  const past = useMemo(() => day && positionOn(state, day), [state, day]);
-
-  const stake = (when: string, held: number, { outstanding }: Position): ReactElement => (
-    <LeadFigures
-      figures={[
-        { label: `Shares${when}`, value: count(held), tone: 'blue' },
-        { label: `Ownership${when}`, value: percent(formatPercentage(held, outstanding)), tone: 'blue' },
-      ]}
-    />
-  );
+  const { count, percent, marks } = useFigures();
+  const held = history.balances.at(-1) ?? 0;
+  const figures = [
+    { label: 'Shares', value: count(held), tone: 'blue' },
+    { label: 'Ownership', value: percent(formatPercentage(held, state.position.outstanding)), tone: 'blue' },
+  ] as const;
   const lines = [
     [
       numberLabel(holder.registrationNumber),
@@ -53,8 +37,7 @@ export function HolderSummary({ holder, history, date: day }: Props): ReactEleme
 
   return (
     <Surface style={styles.card}>
-      {past && stake(` on ${date(day!)}`, balanceOf(past, holder.id), past)}
-      {stake(day ? ' today' : '', history.balances.at(-1) ?? 0, state.position)}
+      <LeadFigures figures={figures} />
       <View style={[divided, styles.lines]}>
         <Caption style={styles.line}>{lines[0]}</Caption>
         {lines[1] !== '' && (

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Card, Surface } from '@/components/base/Card';
-import { Fact, FoldedText } from '@/components/base/Fact';
+import { Fact, TextFact } from '@/components/base/Fact';
 import { LeadFigures } from '@/components/base/LeadFigures';
 import { Notice } from '@/components/base/Notice';
 import { Row } from '@/components/base/Row';
@@ -52,7 +52,7 @@ export function EntryFacts({ entry, order: { place, of }, onOpenHolder }: Props)
           value={price && money(valueOfShares(entry.quantity, price), priceCurrency)}
         />
         {of > 1 && <Fact label="Order on this date" value={`${count(place)} of ${count(of)}`} />}
-        <FoldedText label="Reference" text={entry.reference} />
+        <TextFact label="Reference" text={entry.reference} />
       </Surface>
       {ratioNow && <Notice tone="amber" text={ratioNow} />}
       <Card>

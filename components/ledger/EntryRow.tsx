@@ -5,7 +5,7 @@ import { Badge, type IconName } from '@/components/base/Icon';
 import { Row } from '@/components/base/Row';
 import { useRegisterState } from '@/contexts/RegisterContext';
 import { useFigures } from '@/hooks/base/useFigures';
-import { describePrice, holderLabel, kindOf, TYPE_LABELS, type EntryKind } from '@/services/register';
+import { describePrice, holderLabel, KIND_LABELS, kindOf, type EntryKind } from '@/services/register';
 import type { ShareTransaction } from '@/services/rules';
 import { tones, type Tone } from '@/theme';
 
@@ -15,11 +15,6 @@ const LOOKS: Record<EntryKind, { tone: Tone; icon: IconName }> = {
   opening: { tone: 'grey', icon: 'flag-outline' },
   buyback: { tone: 'amber', icon: 'return-down-back' },
 };
-
-export const TYPE_OPTIONS = (['issue', 'transfer', 'buyback'] as const).map((value) => ({
-  value,
-  label: TYPE_LABELS[value],
-}));
 
 export const EntryBadge = ({ kind }: { kind: EntryKind }): ReactElement => <Badge {...LOOKS[kind]} />;
 
@@ -35,7 +30,7 @@ export function EntryRow({ entry, showsReference, onPress }: Props): ReactElemen
   const rest = [from && to && `from ${holderLabel(state, from)}`, describePrice(entry, marks)];
   const what = (
     <>
-      <Text style={{ color: tones[LOOKS[kind].tone].ink }}>{TYPE_LABELS[kind]}</Text>
+      <Text style={{ color: tones[LOOKS[kind].tone].ink }}>{KIND_LABELS[kind]}</Text>
       {rest
         .filter(Boolean)
         .map((part) => ` ${part}`)

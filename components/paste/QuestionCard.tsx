@@ -5,12 +5,11 @@ import { Button } from '@/components/base/Button';
 import { Card, CardSection } from '@/components/base/Card';
 import { Chooser } from '@/components/base/Chooser';
 import { Row } from '@/components/base/Row';
+import { listOptions } from '@/components/base/Segments';
 import { Sheet } from '@/components/base/Sheet';
 import { TextBox } from '@/components/form/TextField';
 import type { StepProps } from '@/hooks/paste/usePaste';
 import { describeDoubt, withAnswer, type Doubt, type PasteQuestion } from '@/services/register';
-
-import { optionsOf } from './ColumnsStep';
 
 const NAME_HINT = 'A new name, or a shareholder’s name or number';
 
@@ -30,12 +29,12 @@ export function QuestionCard({ text, choices, doubts, plan, form }: StepProps & 
 
   const cases = doubts.slice(0, shown).map((doubt) => {
     const { title, line, choices: own } = describeDoubt(plan, doubt);
-    const options = optionsOf(doubt.kind === 'who' ? { ...own, other: 'Give their name…' } : own);
+    const options = doubt.kind === 'who' ? { ...own, other: 'Give their name…' } : own;
     const onChange = (value: string): void => (value === 'other' ? setNaming(doubt) : answer([doubt], value));
     const look = { asRow: true, label: title, lines: [line] };
     return <Chooser key={doubt.key} {...look} options={options} value={doubt.answer} onChange={onChange} />;
   });
-  const buttons = optionsOf(choices).map(({ value, label }) => (
+  const buttons = listOptions(choices).map(([value, label]) => (
     <Button key={value} look="quiet" label={label} onPress={() => answer(open, value)} />
   ));
   const more = doubts.length - shown;
@@ -51,7 +50,7 @@ export function QuestionCard({ text, choices, doubts, plan, form }: StepProps & 
           asRow
           label="All of these"
           shown="Change"
-          options={optionsOf(choices)}
+          options={choices}
           onChange={(value) => answer(doubts, value)}
         />
       )}

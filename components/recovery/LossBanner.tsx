@@ -5,7 +5,7 @@ import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 import { AppText } from '@/components/base/AppText';
 import { Icon } from '@/components/base/Icon';
 import { Tappable } from '@/components/base/Tappable';
-import { size, space, tones } from '@/theme';
+import { across, size, space, tones } from '@/theme';
 
 type Props = { text: string; onReview(): void; children: ReactNode };
 
@@ -37,12 +37,6 @@ export function LossBanner({ text, onReview, children }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   band: { backgroundColor: tones.amber.tint },
-  banner: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.small,
-    paddingHorizontal: space.gutter,
-    paddingVertical: space.small,
-  },
+  banner: { ...across, paddingHorizontal: space.gutter, paddingVertical: space.small },
   words: { flex: 1, gap: space.hair },
 });

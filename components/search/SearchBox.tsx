@@ -4,31 +4,28 @@ import { StyleSheet, TextInput, View } from 'react-native';
 import { IconButton } from '@/components/base/Button';
 import { surface } from '@/components/base/Card';
 import { Icon } from '@/components/base/Icon';
-import { Toolbar } from '@/components/base/Page';
-import { palette, size, space, typography } from '@/theme';
+import { across, palette, size, space, typography } from '@/theme';
 
 type Props = { label: string; value: string; autoFocus?: boolean; onChange(text: string): void };
 
 export function SearchBox({ label, value, autoFocus, onChange }: Props): ReactElement {
   return (
-    <Toolbar>
-      <View style={[surface, styles.box]}>
-        <Icon name="search" color={palette.mutedInk} size={20} />
-        <TextInput
-          aria-label={label}
-          placeholder={label}
-          placeholderTextColor={palette.mutedInk}
-          autoFocus={autoFocus}
-          value={value}
-          onChangeText={onChange}
-          autoCapitalize="none"
-          autoCorrect={false}
-          returnKeyType="search"
-          style={styles.input}
-        />
-        {value !== '' && <IconButton label="Clear search" icon="close-circle" onPress={() => onChange('')} />}
-      </View>
-    </Toolbar>
+    <View style={[surface, styles.box]}>
+      <Icon name="search" color={palette.mutedInk} size={20} />
+      <TextInput
+        aria-label={label}
+        placeholder={label}
+        placeholderTextColor={palette.mutedInk}
+        autoFocus={autoFocus}
+        value={value}
+        onChangeText={onChange}
+        autoCapitalize="none"
+        autoCorrect={false}
+        returnKeyType="search"
+        style={styles.input}
+      />
+      {value !== '' && <IconButton label="Clear search" icon="close-circle" onPress={() => onChange('')} />}
+    </View>
   );
 }
 
@@ -44,7 +41,13 @@ export function SearchToggle({ typed, onChange }: SearchToggleProps): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  box: { flexDirection: 'row', alignItems: 'center', paddingLeft: space.medium, gap: space.tight },
+  box: {
+    ...across,
+    gap: space.tight,
+    paddingLeft: space.medium,
+    marginHorizontal: space.gutter,
+    marginBottom: space.small,
+  },
   input: {
     ...typography.body,
     flex: 1,

@@ -1,6 +1,5 @@
 // Days and times in the phone's current zone. Hermes's Date keeps the old offset after the zone changes, but
 // each new Intl formatter asks the platform.
-
 const TIMES = { start: '00:00:00', noon: '12:00:00', end: '23:59:59' } as const;
 
 /** Reads the phone's clock at an instant, as YYYY-MM-DDTHH:MM:SS. Making one is slow, so a long list shares it. */
@@ -20,11 +19,8 @@ export function wallClock(): (instant: number) => string {
   };
 }
 
-/** The day (YYYY-MM-DD) and time (HH:MM) of a moment or an ISO datetime. */
-export function localTime(moment: Date | string): { date: string; time: string } {
-  const [date, time] = wallClock()(new Date(moment).getTime()).split('T');
-  return { date, time: time.slice(0, 5) };
-}
+/** The day of a moment, as YYYY-MM-DD. */
+export const localDate = (moment: Date): string => wallClock()(moment.getTime()).slice(0, 10);
 
 /** A moment on a date. Noon stays on its day through every clock change. */
 export function momentOn(date: string, time: keyof typeof TIMES): Date {

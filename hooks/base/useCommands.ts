@@ -5,12 +5,13 @@ import { Keyboard } from 'react-native';
 import { useConfirm, type Question } from '@/contexts/ConfirmContext';
 import { useRegister } from '@/contexts/RegisterContext';
 import { useTapGuard } from '@/contexts/TapGuard';
-import { showFailure } from '@/contexts/Toast';
+import { showFailure, showSuccess } from '@/contexts/Toast';
 import {
   describeEntry,
   describeRefusal,
   entryById,
   fieldToChange,
+  isSameRegister,
   type Change,
   type Command,
   type Outcome,
@@ -26,7 +27,13 @@ export type RefusalWords = {
   field?: string;
   action?: { label: string; onPress(): void };
 };
-export type RunOptions = { ask?: Question; reason?: string; onDone?(change: Change): void };
+export type RunOptions = {
+  ask?: Question;
+  reason?: string;
+  /** What to tell the user once it is saved. */
+  success?: string | ((change: Change) => string);
+  onDone?(change: Change): void;
+};
 
 type Prepare = () => Command | Promise<Command | undefined>;
 
@@ -81,7 +88,8 @@ export function useCommands(): Commands {
     setRefusal({ text, detail, field: fieldToChange(refused), action });
   }
 
-  async function carryOut(command: Command | undefined, { ask, reason, onDone }: RunOptions): Promise<void> {
+  async function carryOut(command: Command | undefined, options: RunOptions): Promise<void> {
+    const { ask, reason, success, onDone } = options;
     if (!command) return;
     // What would be refused is not worth a question.
     const refused = ask && register.refusalOf(command);
@@ -90,11 +98,14 @@ export function useCommands(): Commands {
       ? await confirm(ask.text === failed.current?.text ? { ...ask, ...failed.current } : ask)
       : {};
     if (!consent) return;
+    const before = register.current();
     const save = (): Promise<Outcome> => register.run(command, consent.reason ?? reason);
     await guard.whileSaving(save, (outcome) => {
       failed.current = ask && !outcome.ok ? { text: ask.text, ...consent } : undefined;
-      if (outcome.ok) onDone?.(outcome);
-      else showRefusal(outcome.refusal);
+      if (!outcome.ok) return showRefusal(outcome.refusal);
+      const words = typeof success === 'function' ? success(outcome) : success;
+      if (words) showSuccess(isSameRegister(before, outcome.state) ? 'Nothing was changed' : words);
+      onDone?.(outcome);
     });
   }
 

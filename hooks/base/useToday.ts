@@ -1,11 +1,11 @@
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
-import { localTime } from './phoneZone';
+import { localDate } from './phoneZone';
 
 const CHECK_EVERY_MS = 30_000;
 
-export const today = (): string => localTime(new Date()).date;
+export const today = (): string => localDate(new Date());
 
 /** The phone's local day, also on a screen that stays open past midnight or through a flight. */
 export function useToday(): string {

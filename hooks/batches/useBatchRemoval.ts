@@ -2,21 +2,15 @@ import { useMemo } from 'react';
 
 import { askTo } from '@/contexts/ConfirmContext';
 import { useRegisterState } from '@/contexts/RegisterContext';
-import { showSuccess } from '@/contexts/Toast';
-import type { Commands } from '@/hooks/base/useCommands';
+import type { Commands, RunOptions } from '@/hooks/base/useCommands';
 import { useFigures } from '@/hooks/base/useFigures';
-import {
-  describeBatchRemoval,
-  hasAnythingToRemove,
-  removeBatch,
-  type RegisterState,
-} from '@/services/register';
+import { describeBatchRemoval, hasAnythingToRemove, removeBatch } from '@/services/register';
 
 /** The way to remove the batch that a record came in, if it did. `run` is the screen's own, so that a refusal shows there. */
 export function useBatchRemoval(
   batchId: string | undefined,
   run: Commands['run'],
-  onRemoved: (state: RegisterState) => void,
+  onDone: RunOptions['onDone'],
 ): (() => Promise<void>) | undefined {
   const state = useRegisterState();
   const notation = useFigures();
@@ -26,9 +20,7 @@ export function useBatchRemoval(
   return () =>
     run(() => removeBatch(batchId), {
       ask: askTo('Remove', 'this batch', describeBatchRemoval(state, batchId, notation)),
-      onDone(change) {
-        showSuccess('Batch removed');
-        onRemoved(change.state);
-      },
+      success: 'Batch removed',
+      onDone,
     });
 }

@@ -1,7 +1,6 @@
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { useMemo, useState } from 'react';
 
 import { useRegisterState } from '@/contexts/RegisterContext';
-import { showSuccess } from '@/contexts/Toast';
 import { useFigures } from '@/hooks/base/useFigures';
 import { today } from '@/hooks/base/useToday';
 import { useRecordForm, type RecordForm } from '@/hooks/form/useRecordForm';
@@ -12,16 +11,15 @@ import {
   currenciesUsed,
   describeArchived,
   describeEarlierBatch,
+  describeEmptyAllotment,
   describeRefusal,
   describeTouched,
   hasLedgerGap,
   issueToAll,
-  obstacleTo,
   positionOn,
   type Allotment,
   type Holding,
   type IssueTerms,
-  type Obstacle,
   type Offer,
 } from '@/services/register';
 import {
@@ -34,6 +32,7 @@ import {
   readPrice,
   readQuantity,
   type Ratio,
+  type Texts,
 } from '@/services/rules';
 
 type Details = Ratio & IssueTerms;
@@ -44,7 +43,7 @@ export type IssueToAllForm = {
   /** Those who held shares on the record date. */
   holdings: readonly Holding[];
   allotment?: Allotment;
-  obstacle?: Obstacle;
+  obstacle?: string;
   notices: string[];
   lower(holderId: string, shares: number): void;
   confirm(): void;
@@ -53,33 +52,25 @@ export type IssueToAllForm = {
 const NONE_LOWERED: Offer['lowerings'] = new Map();
 const NO_ONE: readonly Holding[] = [];
 
-export function useIssueToAllForm({ navigation, route }: ScreenProps<'IssueToAll'>): IssueToAllForm {
+export function useIssueToAllForm({ route }: ScreenProps<'IssueToAll'>): IssueToAllForm {
   const state = useRegisterState();
-  const currencyOn = (date: string): string => capitalOn(state.capital!, date || today()).currency;
+  const currencyIn = ({ issueDate, recordDate }: Texts<Details>): string =>
+    capitalOn(state.capital!, issueDate || recordDate || today()).currency;
   const { marks, countOf } = useFigures();
   const currencies = useMemo(() => currenciesUsed(state), [state]);
   const firstDate = route.params?.date || today();
   const form = useRecordForm<Details>(
-    { newShares: '', perHeld: '', recordDate: firstDate, issueDate: firstDate, price: '', reference: '' },
+    { newShares: '', perHeld: '', recordDate: firstDate, issueDate: '', price: '', reference: '' },
     {
       newShares: (text) => readQuantity(text, marks),
       perHeld: (text) => readQuantity(text, marks),
       recordDate: (text) => readDate(text, today()),
-      issueDate: (text, { recordDate }) => readIssueDate(text, recordDate, today()),
-      price: (text, { issueDate }) =>
-        text.trim() ? readPrice(text, currencyOn(issueDate), currencies, marks) : accept(undefined),
+      issueDate: (text, { recordDate }) => readIssueDate(text || recordDate, recordDate, today()),
+      price: (text, texts) =>
+        text.trim() ? readPrice(text, currencyIn(texts), currencies, marks) : accept(undefined),
       reference: readNotes,
     },
   );
-
-  // The issue date follows the record date until it is set apart.
-  const { set, texts } = form;
-  const followed = useRef(firstDate);
-  useEffect(() => {
-    if (followed.current === texts.recordDate) return;
-    if (texts.issueDate === followed.current) set('issueDate', texts.recordDate);
-    followed.current = texts.recordDate;
-  }, [set, texts.recordDate, texts.issueDate]);
 
   const [newShares, perHeld] = [form.understood('newShares'), form.understood('perHeld')];
   const [recordDate, issueDate] = [form.understood('recordDate'), form.understood('issueDate')];
@@ -94,13 +85,13 @@ export function useIssueToAllForm({ navigation, route }: ScreenProps<'IssueToAll
   );
   const { allotment, obstacle } = useMemo((): Pick<IssueToAllForm, 'allotment' | 'obstacle'> => {
     if (hasLedgerGap(state))
-      return { obstacle: { text: describeRefusal({ rule: 'ledger-incomplete' }, state, marks) } };
+      return { obstacle: describeRefusal({ rule: 'ledger-incomplete' }, state, marks) };
     if (!recordDate) return {};
     if (holdings.length === 0)
-      return { obstacle: { text: `No shares were outstanding on ${formatDate(recordDate, marks)}.` } };
+      return { obstacle: `No shares were outstanding on ${formatDate(recordDate, marks)}.` };
     if (!newShares || !perHeld) return {};
     const allotted = allot(holdings, { ratio: { newShares, perHeld }, lowerings });
-    return { allotment: allotted, obstacle: obstacleTo(allotted, state, marks) };
+    return { allotment: allotted, obstacle: describeEmptyAllotment(allotted) };
   }, [state, recordDate, holdings, newShares, perHeld, lowerings, marks]);
 
   const notices = useMemo(() => {
@@ -119,23 +110,17 @@ export function useIssueToAllForm({ navigation, route }: ScreenProps<'IssueToAll
     // If a keystroke got in before the preview was redrawn, the tap was not meant for these figures.
     const isPreviewed = (details: Details): boolean =>
       details.newShares === newShares && details.perHeld === perHeld && details.recordDate === recordDate;
+    const success = (): string =>
+      `Saved: ${countOf(allotment!.total, 'share')} issued to ${countOf(allotment!.recipients, 'holder')} on ${formatDate(issueDate!, marks)}`;
     form.submit(
       (details) => (allotment && isPreviewed(details) ? issueToAll(allotment, details) : undefined),
-      {
-        onDone() {
-          const { total, recipients } = allotment!;
-          form.leave(navigation.goBack);
-          showSuccess(
-            `Saved: ${countOf(total, 'share')} issued to ${countOf(recipients, 'holder')} on ${formatDate(issueDate!, marks)}`,
-          );
-        },
-      },
+      { success },
     );
   }
 
   return {
     form,
-    currency: currencyOn(texts.issueDate),
+    currency: currencyIn(form.texts),
     holdings,
     allotment,
     obstacle,

@@ -3,7 +3,6 @@ import { useEffect, useState } from 'react';
 
 import { askTo, type Question } from '@/contexts/ConfirmContext';
 import { useRegisterState } from '@/contexts/RegisterContext';
-import { NOTHING_CHANGED, showSuccess } from '@/contexts/Toast';
 import { useFigures } from '@/hooks/base/useFigures';
 import { today } from '@/hooks/base/useToday';
 import { useRecordForm, type RecordForm } from '@/hooks/form/useRecordForm';
@@ -126,9 +125,10 @@ export function useCapitalForm({ navigation, route }: ScreenProps<'CapitalSettin
     };
   }
 
+  const success = ({ state: next }: Change): string =>
+    `Saved. Today’s capital is ${describeCapital(next.capital!, marks)}`;
+
   function onDone({ state: next }: Change): void {
-    const words = `Saved. Today’s capital is ${describeCapital(next.capital!, marks)}`;
-    showSuccess(next.capital === profile ? NOTHING_CHANGED : words);
     // A period's form lies over today's, which must not stay open with figures that are out of date.
     const leavesBoth = opened !== undefined && !isSameCapital(next.capital!, profile!);
     form.leave(() => navigation.pop(leavesBoth ? 2 : 1));
@@ -138,10 +138,8 @@ export function useCapitalForm({ navigation, route }: ScreenProps<'CapitalSettin
     const removal = { kind: 'remove', index } as const;
     const text = `The ${index > 0 ? 'previous' : 'next'} capital will count for its days too.`;
     const notice = newOverissueIn(inWords(changedHistory(periods, profile!, removal)));
-    form.submit(() => saveCapital(profile!, removal), {
-      ask: askTo('Remove', 'this capital', { text, notice }),
-      onDone,
-    });
+    const ask = askTo('Remove', 'this capital', { text, notice });
+    form.submit(() => saveCapital(profile!, removal), { ask, success, onDone });
   }
 
   return {
@@ -153,10 +151,10 @@ export function useCapitalForm({ navigation, route }: ScreenProps<'CapitalSettin
     notice: own && (newOverissueIn(preview) ?? `${own.days}: ${own.figures}`),
     // After the first save, the navigator itself replaces this screen.
     save: () =>
-      form.submit((fields) => saveCapital(fields, change), {
-        ask: question(),
-        onDone: state.capital && onDone,
-      }),
+      form.submit(
+        (fields) => saveCapital(fields, change),
+        state.capital ? { ask: question(), success, onDone } : { onDone: undefined },
+      ),
     remove,
   };
 }

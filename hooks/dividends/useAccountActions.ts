@@ -1,6 +1,6 @@
 import { askTo } from '@/contexts/ConfirmContext';
 import { useRegisterState } from '@/contexts/RegisterContext';
-import { showSuccess } from '@/contexts/Toast';
+import { announce } from '@/contexts/Toast';
 import { useCommands, type Commands } from '@/hooks/base/useCommands';
 import { useFigures } from '@/hooks/base/useFigures';
 import {
@@ -15,8 +15,8 @@ import {
 import type { Settlement } from '@/services/rules';
 
 export type AccountActions = Commands & {
-  /** Records all that is owed to one holder. `onPaid` is given the words for it. */
-  pay(account: Account, terms: SettlementTerms, onPaid: (message: string) => void): void;
+  /** Records all that is owed to one holder. Without `onPaid` it is a tick, which shows for itself. */
+  pay(account: Account, terms: SettlementTerms, onPaid?: () => void): void;
   /** Asks, then takes a settlement off those of the accounts that end with it. */
   undo(settlement: Settlement, accounts: Account[]): void;
 };
@@ -29,9 +29,12 @@ export function useAccountActions(): AccountActions {
     ...commands,
     pay(account, terms, onPaid) {
       const { distribution, shareholderId } = account;
-      void commands.run(() => settle(distribution.id, 'paid', { ...terms, holderIds: [shareholderId] }), {
-        onDone: () => onPaid(describeSettling(state, [account], 'paid', terms.amount, marks)),
-      });
+      const words = describeSettling(state, [account], 'paid', terms.amount, marks);
+      const options = onPaid ? { success: words, onDone: onPaid } : { onDone: () => announce(words) };
+      void commands.run(
+        () => settle(distribution.id, 'paid', { ...terms, holderIds: [shareholderId] }),
+        options,
+      );
     },
     undo(settlement, accounts) {
       const noun = SETTLEMENT_NOUNS[settlement.kind];
@@ -41,8 +44,7 @@ export function useAccountActions(): AccountActions {
         `this ${noun.toLowerCase()}`,
         describeUndo(state, settlement, accounts, marks),
       );
-      const onDone = (): void => showSuccess(`${noun} undone`);
-      void commands.run(() => undoSettlement(settlement, holderIds), { ask, onDone });
+      void commands.run(() => undoSettlement(settlement, holderIds), { ask, success: `${noun} undone` });
     },
   };
 }

@@ -1,7 +1,6 @@
 import { useMemo } from 'react';
 
 import { useRegisterState } from '@/contexts/RegisterContext';
-import { showSuccess } from '@/contexts/Toast';
 import { useFigures } from '@/hooks/base/useFigures';
 import { today } from '@/hooks/base/useToday';
 import { useRecordForm, type RecordForm } from '@/hooks/form/useRecordForm';
@@ -49,7 +48,7 @@ type DistributionForm = {
   confirm(): void;
 };
 
-export function useDistributionForm(onSaved: () => void): DistributionForm {
+export function useDistributionForm(): DistributionForm {
   const state = useRegisterState();
   const { marks, minor, countOf } = useFigures();
   const positionAt = useMemo(() => cachedByText((date) => positionOn(state, date)), [state]);
@@ -102,11 +101,10 @@ export function useDistributionForm(onSaved: () => void): DistributionForm {
     return isPaid ? andThen(declare, ({ recordId }) => settle(recordId, 'paid', { date })) : declare;
   }
 
-  function onDone(): void {
+  function success(): string {
     const payouts = `${minor(poolMinor!, preview!)} to ${countOf(preview!.holdings.length, 'recipient')}`;
-    showSuccess(`Saved: ${payouts}, ${form.understood('isPaid') ? 'already paid' : 'not paid yet'}`);
-    form.leave(onSaved);
+    return `Saved: ${payouts}, ${form.understood('isPaid') ? 'already paid' : 'not paid yet'}`;
   }
 
-  return { form, preview, obstacle, confirm: () => form.submit(commandFor, { onDone }) };
+  return { form, preview, obstacle, confirm: () => form.submit(commandFor, { success }) };
 }

@@ -2,7 +2,7 @@ import { useContext, useEffect, useEffectEvent, useRef, type Ref } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import type { HostInstance } from 'react-native';
 
-import { RevealContext } from '@/contexts/FormContexts';
+import { RevealContext } from '@/contexts/RevealContext';
 import { useTapGuard } from '@/contexts/TapGuard';
 import { announce } from '@/contexts/Toast';
 import type { RefusalWords } from '@/hooks/base/useCommands';

@@ -13,7 +13,7 @@ export const DISCARD: Question = {
 };
 
 /** Asks before a screen with unsaved input is left, in whatever way. Gives the way out for after a save. */
-export function useLeaveGuard(unsaved: boolean): (navigate: () => void) => void {
+export function useLeaveGuard(unsaved: boolean): (navigate?: () => void) => void {
   const navigation = useNavigation();
   const confirm = useConfirm();
   const guard = useTapGuard();
@@ -24,7 +24,7 @@ export function useLeaveGuard(unsaved: boolean): (navigate: () => void) => void 
       navigation.dispatch(data.action);
   });
 
-  return (navigate) => {
+  return (navigate = navigation.goBack) => {
     saved.current = true;
     navigate();
   };

@@ -3,7 +3,6 @@ import { useCallback, useEffect, useRef, useState } from 'react';
 import { useForm, useWatch, type Resolver } from 'react-hook-form';
 import { object, string } from 'yup';
 
-import { showSuccess } from '@/contexts/Toast';
 import { useCommands, type RefusalWords, type RunOptions } from '@/hooks/base/useCommands';
 import type { Command } from '@/services/register';
 import { readFields, readNotes, type Readers, type Reading, type Texts } from '@/services/rules';
@@ -28,11 +27,11 @@ export type RecordForm<Values> = {
   set(name: keyof Values & string, text: string): void;
   /** What a field's text is understood as, if it can be read. */
   understood<Name extends keyof Values>(name: Name): Values[Name] | undefined;
-  /** Reads every field, and runs the command for the values. Errors stay beside their fields. */
+  /** Reads every field, and runs the command for the values. Without an `onDone`, the form then closes. */
   submit(commandFor: (values: Values) => Command | undefined, options: RunOptions): void;
   leave(navigate: () => void): void;
-  /** Begins the next record, and says what was added. */
-  startOver(texts: Texts<Values>, added: string): void;
+  /** Begins the next record. */
+  startOver(texts: Texts<Values>): void;
   status: FormStatus;
 };
 
@@ -128,13 +127,17 @@ export function useRecordForm<Values>(
     },
     submit(commandFor, options) {
       const reason = readNotes(getValues(REASON));
-      void run(() => prepare(commandFor), { reason: reason.ok ? reason.value : undefined, ...options });
+      const onDone = (): void => leave();
+      void run(() => prepare(commandFor), {
+        reason: reason.ok ? reason.value : undefined,
+        onDone,
+        ...options,
+      });
     },
     leave,
-    startOver(next, text) {
+    startOver(next) {
       reset({ ...next, [REASON]: '' });
       setAdded((count) => count + 1);
-      showSuccess(text);
     },
     status: {
       refusal: refusedField ? undefined : refusal,

@@ -1,16 +1,15 @@
 import { useState } from 'react';
 
 import { useRegisterState } from '@/contexts/RegisterContext';
-import { NOTHING_CHANGED, showSuccess } from '@/contexts/Toast';
 import { useFigures } from '@/hooks/base/useFigures';
 import { useRecordForm, type RecordForm } from '@/hooks/form/useRecordForm';
 import type { ScreenProps } from '@/navigation/routes';
 import {
   describeLookalike,
+  describeParty,
   describeRefusal,
   holderById,
   holderWithNumber,
-  nameAndNumber,
   numbersToOffer,
   saveShareholder,
   type Change,
@@ -18,7 +17,6 @@ import {
 } from '@/services/register';
 import {
   accept,
-  isRename,
   readFormerNames,
   readFormerNumbers,
   reject,
@@ -35,11 +33,8 @@ type Fields = ShareholderDetails &
 
 type ShareholderForm = {
   form: RecordForm<Fields>;
-  isNew: boolean;
-  /** What is being replaced. The fields `oldName` and `oldNumber` say whether to "keep" or "drop" it. */
-  replacedName?: string;
-  replacedNumber?: string;
-  hasFormerNumbers: boolean;
+  /** As they were when the form opened. The fields `oldName` and `oldNumber` say whether to "keep" or "drop" those. */
+  original?: Shareholder;
   nameNotice?: string;
   numberNotice?: string;
   save(): void;
@@ -112,22 +107,22 @@ export function useShareholderForm({ navigation, route }: ScreenProps<'Sharehold
     { takesReason: !!id },
   );
 
-  function submit(onDone: (saved: Shareholder, next: RegisterState) => void): void {
-    const savedBy = (change: Change): Shareholder => holderById(change.state.shareholders, change.recordId)!;
+  function submit(onDone: (change: Change) => void): void {
+    const success = (change: Change): string => `Saved: ${describeParty(change.state, change.recordId)}`;
     form.submit(({ formerNames = [], ...details }) => saveShareholder({ ...details, formerNames }, id), {
-      onDone: (change) => onDone(savedBy(change), change.state),
+      success,
+      onDone,
     });
   }
 
-  function goBackWith(saved: Shareholder): void {
-    showSuccess(saved === original ? NOTHING_CHANGED : `Saved: ${nameAndNumber(saved)}`);
+  function goBackWith(holderId: string): void {
     if (!forParty) return navigation.goBack();
-    navigation.popTo('TransactionForm', { picked: { party: forParty, holderId: saved.id } }, { merge: true });
+    navigation.popTo('TransactionForm', { picked: { party: forParty, holderId } }, { merge: true });
   }
 
-  function startNext(saved: Shareholder, next: RegisterState): void {
+  function startNext(change: Change): void {
     form.field('name').focus();
-    form.startOver(textsOf(newHolder(next)), `Saved: ${nameAndNumber(saved)}`);
+    form.startOver(textsOf(newHolder(change.state)));
   }
 
   const name = form.understood('name');
@@ -135,17 +130,11 @@ export function useShareholderForm({ navigation, route }: ScreenProps<'Sharehold
 
   return {
     form,
-    isNew: !id,
-    replacedName: original && isRename(original.name, form.texts.name) ? original.name : undefined,
-    replacedNumber:
-      original && isRename(original.registrationNumber, form.texts.registrationNumber)
-        ? original.registrationNumber
-        : undefined,
-    hasFormerNumbers: initial.formerNumbers !== '',
+    original,
     nameNotice: name && describeLookalike(state, name, '', id),
     numberNotice:
       number && number !== initial.registrationNumber ? describeLookalike(state, '', number, id) : undefined,
-    save: () => submit((saved) => form.leave(() => goBackWith(saved))),
+    save: () => submit(({ recordId }) => form.leave(() => goBackWith(recordId))),
     saveAndAdd: id || forParty ? undefined : () => submit(startNext),
   };
 }

@@ -1,4 +1,4 @@
-// What the transaction form's fields hold at the start, and after a change of type.
+// What the transaction form's fields hold at the start.
 import type { EntryDetails } from '@/services/register';
 import {
   PARTIES,
@@ -10,18 +10,12 @@ import {
 } from '@/services/rules';
 
 export type EntryTexts = Texts<EntryDetails>;
-type PartyTexts = Pick<EntryTexts, 'fromShareholderId' | 'toShareholderId'>;
-
-const partiesWith = (type: TransactionType, holderId = ''): PartyTexts =>
-  PARTIES[type].from
-    ? { fromShareholderId: holderId, toShareholderId: '' }
-    : { fromShareholderId: '', toShareholderId: holderId };
-
-export function blankTexts(type: TransactionType, date: string, holderId?: string): EntryTexts {
+export function blankTexts(type: TransactionType, date: string, holderId = ''): EntryTexts {
   return {
     type,
     date,
-    ...partiesWith(type, holderId),
+    fromShareholderId: PARTIES[type].from ? holderId : '',
+    toShareholderId: PARTIES[type].from ? '' : holderId,
     quantity: '',
     pricePerShare: '',
     priceCurrency: '',
@@ -42,10 +36,4 @@ export function textsOf(entry: ShareTransaction, marks: Marks): EntryTexts {
     priceCurrency,
     reference,
   };
-}
-
-/** Each party keeps their own role. Only the holder whose page opened the form follows a change of type. */
-export function partiesFor(type: TransactionType, texts: PartyTexts, holderId?: string): PartyTexts {
-  const chosen = [texts.fromShareholderId, texts.toShareholderId].filter(Boolean);
-  return chosen.length === 1 && chosen[0] === holderId ? partiesWith(type, holderId) : texts;
 }

@@ -1,8 +1,7 @@
 import { useEffect, useMemo } from 'react';
 
+import { useMarks } from '@/contexts/MarksContext';
 import { useRegisterState } from '@/contexts/RegisterContext';
-import { NOTHING_CHANGED, showSuccess } from '@/contexts/Toast';
-import { useFigures } from '@/hooks/base/useFigures';
 import { today } from '@/hooks/base/useToday';
 import { useRecordForm, type RecordForm } from '@/hooks/form/useRecordForm';
 import type { ScreenProps } from '@/navigation/routes';
@@ -11,7 +10,6 @@ import {
   andThen,
   currenciesUsed,
   describeEntry,
-  describeParty,
   describeRefusal,
   describeUnarchiving,
   editEntry,
@@ -36,29 +34,21 @@ import {
   readQuantity,
   reject,
   typeableAmount,
-  valueOfShares,
   type Party,
   type Price,
   type Reading,
-  type ShareTransaction,
   type TransactionType,
 } from '@/services/rules';
 
-import { blankTexts, partiesFor, textsOf, type EntryTexts } from './entryTexts';
+import { blankTexts, textsOf, type EntryTexts } from './entryTexts';
 import { useEntryNotes } from './useEntryNotes';
 
 type EntryForm = {
   form: RecordForm<EntryDetails>;
-  isNew: boolean;
   isOpening: boolean;
   type: TransactionType;
-  setType(type: TransactionType): void;
-  partyShown(party: Party): string | undefined;
-  pick(party: Party): void;
   available?: number;
   supply?: string;
-  quantityHint?: string;
-  priceHint: string;
   currency: string;
   /** Those that the price can be in. There are none until there is a price. */
   currencies: readonly string[];
@@ -73,7 +63,7 @@ export function useEntryForm({ navigation, route }: ScreenProps<'TransactionForm
   const { id, type: firstType = 'issue', holderId, picked } = route.params ?? {};
   const state = useRegisterState();
   const { transactions } = state;
-  const { marks, money, readsAs } = useFigures();
+  const marks = useMarks();
   const currencies = useMemo(() => currenciesUsed(state), [state]);
   const edited = useMemo(() => entryById(transactions, id), [transactions, id]);
 
@@ -130,7 +120,6 @@ export function useEntryForm({ navigation, route }: ScreenProps<'TransactionForm
     { type, date, quantity, fromShareholderId, toShareholderId },
     edited,
   );
-  const total = price && quantity && `total ${money(valueOfShares(quantity, price), currency)}`;
 
   const archived = [fromShareholderId, toShareholderId]
     .flatMap((party) => holderById(state.shareholders, party) ?? [])
@@ -141,13 +130,12 @@ export function useEntryForm({ navigation, route }: ScreenProps<'TransactionForm
       id ? editEntry(id, details) : addEntry(details),
     );
 
-  function submit(onSaved: (words: string, entry: ShareTransaction) => void): void {
-    function onDone({ state: next, recordId }: Change): void {
-      const entry = entryById(next.transactions, recordId)!;
-      const isUnchanged = id && next.corrections === state.corrections;
-      onSaved(isUnchanged ? NOTHING_CHANGED : `Saved: ${describeEntry(next, entry, marks)}`, entry);
-    }
-    form.submit(commandFor, { onDone });
+  const success = ({ state: next, recordId }: Change): string =>
+    `Saved: ${describeEntry(next, entryById(next.transactions, recordId)!, marks)}`;
+
+  function startNext(): void {
+    const { priceCurrency, reference } = texts;
+    form.startOver({ ...blankTexts(type, texts.date, fromShareholderId), priceCurrency, reference });
   }
 
   // It takes this form's place, and its date. Only other typing is worth the question before leaving.
@@ -159,22 +147,9 @@ export function useEntryForm({ navigation, route }: ScreenProps<'TransactionForm
 
   return {
     form,
-    isNew: !id,
     isOpening: !!edited && isOpeningBalance(state, edited),
     type,
-    setType(next) {
-      const parties = partiesFor(next, texts, holderId);
-      set('type', next);
-      set('fromShareholderId', parties.fromShareholderId);
-      set('toShareholderId', parties.toShareholderId);
-    },
-    partyShown: (party) => describeParty(state, texts[`${party}ShareholderId`]),
-    pick: (party) => navigation.navigate('HolderPicker', { party, date: date ?? today(), editedId: id }),
     ...notes,
-    quantityHint: readsAs(texts.quantity, quantity),
-    priceHint: [readsAs(texts.pricePerShare, price, currency) ?? `In ${currency}`, total]
-      .filter(Boolean)
-      .join(', '),
     currency,
     currencies: texts.pricePerShare.trim() === '' ? [] : currencies,
     setCurrency(next) {
@@ -183,24 +158,8 @@ export function useEntryForm({ navigation, route }: ScreenProps<'TransactionForm
       if (price) set('pricePerShare', typeableAmount(price, next, marks));
     },
     notice: [...archived.map(describeUnarchiving), ...notices].join('\n') || undefined,
-    save: () =>
-      submit((words) => {
-        showSuccess(words);
-        form.leave(navigation.goBack);
-      }),
-    saveAndAdd: id
-      ? undefined
-      : () =>
-          submit((words, entry) =>
-            form.startOver(
-              {
-                ...blankTexts(entry.type, entry.date, entry.fromShareholderId),
-                priceCurrency: texts.priceCurrency,
-                reference: entry.reference ?? '',
-              },
-              words,
-            ),
-          ),
+    save: () => form.submit(commandFor, { success }),
+    saveAndAdd: id ? undefined : () => form.submit(commandFor, { success, onDone: startNext }),
     issueToAll:
       !id && type === 'issue' && !texts.toShareholderId && state.position.issued > 0 ? issueToAll : undefined,
   };

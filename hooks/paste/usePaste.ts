@@ -5,7 +5,6 @@ import { useConfirm } from '@/contexts/ConfirmContext';
 import { useMarks } from '@/contexts/MarksContext';
 import { useRegisterState } from '@/contexts/RegisterContext';
 import { useTapGuard } from '@/contexts/TapGuard';
-import { showSuccess } from '@/contexts/Toast';
 import { useCommands, type RefusalWords } from '@/hooks/base/useCommands';
 import { useToday } from '@/hooks/base/useToday';
 import { useWork } from '@/hooks/base/useWork';
@@ -82,13 +81,13 @@ export function usePaste(): PasteForm {
 
   async function finish(typed?: ControlFigures): Promise<void> {
     function onDone(): void {
-      if (hasAnythingToSave(plan!)) showSuccess(`Saved: ${describePaste(plan!)}`);
       isLeaving.current = true;
       navigation.goBack();
     }
     if (!hasAnythingToSave(plan!)) return onDone();
+    const success = `Saved: ${describePaste(plan!)}`;
     // The register may need the draft's room. If the save fails, the draft is written again.
-    await run(() => keepPasteDraft().then(() => savePaste(plan!, typed)), { onDone });
+    await run(() => keepPasteDraft().then(() => savePaste(plan!, typed)), { success, onDone });
     if (!isLeaving.current) setDraft((old) => old && { ...old });
   }
 

@@ -18,7 +18,7 @@ function deviceEnvironment(): Environment {
   return { now: () => new Date(), today, newId: () => uuid(), compareNames: compare };
 }
 
-type Progress = { opening?: Opening; recovery?: Recovery; retries?: number };
+type Progress = { opening?: Opening; recovery?: Recovery };
 
 export function useOpening(repository: Repository): Progress & { retry(): void; recover(): void } {
   const notation = useFigures();
@@ -28,7 +28,7 @@ export function useOpening(repository: Repository): Progress & { retry(): void; 
   useEffect(() => {
     let isCurrent = true;
     void openRegister(repository, deviceEnvironment()).then(
-      (opening) => isCurrent && setProgress({ opening, retries: attempt }),
+      (opening) => isCurrent && setProgress({ opening }),
     );
     return () => {
       isCurrent = false;
@@ -46,5 +46,10 @@ export function useOpening(repository: Repository): Progress & { retry(): void; 
     );
   }
 
-  return { ...progress, retry: () => setAttempt(attempt + 1), recover };
+  function retry(): void {
+    setProgress({});
+    setAttempt(attempt + 1);
+  }
+
+  return { ...progress, retry, recover };
 }

@@ -87,19 +87,6 @@ export type BatchTerms = Readonly<
 
 export type Batch = BatchTerms & Readonly<{ id: string; createdAt: string }>;
 
-export type BatchAlteration = Readonly<
-  /** `named` has the removed holders whom other items name. */
-  {
-    kind: 'batch-removed';
-    batchId?: string;
-    enteredAt: string;
-    holders: number;
-    entries: number;
-    shares: string;
-    named?: readonly HolderIdentity[];
-  }
->;
-
 export type Payee = Readonly<{ shareholderId: string; nameAtTime: string; registrationNumberAtTime: string }>;
 
 export type PayoutLine = Payee & Readonly<{ shares: number; percentage: string; amountMinor: number }>;
@@ -209,9 +196,6 @@ export type LossNotice = Readonly<{
   collections: readonly string[];
 }>;
 
-/** The user accepted a loss, or cleared its notice. */
-export type LossAlteration = Readonly<{ kind: 'records-lost' | 'ledger-mended'; losses: readonly string[] }>;
-
 /** What one item of the log says was changed. */
 export type Alteration = Readonly<{
   /** The item that this one puts back. */
@@ -246,8 +230,18 @@ export type Alteration = Readonly<{
       }
     | CapitalAlteration
     | DividendAlteration
-    | BatchAlteration
-    | LossAlteration
+    | {
+        kind: 'batch-removed';
+        batchId?: string;
+        enteredAt: string;
+        holders: number;
+        entries: number;
+        shares: string;
+        /** The removed holders whom other items name. */
+        named?: readonly HolderIdentity[];
+      }
+    /** The user accepted a loss, or cleared its notice. */
+    | { kind: 'records-lost' | 'ledger-mended'; losses: readonly string[] }
   >;
 
 /** An item of the log. `at` is an ISO datetime. */

@@ -13,13 +13,6 @@ export const cachedBy = <Source extends object, Result>(
   compute: (source: Source) => Result,
 ): typeof compute => cachedIn(new WeakMap<Source, Result>(), compute);
 
-export function cachedByPair<First extends object, Second extends object, Result>(
-  compute: (first: First, second: Second) => Result,
-): (first: First, second: Second) => Result {
-  const resultsFor = cachedBy((first: First) => cachedBy((second: Second) => compute(first, second)));
-  return (first, second) => resultsFor(first)(second);
-}
-
 /** Computes once for each text, and keeps the results as long as the function lives. */
 export const cachedByText = <Result>(compute: (text: string) => Result): ((text: string) => Result) =>
   cachedIn(new Map(), compute);

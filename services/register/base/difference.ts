@@ -1,5 +1,3 @@
-import type { Compare } from '@/services/rules';
-
 type Identified = Readonly<{ id: string }>;
 
 export type Edit<Item> = Readonly<{ before: Item; after: Item }>;
@@ -17,40 +15,23 @@ export function changedFields<Item extends object>(before: Item, after: Item): (
   );
 }
 
-/**
- * How two versions of a collection differ. Both are in the order of `compare`, so one walk passes over the
- * records that they share. `replaced` is in the order of the later version.
- */
+/** How two versions of a collection differ. `replaced` is in the order of the later version. */
 export function differenceBetween<Item extends Identified>(
   before: readonly Item[],
   after: readonly Item[],
-  compare: Compare<Item> = () => 0,
-  ignoredIds: ReadonlySet<string> = new Set(),
+  ignoredIds: readonly string[] = [],
 ): Difference<Item> {
-  const gone = new Map<string, Item>();
-  const come: Item[] = [];
-  const beforeCount = before === after ? 0 : before.length;
-  const afterCount = before === after ? 0 : after.length;
+  if (before === after) return { removed: [], replaced: [] };
+  // Most changes lie in one short stretch, and the records on either side of it are the very same.
+  const shortest = Math.min(before.length, after.length);
+  let [start, end] = [0, 0];
+  while (start < shortest && before[start] === after[start]) start++;
+  while (end < shortest - start && before[before.length - 1 - end] === after[after.length - 1 - end]) end++;
 
-  for (let i = 0, j = 0; i < beforeCount || j < afterCount;) {
-    if (before[i] === after[j]) {
-      do {
-        i++;
-        j++;
-      } while (i < beforeCount && before[i] === after[j]);
-    } else if (before[i]?.id === after[j]?.id) {
-      gone.set(before[i].id, before[i++]);
-      come.push(after[j++]);
-    } else if (j === afterCount || (i < beforeCount && compare(before[i], after[j]) <= 0)) {
-      gone.set(before[i].id, before[i++]);
-    } else {
-      come.push(after[j++]);
-    }
-  }
-
+  const gone = new Map(before.slice(start, before.length - end).map((item) => [item.id, item]));
   ignoredIds.forEach((id) => gone.delete(id));
   const replaced: Edit<Item>[] = [];
-  for (const item of come) {
+  for (const item of after.slice(start, after.length - end)) {
     const old = gone.get(item.id);
     if (old && old !== item) replaced.push({ before: old, after: item });
     gone.delete(item.id);

@@ -12,7 +12,7 @@ import {
   type Position,
   type Shareholder,
 } from '@/services/rules';
-import type { Collection, RecordOf } from '@/services/storage/repository';
+import { COLLECTIONS, type Collection, type RecordOf } from '@/services/storage/repository';
 
 /** Shareholders in name order, as `inNameOrder` gives it. */
 export type Holders = readonly Shareholder[];
@@ -48,3 +48,6 @@ export function inNameOrder({ compareNames }: Environment): Compare<Shareholder>
     compareNames(a.name, b.name) ||
     compareText(registrationSortKey(a.registrationNumber), registrationSortKey(b.registrationNumber));
 }
+
+export const isSameRegister = (a: RegisterState, b: RegisterState): boolean =>
+  COLLECTIONS.every((name) => a[name] === b[name]);

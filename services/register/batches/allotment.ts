@@ -1,5 +1,5 @@
 // An issue to all holders: what each is offered, what they take up, and the entries that record it.
-import { entitlementsOf, type Price, type Ratio, type ShareAmount, type Shareholder } from '@/services/rules';
+import { entitlementsOf, sumOf, type Price, type Ratio, type Shareholder } from '@/services/rules';
 
 import { refuse, type Command } from '../base/command';
 import type { Holding } from '../holders/holdings';
@@ -18,12 +18,11 @@ export type Allotment = Readonly<{
   total: number;
   recipients: number;
   notTakenUp: number;
-  dropped: ShareAmount;
   /** Entitled, but no entry can name them. */
   archived: readonly Holding[];
 }>;
 
-export type AllotmentLine = Readonly<{ entitled: number; dropped: ShareAmount; taken: number }>;
+export type AllotmentLine = Readonly<{ entitled: number; taken: number }>;
 
 export type IssueTerms = Readonly<{
   recordDate: string;
@@ -37,23 +36,23 @@ const takenUpBy = (holder: Shareholder, entitled: number, { lowerings }: Offer):
 
 /** Gives nothing where the ratio makes more shares than can be counted. */
 export function allot(holdings: readonly Holding[], offer: Offer): Allotment | undefined {
-  const entitlements = entitlementsOf(
-    holdings.map(({ shares }) => shares),
+  const shares = entitlementsOf(
+    holdings.map((holding) => holding.shares),
     offer.ratio,
   );
-  if (!entitlements) return undefined;
-  const { shares, total: offered, dropped } = entitlements;
+  if (!shares) return undefined;
   const quantities = holdings.map(({ holder }, index) => takenUpBy(holder, shares[index], offer));
-  const total = quantities.reduce((sum, quantity) => sum + quantity, 0);
+  const total = sumOf(quantities, (quantity) => quantity);
+  const notTakenUp = sumOf(shares, (entitled) => entitled) - total;
   const recipients = quantities.filter((quantity) => quantity > 0).length;
   const archived = holdings.filter(({ holder }, index) => holder.archived && shares[index] > 0);
-  return { offer, holdings, quantities, total, recipients, notTakenUp: offered - total, dropped, archived };
+  return { offer, holdings, quantities, total, recipients, notTakenUp, archived };
 }
 
 /** One line of an allotment. The screen asks only for those in view. */
 export function allotmentLine({ offer }: Allotment, { holder, shares }: Holding): AllotmentLine {
-  const { total: entitled, dropped } = entitlementsOf([shares], offer.ratio)!;
-  return { entitled, dropped, taken: takenUpBy(holder, entitled, offer) };
+  const [entitled] = entitlementsOf([shares], offer.ratio)!;
+  return { entitled, taken: takenUpBy(holder, entitled, offer) };
 }
 
 /** Saves an ordinary Issue for each holder who gets shares, all as one batch. */
@@ -72,7 +71,7 @@ export function issueToAll(
   }));
   const loweredFrom: Record<string, number> = {};
   holdings.forEach(({ holder, shares }) => {
-    if (offer.lowerings.has(holder.id)) loweredFrom[holder.id] = entitlementsOf([shares], offer.ratio)!.total;
+    if (offer.lowerings.has(holder.id)) loweredFrom[holder.id] = entitlementsOf([shares], offer.ratio)![0];
   });
   const addAll = asBatch(
     { kind: 'issue-to-all', ...offer.ratio, recordDate, issueDate, loweredFrom },

@@ -1,50 +1,15 @@
-import {
-  entriesOn,
-  excessOver,
-  formatCount,
-  formatDate,
-  LIMITS,
-  type Marks,
-  type Ratio,
-  type ShareAmount,
-} from '@/services/rules';
+import { entriesOn, formatDate, type Marks } from '@/services/rules';
 
 import type { RegisterState } from '../base/state';
 import { countOf } from '../base/wording';
 import { holderLabel } from '../holders/wording';
 import type { Allotment } from './allotment';
 
-/** Why an allotment cannot be saved. `needsCapital` says that more authorized shares would help. */
-export type Obstacle = Readonly<{ text: string; needsCapital?: true }>;
-
-/** Such as `2 and 8/10 shares`. The fraction keeps the ratio's own denominator, so that it can be checked by eye. */
-export function describeShareAmount({ whole, part }: ShareAmount, { perHeld }: Ratio, marks: Marks): string {
-  const fraction = `${formatCount(part, marks)}/${formatCount(perHeld, marks)}`;
-  if (part === 0) return countOf(whole, 'share', marks);
-  return whole === 0 ? `${fraction} of a share` : `${formatCount(whole, marks)} and ${fraction} shares`;
-}
-
-export function obstacleTo(
-  allotment: Allotment | undefined,
-  state: RegisterState,
-  marks: Marks,
-): Obstacle | undefined {
-  const { issued } = state.position;
-  if (!allotment || excessOver(LIMITS.count, issued, allotment.total) > 0) {
-    return { text: 'This ratio gives more shares than the app can count.' };
-  }
-  const { total, notTakenUp } = allotment;
-  if (total === 0) {
-    const why = notTakenUp > 0 ? 'Everyone is left out' : 'No one gets a whole share';
-    return { text: `${why}, so there is nothing to issue.` };
-  }
-  const excess = excessOver(state.authorized, issued, total);
-  if (excess <= 0) return undefined;
-  const needed = formatCount(issued + total, marks);
-  return {
-    text: `This needs ${needed} authorized shares, ${formatCount(excess, marks)} more than now.`,
-    needsCapital: true,
-  };
+/** Why an allotment has nothing to save. */
+export function describeEmptyAllotment(allotment?: Allotment): string | undefined {
+  if (!allotment) return 'This ratio gives more shares than the app can count.';
+  const why = allotment.notTakenUp > 0 ? 'Everyone is left out' : 'No one gets a whole share';
+  return allotment.total === 0 ? `${why}, so there is nothing to issue.` : undefined;
 }
 
 export function describeArchived(

@@ -39,7 +39,7 @@ export function describeRatioNow(
   if (!issue || !id) return undefined;
   const { entries, balances } = holderHistory(state.transactions, id);
   const held = balances[countBefore(entries, issue.basis) - 1] ?? 0;
-  const due = entitlementsOf([held], issue)?.total;
+  const due = entitlementsOf([held], issue)?.[0];
   // Holders who were merged since have an entry each, and each was rounded down.
   const own = entries.filter((each) => each.batchId === batchId);
   const issued = own.reduce((sum, { quantity }) => sum + quantity, 0);

@@ -8,7 +8,7 @@ import {
   lastEntryDateBefore,
   LIMITS,
   periodsOf,
-  replay,
+  startReplay,
   type CapitalAlteration,
   type CapitalHistory,
   type CapitalTerms,
@@ -16,7 +16,6 @@ import {
   type Marks,
 } from '@/services/rules';
 
-import { cachedBy, cachedByText } from '../base/cached';
 import { changesBetween, type LogEntryParts, type WordingContext } from '../base/fields';
 import { countOf } from '../base/wording';
 import { validPosition } from '../holders/holdings';
@@ -50,22 +49,17 @@ function describeDays(from: string, next: string | undefined, marks: Marks): str
   return [...new Set([from, last])].map((date) => formatDate(date, marks)).join(' to ');
 }
 
-// The form asks on every keystroke, and a replay of 100,000 entries takes 30 ms on Hermes.
-const issuedBefore = cachedBy((ledger: Ledger) =>
-  cachedByText(
-    (date) => validPosition(replay(ledger, LIMITS.count, lastEntryDateBefore(ledger, date))).issued,
-  ),
-);
-
 export type PeriodWords = Readonly<{ from: string; days: string; figures: string; overissue?: string }>;
 
 export function describePeriods(history: CapitalHistory, ledger: Ledger, marks: Marks): PeriodWords[] {
+  const replayTo = startReplay(ledger, LIMITS.count);
+  const issuedBefore = (date: string): number =>
+    validPosition(replayTo(lastEntryDateBefore(ledger, date))).issued;
   return periodsOf(history).map((period, index, periods) => {
     const next = periods.at(index + 1)?.from;
     const days = describeDays(period.from, next, marks);
     const overissue =
-      next &&
-      describeOverissue(period, issuedBefore(ledger)(next), `before ${formatDate(next, marks)}`, marks);
+      next && describeOverissue(period, issuedBefore(next), `before ${formatDate(next, marks)}`, marks);
     return { from: period.from, days, figures: describeCapital(period, marks), overissue };
   });
 }

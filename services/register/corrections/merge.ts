@@ -1,14 +1,11 @@
 import {
-  byLedgerOrder,
   changeFor,
   finished,
   holderHistory,
-  insertInOrder,
   mergedHolder,
   readHolder,
   type AccountMerge,
   type Alteration,
-  type HolderHistory,
   type Ledger,
   type Shareholder,
   type ShareTransaction,
@@ -16,14 +13,12 @@ import {
 
 import { refuse, refuseField, type Command, type Refused } from '../base/command';
 import type { Environment, RegisterState } from '../base/state';
-import type { Consequence } from '../base/wording';
 import { accountsOf } from '../dividends/accounts';
 import { stakeFinder } from '../dividends/due';
 import { reviewing } from '../dividends/review';
 import { obstacleToArchiving, withHolders } from '../holders/commands';
 import { holderById, idsOf } from '../holders/directory';
 import { hasTransactions } from '../holders/holdings';
-import { describeUnarchiving, nameAndNumber } from '../holders/wording';
 import { withLedger } from '../ledger/checks';
 import { withHolderIds } from '../ledger/fields';
 
@@ -31,14 +26,11 @@ export type MergePlan = Readonly<{
   ok: true;
   duplicate: Shareholder;
   survivor: Shareholder;
-  /** The survivor, and their part of the ledger, as they will be. */
+  /** The survivor as they will be. */
   merged: Shareholder;
-  history: HolderHistory;
   /** The duplicate's entries that pass to the survivor, and the transfers between the two, which go. */
   moved: Ledger;
   dropped: Ledger;
-  /** The duplicate's details that the merged record lacks. Only the log keeps them. */
-  droppedDetails: Pick<Shareholder, 'email' | 'address' | 'notes'>;
 }>;
 
 /** The entries with the survivor in the duplicate's place, and without the transfers between the two. */
@@ -73,19 +65,10 @@ export function planMerge(
     ...details.value,
     archived: survivor.archived && !obstacleToArchiving(state, duplicate),
   };
-  const { email, address, notes } = duplicate;
-  const droppedDetails = {
-    email: email === merged.email ? undefined : email,
-    address: address === merged.address ? undefined : address,
-    notes: notes && merged.notes?.includes(notes) ? undefined : notes,
-  };
-
   const { entries } = holderHistory(state.transactions, duplicateId);
   const moved = entries.filter((entry) => changeFor(survivorId, entry) === 0);
   const dropped = entries.filter((entry) => changeFor(survivorId, entry) !== 0);
-  const ofBoth = insertInOrder(holderHistory(state.transactions, survivorId).entries, moved, byLedgerOrder);
-  const history = holderHistory(passedOn(ofBoth, duplicateId, survivorId), survivorId);
-  return { ok: true, duplicate, survivor, merged, history, moved, dropped, droppedDetails };
+  return { ok: true, duplicate, survivor, merged, moved, dropped };
 }
 
 /**
@@ -146,8 +129,3 @@ export function mergeHolders(duplicateId: string, survivorId: string): Command {
     return { ...outcome, recordId: survivorId, logged: { items: [item], covers } };
   };
 }
-
-export const describeMerge = ({ duplicate, survivor, merged }: MergePlan): Consequence => ({
-  text: `${nameAndNumber(duplicate)} becomes part of ${nameAndNumber(survivor)}. Corrections records the merge, but it cannot be undone.`,
-  notice: survivor.archived && !merged.archived ? describeUnarchiving(survivor) : undefined,
-});

@@ -23,8 +23,6 @@ export type PutBackPlan = Readonly<{
   /** The entry as it is now, unless it was deleted, and as it would be. */
   current?: ShareTransaction;
   restored: ShareTransaction;
-  /** The fields that a later correction changed as well. */
-  changedAgain: readonly (keyof ShareTransaction)[];
   move?: Direction;
 }>;
 
@@ -47,12 +45,9 @@ export function planPutBack(state: RegisterState, item: Correction): PutBackPlan
   const index = indexOfEntry(state.transactions, item.before.id);
   const current: ShareTransaction | undefined = state.transactions[index];
   const before = withPresentParties(state, item.before);
-  function planned(
-    restored: ShareTransaction,
-    changedAgain: PutBackPlan['changedAgain'] = [],
-  ): PutBackPlan | Refused {
+  function planned(restored: ShareTransaction): PutBackPlan | Refused {
     const obstacle = obstacleToRestoring(state, restored);
-    return obstacle ? blocked(obstacle) : { ok: true, current, restored, changedAgain };
+    return obstacle ? blocked(obstacle) : { ok: true, current, restored };
   }
 
   if (item.kind === 'entry-deleted') return current ? blocked('done-already') : planned(before);
@@ -63,7 +58,7 @@ export function planPutBack(state: RegisterState, item: Correction): PutBackPlan
     const other = state.transactions[index + step];
     const isPassed = other !== undefined && other.id === item.passedId;
     return isPassed && Math.abs(step) === 1 && other.date === before.date && current.date === before.date
-      ? { ok: true, current, restored: current, changedAgain: [], move: step > 0 ? 'later' : 'earlier' }
+      ? { ok: true, current, restored: current, move: step > 0 ? 'later' : 'earlier' }
       : blocked('order-changed');
   }
 
@@ -78,10 +73,7 @@ export function planPutBack(state: RegisterState, item: Correction): PutBackPlan
     ...Object.fromEntries(fields.map((name) => [name, before[name]])),
   };
   if (changedFields(current, restored).length === 0) return blocked('as-it-was');
-  return planned(
-    restored.date === current.date ? restored : { ...restored, seq: before.seq },
-    fields.filter((name) => current[name] !== after[name]),
-  );
+  return planned(restored.date === current.date ? restored : { ...restored, seq: before.seq });
 }
 
 export function putBack(item: Correction): Command {

@@ -1,11 +1,5 @@
 // Each kind of item in the log, in words.
-import {
-  formatCount,
-  HOLDER_FIELDS,
-  type Correction,
-  type LoggedHolder,
-  type ShareTransaction,
-} from '@/services/rules';
+import { formatCount, type Correction, type LoggedHolder, type ShareTransaction } from '@/services/rules';
 
 import {
   changesBetween,
@@ -21,7 +15,7 @@ import { countOf, type Notation } from '../base/wording';
 import { describeBatch } from '../batches/wording';
 import { describeCapitalChange } from '../capital/wording';
 import { describeDividendChange } from '../dividends/logWords';
-import { nameAndNumber } from '../holders/wording';
+import { HOLDER_FIELDS, nameAndNumber } from '../holders/wording';
 import { ENTRY_FIELDS } from '../ledger/fields';
 import { describeEntry } from '../ledger/wording';
 
@@ -31,7 +25,7 @@ type CorrectionWords = Pick<LogEntryParts, 'title' | 'subject'> & { lines: strin
 const DETAILS_ERASED = 'Their details were erased when the shareholder was deleted';
 const isErased = (holder: LoggedHolder): boolean => holder.createdAt === undefined;
 
-export function entryTitleOf(item: Correction): string {
+function entryTitleOf(item: Correction): string {
   if (item.kind === 'entry-edited') return item.undoes ? 'Edit undone' : 'Transaction edited';
   if (item.kind === 'entry-moved') return item.undoes ? 'Move undone' : 'Transaction moved';
   if (item.kind !== 'entry-deleted') return 'Transaction put back';

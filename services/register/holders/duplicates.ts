@@ -1,8 +1,7 @@
-import { isRename, type Shareholder } from '@/services/rules';
+import { isRename } from '@/services/rules';
 
-import type { Holders, RegisterState } from '../base/state';
+import type { RegisterState } from '../base/state';
 import { isolated } from '../base/wording';
-import { listedHolders, namesakesOf } from './directory';
 import { holderMatcherOf } from './identity';
 import { nameAndNumber, numberLabel } from './wording';
 
@@ -21,14 +20,4 @@ export function describeLookalike(
   }
   const isSimilar = name && identity.kind === 'similar-name';
   return `${nameAndNumber(other)} ${isSimilar ? 'has a similar name' : `once had this ${name ? 'name' : 'number'}`}. You can still save.`;
-}
-
-/** Whom a holder could be merged with: first those who share a name, a former name or the email, then the rest. */
-export function mergeCandidates(holders: Holders, holder: Shareholder): Holders {
-  const { name, formerNames = [], email } = holder;
-  const namesakes = new Set([name, ...formerNames].flatMap((each) => namesakesOf(holders, each)));
-  const isLikely = (other: Shareholder): boolean =>
-    namesakes.has(other) || !!other.formerNames?.includes(name) || (!!email && other.email === email);
-  const others = listedHolders(holders).filter((other) => other.id !== holder.id);
-  return others.filter(isLikely).concat(others.filter((other) => !isLikely(other)));
 }

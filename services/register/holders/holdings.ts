@@ -11,13 +11,7 @@ import {
 
 import type { Holders, RegisterState } from '../base/state';
 
-/** `nameRank` is the holder's place in name order, which spares a sort from comparing names. */
-export type Holding = Readonly<{
-  holder: Shareholder;
-  registrationNumber: string;
-  shares: number;
-  nameRank: number;
-}>;
+export type Holding = Readonly<{ holder: Shareholder; registrationNumber: string; shares: number }>;
 
 /** A stage in the replay of a ledger that is known to be valid. */
 export function validPosition(stage: Replay): Position {
@@ -33,14 +27,13 @@ export function positionOn({ transactions, authorized, position }: RegisterState
 
 /** Every holder with their balance, by name. */
 export const holdingsByName = (holders: Holders, position: Position): Holding[] =>
-  holders.map((holder, nameRank) => ({
+  holders.map((holder) => ({
     holder,
     registrationNumber: holder.registrationNumber,
     shares: balanceOf(position, holder.id),
-    nameRank,
   }));
 
-export const byBalance: Compare<Holding> = (a, b) => b.shares - a.shares || a.nameRank - b.nameRank;
+export const byBalance: Compare<Holding> = (a, b) => b.shares - a.shares;
 
 /** Those who hold shares: the most first, then by name. */
 export function capTable({ shareholders }: RegisterState, position: Position): readonly Holding[] {

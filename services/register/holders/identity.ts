@@ -1,8 +1,8 @@
 // The one matcher that says who a name and a number are.
 import { comparable, NearNames, registrationKey, type HolderIdentity } from '@/services/rules';
 
-import { cachedByPair } from '../base/cached';
-import type { Holders, RegisterState } from '../base/state';
+import { cachedBy } from '../base/cached';
+import type { RegisterState } from '../base/state';
 import { currentIdOf, holderById, identitiesIn } from './directory';
 
 export type IdentityDoubt =
@@ -106,7 +106,8 @@ export class HolderMatcher {
   }
 }
 
-const matcherFor = cachedByPair((holders: Holders, log: RegisterState['corrections']) => {
+/** It is shared, so nothing may be added to it. */
+export const holderMatcherOf = cachedBy(({ shareholders: holders, corrections: log }: RegisterState) => {
   const matcher = new HolderMatcher();
   holders.forEach((holder) => {
     matcher.add(holder, holder.name, holder.registrationNumber);
@@ -120,10 +121,3 @@ const matcherFor = cachedByPair((holders: Holders, log: RegisterState['correctio
   });
   return matcher;
 });
-
-/** It is shared, so nothing may be added to it. */
-export const holderMatcherOf = ({
-  shareholders,
-  corrections,
-}: Pick<RegisterState, 'shareholders' | 'corrections'>): HolderMatcher =>
-  matcherFor(shareholders, corrections);

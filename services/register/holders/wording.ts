@@ -1,6 +1,7 @@
-import type { HolderIdentity, Shareholder } from '@/services/rules';
+import type { HolderIdentity, LoggedHolder, Shareholder } from '@/services/rules';
 
 import { cachedBy } from '../base/cached';
+import { NOT_LOGGED, type FieldTable } from '../base/fields';
 import type { RegisterState } from '../base/state';
 import { isolated } from '../base/wording';
 import { currentIdOf, holderById, identitiesIn, namesakesOf } from './directory';
@@ -34,3 +35,20 @@ export function holderLabel({ shareholders, corrections }: RegisterState, id: st
 
 export const describeUnarchiving = (holder: Shareholder): string =>
   `${nameAndNumber(holder)} is archived. This unarchives them.`;
+
+export const HOLDER_FIELDS: FieldTable<LoggedHolder> = {
+  id: NOT_LOGGED,
+  name: { label: 'Name' },
+  registrationNumber: { label: 'Registration number' },
+  formerNames: { label: 'Former names' },
+  formerNumbers: { label: 'Former numbers' },
+  email: { label: 'Email' },
+  address: { label: 'Address' },
+  notes: { label: 'Notes' },
+  archived: { label: 'Status', show: ({ archived }) => (archived ? 'archived' : 'not archived') },
+  mergedIds: NOT_LOGGED,
+  isStandIn: NOT_LOGGED,
+  batchId: NOT_LOGGED,
+  createdAt: NOT_LOGGED,
+  updatedAt: NOT_LOGGED,
+};

@@ -9,6 +9,7 @@ import {
 } from '@/services/rules';
 
 import { refuse, type Command } from '../base/command';
+import { changedFields } from '../base/difference';
 import { checkedEntry, pastEntryLimit, replaceEntry, withLedger } from './checks';
 import type { EntryDetails } from './fields';
 import { entryById, indexOfEntry } from './queries';
@@ -49,7 +50,9 @@ export function editEntry(id: string, details: EntryDetails): Command {
   return onEntry(id, (index) => (state, environment) => {
     const existing = state.transactions[index];
     const checked = checkedEntry(details, existing, { state, today: environment.today(), existing });
-    return checked.ok ? replaceEntry(state, index, checked.entry) : checked;
+    if (!checked.ok) return checked;
+    const isSame = changedFields(existing, { ...checked.entry, seq: existing.seq }).length === 0;
+    return isSame ? { ok: true, state, recordId: id } : replaceEntry(state, index, checked.entry);
   });
 }
 

@@ -33,8 +33,6 @@ export const ENTRY_FIELDS: FieldTable<ShareTransaction> = {
   createdAt: NOT_LOGGED,
 };
 
-export const ENTRY_FIELD_NAMES = Object.keys(ENTRY_FIELDS) as (keyof ShareTransaction)[];
-
 /** The entry with each holder's id replaced as `idFor` says. */
 export function withHolderIds(entry: ShareTransaction, idFor: (id: string) => string): ShareTransaction {
   const { fromShareholderId: from, toShareholderId: to } = entry;

@@ -23,11 +23,17 @@ export const openingBalancesOf = (state: RegisterState): ShareTransaction[] =>
     ? state.transactions.filter((entry) => isOpeningBalance(state, entry))
     : [];
 
+/** The date that each edited entry was entered with. */
+const firstDates = cachedBy((log: RegisterState['corrections']) => {
+  const versions = log.flatMap((item) => (item.kind === 'entry-edited' ? item.before : []));
+  return new Map(versions.reverse().map(({ id, date }) => [id, date]));
+});
+
 /** False where an opening balance took the list's one date, so that its holder held "on or before" it. */
-export const isJoiningDateKnown = (
-  { batches }: RegisterState,
-  { batchId, date }: ShareTransaction,
-): boolean => openingBatches(batches).get(batchId)?.heldOn !== date;
+export function isJoiningDateKnown(state: RegisterState, { id, batchId, date }: ShareTransaction): boolean {
+  const heldOn = openingBatches(state.batches).get(batchId)?.heldOn;
+  return !heldOn || heldOn !== (firstDates(state.corrections).get(id) ?? date);
+}
 
 /** The day of the opening balances, before which the register cannot say who held what. */
 export function recordsBeginOn(state: RegisterState): string | undefined {

@@ -1,6 +1,5 @@
 import {
   changeFor,
-  countThrough,
   entriesOn,
   type Ledger,
   type Shareholder,
@@ -18,11 +17,8 @@ import { isOpeningBalance } from './openingBalances';
 export type EntryKind = TransactionType | 'opening';
 
 // From the end, where the entries that people open mostly are.
-export function indexOfEntry(ledger: Ledger, id?: string): number {
-  let index = id === undefined ? -1 : ledger.length - 1;
-  while (index >= 0 && ledger[index].id !== id) index--;
-  return index;
-}
+export const indexOfEntry = (ledger: Ledger, id?: string): number =>
+  id === undefined ? -1 : ledger.findLastIndex((entry) => entry.id === id);
 
 export const entryById = (ledger: Ledger, id?: string): ShareTransaction | undefined =>
   ledger[indexOfEntry(ledger, id)];
@@ -30,10 +26,6 @@ export const entryById = (ledger: Ledger, id?: string): ShareTransaction | undef
 /** An archived holder can be a party only of an entry that names them already. */
 export const isSelectable = (holder: Shareholder, edited?: ShareTransaction): boolean =>
   !holder.archived || (edited !== undefined && changeFor(holder.id, edited) !== 0);
-
-/** The entries that are dated after a day, as they are when the clock was wrong or the phone flew west. */
-export const entriesAfter = (ledger: Ledger, date: string): Ledger =>
-  ledger.slice(countThrough(ledger, date));
 
 /** The entries with this date, type, parties and quantity. */
 export function entriesLike(

@@ -1,17 +1,20 @@
-import { formatDate, formatMoney, type Ledger, type Marks, type Unplaced } from '@/services/rules';
+import {
+  countThrough,
+  formatDate,
+  formatMoney,
+  type Ledger,
+  type Marks,
+  type Unplaced,
+} from '@/services/rules';
 
 import type { RegisterState } from '../base/state';
 import { countOf } from '../base/wording';
 import { holderLabel } from '../holders/wording';
 import { isOpeningBalance } from './openingBalances';
-import { kindOf, type EntryKind } from './queries';
+import { kindOf } from './queries';
 
-export const TYPE_LABELS: Readonly<Record<EntryKind, string>> = {
-  issue: 'Issue',
-  transfer: 'Transfer',
-  buyback: 'Buyback',
-  opening: 'Opening balance',
-};
+export const TYPE_LABELS = { issue: 'Issue', transfer: 'Transfer', buyback: 'Buyback' };
+export const KIND_LABELS = { ...TYPE_LABELS, opening: 'Opening balance' };
 
 export function describeParties(state: RegisterState, entry: Unplaced): string {
   if (isOpeningBalance(state, entry) && entry.type !== 'transfer')
@@ -23,11 +26,12 @@ export function describeParties(state: RegisterState, entry: Unplaced): string {
 
 export function describeEntry(state: RegisterState, entry: Unplaced, marks: Marks): string {
   const shares = countOf(entry.quantity, 'share', marks);
-  return `${TYPE_LABELS[kindOf(state, entry)]} of ${shares} ${describeParties(state, entry)} on ${formatDate(entry.date, marks)}`;
+  return `${KIND_LABELS[kindOf(state, entry)]} of ${shares} ${describeParties(state, entry)} on ${formatDate(entry.date, marks)}`;
 }
 
-/** The notice on Register and New Distribution, given what `entriesAfter` found for today. */
-export function describeFutureEntries(entries: Ledger, marks: Marks): string | undefined {
+/** Entries are dated after today where the clock was wrong, or the phone flew west. */
+export function describeFutureEntries(ledger: Ledger, today: string, marks: Marks): string | undefined {
+  const entries = ledger.slice(countThrough(ledger, today));
   if (entries.length === 0) return undefined;
   const [first, last] = [entries[0], entries[entries.length - 1]].map(({ date }) => formatDate(date, marks));
   const when = first === last ? `on ${first}` : `from ${first} to ${last}`;

@@ -5,7 +5,6 @@ import {
   inOrder,
   placeOnDate,
   type Alteration,
-  type Compare,
   type Ledger,
   type ShareTransaction,
 } from '@/services/rules';
@@ -13,18 +12,14 @@ import type { Collection, RecordOf } from '@/services/storage/repository';
 
 import type { Change } from '../base/command';
 import { changedFields, differenceBetween, type Difference, type Edit } from '../base/difference';
-import { inNameOrder, recordsOf, type Environment, type RegisterState } from '../base/state';
+import { recordsOf, type RegisterState } from '../base/state';
 import { recordsOn, settlementsAmong } from '../dividends/accounts';
 import { withoutLines } from '../dividends/payouts';
 import { identityOf } from '../holders/directory';
 
 type LoggedCollection = Exclude<Collection, 'corrections'>;
 
-type Logger<Item> = {
-  /** The order in which a long collection is kept, which speeds up the comparison. */
-  order?(environment: Environment): Compare<Item>;
-  itemsFor(difference: Difference<Item>, old: RegisterState, change: Change): Alteration[];
-};
+type Logger<Item> = (difference: Difference<Item>, old: RegisterState, change: Change) => Alteration[];
 
 const isEdited = <Item extends object>({ before, after }: Edit<Item>): boolean =>
   changedFields(before, after).some((field) => field !== 'seq');
@@ -45,66 +40,49 @@ function movesAmong(renumbered: Edit<ShareTransaction>[], oldLedger: Ledger, cha
 }
 
 const LOGGERS: { [C in LoggedCollection]: Logger<RecordOf[C]> } = {
-  capital: {
-    itemsFor: ({ replaced }) =>
-      replaced.filter(isEdited).map((edit) => ({ kind: 'capital-edited', ...edit })),
-  },
-  shareholders: {
-    order: inNameOrder,
-    itemsFor: ({ replaced, removed }) => [
-      ...replaced.filter(isEdited).map((edit) => ({ kind: 'holder-edited' as const, ...edit })),
-      ...removed.map((holder) => ({ kind: 'holder-deleted' as const, before: identityOf(holder) })),
-    ],
-  },
-  transactions: {
-    order: () => byLedgerOrder,
-    itemsFor: ({ replaced, removed }, old, change) => [
-      ...replaced.filter(isEdited).map((edit) => ({ kind: 'entry-edited' as const, ...edit })),
-      ...movesAmong(
-        replaced.filter((edit) => !isEdited(edit)),
-        old.transactions,
-        change,
-      ),
-      ...removed.map((before) => ({ kind: 'entry-deleted' as const, before })),
-    ],
-  },
-  distributions: {
-    itemsFor: ({ replaced, removed }, old) => [
-      ...replaced.map(({ before, after }) => ({
-        kind: 'distribution-edited' as const,
-        before: withoutLines(before),
-        after: withoutLines(after),
-      })),
-      ...removed.map(({ lines, note: _note, ...before }) => ({
-        kind: 'distribution-deleted' as const,
-        before,
-        recipients: lines.length,
-        settlements: settlementsAmong(recordsOn(old, before)).length || undefined,
-      })),
-    ],
-  },
+  capital: ({ replaced }) => replaced.filter(isEdited).map((edit) => ({ kind: 'capital-edited', ...edit })),
+  shareholders: ({ replaced, removed }) => [
+    ...replaced.filter(isEdited).map((edit) => ({ kind: 'holder-edited' as const, ...edit })),
+    ...removed.map((holder) => ({ kind: 'holder-deleted' as const, before: identityOf(holder) })),
+  ],
+  transactions: ({ replaced, removed }, old, change) => [
+    ...replaced.filter(isEdited).map((edit) => ({ kind: 'entry-edited' as const, ...edit })),
+    ...movesAmong(
+      replaced.filter((edit) => !isEdited(edit)),
+      old.transactions,
+      change,
+    ),
+    ...removed.map((before) => ({ kind: 'entry-deleted' as const, before })),
+  ],
+  distributions: ({ replaced, removed }, old) => [
+    ...replaced.map(({ before, after }) => ({
+      kind: 'distribution-edited' as const,
+      before: withoutLines(before),
+      after: withoutLines(after),
+    })),
+    ...removed.map(({ lines, note: _note, ...before }) => ({
+      kind: 'distribution-deleted' as const,
+      before,
+      recipients: lines.length,
+      settlements: settlementsAmong(recordsOn(old, before)).length || undefined,
+    })),
+  ],
   // An undo hands over its own item, since a record can hold many holders' payments. The rest go with their dividend.
-  settlements: { itemsFor: () => [] },
-  gaps: { itemsFor: ({ removed }) => removed.map(({ losses }) => ({ kind: 'ledger-mended', losses })) },
-  waiting: {
-    order: () => byLedgerOrder,
-    itemsFor({ removed }, _old, { state }) {
-      const returned = new Set(removed.length > 0 ? state.transactions.map(({ id }) => id) : []);
-      return removed
-        .filter(({ id }) => !returned.has(id))
-        .map((before) => ({ kind: 'entry-deleted', before }));
-    },
+  settlements: () => [],
+  gaps: ({ removed }) => removed.map(({ losses }) => ({ kind: 'ledger-mended', losses })),
+  waiting({ removed }, _old, { state }) {
+    const returned = new Set(removed.length > 0 ? state.transactions.map(({ id }) => id) : []);
+    return removed.filter(({ id }) => !returned.has(id)).map((before) => ({ kind: 'entry-deleted', before }));
   },
   // A batch's description comes and goes with its records, whose removal is logged.
-  batches: { itemsFor: () => [] },
+  batches: () => [],
 };
 
-export function alterationsOf(old: RegisterState, change: Change, environment: Environment): Alteration[] {
-  const covered = new Set(change.logged?.covers.map(({ id }) => id));
+export function alterationsOf(old: RegisterState, change: Change): Alteration[] {
+  const covered = change.logged?.covers.map(({ id }) => id);
   function itemsIn<C extends LoggedCollection>(collection: C): Alteration[] {
-    const { order, itemsFor } = LOGGERS[collection];
     const [before, after] = [recordsOf(old, collection), recordsOf(change.state, collection)];
-    return itemsFor(differenceBetween(before, after, order?.(environment), covered), old, change);
+    return LOGGERS[collection](differenceBetween(before, after, covered), old, change);
   }
   return (Object.keys(LOGGERS) as LoggedCollection[]).flatMap(itemsIn).concat(change.logged?.items ?? []);
 }

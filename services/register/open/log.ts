@@ -2,7 +2,7 @@ import type { Correction, Shareholder } from '@/services/rules';
 
 import type { Change } from '../base/command';
 import { differenceBetween } from '../base/difference';
-import { inNameOrder, type Environment, type RegisterState } from '../base/state';
+import type { Environment, RegisterState } from '../base/state';
 import { currentIdOf, identityOf, idsOf } from '../holders/directory';
 import { alterationsOf } from './alterations';
 
@@ -36,11 +36,11 @@ export function withLog(
   environment: Environment,
   reason?: string,
 ): RegisterState {
-  const alterations = alterationsOf(old, change, environment);
+  const alterations = alterationsOf(old, change);
   // The log is rebuilt from the old one, so that no command can alter it.
   if (alterations.length === 0) return { ...change.state, corrections: old.corrections };
   const { shareholders } = change.state;
-  const { removed } = differenceBetween(old.shareholders, shareholders, inNameOrder(environment));
+  const { removed } = differenceBetween(old.shareholders, shareholders);
   const deletedHolders = removed.filter(({ id }) => currentIdOf(shareholders, id) === id);
   const at = environment.now().toISOString();
   const items = alterations.map((alteration) => ({

@@ -1,4 +1,4 @@
-import { readAnyDate, reject, type Period, type Reading } from '@/services/rules';
+import type { Period } from '@/services/rules';
 
 import type { RegisterState } from '../base/state';
 import { settlementsAmong } from '../dividends/accounts';
@@ -19,8 +19,3 @@ export const periodOfYear = (year: string, today: string): Period => ({
   from: `${year}-01-01`,
   to: today.startsWith(year) ? today : `${year}-12-31`,
 });
-
-export function readPeriodEnd({ from, to }: Period): Reading<string> {
-  const end = readAnyDate(to);
-  return end.ok && to < from ? reject('The period cannot end before it starts') : end;
-}

@@ -1,7 +1,7 @@
 // The company's and each holder's figures for a period.
 import {
   balanceOf,
-  capitalIn,
+  capitalsIn,
   countThrough,
   countUntil,
   flowsIn,
@@ -13,7 +13,7 @@ import {
   totalsByCurrency,
   valueOfShares,
   without,
-  type CapitalInPeriod,
+  type CapitalPeriod,
   type CurrencyAmount,
   type Flow,
   type HolderIdentity,
@@ -62,7 +62,7 @@ export type Statement = Readonly<{
   treasury: number;
   paidIn: PriceTotals;
   paidOut: PriceTotals;
-  capital: CapitalInPeriod;
+  capitals: readonly CapitalPeriod[];
   dividends: readonly DividendFigures[];
   reviews: readonly Review[];
   /** Everyone who held shares or was paid in the period, by name. */
@@ -111,18 +111,18 @@ export function statementFor(state: RegisterState, period: Period, reviews: read
     );
 
   const [issues, buybacks] = [ofType(dealings, 'issue'), ofType(dealings, 'buyback')];
-  const capital = capitalIn(state.capital!, period);
+  const capitals = capitalsIn(state.capital!, period);
   return {
     opening: start.outstanding,
     broughtForward: sharesOf(ofType(balances, 'issue')) - sharesOf(ofType(balances, 'buyback')),
     issued: sharesOf(issues),
     boughtBack: sharesOf(buybacks),
     closing: end.outstanding,
-    issuedCapital: valueOfShares(end.issued, capital.end.parValue),
+    issuedCapital: valueOfShares(end.issued, capitals.at(-1)!.parValue),
     treasury: end.treasury,
     paidIn: priceTotalsOf(issues),
     paidOut: priceTotalsOf(buybacks),
-    capital,
+    capitals,
     dividends: dividendFigures(reviews, period),
     reviews,
     lines: lines.concat([...receiptsById.keys()].map((id) => lineOf(payeeById(state, id)))),

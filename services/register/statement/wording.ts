@@ -27,8 +27,8 @@ export function describeStatement(
   { from, to }: Period,
   marks: Marks,
 ): StatementSection[] {
-  const { capital, treasury } = statement;
-  const { currency } = capital.end;
+  const { capitals, treasury } = statement;
+  const { currency, parValue } = capitals.at(-1)!;
   const [start, end] = [from, to].map((day) =>
     (from.slice(0, 4) === to.slice(0, 4) ? formatDayAndMonth : formatDate)(day, marks).replace(
       / /g,
@@ -45,15 +45,10 @@ export function describeStatement(
     const note = unpriced > 0 ? `and ${countOf(unpriced, type, marks)} with no price` : undefined;
     return { label, value: totals.map(([code, sum]) => money(sum, code)).join('\n'), note };
   }
-  const changes = capital.changes.filter(({ date }) => date > from);
-  const authorized = [
-    { date: from, terms: capital.changes.find(({ date }) => date === from)?.terms ?? capital.start },
-    ...changes,
-  ].map(({ date, terms }) => ({
-    label: `Authorized capital${changes.length > 0 ? ` from ${formatDate(date, marks)}` : ''}`,
+  const authorized = capitals.map((terms, index) => ({
+    label: `Authorized capital${capitals.length > 1 ? ` from ${formatDate(index > 0 ? terms.from : from, marks)}` : ''}`,
     value: money(terms.authorizedCapital, terms.currency),
-    note:
-      terms.parValue === capital.end.parValue ? undefined : `at par ${money(terms.parValue, terms.currency)}`,
+    note: terms.parValue === parValue ? undefined : `at par ${money(terms.parValue, terms.currency)}`,
   }));
 
   const shares = [

@@ -8,20 +8,6 @@ export const capitalOn = (profile: CapitalProfile, date: string): CapitalTerms =
 export const isSameCapital = (a: CapitalTerms, b: Partial<CapitalTerms>): boolean =>
   a.currency === b.currency && a.authorizedCapital === b.authorizedCapital && a.parValue === b.parValue;
 
-export type CapitalInPeriod = Readonly<{
-  start: CapitalTerms;
-  /** Each capital that came into force. */
-  changes: readonly { date: string; terms: CapitalTerms }[];
-  end: CapitalTerms;
-}>;
-
-export function capitalIn(profile: CapitalProfile, { from, to }: Period): CapitalInPeriod {
-  const replaced = profile.earlier?.filter(({ replacedOn }) => from <= replacedOn && replacedOn <= to) ?? [];
-  const changes = replaced.map(({ replacedOn: date }) => ({ date, terms: capitalOn(profile, date) }));
-  const end = capitalOn(profile, to);
-  return { start: replaced[0] ?? end, changes, end };
-}
-
 export const capitalTermsOf = ({ currency, authorizedCapital, parValue }: CapitalTerms): CapitalTerms => ({
   currency,
   authorizedCapital,
@@ -48,6 +34,10 @@ export function periodsOf(profile: CapitalHistory): CapitalPeriod[] {
     from: earlier[index - 1]?.replacedOn ?? '',
   }));
 }
+
+/** Those that count on any day of a period. */
+export const capitalsIn = (profile: CapitalHistory, { from, to }: Period): CapitalPeriod[] =>
+  periodsOf(profile).filter((each, index, all) => each.from <= to && !(all[index + 1]?.from <= from));
 
 /** The periods as a profile stores them. Neighbours with equal figures are one period. */
 export function historyOf(periods: readonly CapitalPeriod[]): CapitalHistory {

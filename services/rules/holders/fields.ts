@@ -1,9 +1,8 @@
-// The fields of a shareholder, and how the forms, the log, a merge and the search treat them.
+// The fields of a shareholder, and how the forms and a merge treat them.
 import { readFields, type FieldsReading, type Readers, type Texts } from '../input/reading';
 import { readEmail, readNotes, readOptional, readRequired } from '../input/textFields';
 import { LIMITS } from '../limits';
-import type { LoggedHolder, Shareholder } from '../records';
-import type { SearchedAs } from '../search/matcher';
+import type { Shareholder } from '../records';
 import { readFormerNames, readFormerNumbers } from './formerNames';
 
 /** The fields that are one text each, as a form's field or a pasted cell is. */
@@ -36,32 +35,6 @@ export function readHolder(input: HolderInput): FieldsReading<HolderInput> {
   return { ok: true, value: { ...details.value, formerNames: names.value, formerNumbers: numbers?.value } };
 }
 
-const INTERNAL = { label: null };
-
-type HolderField = {
-  /** Its name in the log, or null to leave it out. Without `show`, the value is the user's own text. */
-  label: string | null;
-  show?(holder: LoggedHolder): string;
-  search?: SearchedAs;
-};
-
-export const HOLDER_FIELDS: Readonly<Record<keyof Shareholder, HolderField>> = {
-  id: INTERNAL,
-  name: { label: 'Name', search: 'names' },
-  registrationNumber: { label: 'Registration number', search: 'codes' },
-  formerNames: { label: 'Former names', search: 'names' },
-  formerNumbers: { label: 'Former numbers', search: 'codes' },
-  email: { label: 'Email', search: 'others' },
-  address: { label: 'Address', search: 'others' },
-  notes: { label: 'Notes', search: 'others' },
-  archived: { label: 'Status', show: ({ archived }) => (archived ? 'archived' : 'not archived') },
-  mergedIds: INTERNAL,
-  isStandIn: INTERNAL,
-  batchId: INTERNAL,
-  createdAt: INTERNAL,
-  updatedAt: INTERNAL,
-};
-
 /** Both notes, unless the first says it all or together they are too long. */
 function joinedNotes(kept = '', added = ''): string | undefined {
   const joined = readNotes(kept.includes(added) ? kept : `${kept}\n\n${added}`);
@@ -80,17 +53,3 @@ export const mergedHolder = (survivor: Shareholder, duplicate: Shareholder): Sha
   notes: joinedNotes(survivor.notes, duplicate.notes),
   mergedIds: (survivor.mergedIds ?? []).concat(duplicate.id, duplicate.mergedIds ?? []),
 });
-
-export type SearchedText = { field: keyof Shareholder; kind: SearchedAs; text: string };
-
-const SEARCHED = (Object.keys(HOLDER_FIELDS) as (keyof Shareholder)[]).filter(
-  (name) => HOLDER_FIELDS[name].search,
-);
-
-/** Each text that a holder is found by. */
-export const searchedTextsOf = (holder: Shareholder): SearchedText[] =>
-  SEARCHED.flatMap((field) =>
-    [holder[field] ?? []]
-      .flat()
-      .map((text) => ({ field, kind: HOLDER_FIELDS[field].search!, text: String(text) })),
-  );

@@ -15,7 +15,7 @@ function isCalendarDate(text: string): boolean {
 export function readAnyDate(text: string): Reading<string> {
   if (!isCalendarDate(text)) return reject('Enter a full date: day, month and year');
   return text < LIMITS.earliestDate
-    ? rejectAtOnce(`The earliest date is ${LIMITS.earliestDate}`)
+    ? rejectAtOnce(`The earliest year is ${LIMITS.earliestDate.slice(0, 4)}`)
     : accept(text);
 }
 

@@ -53,13 +53,6 @@ export function columnsOf(ledger: Ledger): LedgerColumns {
   return columnsByLedger.get(ledger)!;
 }
 
-/** The entries to which a holder is a party. */
-export function entriesNaming(ledger: Ledger, shareholderId: string): Ledger {
-  const { fromAccounts, toAccounts, accounts } = columnsOf(ledger);
-  const account = accounts.get(shareholderId);
-  return ledger.filter((_entry, i) => fromAccounts[i] === account || toAccounts[i] === account);
-}
-
 /** The ledger with `count` entries from `start` replaced by `added`. The columns of the rest carry over. */
 export function splicedLedger(ledger: Ledger, start: number, count: number, added: Ledger = []): Ledger {
   const old = columnsOf(ledger);

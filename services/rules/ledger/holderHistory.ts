@@ -1,5 +1,4 @@
 import type { Ledger, ShareTransaction } from '../records';
-import { entriesNaming } from './columns';
 import { changeFor } from './entry';
 import { byLedgerOrder, closeOf, countBefore, type LedgerPoint } from './order';
 
@@ -11,7 +10,7 @@ export type HolderHistory = Readonly<{
 }>;
 
 export function holderHistory(ledger: Ledger, shareholderId: string): HolderHistory {
-  const entries = entriesNaming(ledger, shareholderId);
+  const entries = ledger.filter((entry) => changeFor(shareholderId, entry) !== 0);
   let balance = 0;
   const balances = entries.map((entry) => (balance += changeFor(shareholderId, entry)));
   return { shareholderId, entries, balances };

@@ -1,7 +1,7 @@
 type CurrencyRow = readonly [decimals: number, name: string, ...signs: string[]];
 
 // Codes and decimals are ISO 4217's (February 2026), less the codes that have no minor unit.
-// Names and most signs are from Unicode CLDR. Intl is no substitute: its decimals differ from ISO's.
+// Most names and signs are from Unicode CLDR. Intl is no substitute: its decimals differ from ISO's.
 export const CURRENCY_TABLE: Readonly<Record<string, CurrencyRow>> = {
   AED: [2, 'United Arab Emirates Dirham', 'د.إ'],
   AFN: [2, 'Afghan Afghani', '؋'],
@@ -34,7 +34,7 @@ export const CURRENCY_TABLE: Readonly<Record<string, CurrencyRow>> = {
   CHW: [2, 'WIR Franc'],
   CLF: [4, 'Chilean Unit of Account (UF)'],
   CLP: [0, 'Chilean Peso', '$'],
-  CNY: [2, 'Chinese Yuan', 'CN¥', '¥', '元', 'RMB'],
+  CNY: [2, 'Chinese Yuan Renminbi', 'CN¥', '¥', '元', 'RMB'],
   COP: [2, 'Colombian Peso', '$'],
   COU: [2, 'Colombian Real Value Unit'],
   CRC: [2, 'Costa Rican Colón', '₡'],
@@ -51,7 +51,7 @@ export const CURRENCY_TABLE: Readonly<Record<string, CurrencyRow>> = {
   EUR: [2, 'Euro', '€'],
   FJD: [2, 'Fijian Dollar', '$'],
   FKP: [2, 'Falkland Islands Pound', '£'],
-  GBP: [2, 'British Pound', '£'],
+  GBP: [2, 'British Pound Sterling', '£'],
   GEL: [2, 'Georgian Lari', '₾'],
   GHS: [2, 'Ghanaian Cedi', 'GH₵'],
   GIP: [2, 'Gibraltar Pound', '£'],

@@ -1,13 +1,9 @@
 import { CURRENCIES, findCurrency, type Currency } from '../money/currencies';
 import { finished } from '../work';
-import { COMMON_NAMES } from './currencyNames';
 import { searching, searchTerms, type SearchTerms } from './matcher';
 
 function currencyTermsOf({ code, name, signs }: Currency): SearchTerms {
-  return searchTerms({
-    codes: [code, ...(COMMON_NAMES[code] ?? [])],
-    names: [name, `${name}s`, ...signs],
-  });
+  return searchTerms({ codes: [code], names: [name, `${name}s`, ...signs] });
 }
 
 /** The currencies that match. Among equals, the current one leads. */

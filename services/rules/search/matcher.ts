@@ -17,7 +17,7 @@ export type SearchTerms = Readonly<{
 }>;
 
 /** The `others` match only from the start of a word. */
-export type SearchedAs = 'codes' | 'names' | 'others';
+type SearchedAs = 'codes' | 'names' | 'others';
 
 type Fields = readonly (string | undefined)[];
 type Word = { letters: string; anywhere: RegExp; fromStart: RegExp };

@@ -3,6 +3,3 @@ import type { HostInstance } from 'react-native';
 
 /** Scrolls the form so that a part of it is in view. */
 export const RevealContext = createContext<(part: HostInstance) => void>(() => {});
-
-/** The height of the page's footer, which rides on the keyboard and so hides that much more. */
-export const FooterContext = createContext(0);
