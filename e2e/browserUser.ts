@@ -24,7 +24,10 @@ export const onScreen = (locator) =>
 
 function createUser(browser, contextOptions, problems) {
   let page;
-  const text = (shown) => onScreen(page.getByText(shown, { exact: true }));
+  // A date has no-break spaces, which Playwright evens out only for a plain text.
+  const anySpace = (shown) =>
+    shown.source ? new RegExp(shown.source.replaceAll(' ', '\\s'), shown.flags) : shown;
+  const text = (shown) => onScreen(page.getByText(anySpace(shown), { exact: true }));
   const input = (label) => onScreen(page.getByLabel(label, { exact: true }));
   const list = () => onScreen(page.getByTestId('list'));
   const rows = () => onScreen(page.getByTestId('row'));

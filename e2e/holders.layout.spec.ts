@@ -48,10 +48,6 @@ async function tour(user, look) {
   await steps.tapsMore(user, 'Merge into another');
   await look('merge-choice');
   await user.list().getByTestId('row').first().click();
-  await look('merge');
-  await user.page.getByText('Former numbers').last().scrollIntoViewIfNeeded();
-  await look('merge-record');
-  await user.taps('Merge');
   await look('merge-question');
   await user.taps('Merge');
   await user.taps('Dividends');

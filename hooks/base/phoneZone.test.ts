@@ -1,6 +1,6 @@
 import { act, renderHook } from '@testing-library/react-native';
 
-import { localTime, momentOn } from './phoneZone';
+import { momentOn, wallClock } from './phoneZone';
 import { useToday } from './useToday';
 
 // As on Hermes, Date stays in the zone that the app started in.
@@ -22,7 +22,7 @@ test('today and the time of an instant follow the phone into another zone', asyn
   globalThis.setTimeZone('Asia/Tokyo');
   await act(() => jest.advanceTimersByTimeAsync(30_000));
   expect([new Date().getDate(), result.current]).toEqual([14, '2026-01-15']);
-  expect(localTime('2026-01-14T15:05:00.000Z')).toEqual({ date: '2026-01-15', time: '00:05' });
+  expect(wallClock()(Date.parse('2026-01-14T15:05:00Z'))).toBe('2026-01-15T00:05:00');
 });
 
 test.each([
@@ -34,8 +34,8 @@ test.each([
 ])('the date picker’s moments fall on their own day in %s', (zone) => {
   globalThis.setTimeZone(zone);
   for (const date of ['1800-01-01', '1965-03-01', '2026-03-08', '2026-04-04', '2026-09-26', '2026-11-01']) {
-    expect(['start', 'noon', 'end'].map((time) => localTime(momentOn(date, time)))).toEqual(
-      ['00:00', '12:00', '23:59'].map((time) => ({ date, time })),
+    expect(['start', 'noon', 'end'].map((time) => wallClock()(momentOn(date, time).getTime()))).toEqual(
+      ['00:00:00', '12:00:00', '23:59:59'].map((time) => `${date}T${time}`),
     );
   }
 });

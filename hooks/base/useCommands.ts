@@ -79,10 +79,14 @@ export function useCommands(): Commands {
       'transactionId' in refused && refused.transactionId !== ownId ? refused.transactionId : undefined;
     const failing = entryById(state.transactions, failingId);
     const detail = failing && `This would no longer be possible: ${describeEntry(state, failing, marks)}.`;
-    const action = failing && {
-      label: 'Open that transaction',
-      onPress: () => navigation.dispatch(StackActions.push('TransactionDetail', { id: failing.id })),
-    };
+    const link = (label: string, ...route: Parameters<typeof StackActions.push>): RefusalWords['action'] => ({
+      label,
+      onPress: () => navigation.dispatch(StackActions.push(...route)),
+    });
+    const action =
+      refused.rule === 'over-authorized'
+        ? link('Open Capital Settings', 'CapitalSettings')
+        : failing && link('Open that transaction', 'TransactionDetail', { id: failing.id });
     // A refusal and a keyboard do not both fit on a small phone.
     Keyboard.dismiss();
     setRefusal({ text, detail, field: fieldToChange(refused), action });

@@ -74,7 +74,7 @@ journeys({
     const later = [transfer('2024-02-01', 'A', 'B', 4), issue('2024-03-01', 'B', 7)];
     await user.starts({ ...PAID, transactions: transactionsOf(later) });
     await user.taps('Retry');
-    await user.sees('Tried again once, and it still does not open.');
+    await user.sees('The transactions could not be read');
     await user.taps('Open what can be read');
     await continues(user);
     await user.sees('No shares issued yet');

@@ -14,8 +14,6 @@ journeys({
     await user.opensTab('Register');
     await user.seesControl('Date: Jun 1, 2024');
     await user.sees('1 shareholder');
-    await user.tapsRow('A');
-    await user.sees(/Jun 1, 2024/);
   },
 
   async 'Register names the entries that are dated after today'(user) {

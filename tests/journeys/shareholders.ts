@@ -188,11 +188,11 @@ journeys({
     await user.taps('Details');
     await user.seesFacts({ 'Nominal value': 'USD 0.03' });
     await user.taps('Dividends');
-    await user.seesFacts({ 'Total paid': 'JPY 700\nUSD 30.75' });
+    await user.seesFacts({ 'Total paid': 'JPY 700 and USD 30.75' });
     await user.seesRows([
-      'Jan 1, 2023 | 300 shares · 100.0000% | JPY 700',
-      'Jan 1, 2022 | 300 shares · 100.0000% | USD 20.25',
-      'Jan 1, 2015 | 600 shares · 100.0000% | USD 10.50',
+      'Jan 1, 2023 | 300 shares | JPY 700 | Paid Jan 1, 2023',
+      'Jan 1, 2022 | 300 shares | USD 20.25 | Paid Jan 1, 2022',
+      'Jan 1, 2015 | 600 shares | USD 10.50 | Paid Jan 1, 2015',
     ]);
     await user.taps('Back');
     await steps.opensHolder(user, 'B');

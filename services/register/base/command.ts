@@ -62,7 +62,7 @@ export type Refusal =
 export type PutBackObstacle =
   | 'done-already'
   | 'entry-gone'
-  | 'as-it-was'
+  | 'changed-since'
   | 'order-changed'
   | 'type-changed'
   | 'party-deleted'

@@ -72,7 +72,8 @@ export function planPutBack(state: RegisterState, item: Correction): PutBackPlan
     ...current,
     ...Object.fromEntries(fields.map((name) => [name, before[name]])),
   };
-  if (changedFields(current, restored).length === 0) return blocked('as-it-was');
+  if (edited.length === 0 || fields.some((name) => current[name] !== after[name]))
+    return blocked('changed-since');
   return planned(restored.date === current.date ? restored : { ...restored, seq: before.seq });
 }
 

@@ -17,7 +17,7 @@ const RECORD_NAMES = {
 const PUT_BACK_OBSTACLES: Readonly<Record<PutBackObstacle, string>> = {
   'done-already': 'This has already been put back.',
   'entry-gone': 'This transaction is no longer in the ledger.',
-  'as-it-was': 'This transaction is back as it was before this correction.',
+  'changed-since': 'This has been changed again since. Put the later correction back first, or edit it.',
   'order-changed': 'The order on its date has changed again since. Open the transaction to move it.',
   'type-changed':
     'Its type has been changed since, and the old values no longer fit. Open the transaction to edit it.',

@@ -82,19 +82,11 @@ function partsOf(item: Correction, state: RegisterState, notation: Notation): Lo
         subject: `${nameAndNumber(duplicate)} into ${nameAndNumber(after)}`,
         remarks: [
           `${countOf(moved.length, 'transaction', marks)} moved`,
-          dropped.length > 0 && `${countOf(dropped.length, 'transfer', marks)} between the two dropped`,
+          ...dropped.map((entry) => `Dropped: ${describeEntry(state, entry, marks)}`),
           isErased(after) && DETAILS_ERASED,
         ],
         changes: changesBetween(HOLDER_FIELDS, item, context),
-        details: [
-          ...kept,
-          {
-            label: 'Dropped',
-            value: dropped.map((entry) => describeEntry(state, entry, marks)).join('\n'),
-            isText: true,
-          },
-          { ...entered(duplicate.createdAt), label: 'Duplicate entered' },
-        ],
+        details: [...kept, { ...entered(duplicate.createdAt), label: 'Duplicate entered' }],
       };
     }
     case 'capital-edited':

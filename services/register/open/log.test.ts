@@ -207,7 +207,7 @@ describe('putting back', () => {
     expect(corrections).toHaveLength(commands.length);
   });
 
-  test('an edit brings back only its own fields, and says when a later edit changed one too', async () => {
+  test('an edit brings back only its own fields, and waits for a later edit of one of them to be put back', async () => {
     const edits = [
       edit('t2', { reference: 'Deed' }),
       edit('t2', { quantity: 7 }),
@@ -215,9 +215,9 @@ describe('putting back', () => {
     ];
     const state = await after(SAME_DAY, ...edits, undo(0));
     expect(state.transactions[2]).toEqual({ ...SAME_DAY.transactions[2], quantity: 8 });
-    expect(questionAbout(state, 1).notice).toMatch(
-      /^A later correction changed this too, and would be overwritten: Quantity\./,
-    );
+    expect(service.planPutBack(state, state.corrections[1]).refusal.obstacle).toBe('changed-since');
+    const inTurn = await after(SAME_DAY, ...edits, undo(2), undo(1));
+    expect(inTurn.transactions[2]).toEqual({ ...SAME_DAY.transactions[2], reference: 'Deed' });
   });
 
   test('a deleted entry that was typed in again gets the notice of an equal entry', async () => {

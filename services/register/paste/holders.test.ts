@@ -2,7 +2,7 @@ import { readSheet } from '@/services/rules';
 import { registerToPasteInto } from '@/tests/pasting';
 import { GERMAN, issue, times } from '@/tests/samples';
 
-import { addEntry } from '../ledger/commands';
+import { addEntry, editEntry } from '../ledger/commands';
 import { isJoiningDateKnown } from '../ledger/openingBalances';
 import { savePaste } from './save';
 import { describeAuthorizedNeeded } from './wording';
@@ -32,6 +32,11 @@ describe('new holders', () => {
       batches: [{ kind: 'opening-balances', heldOn: '2026-01-01' }],
     });
     expect(state.transactions.map((entry) => isJoiningDateKnown(state, entry))).toEqual([true, false]);
+
+    // Correcting a date does not turn it into a day of joining.
+    const [, undated] = state.transactions;
+    const { state: next } = await register.run(editEntry(undated.id, { ...undated, date: '2025-12-31' }));
+    expect(next.transactions.map((entry) => isJoiningDateKnown(next, entry))).toEqual([true, false]);
   });
 
   test.each([

@@ -8,7 +8,7 @@ test.each(['1800-01-01', '2024-02-29', TODAY])('%s is a date', (date) => {
 
 test.each([
   ['2026-06-16', 'future'],
-  ['1799-12-31', 'earliest date is 1800-01-01'],
+  ['1799-12-31', 'earliest year is 1800'],
   ['1900-02-29', 'full date'],
   ['2024-13-01', 'full date'],
   ['', 'full date'],

@@ -6,9 +6,8 @@ function currencyTermsOf({ code, name, signs }: Currency): SearchTerms {
   return searchTerms({ codes: [code], names: [name, `${name}s`, ...signs] });
 }
 
-/** The currencies that match. Among equals, the current one leads. */
+/** The currencies that match. Among equals, the current one leads, and then the most used. */
 export function searchCurrencies(query: string, current: string): readonly Currency[] {
-  const lead = findCurrency(current);
-  const others = CURRENCIES.filter((currency) => currency !== lead);
-  return finished(searching(lead ? [lead, ...others] : others, query, currencyTermsOf));
+  const leading = [current, 'USD', 'EUR', 'GBP', 'JPY', 'INR'].flatMap((code) => findCurrency(code) ?? []);
+  return finished(searching([...new Set([...leading, ...CURRENCIES])], query, currencyTermsOf));
 }

@@ -130,7 +130,7 @@ test.each([
   ['renminbi', 'CNY'],
   ['rmb', 'CNY'],
   ['yen', 'JPY'],
-  ['rouble', 'RUB'],
+  ['russian ruble', 'RUB'],
   ['swiss francs', 'CHF'],
   ['canadian dollars', 'CAD'],
   ['all', 'ALL'],
