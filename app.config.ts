@@ -4,7 +4,7 @@ import { withGradleProperties, type ConfigPlugin } from 'expo/config-plugins';
 // A development build loads its code over the network. It has its own identifier, and so its own data.
 const isDevelopment = process.env.APP_VARIANT === 'development';
 const identifier = isDevelopment ? 'app.shareregister.dev' : 'app.shareregister';
-const VERSION = '3.0.0';
+const VERSION = '4.0.0';
 // Stores and installers need a number that grows with each version: 3.1.4 is 30104.
 const BUILD = VERSION.split('.').reduce((code, part) => code * 100 + Number(part), 0);
 const BLUE = '#0062CC';
