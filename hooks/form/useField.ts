@@ -1,4 +1,4 @@
-import { useContext, useEffect, useEffectEvent, useRef, type Ref } from 'react';
+import { useContext, useEffect, useEffectEvent, useRef, type Ref, type RefObject } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import type { HostInstance } from 'react-native';
 
@@ -14,8 +14,8 @@ export type FieldHandle = {
   focus(): void;
   /** Why Save was refused, where this field is the one to change. */
   refusal?: RefusalWords;
-  /** True for only the first field to ask after a Save that found errors. */
-  claimFirstError(): boolean;
+  /** Set by a Save that finds errors, until the topmost field with one has scrolled into view. */
+  hasErrorToShowRef: RefObject<boolean>;
 };
 
 export const AT_ONCE = 'at-once';
@@ -32,7 +32,7 @@ type Field = {
 
 /** A field's text and error. Half-typed text is no error yet, so most errors wait until the field is left. */
 export function useField(
-  { control, name, focus, refusal, claimFirstError }: FieldHandle,
+  { control, name, focus, refusal, hasErrorToShowRef }: FieldHandle,
   label: string,
 ): Field {
   const { field, fieldState, formState } = useController({ control, name });
@@ -47,10 +47,11 @@ export function useField(
   const pointOut = useEffectEvent(() => {
     const followsSave = savesSeen.current !== submitCount;
     savesSeen.current = submitCount;
-    // Effects run in the order of the screen, so the claim goes to the topmost error.
-    if (!error || (followsSave && !claimFirstError())) return;
+    // Effects run in the order of the screen, so the topmost error comes first.
+    if (!error || (followsSave && !hasErrorToShowRef.current)) return;
     announce(`${label}: ${error}`);
     if (!followsSave) return;
+    hasErrorToShowRef.current = false;
     reveal(frameRef.current!);
     focus();
   });

@@ -73,8 +73,7 @@ export function useRecordForm<Values>(
   const { refusal, clearRefusal, run } = useCommands();
   const leave = useLeaveGuard(formState.isDirty);
   const [added, setAdded] = useState(0);
-  // Set by a Save that finds errors, until the topmost field with one has scrolled into view.
-  const hasErrorToShow = useRef(false);
+  const hasErrorToShowRef = useRef(false);
   const refusedField = refusal?.field && refusal.field in readers ? refusal.field : undefined;
 
   // Fields depend on each other, so a change to one validates them all.
@@ -97,7 +96,7 @@ export function useRecordForm<Values>(
         const values = readFields(readers, valid as Texts<Values>);
         if (values.ok) command = commandFor(values.value);
       },
-      () => (hasErrorToShow.current = true),
+      () => (hasErrorToShowRef.current = true),
     )();
     return command;
   }
@@ -107,11 +106,7 @@ export function useRecordForm<Values>(
     name,
     focus: () => setFocus(name),
     refusal: name === refusedField ? refusal : undefined,
-    claimFirstError() {
-      const isFirst = hasErrorToShow.current;
-      hasErrorToShow.current = false;
-      return isFirst;
-    },
+    hasErrorToShowRef,
   });
 
   return {
