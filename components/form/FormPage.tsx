@@ -18,7 +18,7 @@ type Props = FormStatus &
   };
 
 export function FormPage({ onSave, onSaveAndAdd, children, ...rest }: Props): ReactElement {
-  const { added, isAwaitingNext, reason, ...page } = rest;
+  const { added, isAwaitingNext, reasonField, ...page } = rest;
   const { goBack } = useNavigation();
   const scroller = useRef<KeyboardAwareScrollViewRef>(null);
   useEffect(() => void (added > 0 && scroller.current?.scrollTo({ y: 0, animated: false })), [added]);
@@ -28,14 +28,14 @@ export function FormPage({ onSave, onSaveAndAdd, children, ...rest }: Props): Re
     <Page {...page} footer={button}>
       <FormScroller ref={scroller} testID="form" contentContainerStyle={pageContent}>
         {children}
-        {reason && (
+        {reasonField && (
           <Surface>
             <TextField
               label="Reason"
               optional
               kind="phrase"
               hint="Kept in Corrections, with the change"
-              field={reason}
+              field={reasonField()}
             />
           </Surface>
         )}

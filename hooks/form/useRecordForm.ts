@@ -18,7 +18,7 @@ export type FormStatus = {
   /** Nothing has been entered since the last of them. */
   isAwaitingNext: boolean;
   /** The field for why a record is being changed. */
-  reason?: FieldHandle;
+  reasonField?(): FieldHandle;
 };
 
 export type RecordForm<Values> = {
@@ -138,7 +138,7 @@ export function useRecordForm<Values>(
       refusal: refusedField ? undefined : refusal,
       added,
       isAwaitingNext: added > 0 && !formState.isDirty,
-      reason: takesReason ? field(REASON) : undefined,
+      reasonField: takesReason ? () => field(REASON) : undefined,
     },
   };
 }
