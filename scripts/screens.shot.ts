@@ -1,5 +1,6 @@
 import { test } from '@/e2e/browserUser';
 import { DEMO } from '@/tests/demo';
+import { paymentOf } from '@/tests/samples';
 
 test('takes the README’s screenshots', async ({ user }) => {
   async function shoot(name) {
@@ -7,7 +8,12 @@ test('takes the README’s screenshots', async ({ user }) => {
     await user.page.screenshot({ path: `docs/screenshots/${name}.png` });
   }
 
-  await user.starts(DEMO, { width: 375, height: 667, scale: 2 });
+  const dividend = { ...DEMO.distributions[0], note: 'Final 2025' };
+  const settlements = [{ ...paymentOf(dividend, '2026-01-08'), lines: [[0, 2]] }];
+  await user.starts(
+    { ...DEMO, distributions: [dividend], settlements },
+    { width: 375, height: 667, scale: 2 },
+  );
   await user.sees('Ada Okafor');
   await shoot('register');
   await user.opensTab('Shareholders');
