@@ -25,7 +25,7 @@ type CorrectionWords = Pick<LogEntryParts, 'title' | 'subject'> & { lines: strin
 const DETAILS_ERASED = 'Their details were erased when the shareholder was deleted';
 const isErased = (holder: LoggedHolder): boolean => holder.createdAt === undefined;
 
-function entryTitleOf(item: Correction): string {
+export function entryTitleOf(item: Correction): string {
   if (item.kind === 'entry-edited') return item.undoes ? 'Edit undone' : 'Transaction edited';
   if (item.kind === 'entry-moved') return item.undoes ? 'Move undone' : 'Transaction moved';
   if (item.kind !== 'entry-deleted') return 'Transaction put back';
