@@ -55,10 +55,9 @@ export function forEachAmount(
   { lines }: Distribution,
   visit: (amount: SettledAmount, lineIndex?: number) => void,
 ): void {
-  settlement.lines.forEach(([start, end]) => {
+  for (const [start, end] of settlement.lines)
     for (let index = start; index < end; index++)
       if (lines[index].amountMinor > 0) visit(lines[index], index);
-  });
   settlement.amounts.forEach((amount) => visit(amount));
 }
 

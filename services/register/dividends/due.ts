@@ -19,8 +19,12 @@ export type Due = Readonly<{ shares: number; due: number }>;
 
 /** With the same total, no one without a line can hold shares if everyone with one holds what it says. */
 export function agreesWith(position: Position, { lines }: Distribution, holders: Holders): boolean {
-  if (sumOf(lines, sharesIn) !== position.outstanding) return false;
-  if (lines.every((line) => line.shares === balanceOf(position, line.shareholderId))) return true;
+  const { balances, outstanding } = position;
+  const agreeing = sumOf(lines, ({ shareholderId, shares }) =>
+    balances.get(shareholderId) === shares ? shares : NaN,
+  );
+  if (agreeing === outstanding) return true;
+  if (sumOf(lines, sharesIn) !== outstanding) return false;
   return [...byHolder(lines, holders)].every(([id, own]) => sumOf(own, sharesIn) === balanceOf(position, id));
 }
 

@@ -17,9 +17,9 @@ import type { RegisterState } from '../base/state';
 import { currentIdOf } from '../holders/directory';
 import { positionOn, validPosition } from '../holders/holdings';
 import { hasLedgerGap } from '../ledger/waiting';
-import { accountsOf, forEachAmount, recordsOn, settlementsAmong, type Account, type Books } from './accounts';
+import { accountsOf, recordsOn, settlementsAmong, type Account, type Books } from './accounts';
 import { agreesWith, correctedDues } from './due';
-import { distributionById, earliestDistributionsFirst, poolOf, sharesIn } from './payouts';
+import { amountIn, distributionById, earliestDistributionsFirst, poolOf, sharesIn } from './payouts';
 
 export type Review = Books &
   Readonly<{
@@ -46,7 +46,7 @@ function obstacleTo(distribution: Distribution, outstanding: number): Review['ob
 }
 
 // A tick changes one dividend. With 6,000 holders on Hermes, checking that one takes 10 ms, and all 20 of them
-// take 180 ms, or 3 s if all are contradicted.
+// take 150 ms, or 2 s if all are contradicted.
 const lastReviews = new WeakMap<Distribution, Review>();
 
 /** While transactions are missing there is no ledger to check against, and the lines are taken to be right. */
@@ -86,8 +86,8 @@ function newReview(
   const irregularIds = new Set(dues.keys());
   const moved = settlementsAmong(records).flatMap((settlement) => {
     settlement.amounts.forEach(({ shareholderId }) => irregularIds.add(currentIdOf(holders, shareholderId)));
-    let amountMinor = 0;
-    forEachAmount(settlement, distribution, (amount) => (amountMinor += amount.amountMinor));
+    const ofLines = sumOf(settlement.lines, (range) => sumOf(distribution.lines.slice(...range), amountIn));
+    const amountMinor = ofLines + sumOf(settlement.amounts, amountIn);
     return settlement.kind === 'waived' ? [] : { date: settlement.date, amountMinor };
   });
   const irregular = irregularIds.size > 0 ? [...accountsOf(books, irregularIds).values()] : [];
