@@ -65,8 +65,8 @@ export function PayoutScreen({ navigation, route }: ScreenProps<'Payout'>): Reac
   );
   const isPayable = account.owed > 0 || needsChoice(account);
 
-  const goOn = (): void => (next ? navigation.setParams({ shareholderId: next }) : navigation.goBack());
-  const pay = (): void => actions.pay(account, { date, amount }, goOn);
+  const showNext = (): void => (next ? navigation.setParams({ shareholderId: next }) : navigation.goBack());
+  const pay = (): void => actions.pay(account, { date, amount }, showNext);
 
   return (
     <Page
