@@ -20,7 +20,7 @@ import { obstacleToArchiving, withHolders } from '../holders/commands';
 import { holderById, idsOf } from '../holders/directory';
 import { hasTransactions } from '../holders/holdings';
 import { withLedger } from '../ledger/checks';
-import { withHolderIds } from '../ledger/fields';
+import { withHolderIds } from '../ledger/queries';
 
 export type MergePlan = Readonly<{
   ok: true;

@@ -32,13 +32,3 @@ export const ENTRY_FIELDS: FieldTable<ShareTransaction> = {
   batchId: NOT_LOGGED,
   createdAt: NOT_LOGGED,
 };
-
-/** The entry with each holder's id replaced as `idFor` says. */
-export function withHolderIds(entry: ShareTransaction, idFor: (id: string) => string): ShareTransaction {
-  const { fromShareholderId: from, toShareholderId: to } = entry;
-  return {
-    ...entry,
-    ...(from && { fromShareholderId: idFor(from) }),
-    ...(to && { toShareholderId: idFor(to) }),
-  };
-}

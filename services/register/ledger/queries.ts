@@ -11,7 +11,6 @@ import {
 import { cachedBy } from '../base/cached';
 import type { RegisterState } from '../base/state';
 import { currentIdOf } from '../holders/directory';
-import { withHolderIds } from './fields';
 import { isOpeningBalance } from './openingBalances';
 
 export type EntryKind = TransactionType | 'opening';
@@ -40,6 +39,16 @@ export function entriesLike(
       entry.fromShareholderId === from &&
       entry.toShareholderId === to,
   );
+}
+
+/** The entry with each holder's id replaced as `idFor` says. */
+export function withHolderIds(entry: ShareTransaction, idFor: (id: string) => string): ShareTransaction {
+  const { fromShareholderId: from, toShareholderId: to } = entry;
+  return {
+    ...entry,
+    ...(from && { fromShareholderId: idFor(from) }),
+    ...(to && { toShareholderId: idFor(to) }),
+  };
 }
 
 /** An entry from the log, whose parties may have been merged into others since. */
