@@ -87,7 +87,8 @@ test('the service accepts exactly what the oracle accepts, and a refusal changes
       const before = register.current();
       save.mockClear();
       const outcome = await register.run(command);
-      const isChanged = register.current().transactions !== before.transactions;
+      // An edit that changes nothing is accepted, and saves nothing.
+      const isChanged = !!expected && String(expected.map(essence)) !== String(entries.map(essence));
       expect([outcome.ok, save.mock.calls.length]).toEqual([!!expected, Number(isChanged)]);
       seen[expected ? 'accepted' : 'refused']++;
 
